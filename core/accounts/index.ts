@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
+export const passwordSchema = z.string().min(1).max(200);
+
+export const profileSchema = z.object({
+  fullName: z.string().trim().min(1).max(200),
+  nationalId: z.string().trim().min(1).max(40),
+  phone: z.string().trim().max(40).optional(),
+});
+export const registrationSchema = profileSchema.extend({
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const resetRequestSchema = z.object({ email: emailSchema });
+export const resetSchema = z.object({
+  email: emailSchema,
+  code: z.string().trim().min(1).max(40),
+  password: newPasswordSchema,
+});
+export const passwordChangeSchema = z.object({
+  password: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  fullName: z.string(),
+  nationalId: z.string(),
+  phone: z.string().nullable(),
+  createdAt: z.string(),
+  deletionRequestedAt: z.string().nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+/** A guest's credentials have no user. */
+export const credentialsSchema = z.object({ token: z.string(), user: userSchema.optional() });
+export type Credentials = z.infer<typeof credentialsSchema>;

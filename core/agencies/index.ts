@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+const acceptedBy = (construct: (value: string) => unknown) => (value: string) => {
+  try {
+    construct(value);
+    return true;
+  } catch {
+    return false;
+  }
+};
+
+export const agencyIdSchema = z
+  .string()
+  .regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, 'Use lower-case letters, digits and dashes');
+
+export const agencyInputSchema = z.object({
+  name: z.string().trim().min(1).max(200),
+  region: z.string().trim().max(200),
+  primaryColor: z.string().regex(/^#([0-9a-fA-F]{3}){1,2}$/, 'Use a colour such as #176B87'),
+  locale: z.string().refine(
+    acceptedBy((locale) => new Intl.DateTimeFormat(locale)),
+    'Use a locale such as en or es-GT',
+  ),
+  timeZone: z.string().refine(
+    acceptedBy((timeZone) => new Intl.DateTimeFormat('en', { timeZone })),
+    'Use a time zone such as America/Guatemala',
+  ),
+  apiBase: z
+    .url({ protocol: /^https?$/ })
+    .endsWith('/api')
+    .optional(),
+  active: z.boolean().default(true),
+});
+export type AgencyInput = z.input<typeof agencyInputSchema>;
+
+export const agencySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  region: z.string(),
+  logoUrl: z.string().nullable(),
+  primaryColor: z.string(),
+  locale: z.string(),
+  timeZone: z.string(),
+  apiBase: z.string(),
+  active: z.boolean(),
+});
+export type Agency = z.infer<typeof agencySchema>;

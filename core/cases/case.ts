@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { docRequirementSchema, publishedProcedureSchema } from '../catalog';
+import { LIMITS } from '../limits';
+import { CASE_STATUSES } from './status';
+
+const status = z.enum(CASE_STATUSES);
+const note = z.string().trim().max(LIMITS.messageChars);
+
+export const locationSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  accuracyM: z.number().nonnegative(),
+  at: z.iso.datetime({ offset: true }),
+});
+export type CaseLocation = z.infer<typeof locationSchema>;
+
+/** A `docKey` repeats when a document has several pages. */
+const attachmentRefsSchema = z
+  .array(z.object({ docKey: z.string().max(100), fileKey: z.string().max(100) }))
+  .max(1000)
+  .default([]);
+
+export const caseInputSchema = z.object({
+  id: z.uuid(),
+  procedureId: z.string().max(200),
+  answers: z.record(z.string(), z.unknown()).default({}),
+  attachments: attachmentRefsSchema,
+  location: locationSchema.nullish(),
+  draft: z.boolean().default(false),
+});
+export type CaseInput = z.input<typeof caseInputSchema>;
+
+export const statusChangeSchema = z.object({
+  to: status,
+  note: note.optional(),
+  requestedDocs: z.array(docRequirementSchema).max(LIMITS.procedureDocuments).optional(),
+  signFileKey: z.string().max(100).optional(),
+  resultFileKeys: z.array(z.string().max(100)).max(LIMITS.filesPerDocument).optional(),
+});
+export type StatusChange = z.infer<typeof statusChangeSchema>;
+
+/** The citizen's answer to a request. The client makes the id, so a retry is recorded once. */
+export const caseResponseSchema = z.object({
+  id: z.uuid(),
+  text: note.default(''),
+  attachments: attachmentRefsSchema,
+});
+export type CaseResponse = z.input<typeof caseResponseSchema>;
+
+export const storedFileSchema = z.object({
+  fileKey: z.string(),
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+});
+export type StoredFile = z.infer<typeof storedFileSchema>;
+
+export const attachmentSchema = storedFileSchema.extend({
+  id: z.string(),
+  caseId: z.string(),
+  docKey: z.string(),
+  /** The document's label when it was attached; null where the role says it all. */
+  label: z.string().nullable(),
+  role: z.enum(['filed', 'response', 'to_sign', 'signed', 'result']),
+  uploadStatus: z.literal('done'),
+  signed: z.boolean(),
+});
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** A line of the timeline. Only kind `status` moves the case; for the others `from` equals `to`. */
+export const statusEventSchema = z.object({
+  id: z.string(),
+  caseId: z.string(),
+  kind: z.enum(['status', 'response', 'signed', 'declined']),
+  from: status,
+  to: status,
+  note: z.string().nullable(),
+  at: z.string(),
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+/** What the agency asks for while a case is `action_required`. */
+export const agencyRequestSchema = z.object({
+  id: z.string(),
+  note: z.string().nullable(),
+  requestedDocs: z.array(docRequirementSchema),
+  /** The PDF that awaits a signature; null once it is signed or declined. */
+  signFileKey: z.string().nullable(),
+  answeredAt: z.string().nullable(),
+});
+export type AgencyRequest = z.infer<typeof agencyRequestSchema>;
+
+export const caseSchema = z.object({
+  id: z.string(),
+  number: z.string(),
+  agencyId: z.string(),
+  procedureId: z.string(),
+  procedureName: z.string(),
+  userId: z.string().nullable(),
+  trackingCode: z.string().nullable(),
+  guestEmail: z.string().nullable(),
+  status,
+  answers: z.record(z.string(), z.union([z.string(), z.number()])),
+  location: locationSchema.nullable(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Case = z.infer<typeof caseSchema>;
+
+export const caseDetailSchema = caseSchema.extend({
+  /** The version of the procedure that the case was filed under. */
+  procedure: publishedProcedureSchema,
+  events: z.array(statusEventSchema),
+  attachments: z.array(attachmentSchema),
+  request: agencyRequestSchema.nullable(),
+});
+export type CaseDetail = z.infer<typeof caseDetailSchema>;
+
+/** All that a tracking code reveals: no notes, answers, files or names. */
+export const trackingSchema = z.object({
+  agencyName: z.string(),
+  procedureName: z.string(),
+  status,
+  events: z.array(statusEventSchema.pick({ from: true, to: true, at: true })),
+  /** Present only when the caller's token is the one that filed the case. */
+  own: z.object({ agencyId: z.string(), caseId: z.string() }).optional(),
+});
+export type Tracking = z.infer<typeof trackingSchema>;

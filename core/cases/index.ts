@@ -1,0 +1,3 @@
+export * from './case';
+export * from './status';
+export * from './tracking-code';

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+export const FIELD_TYPES = ['text', 'number', 'date', 'choice', 'idnumber'] as const;
+
+export const fieldDefSchema = z.object({
+  key: z.string().min(1).max(100),
+  label: z.string().trim().min(1).max(500),
+  type: z.enum(FIELD_TYPES),
+  required: z.boolean().default(false),
+  options: z.array(z.string().trim().min(1).max(500)).max(1000).optional(),
+  pattern: z.string().max(500).optional(),
+  /** Bounds a number's value, and the length of a text or an ID number. */
+  min: z.number().optional(),
+  max: z.number().optional(),
+  hint: z.string().max(1000).optional(),
+  /** Consecutive fields with the same section share a step of the wizard. */
+  section: z.string().max(200).optional(),
+});
+export type FieldDef = z.infer<typeof fieldDefSchema>;
+
+/** Keyed by field key: numbers as numbers, dates as `YYYY-MM-DD`. */
+export type Answers = Record<string, string | number>;

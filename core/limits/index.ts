@@ -1,0 +1,20 @@
+export const MB = 1024 * 1024;
+
+/** What the product accepts. App and server refuse anything past these with the same numbers. */
+export const LIMITS = {
+  defaultUploadMB: 10,
+  uploadMB: 50,
+  imagePixels: 100_000_000,
+  looseUploadsMB: 200,
+  looseUploadDays: 30,
+  filesPerDocument: 20,
+  jsonBodyMB: 1,
+  messageChars: 4000,
+  catalogProcedures: 20_000,
+  catalogMB: 50,
+  procedureFields: 200,
+  procedureDocuments: 300,
+  signedPdfPages: 500,
+  studyPages: 30,
+  studyValues: 500,
+} as const;

@@ -1,0 +1,65 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const only = (files, ...patterns) => ({
+  files,
+  ignores: ['**/*.test.{ts,tsx}', '**/testing/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const ban = (regex, message) => ({ regex, message });
+
+const noServer = ban('(^|/)server/', 'Only the server may import server code.');
+const noApp = ban('(^|/)mobile/|^@/|^react|^expo', 'Only the app may import app code.');
+const coreByName = ban('^(\\.\\./)+core/', 'Import core as @govproc/core/<topic>.');
+const noRoutes = ban('^(\\.\\./)+app/', 'Nothing imports a route file.');
+const noFeatures = ban('(^@|\\.)/features', 'Shared app code cannot depend on a feature.');
+const featureIndex = ban('^@/features/[^/]+/', 'Reach a feature through its index.ts.');
+const leaving = (depth) =>
+  ban(`^(\\.\\./){${depth}}`, 'Leave a feature through the @/ alias, not a relative path.');
+const inApp = [noServer, coreByName, noRoutes];
+
+export default defineConfig([
+  globalIgnores(['dist', '.cache', '.data', 'test-results', 'mobile/{.expo,android,ios}']),
+  { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['**/*.{js,ts}'], ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['mobile/**'],
+    // tsc checks these, without parsing every dependency a second time.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'default',
+        'named',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  only(['core/**'], noServer, noApp, ban('^node:', 'core does no I/O and runs on the phone.')),
+  only(['server/**'], noApp, coreByName),
+  only(['mobile/app/**'], ...inApp, featureIndex),
+  only(['mobile/src/*/**'], ...inApp, noFeatures),
+  only(['mobile/src/features/*/*'], ...inApp, featureIndex, leaving(1)),
+  only(['mobile/src/features/*/*/**'], ...inApp, featureIndex, leaving(2)),
+  {
+    files: ['mobile/{app,src}/**'],
+    ignores: ['mobile/src/theme/**', '**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Use a theme colour.' },
+        { selector: 'JSXText[value=/[a-z]{2}/i]', message: 'Translate this text.' },
+      ],
+    },
+  },
+]);
