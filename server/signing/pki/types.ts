@@ -1,0 +1,33 @@
+/** An agency's signing keys, all as PEM. Plain JSON: encrypt it whole before storing it. */
+export interface Authority {
+  version: 1;
+  /** PKCS #8 key of the first certificate in `chain`. */
+  privateKey: string;
+  /** The issuing certificate first and the root last; one entry when they are the same. */
+  chain: string[];
+  /** Revocation lists for the certificates above the issuer, from an operator's own hierarchy. */
+  revocationLists: string[];
+  /** The built-in timestamp unit, used unless a request names an outside service. */
+  timestamping: { privateKey: string; certificate: string };
+}
+
+/** An operator's own certification authority, as read from their PEM files. */
+export interface OperatorKeys {
+  /** The issuing certificate and those above it, in any order, and any revocation lists. */
+  certificates: string;
+  privateKey: string;
+  passphrase?: string;
+}
+
+/** An operator's RFC 3161 service. Credentials in the URL are sent as basic authentication. */
+export interface TimestampService {
+  url: string;
+}
+
+/** A citizen signs under the name that they declared; an agency seals under its own. */
+export type Signer = { kind: 'citizen'; name: string } | { kind: 'agency' };
+
+export interface SigningAgency {
+  id: string;
+  name: string;
+}

@@ -1,0 +1,41 @@
+export interface VerifyRequest {
+  pdf: Uint8Array;
+  /** Trusted root certificates as PEM; an entry may hold several. */
+  roots: string[];
+}
+
+export type SignatureStatus = 'intact' | 'changed' | 'unknown_signer';
+
+export interface VerifiedSignature {
+  /**
+   * `changed`: the signed bytes differ, or something other than signatures, their marks,
+   * timestamps and validation data came later. `unknown_signer`: unchanged, but not under `roots`.
+   */
+  status: SignatureStatus;
+  /** `citizen` and `agency` are given only when a trusted authority says so in the certificate. */
+  kind: 'citizen' | 'agency' | 'timestamp' | 'other';
+  signerName: string;
+  /** True when the name is only what the signer declared, as every citizen's is. */
+  nameDeclared: boolean;
+  /** The agency under whose authority it was made; null for an unknown signer. */
+  agencyId: string | null;
+  agencyName: string | null;
+  issuerName: string;
+  /** ISO time from the timestamp, or else the time that the signer claims. */
+  signedAt: string | null;
+  timestamped: boolean;
+  verificationCode: string | null;
+  certificateSerial: string | null;
+  /** Hex SHA-256 of the file as it was right after this signature: `Signed.sha256`. */
+  sha256: string | null;
+  /** What is wrong, as one English sentence; null when intact. */
+  problem: string | null;
+}
+
+export interface Verification {
+  /** A trusted authority signed it, and it has not changed since. */
+  valid: boolean;
+  verdict: SignatureStatus | 'unsigned' | 'unreadable';
+  /** Oldest first. */
+  signatures: VerifiedSignature[];
+}
