@@ -1,0 +1,177 @@
+import fc from 'fast-check';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { checkAnswer, checkAnswers, FIELD_TYPES, fieldDefSchema, formPages } from '.';
+
+const field = (type, rest = {}) =>
+  fieldDefSchema.parse({ key: 'k', label: 'Label', type, options: ['Sí', 'No'], ...rest });
+const check = (type, given, locale = 'en', rest = {}) => {
+  const result = checkAnswer(field(type, rest), given, locale);
+  return result?.code ?? result;
+};
+const seeded = { seed: 7, numRuns: 300 };
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('numbers', () => {
+  test.each([
+    ['1,5', 'es', 1.5],
+    ['1.5', 'es', 1.5],
+    ['1,5', 'en', 1.5],
+    [' 12 ', 'en', 12],
+    [',5', 'es', 0.5],
+    ['1,250', 'en', 1250],
+    ['1.250', 'en', 1.25],
+    ['0,125', 'es', 0.125],
+    ['1,2500', 'es', 1.25],
+    ['1.234,56', 'es', 1234.56],
+    ['1,234.56', 'es', 1234.56],
+    ['1\u00a0234,5', 'es', 1234.5],
+    ['1.234.567', 'es', 1234567],
+    ['1,23,456', 'en', 123456],
+    ['−3', 'en', -3],
+    ['-0', 'en', 0],
+    [0, 'en', 0],
+    ['1.250', 'es', 'ambiguous_number'],
+    ['1,250', 'es-MX', 'ambiguous_number'],
+    ['1,2,3', 'en', 'not_number'],
+    ['12 kg', 'en', 'not_number'],
+    ['1e3', 'en', 'not_number'],
+    ['-', 'en', 'not_number'],
+    [true, 'en', 'not_number'],
+    [NaN, 'en', 'not_number'],
+    ['12345678901234567890', 'en', 'too_many_digits'],
+  ])('%j in %s is %j', (given, locale, expected) => {
+    expect(check('number', given, locale)).toBe(expected);
+  });
+
+  test('bounds include their ends', () => {
+    const results = [0, 1, 5, 6].map((given) => check('number', given, 'en', { min: 1, max: 5 }));
+    expect(results).toEqual(['too_small', 1, 5, 'too_big']);
+  });
+
+  test('an amount reads back from every locale’s own spelling', () => {
+    const locales = fc.constantFrom('en-US', 'en-IN', 'es-ES', 'es-MX', 'es-AR', 'fr', 'de-CH');
+    fc.assert(
+      fc.property(fc.integer(), locales, fc.constantFrom('en', 'es'), (cents, spelling, locale) => {
+        const typed = (cents / 100).toLocaleString(spelling, { minimumFractionDigits: 2 });
+        expect(check('number', typed, locale)).toBe(cents / 100);
+      }),
+      seeded,
+    );
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['2024-02-29', 'en', '2024-02-29'],
+    ['1990/4/3', 'es', '1990-04-03'],
+    ['03/04/1990', 'es', '1990-04-03'],
+    ['03/04/1990', 'en-US', '1990-03-04'],
+    ['3.4.1990', 'en-GB', '1990-04-03'],
+    ['25/12/1990', 'en', '1990-12-25'],
+    ['4/4/1990', 'en', '1990-04-04'],
+    ['April 3rd, 1990', 'en', '1990-04-03'],
+    ['3 de Abril de 1990', 'es', '1990-04-03'],
+    ['3-dic-1990', 'es', '1990-12-03'],
+    ['03/04/1990', 'en', 'ambiguous_date'],
+    ['2025-02-31', 'en', 'not_date'],
+    ['31 February 2024', 'en', 'not_date'],
+    ['2023-02-29', 'en', 'not_date'],
+    ['3/4/90', 'es', 'not_date'],
+    ['2024-13-01', 'en', 'not_date'],
+    ['2024-01-05T23:00:00Z', 'en', 'not_date'],
+  ])('%j in %s is %j', (given, locale, expected) => {
+    expect(check('date', given, locale)).toBe(expected);
+  });
+
+  test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Sao_Paulo'])(
+    'a birth date is the same day in %s',
+    (zone) => {
+      vi.stubEnv('TZ', zone);
+      expect(check('date', '1 January 1990')).toBe('1990-01-01');
+      expect(check('date', '2017-10-15')).toBe('2017-10-15');
+    },
+  );
+});
+
+describe('ID numbers', () => {
+  test.each(['00123456', '00.123.456', '00-123–456', ' 00 123 456 '])(
+    '%j keeps its zeros',
+    (given) => {
+      expect(check('idnumber', given, 'en', { pattern: '\\d{8}' })).toBe('00123456');
+    },
+  );
+
+  test('a pattern that asks for dashes gets them', () => {
+    const pattern = '^\\d{3}-\\d{2}-[A-Z]$';
+    expect(check('idnumber', '012 34 x', 'en', { pattern })).toBe('012-34-X');
+  });
+
+  test('a JSON number and stray signs are refused', () => {
+    expect([123, '12#3', '--'].map((given) => check('idnumber', given))).toEqual([
+      'not_text',
+      'not_id',
+      'not_id',
+    ]);
+  });
+});
+
+describe('patterns', () => {
+  test('the whole answer must match', () => {
+    expect(check('text', 'ab12x', 'en', { pattern: '[a-z]+\\d+' })).toBe('pattern');
+  });
+
+  test.each(['(a+)+', '(a|aa)*b', '(.*a){30}'])('%s cannot hang', (pattern) => {
+    expect(check('text', `${'a'.repeat(900)}!`, 'en', { pattern })).toBe('pattern');
+  });
+
+  test.each(['(', '(a)\\1', '(?=a)a', '(a?){1000}(b?){1000}'])(
+    '%s cannot be published',
+    (pattern) => {
+      expect(() => field('text', { pattern })).toThrow(/pattern cannot be used/);
+    },
+  );
+});
+
+describe('a form', () => {
+  test('names each field at fault, in the reader’s language, and drops what was not asked', () => {
+    const fields = [
+      field('text', { key: 'constructor', label: 'Nombre', required: true }),
+      field('text', { key: 'blank', label: 'Apellido', required: true }),
+      field('choice', { key: 'pick' }),
+      field('text', { key: 'optional' }),
+    ];
+    const { answers, problems } = checkAnswers(
+      fields,
+      { blank: ' \t', pick: 'si', extra: 1 },
+      'es',
+    );
+    expect(answers).toEqual({ pick: 'Sí' });
+    expect(Object.values(problems).map(({ message }) => message)).toEqual([
+      'Nombre: esta respuesta es obligatoria.',
+      'Apellido: esta respuesta es obligatoria.',
+    ]);
+  });
+
+  test('what the app accepts, the server accepts unchanged in any locale', () => {
+    const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d.,/ -]{1,11}$/));
+    fc.assert(
+      fc.property(fc.constantFrom(...FIELD_TYPES), typed, (type, given) => {
+        const first = checkAnswers([field(type)], { k: given }, 'en').answers;
+        expect(checkAnswers([field(type)], first, 'es')).toEqual({ answers: first, problems: {} });
+      }),
+      { ...seeded, numRuns: 2000 },
+    );
+  });
+
+  test('pages follow sections and split long ones evenly', () => {
+    const many = (count, section) =>
+      Array.from({ length: count }, () => field('text', { section }));
+    const pages = formPages([...many(6), ...many(7, 'Home')]);
+    expect(pages.map(({ title, fields }) => [title, fields.length])).toEqual([
+      [undefined, 3],
+      [undefined, 3],
+      ['Home', 7],
+    ]);
+  });
+});

@@ -1,0 +1,50 @@
+import type { Language } from '../language';
+
+const en = {
+  required: 'an answer is required.',
+  not_text: 'this must be text.',
+  not_number: 'enter a number, such as 12 or 1.5.',
+  ambiguous_number:
+    'the separator could mark thousands or decimals. Leave it out for thousands (1250), or add a zero for decimals (1.2500).',
+  too_many_digits: 'this number has too many digits.',
+  not_date: 'enter a date that exists, with a four-digit year.',
+  ambiguous_date:
+    'the day and month could be either way round. Spell the month, as in 3 April 1990.',
+  not_option: 'choose one of the options.',
+  not_id: 'use only letters and digits, with any dots, dashes or spaces.',
+  pattern: 'this is not in the format that the agency asks for.',
+  too_small: 'enter {limit} or more.',
+  too_big: 'enter {limit} or less.',
+  too_short: 'enter at least {limit} characters.',
+  too_long: 'enter at most {limit} characters.',
+};
+
+export type ProblemCode = keyof typeof en;
+
+const es: typeof en = {
+  required: 'esta respuesta es obligatoria.',
+  not_text: 'debe ser un texto.',
+  not_number: 'escriba un número, como 12 o 1,5.',
+  ambiguous_number:
+    'el separador puede indicar miles o decimales. Quítelo si son miles (1250) o añada un cero si son decimales (1,2500).',
+  too_many_digits: 'este número tiene demasiadas cifras.',
+  not_date: 'escriba una fecha que exista, con el año de cuatro cifras.',
+  ambiguous_date: 'no se distingue el día del mes. Escriba el mes con letras, como 3 abril 1990.',
+  not_option: 'elija una de las opciones.',
+  not_id: 'use solo letras y cifras, con los puntos, guiones o espacios que lleve.',
+  pattern: 'no tiene el formato que pide el organismo.',
+  too_small: 'escriba {limit} o más.',
+  too_big: 'escriba {limit} o menos.',
+  too_short: 'escriba al menos {limit} caracteres.',
+  too_long: 'escriba como máximo {limit} caracteres.',
+};
+
+export interface Fault {
+  code: ProblemCode;
+  limit?: number;
+}
+
+/** A sentence that names the field and says how to mend the answer. */
+export function describeFault(label: string, { code, limit }: Fault, language: Language): string {
+  return `${label}: ${{ en, es }[language][code].replace('{limit}', String(limit))}`;
+}

@@ -1,0 +1,61 @@
+import { fold, languageOf } from '../language';
+
+const MONTH_NAMES = [
+  ['january', 'enero'],
+  ['february', 'febrero'],
+  ['march', 'marzo'],
+  ['april', 'abril'],
+  ['may', 'mayo'],
+  ['june', 'junio'],
+  ['july', 'julio'],
+  ['august', 'agosto'],
+  ['september', 'septiembre', 'setiembre'],
+  ['october', 'octubre'],
+  ['november', 'noviembre'],
+  ['december', 'diciembre'],
+];
+
+/** 1 to 12 for an English or Spanish month's name or abbreviation, otherwise null. */
+export function monthNumber(word: string): number | null {
+  const start = fold(word);
+  const index = MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(start)));
+  return start.length >= 3 && index >= 0 ? index + 1 : null;
+}
+
+/** `YYYY-MM-DD` if the day exists. Calendar dates have no time zone. */
+export function calendarDate(year: number, month: number, day: number): string | null {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists && year >= 1000 && year <= 9999 ? date.toISOString().slice(0, 10) : null;
+}
+
+/** How a locale writes `03/04`; null where both orders are in use or the country is unknown. */
+export function dateOrder(locale: string): 'day-first' | 'month-first' | null {
+  if (languageOf(locale) === 'es') return 'day-first';
+  if (/-(US|PH)$/i.test(locale)) return 'month-first';
+  return /^en(-CA)?$/i.test(locale) ? null : 'day-first';
+}
+
+/** Every date that typed text can mean: none, one, or two when it is ambiguous. */
+export function readDate(typed: string, locale: string): string[] {
+  const text = fold(typed.normalize('NFKC'));
+  const words = (text.match(/[a-z]+/g) ?? []).filter(
+    (word) => !/^(del?|of|st|nd|rd|th|o)$/.test(word),
+  );
+  const [a = 0, b = 0, c = 0, ...extra] = (text.match(/\d+/g) ?? []).map(Number);
+  const existing = (...dates: (string | null)[]) => [
+    ...new Set(dates.flatMap((date) => date ?? [])),
+  ];
+  if (extra.length > 0 || words.length > 1) return [];
+
+  if (words[0]) {
+    const month = monthNumber(words[0]);
+    return month && !c ? existing(calendarDate(b, month, a), calendarDate(a, month, b)) : [];
+  }
+  if (a > 31) return existing(calendarDate(a, b, c));
+
+  const readings = existing(calendarDate(c, b, a), calendarDate(c, a, b));
+  const order = dateOrder(locale);
+  if (!order) return readings;
+  return order === 'day-first' ? readings.slice(0, 1) : readings.slice(-1);
+}
