@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+export const COMPARATORS = ['<', '<=', '>', '>='] as const;
+export type Comparator = (typeof COMPARATORS)[number];
+
+/** What was sampled, when a heading says so and the test's own name does not. */
+export const SPECIMENS = ['blood', 'urine', 'saliva', 'stool', 'csf', 'other'] as const;
+export type Specimen = (typeof SPECIMENS)[number];
+
+/** Above any count a lab prints (red cells a litre are 5e12), and safe to convert and draw. */
+const LARGEST_RESULT = 1e15;
+const EARLIEST_DATE = '1900-01-01';
+
+const orNull = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
+const result = z.number().min(-LARGEST_RESULT).max(LARGEST_RESULT);
+const line = (max: number) => z.string().trim().max(max);
+const optionalLine = (max: number) =>
+  line(max)
+    .nullish()
+    .transform((text) => text ?? '');
+const comparator = z
+  .enum([...COMPARATORS, '≤', '≥'])
+  .transform((sign) => (sign === '≤' ? '<=' : sign === '≥' ? '>=' : sign));
+
+/** One result as printed: a number in `value`, or words such as "Negative" in `text`. */
+export const studyValueInputSchema = z
+  .object({
+    name: line(200).min(1),
+    value: orNull(result),
+    text: orNull(line(200)),
+    comparator: orNull(comparator),
+    unit: optionalLine(40),
+    refLow: orNull(result),
+    refHigh: orNull(result),
+    specimen: orNull(z.enum(SPECIMENS)),
+  })
+  .refine(({ value, text }) => value !== null || Boolean(text), {
+    path: ['value'],
+    message: 'Give a number in value, or the result in words in text.',
+  })
+  .refine(({ refLow, refHigh }) => refLow === null || refHigh === null || refLow <= refHigh, {
+    path: ['refHigh'],
+    message: 'The range ends below its start.',
+  });
+export type StudyValueInput = z.input<typeof studyValueInputSchema>;
+
+const fileKeys = z.array(z.string().max(100)).max(LIMITS.studyPages);
+const studyContentSchema = z.object({
+  date: z.iso.date().refine((date) => date >= EARLIEST_DATE, 'The date is before 1900.'),
+  lab: optionalLine(200),
+  values: z.array(studyValueInputSchema).min(1).max(LIMITS.studyValues),
+});
+
+/** The client makes the id, so a retry returns the first result. */
+export const studyInputSchema = studyContentSchema.extend({
+  id: z.uuid(),
+  fileKeys: fileKeys.default([]),
+});
+export type StudyInput = z.input<typeof studyInputSchema>;
+
+export const studyCorrectionSchema = studyContentSchema.extend({
+  /** Left out, the study keeps its files. */
+  fileKeys: fileKeys.optional(),
+  /** The revision that was edited. If another phone has corrected it since, the save is refused. */
+  revision: z.number().int().optional(),
+});
+export type StudyCorrection = z.input<typeof studyCorrectionSchema>;
+
+export const studyValueSchema = z.object({
+  name: z.string(),
+  value: z.number().nullable(),
+  text: z.string().nullable(),
+  comparator: z.enum(COMPARATORS).nullable(),
+  unit: z.string(),
+  refLow: z.number().nullable(),
+  refHigh: z.number().nullable(),
+  specimen: z.enum(SPECIMENS).nullable(),
+});
+export type StudyValue = z.infer<typeof studyValueSchema>;
+
+export const studySchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  date: z.string(),
+  lab: z.string(),
+  /** The first of `fileKeys`. */
+  fileKey: z.string().nullable(),
+  fileKeys: z.array(z.string()),
+  values: z.array(studyValueSchema),
+  /** Starts at 1 and grows with each correction, so a reading can tell that it is outdated. */
+  revision: z.number(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Study = z.infer<typeof studySchema>;
+
+export const studySummarySchema = studySchema.pick({ id: true, date: true, lab: true }).extend({
+  valueCount: z.number(),
+  outOfRange: z.number(),
+});
+export type StudySummary = z.infer<typeof studySummarySchema>;
