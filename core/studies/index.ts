@@ -1,2 +1,3 @@
 export * from './flag';
 export * from './study';
+export * from './panels';

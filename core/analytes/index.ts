@@ -1,0 +1,8 @@
+export type { Analyte } from './analyte';
+export { convert, convertMeasure, MAIN_FAMILY, type Measure, measureOf } from './convert';
+export { identify, isKnownTest, type PrintedTest } from './identify';
+export { type Doubt, questionValue } from './plausible';
+export { specimenOf } from './specimen';
+export { suggestTests } from './suggest';
+export { analyteByKey, type AnalyteKey, ANALYTES } from './table';
+export { recogniseUnit, type Unit } from './units';

@@ -1,0 +1,74 @@
+import { fold } from '../language';
+import { recogniseUnit } from './units';
+import { CONNECTORS, formsOf, NEUTRAL_WORDS, SHORTEST_FULL_WORD, SYNONYMS } from './words';
+
+/** From each printed form to the words it can stand for. */
+export type Lexicon = Map<string, string[]>;
+
+const LONGEST_FORM = 30;
+const MOST_READINGS = 48;
+const SIGNS: Record<string, string> = {
+  '%': 'percent',
+  '#': 'absolute',
+  α: 'alpha',
+  β: 'beta',
+  ß: 'beta',
+  γ: 'gamma',
+};
+
+export function buildLexicon(tableWords: string[]): Lexicon {
+  const lexicon: Lexicon = new Map();
+  const ownWords = new Set([...tableWords, ...NEUTRAL_WORDS, ...CONNECTORS, '/']);
+  for (const group of [...SYNONYMS, ...[...ownWords].map((word) => [word])]) {
+    const [meaning = ''] = group;
+    for (const form of group.flatMap(formsOf)) {
+      const meanings = lexicon.get(form) ?? [];
+      if (!meanings.includes(meaning)) lexicon.set(form, [...meanings, meaning]);
+    }
+  }
+  return lexicon;
+}
+
+function printedWords(name: string): string[] {
+  const withoutUnit = name.replace(/[([]([^()[\]]*\/[^()[\]]*)[)\]]/g, (whole, inside: string) =>
+    recogniseUnit(inside) ? ' ' : whole,
+  );
+  return fold(withoutUnit.normalize('NFKC'))
+    .replace(/[%#αβßγ]/g, (sign) => ` ${SIGNS[sign]} `)
+    .split(/[\s.,;:*†_'’"()[\]+·•\u00ad\u200b‐-―-]+/)
+    .filter(Boolean);
+}
+
+/**
+ * Every way to read a whole name as known words; none if any part of it is unknown. Spaces are
+ * ignored, because OCR drops them and labs disagree on them ("HbA1c", "Hb A1C", "V.C.M.").
+ */
+export function readingsOf(name: string, lexicon: Lexicon): string[][] {
+  const words = printedWords(name);
+  const text = words.join('');
+  const loneLetterEnds = new Set<number>();
+  let position = 0;
+  for (const word of words) {
+    position += word.length;
+    if (/^[a-z]$/.test(word)) loneLetterEnds.add(position);
+  }
+
+  const from: string[][][] = [];
+  from[text.length] = [[]];
+  for (let start = text.length - 1; start >= 0; start--) {
+    const readings: string[][] = [];
+    for (let end = Math.min(text.length, start + LONGEST_FORM); end > start; end--) {
+      const tails = from[end] ?? [];
+      // "Protein S" and "Hemoglobin A" are not a plural and a Spanish word.
+      const swallowsLetter = end - start > SHORTEST_FULL_WORD && loneLetterEnds.has(end);
+      if (tails.length === 0 || swallowsLetter) continue;
+      for (const meaning of lexicon.get(text.slice(start, end)) ?? []) {
+        if (!CONNECTORS.has(meaning)) readings.push(...tails.map((tail) => [meaning, ...tail]));
+        // Only where no longer word fits: "indirect" is not "in direct".
+        else if (start > 0 && end < text.length && readings.length === 0) readings.push(...tails);
+      }
+    }
+    from[start] = readings.sort((a, b) => a.length - b.length).slice(0, MOST_READINGS);
+  }
+  return from[0] ?? [];
+}
