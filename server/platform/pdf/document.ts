@@ -1,0 +1,121 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import type { Weight } from './fonts';
+import { directionOf, splitIntoRuns, widthOfRuns, wrap, type Direction } from './runs';
+
+export type Document = PDFKit.PDFDocument;
+
+export interface TextStyle {
+  size?: number;
+  weight?: Weight;
+  color?: string;
+  /** By default the text fills the space between the margins. */
+  x?: number;
+  width?: number;
+  /** By default the side on which the paragraph's script starts. */
+  align?: 'left' | 'center' | 'right';
+  link?: string;
+}
+
+export const INK = { text: '#0F172A', muted: '#475569', rule: '#CBD5E1' };
+const MARGIN = 56;
+const BODY_SIZE = 11;
+const LINE_HEIGHT = 1.45;
+/** Indic scripts draw some letters out of order, so copied or spoken text needs the original. */
+const REORDERING_SCRIPTS = /[\u0900-\u0dff]/;
+
+/** An A4 document. Draw shapes with pdfkit, but all text with `writeText`, which picks fonts. */
+export function createDocument(about: { title: string; language: string; date?: Date }): Document {
+  return new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    pdfVersion: '1.7',
+    bufferPages: true,
+    displayTitle: true,
+    lang: about.language,
+    // An empty name keeps pdfkit from loading Helvetica, which it would not embed.
+    font: '',
+    info: { Title: about.title, CreationDate: about.date ?? new Date() },
+  });
+}
+
+function complete(doc: Document, style: TextStyle) {
+  const { size = BODY_SIZE, weight = 'regular', color = INK.text, x = MARGIN } = style;
+  return { ...style, size, weight, color, x, width: style.width ?? doc.page.width - MARGIN - x };
+}
+type FullStyle = ReturnType<typeof complete>;
+
+function linesOf(text: string, { weight, width, size }: FullStyle) {
+  return text.split(/\r\n|[\n\r\u2028\u2029]/).flatMap((paragraph) => {
+    const direction = directionOf(paragraph);
+    return wrap(paragraph, weight, width / size).map((line) => ({ line, direction }));
+  });
+}
+
+function drawLine(doc: Document, line: string, direction: Direction, style: FullStyle) {
+  const { size, align = direction === 'rtl' ? 'right' : 'left' } = style;
+  const runs = splitIntoRuns(line, style.weight, direction);
+  const widths = runs.map((run) => widthOfRuns([run]) * size);
+  const width = widths.reduce((sum, part) => sum + part, 0);
+  const top = doc.y;
+  let x = style.x + (style.width - width) * { left: 0, center: 0.5, right: 1 }[align];
+
+  if (style.link) doc.link(x, top, width, size * LINE_HEIGHT, style.link);
+  doc.fillColor(style.color);
+  runs.forEach(({ font, text }, index) => {
+    // pdfkit takes an open font, which its published types do not say.
+    doc.font(font as unknown as Buffer, size);
+    const reordered = REORDERING_SCRIPTS.test(text);
+    if (reordered) doc.markContent('Span', { actual: text });
+    // With `features`, pdfkit shapes the run whole instead of word by word.
+    doc.text(text, x, top + size * 1.1, { lineBreak: false, baseline: 'alphabetic', features: [] });
+    if (reordered) doc.endMarkedContent();
+    x += widths[index] ?? 0;
+  });
+  doc.x = MARGIN;
+  doc.y = top + size * LINE_HEIGHT;
+}
+
+/** Starts a new page unless `height` still fits on this one. */
+export function keepRoom(doc: Document, height: number): void {
+  if (doc.y + height > doc.page.maxY() && doc.y > MARGIN) doc.addPage();
+}
+
+export function heightOfText(doc: Document, text: string, style: TextStyle = {}): number {
+  const full = complete(doc, style);
+  return linesOf(text, full).length * full.size * LINE_HEIGHT;
+}
+
+/** Writes wrapped text from `doc.y` down, over as many pages as it takes. */
+export function writeText(doc: Document, text: string, style: TextStyle = {}): void {
+  const full = complete(doc, style);
+  for (const { line, direction } of linesOf(text, full)) {
+    keepRoom(doc, full.size * LINE_HEIGHT);
+    drawLine(doc, line, direction, full);
+  }
+}
+
+/** A hairline between the margins, with `gap` above and below it. */
+export function drawRule(doc: Document, gap = 6): void {
+  const y = doc.y + gap;
+  doc.moveTo(MARGIN, y).lineTo(doc.page.width - MARGIN, y);
+  doc.lineWidth(0.5).stroke(INK.rule);
+  doc.y = y + gap;
+}
+
+/** Ends the document. `footer` gives the one line at the foot of each page. */
+export function finishDocument(
+  doc: Document,
+  footer?: (page: number, pageCount: number) => string,
+): Promise<Buffer> {
+  const { count } = doc.bufferedPageRange();
+  for (let index = 0; footer && index < count; index++) {
+    doc.switchToPage(index);
+    doc.y = doc.page.height - MARGIN + 18;
+    const line = footer(index + 1, count);
+    const style = complete(doc, { size: 8, color: INK.muted, align: 'center' });
+    drawLine(doc, line, directionOf(line), style);
+  }
+  doc.end();
+  return buffer(doc);
+}

@@ -1,0 +1,114 @@
+import bidiFactory from 'bidi-js';
+import type { Font } from 'fontkit';
+import { LineBreaker } from 'linebreak';
+import { fontFor, mainFont, type Weight } from './fonts';
+
+export type Direction = 'ltr' | 'rtl';
+
+/** Text for one font. `font.layout(text)` gives its glyphs from left to right. */
+export interface TextRun {
+  font: Font;
+  text: string;
+}
+
+const bidi = bidiFactory();
+const segmenter = new Intl.Segmenter();
+const LATIN = /^[\x20-\x7e\xa0-\xac\xae-\u017f]*$/;
+const SEGMENTER_WINDOW = /[^]{1,500}[\p{M}\u200d]{0,30}/gu;
+
+/** In windows, because the segmenter's time grows with the square of a string's length. */
+function graphemesOf(text: string): string[] {
+  return (text.match(SEGMENTER_WINDOW) ?? []).flatMap((window) =>
+    Array.from(segmenter.segment(window), ({ segment }) => segment),
+  );
+}
+
+function standIn(character: string): string {
+  return `[U+${character.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`;
+}
+
+/** One line as it will be drawn: a character that no font has becomes its code, as in [U+1F600]. */
+export function drawable(line: string): string {
+  const text = line.normalize('NFC').replace(/[\t\n\v\f\r\u2028\u2029]/g, ' ');
+  if (LATIN.test(text)) return text;
+  const spell = (character: string) =>
+    fontFor(character, 'regular') && !/\p{Cc}/u.test(character) ? character : standIn(character);
+  return Array.from(text, spell).join('');
+}
+
+export function directionOf(paragraph: string): Direction {
+  if (LATIN.test(paragraph)) return 'ltr';
+  return bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level ? 'rtl' : 'ltr';
+}
+
+/** fontkit takes direction from the script, which is wrong for Arabic digits and for brackets. */
+function orient({ font, text }: TextRun, direction: Direction): TextRun {
+  if (font.layout(text).direction === direction) return { font, text };
+  const mirror = (part: string) => (direction === 'rtl' && bidi.getMirroredCharacter(part)) || part;
+  return { font, text: graphemesOf(text).reverse().map(mirror).join('') };
+}
+
+/** Splits one line by font and direction. The runs come in drawing order, from left to right. */
+export function splitIntoRuns(line: string, weight: Weight, direction?: Direction): TextRun[] {
+  const text = drawable(line);
+  if (LATIN.test(text)) return text ? [{ font: mainFont(weight), text }] : [];
+
+  const embedding = bidi.getEmbeddingLevels(text, direction);
+  const places: number[] = [];
+  bidi.getReorderedIndices(text, embedding).forEach((index, place) => (places[index] = place));
+
+  const runs: (TextRun & { level: number; indic: boolean; place: number })[] = [];
+  let next = 0;
+  // A letter and an accent that no one font has together are drawn from two fonts.
+  const parts = graphemesOf(text).flatMap((part) => (fontFor(part, weight) ? part : [...part]));
+  for (const part of parts) {
+    const index = next;
+    next += part.length;
+    if (/^\p{Default_Ignorable_Code_Point}+$/u.test(part)) continue;
+    const font = fontFor(part, weight) ?? mainFont(weight);
+    const level = embedding.levels[index] ?? 0;
+    // fontkit shapes a run by its first script, and Devanagari shares its font with Latin.
+    const indic = /\p{Script=Devanagari}/u.test(part);
+    const last = runs.at(-1);
+    if (last?.font === font && last.level === level && last.indic === indic) last.text += part;
+    else runs.push({ font, text: part, level, indic, place: places[index] ?? 0 });
+  }
+  return runs
+    .sort((a, b) => a.place - b.place)
+    .map((run) => orient(run, run.level % 2 ? 'rtl' : 'ltr'));
+}
+
+/** The width at font size 1. */
+export function widthOfRuns(runs: TextRun[]): number {
+  return runs.reduce(
+    (sum, { font, text }) => sum + font.layout(text).advanceWidth / font.unitsPerEm,
+    0,
+  );
+}
+
+/** Breaks a paragraph into lines of at most `width` at font size 1, inside a word if it must. */
+export function wrap(paragraph: string, weight: Weight, width: number): string[] {
+  const widths = new Map<string, number>();
+  function measure(text: string) {
+    const known = widths.get(text) ?? widthOfRuns(splitIntoRuns(text, weight));
+    widths.set(text, known);
+    return known;
+  }
+
+  const pieces = Array.from(new LineBreaker(drawable(paragraph))).flatMap(({ substring }) =>
+    measure(substring.trimEnd()) > width ? graphemesOf(substring) : substring,
+  );
+  const lines: string[] = [];
+  let line = '';
+  let used = 0;
+  for (const piece of pieces) {
+    const word = piece.trimEnd();
+    if (line && used + measure(word) > width) {
+      lines.push(line.trimEnd());
+      [line, used] = ['', 0];
+    }
+    line += piece;
+    used += measure(word) + measure(piece.slice(word.length));
+  }
+  return [...lines, line.trimEnd()];
+}
