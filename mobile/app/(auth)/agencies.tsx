@@ -1,0 +1,1 @@
+export { AgencyPickerScreen as default } from '@/features/agencies';

@@ -1,0 +1,5 @@
+export { COLUMN, Frame } from './Frame';
+export { KeyboardProvider } from './keyboard';
+export { lazyPart, lazyScreen } from './on-demand';
+export { Pending, type Loadable } from './Pending';
+export { ListScreen, Screen } from './Screen';

@@ -1,0 +1,44 @@
+import {
+  router,
+  useGlobalSearchParams,
+  useNavigation,
+  usePathname,
+  useSegments,
+  type Href,
+} from 'expo-router';
+
+/** Back, or to the start when the screen was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Opens Sign-in and returns to `next`. Health data needs the account on the directory's server. */
+export function goToSignIn(next: string, server?: 'directory'): void {
+  router.push({ pathname: '/sign-in', params: { next, ...(server && { server }) } });
+}
+
+/** This screen's address, with its query. */
+export function useHere(): string {
+  const path = usePathname();
+  const segments: string[] = useSegments();
+  const query = Object.entries(useGlobalSearchParams())
+    .filter(
+      ([name, value]) =>
+        typeof value === 'string' && name !== 'screen' && !segments.includes(`[${name}]`),
+    )
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
+  return query.length > 0 ? `${path}?${query.join('&')}` : path;
+}
+
+/** Leaves the agency picker and the account screens for `next`, and takes them out of the history. */
+export function useLeaveEntry(): (next?: string) => void {
+  const navigation = useNavigation();
+  return (next = '') => {
+    const entries =
+      navigation.getState()?.routes.filter(({ name }) => /^\(auth\)/.test(name)) ?? [];
+    if (entries.length > 1) router.dismiss(entries.length - 1);
+    // Only a path inside the app: a link must not lead from Sign-in to another site.
+    router.dismissTo(/^\/\w/.test(next) ? (next as Href) : '/catalog');
+  };
+}

@@ -1,0 +1,108 @@
+import type { Ref } from 'react';
+import { View } from 'react-native';
+import { FieldFrame, type FieldText } from './FieldFrame';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps<Value extends string> extends FieldText {
+  options: { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Reaches the first option, for moving focus to it. */
+  ref?: Ref<View>;
+}
+
+/** Pick one of a few. */
+export function Choice<Value extends string>({
+  options,
+  value,
+  onChange,
+  ref,
+  ...text
+}: ChoiceProps<Value>) {
+  return (
+    <FieldFrame {...text}>
+      <View role="radiogroup" aria-label={text.label} className="gap-2">
+        {options.map((option, index) => {
+          const checked = option.value === value;
+          const look = checked ? 'border-brand bg-brand-soft' : 'border-line bg-card';
+          return (
+            <Touchable
+              key={option.value}
+              ref={index === 0 ? ref : undefined}
+              role="radio"
+              aria-checked={checked}
+              onPress={() => onChange(option.value)}
+              className={`flex-row items-center gap-3 rounded-field border px-3 py-2.5 ${look}`}
+            >
+              <Icon
+                name={checked ? 'radio-button-checked' : 'radio-button-unchecked'}
+                color={checked ? 'brand' : 'outline'}
+              />
+              <Text className="flex-1">{option.label}</Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  hint?: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  disabled?: boolean;
+}
+
+export function Checkbox({ label, hint, checked, onChange, disabled }: CheckboxProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      className="flex-row gap-3 py-2.5"
+    >
+      <Icon
+        name={checked ? 'check-box' : 'check-box-outline-blank'}
+        size={24}
+        color={checked ? 'brand' : 'outline'}
+      />
+      <Labelled label={label} hint={hint} />
+    </Touchable>
+  );
+}
+
+/** A setting that is on or off. The whole row is the target. */
+export function Toggle({ label, hint, checked, onChange, disabled }: CheckboxProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      className="flex-row items-center gap-3"
+    >
+      <Labelled label={label} hint={hint} />
+      <View className={`w-12 rounded-full p-1 ${checked ? 'items-end bg-brand' : 'bg-outline'}`}>
+        <View className="h-5 w-5 rounded-full bg-card" />
+      </View>
+    </Touchable>
+  );
+}
+
+function Labelled({ label, hint }: { label: string; hint?: string }) {
+  return (
+    <View className="flex-1">
+      <Text weight="semibold">{label}</Text>
+      {!!hint && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { View } from 'react-native';
+import { SOFT_BACKGROUND, useColors, type ColorName, type Tone } from '@/theme';
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+}
+
+/** Decoration only: what an icon means is always also said in text or in a label. */
+export function Icon({ name, size = 22, color = 'muted' }: Props & { color?: ColorName }) {
+  const colors = useColors();
+  return (
+    <View aria-hidden className="glyph" style={{ width: size, height: size }}>
+      <MaterialIcons name={name} size={size} color={colors[color]} />
+    </View>
+  );
+}
+
+export function IconCircle({ name, size = 44, tone = 'brand' }: Props & { tone?: Tone }) {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${SOFT_BACKGROUND[tone]}`}
+      style={{ width: size, height: size }}
+    >
+      <Icon name={name} size={size / 2} color={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card, CardFooter, Divider } from './Card';
+export { Chip } from './Chip';
+export { Checkbox, Choice, Toggle } from './Choice';
+export { EmptyState } from './EmptyState';
+export { FormField } from './FormField';
+export { Icon, IconCircle, type IconName } from './Icon';
+export { ErrorNotice, Notice } from './Notice';
+export { Picture } from './Picture';
+export { ProgressBar } from './ProgressBar';
+export { Fact, Row } from './Row';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { Text, type TextTone } from './Text';
+export { SearchBox, TextField, type TextFieldProps } from './TextField';
+export { Touchable } from './Touchable';

@@ -1,0 +1,47 @@
+import { passwordChangeSchema } from '@govproc/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ConfirmSheet, FormField, Notice, Row } from '@/components/ui';
+import { useCommonText } from '@/i18n';
+import { useAccountFields } from './fields';
+import { useChangePassword } from './queries';
+import { useText } from './text';
+
+export function ChangePassword() {
+  const t = useText();
+  const common = useCommonText();
+  const fields = useAccountFields();
+  const change = useChangePassword();
+  const [open, setOpen] = useState(false);
+  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(passwordChangeSchema) });
+
+  function close() {
+    setOpen(false);
+    reset();
+  }
+
+  return (
+    <>
+      <Row icon="lock" title={t('changePassword')} onPress={() => setOpen(true)} />
+      {change.isSuccess && <Notice tone="success" text={t('passwordChanged')} />}
+      <ConfirmSheet
+        open={open}
+        onClose={close}
+        title={t('changePassword')}
+        confirmLabel={common('save')}
+        onConfirm={handleSubmit((passwords) => change.mutate(passwords, { onSuccess: close }))}
+        busy={change.isPending}
+        error={change.error}
+      >
+        <FormField
+          control={control}
+          name="password"
+          {...fields.password}
+          label={t('currentPassword')}
+        />
+        <FormField control={control} name="newPassword" {...fields.newPassword} />
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { User } from '@govproc/core/accounts';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { goToSignIn } from '@/components/navigation';
+import { Button, Card, EmptyState, Row, Text } from '@/components/ui';
+import { useCommonText, useFormat } from '@/i18n';
+import { useAgency, useUser } from '@/state/session';
+import { useLargeText } from '@/theme';
+import { ChangePassword } from './ChangePassword';
+import { PersonalData } from './PersonalData';
+import { Preferences } from './Preferences';
+import { SignOut } from './SignOut';
+import { useText } from './text';
+
+function Identity({ user }: { user: User }) {
+  const t = useText();
+  const format = useFormat();
+  const large = useLargeText();
+  const initials = user.fullName
+    .split(/\s+/, 2)
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase();
+  return (
+    <Card className="flex-row items-center">
+      {!large && (
+        <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-brand">
+          <Text variant="title" tone="on-brand">
+            {initials}
+          </Text>
+        </View>
+      )}
+      <View className="flex-1">
+        <Text variant="section">{user.fullName}</Text>
+        <Text variant="small" tone="muted">
+          {t('memberSince', { date: format.date(user.createdAt) })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function ProfileScreen() {
+  const t = useText();
+  const common = useCommonText();
+  const user = useUser();
+  const agency = useAgency();
+  return (
+    <Screen title={t('profile')}>
+      {user ? (
+        <>
+          <Identity user={user} />
+          <PersonalData user={user} />
+        </>
+      ) : (
+        <EmptyState
+          icon="person"
+          title={t('guest')}
+          message={t('guestHint')}
+          action={{ label: common('signIn'), onPress: () => goToSignIn('/profile') }}
+        />
+      )}
+      <Card title={t('agency')} icon="account-balance">
+        <Row title={agency.name} hint={agency.region} />
+        <Button
+          small
+          variant="soft"
+          icon="swap-horiz"
+          label={t('switchAgency')}
+          onPress={() => router.push('/agencies')}
+        />
+      </Card>
+      <Preferences />
+      <Card title={t('security')} icon="shield">
+        {user && <ChangePassword />}
+        <Row
+          icon="verified"
+          title={t('verify')}
+          hint={t('verifyHint')}
+          onPress={() => router.push('/verify')}
+        />
+      </Card>
+      <SignOut />
+    </Screen>
+  );
+}

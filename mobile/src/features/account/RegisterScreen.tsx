@@ -1,0 +1,33 @@
+import { registrationSchema } from '@govproc/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Screen } from '@/components/layout';
+import { Button, ErrorNotice, FormField } from '@/components/ui';
+import { useAccountFields } from './fields';
+import { useEnter } from './queries';
+import { useText } from './text';
+
+export function RegisterScreen() {
+  const t = useText();
+  const fields = useAccountFields();
+  const register = useEnter('/auth/register');
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(registrationSchema) });
+  const submit = handleSubmit((values) => register.mutate(values));
+  return (
+    <Screen plain title={t('register')} subtitle={t('registerHint')}>
+      <FormField control={control} name="fullName" {...fields.fullName} />
+      <FormField control={control} name="nationalId" {...fields.nationalId} />
+      <FormField control={control} name="phone" {...fields.phone} />
+      <FormField control={control} name="email" {...fields.email} />
+      <FormField
+        control={control}
+        name="password"
+        {...fields.newPassword}
+        label={t('password')}
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={register.error} />
+      <Button className="mt-2" label={t('register')} busy={register.isPending} onPress={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export { useAccountFields } from './fields';
+export { ProfileScreen } from './ProfileScreen';
+export { RegisterScreen } from './RegisterScreen';
+export { ResetPasswordScreen } from './ResetPasswordScreen';
+export { SignInScreen } from './SignInScreen';

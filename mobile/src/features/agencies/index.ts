@@ -1,0 +1,2 @@
+export { AgencyPickerScreen } from './AgencyPickerScreen';
+export { activateAgency, AgencyRefresher, useAgencies } from './queries';

@@ -1,0 +1,28 @@
+import { Redirect } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useHere } from '@/components/navigation';
+import { useApi, useDirectoryApi } from '@/state/api';
+import { useSession } from '@/state/session';
+
+// These open with no agency chosen and nobody signed in.
+const OPEN_ROUTES = /^(\(auth\)\/agencies|procedure\/|verify|\+not-found)/;
+const ACCOUNT_ROUTES = /^\(auth\)/;
+
+function Detour({ pathname }: { pathname: '/agencies' | '/sign-in' }) {
+  const next = useHere();
+  return <Redirect href={{ pathname, params: next === '/' ? {} : { next } }} />;
+}
+
+/** Sends a newcomer to the agency picker and to Sign-in, and brings them back afterwards. */
+export function Gate({ route, children }: { route: string; children: ReactNode }) {
+  const agency = useSession((session) => session.agency);
+  const visit = useSession(({ visits }) => agency && visits[agency.apiBase]);
+  const scopes = [useApi().scope, useDirectoryApi().scope];
+
+  if (OPEN_ROUTES.test(route)) return children;
+  if (!agency) return <Detour pathname="/agencies" />;
+  if (ACCOUNT_ROUTES.test(route)) return children;
+  if (!visit?.user && !visit?.asGuest) return <Detour pathname="/sign-in" />;
+  // Nothing that a screen holds in memory carries over to another person or agency.
+  return <Fragment key={scopes.join()}>{children}</Fragment>;
+}

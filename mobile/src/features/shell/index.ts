@@ -1,0 +1,3 @@
+export { AppRoot } from './AppRoot';
+export { NotFoundScreen } from './NotFoundScreen';
+export { TabsLayout } from './TabsLayout';

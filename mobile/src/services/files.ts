@@ -1,0 +1,102 @@
+import type { DocRequirement } from '@govproc/core/catalog';
+import { LIMITS, MB } from '@govproc/core/limits';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { filetypemime } from 'magic-bytes.js';
+import { AppError, PermissionError } from './errors';
+import { keepFile, peekFile, releaseFile, type LocalFile } from './file-store';
+import { formatNames } from './file-types';
+import { compressPhoto, photoTypeFor } from './photos';
+
+/** What a picker returned: not yet checked, and still in the system's cache. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
+export type FileRules = Pick<DocRequirement, 'mimeTypes' | 'maxMB'>;
+
+const PDF = 'application/pdf';
+
+function pickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'photo.jpg' }));
+}
+
+/** Like the other pickers, resolves to no files when the person backs out. */
+export async function takePhoto(): Promise<PickedFile[]> {
+  const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new PermissionError('camera_denied', !canAskAgain);
+  return pickedPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+}
+
+/** The photo that was being taken when Android ended the app to free memory. */
+export async function recoverPhoto(): Promise<PickedFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? pickedPhotos(result) : [];
+}
+
+/** The system's photo picker, which needs no permission. */
+export async function choosePhotos(multiple = true): Promise<PickedFile[]> {
+  return pickedPhotos(
+    await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: multiple,
+    }),
+  );
+}
+
+export async function chooseFiles(mimeTypes: string[], multiple = true): Promise<PickedFile[]> {
+  // Any photo will do where one kind is accepted, since it is converted.
+  const type = photoTypeFor(mimeTypes) ? [...mimeTypes, 'image/*'] : mimeTypes;
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
+  return assets ?? [];
+}
+
+function typeOfContent(head: Uint8Array): string {
+  const [mime = 'application/octet-stream'] = filetypemime(head);
+  // PDF readers accept a header anywhere in the first kilobyte.
+  return !mime.startsWith('image/') && String.fromCharCode(...head).includes('%PDF-') ? PDF : mime;
+}
+
+export const wrongType = (name: string, { mimeTypes }: FileRules) =>
+  new AppError('file_wrong_type', { name, formats: formatNames(mimeTypes) });
+
+/**
+ * Judges a picked file by its content, compresses it if it is a photo, and keeps a copy. The copy
+ * lasts until `removeFile`, or until a start-up at which no stored record mentions its id.
+ */
+export async function acceptFile(picked: PickedFile, rules: FileRules): Promise<LocalFile> {
+  let { uri, name } = picked;
+  const tooLarge = new AppError('file_too_large', { name, limit: rules.maxMB });
+  try {
+    const { sizeBytes: pickedBytes, head } = await peekFile(uri, 1024);
+    if (pickedBytes === 0) throw new AppError('empty_file');
+    if (pickedBytes > LIMITS.uploadMB * MB) throw tooLarge;
+
+    let mime = typeOfContent(head);
+    const photoType = mime.startsWith('image/') && photoTypeFor(rules.mimeTypes, mime);
+    if (photoType) {
+      uri = await compressPhoto(uri, photoType).catch(() => {
+        throw pickedBytes > rules.maxMB * MB ? tooLarge : new AppError('damaged_file');
+      });
+      if (photoType !== mime)
+        name = `${name.replace(/\.\w+$/, '')}.${formatNames([photoType]).toLowerCase()}`;
+      mime = photoType;
+    }
+
+    const { sizeBytes } = await peekFile(uri, 1);
+    if (sizeBytes > rules.maxMB * MB) throw tooLarge;
+    // Other types, such as office documents, cannot be told by their first bytes: the server judges.
+    const canJudge = rules.mimeTypes.every((type) => type === PDF || type.startsWith('image/'));
+    if (canJudge && !rules.mimeTypes.includes(mime)) throw wrongType(name, rules);
+
+    const id = randomUUID();
+    await keepFile(id, uri).catch(() => {
+      throw new AppError('storage_full');
+    });
+    return { id, name, mime, sizeBytes };
+  } finally {
+    for (const temporary of new Set([picked.uri, uri])) releaseFile(temporary);
+  }
+}

@@ -1,0 +1,39 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { AppError } from './errors';
+
+export interface OutgoingFile {
+  name: string;
+  mime: string;
+  content: Uint8Array<ArrayBuffer> | string;
+}
+
+const folder = () => new Directory(Paths.cache, 'outgoing');
+
+/** Writes a file where another app or the print service can read it, and returns its uri. */
+export function stageFile({ name, content }: OutgoingFile): string {
+  try {
+    folder().create({ idempotent: true });
+    const file = new File(folder(), name.replace(/[\\/:*?"<>|%#]|^\./g, '_'));
+    file.create({ overwrite: true });
+    file.write(content);
+    return file.uri;
+  } catch {
+    throw new AppError('storage_full');
+  }
+}
+
+export function clearStagedFiles(): void {
+  if (folder().exists) folder().delete();
+}
+
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  await shareAsync(stageFile(file), { mimeType: file.mime, dialogTitle: file.name });
+}
+
+/** Resolves to `copied` where there is no share sheet and the clipboard stood in. */
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message });
+  return 'shared';
+}

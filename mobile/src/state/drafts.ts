@@ -1,0 +1,84 @@
+import type { CaseLocation } from '@govproc/core/cases';
+import type { Api } from '@/services/api';
+import { removeFile, type LocalFile } from '@/services/file-store';
+import {
+  clearStored,
+  readStored,
+  store,
+  UNSENT,
+  useStored,
+  useStoredUnder,
+} from '@/services/storage';
+import type { StorageKey } from '@/services/storage-key';
+import { useApi } from './api';
+
+/** A file in a document slot. It has a `fileKey` once it is uploaded. */
+export interface SlotFile extends LocalFile {
+  docKey: string;
+  fileKey?: string;
+}
+
+/** A stored record that document slots can work on. */
+export interface WithFiles {
+  files: SlotFile[];
+  /** Where the photo being taken belongs, in case the system ends the app meanwhile. */
+  awaitedPhoto?: { docKey: string; replaces?: string };
+}
+
+export interface Draft extends WithFiles {
+  /** Made with the draft, so that sending it twice files one case. */
+  caseId: string;
+  procedureId: string;
+  procedureName: string;
+  /** What the procedure asked for when the citizen last saw it. */
+  asked: string[];
+  /** As typed. */
+  answers: Record<string, string>;
+  location?: CaseLocation;
+  /** The content of the case at the moment it was signed. */
+  signedContent?: string;
+  stepId?: string;
+  savedAt: string;
+}
+
+export const draftsKey = (api: Api): StorageKey => [...api.scope, UNSENT, 'drafts'];
+export const draftKey = (api: Api, procedureId: string) => [...draftsKey(api), procedureId];
+
+/** This person's drafts at the active agency, newest first. */
+export function useDrafts(): Draft[] {
+  const drafts = useStoredUnder<Draft>(draftsKey(useApi()));
+  return [...drafts].sort((a, b) => b.savedAt.localeCompare(a.savedAt));
+}
+
+export function useDraft(procedureId: string): Draft | undefined {
+  return useStored<Draft>(draftKey(useApi(), procedureId));
+}
+
+/** Removes a record along with its files. */
+export async function discardDraft(key: StorageKey): Promise<void> {
+  const files = readStored<WithFiles>(key)?.files ?? [];
+  await clearStored(key);
+  await Promise.all(files.map(({ id }) => removeFile(id)));
+}
+
+/**
+ * Moves a guest's draft to the account that they signed in to from it. Answers that only the
+ * account's own earlier draft had are kept, and so are its files for other documents.
+ */
+export async function adoptGuestDraft(guest: Api, account: Api, procedureId: string) {
+  const draft = readStored<Draft>(draftKey(guest, procedureId));
+  if (!draft) return;
+  const earlier = readStored<Draft>(draftKey(account, procedureId));
+  const typed = Object.entries(draft.answers).filter(([, answer]) => answer !== '');
+  const filled = new Set(draft.files.map(({ docKey }) => docKey));
+  await store(draftKey(account, procedureId), {
+    ...draft,
+    answers: { ...earlier?.answers, ...Object.fromEntries(typed) },
+    files: [
+      // The uploads are the guest's, so the account uploads again from the phone's copies.
+      ...draft.files.map(({ fileKey, ...file }) => file),
+      ...(earlier?.files.filter(({ docKey }) => !filled.has(docKey)) ?? []),
+    ],
+  } satisfies Draft);
+  await clearStored(draftKey(guest, procedureId));
+}

@@ -1,0 +1,19 @@
+import { PublicSans_400Regular } from '@expo-google-fonts/public-sans/400Regular';
+import { PublicSans_600SemiBold } from '@expo-google-fonts/public-sans/600SemiBold';
+import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold';
+import { PublicSans_800ExtraBold } from '@expo-google-fonts/public-sans/800ExtraBold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFontScale } from './font-scale';
+
+export const FONTS = {
+  'PublicSans-Regular': PublicSans_400Regular,
+  'PublicSans-SemiBold': PublicSans_600SemiBold,
+  'PublicSans-Bold': PublicSans_700Bold,
+  'PublicSans-ExtraBold': PublicSans_800ExtraBold,
+  ...MaterialIcons.font,
+};
+
+/** True when text is so large that things side by side should stack instead. */
+export function useLargeText(): boolean {
+  return useFontScale() >= 1.3;
+}

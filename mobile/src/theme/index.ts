@@ -1,0 +1,11 @@
+export {
+  SHADOWS,
+  SOFT_BACKGROUND,
+  type ColorName,
+  type Colors,
+  type Scheme,
+  type Tone,
+} from './colors';
+export { useFontScale } from './font-scale';
+export { FONTS, useLargeText } from './fonts';
+export { ThemeProvider, useColors, useScheme } from './ThemeProvider';
