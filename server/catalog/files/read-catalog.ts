@@ -1,0 +1,139 @@
+import { isUtf8 } from 'node:buffer';
+import { createReadStream } from 'node:fs';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import type { ProcedureContent } from '@govproc/core/catalog';
+import { LIMITS, MB } from '@govproc/core/limits';
+import { assignIds } from './assign-ids';
+import { chooseSheets, type SheetOptions } from './choose-sheets';
+import type { ColumnName } from './column-names';
+import { readCsv } from './csv';
+import { TOO_LARGE, TOO_MANY_PROCEDURES } from './limits';
+import { CatalogFileError, errorAt, quote, warningAt, type Problem } from './problem';
+import { readJson } from './read-json';
+import { readTable, type Entry, type TableOptions } from './read-table';
+import type { Property, Table } from './table';
+
+export type ReadOptions = SheetOptions & TableOptions;
+
+export interface CatalogFile {
+  /** Those that could be read. They are the whole file only if no problem is an error. */
+  procedures: ProcedureContent[];
+  problems: Problem[];
+  /** Undefined where the file has no place for them, as in a spreadsheet. */
+  synonyms?: string[][];
+  entries: Entry[];
+  /** What the file decides. An import leaves a procedure's other properties as they are. */
+  properties: Set<Property>;
+  /** What each header was read as. */
+  columns: Map<string, ColumnName>;
+}
+
+interface Source {
+  tables: Table[];
+  exactProperties?: Property[];
+  synonyms?: string[][];
+}
+
+export const isError = ({ severity }: Problem) => severity === 'error';
+
+async function open(bytes: Buffer, options: ReadOptions, problems: Problem[]): Promise<Source> {
+  if (bytes.length > LIMITS.catalogMB * MB) throw new CatalogFileError(TOO_LARGE);
+  if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') {
+    const { readXlsx } = await import('./read-xlsx');
+    return { tables: chooseSheets(await readXlsx(bytes, options), options, problems) };
+  }
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  if (text.includes('\0') || /^\s*(?:%PDF|<[!?a-z])/i.test(text)) {
+    throw new CatalogFileError(
+      'The file is not JSON, CSV or XLSX. If it is an XLS workbook or has a password, save it as plain XLSX',
+    );
+  }
+  if (!/^\s*(?:\{|\[(?!\p{L}[^\]]*\]\s*[,;\t])|\/[/*])/u.test(text))
+    return { tables: [readCsv(text, options)] };
+  const { table, ...rest } = readJson(text, options);
+  return { tables: [table], ...rest };
+}
+
+function checkWhole(entries: Entry[], problems: Problem[]) {
+  if (entries.length > LIMITS.catalogProcedures) throw new CatalogFileError(TOO_MANY_PROCEDURES);
+  if (entries.length === 0 && !problems.some(isError))
+    throw new CatalogFileError('The file has no procedures');
+  const size = entries.reduce(
+    (sum, { procedure }) => sum + Buffer.byteLength(JSON.stringify(procedure)),
+    0,
+  );
+  if (size > LIMITS.catalogMB * MB) throw new CatalogFileError(TOO_LARGE);
+
+  const ids = new Set(entries.map(({ procedure }) => procedure.id));
+  for (const { procedure, place } of entries) {
+    const links = {
+      relatedIds: procedure.relatedIds ?? [],
+      requiredDocs: procedure.requiredDocs.flatMap(({ issuedBy }) => issuedBy ?? []),
+    };
+    for (const [column, targets] of Object.entries(links)) {
+      const lost = targets.find((id) => !ids.has(id));
+      if (lost)
+        problems.push(
+          warningAt({ ...place, column }, `Links to ${quote(lost)}, which is no procedure's id`),
+        );
+    }
+  }
+  const modeless = entries.filter(({ hasMode }) => !hasMode).length;
+  if (modeless > 0) {
+    problems.unshift(
+      warningAt(
+        {},
+        `No mode is stated for ${modeless} of the procedures. New ones are listed as in person; choose otherwise with --mode`,
+      ),
+    );
+  }
+}
+
+const unreadable = (problem: Problem): CatalogFile => ({
+  procedures: [],
+  problems: [problem],
+  entries: [],
+  properties: new Set(),
+  columns: new Map(),
+});
+
+/** Reads a JSON, CSV or XLSX catalog, told apart by content. Its faults come back as problems. */
+export async function readCatalog(bytes: Buffer, options: ReadOptions): Promise<CatalogFile> {
+  const problems: Problem[] = [];
+  try {
+    const { tables, exactProperties = [], synonyms } = await open(bytes, options, problems);
+    const read = tables
+      .filter(({ rows }) => rows.length > 0)
+      .map((table) => readTable(table, options, problems));
+    const entries = assignIds(
+      read.flatMap((table) => table.entries),
+      problems,
+    );
+    checkWhole(entries, problems);
+    return {
+      procedures: entries.map(({ procedure }) => procedure),
+      problems,
+      synonyms,
+      entries,
+      properties: new Set([...exactProperties, ...read.flatMap((table) => table.properties)]),
+      columns: new Map(read.flatMap((table) => table.columns)),
+    };
+  } catch (error) {
+    if (!(error instanceof CatalogFileError)) throw error;
+    return unreadable(errorAt(error.place, error.message));
+  }
+}
+
+export async function readCatalogFile(path: string, options: ReadOptions): Promise<CatalogFile> {
+  let chunks: Buffer[];
+  try {
+    // One byte past the limit is enough to refuse a file of any size.
+    chunks = await createReadStream(path, {
+      end: LIMITS.catalogMB * MB,
+      highWaterMark: MB,
+    }).toArray();
+  } catch (error) {
+    return unreadable(errorAt({}, `The file cannot be opened (${(error as Error).message})`));
+  }
+  return readCatalog(Buffer.concat(chunks), options);
+}

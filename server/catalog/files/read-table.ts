@@ -1,0 +1,161 @@
+import { procedureSchema, type Mode, type ProcedureContent } from '@govproc/core/catalog';
+import { LIMITS } from '@govproc/core/limits';
+import { dateLocale } from '../cells/date';
+import { unitIn } from '../cells/duration';
+import { readCurrency, thousandsMark } from '../cells/fee';
+import { COLUMN_NAMES, type ColumnName } from './column-names';
+import { headerWords, mapHeaders, type HeaderOptions, type Mapping } from './headers';
+import { isRecord } from './json-text';
+import { TOO_MANY_PROCEDURES } from './limits';
+import { CatalogFileError, errorAt, quote, warningAt, type Place, type Problem } from './problem';
+import { procedureRows } from './procedure-rows';
+import { jsonIn, RowReader, type Layout } from './row-reader';
+import { isBlank, type Property, type Row, type Table, type Values } from './table';
+import { TOPICS, type Topic } from './topics';
+
+export interface TableOptions extends HeaderOptions {
+  /** For rows that state none. */
+  mode?: Mode;
+}
+
+export interface Entry {
+  procedure: ProcedureContent;
+  /** Where its id is, or else its name. */
+  place: Place;
+  /** False where the file gave none and one was filled in. */
+  hasId: boolean;
+  hasMode: boolean;
+}
+
+/** Promises the least: nobody is told that they need not come to the office. */
+const DEFAULT_MODE: Mode = 'in_person';
+
+/** Reads a topic's cells. JSON in the catalog's own shape is taken as it is. */
+export function readTopic(topic: Topic, row: RowReader): Values {
+  const [column] = topic.columns;
+  const json = jsonIn(row.raw(column));
+  if (
+    isRecord(json) &&
+    Object.keys(json).every((key) => topic.properties.some((own) => own === key))
+  )
+    return json;
+  const declares = column === 'requiredDocs' || column === 'fields';
+  return declares && Array.isArray(json) && json.every(isRecord)
+    ? { [column]: json }
+    : topic.read(row);
+}
+
+function checkHeaders(table: Table, mapping: Mapping, options: HeaderOptions, problems: Problem[]) {
+  const { sheet, headerRow: row, headers, rows } = table;
+  const found = `The headers are ${headers.filter(Boolean).slice(0, 40).map(quote).join(', ') || 'missing'}`;
+  for (const column of COLUMN_NAMES) {
+    const chosen = options.columns?.[column];
+    if (chosen && !mapping.has(column)) {
+      throw new CatalogFileError(`No column is headed ${quote(chosen)}. ${found}`, { sheet, row });
+    }
+  }
+  if (!mapping.has('name') && headers.length > 0 && !rows.some(({ exact }) => exact?.name)) {
+    throw new CatalogFileError(
+      `No column holds the procedure's name. ${found}. Choose one with --column name=HEADER`,
+      { sheet, row },
+    );
+  }
+  const read = [...mapping.values()].flat();
+  headers.forEach((header, at) => {
+    if (read.includes(at) || rows.every(({ cells }) => isBlank(cells[at]))) return;
+    const place = { sheet, row, column: header || `number ${at + 1}` };
+    const twin = read.find((other) => headers[other] === header);
+    problems.push(
+      twin !== undefined && rows.some(({ cells }) => cells[at] !== cells[twin])
+        ? errorAt(place, 'Two columns that differ have this header. Rename one')
+        : warningAt(place, 'This column is not read. To use it, name it with --column'),
+    );
+  });
+}
+
+function layoutOf(headers: string[], mapping: Mapping, rows: Row[], locale: string): Layout {
+  const at = (column: ColumnName) => mapping.get(column)?.[0] ?? headers.length;
+  const texts = (column: ColumnName) =>
+    rows.map(({ cells }) => cells[at(column)]).filter((cell) => typeof cell === 'string');
+  const [, ...feeWords] = (headers[at('fee')] ?? '').split(/[\s_()[\],]+|(?<=[a-z])(?=[A-Z])/);
+  return {
+    headers,
+    mapping,
+    thousands: thousandsMark(texts('fee'), locale),
+    dateLocale: dateLocale(texts('updatedOn'), locale),
+    currency: readCurrency(feeWords.findLast(Boolean) ?? ''),
+    durationUnit: unitIn(headerWords(headers[at('duration')] ?? '')),
+  };
+}
+
+function readRow(
+  row: Row,
+  sheet: string | undefined,
+  layout: Layout,
+  topics: Topic[],
+  mode: Mode | undefined,
+  problems: Problem[],
+): Entry | undefined {
+  const placeOf = (column: ColumnName, property: string = column) => ({
+    sheet,
+    row: row.number,
+    column: layout.headers[layout.mapping.get(column)?.[0] ?? layout.headers.length] ?? property,
+  });
+  const reader = new RowReader(row.cells, layout);
+  const values: Values = {};
+  for (const topic of topics) {
+    try {
+      const read = readTopic(topic, reader);
+      for (const property of topic.properties) {
+        if (read[property] !== undefined) values[property] = read[property];
+      }
+    } catch (error) {
+      problems.push(errorAt(placeOf(topic.columns[0]), (error as Error).message));
+    }
+  }
+  Object.assign(values, row.exact);
+  for (const { column, message } of reader.warnings)
+    problems.push(warningAt(placeOf(column), message));
+
+  const hasId = values.id !== undefined;
+  const hasMode = (values.mode ?? mode) !== undefined;
+  // The stand-in id is replaced once every row's name is known.
+  const result = procedureSchema.safeParse({ id: '-', mode: mode ?? DEFAULT_MODE, ...values });
+  if (result.success)
+    return { procedure: result.data, place: placeOf(hasId ? 'id' : 'name'), hasId, hasMode };
+
+  for (const { path, message } of result.error.issues) {
+    const property = String(path[0]);
+    const topic = TOPICS.find(({ properties }) => properties.some((own) => own === property));
+    const within = path
+      .slice(1)
+      .map((step) => (typeof step === 'number' ? `item ${step + 1}` : String(step)));
+    const fault =
+      property === 'name' && !values.name
+        ? 'The procedure has no name'
+        : [within.join(', '), message].filter(Boolean).join(': ');
+    problems.push(errorAt(placeOf(topic?.columns[0] ?? 'name', property), fault));
+  }
+}
+
+/** Reads a table's procedures, and tells which of their properties the table decides. */
+export function readTable(table: Table, options: TableOptions, problems: Problem[]) {
+  const { headers, sheet } = table;
+  const mapping = mapHeaders(headers, options);
+  checkHeaders(table, mapping, options, problems);
+  const rows = table.headerRow ? procedureRows(table, mapping, problems) : table.rows;
+  if (rows.length > LIMITS.catalogProcedures) throw new CatalogFileError(TOO_MANY_PROCEDURES);
+
+  const layout = layoutOf(headers, mapping, rows, options.locale);
+  const topics = TOPICS.filter(({ columns }) => columns.some((column) => mapping.has(column)));
+  const properties: Property[] = topics.flatMap((topic) => topic.properties);
+  return {
+    entries: rows.flatMap(
+      (row) => readRow(row, sheet, layout, topics, options.mode, problems) ?? [],
+    ),
+    properties,
+    columns: [...mapping].flatMap(([column, positions]) =>
+      positions.map((at) => [headers[at] ?? '', column] as const),
+    ),
+  };
+}

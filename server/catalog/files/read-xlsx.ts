@@ -1,0 +1,72 @@
+import { MB } from '@govproc/core/limits';
+import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
+import { tableOf, type HeaderOptions } from './headers';
+import { FILE_LIMITS } from './limits';
+import { joinLongCells } from './long-cells';
+import { CatalogFileError } from './problem';
+import type { Cell, Table } from './table';
+
+const isXml = ({ name }: UnzipFileInfo) => /\.(?:xml|rels)$/.test(name);
+
+/** fflate never unpacks past the size that an entry declares, so the declared sizes bound memory. */
+function checkUnpackedSize(bytes: Uint8Array) {
+  let total = 0;
+  unzipSync(bytes, {
+    filter(entry) {
+      if (entry.size > entry.originalSize * 1.1 + 1024)
+        throw new Error('an entry has a false size');
+      if (isXml(entry)) total += entry.originalSize;
+      return false;
+    },
+  });
+  if (total > FILE_LIMITS.unpackedMB * MB) {
+    throw new CatalogFileError(`The workbook unpacks to more than ${FILE_LIMITS.unpackedMB} MB`);
+  }
+}
+
+/** The reader fills in every cell up to the farthest one, however few of them hold anything. */
+function cellsSpanned(part: Uint8Array): number {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
+  let [rows, columns] = [0, 1];
+  const places =
+    /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,500}\s)?r\s*=\s*["']([A-Z]*)([^"'<>]*)["'][^<>]*>/g;
+  for (const [tag, letters = '', row] of xml.matchAll(places)) {
+    rows = Math.max(rows, Number(row));
+    if (tag.endsWith('/>')) continue;
+    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+    columns = Math.max(columns, column);
+  }
+  return rows <= FILE_LIMITS.rows && columns <= FILE_LIMITS.columns ? rows * columns : Infinity;
+}
+
+function cellOf(value: unknown): Cell {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return typeof value === 'number' ? value : String(value ?? '');
+}
+
+/** One table for each sheet. */
+export async function readXlsx(bytes: Uint8Array, options: HeaderOptions): Promise<Table[]> {
+  try {
+    checkUnpackedSize(bytes);
+    const parts = unzipSync(bytes, { filter: isXml });
+    if (!parts['xl/workbook.xml']) throw new Error('it holds no Excel workbook');
+    const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
+    if (cells > FILE_LIMITS.cells) {
+      throw new CatalogFileError(
+        `The workbook spans more than ${FILE_LIMITS.cells} cells or ${FILE_LIMITS.columns} columns. Delete what lies far below or to the right of the table`,
+      );
+    }
+    // Packed again without compression, so that it is inflated only once.
+    const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]), { trim: false });
+    return sheets.map(({ sheet, data }) => ({
+      sheet,
+      ...tableOf(joinLongCells(data.map((cells) => cells.map(cellOf))), options),
+    }));
+  } catch (error) {
+    if (error instanceof CatalogFileError) throw error;
+    throw new CatalogFileError(
+      `The file cannot be read as XLSX (${(error as Error).message}). Save it again as XLSX or CSV`,
+    );
+  }
+}

@@ -1,0 +1,27 @@
+import type { ProcedureContent } from '@govproc/core/catalog';
+
+/** A number stays one, since as text its decimal point could be taken for a thousands mark. */
+export type Cell = string | number;
+export type Property = keyof ProcedureContent;
+/** What a row says of a procedure, before the schema has checked it. */
+export type Values = Partial<Record<Property, unknown>>;
+
+export interface Row {
+  number: number;
+  cells: Cell[];
+  /** The values of a JSON record that already have the catalog's own shape. */
+  exact?: Values;
+}
+
+export interface Table {
+  sheet?: string;
+  headerRow?: number;
+  headers: string[];
+  rows: Row[];
+}
+
+export const isBlank = (cell: Cell | undefined) => String(cell ?? '').trim() === '';
+
+/** For values that came out of the schema, which puts keys in one order. */
+export const sameValue = (a: unknown, b: unknown) =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);

@@ -1,0 +1,83 @@
+import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
+import type { Language } from '@govproc/core/language';
+import { writeCsv } from './csv';
+import { titleOf } from './headers';
+import { EXPORT_FORMAT } from './read-json';
+import { readTopic } from './read-table';
+import { RowReader, type Layout } from './row-reader';
+import { sameValue } from './table';
+import { TOPICS, type Topic } from './topics';
+
+export const FORMATS = ['json', 'csv', 'xlsx'] as const;
+export type Format = (typeof FORMATS)[number];
+
+export interface CatalogContent {
+  items: ProcedureContent[];
+  synonyms: string[][];
+}
+
+/** What UTF-8 or a workbook's XML would lose or alter. */
+const FRAGILE = /[\p{Cs}\p{Noncharacter_Code_Point}\x7f-\x9f\ufffd]|_(?=x[\da-f]{4}_)/giu;
+
+const escaped = (text: string) =>
+  text.replace(/[^]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+const columnsOf = (topic: Topic) => topic.columns.slice(0, topic.written ?? 1);
+
+/** Writes a topic as people do where that reads back the same, and as JSON where it does not. */
+function cellWriter(topic: Topic, language: Language) {
+  const columns = columnsOf(topic);
+  const layout: Layout = {
+    headers: [],
+    mapping: new Map(columns.map((column, at) => [column, [at]])),
+    // With both marks allowed, any amount that a locale could read otherwise fails to read back.
+    thousands: '.,',
+    dateLocale: language,
+  };
+
+  function readsBack(cells: string[], procedure: ProcedureContent): boolean {
+    if (cells.some((cell) => cell.search(FRAGILE) >= 0)) return false;
+    try {
+      const values = readTopic(topic, new RowReader(cells, layout));
+      return topic.properties.every((property) => {
+        const { success, data } = procedureSchema.shape[property].safeParse(values[property]);
+        return success && sameValue(data, procedure[property]);
+      });
+    } catch {
+      return false;
+    }
+  }
+
+  return (procedure: ProcedureContent) => {
+    const padded = (cells: (string | undefined)[]) => columns.map((_, at) => cells[at] ?? '');
+    const plain = padded(topic.write(procedure, language));
+    if (readsBack(plain, procedure)) return plain;
+    const exact = Object.fromEntries(
+      topic.properties.map((property) => [property, procedure[property]]),
+    );
+    return padded([JSON.stringify(exact).replace(FRAGILE, escaped)]);
+  };
+}
+
+/** A file that imports back as the same procedures. Only JSON has a place for the synonyms. */
+export async function writeCatalog(
+  catalog: CatalogContent,
+  format: Format,
+  language: Language,
+): Promise<Buffer> {
+  if (format === 'json') {
+    // One procedure a line compares well, and keeps the largest catalog within the file limit.
+    const items = catalog.items.map((item) => JSON.stringify(item)).join(',\n');
+    return Buffer.from(
+      `{"format":"${EXPORT_FORMAT}","synonyms":${JSON.stringify(catalog.synonyms)},"items":[\n${items}\n]}\n`,
+    );
+  }
+  const writers = TOPICS.map((topic) => cellWriter(topic, language));
+  const grid = [
+    TOPICS.flatMap(columnsOf).map((column) => titleOf(column, language)),
+    ...catalog.items.map((procedure) => writers.flatMap((write) => write(procedure))),
+  ];
+  if (format === 'csv') return Buffer.from(writeCsv(grid));
+  const { writeXlsx } = await import('./write-xlsx');
+  return writeXlsx(grid);
+}
