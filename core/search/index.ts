@@ -1,0 +1,3 @@
+export type { Segment } from './highlight';
+export { buildSearch, createSearch } from './search';
+export type { Search, SearchOptions, SearchResult } from './search';

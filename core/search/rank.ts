@@ -1,0 +1,107 @@
+import type { CatalogIndex } from './catalog-index';
+import type { Family } from './dictionary';
+import type { Match } from './match';
+
+/** Results scoring under this share of the best one are noise. */
+const NOISE = 0.22;
+/** So many of the best get the slower comparison of whole titles. */
+const FINALISTS = 40;
+/** A fit this good counts as a full mention: a sure word in a short description reaches it. */
+const MENTION = 0.36;
+
+interface Scored {
+  position: number;
+  score: number;
+}
+
+function scoreAll(size: number, matches: Match[]): Scored[] {
+  const total = matches.reduce((sum, { weight }) => sum + weight, 0);
+  const scores = new Float32Array(size);
+  const mentioned = new Float32Array(size);
+  for (const { fits, weight } of matches) {
+    const share = weight / total;
+    for (let position = 0; position < size; position++) {
+      const fit = fits[position]!;
+      if (fit === 0) continue;
+      scores[position]! += share * fit;
+      mentioned[position]! += fit < MENTION ? (share * fit) / MENTION : share;
+    }
+  }
+  let best = 0;
+  for (let position = 0; position < size; position++) {
+    // Mentioning every word beats having some of them in the name.
+    const score = (scores[position]! *= 0.4 + 0.6 * mentioned[position]!);
+    if (score > best) best = score;
+  }
+  const scored: Scored[] = [];
+  for (let position = 0; position < size; position++) {
+    if (scores[position]! > best * NOISE) scored.push({ position, score: scores[position]! });
+  }
+  return scored;
+}
+
+/** From 0 to about 1: how much of a title was asked for, and whether in the same order. */
+function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked>, pairs: number) {
+  let [whole, covered, inOrder] = [0, 0, 0];
+  let previous: Asked | undefined;
+  for (const family of title) {
+    const isLight = index.grammar.lightWords.has(family.terms[0]!.word);
+    const weight = index.rarity(family.procedures) * (isLight ? 0.3 : 1);
+    const here = asked.get(family);
+    whole += weight;
+    covered += weight * (here?.trust ?? 0);
+    if (here && previous && here.order === previous.order + 1) inOrder++;
+    previous = here;
+  }
+  return 0.75 * (covered / (whole || 1)) + 0.25 * Math.min(1, inOrder / (pairs || 1));
+}
+
+export interface Asked {
+  /** Which word of the query the family answers. */
+  order: number;
+  trust: number;
+}
+
+export function askedFamilies(matches: Match[]): Map<Family, Asked> {
+  const asked = new Map<Family, Asked>();
+  matches.forEach(({ families }, order) =>
+    families.forEach((trust, family) => {
+      if (trust > (asked.get(family)?.trust ?? 0)) asked.set(family, { order, trust });
+    }),
+  );
+  return asked;
+}
+
+/** The positions of the matching procedures, best first. */
+export function rank(index: CatalogIndex, matches: Match[]): number[] {
+  const nameLength = ({ position }: Scored) => index.titles[position]![0]!.length;
+  const byScore = (a: Scored, b: Scored) => b.score - a.score;
+  const scored = scoreAll(index.size, matches);
+  // Among near equals the shortest names go to the final, since they are the likeliest to win it.
+  for (const entry of scored) entry.score *= 1 + 0.4 / (2 + nameLength(entry));
+  scored.sort(byScore);
+
+  const asked = askedFamilies(matches);
+  const finalists = scored.splice(0, FINALISTS);
+  for (const entry of finalists) {
+    let best = 0;
+    index.titles[entry.position]!.forEach((title, at) => {
+      const value = likeness(index, title, asked, matches.length - 1);
+      best = Math.max(best, at === 0 ? value : value * 0.8);
+    });
+    entry.score *= 1 + 0.6 * best;
+  }
+  return [...finalists.sort(byScore), ...scored].map(({ position }) => position);
+}
+
+/** A result answers the query when it mentions this share of what was asked, by weight. */
+const ANSWERED = 0.66;
+
+export function answers(matches: Match[], position: number): boolean {
+  let [total, mentioned] = [0, 0];
+  for (const { fits, weight } of matches) {
+    total += weight;
+    mentioned += weight * Math.min(1, fits[position]! / 0.55);
+  }
+  return mentioned >= total * ANSWERED;
+}

@@ -1,0 +1,1 @@
+export const PLACE_AND_TRADE_WORDS = '';

@@ -1,0 +1,69 @@
+import type { Dictionary, Term } from './dictionary';
+import { hasDigit } from './tokens';
+
+/** A term that a typed word may stand for, and how sure that is (0 to 1). */
+export interface Guess {
+  term: Term;
+  trust: number;
+}
+
+const MOST_COMPLETIONS = 24;
+const byUse = (a: Term, b: Term) => b.procedures.length - a.procedures.length;
+const guesses = (terms: Term[], trust: number) => terms.map((term) => ({ term, trust }));
+
+/** The word itself and its other forms. */
+export function formsOf(dictionary: Dictionary, word: string): Guess[] {
+  const own = dictionary.find(word);
+  const family = dictionary.findFamily(word);
+  if (!family) return [];
+  // Short stems join words that have nothing in common: casa, caso and casar.
+  const kin = family.stem.length > 3 ? 0.88 : 0.7;
+  return family.terms.map((term) => ({ term, trust: term === own ? 1 : kin }));
+}
+
+/** Words of the same root that the stemmer keeps apart: register and registration. */
+export function relativesOf(dictionary: Dictionary, word: string): Guess[] {
+  const stem = dictionary.find(word)?.family.stem ?? dictionary.stem(word);
+  if (stem.length < 5 || hasDigit(word)) return [];
+  const root = stem.slice(0, Math.max(5, stem.length - 3));
+  const relatives = [...dictionary.startingWith(root)].filter(({ family: { stem: other } }) =>
+    other.length > stem.length
+      ? other.startsWith(stem) && other.length - stem.length <= 3
+      : other !== stem && stem.startsWith(other) && other.length >= root.length,
+  );
+  return guesses(relatives, 0.55);
+}
+
+/** The most used words that begin this way. */
+export function completionsOf(dictionary: Dictionary, start: string, trust: number): Guess[] {
+  return guesses([...dictionary.startingWith(start)].sort(byUse).slice(0, MOST_COMPLETIONS), trust);
+}
+
+function withNeighboursSwapped(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+  );
+}
+
+/** What a word that nobody uses may be a slip for. Numbers are never corrected: 131 is not 130. */
+export function correctionsOf(dictionary: Dictionary, word: string): Guess[] {
+  if (word.length < 3 || hasDigit(word)) return [];
+  const swaps = withNeighboursSwapped(word);
+  const swapped = swaps.flatMap((swap) => dictionary.find(swap) ?? []);
+  if (word.length === 3) return guesses(swapped, 0.5);
+
+  const found = guesses([...swapped, ...dictionary.soundingLike(word)], 0.9);
+  for (const { spelling, term } of dictionary.near(word, 1)) {
+    // A short word with one letter changed, or any with another first letter, is usually another word.
+    const doubtful = spelling[0] !== word[0] || (word.length < 6 && spelling.length <= word.length);
+    found.push({ term, trust: doubtful ? 0.5 : 0.85 });
+  }
+  if (word.length < 6 || found.some(({ trust }) => trust > 0.5)) return found;
+
+  for (const { spelling, term } of dictionary.near(word, 2)) {
+    if (spelling[0] === word[0]) found.push({ term, trust: word.length > 7 ? 0.7 : 0.5 });
+  }
+  const swappedSounds = swaps.flatMap((swap) => dictionary.soundingLike(swap));
+  return [...found, ...guesses(swappedSounds, 0.6)];
+}
