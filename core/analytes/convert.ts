@@ -9,6 +9,10 @@ interface UnitFit {
   rule: { factor: number; offset: number } | null;
 }
 
+/** A unit a thousand times off marks another test: albumin in mg/L was measured in urine. */
+const FARTHEST = 2.9;
+const SAME_SIZE_EVERYWHERE = ['mass/volume', 'activity/volume'];
+
 /** How a printed unit measures a test, or null if labs do not report the test that way. */
 export function unitFor(analyte: Analyte, text: string): UnitFit | null {
   let best: UnitFit | null = null;
@@ -18,6 +22,7 @@ export function unitFor(analyte: Analyte, text: string): UnitFit | null {
       if (unit.dimension !== listed?.dimension) continue;
       const size = listed.scale / unit.scale;
       const distance = Math.abs(Math.log10(size));
+      if (distance > FARTHEST && SAME_SIZE_EVERYWHERE.includes(unit.dimension)) continue;
       if (best && best.distance <= distance) continue;
       const pair = typeof equivalence === 'number' ? ([equivalence, 0] as const) : equivalence;
       best = { unit, distance, rule: pair && { factor: pair[0] * size, offset: pair[1] * size } };

@@ -100,10 +100,18 @@ function findTests(name: string, heading: Specimen): Analyte[] {
   return [...new Set(found)].map(({ analyte }) => analyte);
 }
 
+/** Many labs put the specimen first, as a code: "S-Glucose", "Sr. Creatinine", "U-Albumin". */
+function findPrefixedTests(name: string, heading: Specimen): Analyte[] {
+  const found = findTests(name, heading);
+  const [prefix, urine] = /^(?:(u|uri)|f?[spb]|sr|srm|pla|san)[\s.‐-―-]+/i.exec(name) ?? [];
+  if (found.length > 0 || !prefix) return found;
+  return findTests(name.slice(prefix.length), urine ? 'urine' : 'blood');
+}
+
 const foundBySpecimen = remembered((): Partial<Record<Specimen, Analyte[]>> => ({}));
 
 function testsNamed(name: string, specimen: Specimen): Analyte[] {
-  return (foundBySpecimen(name)[specimen] ??= findTests(name, specimen));
+  return (foundBySpecimen(name)[specimen] ??= findPrefixedTests(name, specimen));
 }
 
 /** Whether a piece of text is the name of a test in the table, in blood or in urine. */

@@ -31,11 +31,11 @@ export function buildLexicon(tableWords: string[]): Lexicon {
 
 function printedWords(name: string): string[] {
   const withoutUnit = name.replace(/[([]([^()[\]]*\/[^()[\]]*)[)\]]/g, (whole, inside: string) =>
-    recogniseUnit(inside) ? ' ' : whole,
+    recogniseUnit(inside) || /\/vol(ume)?$/i.test(inside) ? ' ' : whole,
   );
   return fold(withoutUnit.normalize('NFKC'))
     .replace(/[%#αβßγ]/g, (sign) => ` ${SIGNS[sign]} `)
-    .split(/[\s.,;:*†_'’"()[\]+·•\u00ad\u200b‐-―-]+/)
+    .split(/[\s.,;:*^†_'’"()[\]+·•\u00ad\u200b‐-―-]+/)
     .filter(Boolean);
 }
 

@@ -24,12 +24,12 @@ export const SYNONYMS = `
   neutrophil neut neu neutro; lymphocyte lymph lym linf linfo; monocyte mono monos mon
   eosinophil eos eo; basophil baso basos bas; reticulocyte retic ret; immature inmaduro
   band bands banda cayado baston baciliforme abastonado stab; nucleated nucleado
-  cholesterol chol col colest colesterolemia; triglyceride trig trigs trigliceridemia triacylglycerol
+  cholesterol chol col colest cholestrol colesterolemia; triglyceride trig trigs trigliceridemia triacylglycerol
   apolipoprotein apo; bilirubin bilirrubina bili bil bilirrubinemia; albumin alb albuminemia
   protein prot proteinemia; globulin glob; alkaline alk alc; phosphatase phos
   dehydrogenase deshidrogenasa; aminotransferase transaminase; kinase quinasa kinasa
   phosphokinase fosfoquinasa fosfokinasa; transferase transpeptidase; gamma gama
-  oxaloacetic oxalacetic
+  oxaloacetic oxalacetic; rbc rbcs; wbc wbcs; inorganic inorg
   creatinine creat crea creatininemia; urea ureico uremia azoemia; estimated estimado est
   filtration filtrado filt; clearance depuracion aclaramiento; sodium natremia; potassium kalemia potasemia
   chloride cloro cloruro cloremia; calcium calcemia; magnesium magnesemia; ionized ionised ionizado ionic
@@ -60,6 +60,7 @@ export const NEUTRAL_WORDS = new Set(
   enzymatic colorimetric colorimetry kinetic photometry spectrophotometry espectrofotometria
   turbidimetry immunoturbidimetry nephelometry immunoassay chemiluminescence quimioluminiscencia
   electrical impedance impedancia hexokinase uricase urease biuret jaffe diazo
+  derived derivado sample muestra modified arsenazo ferrozine molybdate selective electrode gldh
   hplc clia eclia cmia elisa eia ria ise ifcc idms lcms lcmsms godpod godpap chodpap bcg uv
 `),
 );
@@ -88,7 +89,9 @@ export function formsOf(word: string): string[] {
   if (/\d/.test(word)) return [word];
   const spanish = SPANISH_SPELLING.reduce((text, [from, to]) => text.replace(from, to), word);
   const british = word.replace(/^hem/, 'haem').replace(/^estr/, 'oestr');
-  return [word, spanish, british].flatMap((form) =>
+  // OCR reads a capital I as l.
+  const misread = word.replace(/^(tri)?i/, '$1l');
+  return [word, spanish, british, misread].flatMap((form) =>
     ENDINGS.map((ending) => form.replace(/[aeo]$/, '') + ending),
   );
 }

@@ -1,3 +1,6 @@
 export * from './flag';
-export * from './study';
 export * from './panels';
+export * from './rounding';
+export * from './series';
+export * from './study';
+export * from './summary';

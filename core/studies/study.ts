@@ -88,6 +88,8 @@ export const studySchema = z.object({
   fileKey: z.string().nullable(),
   fileKeys: z.array(z.string()),
   values: z.array(studyValueSchema),
+  /** The series of each of `values`, in order; null for a result in words. */
+  seriesKeys: z.array(z.string().nullable()),
   /** Starts at 1 and grows with each correction, so a reading can tell that it is outdated. */
   revision: z.number(),
   createdAt: z.string(),

@@ -20,7 +20,7 @@ export const bloodCount = {
   red_cells: {
     names: ['Red blood cells', 'Eritrocitos'],
     loinc: '789-8',
-    spellings: 'erythrocyte | red cell | rbc | rbcs',
+    spellings: 'erythrocyte | red cell | rbc',
     units: { '10^6/µL': 1, '10^12/L': 1 },
     plausible: [0.8, 10],
   },

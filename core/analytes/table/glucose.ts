@@ -11,7 +11,6 @@ export const glucose = {
   },
   glucose_after_meal: {
     names: ['Glucose after a meal', 'Glucosa posprandial'],
-    loinc: '1521-4',
     spellings: 'glucose postprandial | glucose after meal | ppbs | ppbg',
     may: '2 hour 120 minute a',
     units: { 'mg/dL': 1, 'mmol/L': 0.05551 },
@@ -43,7 +42,7 @@ export const glucose = {
   hba1c: {
     names: ['Hemoglobin A1c', 'Hemoglobina glucosilada (HbA1c)'],
     loinc: '4548-4',
-    spellings: 'a1c | hemoglobin a1c | hemoglobin glycated | glycohemoglobin',
+    spellings: 'a1c | hemoglobin a1c | hemoglobin alc | hemoglobin glycated | glycohemoglobin',
     may: 'ngsp dcct percent fraction',
     units: { '%': 1, 'mmol/mol': [10.929, -23.497] },
     plausible: [2.5, 25],
@@ -79,7 +78,6 @@ export const glucose = {
   },
   homa_ir: {
     names: ['HOMA-IR index', 'Índice HOMA-IR'],
-    loinc: '47214-2',
     spellings: 'homa',
     may: 'ir index insulin resistance resistencia',
     units: { '': 1 },

@@ -4,7 +4,8 @@ export const heart = {
   creatine_kinase: {
     names: ['Creatine kinase (CK)', 'Creatina quinasa (CK)'],
     loinc: '2157-6',
-    spellings: 'ck | cpk | creatine kinase | creatine phosphokinase',
+    spellings:
+      'ck | cpk | creatine kinase | creatine phosphokinase | creatinine phosphokinase | creatinine kinase',
     may: 'nac',
     units: { 'U/L': 1, 'µkat/L': 1 / 60 },
     plausible: [3, 300000],
@@ -13,14 +14,14 @@ export const heart = {
     names: ['Creatine kinase MB', 'Creatina quinasa MB'],
     loinc: '13969-1',
     spellings: 'ck mb | cpk mb | creatine kinase mb | creatine phosphokinase mb',
-    may: 'fraction mass masa',
+    may: 'fraction isoenzyme mass masa',
     units: { 'ng/mL': 1, 'µg/L': 1, 'U/L': null },
     plausible: [0, 1000],
   },
   ldh: {
     names: ['Lactate dehydrogenase (LDH)', 'Lactato deshidrogenasa (LDH)'],
     loinc: '2532-0',
-    spellings: 'ldh | dhl | lactate dehydrogenase | lactic dehydrogenase',
+    spellings: 'ldh | ld | dhl | lactate dehydrogenase | lactic dehydrogenase',
     units: { 'U/L': 1, 'µkat/L': 1 / 60 },
     plausible: [20, 25000],
   },
@@ -46,7 +47,7 @@ export const heart = {
     spellings:
       'troponin i high sensitivity | troponin i ultrasensitive | troponin i hs | hs tni | hs ctni',
     may: 'cardiac',
-    units: { 'ng/L': 1 },
+    units: { 'ng/L': 1, 'ng/mL': 0.001 },
     plausible: [0, 500000],
   },
   troponin_t_sensitive: {
@@ -55,7 +56,7 @@ export const heart = {
     spellings:
       'troponin t high sensitivity | troponin t ultrasensitive | troponin t hs | hs tnt | hs ctnt',
     may: 'cardiac',
-    units: { 'ng/L': 1 },
+    units: { 'ng/L': 1, 'ng/mL': 0.001 },
     plausible: [0, 100000],
   },
   bnp: {

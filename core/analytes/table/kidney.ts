@@ -10,8 +10,9 @@ export const kidney = {
   },
   egfr: {
     names: ['Estimated GFR', 'Filtrado glomerular estimado'],
-    spellings: 'egfr | gfr | tfg | tfge | fge | fg | vfg | vfge | ifg | glomerular filtration',
-    may: 'estimated rate index ckd epi mdrd 2009 2021 creatinine cr',
+    spellings:
+      'egfr | gfr | tfg | tfge | fge | fg | vfg | vfge | ifg | glomerular filtration | egfr non african american | gfr non african american',
+    may: 'estimated rate index ckd epi mdrd 2009 2021 creatinine cr equation ecuacion formula',
     units: { 'mL/min/1.73m²': 1, 'mL/min': null },
     plausible: [1, 250],
   },

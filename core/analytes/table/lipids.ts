@@ -4,7 +4,8 @@ export const lipids = {
   cholesterol: {
     names: ['Total cholesterol', 'Colesterol total'],
     loinc: '2093-3',
-    spellings: 'cholesterol',
+    spellings: 'cholesterol | tc',
+    may: 't',
     units: { 'mg/dL': 1, 'mmol/L': 0.02586 },
     plausible: [30, 1200],
   },
@@ -51,8 +52,8 @@ export const lipids = {
   cholesterol_hdl_ratio: {
     names: ['Cholesterol/HDL ratio', 'Índice colesterol/HDL'],
     loinc: '9830-1',
-    spellings: 'cholesterol / hdl | tc / hdl | ct / hdl | castelli index',
-    may: 'c risk riesgo atherogenic',
+    spellings: 'cholesterol / hdl | tc / hdl | ct / hdl | total / hdl | castelli index',
+    may: 'c t cholesterol risk riesgo atherogenic',
     units: { '': 1 },
     plausible: [1, 30],
   },
@@ -66,7 +67,6 @@ export const lipids = {
   },
   triglycerides_hdl_ratio: {
     names: ['Triglycerides/HDL ratio', 'Índice triglicéridos/HDL'],
-    loinc: '44733-4',
     spellings: 'triglyceride / hdl | tg / hdl',
     may: 'c cholesterol',
     units: { '': 1 },

@@ -4,7 +4,8 @@ export const thyroid = {
   tsh: {
     names: ['Thyroid-stimulating hormone (TSH)', 'Tirotropina (TSH)'],
     loinc: '3016-3',
-    spellings: 'tsh | thyrotropin | thyrotrophin | thyroid stimulating hormone | tiroestimulante',
+    spellings:
+      'tsh | thyrotropin | thyrotrophin | thyroid stimulating hormone | tiroestimulante | tireoestimulante',
     may: 'hormone ultrasensitive high sensitivity 3 3rd 3a 3ra third tercera generation gen',
     units: { 'µIU/mL': 1, 'mIU/L': 1 },
     plausible: [0, 1000],

@@ -69,7 +69,7 @@ export const tumourMarkers = {
     names: ['Beta-2 microglobulin', 'Beta-2 microglobulina'],
     loinc: '1952-1',
     spellings: 'beta 2 microglobulin | b 2 microglobulin | b2m',
-    units: { 'mg/L': 1 },
+    units: { 'mg/L': 1, 'ng/mL': 1000 },
     plausible: [0.2, 100],
   },
 } satisfies AnalyteRows;

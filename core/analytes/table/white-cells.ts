@@ -4,7 +4,7 @@ export const whiteCells = {
   white_cells: {
     names: ['White blood cells', 'Leucocitos'],
     loinc: '6690-2',
-    spellings: 'leukocyte | white cell | wbc | wbcs | wcc | tlc | white blood count',
+    spellings: 'leukocyte | white cell | wbc | wcc | tlc | white blood count',
     units: { '10^3/µL': 1, '10^9/L': 1 },
     plausible: [0.05, 500],
   },

@@ -1,0 +1,37 @@
+import type { Source } from '../studies';
+
+/** A series, and what is needed to tell whether a result can be converted into it. */
+export interface Place {
+  key: string;
+  /** The test whose conversions apply. */
+  analyteKey: string | null;
+  family: string;
+}
+
+interface Edit {
+  id: string;
+  from: string;
+  /** What was merged in or split off, as printed, for the list of things to undo. */
+  name: string;
+}
+export type StoredEdit =
+  (Edit & { kind: 'merge'; into: Place }) | (Edit & { kind: 'split'; sources: Source[] });
+
+/** A person's own arrangement of their series. Studies are never rewritten, so all of it undoes. */
+export interface Choices {
+  version: 1;
+  units: Record<string, string>;
+  /** Applied in order. */
+  edits: StoredEdit[];
+}
+
+export const NO_CHOICES: Choices = { version: 1, units: {}, edits: [] };
+
+const SPLIT_PREFIX = 'split-';
+
+export const isSplitOff = (key: string) => key.startsWith(SPLIT_PREFIX);
+
+/** The series that an edit moves results into. */
+export function targetOf(edit: StoredEdit): string {
+  return edit.kind === 'merge' ? edit.into.key : SPLIT_PREFIX + edit.id;
+}

@@ -1,0 +1,43 @@
+import { analyteByKey, measureOf } from '../analytes';
+import { type SeriesEdit, sourceId } from '../studies';
+import type { Place, StoredEdit } from './choices';
+import type { Group } from './group';
+
+export type EditRefusal = 'series_not_found' | 'units_differ' | 'nothing_to_split';
+
+export function convertsInto({ analyteKey, family }: Place, unit: string): boolean {
+  return measureOf(analyteByKey(analyteKey), unit).family === family;
+}
+
+function planMerge(id: string, from: Group, into: Group): StoredEdit | EditRefusal {
+  // A known test takes in an unknown one whichever way round it was asked: it has the conversions.
+  const swap = from.place.analyteKey !== null && into.place.analyteKey === null;
+  const [source, target] = swap ? [into, from] : [from, into];
+  if (!source.results.every(({ printed }) => convertsInto(target.place, printed.unit)))
+    return 'units_differ';
+  return {
+    id,
+    kind: 'merge',
+    from: source.place.key,
+    into: target.place,
+    name: source.newest.printed.name,
+  };
+}
+
+/** Turns a request to merge or split into the edit to store, or the reason it cannot be done. */
+export function planEdit(edit: SeriesEdit, groups: Map<string, Group>): StoredEdit | EditRefusal {
+  const from = groups.get(edit.from);
+  if (!from) return 'series_not_found';
+  if (edit.kind === 'merge') {
+    const into = groups.get(edit.into);
+    return into && into !== from ? planMerge(edit.id, from, into) : 'series_not_found';
+  }
+  const wanted = new Set(edit.sources.map(sourceId));
+  const leaving = from.results.filter(({ printed, study }) =>
+    wanted.has(sourceId({ ...printed, lab: study.lab })),
+  );
+  const name = leaving.at(-1)?.printed.name;
+  return name === undefined || leaving.length === from.results.length
+    ? 'nothing_to_split'
+    : { ...edit, name };
+}
