@@ -1,0 +1,3 @@
+export * from './check-screen';
+export * from './fixtures';
+export * from './phone';
