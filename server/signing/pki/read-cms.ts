@@ -1,0 +1,113 @@
+import { constants, verify } from 'node:crypto';
+import { Constructed, fromBER, ObjectIdentifier, OctetString, Sequence } from 'asn1js';
+import type { AsnType } from 'asn1js';
+import * as pkijs from 'pkijs';
+import { readCertificate, type Certificate } from './certificate';
+import { digest } from './keys';
+import { DIGESTS, OID } from './oids';
+
+/** A CMS signed message (RFC 5652) from any source. */
+export interface SignedMessage {
+  signer: Certificate;
+  certificates: Certificate[];
+  contentType: string;
+  content?: Buffer;
+  /** Empty when the signature is directly over the content. */
+  signedAttributes: Buffer;
+  signature: Buffer;
+  timestampToken?: Buffer;
+  /** Whether the signer's key signed exactly these bytes. */
+  signs(content: Uint8Array[]): boolean;
+}
+
+const MAX_CERTIFICATES = 30;
+
+const childrenOf = (block: unknown): AsnType[] =>
+  block instanceof Constructed ? block.valueBlock.value : [];
+const bytesOf = (block: unknown) =>
+  block instanceof OctetString ? Buffer.from(block.getValue()) : undefined;
+const asWritten = (block: AsnType) => Buffer.from(block.valueBeforeDecodeView);
+
+const attribute = (all: pkijs.SignedAndUnsignedAttributes | undefined, id: string) =>
+  all?.attributes.find(({ type }) => type === id)?.values[0] as AsnType | undefined;
+
+/** pkijs would encode them afresh, which alters one that was not strict DER. */
+function certificatesAsWritten(signedData: unknown): Certificate[] {
+  const bag = childrenOf(signedData).find(({ idBlock }) => idBlock.tagNumber === 0);
+  return childrenOf(bag)
+    .filter((block) => block instanceof Sequence)
+    .slice(0, MAX_CERTIFICATES)
+    .map((block) => readCertificate(asWritten(block)));
+}
+
+function isNamedBy({ sid }: pkijs.SignerInfo, certificate: Certificate): boolean {
+  if (sid instanceof pkijs.IssuerAndSerialNumber) {
+    return certificate.serial.equals(sid.serialNumber.valueBlock.valueHexView);
+  }
+  const keyId: Uint8Array = (childrenOf(sid)[0] ?? sid).valueBlock.valueHexView;
+  return certificate.keyId?.equals(keyId) ?? false;
+}
+
+/** Signed attributes may pin the certificate, so that no other for the same key can stand in. */
+function isPinnedBy({ signedAttrs }: pkijs.SignerInfo, { der }: Certificate): boolean {
+  const current = attribute(signedAttrs, OID.signingCertificateV2);
+  const pin = current ?? attribute(signedAttrs, OID.signingCertificate);
+  if (!pin) return true;
+  return childrenOf(childrenOf(pin)[0]).some((id) => {
+    const [first, second] = childrenOf(id);
+    const [named] = childrenOf(first);
+    const usual = current ? 'sha256' : 'sha1';
+    const algorithm = named instanceof ObjectIdentifier ? DIGESTS[named.getValue()] : usual;
+    return algorithm && bytesOf(named ? second : first)?.equals(digest(algorithm, der));
+  });
+}
+
+function parse(encoded: Uint8Array): SignedMessage | undefined {
+  const { content: body } = new pkijs.ContentInfo({
+    schema: fromBER(new Uint8Array(encoded)).result,
+  });
+  const { signerInfos, encapContentInfo } = new pkijs.SignedData({ schema: body });
+  const [info] = signerInfos;
+  if (!info) return undefined;
+  const certificates = certificatesAsWritten(body);
+  const signer = certificates.find((other) => isNamedBy(info, other) && isPinnedBy(info, other));
+  const algorithm = DIGESTS[info.digestAlgorithm.algorithmId];
+  if (!signer || !algorithm) return undefined;
+
+  const { publicKey } = signer.x509;
+  const signedAttributes = Buffer.from(info.signedAttrs?.encodedValue ?? new ArrayBuffer(0));
+  const signature = Buffer.from(info.signature.getValue());
+  const isPss = info.signatureAlgorithm.algorithmId === OID.rsaPss;
+  const key = { key: publicKey, padding: isPss ? constants.RSA_PKCS1_PSS_PADDING : undefined };
+  const isSigned = (data: Buffer) => {
+    const hashesItself = publicKey.asymmetricKeyType?.startsWith('ed');
+    return unlessInvalid(() => verify(hashesItself ? null : algorithm, data, key, signature));
+  };
+  const token = attribute(info.unsignedAttrs, OID.timestampToken);
+  return {
+    signer,
+    certificates,
+    contentType: encapContentInfo.eContentType,
+    content: bytesOf(encapContentInfo.eContent),
+    signedAttributes,
+    signature,
+    timestampToken: token && asWritten(token),
+    signs(content) {
+      if (!info.signedAttrs) return Boolean(isSigned(Buffer.concat(content)));
+      const stated = bytesOf(attribute(info.signedAttrs, OID.messageDigest));
+      return Boolean(isSigned(signedAttributes) && stated?.equals(digest(algorithm, ...content)));
+    },
+  };
+}
+
+/** ASN.1 readers and OpenSSL throw many kinds of error at bytes that they cannot use. */
+export function unlessInvalid<Result>(read: () => Result): Result | undefined {
+  try {
+    return read();
+  } catch {
+    return undefined;
+  }
+}
+
+/** Undefined when the bytes are not a signed message that includes its signer's certificate. */
+export const readMessage = (encoded: Uint8Array) => unlessInvalid(() => parse(encoded));

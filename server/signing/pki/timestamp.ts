@@ -1,0 +1,48 @@
+import { TSTInfo } from 'pkijs';
+import { generalizedTime, integer, octets, oid, sequence } from './der';
+import { digest, randomSerial, type Identity } from './keys';
+import { DIGESTS, OID } from './oids';
+import { readMessage, unlessInvalid, type SignedMessage } from './read-cms';
+import { SHA256, signDigest, writeMessage } from './write-cms';
+
+export interface Timestamp {
+  time: Date;
+  nonce?: Uint8Array;
+  message: SignedMessage;
+}
+
+const MAX_DRIFT_MS = 5 * 60_000;
+
+/** Whether a timestamp bears out the time that the signing server gave. */
+export const agreesWith = ({ time }: Timestamp, claimed: Date) =>
+  Math.abs(time.getTime() - claimed.getTime()) <= MAX_DRIFT_MS;
+
+export const imprintOf = (data: Buffer) => sequence(SHA256, octets(digest('sha256', data)));
+
+/** An RFC 3161 token over `data` from the built-in timestamp unit. */
+export function issueTimestamp(unit: Identity, data: Buffer, now: Date): Buffer {
+  const timestampInfo = sequence(
+    integer(1),
+    oid(OID.anyPolicy),
+    imprintOf(data),
+    integer(randomSerial()),
+    generalizedTime(now),
+  );
+  const signed = signDigest(unit, OID.timestampInfo, digest('sha256', timestampInfo));
+  return writeMessage({ ...signed, timestampInfo });
+}
+
+/** Undefined unless `token` is an unaltered timestamp over `data`. Says nothing of trust. */
+export function readTimestamp(token: Uint8Array, data: Uint8Array[]): Timestamp | undefined {
+  const message = readMessage(token);
+  const content = message?.contentType === OID.timestampInfo && message.content;
+  if (!content || !message.signer.isForTimestamps || !message.signs([content])) return undefined;
+  const info = unlessInvalid(() => TSTInfo.fromBER(new Uint8Array(content)));
+  if (!info) return undefined;
+  const { hashAlgorithm, hashedMessage } = info.messageImprint;
+  const algorithm = DIGESTS[hashAlgorithm.algorithmId];
+  const matches =
+    algorithm && digest(algorithm, ...data).equals(hashedMessage.valueBlock.valueHexView);
+  if (!matches || Number.isNaN(info.genTime.getTime())) return undefined;
+  return { time: info.genTime, nonce: info.nonce?.valueBlock.valueHexView, message };
+}
