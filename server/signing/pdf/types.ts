@@ -50,6 +50,6 @@ export interface Signed {
   signedAt: string;
   /** Hex serial number of the certificate made for this signature. */
   certificateSerial: string;
-  /** The page that shows the mark, from 1. */
-  markPage: number;
+  /** The page that shows the mark, from 1. Null if an earlier signature forbids a new mark. */
+  markPage: number | null;
 }

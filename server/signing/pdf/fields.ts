@@ -1,0 +1,52 @@
+import type { PdfFile } from './syntax/pdf-file';
+import { readText, type Dict, type Value } from './syntax/values';
+
+/** A dictionary, and the reference or value by which its parent lists it. */
+interface Listed {
+  entry: Value;
+  dict: Dict;
+}
+
+export interface Field extends Listed {
+  /** With its ancestors' names, joined by dots. */
+  name: string;
+  isSignature: boolean;
+  /** The signature dictionary, once signed. */
+  signature?: Dict;
+  widgets: Listed[];
+}
+
+const MAX_DEPTH = 50;
+
+/** The form's fields that hold a value, in order. */
+export function readFields(file: PdfFile): Field[] {
+  const fields: Field[] = [];
+  const seen = new Set<Dict>();
+  const listed = (entries: Value[]): Listed[] =>
+    entries.flatMap((entry) => {
+      const dict = file.dict(entry);
+      if (!dict || seen.has(dict)) return [];
+      seen.add(dict);
+      return { entry, dict };
+    });
+
+  const visit = (node: Listed, path: string[], inheritedType: Value) => {
+    const names = [...path, readText(file.get(node.dict, 'T'))];
+    const type = file.get(node.dict, 'FT') ?? inheritedType;
+    const kids = names.length < MAX_DEPTH ? listed(file.array(node.dict, 'Kids')) : [];
+    if (kids.some(({ dict }) => dict.has('T'))) {
+      for (const kid of kids) visit(kid, names, type);
+      return;
+    }
+    const value = type === 'Sig' ? file.dict(node.dict, 'V') : undefined;
+    fields.push({
+      ...node,
+      name: names.join('.'),
+      isSignature: type === 'Sig',
+      signature: value?.has('Contents') ? value : undefined,
+      widgets: kids.length > 0 ? kids : [node],
+    });
+  };
+  for (const node of listed(file.array(file.catalog, 'AcroForm', 'Fields'))) visit(node, [], null);
+  return fields;
+}

@@ -1,0 +1,53 @@
+import type { Language } from '@govproc/core/language';
+import type { SignerClaims } from '../../pki/signer-certificate';
+import type { SignRequest } from '../types';
+
+const en = {
+  citizen: 'Digitally signed by (self-declared name)',
+  agency: 'Electronic seal of the agency',
+  code: 'Verification code',
+};
+
+const WORDS: Record<Language, typeof en> = {
+  en,
+  es: {
+    citizen: 'Firmado digitalmente por (nombre declarado)',
+    agency: 'Sello electrónico de la entidad',
+    code: 'Código de verificación',
+  },
+};
+
+export type MarkText = [role: string, name: string, time: string, code: string];
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** Year first and with its offset, so that it reads the same in any country. */
+function localTime(time: Date, timeZone: string): string {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      second: '2-digit',
+      hourCycle: 'h23',
+      timeZoneName: 'longOffset',
+    });
+  clocks.set(timeZone, clock);
+  const { year, month, day, hour, minute, second, timeZoneName } = Object.fromEntries(
+    clock.formatToParts(time).map(({ type, value }) => [type, value]),
+  );
+  return `${year}-${month}-${day} ${hour}:${minute}:${second} ${timeZoneName?.replace('GMT', 'UTC')}`;
+}
+
+export function markText(
+  { kind, name, code }: SignerClaims,
+  time: Date,
+  { language, timeZone }: Pick<SignRequest, 'language' | 'timeZone'>,
+): MarkText {
+  const words = WORDS[language];
+  return [words[kind], name, localTime(time, timeZone), `${words.code}: ${code}`];
+}

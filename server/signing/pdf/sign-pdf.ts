@@ -1,0 +1,95 @@
+import { openAuthority } from '../pki/authority';
+import { issueRevocationList } from '../pki/issue';
+import { OID } from '../pki/oids';
+import { MAX_TOKEN_BYTES, requestTimestamp } from '../pki/request-timestamp';
+import { issueSigner, plainName, type SignerClaims } from '../pki/signer-certificate';
+import { issueTimestamp } from '../pki/timestamp';
+import { signDigest, writeMessage } from '../pki/write-cms';
+import { embedSignature, reserveSignature } from './embed-signature';
+import { drawMark } from './mark/draw-mark';
+import { markText } from './mark/mark-text';
+import { placeMark } from './mark/place-mark';
+import { withSignable } from './open-signable';
+import { fillSignatureField, lockReferences } from './signature-field';
+import { Revision } from './syntax/revision';
+import { dateString, dict, Stream, textString } from './syntax/values';
+import type { Refusal, Signed, SignRequest } from './types';
+
+/** What a signed message and its built-in timestamp take beside certificates and issuer names. */
+const MESSAGE_OVERHEAD = 1200;
+
+function claimsOf({ agency, signer, code }: SignRequest): SignerClaims {
+  const agencyName = plainName(agency.name);
+  const name = signer.kind === 'citizen' ? plainName(signer.name) : agencyName;
+  return { kind: signer.kind, agencyId: agency.id, agencyName, code, name };
+}
+
+/** Known before signing, so it goes under the signature and the file ends with no unsigned part. */
+function addValidationData(revision: Revision, data: Record<'Certs' | 'CRLs', Buffer[]>) {
+  const store = revision.editCatalogEntry('DSS');
+  for (const [key, items] of Object.entries(data)) {
+    const streams = items.map((der) => revision.add(new Stream(dict(), der)));
+    revision.append(store, key, streams);
+  }
+}
+
+function declarePades(revision: Revision) {
+  const { catalog, trailer } = revision.file;
+  if (catalog.has('Extensions')) return;
+  const ESIC = dict({ BaseVersion: '1.7', ExtensionLevel: 1 });
+  revision.edit(trailer.get('Root')).set('Extensions', dict({ ESIC }));
+}
+
+/** Signs a PDF for a citizen, or seals it for an agency, at PAdES level B-LT. */
+export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
+  return withSignable<Signed>(request.pdf, async (document) => {
+    const { timestampService, language, reason } = request;
+    const { issuer, timestamping, chain, revocationLists } = openAuthority(request.authority);
+    const revision = new Revision(document.file);
+    const placement = await placeMark(document, revision);
+
+    // Certificates, timestamps and PDF dates all count whole seconds.
+    const now = new Date(Math.floor(Date.now() / 1000) * 1000);
+    if (now > issuer.certificate.notAfter) throw new Error('The signing authority has expired.');
+    const claims = claimsOf(request);
+    const signer = issueSigner(issuer, claims, language, now);
+    const certificates = [signer.certificate.der, timestamping.certificate.der, ...chain];
+    const size =
+      MESSAGE_OVERHEAD +
+      Buffer.concat(certificates).length +
+      4 * issuer.certificate.subject.length +
+      (timestampService ? MAX_TOKEN_BYTES : 0);
+
+    const signature = reserveSignature(revision, size, {
+      M: dateString(now),
+      Reason: reason ? textString(reason) : undefined,
+      Reference: lockReferences(document, placement.existing?.field),
+    });
+    const text = markText(claims, now, request);
+    fillSignatureField(revision, document, placement, {
+      signature,
+      appearance: drawMark(revision, placement, text, request.verifyUrl),
+      description: text.join('. '),
+    });
+    addValidationData(revision, {
+      Certs: certificates,
+      CRLs: [issueRevocationList(issuer, now), ...revocationLists],
+    });
+    if (document.signatures === 0) declarePades(revision);
+
+    const signed = await embedSignature(revision, signature, async (digest) => {
+      const parts = signDigest(signer, OID.data, digest);
+      const timestampToken = timestampService
+        ? await requestTimestamp(timestampService, parts.signature, now)
+        : issueTimestamp(timestamping, parts.signature, now);
+      return writeMessage({ ...parts, chain, timestampToken });
+    });
+    return {
+      ok: true,
+      ...signed,
+      signedAt: now.toISOString(),
+      certificateSerial: signer.certificate.serial.toString('hex'),
+      markPage: placement.box ? placement.page.index + 1 : null,
+    };
+  });
+}
