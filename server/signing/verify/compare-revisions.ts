@@ -1,0 +1,155 @@
+import { readFields, type Field } from '../pdf/fields';
+import { readPages } from '../pdf/pages';
+import type { PdfFile } from '../pdf/syntax/pdf-file';
+import { dict, Ref, Stream, type Dict, type Value } from '../pdf/syntax/values';
+import type { CheckedSignature } from './check-signature';
+import { signatureId } from './find-signatures';
+import type { LaterMark } from './later-marks';
+import { sameObjects, type Allowances } from './same-objects';
+
+/** What signing programs update along the way. None of it is drawn on a page. */
+const BOOKKEEPING = ['DSS', 'Extensions', 'Version', 'Metadata'];
+const TAGGING = ['StructTreeRoot', 'MarkInfo'];
+const SET_BY_SIGNING = ['V', 'AP', 'AS', 'F', 'Ff', 'MK', 'DA', 'DR', 'Lock', 'P', 'Type', 'M'];
+const DESCRIPTIVE = ['Title', 'Author', 'Subject', 'Keywords'];
+
+const numberOf = (entry: Value | undefined) => (entry instanceof Ref ? entry.number : undefined);
+
+/** Sets the revision that a signature covers beside the file as it is now. */
+export class RevisionComparison {
+  /** The widgets that were added, still to be judged by what they cover. */
+  readonly marks: LaterMark[] = [];
+  private readonly allowances: Allowances = new Map();
+  private readonly before: Value[] = [];
+  private readonly after: Value[] = [];
+  private readonly newWidgets = new Map<Dict, CheckedSignature | undefined>();
+  private readonly unclaimed: Map<string, CheckedSignature>;
+
+  constructor(
+    private readonly signed: PdfFile,
+    private readonly final: PdfFile,
+    /** The unaltered signatures that were made afterwards. */
+    private readonly later: CheckedSignature[],
+  ) {
+    this.unclaimed = new Map(later.map((signature) => [signature.id, signature]));
+  }
+
+  /** Whether the two differ in nothing but signatures, their widgets and validation data. */
+  addsOnlySignatures(): boolean {
+    return (
+      this.matchCatalog() &&
+      this.matchFields() &&
+      this.matchPages() &&
+      sameObjects(this.signed, this.final, [this.before, this.after], this.allowances)
+    );
+  }
+
+  private expectSame(before: Value | undefined, after: Value | undefined) {
+    this.before.push(before ?? null);
+    this.after.push(after ?? null);
+  }
+
+  private allow(before: Dict, later: Dict, keys: string[]) {
+    this.allowances.set(before, { later, keys });
+    this.expectSame(before, later);
+  }
+
+  private matchCatalog(): boolean {
+    const { signed, final } = this;
+    const stores: [Value, Value] = [
+      signed.get(signed.catalog, 'DSS'),
+      final.get(final.catalog, 'DSS'),
+    ];
+    const isSigned = this.later.length > 0;
+    if (!isSigned && sameObjects(signed, final, stores, new Map())) return false;
+
+    this.allow(signed.catalog, final.catalog, [
+      'AcroForm',
+      ...BOOKKEEPING,
+      ...(isSigned ? TAGGING : []),
+    ]);
+    this.expectSame(signed.trailer.get('Encrypt'), final.trailer.get('Encrypt'));
+    if (signed.encryption) {
+      this.expectSame(signed.array(signed.trailer, 'ID')[0], final.array(final.trailer, 'ID')[0]);
+    }
+    for (const key of DESCRIPTIVE) {
+      const stated = final.get(final.trailer, 'Info', key);
+      if (stated !== null) this.expectSame(signed.get(signed.trailer, 'Info', key), stated);
+    }
+    return true;
+  }
+
+  private matchForm(hasOtherFields: boolean) {
+    const { signed, final } = this;
+    const before = signed.dict(signed.catalog, 'AcroForm') ?? dict();
+    const after = final.dict(final.catalog, 'AcroForm') ?? dict();
+    // Readers draw the other fields from the form's defaults; a mark brings its own drawing.
+    const defaults = hasOtherFields ? [] : ['DA', 'Q', 'NeedAppearances'];
+    const unset = before.has('DA') ? [] : ['DA'];
+    this.allow(before, after, ['Fields', 'SigFlags', 'DR', ...defaults, ...unset]);
+    if (!hasOtherFields) return;
+    for (const [kind, resources] of signed.dict(before, 'DR') ?? []) {
+      for (const [name, resource] of signed.dict(resources) ?? []) {
+        if (kind !== 'XObject') this.expectSame(resource, final.dict(after, 'DR', kind)?.get(name));
+      }
+    }
+  }
+
+  /** The later signature that a field holds. Each can account for one field only. */
+  private claim({ signature }: Field): CheckedSignature | undefined {
+    const id = signature ? signatureId(this.final, signature) : '';
+    const claimed = this.unclaimed.get(id);
+    this.unclaimed.delete(id);
+    return claimed;
+  }
+
+  private matchFields(): boolean {
+    const keyOf = ({ entry, name }: Field) => numberOf(entry) ?? name;
+    const earlier = readFields(this.signed);
+    const unmatched = new Map(earlier.map((field) => [keyOf(field), field]));
+    this.matchForm(earlier.some((field) => !field.isSignature));
+
+    for (const field of readFields(this.final)) {
+      const before = unmatched.get(keyOf(field));
+      unmatched.delete(keyOf(field));
+      const signature = before?.signature ? undefined : this.claim(field);
+      if (!before) {
+        if (!field.isSignature || (field.dict.has('V') && !signature)) return false;
+        for (const widget of field.widgets) this.newWidgets.set(widget.dict, signature);
+      } else if (signature) {
+        const parts = [field, ...field.widgets];
+        [before, ...before.widgets].forEach((part, index) => {
+          this.allow(part.dict, parts[index]?.dict ?? dict(), SET_BY_SIGNING);
+        });
+      } else {
+        this.expectSame(before.entry, field.entry);
+      }
+    }
+    return unmatched.size === 0;
+  }
+
+  private matchPages(): boolean {
+    const { signed, final } = this;
+    const pages = readPages(signed);
+    const finalPages = readPages(final);
+    for (const page of pages) {
+      const now = finalPages[page.index]?.dict ?? dict();
+      this.allow(page.dict, now, ['Annots']);
+      const kept = final.array(now, 'Annots').filter((entry) => {
+        const widget = final.dict(entry);
+        const isMark = widget && this.newWidgets.has(widget) && this.isSignatureWidget(widget);
+        if (isMark) this.marks.push({ page, widget, signature: this.newWidgets.get(widget) });
+        return !isMark;
+      });
+      this.expectSame(signed.array(page.dict, 'Annots'), kept);
+    }
+    return pages.length === finalPages.length;
+  }
+
+  /** Readers go by what the widget says it is, not by where the form lists it. */
+  private isSignatureWidget(widget: Dict): boolean {
+    const { final } = this;
+    const type = final.get(widget, 'FT') ?? final.get(widget, 'Parent', 'FT');
+    return type === 'Sig' && final.get(widget, 'Subtype') === 'Widget';
+  }
+}

@@ -1,0 +1,92 @@
+import { LockedPdf } from '../pdf/syntax/encryption';
+import { isSpace } from '../pdf/syntax/lexer';
+import { openPdf } from '../pdf/syntax/open-pdf';
+import { PdfFile } from '../pdf/syntax/pdf-file';
+import { asBuffer, MalformedPdf } from '../pdf/syntax/values';
+import { readCertificates } from '../pki/certificate';
+import { digest } from '../pki/keys';
+import { plainName } from '../pki/signer-certificate';
+import { isCleanlyAppended } from './appended-bytes';
+import { checkSignature, type CheckedSignature } from './check-signature';
+import { RevisionComparison } from './compare-revisions';
+import { findSignatures, MAX_SIGNATURES } from './find-signatures';
+import { areOnlyMarks } from './later-marks';
+import type { Verification, VerifiedSignature, VerifyRequest } from './types';
+
+const PROBLEMS = {
+  altered: 'The signature does not match the contents of the file.',
+  malformed: 'Data that is not a well-formed update was added after this signature.',
+  edited: 'The document was changed after this signature.',
+  covered: 'A mark added after this signature changes what a page shows.',
+  unknown: 'The signer is not under an authority known here.',
+};
+
+function ignoreUnreadable(error: unknown): undefined {
+  if (!(error instanceof MalformedPdf || error instanceof LockedPdf)) throw error;
+}
+
+async function laterChange(bytes: Buffer, end: number, later: CheckedSignature[]) {
+  if (bytes.subarray(end).every(isSpace)) return null;
+  const signed = await openPdf(bytes.subarray(0, end));
+  const final = await openPdf(bytes, end);
+  if (!isCleanlyAppended(signed, final)) return PROBLEMS.malformed;
+  const comparison = new RevisionComparison(signed, final, later);
+  if (!comparison.addsOnlySignatures()) return PROBLEMS.edited;
+  return (await areOnlyMarks(signed, final, comparison.marks)) ? null : PROBLEMS.covered;
+}
+
+async function changeSince(bytes: Buffer, signature: CheckedSignature, all: CheckedSignature[]) {
+  if (!signature.isUnaltered) return PROBLEMS.altered;
+  const later = all.filter(({ end, isUnaltered }) => isUnaltered && end > signature.end);
+  const change = await laterChange(bytes, signature.end, later).catch(ignoreUnreadable);
+  return change === undefined ? PROBLEMS.malformed : change;
+}
+
+function report(
+  bytes: Buffer,
+  checked: CheckedSignature,
+  change: string | null,
+): VerifiedSignature {
+  const { claims, signer, isTrusted } = checked;
+  return {
+    status: change ? 'changed' : isTrusted ? 'intact' : 'unknown_signer',
+    kind: claims?.kind ?? (checked.isTimestamp ? 'timestamp' : 'other'),
+    signerName: claims?.name ?? plainName(signer?.name ?? ''),
+    nameDeclared: claims?.kind === 'citizen',
+    agencyId: claims?.agencyId ?? null,
+    agencyName: claims?.agencyName ?? null,
+    issuerName: plainName(signer?.issuerName ?? ''),
+    signedAt: checked.time?.toISOString() ?? null,
+    timestamped: checked.timestamp !== undefined,
+    verificationCode: claims?.code ?? null,
+    certificateSerial: signer?.serial.toString('hex') ?? null,
+    sha256: checked.covered
+      ? digest('sha256', bytes.subarray(0, checked.end)).toString('hex')
+      : null,
+    problem: change ?? (isTrusted ? null : PROBLEMS.unknown),
+  };
+}
+
+/** Says whether a PDF is as it was signed, and by whom. Any bytes at all get an answer. */
+export async function verifyPdf({ pdf, roots }: VerifyRequest): Promise<Verification> {
+  const bytes = asBuffer(pdf);
+  const file = await openPdf(bytes).catch(ignoreUnreadable);
+  const found = findSignatures(file ?? new PdfFile(bytes, 0, Infinity));
+  if (found.length === 0 || found.length > MAX_SIGNATURES) {
+    const isUnsigned = found.length === 0 && file?.dict(file.trailer, 'Root', 'Pages');
+    return { valid: false, verdict: isUnsigned ? 'unsigned' : 'unreadable', signatures: [] };
+  }
+
+  const trusted = roots.flatMap(readCertificates);
+  const checked = found.map((signature) => checkSignature(signature, trusted));
+  const signatures: VerifiedSignature[] = [];
+  for (const signature of checked) {
+    signatures.push(report(bytes, signature, await changeSince(bytes, signature, checked)));
+  }
+
+  // What happened before the first trusted signature is part of what that signer saw and signed.
+  const first = checked.findIndex(({ isTrusted, isTimestamp }) => isTrusted && !isTimestamp);
+  const isChanged = signatures.slice(Math.max(first, 0)).some(({ status }) => status === 'changed');
+  const verdict = isChanged ? 'changed' : first < 0 ? 'unknown_signer' : 'intact';
+  return { valid: verdict === 'intact', verdict, signatures };
+}
