@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, publish, randomToken, sha256, timestamp, type Context } from '../platform';
+import type { UserRow } from './tables';
+
+/** A guest cannot sign in again, so their token has to outlast their cases. */
+const GUEST_DAYS = 730;
+
+/** Starts a session for an account, or for a new guest, and returns its token. */
+export async function startSession(ctx: Context, user?: UserRow): Promise<string> {
+  const token = randomToken();
+  await ctx.insert('sessions', {
+    id: sha256(token),
+    personId: user?.id ?? randomUUID(),
+    userId: user?.id ?? null,
+    demo: user?.demo ?? 0,
+    expiresAt: timestamp(ctx, (user ? ctx.config.SESSION_DAYS : GUEST_DAYS) * DAY),
+  });
+  return token;
+}
+
+export async function endSession(ctx: Context, id: string): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('id', '=', id).execute();
+  publish(ctx, 'sessions.ended', { sessionIds: [id] });
+}
+
+export async function endSessionsOf(ctx: Context, userId: string, exceptId = ''): Promise<void> {
+  const ended = await ctx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', exceptId)
+    .returning('id')
+    .execute();
+  for (const { id } of ended) publish(ctx, 'sessions.ended', { sessionIds: [id] });
+}
+
+export async function forgetExpired(ctx: Context): Promise<void> {
+  for (const table of ['sessions', 'reset_codes'] as const) {
+    await ctx.db.deleteFrom(table).where('expiresAt', '<=', timestamp(ctx)).execute();
+  }
+}

@@ -1,0 +1,128 @@
+import { agencyIdSchema, agencyInputSchema, agencySchema } from '@govproc/core/agencies';
+import { z } from 'zod';
+import { MULTIPART, withUpload } from '../files';
+import {
+  findAgency,
+  idParams,
+  listOf,
+  noContent,
+  notFound,
+  PUBLIC,
+  type Api,
+  type Context,
+} from '../platform';
+import { IMMUTABLE } from '../platform/http/cached-body';
+import { listAgencies, presentAgency, saveAgency } from './directory';
+import { issueKey, listKeys, revokeKey } from './keys';
+import { readLogo, saveLogo } from './logos';
+import type { AgencyRow } from './tables';
+
+const keySchema = z.object({
+  id: z.string(),
+  label: z.string(),
+  createdAt: z.string(),
+  revokedAt: z.string().nullable(),
+});
+export type AgencyKey = z.infer<typeof keySchema>;
+
+export function routes(api: Api, ctx: Context): void {
+  const present = (row: AgencyRow) => presentAgency(ctx, row);
+
+  async function knownId(id: string) {
+    if (!(await findAgency(ctx, id))) throw notFound('Agency');
+    return id;
+  }
+
+  api.get(
+    '/agencies',
+    {
+      config: PUBLIC,
+      schema: { summary: 'List the active agencies', response: { 200: listOf(agencySchema) } },
+    },
+    async () => ({ items: (await listAgencies(ctx)).filter(({ active }) => active).map(present) }),
+  );
+
+  api.get(
+    '/agencies/:id/logo',
+    { config: PUBLIC, schema: { summary: 'Get an agency’s logo as a PNG', params: idParams } },
+    async ({ params }, reply) => {
+      const png = await readLogo(ctx, params.id);
+      return reply.type('image/png').header('cache-control', IMMUTABLE).send(png);
+    },
+  );
+
+  api.get(
+    '/admin/agencies',
+    { schema: { summary: 'List all agencies', response: { 200: listOf(agencySchema) } } },
+    async () => ({ items: (await listAgencies(ctx)).map(present) }),
+  );
+
+  api.put(
+    '/admin/agencies/:id',
+    {
+      schema: {
+        summary: 'Create or change an agency',
+        params: z.object({ id: agencyIdSchema }),
+        body: agencyInputSchema,
+        response: { 200: agencySchema },
+      },
+    },
+    async ({ params, body }) => present(await saveAgency(ctx, params.id, body)),
+  );
+
+  api.put(
+    '/admin/agencies/:id/logo',
+    {
+      schema: {
+        ...MULTIPART,
+        summary: 'Set an agency’s logo',
+        params: idParams,
+        response: { 200: agencySchema },
+      },
+    },
+    async (request) => {
+      const id = await knownId(request.params.id);
+      return present(await withUpload(request, ({ bytes }) => saveLogo(ctx, id, bytes)));
+    },
+  );
+
+  api.post(
+    '/admin/agencies/:id/keys',
+    {
+      schema: {
+        summary: 'Issue a back-office key, which is shown only once',
+        params: idParams,
+        body: z.object({ label: z.string().trim().max(200).optional() }).nullish(),
+        response: { 200: keySchema.extend({ key: z.string() }) },
+      },
+    },
+    async ({ params, body }) => issueKey(ctx, await knownId(params.id), body?.label ?? ''),
+  );
+
+  api.get(
+    '/admin/agencies/:id/keys',
+    {
+      schema: {
+        summary: 'List an agency’s keys',
+        params: idParams,
+        response: { 200: listOf(keySchema) },
+      },
+    },
+    async ({ params }) => ({ items: await listKeys(ctx, await knownId(params.id)) }),
+  );
+
+  api.delete(
+    '/admin/agencies/:id/keys/:keyId',
+    {
+      schema: {
+        summary: 'Revoke a key',
+        params: idParams.extend({ keyId: z.string() }),
+        response: noContent,
+      },
+    },
+    async ({ params }, reply) => {
+      await revokeKey(ctx, params.id, params.keyId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,3 @@
+import type { Domain } from '../platform';
+
+export const appointments: Domain = { name: 'appointments' };

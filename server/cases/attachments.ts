@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { Attachment } from '@govproc/core/cases';
+import { holdFiles, releaseFiles, type Hold } from '../files';
+import type { Context } from '../platform';
+import type { CaseRow } from './tables';
+
+export type NewAttachment = Pick<Attachment, 'docKey' | 'fileKey'> & { label?: string };
+
+export const caseHolder = (caseId: string) => `case:${caseId}`;
+
+/** Files held so are read by the citizen and, once it is submitted, the agency, and go with the case. */
+export function caseHold({ id, personId, agencyId, status }: CaseRow): Hold {
+  return { holder: caseHolder(id), personId, agencyId, shared: status !== 'draft' };
+}
+
+export async function attachFiles(
+  tx: Context,
+  row: CaseRow,
+  role: Attachment['role'],
+  attachments: NewAttachment[],
+) {
+  for (const { docKey, fileKey, label = null } of attachments) {
+    await tx.insert('case_attachments', {
+      id: randomUUID(),
+      caseId: row.id,
+      docKey,
+      label,
+      role,
+      fileKey,
+    });
+  }
+  const fileKeys = attachments.map(({ fileKey }) => fileKey);
+  await holdFiles(tx, caseHold(row), fileKeys);
+}
+
+/** Removes the attachments of one role. Returns the files that this leaves loose. */
+export async function detachFiles(tx: Context, caseId: string, role: Attachment['role']) {
+  const all = await listAttachments(tx, caseId);
+  const kept = new Set(all.filter((each) => each.role !== role).map(({ fileKey }) => fileKey));
+  await tx.db
+    .deleteFrom('case_attachments')
+    .where('caseId', '=', caseId)
+    .where('role', '=', role)
+    .execute();
+  const dropped = all.map(({ fileKey }) => fileKey).filter((fileKey) => !kept.has(fileKey));
+  return releaseFiles(tx, caseHolder(caseId), dropped);
+}
+
+/** In the order they were attached, each with its file's hash. */
+export async function listAttachments(
+  ctx: Context,
+  caseId: string,
+): Promise<(Attachment & { sha256: string })[]> {
+  const rows = await ctx.db
+    .selectFrom('case_attachments')
+    .innerJoin('files', 'files.fileKey', 'case_attachments.fileKey')
+    .select(['id', 'caseId', 'docKey', 'label', 'role'])
+    .select(['files.fileKey', 'name', 'mime', 'sizeBytes', 'sha256', 'signed'])
+    .where('caseId', '=', caseId)
+    .orderBy('seq')
+    .execute();
+  return rows.map((row) => ({ ...row, signed: row.signed === 1, uploadStatus: 'done' }));
+}

@@ -1,0 +1,60 @@
+import type { DocRequirement } from '@govproc/core/catalog';
+import type { Language } from '@govproc/core/language';
+import { LIMITS, MB } from '@govproc/core/limits';
+import type { AgencyRow } from '../agencies';
+import { fileMissing, findUploads, type FileRow } from '../files';
+import type { Caller, Context } from '../platform';
+import type { NewAttachment } from './attachments';
+import { TEXT } from './text';
+
+/** Who acts, at which agency, and the language of the messages they get. */
+export interface Citizen {
+  agency: AgencyRow;
+  caller: Caller;
+  language: Language;
+}
+
+function slotProblem(slot: DocRequirement, files: FileRow[], language: Language) {
+  const text = TEXT[language];
+  if (files.length === 0) return slot.required ? text.documentRequired(slot) : undefined;
+  if (files.length > LIMITS.filesPerDocument) return text.tooManyFiles(slot);
+  if (!files.every(({ mime }) => accepts(slot, mime))) return text.wrongType(slot);
+  const tooLarge = files.some(({ receivedBytes }) => receivedBytes > slot.maxMB * MB);
+  return tooLarge ? text.tooLarge(slot) : undefined;
+}
+
+function accepts({ mimeTypes }: DocRequirement, mime: string) {
+  return [mime, mime.replace(/\/.*/, '/*'), '*/*'].some((type) => mimeTypes.includes(type));
+}
+
+/** Matches the files that were sent to the slots that take them. Problems are keyed by docKey. */
+export async function checkDocuments(
+  ctx: Context,
+  { agency, caller, language }: Citizen,
+  slots: DocRequirement[],
+  sent: NewAttachment[],
+) {
+  const fileKeys = sent.map(({ fileKey }) => fileKey);
+  const files = await findUploads(ctx, caller.personId, fileKeys, agency.id);
+  const missing = sent.filter(({ fileKey }) => !files.has(fileKey));
+  if (missing.length > 0) {
+    throw fileMissing(
+      Object.fromEntries(missing.map(({ docKey }) => [docKey, TEXT[language].uploadAgain])),
+    );
+  }
+
+  const problems: Record<string, string> = {};
+  for (const slot of slots) {
+    const pages = sent.flatMap(
+      ({ docKey, fileKey }) => (docKey === slot.key && files.get(fileKey)) || [],
+    );
+    const problem = slotProblem(slot, pages, language);
+    if (problem) problems[slot.key] = problem;
+  }
+  const attachments = sent.flatMap(({ docKey, fileKey }) => {
+    const slot = slots.find(({ key }) => key === docKey);
+    if (!slot) problems[docKey] = TEXT[language].notAskedFor;
+    return slot ? { docKey, fileKey, label: slot.label } : [];
+  });
+  return { attachments, problems };
+}

@@ -1,0 +1,114 @@
+import type { Attachment, CaseStatus, StatusEvent } from '@govproc/core/cases';
+import type { ColumnDefinitionBuilder, Generated } from 'kysely';
+import { primaryKey, required, serialKey, type Migration } from '../platform';
+
+export interface CaseRow {
+  id: string;
+  number: string;
+  agencyId: string;
+  personId: string;
+  /** Null for a guest's case, and for one that the agency kept after the account was erased. */
+  userId: string | null;
+  procedureId: string;
+  procedureVersion: string;
+  procedureName: string;
+  status: CaseStatus;
+  trackingCode: string | null;
+  guestEmail: string | null;
+  /** JSON, as are `location`, `request` and `erasedApplicant`. */
+  answers: string;
+  location: string | null;
+  request: string | null;
+  /** Who filed it, copied here when their account is erased and the agency keeps the case. */
+  erasedApplicant: string | null;
+  /** Covers the procedure's id, the answers and the attachments: what a signature is over. */
+  contentHash: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+declare module '../platform/db' {
+  interface Tables {
+    cases: CaseRow;
+    case_numbers: { series: string; last: number };
+    case_events: StatusEvent & { seq: Generated<number> };
+    case_attachments: Pick<
+      Attachment,
+      'id' | 'caseId' | 'docKey' | 'label' | 'role' | 'fileKey'
+    > & { seq: Generated<number> };
+  }
+}
+
+const ofCase = (column: ColumnDefinitionBuilder) =>
+  column.notNull().references('cases.id').onDelete('cascade');
+
+export const migrations: Migration[] = [
+  async ({ schema }, dialect) => {
+    await schema
+      .createTable('cases')
+      .addColumn('id', 'text', primaryKey)
+      .addColumn('number', 'text', required)
+      .addColumn('agencyId', 'text', required)
+      .addColumn('personId', 'text', required)
+      .addColumn('userId', 'text')
+      .addColumn('procedureId', 'text', required)
+      .addColumn('procedureVersion', 'text', required)
+      .addColumn('procedureName', 'text', required)
+      .addColumn('status', 'text', required)
+      .addColumn('trackingCode', 'text', (column) => column.unique())
+      .addColumn('guestEmail', 'text')
+      .addColumn('answers', 'text', required)
+      .addColumn('location', 'text')
+      .addColumn('request', 'text')
+      .addColumn('erasedApplicant', 'text')
+      .addColumn('contentHash', 'text', required)
+      .addColumn('createdAt', 'text', required)
+      .addColumn('updatedAt', 'text', required)
+      .addUniqueConstraint('cases_number', ['number', 'agencyId'])
+      .execute();
+    const lists = {
+      person: ['personId', 'agencyId'],
+      agency: ['agencyId'],
+      status: ['agencyId', 'status'],
+    };
+    for (const [name, columns] of Object.entries(lists)) {
+      await schema
+        .createIndex(`cases_by_${name}`)
+        .on('cases')
+        .columns([...columns, 'updatedAt', 'id'])
+        .execute();
+    }
+    await schema
+      .createTable('case_numbers')
+      .addColumn('series', 'text', primaryKey)
+      .addColumn('last', 'integer', required)
+      .execute();
+    await schema
+      .createTable('case_events')
+      .$call(serialKey('seq', dialect))
+      .addColumn('id', 'text', required)
+      .addColumn('caseId', 'text', ofCase)
+      .addColumn('kind', 'text', required)
+      .addColumn('from', 'text', required)
+      .addColumn('to', 'text', required)
+      .addColumn('note', 'text')
+      .addColumn('at', 'text', required)
+      .execute();
+    await schema.createIndex('case_events_case').on('case_events').column('caseId').execute();
+    await schema
+      .createTable('case_attachments')
+      .$call(serialKey('seq', dialect))
+      .addColumn('id', 'text', required)
+      .addColumn('caseId', 'text', ofCase)
+      .addColumn('docKey', 'text', required)
+      .addColumn('label', 'text')
+      .addColumn('role', 'text', required)
+      .addColumn('fileKey', 'text', required)
+      .execute();
+    await schema
+      .createIndex('case_attachments_case')
+      .on('case_attachments')
+      .column('caseId')
+      .execute();
+  },
+];

@@ -1,0 +1,36 @@
+import type { DocRequirement as Slot } from '@govproc/core/catalog';
+import type { Language } from '@govproc/core/language';
+import { LIMITS } from '@govproc/core/limits';
+import type { CaseRow } from './tables';
+
+const en = {
+  documentRequired: ({ label }: Slot) => `${label} is required`,
+  tooManyFiles: ({ label }: Slot) => `${label} takes ${LIMITS.filesPerDocument} files at most`,
+  wrongType: ({ label, mimeTypes }: Slot) => `${label} must be of type ${mimeTypes.join(', ')}`,
+  tooLarge: ({ label, maxMB }: Slot) => `${label} may be ${maxMB} MB at most`,
+  notAskedFor: 'The agency does not ask for this document',
+  uploadAgain: 'Upload this file again',
+  locationRequired: 'This procedure must record your location',
+  emptyResponse: 'Write an answer or attach a document',
+  codeMail: (agencyName: string, { procedureName, number, trackingCode }: CaseRow) => ({
+    subject: `Your tracking code for case ${number}`,
+    text: `${agencyName} has received your case ${number}: ${procedureName}.\n\nYour tracking code is:\n\n${trackingCode}\n\nType it under Track in the app to see how your case is going.\n`,
+  }),
+};
+
+const es: typeof en = {
+  documentRequired: ({ label }) => `Falta adjuntar: ${label}`,
+  tooManyFiles: ({ label }) => `${label} admite ${LIMITS.filesPerDocument} archivos como máximo`,
+  wrongType: ({ label, mimeTypes }) => `${label} debe ser de tipo ${mimeTypes.join(', ')}`,
+  tooLarge: ({ label, maxMB }) => `${label} puede ocupar ${maxMB} MB como máximo`,
+  notAskedFor: 'La institución no pide este documento',
+  uploadAgain: 'Vuelva a subir este archivo',
+  locationRequired: 'Este trámite debe registrar su ubicación',
+  emptyResponse: 'Escriba una respuesta o adjunte un documento',
+  codeMail: (agencyName, { procedureName, number, trackingCode }) => ({
+    subject: `Su código de seguimiento del expediente ${number}`,
+    text: `${agencyName} recibió su expediente ${number}: ${procedureName}.\n\nSu código de seguimiento es:\n\n${trackingCode}\n\nEscríbalo en la aplicación para ver cómo avanza su trámite.\n`,
+  }),
+};
+
+export const TEXT: Record<Language, typeof en> = { en, es };

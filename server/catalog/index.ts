@@ -1,0 +1,8 @@
+import type { Domain } from '../platform';
+import { routes } from './routes';
+import { migrations } from './tables';
+
+export { findProcedure, procedureVersion } from './find-procedure';
+export { publishCatalog } from './publish-catalog';
+
+export const catalog: Domain = { name: 'catalog', migrations, routes };

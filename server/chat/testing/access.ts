@@ -1,0 +1,3 @@
+import type { AccessTable } from '../../testing';
+
+export const access: AccessTable = {};

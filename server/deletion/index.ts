@@ -1,0 +1,3 @@
+import type { Domain } from '../platform';
+
+export const deletion: Domain = { name: 'deletion' };

@@ -1,0 +1,37 @@
+import { accounts } from './accounts';
+import { agencies } from './agencies';
+import { appointments } from './appointments';
+import { cases } from './cases';
+import { catalog } from './catalog';
+import { chat } from './chat';
+import { deletion } from './deletion';
+import { feed } from './feed';
+import { files } from './files';
+import { health } from './health';
+import { labs } from './labs';
+import { notifications } from './notifications';
+import type { Domain } from './platform';
+import { platform } from './platform/housekeeping';
+import { reports } from './reports';
+import { signing } from './signing';
+import { tracking } from './tracking';
+
+/** Migrations and hooks run in this order, so a domain's tables may refer to those above it. */
+export const domains: Domain[] = [
+  platform,
+  agencies,
+  catalog,
+  accounts,
+  files,
+  cases,
+  tracking,
+  signing,
+  health,
+  labs,
+  reports,
+  chat,
+  appointments,
+  notifications,
+  deletion,
+  feed,
+];

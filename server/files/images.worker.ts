@@ -1,0 +1,60 @@
+import { LIMITS } from '@govproc/core/limits';
+import sharp from 'sharp';
+import { defineTasks } from '../platform/workers';
+
+export type PhotoFormat = 'jpeg' | 'png' | 'webp' | 'tiff';
+
+const PHOTO_EDGE = 2000;
+const LOGO_EDGE = 256;
+/** A PNG may keep these after its pixels, where reading the header does not find them. */
+const PNG_METADATA_CHUNKS = ['eXIf', 'iTXt', 'tEXt', 'zTXt'];
+
+sharp.cache(false);
+
+async function inspect(bytes: Uint8Array) {
+  const facts = await sharp(bytes, { limitInputPixels: false }).metadata();
+  if (facts.width * facts.height * (facts.pages ?? 1) <= LIMITS.imagePixels) return facts;
+  throw Object.assign(new Error('Too many pixels'), { code: 'too_many_pixels' });
+}
+
+// sharp's own build has no HEVC decoder.
+async function decodeHeic(buffer: Uint8Array) {
+  const { default: decode } = await import('heic-decode');
+  const { width, height, data } = await decode({ buffer });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+export default defineTasks({
+  /** Returns null for a picture that is sound and needs no change. */
+  async clean({ bytes, format }: { bytes: Uint8Array; format: PhotoFormat }) {
+    const facts = await inspect(bytes);
+    const image =
+      facts.compression === 'hevc'
+        ? await decodeHeic(bytes)
+        : sharp(bytes, { failOn: 'error', pages: format === 'tiff' ? -1 : 1 }).autoOrient();
+    const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    const described =
+      format === 'tiff' ||
+      (facts.exif ?? facts.xmp ?? facts.iptc) !== undefined ||
+      (format === 'png' && PNG_METADATA_CHUNKS.some((chunk) => buffer.includes(chunk)));
+    // Scans and long screenshots come as TIFF or PNG, and would become unreadable if shrunk.
+    const oversized =
+      (format === 'jpeg' || format === 'webp') && Math.max(facts.width, facts.height) > PHOTO_EDGE;
+
+    if (!described && !oversized && facts.format === format) {
+      await image.resize(8, 8, { fit: 'fill' }).raw().toBuffer();
+      return null;
+    }
+    if (oversized) image.resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside' });
+    return image.toFormat(format, format === 'png' ? {} : { quality: 88 }).toBuffer();
+  },
+
+  async logo(bytes: Uint8Array) {
+    await inspect(bytes);
+    return sharp(bytes)
+      .autoOrient()
+      .resize(LOGO_EDGE, LOGO_EDGE, { fit: 'contain', background: 'transparent' })
+      .png()
+      .toBuffer();
+  },
+});

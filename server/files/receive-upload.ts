@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { unescape } from 'node:querystring';
+import { LIMITS, MB } from '@govproc/core/limits';
+import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import { ApiError, invalid } from '../platform';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Spread into the `schema` of a route that calls `withUpload`. */
+export const MULTIPART = { consumes: ['multipart/form-data'] };
+
+const MAX_BYTES = LIMITS.uploadMB * MB;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_NAME_LENGTH = 255;
+/** React Native percent-encodes the whole of a name; browsers send it as it is. */
+const PERCENT_ENCODED = /^([\w.!~*'()-]|%[0-9A-F]{2})+$/;
+
+// Apart, so that large uploads never keep small ones waiting.
+const SMALL_BYTES = 2 * MB;
+const smallInMemory = pLimit(16);
+const largeInMemory = pLimit(2);
+
+const tooLarge = () =>
+  new ApiError(413, 'too_large', `A file may be ${LIMITS.uploadMB} MB at most`);
+const notAnUpload = () => invalid('Send the whole file in the multipart field "file"');
+
+function cleanName(sent = '') {
+  const name = (PERCENT_ENCODED.test(sent) ? unescape(sent) : sent)
+    .normalize('NFC')
+    .replace(/[\p{Cc}\p{Bidi_Control}/\\]/gu, '')
+    .trim();
+  return [...name].slice(-MAX_NAME_LENGTH).join('') || 'file';
+}
+
+async function spoolTo(spool: FileHandle, request: FastifyRequest) {
+  try {
+    const part = await request.file({
+      limits: { fileSize: MAX_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+    });
+    if (!part) throw notAnUpload();
+    part.file.once('limit', () => part.file.destroy(tooLarge()));
+    await writeFile(spool, part.file);
+    if (part.file.truncated) throw tooLarge();
+    return cleanName(part.filename);
+  } catch (error) {
+    const ours = error instanceof ApiError || (error instanceof Error && 'syscall' in error);
+    throw ours ? error : notAnUpload();
+  }
+}
+
+/**
+ * Receives the request's one file and hands it to `use`. It waits on disk until its turn, so
+ * memory does not grow with the number of uploads, however slowly they arrive.
+ */
+export async function withUpload<Result>(
+  request: FastifyRequest,
+  use: (upload: Upload) => Promise<Result>,
+): Promise<Result> {
+  if (Number(request.headers['content-length']) > MAX_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
+  const path = join(tmpdir(), `govproc-${randomUUID()}`);
+  const spool = await open(path, 'wx+', 0o600);
+  try {
+    // Without a name, the file goes with its handle, even in a crash.
+    await unlink(path);
+    const name = await spoolTo(spool, request);
+    const { size } = await spool.stat();
+    if (size === 0) throw new ApiError(422, 'empty_file', 'The file is empty');
+    return await (size > SMALL_BYTES ? largeInMemory : smallInMemory)(async () => {
+      const { buffer: bytes } = await spool.read(Buffer.alloc(size), 0, size, 0);
+      return use({ name, bytes });
+    });
+  } finally {
+    await spool.close();
+  }
+}

@@ -1,0 +1,38 @@
+import { storedFileSchema } from '@govproc/core/cases';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { agencyOf, callerOf, type Api, type Context } from '../platform';
+import { fileForAgency, fileForCitizen } from './find-files';
+import { MULTIPART, withUpload } from './receive-upload';
+import { saveUpload } from './save-file';
+import { sendFile } from './send-file';
+
+const upload = { ...MULTIPART, summary: 'Upload a file', response: { 200: storedFileSchema } };
+const download = { summary: 'Download a file', params: z.object({ fileKey: z.string() }) };
+
+/** A study's files belong to no agency, so the header may be left out. */
+const agencyIdOf = (request: FastifyRequest) =>
+  request.headers['x-agency-id'] ? agencyOf(request).id : null;
+
+export function routes(api: Api, ctx: Context): void {
+  api.post('/files', { schema: upload }, (request) => {
+    const owner = { ownerId: callerOf(request).personId, agencyId: agencyIdOf(request) };
+    return withUpload(request, (file) => saveUpload(ctx, owner, file));
+  });
+
+  api.get('/files/:fileKey', { schema: download }, async (request, reply) => {
+    const { fileKey } = request.params;
+    const file = await fileForCitizen(ctx, callerOf(request), agencyIdOf(request), fileKey);
+    return sendFile(ctx, reply, file);
+  });
+
+  api.post('/office/files', { schema: upload }, (request) => {
+    const owner = { ownerId: null, agencyId: agencyOf(request).id };
+    return withUpload(request, (file) => saveUpload(ctx, owner, file));
+  });
+
+  api.get('/office/files/:fileKey', { schema: download }, async (request, reply) => {
+    const file = await fileForAgency(ctx, agencyOf(request).id, request.params.fileKey);
+    return sendFile(ctx, reply, file);
+  });
+}

@@ -1,0 +1,75 @@
+import { randomUUID, subtle } from 'node:crypto';
+import { LIMITS, MB } from '@govproc/core/limits';
+import { ApiError, lock, timestamp, type Context } from '../platform';
+import { discardFiles } from './discard-files';
+import { cleanPhoto } from './images';
+import { judgeType } from './judge-type';
+import type { Upload } from './receive-upload';
+import type { FileRow } from './tables';
+
+type Owner = { ownerId: string; agencyId: string | null } | { ownerId: null; agencyId: string };
+type NewFile = Owner & { name: string; mime: string; bytes: Uint8Array; signed?: boolean };
+
+async function describe(
+  ctx: Context,
+  { bytes, signed = false, ...file }: NewFile,
+): Promise<FileRow> {
+  // Web Crypto hashes off the main thread.
+  const digest = await subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>);
+  return {
+    ...file,
+    fileKey: randomUUID(),
+    sizeBytes: bytes.length,
+    receivedBytes: bytes.length,
+    sha256: Buffer.from(digest).toString('hex'),
+    signed: Number(signed),
+    createdAt: timestamp(ctx),
+    looseSince: timestamp(ctx),
+  };
+}
+
+// The row goes in before the bytes, so that a crash cannot leave bytes that no sweep knows of.
+async function storeBytes(ctx: Context, row: FileRow, bytes: Uint8Array) {
+  try {
+    await ctx.store.put(row.fileKey, bytes);
+    return row;
+  } catch (error) {
+    await discardFiles(ctx, [row]);
+    throw error;
+  }
+}
+
+/**
+ * Stores a file that the server made. Call it outside a transaction, then hold the file in one:
+ * until then it is loose, and is swept like an abandoned upload.
+ */
+export async function saveFile(ctx: Context, file: NewFile): Promise<FileRow> {
+  const row = await describe(ctx, file);
+  await ctx.insert('files', row);
+  return storeBytes(ctx, row, file.bytes);
+}
+
+async function checkRoom(tx: Context, ownerId: string, sizeBytes: number) {
+  await lock(tx, `uploads ${ownerId}`);
+  const { used } = await tx.db
+    .selectFrom('files')
+    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('used'))
+    .where('ownerId', '=', ownerId)
+    .where('looseSince', 'is not', null)
+    .executeTakeFirstOrThrow();
+  if ((used ?? 0) + sizeBytes <= LIMITS.looseUploadsMB * MB) return;
+  const message = `Files not yet attached to anything may take ${LIMITS.looseUploadsMB} MB at most`;
+  throw new ApiError(413, 'too_large', message);
+}
+
+/** Stores what someone sent, judged by its content and, if a photo, cleaned. */
+export async function saveUpload(ctx: Context, owner: Owner, upload: Upload): Promise<FileRow> {
+  const { mime, bytes } = await cleanPhoto(await judgeType(upload), upload.bytes);
+  const described = await describe(ctx, { ...owner, name: upload.name, mime, bytes });
+  const row = { ...described, receivedBytes: upload.bytes.length };
+  await ctx.transaction(async (tx) => {
+    if (row.ownerId) await checkRoom(tx, row.ownerId, row.sizeBytes);
+    await tx.insert('files', row);
+  });
+  return storeBytes(ctx, row, bytes);
+}

@@ -1,0 +1,64 @@
+import { MB } from '@govproc/core/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ApiError, errorCode, invalid, OutageError } from '../errors';
+
+export const errorSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    retryAfterSeconds: z.number().optional(),
+  }),
+});
+
+const MAX_FIELDS = 50;
+const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+/** Network errors, SQLite's I/O errors, and PostgreSQL's connection, rollback and resource classes. */
+const OUTAGE =
+  /^(E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)|SQLITE_(BUSY|IOERR|CANTOPEN)\w*|(08|40|53|57)\w{3})$/;
+/** node-postgres gives these no code. */
+const LOST_CONNECTION = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
+const POSTGRES_NUL_IN_TEXT = '22021';
+
+const unavailable = (cause: string) =>
+  new ApiError(503, 'unavailable', `${cause}. Try again in a moment.`);
+
+function invalidRequest({ validation = [], validationContext = 'body' }: FastifyError) {
+  const problems = validation
+    .slice(0, MAX_FIELDS)
+    .map(({ instancePath, message = 'Invalid' }) => [
+      instancePath.slice(1).replaceAll('/', '.') || validationContext,
+      message,
+    ]);
+  const summary = problems.slice(0, 3).map((problem) => problem.join(': '));
+  return invalid(summary.join('; '), Object.fromEntries(problems));
+}
+
+function explain(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return invalidRequest(error);
+  const { statusCode = 500, code = '', message, cause } = error;
+  if (statusCode === 413) {
+    const limit = request.routeOptions.bodyLimit / MB;
+    return new ApiError(413, 'too_large', `The request is larger than ${limit} MB`);
+  }
+  if (statusCode < 500) return invalid(message);
+  if (code === POSTGRES_NUL_IN_TEXT) return invalid('Text cannot hold the NUL character');
+  if (DISK_FULL.test(errorCode(cause) ?? code)) return unavailable('The server’s storage is full');
+  if (OUTAGE.test(code) || LOST_CONNECTION.test(message)) {
+    return unavailable('The service is unavailable');
+  }
+  if (error instanceof OutageError) return unavailable(message);
+  return new ApiError(500, 'internal', 'Something went wrong on the server');
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, details } = explain(error, request);
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  void reply
+    .code(status)
+    .type('application/json')
+    .send(JSON.stringify({ error: { code, message, ...details } }));
+}

@@ -1,0 +1,43 @@
+import swagger from '@fastify/swagger';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from '../package-root';
+import { accessOf, PUBLIC, type Access } from './callers';
+import { errorSchema } from './error-replies';
+
+const SECURITY: Record<Access, Record<string, string[]>[]> = {
+  public: [{}, { agencyId: [] }],
+  citizen: [{ token: [], agencyId: [] }],
+  account: [{ token: [], agencyId: [] }],
+  office: [{ agencyKey: [] }],
+  admin: [{ adminKey: [] }],
+};
+
+const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
+
+/** Describes the routes added after it, from their schemas. */
+export async function describeApi(api: FastifyInstance): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Government Procedures', version },
+      servers: [{ url: '/api' }],
+      components: {
+        securitySchemes: {
+          token: bearer('A citizen’s or guest’s session token'),
+          agencyKey: bearer('An agency’s back-office key'),
+          adminKey: bearer('The operator’s ADMIN_KEY'),
+          agencyId: { type: 'apiKey', in: 'header', name: 'X-Agency-Id' },
+        },
+      },
+    },
+    transform(document) {
+      const access = accessOf(document.url, document.route.config);
+      const given = document.schema ?? {};
+      const response = { ...(given.response ?? {}), default: errorSchema };
+      const schema = { ...given, response, tags: [access], security: SECURITY[access] };
+      return jsonSchemaTransform({ ...document, schema });
+    },
+  });
+  api.get('/openapi.json', { config: PUBLIC, schema: { hide: true } }, () => api.swagger());
+}

@@ -1,0 +1,49 @@
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import { LIMITS, MB } from '@govproc/core/limits';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { notFound } from '../errors';
+import { MINUTE } from '../time';
+import { serveApi } from './api';
+import { replyWithError } from './error-replies';
+import { addCommonHeaders } from './headers';
+import { parseJsonBodies } from './json-body';
+import { serveWebApp } from './web-app';
+
+const SOCKET_FRAME_BYTES = 64 * 1024;
+
+export async function buildHttpServer(ctx: Context) {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Fastify's own lines hold the address and the full URL.
+    disableRequestLogging: true,
+    trustProxy: ctx.config.TRUSTED_PROXIES ?? false,
+    bodyLimit: LIMITS.jsonBodyMB * MB,
+    // Long enough for the largest upload on a poor mobile link.
+    requestTimeout: 15 * MINUTE,
+    routerOptions: { maxParamLength: 2000 },
+    return503OnClosing: false,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('Route')));
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const ms = Math.round(elapsedTime);
+    ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms }, 'request');
+    done();
+  });
+  addCommonHeaders(app);
+  parseJsonBodies(app);
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: SOCKET_FRAME_BYTES } });
+
+  app.get('/healthz', async () => {
+    await sql`select 1`.execute(ctx.db);
+    return { status: 'ok' };
+  });
+  const routes = await serveApi(app, ctx);
+  serveWebApp(app, ctx.config);
+  return { app, routes };
+}

@@ -1,0 +1,8 @@
+import { pino, type Logger } from 'pino';
+import type { Config } from './config';
+import { loggable } from './errors';
+
+/** JSON lines on standard error. Log an error as `{ err }`, which leaves its message out. */
+export function openLog({ LOG_LEVEL }: Config): Logger {
+  return pino({ level: LOG_LEVEL, serializers: { err: loggable } }, process.stderr);
+}

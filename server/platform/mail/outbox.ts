@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import type { Tables } from '../db';
+import { ApiError } from '../errors';
+import { wakeJob, type Job } from '../jobs';
+import { spend } from '../rate-limits';
+import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time';
+import { deliver, mailFolder, type Mail } from './transport';
+
+interface QueuedMail extends Mail {
+  /** Erasing this person or case takes the unsent message along. */
+  personId?: string;
+  caseId?: string;
+  /** How long it is worth retrying. */
+  lifetimeMs?: number;
+}
+
+const REQUESTED_MAIL = { name: 'mail', max: 3, windowMs: HOUR };
+const LEASE_MS = 2 * MINUTE;
+const AT_ONCE = 5;
+
+const canMail = ({ config }: Context) => Boolean(config.SMTP_URL ?? mailFolder(config));
+
+/** Refuses mail that someone asks for if none can be sent, or too much was asked for `subject`. */
+export async function allowRequestedMail(ctx: Context, subject: string): Promise<void> {
+  if (!canMail(ctx)) throw new ApiError(503, 'mail_unavailable', 'This server cannot send e-mail');
+  await spend(ctx, REQUESTED_MAIL, subject);
+}
+
+/** Stores a plain-text message with the transaction. Does nothing on a server without mail. */
+export async function queueMail(ctx: Context, mail: QueuedMail): Promise<void> {
+  if (!canMail(ctx)) return;
+  const { to, subject, text, personId = null, caseId = null, lifetimeMs = 7 * DAY } = mail;
+  await ctx.insert('mail_outbox', {
+    id: randomUUID(),
+    recipient: to,
+    subject,
+    text,
+    personId,
+    caseId,
+    attempts: 0,
+    dueAt: timestamp(ctx),
+    expiresAt: timestamp(ctx, lifetimeMs),
+  });
+  wakeJob(ctx, mailJob.name);
+}
+
+async function attempt(ctx: Context, row: Tables['mail_outbox']) {
+  const { id, recipient: to, subject, text, attempts } = row;
+  const update = ctx.db.updateTable('mail_outbox').where('id', '=', id);
+  const claimed = await update
+    .set({ attempts: attempts + 1, dueAt: timestamp(ctx, LEASE_MS) })
+    .where('attempts', '=', attempts)
+    .executeTakeFirst();
+  if (!claimed.numUpdatedRows) return;
+  try {
+    if (row.expiresAt > timestamp(ctx)) await deliver(ctx.config, id, { to, subject, text });
+    else ctx.log.error({ mailId: id, attempts }, 'mail given up');
+  } catch (err) {
+    ctx.log.warn({ err, mailId: id, attempts }, 'mail not sent; will retry');
+    const wait = Math.min(5 * SECOND * 2 ** attempts, 15 * MINUTE);
+    await update.set({ dueAt: timestamp(ctx, wait) }).execute();
+    return;
+  }
+  await ctx.db.deleteFrom('mail_outbox').where('id', '=', id).execute();
+}
+
+export const mailJob: Job = {
+  name: 'mail',
+  everyMs: 5 * SECOND,
+  async run(ctx, stopping) {
+    while (canMail(ctx) && !stopping.aborted) {
+      const due = await ctx.db
+        .selectFrom('mail_outbox')
+        .selectAll()
+        .where('dueAt', '<=', timestamp(ctx))
+        .orderBy('dueAt')
+        .limit(AT_ONCE)
+        .execute();
+      if (due.length === 0) return;
+      await Promise.all(due.map((row) => attempt(ctx, row)));
+    }
+  },
+};

@@ -1,0 +1,35 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Config } from '../config';
+import { SECOND } from '../time';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** Where mail is written instead of sent, if anywhere. */
+export function mailFolder({ SMTP_URL, MAIL_DIR, DATA_DIR, demo }: Config): string | undefined {
+  if (SMTP_URL) return undefined;
+  return MAIL_DIR ?? (demo ? join(DATA_DIR, 'outbox') : undefined);
+}
+
+/** `id` stays the same across retries, so that a mailbox can drop a second copy. */
+export async function deliver(config: Config, id: string, mail: Mail): Promise<void> {
+  const folder = mailFolder(config);
+  if (folder) {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    const subject = mail.subject.replace(/\s+/g, ' ');
+    const head = `To: ${mail.to}\nSubject: ${subject}\nContent-Type: text/plain; charset=utf-8`;
+    return writeFile(join(folder, `${Date.now()}-${id}.eml`), `${head}\n\n${mail.text}`);
+  }
+  const { createTransport } = await import('nodemailer');
+  const domain = config.MAIL_FROM?.match(/@([\w.-]+)/)?.[1];
+  await createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: 10 * SECOND,
+    greetingTimeout: 10 * SECOND,
+    socketTimeout: 20 * SECOND,
+  }).sendMail({ ...mail, from: config.MAIL_FROM, messageId: `<${id}@${domain}>` });
+}

@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import type { Config } from '../config';
+import { folderStore } from './folder';
+import { memoryStore } from './memory';
+
+/** Bytes by key. Who may read them is the files domain's business. */
+export interface FileStore {
+  /** Resolves once the bytes are durable. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  open(key: string): Promise<Readable>;
+  /** Succeeds also when the key is gone already. */
+  delete(key: string): Promise<void>;
+}
+
+export async function openStore(config: Config): Promise<FileStore> {
+  if (config.memory) return memoryStore();
+  return folderStore(join(config.DATA_DIR, 'files'));
+}

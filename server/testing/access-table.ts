@@ -1,0 +1,37 @@
+import type { Case } from '@govproc/core/cases';
+import type { TestAgency, TestCitizen } from './actors';
+import type { TestServer } from './test-server';
+
+/** Made afresh for each route: `owner` has submitted `filed`, a `PERMIT` with one PDF, to `agency`. */
+export interface AccessScene {
+  server: TestServer;
+  agency: TestAgency;
+  owner: TestCitizen;
+  filed: Case;
+  fileKey: string;
+}
+
+/** A request that succeeds for its rightful caller: `owner`, `agency` or the operator. */
+export interface RightfulRequest {
+  /** Needed when the route has parameters. */
+  path?: string;
+  body?: unknown;
+  /**
+   * For a route that answers every caller with their own records, such as a list: what the
+   * rightful caller's reply holds and nobody else's may. Without it, all others must be refused.
+   */
+  reveals?: string[];
+  /** For records that are the person's at every agency, such as studies. */
+  anyAgency?: boolean;
+  /** Runs after the intruders' requests, to assert that they changed nothing. */
+  unharmed?(): Promise<void>;
+}
+
+/**
+ * A row for each route of a domain, by names such as `GET /cases/:id`: the rightful request, or
+ * the reason why the route needs none (it is public, or a socket with a test of its own).
+ */
+export type AccessTable = Record<
+  string,
+  string | ((scene: AccessScene) => RightfulRequest | Promise<RightfulRequest>)
+>;
