@@ -1,23 +1,20 @@
 import type { AddressInfo } from 'node:net';
+import { Server as TlsServer } from 'node:tls';
 import { domains } from './domains';
-import type { Config } from './platform';
+import { OperatorError, type Config } from './platform';
 import { migrate } from './platform/db/migrate';
+import { errorCode } from './platform/errors';
+import { checkExposure, listeningHost, ownUrl, readCertificate } from './platform/http/exposure';
 import { buildHttpServer } from './platform/http/server';
 import { startJobs } from './platform/jobs';
 import { closeContext, openContext } from './platform/open';
 
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;
-
 /** Opens the data, migrates it and listens. A failed start leaves nothing open. */
 export async function startServer(config: Config, now = () => new Date()) {
-  const host = config.HOST ?? '127.0.0.1';
-  let url = `http://${host}:${config.PORT}`;
-  const ctx = await openContext({
-    config,
-    domains,
-    now,
-    publicUrl: () => config.PUBLIC_URL ?? url,
-  });
+  checkExposure(config);
+  let url = ownUrl(config, config.PORT);
+  const publicUrl = () => config.PUBLIC_URL ?? url;
+  const ctx = await openContext({ config, domains, now, publicUrl });
   const closers: (() => unknown)[] = [() => closeContext(ctx)];
 
   async function stop() {
@@ -30,12 +27,23 @@ export async function startServer(config: Config, now = () => new Date()) {
       await domain.start?.(ctx);
       closers.push(() => domain.stop?.(ctx));
     }
+    if (config.demo) await (await import('./demo')).seedDemo(ctx);
     const { app, routes } = await buildHttpServer(ctx);
     const jobs = startJobs(ctx);
     closers.push(jobs.stop, () => app.close());
-    await app.listen({ host, port: config.PORT });
-    url = `http://${host}:${(app.server.address() as AddressInfo).port}`;
-    return { url, ctx, routes, runJobs: jobs.run, stop };
+    await app.ready();
+
+    const [host, port] = [listeningHost(config), config.PORT];
+    await app.listen({ host, port, backlog: 4096 }).catch((error: unknown) => {
+      throw new OperatorError(`HOST, PORT: Cannot listen on ${host}:${port} (${errorCode(error)})`);
+    });
+    url = ownUrl(config, (app.server.address() as AddressInfo).port);
+
+    function renewCertificate() {
+      if (app.server instanceof TlsServer)
+        app.server.setSecureContext({ ...readCertificate(config) });
+    }
+    return { url, ctx, routes, runJobs: jobs.run, renewCertificate, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -1,4 +1,6 @@
-import { resolve } from 'node:path';
+import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
@@ -49,7 +51,7 @@ const settingsSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   WEB_DIR: z.string().optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
 type Settings = z.infer<typeof settingsSchema>;
 
@@ -83,5 +85,11 @@ export function readConfig(env: Environment, { demo = false, memory = false }: M
       'KEYS_SECRET: Required with DATABASE_URL, so that every process opens the same signing keys',
     );
   }
-  return { ...settings, DATA_DIR: resolve(settings.DATA_DIR), demo, memory, env };
+  const DATA_DIR = resolve(settings.DATA_DIR);
+  if (demo && !settings.SMTP_URL) {
+    settings.MAIL_DIR ??= memory
+      ? join(tmpdir(), `govproc-outbox-${randomUUID()}`)
+      : join(DATA_DIR, 'outbox');
+  }
+  return { ...settings, DATA_DIR, demo, memory, env };
 }

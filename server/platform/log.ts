@@ -3,6 +3,6 @@ import type { Config } from './config';
 import { loggable } from './errors';
 
 /** JSON lines on standard error. Log an error as `{ err }`, which leaves its message out. */
-export function openLog({ LOG_LEVEL }: Config): Logger {
+export function openLog({ demo, LOG_LEVEL = demo ? 'warn' : 'info' }: Config): Logger {
   return pino({ level: LOG_LEVEL, serializers: { err: loggable } }, process.stderr);
 }

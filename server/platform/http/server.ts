@@ -1,13 +1,14 @@
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { LIMITS, MB } from '@govproc/core/limits';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import { MINUTE } from '../time';
 import { serveApi } from './api';
 import { replyWithError } from './error-replies';
+import { readCertificate } from './exposure';
 import { addCommonHeaders } from './headers';
 import { parseJsonBodies } from './json-body';
 import { serveWebApp } from './web-app';
@@ -15,10 +16,11 @@ import { serveWebApp } from './web-app';
 const SOCKET_FRAME_BYTES = 64 * 1024;
 
 export async function buildHttpServer(ctx: Context) {
-  const app = Fastify({
+  const app: FastifyInstance = Fastify({
+    https: readCertificate(ctx.config),
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the address and the full URL.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: ctx.config.TRUSTED_PROXIES ?? false,
     bodyLimit: LIMITS.jsonBodyMB * MB,
     // Long enough for the largest upload on a poor mobile link.

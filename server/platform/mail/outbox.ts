@@ -5,7 +5,7 @@ import { ApiError } from '../errors';
 import { wakeJob, type Job } from '../jobs';
 import { spend } from '../rate-limits';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time';
-import { deliver, mailFolder, type Mail } from './transport';
+import { deliver, type Mail } from './transport';
 
 interface QueuedMail extends Mail {
   /** Erasing this person or case takes the unsent message along. */
@@ -19,7 +19,7 @@ const REQUESTED_MAIL = { name: 'mail', max: 3, windowMs: HOUR };
 const LEASE_MS = 2 * MINUTE;
 const AT_ONCE = 5;
 
-const canMail = ({ config }: Context) => Boolean(config.SMTP_URL ?? mailFolder(config));
+const canMail = ({ config }: Context) => Boolean(config.SMTP_URL ?? config.MAIL_DIR);
 
 /** Refuses mail that someone asks for if none can be sent, or too much was asked for `subject`. */
 export async function allowRequestedMail(ctx: Context, subject: string): Promise<void> {

@@ -9,15 +9,9 @@ export interface Mail {
   text: string;
 }
 
-/** Where mail is written instead of sent, if anywhere. */
-export function mailFolder({ SMTP_URL, MAIL_DIR, DATA_DIR, demo }: Config): string | undefined {
-  if (SMTP_URL) return undefined;
-  return MAIL_DIR ?? (demo ? join(DATA_DIR, 'outbox') : undefined);
-}
-
 /** `id` stays the same across retries, so that a mailbox can drop a second copy. */
 export async function deliver(config: Config, id: string, mail: Mail): Promise<void> {
-  const folder = mailFolder(config);
+  const folder = config.MAIL_DIR;
   if (folder) {
     await mkdir(folder, { recursive: true, mode: 0o700 });
     const subject = mail.subject.replace(/\s+/g, ' ');
