@@ -2,8 +2,8 @@ import type { Agency, AgencyInput } from '@govproc/core/agencies';
 import type { Context } from '../platform';
 import type { AgencyRow } from './tables';
 
-export function presentAgency(ctx: Context, row: AgencyRow): Agency {
-  const ownBase = `${ctx.publicUrl()}/api`;
+export function presentAgency(ctx: Context, row: AgencyRow, origin = ctx.publicUrl()): Agency {
+  const ownBase = `${origin}/api`;
   return {
     ...row,
     apiBase: row.apiBase ?? ownBase,

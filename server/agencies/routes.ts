@@ -1,4 +1,5 @@
 import { agencyIdSchema, agencyInputSchema, agencySchema } from '@govproc/core/agencies';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { MULTIPART, withUpload } from '../files';
 import {
@@ -26,7 +27,11 @@ const keySchema = z.object({
 export type AgencyKey = z.infer<typeof keySchema>;
 
 export function routes(api: Api, ctx: Context): void {
-  const present = (row: AgencyRow) => presentAgency(ctx, row);
+  // Unless it is set, the server's address is whichever one this caller reached it by.
+  const presentTo =
+    ({ protocol, host }: FastifyRequest) =>
+    (row: AgencyRow) =>
+      presentAgency(ctx, row, ctx.config.PUBLIC_URL ?? `${protocol}://${host}`);
 
   async function knownId(id: string) {
     if (!(await findAgency(ctx, id))) throw notFound('Agency');
@@ -39,7 +44,9 @@ export function routes(api: Api, ctx: Context): void {
       config: PUBLIC,
       schema: { summary: 'List the active agencies', response: { 200: listOf(agencySchema) } },
     },
-    async () => ({ items: (await listAgencies(ctx)).filter(({ active }) => active).map(present) }),
+    async (request) => ({
+      items: (await listAgencies(ctx)).filter(({ active }) => active).map(presentTo(request)),
+    }),
   );
 
   api.get(
@@ -54,7 +61,7 @@ export function routes(api: Api, ctx: Context): void {
   api.get(
     '/admin/agencies',
     { schema: { summary: 'List all agencies', response: { 200: listOf(agencySchema) } } },
-    async () => ({ items: (await listAgencies(ctx)).map(present) }),
+    async (request) => ({ items: (await listAgencies(ctx)).map(presentTo(request)) }),
   );
 
   api.put(
@@ -67,7 +74,7 @@ export function routes(api: Api, ctx: Context): void {
         response: { 200: agencySchema },
       },
     },
-    async ({ params, body }) => present(await saveAgency(ctx, params.id, body)),
+    async (request) => presentTo(request)(await saveAgency(ctx, request.params.id, request.body)),
   );
 
   api.put(
@@ -82,7 +89,7 @@ export function routes(api: Api, ctx: Context): void {
     },
     async (request) => {
       const id = await knownId(request.params.id);
-      return present(await withUpload(request, ({ bytes }) => saveLogo(ctx, id, bytes)));
+      return presentTo(request)(await withUpload(request, ({ bytes }) => saveLogo(ctx, id, bytes)));
     },
   );
 

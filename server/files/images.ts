@@ -1,5 +1,5 @@
 import { LIMITS } from '@govproc/core/limits';
-import { ApiError, MINUTE, OutageError } from '../platform';
+import { ApiError, MINUTE } from '../platform';
 import { errorCode } from '../platform/errors';
 import { createWorkerPool, WorkerError } from '../platform/workers';
 import type { default as tasks, PhotoFormat } from './images.worker';
@@ -24,9 +24,7 @@ const workers = createWorkerPool<typeof tasks>({
 });
 
 function refuse(error: unknown): never {
-  if (error instanceof WorkerError) {
-    throw new OutageError('The image could not be processed', { cause: error });
-  }
+  if (error instanceof WorkerError) throw error;
   throw errorCode(error) === 'too_many_pixels'
     ? new ApiError(
         413,

@@ -28,6 +28,14 @@ export const notFound = (what: string) => new ApiError(404, 'not_found', `${what
 export const invalid = (message: string, fields?: Record<string, string>) =>
   new ApiError(422, 'invalid', message, { fields });
 
+const MAX_FIELDS = 50;
+
+/** A 422 for what a schema found, each problem under a path such as `items.3.name`. */
+export function invalidFields(problems: [path: string, message: string][]): ApiError {
+  const summary = problems.slice(0, 3).map((problem) => problem.join(': '));
+  return invalid(summary.join('; '), Object.fromEntries(problems.slice(0, MAX_FIELDS)));
+}
+
 export const accountRequired = () => new ApiError(403, 'account_required', 'Sign in required');
 
 export function errorCode(error: unknown): string | undefined {

@@ -1,7 +1,8 @@
 import { MB } from '@govproc/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ApiError, errorCode, invalid, OutageError } from '../errors';
+import { ApiError, errorCode, invalid, invalidFields, OutageError } from '../errors';
+import { WorkerError } from '../workers';
 
 export const errorSchema = z.object({
   error: z.object({
@@ -12,7 +13,6 @@ export const errorSchema = z.object({
   }),
 });
 
-const MAX_FIELDS = 50;
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 /** Network errors, SQLite's I/O errors, and PostgreSQL's connection, rollback and resource classes. */
 const OUTAGE =
@@ -25,14 +25,12 @@ const unavailable = (cause: string) =>
   new ApiError(503, 'unavailable', `${cause}. Try again in a moment.`);
 
 function invalidRequest({ validation = [], validationContext = 'body' }: FastifyError) {
-  const problems = validation
-    .slice(0, MAX_FIELDS)
-    .map(({ instancePath, message = 'Invalid' }) => [
+  return invalidFields(
+    validation.map(({ instancePath, message = 'Invalid' }) => [
       instancePath.slice(1).replaceAll('/', '.') || validationContext,
       message,
-    ]);
-  const summary = problems.slice(0, 3).map((problem) => problem.join(': '));
-  return invalid(summary.join('; '), Object.fromEntries(problems));
+    ]),
+  );
 }
 
 function explain(error: FastifyError, request: FastifyRequest): ApiError {
@@ -49,6 +47,7 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   if (OUTAGE.test(code) || LOST_CONNECTION.test(message)) {
     return unavailable('The service is unavailable');
   }
+  if (error instanceof WorkerError) return unavailable('The server could not finish the work');
   if (error instanceof OutageError) return unavailable(message);
   return new ApiError(500, 'internal', 'Something went wrong on the server');
 }

@@ -1,12 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { invalid } from '../errors';
 
-const MAX_DEPTH = 32;
+export const MAX_DEPTH = 32;
 const [QUOTE, BACKSLASH, OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT] =
   Buffer.from('"\\[]{}');
 
 /** Checked on the bytes, so that no recursive code ever meets such a value. */
-function nestsTooDeep(json: Buffer): boolean {
+export function nestsTooDeep(json: Buffer): boolean {
   let depth = 0;
   let inText = false;
   for (let at = 0; at < json.length && depth <= MAX_DEPTH; at++) {
