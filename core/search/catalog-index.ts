@@ -47,6 +47,8 @@ export class CatalogIndex {
   readonly thesaurus: Thesaurus;
   /** For each procedure, its name and then each keyword, as word families in order. */
   readonly titles: Family[][][] = [];
+  /** The word families that stand next to each other in some title. */
+  readonly neighbours = new Map<Family, Set<Family>>();
   readonly acronyms = new Map<string, number[]>();
 
   constructor(readonly grammar: Grammar) {
@@ -63,6 +65,7 @@ export class CatalogIndex {
     return Math.log(1.5 + (this.size + 1) / (Math.max(procedures, 1) + 1));
   }
 
+  /** Returns the acronyms that the procedure explains, as groups of synonyms. */
   add(procedure: ProcedureContent) {
     const position = this.size;
     const { name, keywords, description } = procedure;
@@ -74,17 +77,23 @@ export class CatalogIndex {
       if (term.family.lastProcedure !== position) term.family.procedures++;
       term.family.lastProcedure = position;
     });
-    this.titles.push([name, ...keywords].map((title) => this.familiesOf(title)));
+    this.titles.push([name, ...keywords].map((title) => this.addTitle(title)));
     for (const acronym of likelyAcronyms(wordsOf(name), stopWords)) {
       append(this.acronyms, acronym, position);
     }
     return definedAcronyms(`${name}. ${description.slice(0, INDEXED_CHARACTERS)}`, stopWords);
   }
 
-  private familiesOf(title: string) {
-    return wordsOf(title)
+  private addTitle(title: string) {
+    const families = wordsOf(title)
       .filter((word) => this.isIndexed(word))
       .map((word) => this.dictionary.add(word).family);
+    families.forEach((family, at) => {
+      const beside = this.neighbours.get(family) ?? new Set();
+      for (const other of [families[at - 1], families[at + 1]]) if (other) beside.add(other);
+      this.neighbours.set(family, beside);
+    });
+    return families;
   }
 
   private isIndexed(word: string) {

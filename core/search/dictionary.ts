@@ -58,6 +58,10 @@ export class Dictionary {
     return hasDigit(word) ? word : this.grammar.stem(word);
   }
 
+  has(word: string): boolean {
+    return this.words.has(word);
+  }
+
   find(word: string): Term | undefined {
     return this.words.get(word) ?? this.terms.get(this.singular(word));
   }

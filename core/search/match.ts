@@ -9,6 +9,7 @@ export interface Match {
   fits: Float32Array;
   /** How much the concept counts: rare, telling words count most. */
   weight: number;
+  importance: number;
   /** The word families that satisfy it, each with its trust. */
   families: Map<Family, number>;
 }
@@ -84,5 +85,5 @@ export function matchConcept(index: CatalogIndex, concept: Concept): Match {
       }
     }
   }
-  return { fits, families, weight: rarity * concept.importance };
+  return { fits, families, weight: rarity * concept.importance, importance: concept.importance };
 }

@@ -7,6 +7,9 @@ const MOST_WORDS = 48;
 const LONGEST_WORD = 40;
 const LONGEST_CODE_IN_WORDS = 5;
 
+/** People type addresses from letters; what they want follows the site's name. */
+const WEB_SITE = /https?:\/\/|\bwww\.|\.?\b(gov|gob|org|com)\.[a-z]{2}\b|\.(gov|org|com)\b/gi;
+
 const inCatalog = (dictionary: Dictionary, word: string) =>
   (dictionary.find(word)?.procedures.length ?? 0) > 0;
 
@@ -25,14 +28,12 @@ function codeLength(dictionary: Dictionary, words: string[]): number {
 }
 
 /** `birthcertificate` → `birth`, `certificate`; also around a small word: `actadenacimiento`. */
-function splitJoined(dictionary: Dictionary, word: string, cuts = 2): string[] | undefined {
-  const { stopWords } = dictionary.grammar;
-  const isWord = (part: string) => part.length > 2 && dictionary.find(part) !== undefined;
-  for (let at = word.length - 2; at >= 2; at--) {
+function splitJoined(dictionary: Dictionary, word: string, cuts = 3): string[] | undefined {
+  const isWord = (part: string) => (part.length > 2 || part === 'id') && dictionary.has(part);
+  for (let at = word.length - 2; at >= 1 && cuts > 0; at--) {
     const [head, tail] = [word.slice(0, at), word.slice(at)];
-    if (!isWord(head) && !(cuts < 2 && stopWords.has(head))) continue;
-    if (isWord(tail) || tail === 'id') return [head, tail];
-    const rest = cuts > 1 && splitJoined(dictionary, tail, cuts - 1);
+    if (!isWord(head) && !(cuts < 3 && dictionary.grammar.stopWords.has(head))) continue;
+    const rest = isWord(tail) ? [tail] : splitJoined(dictionary, tail, cuts - 1);
     if (rest) return [head, ...rest];
   }
   return undefined;
@@ -50,7 +51,7 @@ function separate(dictionary: Dictionary, word: string): string[] {
 
 /** The words of a query, with form numbers put together and run-on words taken apart. */
 export function queryWords(dictionary: Dictionary, query: string): string[] {
-  const typed = wordsOf(query.slice(0, MOST_CHARACTERS))
+  const typed = wordsOf(query.slice(0, MOST_CHARACTERS).replace(WEB_SITE, ' '))
     .slice(0, MOST_WORDS)
     .map((word) => word.slice(0, LONGEST_WORD));
   const words: string[] = [];

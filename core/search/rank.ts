@@ -8,6 +8,8 @@ const NOISE = 0.22;
 const FINALISTS = 40;
 /** A fit this good counts as a full mention: a sure word in a short description reaches it. */
 const MENTION = 0.36;
+/** Stricter than `MENTION`: a synonym in the name reaches it, a word in the description does not. */
+const FULL_ANSWER = 0.58;
 
 interface Scored {
   position: number;
@@ -40,7 +42,23 @@ function scoreAll(size: number, matches: Match[]): Scored[] {
   return scored;
 }
 
-/** From 0 to about 1: how much of a title was asked for, and whether in the same order. */
+interface Asked {
+  /** Which word of the query the family answers. */
+  order: number;
+  trust: number;
+}
+
+function askedFamilies(matches: Match[]): Map<Family, Asked> {
+  const asked = new Map<Family, Asked>();
+  matches.forEach(({ families }, order) =>
+    families.forEach((trust, family) => {
+      if (trust > (asked.get(family)?.trust ?? 0)) asked.set(family, { order, trust });
+    }),
+  );
+  return asked;
+}
+
+/** From 0 to 1: how much of a title was asked for, and whether in the same order. */
 function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked>, pairs: number) {
   let [whole, covered, inOrder] = [0, 0, 0];
   let previous: Asked | undefined;
@@ -56,24 +74,23 @@ function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked
   return 0.75 * (covered / (whole || 1)) + 0.25 * Math.min(1, inOrder / (pairs || 1));
 }
 
-export interface Asked {
-  /** Which word of the query the family answers. */
-  order: number;
-  trust: number;
-}
-
-export function askedFamilies(matches: Match[]): Map<Family, Asked> {
-  const asked = new Map<Family, Asked>();
-  matches.forEach(({ families }, order) =>
-    families.forEach((trust, family) => {
-      if (trust > (asked.get(family)?.trust ?? 0)) asked.set(family, { order, trust });
-    }),
-  );
-  return asked;
+/**
+ * Whether a procedure answers the query or only touches it. It must mention most of what was
+ * asked; less will do in a long sentence, or when the query spells out most of its name.
+ */
+function answers(matches: Match[], position: number, titleLikeness: number): boolean {
+  let [total, mentioned, subjects] = [0, 0, 0];
+  for (const { fits, weight, importance } of matches) {
+    total += weight * importance;
+    mentioned += weight * importance * Math.min(1, fits[position]! / FULL_ANSWER);
+    if (importance === 1) subjects++;
+  }
+  const needed = (subjects > 2 ? 0.54 : 0.66) - 0.6 * Math.max(0, titleLikeness - 0.3);
+  return mentioned >= total * Math.max(0.44, needed);
 }
 
 /** The positions of the matching procedures, best first. */
-export function rank(index: CatalogIndex, matches: Match[]): number[] {
+export function rank(index: CatalogIndex, matches: Match[]) {
   const nameLength = ({ position }: Scored) => index.titles[position]![0]!.length;
   const byScore = (a: Scored, b: Scored) => b.score - a.score;
   const scored = scoreAll(index.size, matches);
@@ -82,26 +99,21 @@ export function rank(index: CatalogIndex, matches: Match[]): number[] {
   scored.sort(byScore);
 
   const asked = askedFamilies(matches);
-  const finalists = scored.splice(0, FINALISTS);
-  for (const entry of finalists) {
-    let best = 0;
-    index.titles[entry.position]!.forEach((title, at) => {
-      const value = likeness(index, title, asked, matches.length - 1);
-      best = Math.max(best, at === 0 ? value : value * 0.8);
-    });
-    entry.score *= 1 + 0.6 * best;
-  }
-  return [...finalists.sort(byScore), ...scored].map(({ position }) => position);
-}
-
-/** A result answers the query when it mentions this share of what was asked, by weight. */
-const ANSWERED = 0.66;
-
-export function answers(matches: Match[], position: number): boolean {
-  let [total, mentioned] = [0, 0];
-  for (const { fits, weight } of matches) {
-    total += weight;
-    mentioned += weight * Math.min(1, fits[position]! / 0.55);
-  }
-  return mentioned >= total * ANSWERED;
+  const finalists = scored
+    .splice(0, FINALISTS)
+    .map(({ position, score }) => {
+      const alike = index.titles[position]!.reduce(
+        (best, title, at) =>
+          Math.max(best, likeness(index, title, asked, matches.length - 1) * (at === 0 ? 1 : 0.8)),
+        0,
+      );
+      return { position, alike, score: score * (1 + 0.6 * alike) };
+    })
+    .sort(byScore);
+  return {
+    positions: [...finalists, ...scored].map(({ position }) => position),
+    partial: !finalists
+      .slice(0, 3)
+      .some(({ position, alike }) => answers(matches, position, alike)),
+  };
 }

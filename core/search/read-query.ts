@@ -1,7 +1,8 @@
 import type { CatalogIndex } from './catalog-index';
-import type { Family, Term } from './dictionary';
+import type { Term } from './dictionary';
+import { guessWord, isUsed, scaled, SURE } from './guess-word';
 import { queryWords } from './query-words';
-import { completionsOf, correctionsOf, formsOf, relativesOf, type Guess } from './spelling';
+import { completionsOf, formsOf, isOneSlipApart, type Guess } from './spelling';
 import type { Link } from './thesaurus';
 import { hasDigit } from './tokens';
 
@@ -21,50 +22,6 @@ export interface Concept {
 }
 
 const IMPORTANCE = { subject: 1, action: 0.7, light: 0.25, unfinished: 0.15 };
-const SURE = 0.7;
-
-export const isUsed = ({ term }: Guess) => term.procedures.length > 0;
-
-function acronymOf(index: CatalogIndex, word: string): Guess[] {
-  const procedures = index.acronyms.get(word);
-  if (!procedures) return [];
-  const family: Family = { stem: word, terms: [], procedures: procedures.length, lastProcedure: 0 };
-  const term: Term = { word, family, procedures, strengths: procedures.map(() => 1) };
-  return [{ term, trust: 0.9 }];
-}
-
-function guess(index: CatalogIndex, word: string, isLast: boolean): Guess[] {
-  const { dictionary, grammar } = index;
-  const forms = formsOf(dictionary, word);
-  if (grammar.lightWords.has(word) && !isLast) return forms;
-
-  const own = dictionary.find(word);
-  const mayGoOn = word.length >= (isLast ? 1 : 3);
-  const complete = (trust: number) => (mayGoOn ? completionsOf(dictionary, word, trust) : []);
-  if (own) {
-    const relatives = relativesOf(dictionary, word);
-    // An abbreviation or a slip in some list of documents does not make a word.
-    const isStray =
-      own.procedures.length > 0 && own.family.procedures < 3 && Math.max(...own.strengths) < 0.2;
-    const repairs = isStray
-      ? correctionsOf(dictionary, word).filter(({ trust }) => trust > SURE)
-      : [];
-    return [...forms, ...relatives, ...repairs, ...complete(isStray ? 0.8 : isLast ? 0.5 : 0.4)];
-  }
-  const completions = complete(word.length > 2 ? 0.88 : 0.7);
-  const isExplained = completions.some(isUsed) || grammar.lightWords.has(word);
-  const corrections = isExplained ? [] : correctionsOf(dictionary, word);
-  return [
-    ...forms,
-    ...completions,
-    ...relativesOf(dictionary, word),
-    ...corrections.flatMap(({ term, trust }) => scaled(formsOf(dictionary, term.word), trust)),
-    ...(completions.some(isUsed) ? scaled(acronymOf(index, word), 0.6) : acronymOf(index, word)),
-  ];
-}
-
-const scaled = (guesses: Guess[], factor: number) =>
-  guesses.map(({ term, trust }) => ({ term, trust: trust * factor }));
 
 /** How surely the concept stands for this term, or 0. */
 function trustIn(concept: Concept | undefined, wanted: Term): number {
@@ -113,6 +70,33 @@ function addJoinedWords({ dictionary }: CatalogIndex, words: string[], concepts:
   }
 }
 
+/**
+ * Repairs what only the next word gives away: a slip in a very short word ("bus pas"), or one
+ * that makes another real word ("packing permit").
+ */
+function addSlipsSeenInContext(
+  { dictionary, grammar, neighbours }: CatalogIndex,
+  concepts: Concept[],
+) {
+  concepts.forEach(({ word, guesses }, at) => {
+    if (hasDigit(word) || grammar.stopWords.has(word) || grammar.lightWords.has(word)) return;
+    const own = dictionary.findFamily(word);
+    if (own && word.length < 5) return;
+    const expected = [concepts[at - 1], concepts[at + 1]].flatMap((other) => {
+      const family = other?.guesses.find(isUsed)?.term.family;
+      return (family && neighbours.get(family)) ?? [];
+    });
+    if (own && expected.some((families) => families.has(own))) return;
+    const spellings = [word, grammar.singular(word)];
+    for (const families of expected) {
+      for (const { terms } of families) {
+        const meant = terms.find((term) => spellings.some((it) => isOneSlipApart(it, term.word)));
+        if (meant) guesses.push(...scaled(formsOf(dictionary, meant.word), own ? 0.6 : 0.9));
+      }
+    }
+  });
+}
+
 function importanceOf({ grammar }: CatalogIndex, word: string) {
   if (grammar.stopWords.has(word)) return IMPORTANCE.unfinished;
   // Ages, amounts and years describe the asker more often than they name a procedure.
@@ -129,9 +113,12 @@ export function readQuery(index: CatalogIndex, query: string): Concept[] {
     const isStopWord = grammar.stopWords.has(word);
     if (isStopWord && !isLast) return [];
     // A stop word at the very end may be the start of the next word: "licencia de con".
-    const guesses = isStopWord ? completionsOf(dictionary, word, 0.65) : guess(index, word, isLast);
+    const guesses = isStopWord
+      ? completionsOf(dictionary, word, 0.65)
+      : guessWord(index, word, isLast);
     return [{ word, importance: importanceOf(index, word), guesses, readings: [] }];
   });
+  addSlipsSeenInContext(index, concepts);
   addJoinedWords(index, words, concepts);
   for (const concept of concepts) concept.readings.push({ parts: [concept.guesses], trust: 1 });
   addSynonyms(index, concepts);

@@ -4,7 +4,7 @@ import { CatalogIndex } from './catalog-index';
 import { english } from './english';
 import { highlight, type Segment } from './highlight';
 import { matchConcept } from './match';
-import { answers, rank } from './rank';
+import { rank } from './rank';
 import { readQuery } from './read-query';
 import { spanish } from './spanish';
 
@@ -31,7 +31,7 @@ const HIGHLIGHTED_TRUST = 0.45;
 function searchIn<Item>(index: CatalogIndex, items: readonly Item[]): Search<Item> {
   return (query) => {
     const matches = readQuery(index, query).map((concept) => matchConcept(index, concept));
-    const positions = rank(index, matches);
+    const { positions, partial } = rank(index, matches);
     const isMatch = (word: string) => {
       const term = index.grammar.stopWords.has(word) ? undefined : index.dictionary.find(word);
       if (!term) return false;
@@ -39,7 +39,7 @@ function searchIn<Item>(index: CatalogIndex, items: readonly Item[]): Search<Ite
     };
     return {
       procedures: positions.map((position) => items[position]!),
-      partial: !positions.slice(0, 3).some((position) => answers(matches, position)),
+      partial,
       highlight: (text) => highlight(text, isMatch),
     };
   };

@@ -67,3 +67,22 @@ export function correctionsOf(dictionary: Dictionary, word: string): Guess[] {
   const swappedSounds = swaps.flatMap((swap) => dictionary.soundingLike(swap));
   return [...found, ...guesses(swappedSounds, 0.6)];
 }
+
+/** True when one added, dropped or changed letter, after the first, turns one word into the other. */
+export function isOneSlipApart(a: string, b: string): boolean {
+  if (a === b || a[0] !== b[0] || Math.abs(a.length - b.length) > 1) return false;
+  let at = 1;
+  while (a[at] === b[at]) at++;
+  return a.slice(a.length < b.length ? at : at + 1) === b.slice(b.length < a.length ? at : at + 1);
+}
+
+/** A last resort: an abbreviation without vowels (`bldg`), or a long word with another ending. */
+export function lookAlikesOf(dictionary: Dictionary, word: string): Guess[] {
+  if (/^[a-z][b-df-hj-np-tv-z]{2,5}$/.test(word)) {
+    const skeleton = new RegExp(`^${[...word].join('.*')}$`);
+    const terms = [...dictionary.startingWith(word[0]!)].filter((term) => skeleton.test(term.word));
+    return guesses(terms, word.length > 3 ? 0.7 : 0.35);
+  }
+  const root = word.slice(0, Math.max(6, Math.ceil(word.length * 0.6)));
+  return word.length > 6 && !hasDigit(word) ? completionsOf(dictionary, root, 0.5) : [];
+}

@@ -89,4 +89,22 @@ injury, injured, hurt, accident
 time off, leave, annual leave, holiday
 army, military, armed forces, navy, soldier, air force, service member
 veteran, ex military, ex serviceman
-volunteer, voluntary, volunteering`;
+volunteer, voluntary, volunteering
+kidney, renal, dialysis, hemodialysis, haemodialysis
+heart, cardiac, ecg, ekg, electrocardiogram
+scan, sonogram, mri > imaging, radiology
+physio, physiotherapy, physical therapy
+admit, admitted, admission, confinement, confined, hospitalised, inpatient
+diet, malnourished, underweight, breastfeeding > nutrition, feeding
+health insurance, health coverage, medical insurance, medical cover
+food handler, food safety > health certificate, sanitary
+sex, gender
+woman, women, female
+overseas worker, migrant worker, work abroad, overseas employment
+resume, cv, curriculum vitae
+livelihood, small business, microenterprise, self employment
+vocational, skills, technical training, trade school
+dropout, out of school, adult education, alternative learning, high school equivalency
+school lunch, school meal, school dinner
+book, ebook, reading > library
+church, religious, minister, priest, pastor, clergy`;

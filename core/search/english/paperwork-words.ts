@@ -97,5 +97,36 @@ phone, telephone, mobile, cellphone, cell phone
 phone number, helpline, hotline, call > contact
 mail, post
 photo, picture, photograph
-name, surname, last name, family name, first name
-deed poll, change name`;
+surname, last name, family name
+surname, forename > name
+deed poll, change name
+repay, repayment, pay back, pay off
+reapply, restart, reopen, resume, reinstate, reinstatement, restore, reactivate
+forecast, projection, estimate
+enquiry, inquiry, question, query
+enquiry, inquiry, enquire, inquire, summary > check, view
+free, no charge, no fee, no cost
+suspend, suspension, suspended, disqualified, ban, banned
+deadline, due date
+late, delayed, overdue
+direct deposit, direct debit, bank transfer, electronic funds
+credit card, debit card, card payment
+deduction, deduct, write off, expenses
+donation, donate, charitable contribution, gift
+stocks, shares, securities, investment, crypto > capital gains, investment
+investor, entrepreneur
+power of attorney, act on behalf, authorised representative, proxy
+come back, return to the country, reenter, reentry, readmission
+reenter, reentry, travel permit > travel document, parole
+inadmissible, inadmissibility, barred
+overstay, overstayed, unlawful presence, undocumented
+financial sponsor, financial support, affidavit of support
+translate, translation, interpreter
+camera, video, footage, cctv, surveillance, recording
+statistics, data, census, population
+law, ordinance, bylaw, regulation, legislation, statute
+restraining order, protection order, protective order, injunction
+expunge, expungement, seal record, clear record, pardon
+trafficking, trafficked, forced labour, slavery
+discrimination, harassment, unfair treatment
+bribe, corruption, misconduct`;

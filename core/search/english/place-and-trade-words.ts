@@ -105,4 +105,26 @@ trademark, trade mark, brand, logo
 patent, invention
 internet, broadband, wifi
 chemical, hazardous, toxic, dangerous
-inspect, inspection, audit`;
+inspect, inspection, audit
+river, creek, stream, canal, waterway, watercourse
+clogged, silt, desilting > dredging, drainage, cleaning
+grass, weeds, lawn, mowing, overgrown, vegetation
+well, borehole, groundwater
+elevator, lift, escalator, boiler, generator, aircon, air conditioning > mechanical, machinery
+solar, solar panel, wind turbine > renewable, energy
+insulation, heat pump, weatherization > energy
+mortgage, home loan, housing loan
+squatter, informal settler, resettlement
+council house, public housing, social housing, affordable housing
+nightclub, pub, tavern, bar > alcohol, entertainment
+gambling, betting, casino, lottery, raffle, bingo, gaming
+hotel, motel, lodging, accommodation, guest house, short term rental
+yard sale, garage sale, car boot sale
+playground, picnic, camping, campsite > park, recreation
+train, rail, railway, subway, metro
+fare, travel card, bus pass, transit pass
+fireworks, pyrotechnics, explosives
+mining, quarry, mineral, gravel
+microchip, chip
+wildlife, wild animal, endangered species
+graffiti, vandalism`;

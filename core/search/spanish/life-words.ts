@@ -15,7 +15,7 @@ esposo, esposa, mamá, papá, hermano, hermana, pariente > familiar, familia
 matrimonio, casarme, casarse, casarnos, casar, casamiento, casado, boda
 unión de hecho, unión libre, pareja de hecho, concubinato, unión civil, convivencia
 soltería, soltero, soltera
-divorcio, divorciarme, separación, separarme
+divorcio, divorciarme
 adoptar, adopción
 tutela, custodia, patria potestad, tutor
 embarazo, embarazada, gestante, prenatal, parto, maternidad
@@ -85,4 +85,25 @@ guardia, vigilante, guardaespaldas, seguridad privada, agente de seguridad
 deporte, deportivo, deportista, atleta
 fútbol, cancha, gimnasio, piscina, estadio > deportivo, instalaciones
 artista, artístico, arte
-músico, pintor, teatro, danza, concierto > artista, cultural, espectáculo`;
+músico, pintor, teatro, danza, concierto > artista, cultural, espectáculo
+separarme, separarnos, separación > divorcio
+aguinaldo, vacaciones, horas extra, sueldo > prestaciones laborales, derechos laborales
+baja médica, licencia médica, incapacidad temporal, reposo
+accidente de trabajo, accidente laboral, riesgo de trabajo, seguridad ocupacional
+currículum, hoja de vida, cv
+oposiciones, concurso público, convocatoria, plaza
+ascenso, escalafón, promoción
+operarme, cirugía, quirúrgico
+radiografía, ecografía, ultrasonido, mamografía > imagen, diagnóstico, examen
+sida, vih
+covid, coronavirus
+vitamina, suplemento, complemento alimenticio
+desnutrición, nutrición, nutricional
+leer y escribir, alfabetización, analfabeto
+pupitre, escritorio, mueble, mobiliario
+útiles, cuadernos, material escolar, libros de texto
+privado, particular
+indígena, pueblos originarios, etnia
+idioma, lengua, lingüístico
+artesano, artesanía, artesanal
+voluntario, voluntariado`;

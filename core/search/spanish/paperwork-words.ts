@@ -84,4 +84,28 @@ olvidé > recuperar, recuperación, restablecer
 usuario, cuenta, acceso
 internet, virtual, electrónico, digital, web
 foto, fotografía
-nombre, apellido`;
+apellido > nombre
+renta, ingresos, ganancias
+gratis, gratuito, sin costo
+gratis, gratuito > exoneración, exención
+entrada, ingreso, acceso, admisión
+boleto, billete, pasaje, tiquete
+cobrar, cobro, percibir
+calcular, cálculo, calculadora, simulador, simular
+reactivar, reactivación, rehabilitar, desbloquear, desbloqueo
+bloquear, bloqueo, suspender, suspensión
+embargo, embargaron, retención
+tardío, extemporáneo, fuera de plazo, atrasado
+primera vez, primera, inicial
+poder notarial, carta poder, mandato, apoderado, representante legal
+traducir, traducción, traductor, intérprete
+estadística, datos, cifras, indicadores
+ley, norma, reglamento, decreto, ordenanza, normativa
+edicto, diario oficial, boletín oficial, gaceta > publicación
+soborno, mordida, coima, corrupción
+orden de alejamiento, orden de restricción, medida de protección
+desaparecido, desaparición, persona extraviada
+mediación, conciliación, arbitraje
+banco, bancario, financiero
+remesa, giro, envío de dinero
+cámara, video, videovigilancia`;

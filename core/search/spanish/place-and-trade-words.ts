@@ -120,4 +120,27 @@ libro, canción, software > obra, derecho de autor
 radio, emisora, radiodifusión, frecuencia
 rayos x, radiación, radiactivo, radiológico
 químico, tóxico, peligroso
-inspección, inspeccionar, supervisión, auditoría, fiscalización`;
+inspección, inspeccionar, supervisión, auditoría, fiscalización
+discoteca, antro, boliche, club nocturno, centro nocturno, cantina
+peluquería, barbería, salón de belleza, estética
+asilo de ancianos, geriátrico, residencia de mayores, hogar de ancianos
+rifa, sorteo, lotería, bingo, casino, apuestas, juegos de azar
+pozo, perforación, agua subterránea
+zanja, excavación, excavar
+barda, muro, cerca, cerco, cerramiento
+dividir, subdivisión, desmembración, segregación, lotificación, loteo
+lindero, deslinde, límite, medición, topográfico
+playa, costa, mar, marítimo, litoral
+puerto, muelle, portuario
+aeropuerto, aeródromo, pista de aterrizaje, helipuerto
+tren, ferrocarril, ferroviario, metro
+bici, bicicleta, ciclista
+antena, torre, repetidora > telecomunicaciones
+televisión, tv, cable
+vidrios polarizados, lunas polarizadas, cristales tintados
+chatarra, desguace, chatarrización
+reciclar, reciclaje
+orgánico, ecológico
+aire acondicionado, refrigeración, refrigerante
+ascensor, elevador
+bombero, incendio, protección civil`;
