@@ -1,3 +1,4 @@
 export * from './case';
 export * from './status';
 export * from './tracking-code';
+export * from './documents';

@@ -62,7 +62,7 @@ defineErrorText(
     rate_limited_one: 'Demasiados intentos. Vuelva a intentarlo en {{count}} segundo.',
     rate_limited_other: 'Demasiados intentos. Vuelva a intentarlo en {{count}} segundos.',
     rate_limited_long: 'Demasiados intentos. Vuelva a intentarlo en {{minutes}} minutos.',
-    status_conflict: 'El expediente avanzó y esto ya no es posible.',
+    status_conflict: 'El caso avanzó y esto ya no es posible.',
     too_large: 'Es demasiado grande para enviarlo.',
     file_too_large: '{{name}} es demasiado grande. El límite de tamaño es {{limit}} MB.',
     file_wrong_type: '{{name}} no es un tipo de archivo admitido aquí. Use {{formats}}.',

@@ -1,3 +1,4 @@
+import { acceptsType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { randomUUID } from 'expo-crypto';
@@ -89,7 +90,7 @@ export async function acceptFile(picked: PickedFile, rules: FileRules): Promise<
     if (sizeBytes > rules.maxMB * MB) throw tooLarge;
     // Other types, such as office documents, cannot be told by their first bytes: the server judges.
     const canJudge = rules.mimeTypes.every((type) => type === PDF || type.startsWith('image/'));
-    if (canJudge && !rules.mimeTypes.includes(mime)) throw wrongType(name, rules);
+    if (canJudge && !acceptsType(rules.mimeTypes, mime)) throw wrongType(name, rules);
 
     const id = randomUUID();
     await keepFile(id, uri).catch(() => {

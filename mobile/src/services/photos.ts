@@ -1,3 +1,4 @@
+import { acceptsType } from '@govproc/core/cases';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const LONG_EDGE = 2000;
@@ -10,7 +11,9 @@ const FORMATS: Record<string, SaveFormat> = {
 
 /** The type to save a photo as: its own if that is accepted, else the first accepted one. */
 export function photoTypeFor(accepted: readonly string[], own = 'image/jpeg'): string | undefined {
-  return [own, ...Object.keys(FORMATS)].find((mime) => mime in FORMATS && accepted.includes(mime));
+  return [own, ...Object.keys(FORMATS)].find(
+    (mime) => mime in FORMATS && acceptsType(accepted, mime),
+  );
 }
 
 /** Encodes even a small photo anew, which turns it upright and drops its EXIF and GPS data. */
