@@ -7,8 +7,9 @@ export type Equivalence = number | [factor: number, offset: number];
 /** A row of the table of tests. */
 export interface AnalyteRow {
   names: [english: string, spanish: string];
-  /** The code for results in the first unit's dimension. */
+  /** LOINC codes mass and moles apart: these are for the first and the second unit's kind. */
   loinc?: string;
+  loincSi?: string;
   /**
    * Sets of words that name the test, in any order, separated by `|`. Each word also stands for
    * its synonyms and its Spanish form (see words.ts). `a / b` is the ratio of a to b.

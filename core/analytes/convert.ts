@@ -72,3 +72,11 @@ export function convert(
   const target = measureOf(analyte, to);
   return source.family === target.family ? convertMeasure(value, source, target) : null;
 }
+
+export function loincOf(analyte: Analyte, unit: string): string | undefined {
+  const dimension = unitFor(analyte, unit)?.unit.dimension;
+  const kind = analyte.units.findIndex(
+    (listed) => unitReadings(listed)[0]?.dimension === dimension,
+  );
+  return [analyte.loinc, analyte.loincSi][kind];
+}

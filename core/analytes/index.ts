@@ -1,5 +1,5 @@
 export type { Analyte } from './analyte';
-export { convert, convertMeasure, MAIN_FAMILY, type Measure, measureOf } from './convert';
+export { convert, convertMeasure, loincOf, MAIN_FAMILY, type Measure, measureOf } from './convert';
 export { identify, isKnownTest, type PrintedTest } from './identify';
 export { type Doubt, questionValue } from './plausible';
 export { specimenOf } from './specimen';

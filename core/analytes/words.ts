@@ -81,7 +81,7 @@ const ENDINGS = ['', 'a', 'e', 'o', 's', 'as', 'es', 'os'];
 
 /** Shorter words are abbreviations, in which every letter counts. */
 export const SHORTEST_FULL_WORD = 5;
-const INFLECTED_SHORT_WORDS = new Set(list('acid alta baja cell hora hour rojo type uric'));
+const INFLECTED_SHORT_WORDS = new Set(list('acid alta baja cell hora hour iron rojo type uric'));
 
 /** The ways a word is printed: itself, and its plural, Spanish and British forms. */
 export function formsOf(word: string): string[] {

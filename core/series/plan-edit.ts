@@ -1,6 +1,6 @@
 import { analyteByKey, measureOf } from '../analytes';
 import { type SeriesEdit, sourceId } from '../studies';
-import type { Place, StoredEdit } from './choices';
+import { isSplitOff, type Place, type StoredEdit } from './choices';
 import type { Group } from './group';
 
 export type EditRefusal = 'series_not_found' | 'units_differ' | 'nothing_to_split';
@@ -11,7 +11,8 @@ export function convertsInto({ analyteKey, family }: Place, unit: string): boole
 
 function planMerge(id: string, from: Group, into: Group): StoredEdit | EditRefusal {
   // A known test takes in an unknown one whichever way round it was asked: it has the conversions.
-  const swap = from.place.analyteKey !== null && into.place.analyteKey === null;
+  const isKnown = ({ place }: Group) => place.analyteKey !== null && !isSplitOff(place.key);
+  const swap = isKnown(from) && !isKnown(into);
   const [source, target] = swap ? [into, from] : [from, into];
   if (!source.results.every(({ printed }) => convertsInto(target.place, printed.unit)))
     return 'units_differ';

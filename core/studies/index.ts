@@ -1,3 +1,4 @@
+export * from './exports';
 export * from './flag';
 export * from './panels';
 export * from './rounding';

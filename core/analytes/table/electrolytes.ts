@@ -42,6 +42,7 @@ export const electrolytes = {
   calcium: {
     names: ['Calcium', 'Calcio'],
     loinc: '17861-6',
+    loincSi: '2000-8',
     spellings: 'calcium | ca',
     units: { 'mg/dL': 1, 'mmol/L': 0.2495, 'mEq/L': 0.499 },
     plausible: [3, 22],
@@ -64,6 +65,7 @@ export const electrolytes = {
   magnesium: {
     names: ['Magnesium', 'Magnesio'],
     loinc: '19123-9',
+    loincSi: '2601-3',
     spellings: 'magnesium | mg',
     units: { 'mg/dL': 1, 'mmol/L': 0.4114, 'mEq/L': 0.8228 },
     plausible: [0.3, 12],
@@ -71,6 +73,7 @@ export const electrolytes = {
   phosphorus: {
     names: ['Phosphorus', 'Fósforo'],
     loinc: '2777-1',
+    loincSi: '14879-1',
     spellings: 'phosphorus | p | po4 | phos',
     may: 'inorganic',
     units: { 'mg/dL': 1, 'mmol/L': 0.3229, 'mEq/L': null },

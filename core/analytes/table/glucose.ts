@@ -4,6 +4,7 @@ export const glucose = {
   glucose: {
     names: ['Glucose', 'Glucosa'],
     loinc: '2345-7',
+    loincSi: '14749-6',
     spellings: 'glucose | fbs | fbg | fpg',
     may: 'f preprandial',
     units: { 'mg/dL': 1, 'mmol/L': 0.05551 },
@@ -42,6 +43,7 @@ export const glucose = {
   hba1c: {
     names: ['Hemoglobin A1c', 'Hemoglobina glucosilada (HbA1c)'],
     loinc: '4548-4',
+    loincSi: '59261-8',
     spellings: 'a1c | hemoglobin a1c | hemoglobin alc | hemoglobin glycated | glycohemoglobin',
     may: 'ngsp dcct percent fraction',
     units: { '%': 1, 'mmol/mol': [10.929, -23.497] },

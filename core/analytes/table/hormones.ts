@@ -4,6 +4,7 @@ export const hormones = {
   testosterone: {
     names: ['Total testosterone', 'Testosterona total'],
     loinc: '2986-8',
+    loincSi: '14913-8',
     spellings: 'testosterone',
     units: { 'ng/dL': 1, 'nmol/L': 0.03467, 'ng/mL': 0.01 },
     plausible: [1, 5000],
@@ -107,6 +108,7 @@ export const hormones = {
   cortisol: {
     names: ['Cortisol', 'Cortisol'],
     loinc: '2143-6',
+    loincSi: '14675-3',
     spellings: 'cortisol | cortisolemia',
     may: 'morning 8 9 hour',
     units: { 'µg/dL': 1, 'nmol/L': 27.59 },

@@ -4,6 +4,7 @@ export const iron = {
   iron: {
     names: ['Iron', 'Hierro'],
     loinc: '2498-4',
+    loincSi: '14798-3',
     spellings: 'iron',
     units: { 'µg/dL': 1, 'µmol/L': 0.1791 },
     plausible: [3, 1000],

@@ -4,6 +4,7 @@ export const kidney = {
   creatinine: {
     names: ['Creatinine', 'Creatinina'],
     loinc: '2160-0',
+    loincSi: '14682-9',
     spellings: 'creatinine',
     units: { 'mg/dL': 1, 'µmol/L': 88.4 },
     plausible: [0.1, 30],
@@ -19,6 +20,7 @@ export const kidney = {
   bun: {
     names: ['Blood urea nitrogen (BUN)', 'Nitrógeno ureico (BUN)'],
     loinc: '3094-0',
+    loincSi: '14937-7',
     spellings: 'bun | urea nitrogen | urea n',
     units: { 'mg/dL': 1, 'mmol/L': 0.357 },
     plausible: [1, 300],
@@ -26,6 +28,7 @@ export const kidney = {
   urea: {
     names: ['Urea', 'Urea'],
     loinc: '3091-6',
+    loincSi: '22664-7',
     spellings: 'urea',
     units: { 'mg/dL': 1, 'mmol/L': 0.1665 },
     plausible: [2, 640],
@@ -40,6 +43,7 @@ export const kidney = {
   uric_acid: {
     names: ['Uric acid', 'Ácido úrico'],
     loinc: '3084-1',
+    loincSi: '14933-6',
     spellings: 'uric acid | urate | uricemia',
     units: { 'mg/dL': 1, 'µmol/L': 59.48 },
     plausible: [0.2, 30],

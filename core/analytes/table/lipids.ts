@@ -4,6 +4,7 @@ export const lipids = {
   cholesterol: {
     names: ['Total cholesterol', 'Colesterol total'],
     loinc: '2093-3',
+    loincSi: '14647-2',
     spellings: 'cholesterol | tc',
     may: 't',
     units: { 'mg/dL': 1, 'mmol/L': 0.02586 },
@@ -12,6 +13,7 @@ export const lipids = {
   hdl: {
     names: ['HDL cholesterol', 'Colesterol HDL'],
     loinc: '2085-9',
+    loincSi: '14646-4',
     spellings: 'hdl | hdl cholesterol | high density lipoprotein | high density cholesterol',
     may: 'c direct',
     units: { 'mg/dL': 1, 'mmol/L': 0.02586 },
@@ -20,6 +22,7 @@ export const lipids = {
   ldl: {
     names: ['LDL cholesterol', 'Colesterol LDL'],
     loinc: '2089-1',
+    loincSi: '22748-8',
     spellings: 'ldl | ldl cholesterol | low density lipoprotein | low density cholesterol',
     may: 'c direct friedewald nih martin hopkins estimated',
     units: { 'mg/dL': 1, 'mmol/L': 0.02586 },
@@ -45,6 +48,7 @@ export const lipids = {
   triglycerides: {
     names: ['Triglycerides', 'Triglicéridos'],
     loinc: '2571-8',
+    loincSi: '14927-8',
     spellings: 'triglyceride | tg | tgl',
     units: { 'mg/dL': 1, 'mmol/L': 0.01129 },
     plausible: [8, 10000],

@@ -44,6 +44,7 @@ export const liver = {
   bilirubin: {
     names: ['Total bilirubin', 'Bilirrubina total'],
     loinc: '1975-2',
+    loincSi: '14631-6',
     spellings: 'bilirubin | tbil',
     may: 't',
     units: { 'mg/dL': 1, 'µmol/L': 17.1 },
@@ -52,6 +53,7 @@ export const liver = {
   bilirubin_direct: {
     names: ['Direct bilirubin', 'Bilirrubina directa'],
     loinc: '1968-7',
+    loincSi: '14629-0',
     spellings: 'bilirubin direct | dbil',
     units: { 'mg/dL': 1, 'µmol/L': 17.1 },
     plausible: [0, 45],

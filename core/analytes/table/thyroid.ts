@@ -13,6 +13,7 @@ export const thyroid = {
   t4_free: {
     names: ['Free T4', 'T4 libre'],
     loinc: '3024-7',
+    loincSi: '14920-3',
     spellings: 'free t4 | free thyroxine | ft4 | t4l',
     units: { 'ng/dL': 1, 'pmol/L': 12.87 },
     plausible: [0.05, 10],
@@ -27,6 +28,7 @@ export const thyroid = {
   t3_free: {
     names: ['Free T3', 'T3 libre'],
     loinc: '3051-0',
+    loincSi: '14928-6',
     spellings: 'free t3 | free triiodothyronine | free triyodotironina | ft3 | t3l',
     units: { 'pg/mL': 1, 'pmol/L': 1.536 },
     plausible: [0.3, 30],

@@ -28,6 +28,7 @@ export const vitamins = {
   vitamin_b12: {
     names: ['Vitamin B12', 'Vitamina B12'],
     loinc: '2132-9',
+    loincSi: '14685-2',
     spellings: 'b12 | cobalamin | cyanocobalamin',
     may: 'vitamin',
     units: { 'pg/mL': 1, 'pmol/L': 0.738 },
@@ -36,6 +37,7 @@ export const vitamins = {
   folate: {
     names: ['Folate', 'Ácido fólico'],
     loinc: '2284-8',
+    loincSi: '14732-2',
     spellings: 'folate | folic acid | vitamin b9',
     units: { 'ng/mL': 1, 'nmol/L': 2.266 },
     plausible: [0.3, 100],
