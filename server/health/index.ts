@@ -1,3 +1,15 @@
 import type { Domain } from '../platform';
+import { seedStudies } from './demo/seed-studies';
+import { eraseHealthData } from './erase-studies';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const health: Domain = { name: 'health' };
+export { allSeries, ownStudy } from './find-studies';
+
+export const health: Domain = {
+  name: 'health',
+  migrations,
+  routes,
+  seedDemo: seedStudies,
+  erasePerson: eraseHealthData,
+};

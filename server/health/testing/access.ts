@@ -1,3 +1,57 @@
-import type { AccessTable } from '../../testing';
+import { deepStrictEqual } from 'node:assert';
+import { randomUUID } from 'node:crypto';
+import type { Study, StudyInput } from '@govproc/core/studies';
+import type { AccessScene, AccessTable, RightfulRequest } from '../../testing';
+import { addStudy, glucose, newStudy } from './studies';
 
-export const access: AccessTable = {};
+const LAB = 'The owner’s own laboratory';
+
+type Scene = AccessScene & { study: Study; input: StudyInput; merge: { id: string } };
+
+/** Gives the owner a study, and checks afterwards that the intruders left it as it was. */
+function withStudy(requestOf: (scene: Scene) => RightfulRequest | Promise<RightfulRequest>) {
+  return async (scene: AccessScene): Promise<RightfulRequest> => {
+    const { owner } = scene;
+    const values = [glucose(92), glucose(95, { name: 'Glucemia' }), glucose(99, { name: 'Meter' })];
+    const input = newStudy({ lab: LAB, values, fileKeys: [(await owner.upload()).fileKey] });
+    const study = await addStudy(owner, input);
+    const merge = { id: randomUUID(), kind: 'merge', from: study.seriesKeys[2], into: 'glucose' };
+    const request = await requestOf({ ...scene, study, input, merge });
+    const before = await owner.get('/studies/series');
+    const unharmed = async () => deepStrictEqual(await owner.get('/studies/series'), before);
+    return { ...request, anyAgency: true, unharmed };
+  };
+}
+
+const listing = (path?: string) => withStudy(() => ({ path, reveals: [LAB] }));
+const oneStudy = (rest = '', body?: unknown) =>
+  withStudy(({ study }) => ({ path: `/studies/${study.id}${rest}`, body }));
+
+export const access: AccessTable = {
+  'POST /studies': withStudy(({ input }) => ({ body: input })),
+  'POST /studies/duplicates': withStudy(({ input }) => ({
+    body: { ...input, id: randomUUID() },
+    reveals: [input.id],
+  })),
+  'GET /studies': listing(),
+  'GET /studies/:id': oneStudy(),
+  'GET /studies/:id/files': oneStudy('/files'),
+  'PUT /studies/:id': oneStudy('', newStudy()),
+  'DELETE /studies/:id': oneStudy(),
+  'GET /studies/comparison': withStudy(async ({ study, owner }) => ({
+    path: `/studies/comparison?a=${study.id}&b=${(await addStudy(owner)).id}`,
+  })),
+  'GET /studies/export': listing('/studies/export?format=csv'),
+  'GET /studies/overview': listing(),
+  'GET /studies/series': listing(),
+  'GET /studies/series/:key': withStudy(() => ({ path: '/studies/series/glucose' })),
+  'PUT /studies/series/:key/unit': withStudy(() => ({
+    path: '/studies/series/glucose/unit',
+    body: { unit: 'mmol/L' },
+  })),
+  'POST /studies/series-edits': withStudy(({ merge }) => ({ body: merge })),
+  'DELETE /studies/series-edits/:id': withStudy(async ({ owner, merge }) => {
+    await owner.post('/studies/series-edits', merge);
+    return { path: `/studies/series-edits/${merge.id}` };
+  }),
+};

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { Flag } from '@govproc/core/studies';
+import type { ExportedResult, ExportedStudy } from './results';
+
+const LOINC = 'http://loinc.org';
+const UCUM = 'http://unitsofmeasure.org';
+const HL7 = 'http://terminology.hl7.org/CodeSystem';
+const LABORATORY_REPORT = '11502-2';
+const INTERPRETATIONS: Partial<Record<Flag, string>> = { low: 'L', high: 'H', within: 'N' };
+
+// FHIR allows no null, empty text or empty list, so whatever is absent is left undefined.
+
+const concept = (system: string, code: string) => ({ coding: [{ system, code }] });
+
+function entryOf(resourceType: string, content: object, id: string = randomUUID()) {
+  return { fullUrl: `urn:uuid:${id.toLowerCase()}`, resource: { resourceType, id, ...content } };
+}
+
+function observationOf(result: ExportedResult) {
+  const { name, value, text, comparator, unit, knownUnit, refLow, refHigh, loinc, specimen } =
+    result;
+  const quantity = (amount: number | null) =>
+    amount === null
+      ? undefined
+      : {
+          value: amount,
+          unit: unit || undefined,
+          ...(unit && knownUnit && { system: UCUM, code: knownUnit.ucum }),
+        };
+  const interpretation = INTERPRETATIONS[result.flag];
+  return {
+    category: [concept(`${HL7}/observation-category`, 'laboratory')],
+    code: { ...(loinc && concept(LOINC, loinc)), text: name },
+    ...(value === null
+      ? { valueString: text }
+      : { valueQuantity: { ...quantity(value), comparator: comparator ?? undefined } }),
+    ...(interpretation && {
+      interpretation: [concept(`${HL7}/v3-ObservationInterpretation`, interpretation)],
+    }),
+    ...(specimen && { specimen: { display: specimen } }),
+    ...((refLow ?? refHigh) !== null && {
+      referenceRange: [{ low: quantity(refLow), high: quantity(refHigh) }],
+    }),
+  };
+}
+
+function entriesOf(study: ExportedStudy, patientUrl: string) {
+  const common = {
+    status: 'final',
+    subject: { reference: patientUrl },
+    effectiveDateTime: study.date,
+    ...(study.lab && { performer: [{ display: study.lab }] }),
+  };
+  const observations = study.values.map((result) =>
+    entryOf('Observation', { ...common, ...observationOf(result) }),
+  );
+  const report = {
+    ...common,
+    category: [concept(`${HL7}/v2-0074`, 'LAB')],
+    code: { ...concept(LOINC, LABORATORY_REPORT), text: 'Laboratory report' },
+    result: observations.map(({ fullUrl }) => ({ reference: fullUrl })),
+  };
+  return [entryOf('DiagnosticReport', report, study.id), ...observations];
+}
+
+/** A FHIR R4 collection: the patient, then each study's DiagnosticReport and its Observations. */
+export function toFhirBundle(fullName: string, studies: ExportedStudy[], timestamp: string) {
+  const patient = entryOf('Patient', { name: [{ text: fullName }] });
+  return {
+    resourceType: 'Bundle',
+    type: 'collection',
+    timestamp,
+    entry: [patient, ...studies.flatMap((study) => entriesOf(study, patient.fullUrl))],
+  };
+}
