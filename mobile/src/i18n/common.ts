@@ -27,6 +27,8 @@ export const [useCommonText, commonText] = defineText(
     storageFull:
       'Your latest changes are not saved on this phone. Free some storage before you close the app.',
     sections: 'Sections',
+    done: 'Done',
+    pickDate: 'Open the calendar',
   },
   {
     appName: 'Trámites Públicos',
@@ -53,6 +55,8 @@ export const [useCommonText, commonText] = defineText(
     storageFull:
       'Sus últimos cambios no están guardados en este teléfono. Libere espacio antes de cerrar la aplicación.',
     sections: 'Secciones',
+    done: 'Listo',
+    pickDate: 'Abrir el calendario',
   },
 );
 

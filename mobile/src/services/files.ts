@@ -60,6 +60,9 @@ function typeOfContent(head: Uint8Array): string {
   return !mime.startsWith('image/') && String.fromCharCode(...head).includes('%PDF-') ? PDF : mime;
 }
 
+export const tooLarge = (name: string, { maxMB }: FileRules) =>
+  new AppError('file_too_large', { name, limit: maxMB });
+
 export const wrongType = (name: string, { mimeTypes }: FileRules) =>
   new AppError('file_wrong_type', { name, formats: formatNames(mimeTypes) });
 
@@ -69,17 +72,16 @@ export const wrongType = (name: string, { mimeTypes }: FileRules) =>
  */
 export async function acceptFile(picked: PickedFile, rules: FileRules): Promise<LocalFile> {
   let { uri, name } = picked;
-  const tooLarge = new AppError('file_too_large', { name, limit: rules.maxMB });
   try {
     const { sizeBytes: pickedBytes, head } = await peekFile(uri, 1024);
     if (pickedBytes === 0) throw new AppError('empty_file');
-    if (pickedBytes > LIMITS.uploadMB * MB) throw tooLarge;
+    if (pickedBytes > LIMITS.uploadMB * MB) throw tooLarge(name, rules);
 
     let mime = typeOfContent(head);
     const photoType = mime.startsWith('image/') && photoTypeFor(rules.mimeTypes, mime);
     if (photoType) {
       uri = await compressPhoto(uri, photoType).catch(() => {
-        throw pickedBytes > rules.maxMB * MB ? tooLarge : new AppError('damaged_file');
+        throw pickedBytes > rules.maxMB * MB ? tooLarge(name, rules) : new AppError('damaged_file');
       });
       if (photoType !== mime)
         name = `${name.replace(/\.\w+$/, '')}.${formatNames([photoType]).toLowerCase()}`;
@@ -87,7 +89,7 @@ export async function acceptFile(picked: PickedFile, rules: FileRules): Promise<
     }
 
     const { sizeBytes } = await peekFile(uri, 1);
-    if (sizeBytes > rules.maxMB * MB) throw tooLarge;
+    if (sizeBytes > rules.maxMB * MB) throw tooLarge(name, rules);
     // Other types, such as office documents, cannot be told by their first bytes: the server judges.
     const canJudge = rules.mimeTypes.every((type) => type === PDF || type.startsWith('image/'));
     if (canJudge && !acceptsType(rules.mimeTypes, mime)) throw wrongType(name, rules);

@@ -1,4 +1,5 @@
 import type { CaseLocation } from '@govproc/core/cases';
+import { useState } from 'react';
 import type { Api } from '@/services/api';
 import { removeFile, type LocalFile } from '@/services/file-store';
 import {
@@ -52,6 +53,19 @@ export function useDrafts(): Draft[] {
 
 export function useDraft(procedureId: string): Draft | undefined {
   return useStored<Draft>(draftKey(useApi(), procedureId));
+}
+
+export type Update<Record> = (change: (current: Record) => Partial<Record>) => void;
+
+/** A record that is saved after every change, and not before the first one. */
+export function useSavedRecord<Record extends object>(key: StorageKey, blank: () => Record) {
+  const [fresh] = useState(blank);
+  const stored = useStored<Record>(key);
+  const update: Update<Record> = (change) => {
+    const current = readStored<Record>(key) ?? fresh;
+    void store(key, { ...current, ...change(current), savedAt: new Date().toISOString() });
+  };
+  return [stored ?? fresh, update] as const;
 }
 
 /** Removes a record along with its files. */

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { FieldFrame, type FieldText } from './FieldFrame';
 import { Icon } from './Icon';
@@ -11,6 +11,8 @@ interface ChoiceProps<Value extends string> extends FieldText {
   onChange: (value: Value) => void;
   /** Reaches the first option, for moving focus to it. */
   ref?: Ref<View>;
+  /** Shown between the label and the options. */
+  children?: ReactNode;
 }
 
 /** Pick one of a few. */
@@ -19,10 +21,12 @@ export function Choice<Value extends string>({
   value,
   onChange,
   ref,
+  children,
   ...text
 }: ChoiceProps<Value>) {
   return (
     <FieldFrame {...text}>
+      {children}
       <View role="radiogroup" aria-label={text.label} className="gap-2">
         {options.map((option, index) => {
           const checked = option.value === value;
