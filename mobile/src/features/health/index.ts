@@ -1,0 +1,2 @@
+export { healthScreen } from './health-screen';
+export { useCorrectStudy, useCreateStudy, useFindDuplicates, useStudy } from './queries';
