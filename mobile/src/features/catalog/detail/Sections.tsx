@@ -1,0 +1,106 @@
+import { guestMayFile, type Catalog, type Procedure } from '@govproc/core/catalog';
+import { Card, Row, Text, type IconName } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { useUser } from '@/state/session';
+import { useRecordView } from '../bookmarks';
+import { briefDuration, briefFee, ownDescription } from '../describe';
+import { GuestStrip } from '../GuestStrip';
+import { openProcedure, procedurePath } from '../links';
+import { findProcedure } from '../queries';
+import { ShowMore } from '../ShowMore';
+import { useText } from '../text';
+import { topicOf } from '../topics';
+import { Checklist } from './Checklist';
+import { Needs } from './Needs';
+import { Offices } from './Offices';
+import { OutsideLink } from './OutsideLink';
+import { Prose } from './Prose';
+import { Steps } from './Steps';
+import { Summary } from './Summary';
+import { useDetailText } from './text';
+import { WhereDone } from './WhereDone';
+
+function ProseCard({ title, icon, text }: { title: string; icon: IconName; text?: string }) {
+  if (!text) return null;
+  return (
+    <Card title={title} icon={icon}>
+      <Prose text={text} />
+    </Card>
+  );
+}
+
+function AccountStrip({ procedure }: { procedure: Procedure }) {
+  const t = useDetailText();
+  if (useUser() || guestMayFile(procedure)) return null;
+  const { id, needsSignature, needsChat } = procedure;
+  const reason = needsSignature ? 'signatureReason' : needsChat ? 'chatReason' : 'accountReason';
+  return <GuestStrip label={t('accountStrip')} reason={t(reason)} next={procedurePath(id)} />;
+}
+
+interface Props {
+  procedure: Procedure;
+  catalog: Catalog;
+}
+
+function Related({ procedure, catalog }: Props) {
+  const t = useDetailText();
+  const catalogText = useText();
+  const related = [...new Set(procedure.relatedIds)]
+    .filter((id) => id !== procedure.id)
+    .flatMap((id) => findProcedure(catalog, id) ?? []);
+  if (related.length === 0) return null;
+  return (
+    <Card title={t('related')} icon="link">
+      <ShowMore items={related} first={5}>
+        {(other) => (
+          <Row
+            key={other.id}
+            icon={topicOf(other).icon}
+            title={other.name}
+            hint={briefDuration(other, catalogText)}
+            onPress={() => openProcedure(other.id)}
+          />
+        )}
+      </ShowMore>
+    </Card>
+  );
+}
+
+/** In the order of a citizen's questions. A section that the agency left empty is not shown. */
+export function Sections({ procedure, catalog }: Props) {
+  const t = useDetailText();
+  const catalogText = useText();
+  const format = useFormat();
+  useRecordView(procedure);
+
+  const { durationText, updatedOn, url } = procedure;
+  const duration = briefDuration(procedure, catalogText);
+  const fee = briefFee(procedure.fee, catalogText, format.locale);
+  const feeText = procedure.fee?.text;
+  return (
+    <>
+      <Summary procedure={procedure} duration={duration} fee={fee} />
+      <AccountStrip procedure={procedure} />
+      <ProseCard title={t('about')} icon="info-outline" text={ownDescription(procedure)} />
+      <ProseCard title={t('eligibility')} icon="groups" text={procedure.eligibility} />
+      <Checklist procedure={procedure} catalog={catalog} />
+      {feeText !== fee && <ProseCard title={t('feeNotes')} icon="payments" text={feeText} />}
+      {durationText !== duration && (
+        <ProseCard title={t('durationNotes')} icon="schedule" text={durationText} />
+      )}
+      <Needs procedure={procedure} />
+      <WhereDone procedure={procedure} />
+      <Steps steps={procedure.steps} />
+      <ProseCard title={t('outcome')} icon="workspace-premium" text={procedure.outcome} />
+      <Offices offices={procedure.offices} />
+      <ProseCard title={t('legalBasis')} icon="gavel" text={procedure.legalBasis} />
+      <Related procedure={procedure} catalog={catalog} />
+      {!!url && <OutsideLink icon="open-in-new" label={t('officialPage')} address={url} />}
+      {!!updatedOn && (
+        <Text variant="small" tone="muted" className="text-center">
+          {t('updated', { date: format.calendarDate(updatedOn) })}
+        </Text>
+      )}
+    </>
+  );
+}

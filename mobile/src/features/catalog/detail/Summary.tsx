@@ -1,0 +1,71 @@
+import type { Procedure } from '@govproc/core/catalog';
+import { View } from 'react-native';
+import { Card, Icon, Text, type IconName } from '@/components/ui';
+import { SOFT_BACKGROUND, useLargeText, type Tone } from '@/theme';
+import { Badges } from '../Badges';
+import { categoryLabel } from '../describe';
+import { useDetailText } from './text';
+
+// At title size, a longer name would fill the first screen by itself.
+const LONG_NAME = 90;
+
+interface TileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value?: string;
+}
+
+function Tile({ icon, tone, label, value }: TileProps) {
+  const t = useDetailText();
+  const large = useLargeText();
+  const look = value ? tone : 'neutral';
+  return (
+    <View
+      accessible
+      className={`gap-1 rounded-field p-3 ${large ? '' : 'flex-1'} ${SOFT_BACKGROUND[look]}`}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={18} color={look} />
+        <Text variant="small" weight="semibold" tone={look} className="shrink">
+          {label}
+        </Text>
+      </View>
+      <Text weight={value ? 'extrabold' : 'regular'}>{value ?? t('notStated')}</Text>
+    </View>
+  );
+}
+
+interface Props {
+  procedure: Procedure;
+  duration?: string;
+  fee?: string;
+}
+
+export function Summary({ procedure, duration, fee }: Props) {
+  const t = useDetailText();
+  const large = useLargeText();
+  const { name, category, department } = procedure;
+  const source = [...new Set([categoryLabel(category), department])].filter(Boolean).join(' · ');
+  return (
+    <Card>
+      <View className="flex-row flex-wrap gap-1.5">
+        <Badges procedure={procedure} />
+      </View>
+      <View className="gap-1">
+        <Text variant={name.length > LONG_NAME ? 'section' : 'title'} level={1} selectable>
+          {name}
+        </Text>
+        {!!source && (
+          <Text variant="small" tone="muted">
+            {source}
+          </Text>
+        )}
+      </View>
+      <View className={large ? 'gap-2' : 'flex-row gap-2'}>
+        <Tile icon="schedule" tone="info" label={t('duration')} value={duration} />
+        {!!fee && <Tile icon="payments" tone="success" label={t('fee')} value={fee} />}
+      </View>
+    </Card>
+  );
+}

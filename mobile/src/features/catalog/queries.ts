@@ -1,0 +1,61 @@
+import type { Catalog, Procedure } from '@govproc/core/catalog';
+import { useQuery } from '@tanstack/react-query';
+import type { Loadable } from '@/components/layout';
+import type { Api } from '@/services/api';
+import { useApi } from '@/state/api';
+import { queryClient } from '@/state/queries';
+import { copyOf, isWhole, readCopy, writeCopy, type CatalogCopy } from './catalog-copy';
+
+// A catalog is public, so everyone who uses the phone shares one copy.
+const keyOf = (api: Api) => ['catalog', api.server, api.agencyId ?? ''];
+
+async function refresh(api: Api, held: CatalogCopy | undefined): Promise<CatalogCopy> {
+  const reply = await api.request<Catalog>('GET', '/procedures', undefined, {
+    anonymous: true,
+    headers: held?.etag ? { 'If-None-Match': held.etag } : undefined,
+  });
+  const etag = reply.header('ETag');
+  // A phone's own HTTP cache may turn a 304 into a 200 with the same tag.
+  const unchanged = held && (reply.status === 304 || (etag !== null && etag === held.etag));
+  return unchanged ? { ...held, checkedAt: Date.now() } : copyOf(reply.body, etag);
+}
+
+async function loadCatalog(api: Api): Promise<CatalogCopy> {
+  const key = keyOf(api);
+  const show = (copy: CatalogCopy | undefined) => queryClient.setQueryData<CatalogCopy>(key, copy);
+  const shown = queryClient.getQueryData<CatalogCopy>(key);
+  const held = shown && isWhole(shown) ? shown : show(await readCopy(key, show));
+  const fresh = await refresh(api, held);
+  void writeCopy(key, fresh);
+  return fresh;
+}
+
+/** The active agency's catalog: the phone's copy at once, then whatever the server has changed. */
+export function useCatalog() {
+  const api = useApi();
+  return useQuery({
+    queryKey: keyOf(api),
+    queryFn: () => loadCatalog(api),
+    // Comparing megabytes of procedures would only repeat what the ETag says.
+    structuralSharing: false,
+  });
+}
+
+const indexes = new WeakMap<Procedure[], Map<string, Procedure>>();
+
+export function findProcedure(catalog: Catalog | undefined, id: string): Procedure | undefined {
+  if (!catalog) return undefined;
+  const { items } = catalog;
+  const byId = indexes.get(items) ?? new Map(items.map((procedure) => [procedure.id, procedure]));
+  indexes.set(items, byId);
+  return byId.get(id);
+}
+
+/** `data` is null once the server has confirmed that the agency does not offer the procedure. */
+export function useProcedure(id: string): Loadable<Procedure | null> & { catalog?: CatalogCopy } {
+  const { data: catalog, error, fetchStatus, isFetching, refetch } = useCatalog();
+  // A procedure missing from an old copy may be new rather than withdrawn.
+  const confirmed = !!catalog && fetchStatus === 'idle' && !error;
+  const data = findProcedure(catalog, id) ?? (confirmed ? null : undefined);
+  return { data, catalog, error, isFetching, refetch };
+}
