@@ -11,6 +11,16 @@ const line = z.string().trim().min(1).max(20_000);
 const prose = z.string().trim().max(100_000);
 const flag = z.boolean().default(false);
 
+/** Answers and files are stored by key, so a repeated key would mix two of them up. */
+function refuseRepeatedKeys(items: { key: string }[], context: z.RefinementCtx) {
+  const seen = new Set<string>();
+  items.forEach(({ key }, at) => {
+    const message = `Duplicate key: "${key}" is already used in this list`;
+    if (seen.has(key)) context.addIssue({ code: 'custom', path: [at, 'key'], message });
+    seen.add(key);
+  });
+}
+
 export const docRequirementSchema = z.object({
   key: z.string().min(1).max(100),
   label: line,
@@ -61,8 +71,16 @@ export const procedureSchema = z.object({
   needsAppointment: flag,
   needsLocation: flag,
   needsChat: flag,
-  requiredDocs: z.array(docRequirementSchema).max(LIMITS.procedureDocuments).default([]),
-  fields: z.array(fieldDefSchema).max(LIMITS.procedureFields).default([]),
+  requiredDocs: z
+    .array(docRequirementSchema)
+    .max(LIMITS.procedureDocuments)
+    .superRefine(refuseRepeatedKeys)
+    .default([]),
+  fields: z
+    .array(fieldDefSchema)
+    .max(LIMITS.procedureFields)
+    .superRefine(refuseRepeatedKeys)
+    .default([]),
   keywords: z.array(z.string().trim().min(1).max(300)).max(500).default([]),
   /** Free-text lines: documents mixed with headings and conditions. */
   requirements: z.array(line).max(2000).default([]),

@@ -1,51 +1,89 @@
 import { randomUUID } from 'node:crypto';
-import type { ProcedureContent } from '@govproc/core/catalog';
-import { sha256, type Context } from '../platform';
+import { MB } from '@govproc/core/limits';
+import { ApiError, type Context } from '../platform';
+import { invalidFields } from '../platform/errors';
+import { createWorkerPool } from '../platform/workers';
+import { inBatches } from './batches';
+import { readListing } from './listing';
+import {
+  readPublication,
+  withVersions,
+  type Publication,
+  type VersionedPublication,
+} from './publication';
+import type tasks from './publication.worker';
 
-const ROWS_PER_INSERT = 500;
+/** A smaller body is checked in less time than a worker takes to start. */
+const WORKER_FROM_BYTES = MB / 2;
 
-function versioned(agencyId: string, procedure: ProcedureContent, position: number) {
-  const version = sha256(JSON.stringify([agencyId, procedure])).slice(0, 24);
-  const content = JSON.stringify({ ...procedure, agencyId, version });
-  return {
-    stored: { version, agencyId, content },
-    listed: { agencyId, id: procedure.id, version, position },
-  };
-}
+const workers = createWorkerPool<typeof tasks>({
+  file: new URL('./publication.worker', import.meta.url),
+  timeLimitMs: 120_000,
+  size: 1,
+});
 
-/** Replaces an agency's catalog, all or nothing. Without `synonyms`, the present ones stay. */
-export function publishCatalog(
+async function publish(
   ctx: Context,
   agencyId: string,
-  { items, synonyms }: { items: ProcedureContent[]; synonyms?: string[][] },
-): Promise<void> {
-  const rows = items.map((procedure, position) => versioned(agencyId, procedure, position));
-  return ctx.transaction(async ({ db }) => {
-    // First, because the row's lock makes two publications take turns.
-    await db
+  { procedures, synonyms, basedOn }: VersionedPublication,
+) {
+  // Nobody sees a version until it is listed, so these writes need not hold a transaction open.
+  const { versions } = await readListing(ctx, agencyId);
+  const fresh = procedures.filter(({ id, version }) => versions.get(id) !== version);
+  for await (const batch of inBatches(fresh)) {
+    await ctx.db
+      .insertInto('procedure_versions')
+      .values(
+        batch
+          .map(({ version, content }) => ({ version, agencyId, content }))
+          // In one order, so that two publications cannot deadlock on PostgreSQL.
+          .sort((a, b) => (a.version < b.version ? -1 : 1)),
+      )
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+
+  const change = {
+    listing: JSON.stringify(procedures.map(({ id, version }) => [id, version])),
+    ...(synonyms && { synonyms: JSON.stringify(synonyms) }),
+  };
+  await ctx.transaction(async ({ db }) => {
+    const agency = db
       .updateTable('agencies')
       .set({ catalogVersion: randomUUID() })
-      .where('id', '=', agencyId)
-      .execute();
-    await db.deleteFrom('procedures').where('agencyId', '=', agencyId).execute();
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      const part = rows.slice(start, start + ROWS_PER_INSERT);
-      await db
-        .insertInto('procedure_versions')
-        .values(part.map(({ stored }) => stored))
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-      await db
-        .insertInto('procedures')
-        .values(part.map(({ listed }) => listed))
-        .execute();
+      .where('id', '=', agencyId);
+    const expected = basedOn === undefined ? agency : agency.where('catalogVersion', '=', basedOn);
+    const { numUpdatedRows } = await expected.executeTakeFirstOrThrow();
+    if (!numUpdatedRows) {
+      throw new ApiError(
+        409,
+        'catalog_changed',
+        'Somebody else has just published. Start again from their catalog',
+      );
     }
-    if (!synonyms) return;
-    const change = { synonyms: JSON.stringify(synonyms) };
     await db
       .insertInto('catalogs')
-      .values({ agencyId, ...change })
+      .values({ agencyId, synonyms: '[]', ...change })
       .onConflict((conflict) => conflict.column('agencyId').doUpdateSet(change))
       .execute();
   });
+}
+
+/** Replaces an agency's catalog, all or nothing. */
+export const publishCatalog = (ctx: Context, agencyId: string, publication: Publication) =>
+  publish(ctx, agencyId, withVersions(agencyId, publication));
+
+/** The same from a request's unchecked body. Returns how many procedures it published. */
+export async function publishBody(
+  ctx: Context,
+  agencyId: string,
+  body: Uint8Array,
+): Promise<number> {
+  const publication =
+    body.length < WORKER_FROM_BYTES
+      ? readPublication({ agencyId, body })
+      : await workers.run('read', { agencyId, body });
+  if ('problems' in publication) throw invalidFields(publication.problems);
+  await publish(ctx, agencyId, publication);
+  return publication.procedures.length;
 }

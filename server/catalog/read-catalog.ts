@@ -1,34 +1,27 @@
-import type { AgencyRow } from '../agencies';
-import { perServer, type Context } from '../platform';
+import { sha256, type Context } from '../platform';
 import { CachedBody } from '../platform/http/cached-body';
+import { inBatches } from './batches';
+import { perPublication, readListing } from './listing';
 
-const bodies = perServer(() => new Map<string, { version: string; body: Promise<CachedBody> }>());
-
-async function assemble({ db }: Context, agencyId: string) {
-  const rows = await db
-    .selectFrom('procedures')
-    .innerJoin('procedure_versions', 'procedure_versions.version', 'procedures.version')
-    .select('content')
-    .where('procedures.agencyId', '=', agencyId)
-    .orderBy('position')
-    .execute();
-  const catalog = await db
-    .selectFrom('catalogs')
-    .select('synonyms')
-    .where('agencyId', '=', agencyId)
-    .executeTakeFirst();
-  const items = rows.map(({ content }) => content).join(',');
-  const json = `{"items":[${items}],"synonyms":${catalog?.synonyms ?? '[]'}}`;
-  return new CachedBody(Buffer.from(json), 'application/json; charset=utf-8');
+/** Versions never change, so a publication between two batches cannot mix two catalogs. */
+async function assemble(ctx: Context, agencyId: string): Promise<CachedBody> {
+  const listing = await readListing(ctx, agencyId);
+  const versions = [...listing.versions.values()];
+  const pieces = [Buffer.from('{"items":[')];
+  for await (const batch of inBatches(versions)) {
+    const rows = await ctx.db
+      .selectFrom('procedure_versions')
+      .select(['version', 'content'])
+      .where('version', 'in', batch)
+      .execute();
+    const contents = new Map(rows.map(({ version, content }) => [version, content]));
+    const items = batch.map((version) => contents.get(version)).join(',');
+    pieces.push(Buffer.from(pieces.length > 1 ? `,${items}` : items));
+  }
+  pieces.push(Buffer.from(`],"synonyms":${listing.synonyms}}`));
+  const etag = sha256(versions.join() + listing.synonyms).slice(0, 32);
+  return new CachedBody(Buffer.concat(pieces), 'application/json; charset=utf-8', etag);
 }
 
 /** The published catalog as bytes, put together once for each publication. */
-export function readCatalog(ctx: Context, { id, catalogVersion }: AgencyRow): Promise<CachedBody> {
-  const cache = bodies(ctx);
-  const cached = cache.get(id);
-  if (cached?.version === catalogVersion) return cached.body;
-  const body = assemble(ctx, id);
-  cache.set(id, { version: catalogVersion, body });
-  body.catch(() => cache.delete(id));
-  return body;
-}
+export const readCatalog = perPublication(assemble);

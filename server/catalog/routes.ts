@@ -1,43 +1,54 @@
-import { catalogSchema, procedureSchema, synonymsSchema } from '@govproc/core/catalog';
+import { catalogSchema } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { agencyOf, PUBLIC, type Api, type Context } from '../platform';
-import { publishCatalog } from './publish-catalog';
+import { catalogStatusSchema, publicationSchema } from './publication';
+import { publishBody } from './publish-catalog';
 import { readCatalog } from './read-catalog';
 
-const publicationSchema = z.object({
-  items: z
-    .array(procedureSchema)
-    .max(LIMITS.catalogProcedures)
-    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'An id repeats'),
-  synonyms: synonymsSchema.optional(),
-});
-
 export function routes(api: Api, ctx: Context): void {
-  api.get(
-    '/procedures',
-    {
-      config: PUBLIC,
-      schema: { summary: 'Get the agency’s whole catalog', response: { 200: catalogSchema } },
-    },
-    async (request, reply) => {
-      await (await readCatalog(ctx, agencyOf(request))).send(reply);
-    },
-  );
+  const schema = { summary: 'Get the agency’s whole catalog', response: { 200: catalogSchema } };
+  async function sendCatalog(request: FastifyRequest, reply: FastifyReply) {
+    await (await readCatalog(ctx, agencyOf(request))).send(reply);
+  }
+  api.get('/procedures', { config: PUBLIC, schema }, sendCatalog);
+  api.get('/office/procedures', { schema }, sendCatalog);
 
-  api.put(
-    '/office/procedures',
+  api.get(
+    '/office/catalog',
     {
-      bodyLimit: LIMITS.catalogMB * MB,
       schema: {
-        summary: 'Replace the catalog',
-        body: publicationSchema,
-        response: { 200: z.object({ count: z.number() }) },
+        summary: 'Get the catalog’s language and revision',
+        response: { 200: catalogStatusSchema },
       },
     },
     async (request) => {
-      await publishCatalog(ctx, agencyOf(request).id, request.body);
-      return { count: request.body.items.length };
+      const { name, locale, catalogVersion } = agencyOf(request);
+      return { agencyName: name, locale, revision: catalogVersion };
     },
   );
+
+  // In its own scope the body stays bytes: parsing 50 MB here would stall every other request.
+  void api.register(async (scope) => {
+    scope.removeContentTypeParser('application/json');
+    scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_, body, done) =>
+      done(null, body),
+    );
+    scope.put<{ Body?: Buffer }>(
+      '/office/procedures',
+      {
+        bodyLimit: LIMITS.catalogMB * MB,
+        validatorCompiler: () => () => true,
+        schema: {
+          summary: 'Replace the catalog',
+          body: publicationSchema,
+          response: { 200: z.object({ count: z.number() }) },
+        },
+      },
+      async (request) => ({
+        count: await publishBody(ctx, agencyOf(request).id, request.body ?? Buffer.alloc(0)),
+      }),
+    );
+  });
 }

@@ -4,9 +4,8 @@ declare module '../platform/db' {
   interface Tables {
     /** Every version ever published, as the JSON that is served. Cases refer to these. */
     procedure_versions: { version: string; agencyId: string; content: string };
-    /** What each agency publishes now. */
-    procedures: { agencyId: string; id: string; version: string; position: number };
-    catalogs: { agencyId: string; synonyms: string };
+    /** What each agency publishes now. `listing` is a JSON list of `[id, version]`. */
+    catalogs: { agencyId: string; listing: string; synonyms: string };
   }
 }
 
@@ -19,16 +18,9 @@ export const migrations: Migration[] = [
       .addColumn('content', 'text', required)
       .execute();
     await schema
-      .createTable('procedures')
-      .addColumn('agencyId', 'text', required)
-      .addColumn('id', 'text', required)
-      .addColumn('version', 'text', required)
-      .addColumn('position', 'integer', required)
-      .addPrimaryKeyConstraint('procedures_key', ['agencyId', 'id'])
-      .execute();
-    await schema
       .createTable('catalogs')
       .addColumn('agencyId', 'text', (column) => primaryKey(column).references('agencies.id'))
+      .addColumn('listing', 'text', required)
       .addColumn('synonyms', 'text', required)
       .execute();
   },

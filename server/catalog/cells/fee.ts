@@ -69,8 +69,11 @@ export function readFee(cell: string | number, habits: PriceHabits): Fee | undef
   if (!cell) return undefined;
   const words = plainWords(cell);
   if (FREE.test(words)) return { amount: 0 };
+  if (/^\d[.,]\d+e[+-]\d\d$/.test(words)) return priced(Number(words.replace(',', '.')));
 
   const [, before = '', figure = '', after = ''] = PRICE.exec(words) ?? [];
+  // The point in "Q.45" ends an abbreviation, but the one in "$.45" may start the cents.
+  if (/\p{Sc} ?\.$/u.test(before)) return { text: cell };
   const signs = [before, after].filter(Boolean).map(readCurrency);
   const codes = new Set(signs.filter((sign) => sign && CODES.has(sign)));
   // Spanish, because it yields both readings of an ambiguous amount.

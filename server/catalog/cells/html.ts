@@ -17,11 +17,17 @@ export function htmlToText(html: string): string {
   const open: string[] = [];
   let link: { href: string; start: number } | undefined;
 
+  function gapAround(name: string): string {
+    if (name === 'td' || name === 'th') return ' ';
+    if (!BLOCK.test(name)) return '';
+    // Editors wrap each cell's text in a paragraph, which must not break its row apart.
+    return name === 'p' && open.includes('td') ? ' ' : '\n';
+  }
+
   const parser = new Parser({
     onopentag(name, { href }) {
       if (open.push(name) > MAX_DEPTH) throw new RangeError('Its HTML is nested too deeply');
-      if (BLOCK.test(name)) pieces.push(name === 'li' ? '\n• ' : '\n');
-      if (name === 'td' || name === 'th') pieces.push(' ');
+      pieces.push(name === 'li' ? '\n• ' : gapAround(name));
       if (name === 'a' && href && /^https?:/i.test(href)) link = { href, start: pieces.length };
     },
     ontext(text) {
@@ -32,7 +38,7 @@ export function htmlToText(html: string): string {
     },
     onclosetag(name) {
       open.pop();
-      if (BLOCK.test(name)) pieces.push('\n');
+      pieces.push(gapAround(name));
       if (name !== 'a' || !link) return;
       const label = pieces.slice(link.start).join('').trim();
       const showsAddress = label.includes('.') && link.href.includes(label);

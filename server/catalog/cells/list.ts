@@ -1,9 +1,9 @@
 import { isPlaceholder, plainWords } from './text';
 
 // U+F0xx are Word's Symbol-font bullets; "?" is what is left of one in a Windows-encoded file.
-const BULLET = /^(?:(?:[-–—−─](?!\d)|[•·●○◦▪■□►▸➢➤✓✔*?\uf000-\uf0ff])+ ?)/;
+const BULLET = /^(?:(?:[-–—−─.](?!\d)|[•·●○◦▪■□►▸➢➤✓✔*?\uf000-\uf0ff])+ ?)/;
 const NUMBERING =
-  /^(?:\(?\d{1,3}(?:\.?\)|\.-|\.(?!\d)| ?[-–] (?!\d)|-(?=\p{Lu}))|\d{1,2}(?:\.\d{1,2})+(?:[.)] | (?=\p{Lu}\p{Ll}))|\(?[a-zA-Z]\)|[a-z]\.-? |(?:[Ss]tep|[Pp]aso|STEP|PASO) \d{1,2} ?[:.)-]+) ?/u;
+  /^(?:\d{1,3}(?:\.?\)|\.-|-\.|\.(?!\d)| ?[-–] (?!\d)|-(?=\p{Lu}\p{Ll}))|\d{1,2}(?:\.\d{1,2})+(?:[.)] |[. ](?=\p{Lu}\p{Ll}))|\(?[a-zA-Z]\)|[a-z]\.-? |(?:[Ss]tep|[Pp]aso|STEP|PASO) \d{1,2}(?: ?[:.)-]+|$)) ?/u;
 const NOTHING =
   /^(?:none|nil|no|na|not? (?:applicable|required)|none required|no (?:requirements|documents)(?: required| needed)?|ningun[oa]?|no (?:hay|aplica|tiene|requiere)|(?:sin|no hay|no tiene|ningun) requisitos?)$/;
 
@@ -32,8 +32,17 @@ function splitOutsideBrackets(line: string): string[] {
 /** The items of a list, without the bullets and numbers that the app draws for itself. */
 export function readList(text: string): string[] {
   const lines = text.split(/[\n|•●▪]/).flatMap(splitNumbered);
+  // On its own, "(2) photos" is a quantity.
+  const bracketed = text.includes('(1)') && text.includes('(2)') ? /^\(\d+\) ?/ : '';
   const items = (lines.length === 1 ? splitOutsideBrackets(text) : lines)
-    .map((line) => line.trim().replace(BULLET, '').replace(NUMBERING, '').replace(BULLET, ''))
+    .map((line) =>
+      line
+        .trim()
+        .replace(BULLET, '')
+        .replace(bracketed, '')
+        .replace(NUMBERING, '')
+        .replace(BULLET, ''),
+    )
     .filter((line) => !isPlaceholder(line));
   return items.length === 1 && NOTHING.test(plainWords(items.join())) ? [] : items;
 }

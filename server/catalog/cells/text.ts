@@ -1,8 +1,9 @@
 import { fold } from '@govproc/core/language';
 import { hasMarkup, htmlToText } from './html';
 
-const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
-const PLACEHOLDER = /^(?:[-–—_.*?/\s]*|#?n\/[ad]|n\.[ad]\.?|s\/[di]|null|nan|#\w+[!?])$/i;
+const INVISIBLE =
+  /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
+const PLACEHOLDER = /^(?:[-–—_.*?/\s]*|#?n\/[ad]|n\.[ad]\.?|s\/[di]|null|nan|#[\w/¡¿]+[!?])$/i;
 
 /** A cell as a citizen should read it: no markup, invisible characters or stray spaces. */
 export function cleanText(cell: string): string {
@@ -22,4 +23,5 @@ export const isPlaceholder = (text: string) => PLACEHOLDER.test(text);
 export const oneLine = (text: string) => text.replace(/\n+/g, ' ');
 
 /** A short answer reduced for matching: lower case, with no accents or closing punctuation. */
-export const plainWords = (text: string) => fold(oneLine(text)).replace(/[ .!*]{1,9}$/, '');
+export const plainWords = (text: string) =>
+  fold(oneLine(text).normalize('NFKC')).replace(/[ .!*]{1,9}$/, '');

@@ -30,7 +30,10 @@ export function assignIds(entries: Entry[], problems: Problem[]): Entry[] {
     if (!first) distinct.set(id, entry);
     else if (entry.hasId)
       problems.push(
-        errorAt(entry.place, `Duplicate id: ${quote(id)} is also the id of ${rowOf(first.place)}`),
+        errorAt(
+          entry.place,
+          `Duplicate id: ${quote(id)} is also the id of ${rowOf(first.place)}. Change one, or make ids from the names with --column id=`,
+        ),
       );
     else problems.push(warningAt(entry.place, `Repeats ${rowOf(first.place)}, so it is skipped`));
   }

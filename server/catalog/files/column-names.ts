@@ -47,7 +47,7 @@ const NAMES = {
   inPerson: { en: 'In person|available in person|walk-in', es: 'Presencial|es presencial' },
   duration: {
     en: 'Duration|total processing time|processing time|duration days|turnaround|timeframe|timeline|timescale|time limit|SLA|how long it takes|how long|time|days|business days|working days|duration text',
-    es: 'Duración|tiempo de respuesta|plazo de respuesta|plazo de resolución|plazo|plazos|tiempo|demora|tardanza|cuánto tarda|cuánto demora|días|días hábiles',
+    es: 'Duración|tiempo de respuesta|plazo de respuesta|plazo de resolución|tiempo de entrega|plazo|plazos|tiempo|demora|tardanza|cuánto tarda|cuánto demora|días|días hábiles',
     like: /\b(?:processing|turn ?around|response|completion|delivery|decision|wait(?:ing)?|lead|estimated|expected|average|typical|sla) (?:times?|days|weeks|period|duration)|^(?:time|days) (?:to (?:process|complete|issue|decision)|required|taken|in )|^(?:duration|duracion)\b|^(?:tiempos?|plazos?|dias|termino)\b.*\b(?:respuesta|resol\w+|entrega|tramitacion|obtencion|estimad\w+|promedio|aproximado|espera|procesamiento|atencion|maximo|legal|dias)\b/,
   },
   durationUnit: {

@@ -15,9 +15,12 @@ export const HEADER_SEARCH_ROWS = 30;
 const LONGEST_HEADER = 120;
 /** Lists that agencies spread over several columns, which are read one after another. */
 const JOINED: ColumnName[] = ['requirements', 'keywords'];
+/** Headers that are just as likely to be the cells of an ordinary row. */
+const ALSO_VALUES: ColumnName[] = ['online', 'inPerson', 'free'];
 const FILLER = /\b(?:the|of|or|and|an?|del?|el|la|los|las|o|y|administrativo|government|public)\b/g;
 const SUBJECT = /tramites?(?!\w)|servicios?|procedimientos?|services?|procedures?/g;
-const LANGUAGE_TAG = / (?:(?<en>en|eng|english|ingles)|(?<es>es|spa|spanish|espanol)|fr|french)$/;
+const LANGUAGE_TAG =
+  /(?<!ques?) (?:(?<en>en|eng|english|ingles)|(?<es>es|spa|spanish|espanol)|fr|french)$/;
 /** Headers that resemble a column but hold something else: its code, a deadline, a validity. */
 const LOOKALIKE =
   /\b(?:id|code|codigo|slug|url|link|waivers?|late|type|vigencia|validez|validity|prevencion|presentar solicitud|payment|per transaction)\b/;
@@ -107,18 +110,27 @@ export function mapHeaders(headers: string[], { locale, columns = {} }: HeaderOp
 const byWords = (a = '', b = '') =>
   headerWords(a).localeCompare(headerWords(b), 'en', { numeric: true });
 
+const widthOf = (cells: Cell[]) => cells.filter((cell) => !isBlank(cell)).length;
+
 /** How much a row looks like the header of a catalog. */
 export function headerScore(cells: Cell[], options: HeaderOptions): number {
   const mapping = mapHeaders(cells.map(String), options);
-  const filled = cells.filter((cell) => !isBlank(cell)).length;
+  const known = [...mapping.keys()].filter((column) => !ALSO_VALUES.includes(column)).length;
   // A title such as "Trámites" is a known header too, but it stands alone in its row.
-  if (filled < 2) return (filled + mapping.size) / 4;
-  return 0.4 + mapping.size + (mapping.has('name') ? 1 : 0);
+  return widthOf(cells) < 2 ? (widthOf(cells) + known) / 4 : 0.4 + known;
+}
+
+/** The top rows, down to the second that fills the table's width: a header may have two levels. */
+function possibleHeaders(grid: Cell[][]): Cell[][] {
+  const top = grid.slice(0, HEADER_SEARCH_ROWS);
+  const fullWidth = Math.max(3, ...top.map((cells) => widthOf(cells) * 0.7));
+  const [, second] = top.filter((cells) => widthOf(cells) >= fullWidth);
+  return second ? top.slice(0, top.indexOf(second) + 1) : top;
 }
 
 /** Finds the header under any title rows, and numbers the rows below it as a spreadsheet does. */
 export function tableOf(grid: Cell[][], options: HeaderOptions): Table {
-  const scores = grid.slice(0, HEADER_SEARCH_ROWS).map((cells) => headerScore(cells, options));
+  const scores = possibleHeaders(grid).map((cells) => headerScore(cells, options));
   const headerRow = scores.indexOf(Math.max(...scores)) + 1;
   return {
     headerRow,
@@ -128,3 +140,7 @@ export function tableOf(grid: Cell[][], options: HeaderOptions): Table {
     ),
   };
 }
+
+/** The column that somebody means by a name such as `fee`, `durationDays` or `costo`. */
+export const columnNamed = (name: string) =>
+  COLUMN_NAMES.find((column) => column === name) ?? readingsOf(name, 'en')[0]?.column;

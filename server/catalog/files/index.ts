@@ -2,9 +2,11 @@ export { COLUMN_NAMES, type ColumnName } from './column-names';
 export { CatalogFileError, quote, type Problem } from './problem';
 export {
   isError,
-  readCatalog,
+  readCatalogBytes,
   readCatalogFile,
   type CatalogFile,
   type ReadOptions,
-} from './read-catalog';
+} from './read-file';
 export { FORMATS, writeCatalog, type CatalogContent, type Format } from './write-catalog';
+export { templateCatalog } from './template';
+export { columnNamed } from './headers';

@@ -1,26 +1,16 @@
-import { FILE_LIMITS } from './limits';
+import { LIMITS } from '@govproc/core/limits';
+import { MAX_DEPTH, nestsTooDeep } from '../../platform/http/json-body';
+import { TOO_MANY_PROCEDURES } from './limits';
 import { CatalogFileError } from './problem';
 
-const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_RECORD, CLOSE_RECORD] = Buffer.from('"\\[]{}');
-
-/** Checked before parsing, which would spend far more memory on brackets than the file's size. */
-function nestsTooDeeply(text: string): boolean {
-  let depth = 0;
-  let quoted = false;
-  for (let at = 0; at < text.length && depth <= FILE_LIMITS.jsonDepth; at++) {
-    const code = text.charCodeAt(at);
-    if (code === QUOTE) quoted = !quoted;
-    else if (quoted) at += code === BACKSLASH ? 1 : 0;
-    else if (code === OPEN_LIST || code === OPEN_RECORD) depth++;
-    else if (code === CLOSE_LIST || code === CLOSE_RECORD) depth--;
-  }
-  return depth > FILE_LIMITS.jsonDepth;
+/** Looked for before the schema runs, which would report on each of a million bad items. */
+function hasOverlongList(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  const parts = Array.isArray(value) ? value : Object.values(value);
+  return parts.length > LIMITS.catalogProcedures || parts.some(hasOverlongList);
 }
 
-export function parseJson(text: string): unknown {
-  if (nestsTooDeeply(text)) {
-    throw new CatalogFileError(`The JSON is nested more than ${FILE_LIMITS.jsonDepth} levels deep`);
-  }
+function parseOrExplain(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -32,6 +22,16 @@ export function parseJson(text: string): unknown {
       .replace(/\p{Cc}+/gu, ' ');
     throw new CatalogFileError(`The JSON is not valid: ${reason}`);
   }
+}
+
+export function parseJson(text: string): unknown {
+  if (nestsTooDeep(Buffer.from(text))) {
+    throw new CatalogFileError(`The JSON is nested more than ${MAX_DEPTH} levels deep`);
+  }
+  const json = parseOrExplain(text);
+  if (hasOverlongList(json))
+    throw new CatalogFileError(`${TOO_MANY_PROCEDURES}, and no longer list`);
+  return json;
 }
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>

@@ -7,7 +7,6 @@ export const FILE_LIMITS = {
   rows: 1_048_576,
   columns: 1000,
   cells: 20_000_000,
-  jsonDepth: 32,
 } as const;
 
 export const TOO_MANY_PROCEDURES = `A catalog holds at most ${LIMITS.catalogProcedures} procedures`;

@@ -1,11 +1,10 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
-import { LIMITS } from '@govproc/core/limits';
 import { hasMarkup } from '../cells/html';
 import { mapHeaders, type HeaderOptions } from './headers';
 import { flatten, isRecord, parseJson } from './json-text';
-import { FILE_LIMITS, TOO_MANY_COLUMNS, TOO_MANY_PROCEDURES } from './limits';
+import { FILE_LIMITS, TOO_MANY_COLUMNS } from './limits';
 import { CatalogFileError } from './problem';
-import type { Cell, Property, Table, Values } from './table';
+import { PROPERTIES, type Cell, type Property, type Table, type Values } from './table';
 
 /** Marks an export, which holds the whole catalog: what it leaves out is meant to be absent. */
 export const EXPORT_FORMAT = 'govproc-catalog-1';
@@ -35,7 +34,8 @@ function recordsIn(json: unknown): unknown[] | undefined {
 
 /** Whether a value goes to the schema as it is, rather than being read like a typed cell. */
 function isExact(property: Property, value: unknown): boolean {
-  if (typeof value === 'string' && hasMarkup(value)) return false;
+  if (typeof value === 'string' && (hasMarkup(value) || /[\0\x1b]/.test(value))) return false;
+  if (property === 'durationDays') return typeof value === 'number';
   // Declarations are never reduced to text: a mistake in one has to be reported.
   if (property === 'requiredDocs' || property === 'fields')
     return Array.isArray(value) && !value.some((item) => typeof item === 'string');
@@ -57,13 +57,11 @@ export function readJson(text: string, options: HeaderOptions): JsonCatalog {
   const records = recordsIn(json);
   if (!records)
     throw new CatalogFileError('The JSON must be a list of procedures, or hold one under "items"');
-  if (records.length > LIMITS.catalogProcedures) throw new CatalogFileError(TOO_MANY_PROCEDURES);
 
   const isExport = isRecord(json) && json.format === EXPORT_FORMAT;
-  const properties = Object.keys(procedureSchema.shape).filter(isProperty);
-  const exactProperties = new Set(isExport ? properties : []);
+  const exactProperties = new Set(isExport ? PROPERTIES : []);
   const hasColumn = new Set(
-    [...mapHeaders(properties, { locale: 'en' }).values()].flat().map((at) => properties[at]),
+    [...mapHeaders(PROPERTIES, { locale: 'en' }).values()].flat().map((at) => PROPERTIES[at]),
   );
   const chosen = new Set(Object.entries(options.columns ?? {}).flat());
   const positions = new Map<string, number>();

@@ -10,7 +10,7 @@ import { TOO_MANY_PROCEDURES } from './limits';
 import { CatalogFileError, errorAt, quote, warningAt, type Place, type Problem } from './problem';
 import { procedureRows } from './procedure-rows';
 import { jsonIn, RowReader, type Layout } from './row-reader';
-import { isBlank, type Property, type Row, type Table, type Values } from './table';
+import { isBlank, type Row, type Table, type Values } from './table';
 import { TOPICS, type Topic } from './topics';
 
 export interface TableOptions extends HeaderOptions {
@@ -30,6 +30,8 @@ export interface Entry {
 /** Promises the least: nobody is told that they need not come to the office. */
 const DEFAULT_MODE: Mode = 'in_person';
 
+const declares = (column: ColumnName) => column === 'requiredDocs' || column === 'fields';
+
 /** Reads a topic's cells. JSON in the catalog's own shape is taken as it is. */
 export function readTopic(topic: Topic, row: RowReader): Values {
   const [column] = topic.columns;
@@ -39,8 +41,7 @@ export function readTopic(topic: Topic, row: RowReader): Values {
     Object.keys(json).every((key) => topic.properties.some((own) => own === key))
   )
     return json;
-  const declares = column === 'requiredDocs' || column === 'fields';
-  return declares && Array.isArray(json) && json.every(isRecord)
+  return declares(column) && Array.isArray(json) && json.every(isRecord)
     ? { [column]: json }
     : topic.read(row);
 }
@@ -148,14 +149,21 @@ export function readTable(table: Table, options: TableOptions, problems: Problem
 
   const layout = layoutOf(headers, mapping, rows, options.locale);
   const topics = TOPICS.filter(({ columns }) => columns.some((column) => mapping.has(column)));
-  const properties: Property[] = topics.flatMap((topic) => topic.properties);
+  // A template's unused column must not wipe the forms that were published some other way.
+  const isUnused = (column: ColumnName) =>
+    rows.every(({ cells }) => isBlank(new RowReader(cells, layout).raw(column)));
+  const properties = topics
+    .filter(({ columns: [column] }) => !(declares(column) && isUnused(column)))
+    .flatMap((topic) => topic.properties);
   return {
     entries: rows.flatMap(
       (row) => readRow(row, sheet, layout, topics, options.mode, problems) ?? [],
     ),
     properties,
-    columns: [...mapping].flatMap(([column, positions]) =>
-      positions.map((at) => [headers[at] ?? '', column] as const),
+    columns: headers.flatMap((header, at) =>
+      [...mapping].flatMap(([column, positions]) =>
+        positions.includes(at) ? [[header, column] as const] : [],
+      ),
     ),
   };
 }

@@ -1,8 +1,9 @@
-import type { ProcedureContent } from '@govproc/core/catalog';
+import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
 
 /** A number stays one, since as text its decimal point could be taken for a thousands mark. */
 export type Cell = string | number;
 export type Property = keyof ProcedureContent;
+export const PROPERTIES = Object.keys(procedureSchema.shape) as Property[];
 /** What a row says of a procedure, before the schema has checked it. */
 export type Values = Partial<Record<Property, unknown>>;
 

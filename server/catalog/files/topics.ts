@@ -157,7 +157,8 @@ const offices: Topic = {
 
 /** In the order of an export's columns. */
 export const TOPICS: Topic[] = [
-  line('id'),
+  // Data tools save the id 7 as 7.0.
+  single('id', (_, row) => row.line('id').replace(/^(\d+)\.0$/, '$1')),
   line('name'),
   line('category'),
   prose('description'),

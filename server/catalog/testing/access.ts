@@ -3,6 +3,10 @@ import { PERMIT, type AccessTable } from '../../testing';
 
 export const access: AccessTable = {
   'GET /procedures': 'Catalogs are public.',
+  'GET /office/procedures': ({ agency }) => ({ reveals: [agency.id] }),
+  'GET /office/catalog': async ({ agency }) => ({
+    reveals: [(await agency.get('/office/catalog')).revision],
+  }),
   'PUT /office/procedures': ({ owner }) => ({
     body: { items: [PERMIT, { ...PERMIT, id: 'second' }] },
     reveals: [],

@@ -34,6 +34,10 @@ interface Source {
   synonyms?: string[][];
 }
 
+const OTHER_FORMAT = /^[^]{0,16}\0|^\s*(?:%PDF|```|<[!?a-z])/i;
+/** A CSV file may open with a bracketed title or header, such as "[Draft] Services". */
+const JSON_START = /^\s*(?:\{|\[(?!\p{Lu}|\w+\].)|\/[/*])/u;
+
 export const isError = ({ severity }: Problem) => severity === 'error';
 
 async function open(bytes: Buffer, options: ReadOptions, problems: Problem[]): Promise<Source> {
@@ -43,13 +47,12 @@ async function open(bytes: Buffer, options: ReadOptions, problems: Problem[]): P
     return { tables: chooseSheets(await readXlsx(bytes, options), options, problems) };
   }
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  if (text.includes('\0') || /^\s*(?:%PDF|<[!?a-z])/i.test(text)) {
+  if (OTHER_FORMAT.test(text)) {
     throw new CatalogFileError(
       'The file is not JSON, CSV or XLSX. If it is an XLS workbook or has a password, save it as plain XLSX',
     );
   }
-  if (!/^\s*(?:\{|\[(?!\p{L}[^\]]*\]\s*[,;\t])|\/[/*])/u.test(text))
-    return { tables: [readCsv(text, options)] };
+  if (!JSON_START.test(text)) return { tables: [readCsv(text, options)] };
   const { table, ...rest } = readJson(text, options);
   return { tables: [table], ...rest };
 }
@@ -98,7 +101,7 @@ const unreadable = (problem: Problem): CatalogFile => ({
 });
 
 /** Reads a JSON, CSV or XLSX catalog, told apart by content. Its faults come back as problems. */
-export async function readCatalog(bytes: Buffer, options: ReadOptions): Promise<CatalogFile> {
+export async function readCatalogBytes(bytes: Buffer, options: ReadOptions): Promise<CatalogFile> {
   const problems: Problem[] = [];
   try {
     const { tables, exactProperties = [], synonyms } = await open(bytes, options, problems);
@@ -112,7 +115,9 @@ export async function readCatalog(bytes: Buffer, options: ReadOptions): Promise<
     checkWhole(entries, problems);
     return {
       procedures: entries.map(({ procedure }) => procedure),
-      problems,
+      problems: problems.sort(
+        (a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || (a.row ?? 0) - (b.row ?? 0),
+      ),
       synonyms,
       entries,
       properties: new Set([...exactProperties, ...read.flatMap((table) => table.properties)]),
@@ -135,5 +140,5 @@ export async function readCatalogFile(path: string, options: ReadOptions): Promi
   } catch (error) {
     return unreadable(errorAt({}, `The file cannot be opened (${(error as Error).message})`));
   }
-  return readCatalog(Buffer.concat(chunks), options);
+  return readCatalogBytes(Buffer.concat(chunks), options);
 }

@@ -1,0 +1,71 @@
+import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
+import { LIMITS } from '@govproc/core/limits';
+import { z } from 'zod';
+import { sha256 } from '../platform/secrets';
+import { parseJson } from './files/json-text';
+import { CatalogFileError, quote } from './files/problem';
+
+function refuseRepeatedIds(items: { id: string }[], context: z.RefinementCtx) {
+  const positions = new Map<string, number>();
+  items.forEach(({ id }, at) => {
+    const first = positions.get(id);
+    if (first === undefined) return void positions.set(id, at);
+    const message = `Duplicate id: ${quote(id)} is also the id of items.${first}`;
+    context.addIssue({ code: 'custom', path: [at, 'id'], message });
+  });
+}
+
+export const publicationSchema = z.object({
+  items: z.array(procedureSchema).max(LIMITS.catalogProcedures).superRefine(refuseRepeatedIds),
+  synonyms: synonymsSchema.optional().describe('Left out, the present ones stay'),
+  basedOn: z
+    .string()
+    .optional()
+    .describe('The revision that this replaces; 409 if it is not the newest'),
+});
+export type Publication = z.infer<typeof publicationSchema>;
+
+export const catalogStatusSchema = z.object({
+  agencyName: z.string(),
+  locale: z.string(),
+  revision: z.string(),
+});
+export type CatalogStatus = z.infer<typeof catalogStatusSchema>;
+
+/** A publication with each procedure as the JSON that will be served. */
+export interface VersionedPublication extends Omit<Publication, 'items'> {
+  procedures: { id: string; version: string; content: string }[];
+}
+
+export function withVersions(
+  agencyId: string,
+  { items, ...rest }: Publication,
+): VersionedPublication {
+  const procedures = items.map((procedure) => {
+    const unclosed = JSON.stringify({ ...procedure, agencyId }).slice(0, -1);
+    const version = sha256(unclosed).slice(0, 24);
+    return { id: procedure.id, version, content: `${unclosed},"version":"${version}"}` };
+  });
+  return { ...rest, procedures };
+}
+
+type Problems = [path: string, message: string][];
+
+/** All the work on a request's body that needs no database, so that a worker can do it. */
+export function readPublication({
+  agencyId,
+  body,
+}: {
+  agencyId: string;
+  body: Uint8Array;
+}): VersionedPublication | { problems: Problems } {
+  try {
+    const result = publicationSchema.safeParse(parseJson(new TextDecoder().decode(body)));
+    if (result.success) return withVersions(agencyId, result.data);
+    const issues = result.error.issues.slice(0, 100);
+    return { problems: issues.map(({ path, message }) => [path.join('.') || 'body', message]) };
+  } catch (error) {
+    if (error instanceof CatalogFileError) return { problems: [['body', error.message]] };
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+import { defineTasks } from '../platform/workers';
+import { readPublication } from './publication';
+
+export default defineTasks({ read: readPublication });

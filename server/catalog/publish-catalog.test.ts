@@ -1,0 +1,74 @@
+import { afterAll, expect, test } from 'vitest';
+import { PERMIT, startTestServer } from '../testing';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const many = (length) =>
+  Array.from({ length }, (_, at) => ({ id: `p${at}`, name: `Permit ${at}`, mode: 'online' }));
+const twice = (list) => [{ ...PERMIT, [list]: [...PERMIT[list], ...PERMIT[list]] }];
+
+test.each([
+  ['a repeated id', [PERMIT, { ...PERMIT, id: ' permit ' }], 'items.1.id', 'items.0'],
+  ['a repeated field key', twice('fields'), 'items.0.fields.1.key', '"reason"'],
+  ['a repeated document key', twice('requiredDocs'), 'items.0.requiredDocs.1.key', '"proof"'],
+  ['one bad procedure among many', [...many(15_000), { id: 'x' }], 'items.15000.name', 'string'],
+  ['too many procedures', many(20_001), 'body', '20000 procedures'],
+])('%s is refused, and the catalog stays', async (_, items, path, words) => {
+  const agency = await server.agency();
+  const { status, body } = await agency.send('PUT', '/office/procedures', { items });
+  expect(status).toBe(422);
+  expect(body.error.fields[path]).toContain(words);
+  expect((await agency.get('/office/procedures')).items).toMatchObject([PERMIT]);
+});
+
+test('a request without a body is refused', async () => {
+  expect(await (await server.agency()).outcome('PUT', '/office/procedures')).toBe('422 invalid');
+});
+
+test('the largest catalog is served whole and in order', async () => {
+  const procedures = many(20_000);
+  const { items } = await (await server.agency({ procedures })).get('/office/procedures');
+  expect(items.map(({ id }) => id).join()).toBe(procedures.map(({ id }) => id).join());
+});
+
+test('versions and the ETag change only with the content, and synonyms stay', async () => {
+  const [first, second] = many(2);
+  const agency = await server.agency();
+  const fetchCatalog = () =>
+    server.anonymous.with({ 'x-agency-id': agency.id }).send('GET', '/procedures');
+  await agency.put('/office/procedures', { items: [first, second], synonyms: [['car', 'auto']] });
+  const before = await fetchCatalog();
+  await agency.publish([first, second]);
+  expect((await fetchCatalog()).headers.get('etag')).toBe(before.headers.get('etag'));
+
+  await agency.publish([first, { ...second, name: 'Renamed' }]);
+  const after = await fetchCatalog();
+  expect(after.headers.get('etag')).not.toBe(before.headers.get('etag'));
+  expect(after.body.items[0].version).toBe(before.body.items[0].version);
+  expect(after.body.items[1].version).not.toBe(before.body.items[1].version);
+  expect(after.body.synonyms).toEqual([['car', 'auto']]);
+});
+
+test('of two publications based on one revision, only one applies', async () => {
+  const agency = await server.agency();
+  const { revision } = await agency.get('/office/catalog');
+  const outcomes = await Promise.all(
+    many(2).map((item) =>
+      agency.outcome('PUT', '/office/procedures', { items: [item], basedOn: revision }),
+    ),
+  );
+  expect(outcomes.toSorted()).toEqual(['200', '409 catalog_changed']);
+  expect((await agency.get('/office/procedures')).items).toMatchObject([
+    many(2)[outcomes.indexOf('200')],
+  ]);
+});
+
+test('a withdrawn procedure takes no new cases, but its cases still open', async () => {
+  const agency = await server.agency();
+  const guest = await server.guest(agency);
+  const filed = await guest.fileCase();
+  await agency.publish([]);
+  expect(await guest.get(`/cases/${filed.id}`)).toMatchObject({ procedureName: PERMIT.name });
+  await expect(guest.fileCase()).rejects.toThrow(/answered 4\d\d/);
+});

@@ -1,0 +1,84 @@
+import { MODES, type Mode } from '@govproc/core/catalog';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import {
+  COLUMN_NAMES,
+  columnNamed,
+  isError,
+  quote,
+  readCatalogFile,
+  type CatalogFile,
+  type Problem,
+  type ReadOptions,
+} from '../catalog/files';
+import { OperatorError } from '../platform/errors';
+import { plain, type OutputOptions } from './output';
+
+export interface FileOptions extends OutputOptions {
+  locale: string;
+  mode?: Mode;
+  column?: ReadOptions['columns'];
+  sheet?: string;
+}
+
+/** How many of each column's problems are printed for people. */
+const SHOWN = { warning: 5, error: 50 };
+
+function addColumn(choice: string, chosen: FileOptions['column']): FileOptions['column'] {
+  const [, name = '', header = ''] = /^([^=]*)=(.*)$/s.exec(choice) ?? [];
+  const column = columnNamed(name);
+  if (!column)
+    throw new InvalidArgumentError(
+      `Use NAME=HEADER, where NAME is one of ${COLUMN_NAMES.join(', ')}.`,
+    );
+  return { ...chosen, [column]: header.trim() };
+}
+
+export const localeOption = (meaning: string) =>
+  new Option('--locale <locale>', meaning).argParser((locale) => {
+    try {
+      return new Intl.Locale(locale.replace('_', '-')).baseName;
+    } catch {
+      throw new InvalidArgumentError('Use a locale such as en or es-GT.');
+    }
+  });
+
+export const withFileOptions = (command: Command) =>
+  command
+    .argument('<file>', 'a JSON, CSV or XLSX catalog')
+    .addOption(new Option('--mode <mode>', 'for rows that state none').choices(MODES))
+    .option('--column <name=header>', 'read a column from this header; may be repeated', addColumn)
+    .option('--sheet <name>', 'read only this sheet of a workbook');
+
+export const readFile = (path: string, { locale, mode, column, sheet }: FileOptions) =>
+  readCatalogFile(path, { locale, mode, columns: column, sheet });
+
+function lineOf({ severity, sheet, row, column, message }: Problem): string {
+  const place = [
+    sheet && `sheet ${quote(sheet)}`,
+    row && `row ${row}`,
+    column && `column ${quote(column)}`,
+  ];
+  return plain([severity, place.filter(Boolean).join(', '), message].filter(Boolean).join(': '));
+}
+
+/** Errors come last, where a terminal leaves them in view. */
+export function printProblems(problems: Problem[], print: (line: string) => void): void {
+  for (const severity of ['warning', 'error'] as const) {
+    const counts = new Map<string | undefined, number>();
+    const all = problems.filter((problem) => problem.severity === severity);
+    const shown = all.filter(({ column }) => {
+      const count = (counts.get(column) ?? 0) + 1;
+      counts.set(column, count);
+      return count <= SHOWN[severity];
+    });
+    for (const problem of shown) print(lineOf(problem));
+    if (shown.length < all.length)
+      print(`${severity}: ${all.length - shown.length} more; --json lists them all`);
+  }
+}
+
+export function refuseErrors({ problems }: CatalogFile, consequence: string): void {
+  if (!problems.some(isError)) return;
+  printProblems(problems.filter(isError), console.error);
+  throw new OperatorError(consequence);
+}
