@@ -1,5 +1,1 @@
-import { Redirect } from 'expo-router';
-
-export default function Start() {
-  return <Redirect href="/catalog" />;
-}
+export { Start as default } from '@/features/shell';

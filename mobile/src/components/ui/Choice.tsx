@@ -59,9 +59,11 @@ interface CheckboxProps {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  /** Regular weight, for a label that is a whole sentence. */
+  plain?: boolean;
 }
 
-export function Checkbox({ label, hint, checked, onChange, disabled }: CheckboxProps) {
+export function Checkbox({ label, hint, checked, onChange, disabled, plain }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
@@ -75,7 +77,7 @@ export function Checkbox({ label, hint, checked, onChange, disabled }: CheckboxP
         size={24}
         color={checked ? 'brand' : 'outline'}
       />
-      <Labelled label={label} hint={hint} />
+      <Labelled label={label} hint={hint} plain={plain} />
     </Touchable>
   );
 }
@@ -98,10 +100,10 @@ export function Toggle({ label, hint, checked, onChange, disabled }: CheckboxPro
   );
 }
 
-function Labelled({ label, hint }: { label: string; hint?: string }) {
+function Labelled({ label, hint, plain }: Pick<CheckboxProps, 'label' | 'hint' | 'plain'>) {
   return (
     <View className="flex-1">
-      <Text weight="semibold">{label}</Text>
+      <Text weight={plain ? 'regular' : 'semibold'}>{label}</Text>
       {!!hint && (
         <Text variant="small" tone="muted">
           {hint}

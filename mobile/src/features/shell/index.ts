@@ -1,3 +1,4 @@
 export { AppRoot } from './AppRoot';
 export { NotFoundScreen } from './NotFoundScreen';
 export { TabsLayout } from './TabsLayout';
+export { Start } from './Start';

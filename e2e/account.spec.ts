@@ -1,0 +1,175 @@
+import { PERMIT } from '../server/testing';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  heading,
+  openApp,
+  pickFiles,
+  tab,
+  test,
+  text,
+} from './support';
+import { PARKING, pdf } from './support/town';
+
+async function signIn(page, { email, password }) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+const agencyName = (page, name) => page.getByRole('banner').getByText(name, { exact: true });
+
+test('check 1: the app takes the agency’s name and colour, and a switch hides its cases', async ({
+  page,
+  server,
+}) => {
+  const town = await server.agency({ primaryColor: '#7C2D12' });
+  await server.agency({
+    name: 'Dirección de Tránsito',
+    region: 'Jacaranda',
+    primaryColor: '#4C1D95',
+    procedures: [PARKING],
+  });
+  const citizen = await server.citizen(town);
+  const filed = await citizen.fileCase();
+  await town.move((await citizen.fileCase()).id, 'action_required');
+
+  await page.goto('/');
+  await expect(text(page, 'Jacaranda')).toBeVisible();
+  await checkScreen(page, 'agencies');
+  await page.getByRole('button', { name: 'Riverside Council' }).click();
+  await signIn(page, { ...citizen, password: 'not this one' });
+  await expect(text(page, 'The email or the password is wrong.')).toBeVisible();
+  await checkScreen(page, 'sign-in');
+  await signIn(page, citizen);
+  await expect(agencyName(page, 'Riverside Council')).toHaveCSS('color', 'rgb(124, 45, 18)');
+  await expect(text(page, PERMIT.name)).toBeVisible();
+  await tab(page, 'My cases').click();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Action required',
+    'Submitted',
+  ]);
+  await checkScreen(page, 'cases');
+
+  await tab(page, 'Profile').click();
+  await expect(text(page, citizen.email)).toBeVisible();
+  await checkScreen(page, 'profile');
+  await button(page, 'Switch agency').click();
+  await field(page, 'Search agencies').fill('transito');
+  await expect(page.getByRole('button', { name: 'Riverside Council' })).toBeHidden();
+  await page.getByRole('button', { name: 'Dirección de Tránsito' }).click();
+  await expect(agencyName(page, 'Dirección de Tránsito')).toHaveCSS('color', 'rgb(76, 29, 149)');
+  await expect(text(page, PARKING.name)).toBeVisible();
+  await tab(page, 'My cases').click();
+  await expect(text(page, 'You have no procedures yet')).toBeVisible();
+  await expect(page.getByText(filed.number)).toHaveCount(0);
+
+  await test.step('the sixth lookup in a minute says how long to wait', async () => {
+    await tab(page, 'Track').click();
+    await field(page, 'Tracking code').fill('AAAAAAAAAA');
+    for (let attempt = 0; attempt < 6; attempt++) {
+      await Promise.all([
+        page.waitForResponse('**/tracking/lookup'),
+        button(page, 'Check status').click(),
+      ]);
+    }
+    await expect(text(page, /Try again in \d+ seconds/)).toBeVisible();
+  });
+});
+
+test('a draft follows its guest into an account, waits out an expired token, and stays private', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency();
+  const neighbour = await server.citizen(agency);
+  const owner = { email: 'omar@example.org', password: 'a long password' };
+  await openApp(page, { agency, path: '/file/permit' });
+  await field(page, 'Reason').fill('A private matter');
+  await button(page, 'Next').click();
+  await pickFiles(button(page, 'Choose file'), pdf());
+  await expect(text(page, 'Uploaded')).toBeVisible();
+  await button(page, 'Next').click();
+
+  await button(page, 'Sign in and keep this draft').click();
+  await button(page, 'Create account').click();
+  await field(page, 'Full name').fill('Omar Haddad');
+  await field(page, 'National ID').fill('00442211');
+  await field(page, 'Email').fill(owner.email);
+  await field(page, 'Password').fill(owner.password);
+  await checkScreen(page, 'register');
+  await button(page, 'Create account').click();
+  await expect(text(page, 'A private matter')).toBeVisible();
+  await expect(button(page, 'Submit')).toBeEnabled();
+
+  server.clock.advance(400 * 24 * 3600 * 1000);
+  await server.runJobs();
+  await page.goto('/cases');
+  await expect(text(page, 'Your sign-in has expired')).toBeVisible();
+  await signIn(page, neighbour);
+  await expect(text(page, 'You have no procedures yet')).toBeVisible();
+  await page.goto('/file/permit');
+  await expect(field(page, 'Reason')).toHaveValue('');
+  await field(page, 'Reason').fill('The neighbour’s own');
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await button(page, 'Delete and sign out').click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`neighbour|${neighbour.user.id}`));
+
+  await page.goto('/file/permit');
+  await signIn(page, owner);
+  // The server dropped the unattached upload long ago, so the app sends its own copy again.
+  await button(page, 'Submit').click();
+  await expect(text(page, 'had to be uploaded again')).toBeVisible();
+  await button(page, 'Submit').click();
+  await button(page, 'Open case').click();
+  await expect(text(page, 'A private matter')).toBeVisible();
+  await expect(text(page, 'bill.pdf')).toBeVisible();
+});
+
+test('a password is reset by code and changed; details, theme and language are kept', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency();
+  const { email } = await server.citizen(agency);
+  await openApp(page, { agency, path: '/profile' });
+  await button(page, 'Sign in').click();
+  await button(page, 'Forgot password?').click();
+  await expect(heading(page, 'Reset password')).toBeVisible();
+  await field(page, 'Email').fill(email.toUpperCase());
+  await button(page, 'Send code').click();
+  await expect(text(page, 'a code is on its way')).toBeVisible();
+  const [code] = (await server.sentMail(email))[0].text.match(/\b[A-Z2-9]{8,}\b/);
+  await field(page, 'Code from the email').fill(code.toLowerCase());
+  await field(page, 'New password').fill('the second password');
+  await checkScreen(page, 'reset-password');
+  await button(page, 'Reset password').click();
+
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('the second password');
+  await field(page, 'New password').fill('the third password');
+  await checkScreen(page, 'change-password');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Your password was changed.')).toBeVisible();
+  expect(
+    await server.anonymous.outcome('POST', '/auth/sign-in', {
+      email,
+      password: 'the third password',
+    }),
+  ).toBe('200');
+
+  await button(page, 'Edit personal data').click();
+  await field(page, 'Phone').fill('+502 5555 0100');
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await page.reload();
+  await expect(heading(page, 'Perfil')).toHaveCSS('color', 'rgb(248, 250, 252)');
+  await expect(text(page, '+502 5555 0100')).toBeVisible();
+});

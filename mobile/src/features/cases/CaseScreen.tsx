@@ -1,0 +1,64 @@
+import type { CaseDetail } from '@govproc/core/cases';
+import { useLocalSearchParams } from 'expo-router';
+import { Screen } from '@/components/layout';
+import { Card, Fact, Text } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { useCase } from '@/state/cases';
+import { CancelCase } from './CancelCase';
+import { CaseBadges } from './CaseCard';
+import { CaseFiles } from './CaseFiles';
+import { AnswerFacts, LocationFacts } from './Facts';
+import { RequestCard } from './RequestCard';
+import { useText } from './text';
+import { Timeline } from './Timeline';
+
+function Detail({ detail }: { detail: CaseDetail }) {
+  const t = useText();
+  const format = useFormat();
+  const { id, status, procedure, attachments, location } = detail;
+  return (
+    <>
+      <Card aria-live="polite">
+        <CaseBadges number={detail.number} status={status} />
+        <Text variant="title" level={1}>
+          {detail.procedureName}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('filedOn', { date: format.date(detail.createdAt) })}
+        </Text>
+        {!!detail.trackingCode && (
+          <Fact icon="vpn-key" label={t('trackingCode')} value={detail.trackingCode} />
+        )}
+      </Card>
+      {detail.request && <RequestCard caseId={id} request={detail.request} />}
+      <CaseFiles
+        title={t('results')}
+        icon="workspace-premium"
+        files={attachments.filter(({ role }) => role === 'result')}
+      />
+      <Timeline events={detail.events} />
+      {(procedure.fields.length > 0 || location) && (
+        <Card title={t('submittedData')} icon="list-alt">
+          <AnswerFacts fields={procedure.fields} answers={detail.answers} />
+          {location && <LocationFacts location={location} />}
+        </Card>
+      )}
+      <CaseFiles
+        title={t('attachments')}
+        icon="attach-file"
+        files={attachments.filter(({ role }) => role !== 'result')}
+      />
+      <CancelCase id={id} status={status} />
+    </>
+  );
+}
+
+export function CaseScreen() {
+  const t = useText();
+  const query = useCase(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen title={query.data ? undefined : t('case')} query={query}>
+      {(detail) => <Detail detail={detail} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Case, CaseStatus } from '@govproc/core/cases';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { ListScreen, Screen } from '@/components/layout';
+import { goToSignIn } from '@/components/navigation';
+import { Button, EmptyState, Text } from '@/components/ui';
+import { useCommonText, useStatusText } from '@/i18n';
+import { useUser } from '@/state/session';
+import { CaseCard } from './CaseCard';
+import { useCases } from './queries';
+import { useText } from './text';
+
+// What needs the citizen comes first, and what is over comes last.
+const GROUPS: CaseStatus[] = [
+  'action_required',
+  'submitted',
+  'in_review',
+  'approved',
+  'rejected',
+  'closed',
+  'cancelled',
+];
+
+function grouped(cases: Case[]): (CaseStatus | Case)[] {
+  return GROUPS.flatMap((status) => {
+    const members = cases.filter((item) => item.status === status);
+    return members.length > 0 ? [status, ...members] : [];
+  });
+}
+
+function AccountCases() {
+  const t = useText();
+  const status = useStatusText();
+  const cases = useCases();
+  const { hasNextPage, isFetching, isError, fetchNextPage } = cases;
+
+  // A group is right only with every case in it: an old one may be the one that needs action.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, isFetching, isError, fetchNextPage, cases.data]);
+
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      query={cases}
+      items={cases.data && grouped(cases.data.pages.flatMap(({ items }) => items))}
+      itemKey={(row) => (typeof row === 'string' ? row : row.id)}
+      renderItem={(row) =>
+        typeof row === 'string' ? (
+          <Text variant="section" level={2}>
+            {status(row)}
+          </Text>
+        ) : (
+          <CaseCard item={row} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="assignment"
+          title={t('none')}
+          action={{ label: t('toCatalog'), onPress: () => router.navigate('/catalog') }}
+        />
+      }
+    />
+  );
+}
+
+export function CasesScreen() {
+  const t = useText();
+  const common = useCommonText();
+  if (useUser()) return <AccountCases />;
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      <EmptyState
+        icon="assignment"
+        title={t('guest')}
+        message={t('guestHint')}
+        action={{ label: common('signIn'), onPress: () => goToSignIn('/cases') }}
+      >
+        <Button variant="quiet" label={t('track')} onPress={() => router.navigate('/track')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { checkAnswer, describeFault, type FieldDef } from '@govproc/core/forms';
+import type { Language } from '@govproc/core/language';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Card } from '@/components/ui';
+import { useLanguage } from '@/i18n';
+import { AnswerField } from './AnswerField';
+import { StepScreen } from './StepScreen';
+import type { Filing } from './use-filing';
+
+// Answers go by position, since react-hook-form reads dots and brackets in a key as a path.
+function pageSchema(fields: FieldDef[], locale: string, language: Language) {
+  return z.object({
+    typed: z.array(z.string()).superRefine((typed, context) => {
+      fields.forEach((field, index) => {
+        const checked = checkAnswer(field, typed[index], locale);
+        if (typeof checked !== 'object') return;
+        context.addIssue({
+          code: 'custom',
+          path: [index],
+          message: describeFault(field.label, checked, language),
+        });
+      });
+    }),
+  });
+}
+
+export function FormStep({ filing }: { filing: Filing }) {
+  const { step, draft, locale, update } = filing;
+  const saved = new Map(Object.entries(draft.answers));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(pageSchema(step.fields, locale, useLanguage())),
+    defaultValues: { typed: step.fields.map(({ key }) => saved.get(key) ?? '') },
+  });
+
+  return (
+    <StepScreen filing={filing} beforeNext={handleSubmit}>
+      <Card className="gap-5">
+        {step.fields.map((field, index) => (
+          <Controller
+            key={field.key}
+            control={control}
+            name={`typed.${index}`}
+            render={({ field: { ref, value, onChange }, fieldState }) => (
+              <AnswerField
+                ref={ref}
+                field={field}
+                locale={locale}
+                value={value}
+                error={fieldState.error?.message}
+                onChange={(typed) => {
+                  onChange(typed);
+                  update(({ answers }) => ({ answers: { ...answers, [field.key]: typed } }));
+                }}
+              />
+            )}
+          />
+        ))}
+      </Card>
+    </StepScreen>
+  );
+}

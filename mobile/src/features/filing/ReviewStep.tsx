@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
+import { AnswerFacts, LocationFacts } from '@/features/cases';
+import { StillNeeded } from '@/features/documents';
+import { useCommonText } from '@/i18n';
+import { useOnline } from '@/services/network';
+import { useAgency, useUser } from '@/state/session';
+import { DiscardDraft } from './DiscardDraft';
+import { useSubmit } from './queries';
+import { signInWithDraft } from './sign-in';
+import type { Step } from './steps';
+import { StepScreen } from './StepScreen';
+import { useText } from './text';
+import type { Filing } from './use-filing';
+
+function Summary({ filing, step }: { filing: Filing; step: Step }) {
+  const t = useText();
+  const { answers, location } = filing.body;
+  const name = step.title ?? t(step.kind);
+  const content = {
+    form: <AnswerFacts fields={step.fields} answers={answers} />,
+    documents: filing.documents.slots.map(({ rules, label, entries }) => (
+      <Fact
+        key={rules.key}
+        label={label}
+        value={entries.map(({ file }) => file.name).join('\n') || t('nothingAttached')}
+      />
+    )),
+    location: location && <LocationFacts location={location} />,
+    signature: filing.signed && <Badge tone="success" icon="verified" label={t('signed')} />,
+    review: null,
+  }[step.kind];
+  if (!content) return null;
+  return (
+    <Card>
+      <View className="-my-2 flex-row flex-wrap items-center justify-between">
+        <Text variant="heading" level={2}>
+          {name}
+        </Text>
+        <Button
+          small
+          variant="quiet"
+          label={t('edit')}
+          aria-label={t('editNamed', { name })}
+          onPress={() => filing.goTo(step.id)}
+        />
+      </View>
+      {content}
+    </Card>
+  );
+}
+
+export function ReviewStep({ filing }: { filing: Filing }) {
+  const t = useText();
+  const common = useCommonText();
+  const online = useOnline();
+  const agency = useAgency();
+  const user = useUser();
+  const submit = useSubmit(filing);
+  const { id } = filing.procedure;
+  return (
+    <StepScreen
+      filing={filing}
+      footer={
+        <>
+          {online ? (
+            <ErrorNotice error={submit.error} />
+          ) : (
+            <Text
+              role="status"
+              variant="small"
+              weight="bold"
+              tone="warning"
+              className="text-center"
+            >
+              {common('offline')}
+            </Text>
+          )}
+          <Button
+            label={t('submit')}
+            disabled={!online || filing.needs.length > 0}
+            busy={submit.isPending}
+            onPress={() => submit.mutate()}
+          />
+        </>
+      }
+    >
+      <StillNeeded needs={filing.needs} />
+      <Text>{t('reviewHint', { agency: agency.name })}</Text>
+      {filing.steps.map((step) => (
+        <Summary key={step.id} filing={filing} step={step} />
+      ))}
+      {!user && (
+        <Button variant="soft" label={t('signInToKeep')} onPress={() => signInWithDraft(id)} />
+      )}
+      <DiscardDraft procedureId={id} />
+    </StepScreen>
+  );
+}

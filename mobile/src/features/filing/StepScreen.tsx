@@ -1,0 +1,87 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { goBack } from '@/components/navigation';
+import { Button, Notice, ProgressBar, Text } from '@/components/ui';
+import { useHasUnsaved } from '@/services/storage';
+import { useText } from './text';
+import type { Filing } from './use-filing';
+
+interface Props {
+  filing: Filing;
+  /** Wraps the move to the next step, to check this one first. */
+  beforeNext?: (next: () => void) => () => void;
+  /** Replaces the Next button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** What every step of the wizard has: progress, its title, Back and Next. */
+export function StepScreen({ filing, beforeNext = (next) => next, footer, children }: Props) {
+  const t = useText();
+  const unsaved = useHasUnsaved();
+  const { steps, step, goTo, news, draft } = filing;
+  const index = steps.indexOf(step);
+  const previousId = steps[index - 1]?.id;
+  const title = step.title ?? t(step.kind);
+  const count = t('stepCount', { number: index + 1, total: steps.length });
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${count}: ${title}`), [count, title]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!previousId || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        goTo(previousId);
+        return true;
+      });
+      return () => listener.remove();
+    }, [previousId, goTo]),
+  );
+
+  return (
+    <Screen
+      onBack={() => (previousId ? goTo(previousId) : goBack())}
+      offlineText={step.kind === 'review' ? null : undefined}
+      footer={
+        footer ?? (
+          <Button
+            label={t('next')}
+            onPress={beforeNext(() => goTo(steps[index + 1]?.id ?? step.id))}
+          />
+        )
+      }
+    >
+      <View className="gap-2">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="small" weight="bold" tone="brand">
+            {count}
+          </Text>
+          {!!draft.savedAt && !unsaved && (
+            <Text variant="small" tone="muted">
+              {t('draftSaved')}
+            </Text>
+          )}
+        </View>
+        <ProgressBar label={count} share={(index + 1) / steps.length} />
+      </View>
+      <View className="gap-1 py-1">
+        <Text variant="title" level={1}>
+          {title}
+        </Text>
+        <Text variant="small" tone="muted">
+          {filing.procedure.name}
+        </Text>
+      </View>
+      {news.length > 0 && (
+        <Notice text={[t('changed'), ...news].join('\n• ')}>
+          <Button small variant="outlined" label={t('understood')} onPress={filing.acceptNews} />
+        </Notice>
+      )}
+      {filing.signatureVoid && step.kind !== 'review' && (
+        <Notice tone="warning" text={t('signatureVoid')} />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { isTrackingCode, normalizeCode } from '@govproc/core/cases';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import { Screen } from '@/components/layout';
+import { Button, Card, ErrorNotice, FormField, Notice, Text } from '@/components/ui';
+import { StatusBadge, Timeline } from '@/features/cases';
+import { hasCode } from '@/services/errors';
+import { useLookup, useOpenOwnCase } from './queries';
+import { useText } from './text';
+
+// A slip of the finger is caught here, so it costs none of the five lookups a minute.
+const lookupSchema = z.object({ code: z.string().transform(normalizeCode).refine(isTrackingCode) });
+
+export function TrackScreen() {
+  const t = useText();
+  const lookup = useLookup();
+  const open = useOpenOwnCase();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(lookupSchema) });
+  const submit = handleSubmit(({ code }) => lookup.mutate(code, { onSuccess: Keyboard.dismiss }));
+  const found = lookup.data;
+  const own = found?.own;
+
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      <Card>
+        <FormField
+          control={control}
+          name="code"
+          label={t('code')}
+          hint={t('codeHint')}
+          invalidText={t('malformed')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          onSubmitEditing={submit}
+        />
+        {hasCode(lookup.error, 'not_found') ? (
+          <Notice tone="danger" text={t('unknown')} />
+        ) : (
+          <ErrorNotice error={lookup.error} />
+        )}
+        <Button icon="search" label={t('lookUp')} busy={lookup.isPending} onPress={submit} />
+      </Card>
+      {found && (
+        <>
+          <Card role="status" aria-live="polite">
+            <StatusBadge status={found.status} />
+            <Text variant="section" level={2}>
+              {found.procedureName}
+            </Text>
+            <Text variant="small" tone="muted" className="-mt-2">
+              {found.agencyName}
+            </Text>
+            <ErrorNotice error={open.error} />
+            {own && (
+              <Button
+                variant="soft"
+                label={t('open')}
+                busy={open.isPending}
+                onPress={() => open.mutate(own)}
+              />
+            )}
+          </Card>
+          <Timeline events={found.events} />
+        </>
+      )}
+      <Button
+        variant="quiet"
+        icon="verified"
+        label={t('verify')}
+        onPress={() => router.push('/verify')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/components/layout';
+
+export const TrackScreen = lazyScreen(async () => (await import('./TrackScreen')).TrackScreen);

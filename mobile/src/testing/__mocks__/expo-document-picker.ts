@@ -1,0 +1,1 @@
+export { nextPick as getDocumentAsync } from '../device';

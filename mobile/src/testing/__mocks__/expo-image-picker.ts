@@ -1,0 +1,11 @@
+import { device, nextPick } from '../device';
+
+export const requestCameraPermissionsAsync = async () => device.permissions.camera;
+export const launchCameraAsync = nextPick;
+export const launchImageLibraryAsync = nextPick;
+
+export async function getPendingResultAsync() {
+  const assets = device.pendingPhotos;
+  device.pendingPhotos = null;
+  return assets && { canceled: false, assets };
+}

@@ -1,0 +1,39 @@
+import { mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+export const DENIED = { status: 'denied', granted: false, canAskAgain: true };
+export const DENIED_FOR_GOOD = { ...DENIED, canAskAgain: false };
+
+function newDevice() {
+  const disk = mkdtempSync(join(tmpdir(), 'govproc-phone-'));
+  for (const folder of ['cache', 'document']) mkdirSync(join(disk, folder));
+  return {
+    disk,
+    diskFull: false,
+    secrets: new Map(),
+    permissions: { camera: GRANTED, location: GRANTED },
+    /** What the next picker or the camera returns: files from `cachedFile`, or a promise of them. */
+    picks: [],
+    /** What Android hands over after it ended the app while the camera was open. */
+    pendingPhotos: null,
+  };
+}
+
+/** The state of the fake phone, which the modules in __mocks__ share. It is new for each test. */
+export const device = {} as ReturnType<typeof newDevice>;
+export const resetDevice = () => Object.assign(device, newDevice());
+
+/** Puts a file where a picker would leave it. */
+export function cachedFile(name, bytes) {
+  const path = join(mkdtempSync(join(device.disk, 'cache', 'picked-')), 'file');
+  writeFileSync(path, bytes);
+  return { uri: `file://${path}`, name, fileName: name };
+}
+
+export async function nextPick() {
+  const assets = await device.picks;
+  device.picks = [];
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}

@@ -1,0 +1,43 @@
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { createElement } from 'react';
+import { DIRECTORY } from '@/services/network';
+import { openLocalData } from '@/state/local-data';
+import { queryClient } from '@/state/queries';
+import { beginSession, chooseAgency, continueAsGuest } from '@/state/session';
+import { actorsAt } from '../../../server/testing/actors';
+
+export { SMALL_PDF } from '../../../server/testing/client';
+export * from './device';
+
+/** Makes agencies, citizens and cases on the real server. */
+export const server = actorsAt(DIRECTORY.replace(/\/api$/, ''));
+
+/** Ends the app without warning, and starts it from what the phone has stored. */
+export function restartApp(path = '/') {
+  cleanup();
+  queryClient.clear();
+  // Not renderRouter: its fake timers cannot wait for a real server.
+  render(createElement(ExpoRoot, { context: getMockContext('./app'), location: path }));
+}
+
+/** Starts the app's real routes on a phone that has an agency, and a signed-in `citizen` or a guest. */
+export async function openApp({ agency, citizen = undefined, path = '/' }) {
+  const { items } = await server.anonymous.get('/agencies');
+  await openLocalData();
+  chooseAgency(items.find(({ id }) => id === agency.id));
+  if (citizen) await beginSession(DIRECTORY, citizen.user, citizen.token);
+  else continueAsGuest(DIRECTORY);
+  restartApp(path);
+}
+
+/** Waits until a control is there and enabled, then presses it. */
+export async function press(name, role = 'button') {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

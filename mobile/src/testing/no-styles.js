@@ -1,0 +1,1 @@
+// Jest has no layout, so the style sheet is left out.
