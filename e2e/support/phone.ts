@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { keyText } from '../../mobile/src/services/storage-key';
 
 /** Opens the app on a phone that already has an agency, and a signed-in `citizen` or a guest. */
 export async function openApp(page, { agency, citizen = undefined, path = '/catalog' }) {
@@ -12,7 +11,8 @@ export async function openApp(page, { agency, citizen = undefined, path = '/cata
   };
   const stored = { 'data/v1/session/': JSON.stringify(session) };
   if (citizen)
-    stored[`secret/${keyText(['token', active.apiBase, citizen.user.id])}`] = citizen.token;
+    stored[`secret/token/${encodeURIComponent(active.apiBase)}/${citizen.user.id}/`] =
+      citizen.token;
 
   await page.goto('/healthz');
   await page.evaluate((entries) => void Object.assign(localStorage, entries), stored);
