@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { procedureSchema } from '../catalog';
+import { buildSearch, createSearch } from '.';
+import { ENGLISH, SPANISH } from './testing';
+
+const catalog = (...entries) =>
+  entries.map((entry, index) =>
+    procedureSchema.parse({ id: `${index}`, mode: 'online', ...entry }),
+  );
+const names = ({ procedures }) => procedures.map(({ name }) => name);
+const marked = (result, text) =>
+  result
+    .highlight(text)
+    .map((segment) => (segment.matched ? `[${segment.text}]` : segment.text))
+    .join('');
+
+describe.each([ENGLISH, SPANISH])('in the $name catalog', ({ procedures, locale, queries }) => {
+  const search = createSearch(procedures, { locale });
+
+  test.each(queries.filter(({ kind }) => kind !== 'absent'))('$kind: $q', ({ q, relevant }) => {
+    expect(relevant).toContain(search(q).procedures[0]?.id);
+  });
+
+  test.each(queries.filter(({ kind }) => kind === 'absent'))('$q is only partial', ({ q }) => {
+    expect(search(q).partial).toBe(true);
+  });
+
+  test('nothing but a sentence is called partial when its answer is there', () => {
+    const answered = queries.filter(({ kind }) => !['absent', 'sentence'].includes(kind));
+    expect(answered.filter(({ q }) => search(q).partial)).toEqual([]);
+  });
+
+  test('each procedure is first for its own name', () => {
+    for (const procedure of procedures)
+      expect(search(procedure.name).procedures[0]).toBe(procedure);
+  });
+
+  test('case, spacing and the encoding of accents change nothing', () => {
+    for (const { q } of queries) {
+      const untidy = ` \u00a0${q.toUpperCase().normalize('NFD').replaceAll(' ', '\u00a0 ')}?\n`;
+      expect(names(search(untidy))).toEqual(names(search(q)));
+    }
+  });
+
+  test('any query gives distinct procedures, and highlighting keeps any text whole', () => {
+    const word = fc.constantFrom(...queries.flatMap(({ q }) => q.split(' ')), 'constructor');
+    const text = fc
+      .array(fc.oneof(word, fc.string({ unit: 'binary' }), fc.string()))
+      .map((parts) => parts.join(' '));
+    fc.assert(
+      fc.property(text, text, (query, shown) => {
+        const result = search(query);
+        expect(new Set(result.procedures).size).toBe(result.procedures.length);
+        expect(result.highlight(shown).reduce((all, piece) => all + piece.text, '')).toBe(shown);
+      }),
+      { seed: 3, numRuns: 300 },
+    );
+  });
+});
+
+const inEnglish = (entries, synonyms = []) =>
+  createSearch(catalog(...entries), { locale: 'en-GB', synonyms });
+
+test('finds a procedure by its keywords and by the agency’s synonyms, typos included', () => {
+  const search = inEnglish(
+    [{ name: 'Community Levy', keywords: ['head money'] }, { name: 'Ward Clearance' }],
+    [['cedula', 'community levy']],
+  );
+  for (const query of ['head money', 'cedula', 'cedulla']) {
+    expect(search(query)).toMatchObject({
+      procedures: [{ name: 'Community Levy' }],
+      partial: false,
+    });
+  }
+});
+
+test('an exact acronym or form number ranks above any typo match, even from a description', () => {
+  const search = inEnglish([
+    { name: 'Soda Tax' },
+    { name: 'Form B-21' },
+    { name: 'Statutory declaration', description: 'Also called SODI, or form B-12.' },
+  ]);
+  expect(names(search('sodi'))).toEqual(['Statutory declaration']);
+  expect(names(search('b12'))).toEqual(['Statutory declaration']);
+});
+
+test('a form number that is only the id is found, and a row number is not', () => {
+  const search = inEnglish([
+    { id: 'ds-82', name: 'Passport renewal' },
+    { id: '417', name: 'Dog licence' },
+  ]);
+  expect(names(search('DS82'))).toEqual(['Passport renewal']);
+  expect(names(search('417'))).toEqual([]);
+});
+
+test('searches names in other scripts', () => {
+  const search = inEnglish([{ name: 'Справка о рождении' }, { name: 'Giấy khai sinh' }]);
+  expect(names(search('справка'))).toEqual(['Справка о рождении']);
+  expect(names(search('giay khai'))).toEqual(['Giấy khai sinh']);
+});
+
+test('highlights the words that matched, however they were asked for', () => {
+  const english = createSearch(ENGLISH.procedures, ENGLISH);
+  const spanish = createSearch(SPANISH.procedures, SPANISH);
+  expect(marked(english('i130'), 'I-130, Petition')).toBe('[I-130], Petition');
+  expect(marked(english('renew car'), 'Motor Vehicle Registration Renewal')).toBe(
+    '[Motor Vehicle] Registration [Renewal]',
+  );
+  expect(marked(spanish('lisensia de construc'), 'Licencia de construcción')).toBe(
+    '[Licencia] de [construcción]',
+  );
+});
+
+test('an empty catalog or query finds nothing', () => {
+  expect(inEnglish([])('permit')).toMatchObject({ procedures: [], partial: true });
+  expect(inEnglish([{ name: 'Permit' }])(' ?! ').procedures).toEqual([]);
+});
+
+test('building takes a step for each procedure', () => {
+  const steps = (procedures) => [...buildSearch(procedures, SPANISH)].length;
+  expect(steps(SPANISH.procedures) - steps([])).toBeGreaterThanOrEqual(SPANISH.procedures.length);
+});

@@ -1,0 +1,3 @@
+export { ENGLISH } from './english';
+export type { JudgedCatalog } from './fixture';
+export { SPANISH } from './spanish';
