@@ -18,3 +18,6 @@ export function requireTool(name: string): string | undefined {
   if (!path && process.env.REQUIRE_TOOLS === '1') throw new Error(`${name} is not on the PATH`);
   return path;
 }
+
+/** Options for `expect.poll` that hold on a slow, loaded machine. */
+export const PATIENTLY = { timeout: 45_000, interval: 100 };

@@ -1,0 +1,181 @@
+import { readdir, readlink } from 'node:fs/promises';
+import { crc32 } from 'node:zlib';
+import { MB } from '@govproc/core/limits';
+import { parse } from 'content-disposition';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { DAY } from '../platform';
+import {
+  fileForm,
+  PATIENTLY,
+  SMALL_PDF,
+  startTestServer,
+  type TestAgency,
+  type TestGuest,
+  type TestServer,
+} from '../testing';
+import { openUpload } from '../testing/raw-upload';
+
+let server: TestServer;
+let agency: TestAgency;
+let guest: TestGuest;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  agency = await server.agency({
+    procedures: [
+      {
+        id: 'permit',
+        name: 'Permit',
+        mode: 'online',
+        guestAllowed: true,
+        requiredDocs: [{ key: 'proof', label: 'Proof', maxMB: 50 }],
+      },
+    ],
+  });
+  guest = await server.guest(agency);
+});
+afterAll(() => server.stop());
+
+const picture = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+const tryUpload = (bytes: Buffer | string, who = guest) =>
+  who.outcome('POST', '/files', fileForm(bytes));
+const storedCount = async () =>
+  (await server.ctx.db.selectFrom('files').select('fileKey').execute()).length;
+
+test('a file is judged by its content, not its name', async () => {
+  const png = await picture(40, 20).png().toBuffer();
+  const uploaded = await guest.upload(png, 'scan.pdf');
+  expect(uploaded).toMatchObject({ mime: 'image/png', sizeBytes: png.length });
+  expect(await guest.download(uploaded.fileKey)).toEqual(png);
+  expect((await guest.upload(`\r\n${SMALL_PDF}`, 'photo.jpg')).mime).toBe('application/pdf');
+  expect(await tryUpload('')).toBe('422 empty_file');
+  expect(await tryUpload(Buffer.concat([Buffer.from('MZ')], 200))).toBe('422 unsupported_type');
+  expect(await tryUpload(Buffer.alloc(200, 1))).toBe('422 unsupported_type');
+  expect(await tryUpload(png.subarray(0, 60))).toBe('422 damaged_file');
+  expect(await guest.outcome('POST', '/files', { file: 'text' })).toBe('422 invalid');
+});
+
+test('an upload can never run as a page', async () => {
+  const { fileKey } = await guest.upload('<html><script>alert(1)</script></html>', 'page.html');
+  const { headers } = await guest.send('GET', `/files/${fileKey}`);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-type': 'text/plain',
+    'content-disposition': 'attachment; filename="page.html.txt"',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': expect.stringContaining('sandbox'),
+  });
+});
+
+test.each(['Cédula de Ñandú.pdf', '住民票.pdf', 'شهادة.pdf', '100% final.pdf'])(
+  '%s keeps its name, sent by a browser or by a phone',
+  async (name) => {
+    for (const sent of [name, name.normalize('NFD'), encodeURIComponent(name)]) {
+      const file = await guest.upload(SMALL_PDF, sent);
+      const { headers } = await guest.send('GET', `/files/${file.fileKey}`);
+      expect([file.name, parse(headers.get('content-disposition')).parameters.filename]).toEqual([
+        name,
+        name,
+      ]);
+    }
+  },
+);
+
+test.each([
+  ['jpeg', 2400, { format: 'jpeg', width: 100, height: 2000 }],
+  ['jpeg', 240, { format: 'jpeg', width: 120, height: 240 }],
+  ['png', 240, { format: 'png', width: 120, height: 240 }],
+  ['webp', 240, { format: 'webp', width: 120, height: 240 }],
+  ['avif', 240, { format: 'jpeg', width: 120, height: 240 }],
+])(
+  'a %s photo %i px wide arrives upright and without its place',
+  async (format, width, expected) => {
+    const photo = await picture(width, 120)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '14/1 38/1 3/1' } })
+      .withMetadata({ orientation: 6 })
+      .toFormat(format)
+      .toBuffer();
+    expect((await sharp(photo).metadata()).exif).toBeDefined();
+    const stored = await sharp(
+      await guest.download((await guest.upload(photo)).fileKey),
+    ).metadata();
+    expect(stored).toMatchObject(expected);
+    expect(stored.exif).toBeUndefined();
+  },
+);
+
+test('a small image that unpacks past 100 megapixels is refused from its header', async () => {
+  const png = await picture(8, 8).png().toBuffer();
+  png.writeUInt32BE(10_001, 16);
+  png.writeUInt32BE(10_000, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  expect(await tryUpload(png)).toBe('413 too_large');
+});
+
+test.each([{}, { 'content-length': String(1024 * MB) }])(
+  'a 1 GB upload is refused long before its end (%o)',
+  async (length) => {
+    const before = await storedCount();
+    const upload = openUpload(server.url, { ...guest.headers, ...length });
+    expect(await upload.sendMegabytes(1024)).toBeLessThan(200);
+    expect(await upload.reply).toMatchObject({
+      status: 413,
+      body: { error: { code: 'too_large' } },
+    });
+    upload.cut();
+    expect(await storedCount()).toBe(before);
+  },
+);
+
+async function openSpools() {
+  const handles = await readdir('/proc/self/fd');
+  const paths = await Promise.all(
+    handles.map((fd) => readlink(`/proc/self/fd/${fd}`).catch(() => '')),
+  );
+  return paths.filter((path) => /govproc-[\w-]{36} \(deleted\)/.test(path)).length;
+}
+
+test.runIf(process.platform === 'linux')(
+  'an upload cut halfway leaves nothing behind',
+  async () => {
+    const before = await storedCount();
+    const upload = openUpload(server.url, guest.headers);
+    await upload.sendMegabytes(5);
+    await expect.poll(openSpools, PATIENTLY).toBe(1);
+    upload.cut();
+    await expect.poll(openSpools, PATIENTLY).toBe(0);
+    expect(await storedCount()).toBe(before);
+  },
+);
+
+test('a file may be 50 MB, and a person’s unattached files 200 MB', async () => {
+  const hoarder = await server.guest(agency);
+  const tooLarge = Buffer.concat([SMALL_PDF], 50 * MB + 1);
+  expect(await tryUpload(tooLarge, hoarder)).toBe('413 too_large');
+  const { fileKey, sizeBytes } = await hoarder.upload(tooLarge.subarray(0, -1));
+  expect(sizeBytes).toBe(50 * MB);
+
+  await server.ctx.db
+    .updateTable('files')
+    .set({ sizeBytes: 200 * MB - SMALL_PDF.length })
+    .where('fileKey', '=', fileKey)
+    .execute();
+  const lastTwo = await Promise.all([tryUpload(SMALL_PDF, hoarder), tryUpload(SMALL_PDF, hoarder)]);
+  expect(lastTwo.sort()).toEqual(['200', '413 too_large']);
+  await hoarder.fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
+  expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
+});
+
+test('an unattached upload is removed after 30 days, and an attached one stays', async () => {
+  const [loose, attached] = [await guest.upload(), await guest.upload()];
+  await guest.fileCase({ attachments: [{ docKey: 'proof', fileKey: attached.fileKey }] });
+  server.clock.advance(29 * DAY);
+  await server.runJobs();
+  expect(await guest.download(loose.fileKey)).toEqual(SMALL_PDF);
+  server.clock.advance(2 * DAY);
+  await server.runJobs();
+  expect(await guest.outcome('GET', `/files/${loose.fileKey}`)).toBe('404 not_found');
+  await expect(server.ctx.store.open(loose.fileKey)).rejects.toThrow('not found');
+  expect(await guest.download(attached.fileKey)).toEqual(SMALL_PDF);
+});
