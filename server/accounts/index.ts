@@ -3,7 +3,7 @@ import { routes } from './routes';
 import { endSessionsOf, forgetExpired } from './sessions';
 import { migrations } from './tables';
 
-export { hashPassword } from './password-hash';
+export { hashPassword, matchesPassword } from './password-hash';
 export { confirmPassword } from './passwords';
 export type { UserRow } from './tables';
 export { createUser, findUserByEmail, getUser, updateUser } from './users';

@@ -12,6 +12,12 @@ const COMMANDS: [name: string, description: string, load: Loader][] = [
   ['office', 'Work on an agency’s cases', () => import('./office')],
   ['labs', 'Read lab reports', () => import('./labs')],
   ['verify', 'Check the signatures of a PDF', () => import('./verify')],
+  [
+    'backup',
+    'Copy records, files and signing keys, while the server runs',
+    () => import('./backup'),
+  ],
+  ['restore', 'Fill an empty installation from a backup', () => import('./restore')],
 ];
 
 // npm runs a script in the package's folder, but paths were typed where npm was called.

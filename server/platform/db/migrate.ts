@@ -15,11 +15,21 @@ export const serialKey =
 /** Makes transactions that lock the same name take turns. On SQLite they all do already. */
 export async function lock(tx: Context, name: string): Promise<void> {
   if (tx.dialect === 'sqlite') return;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
+  const key = sql`hashtextextended(current_schema() || ${name}, 0)`;
+  await sql`select pg_advisory_xact_lock(${key})`.execute(tx.db);
 }
 
-/** Brings every domain's tables up to date, all or nothing. */
-export function migrate(ctx: Context): Promise<void> {
+type Versions = Record<string, number>;
+
+export function checkVersions({ domains }: Context, versions: Versions): void {
+  const known = new Map(domains.map(({ name, migrations = [] }) => [name, migrations.length]));
+  if (Object.entries(versions).some(([domain, version]) => version > (known.get(domain) ?? 0))) {
+    throw new OperatorError('This data is from a newer release. Upgrade govproc to open it.');
+  }
+}
+
+/** Brings every domain's tables up to date, or up to the `target` versions, all or nothing. */
+export function migrate(ctx: Context, target?: Versions): Promise<void> {
   return ctx.transaction(async (tx) => {
     const { db, dialect, domains } = tx;
     await lock(tx, 'migrations');
@@ -29,16 +39,14 @@ export function migrate(ctx: Context): Promise<void> {
       .addColumn('domain', 'text', (column) => column.primaryKey())
       .addColumn('version', 'integer', (column) => column.notNull())
       .execute();
-    const applied = await db.selectFrom('schema_versions').selectAll().execute();
-    const known = new Map(domains.map(({ name, migrations = [] }) => [name, migrations]));
-    if (applied.some(({ domain, version }) => version > (known.get(domain)?.length ?? 0))) {
-      throw new OperatorError('The database is from a newer release. Upgrade govproc to open it.');
-    }
-    for (const [domain, migrations] of known) {
-      const pending = migrations.slice(applied.find((row) => row.domain === domain)?.version);
+    const rows = await db.selectFrom('schema_versions').selectAll().execute();
+    const applied = Object.fromEntries(rows.map(({ domain, version }) => [domain, version]));
+    checkVersions(tx, applied);
+    for (const { name: domain, migrations = [] } of domains) {
+      const version = target ? (target[domain] ?? 0) : migrations.length;
+      const pending = migrations.slice(applied[domain], version);
       if (pending.length === 0) continue;
       for (const migration of pending) await migration(db, dialect);
-      const version = migrations.length;
       await db
         .insertInto('schema_versions')
         .values({ domain, version })

@@ -15,5 +15,6 @@ export interface FileStore {
 
 export async function openStore(config: Config): Promise<FileStore> {
   if (config.memory) return memoryStore();
+  if (config.S3_BUCKET) return (await import('./s3')).s3Store(config);
   return folderStore(join(config.DATA_DIR, 'files'));
 }

@@ -1,0 +1,69 @@
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
+import { AwsClient } from 'aws4fetch';
+import type { FileStore } from '.';
+import type { Config } from '../config';
+import { notFound, OperatorError, OutageError } from '../errors';
+import { SECOND } from '../time';
+
+const ANSWER_WITHIN_MS = 60 * SECOND;
+
+const WRONG_SETTING: Record<number, string> = {
+  403: 'S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY: The store refuses them for this bucket',
+  404: 'S3_BUCKET: The store has no such bucket',
+};
+
+/** Any S3-compatible store, addressed by path. The bucket must exist. */
+export async function s3Store(config: Config): Promise<FileStore> {
+  const { S3_ACCESS_KEY_ID: accessKeyId = '', S3_SECRET_ACCESS_KEY: secretAccessKey = '' } = config;
+  const client = new AwsClient({
+    accessKeyId,
+    secretAccessKey,
+    service: 's3',
+    region: config.S3_REGION,
+    retries: 2,
+  });
+  const bucket = `${config.S3_ENDPOINT}/${config.S3_BUCKET}`;
+
+  /** The time limit ends with the reply's head, so a slow download is not cut off. */
+  async function send(url: string, init: RequestInit) {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), ANSWER_WITHIN_MS);
+    try {
+      return await client.fetch(url, { ...init, redirect: 'manual', signal: abort.signal });
+    } catch (cause) {
+      throw new OutageError('The file store is unavailable', { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function confirm(response: Response, alsoFine?: number) {
+    await response.body?.cancel();
+    if (response.ok || response.status === alsoFine) return;
+    throw new OutageError(`The file store answered ${response.status}`);
+  }
+
+  const { ok, status } = await send(bucket, { method: 'HEAD' }).catch(() => {
+    throw new OperatorError(`S3_ENDPOINT: Cannot reach ${config.S3_ENDPOINT}`);
+  });
+  if (!ok)
+    throw new OperatorError(
+      WRONG_SETTING[status] ?? `S3_ENDPOINT, S3_REGION: The store answered ${status}`,
+    );
+
+  return {
+    async put(key, bytes) {
+      await confirm(await send(`${bucket}/${key}`, { method: 'PUT', body: bytes as BodyInit }));
+    },
+    async open(key) {
+      const response = await send(`${bucket}/${key}`, { method: 'GET' });
+      if (response.ok) return Readable.fromWeb(response.body as ReadableStream);
+      await confirm(response, 404);
+      throw notFound('File');
+    },
+    async delete(key) {
+      await confirm(await send(`${bucket}/${key}`, { method: 'DELETE' }), 404);
+    },
+  };
+}
