@@ -22,6 +22,9 @@ export async function startServer(config: Config, now = () => new Date()) {
   }
 
   try {
+    if (ctx.dialect === 'sqlite' && !config.memory) {
+      closers.unshift((await import('./platform/db/sqlite')).claimDataFolder(config));
+    }
     await migrate(ctx);
     for (const domain of domains) {
       await domain.start?.(ctx);

@@ -1,16 +1,43 @@
 import type { AgencyRow } from '../agencies';
 import type { Context } from '../platform';
+import { batched } from '../platform/db/batch';
+
+const yearFormats = new Map<string, Intl.DateTimeFormat>();
+
+function yearIn(timeZone: string, time: Date) {
+  const format =
+    yearFormats.get(timeZone) ?? new Intl.DateTimeFormat('en', { timeZone, year: 'numeric' });
+  yearFormats.set(timeZone, format);
+  return format.format(time);
+}
+
+// Outside the case's transaction, or an agency's submissions would queue on its counter's row.
+const draw = batched<string, number>(async (db, wanted) => {
+  const counts = new Map<string, number>();
+  // Sorted, so that two processes lock the counters in the same order.
+  for (const series of wanted.toSorted()) counts.set(series, (counts.get(series) ?? 0) + 1);
+  const counters = await db
+    .insertInto('case_numbers')
+    .values([...counts].map(([series, last]) => ({ series, last })))
+    .onConflict((conflict) =>
+      conflict
+        .column('series')
+        .doUpdateSet((eb) => ({ last: eb('case_numbers.last', '+', eb.ref('excluded.last')) })),
+    )
+    .returningAll()
+    .execute();
+  const given = new Map(
+    counters.map(({ series, last }) => [series, last - (counts.get(series) ?? 0)]),
+  );
+  return (series) => {
+    const next = (given.get(series) ?? 0) + 1;
+    given.set(series, next);
+    return next;
+  };
+});
 
 /** The agency's next number in its own calendar year, such as `2027-000042`. */
 export async function nextCaseNumber(ctx: Context, { id, timeZone }: AgencyRow): Promise<string> {
-  const year = new Intl.DateTimeFormat('en', { timeZone, year: 'numeric' }).format(ctx.now());
-  const { last } = await ctx.db
-    .insertInto('case_numbers')
-    .values({ series: `${id} ${year}`, last: 1 })
-    .onConflict((conflict) =>
-      conflict.column('series').doUpdateSet((eb) => ({ last: eb('case_numbers.last', '+', 1) })),
-    )
-    .returning('last')
-    .executeTakeFirstOrThrow();
-  return `${year}-${String(last).padStart(6, '0')}`;
+  const year = yearIn(timeZone, ctx.now());
+  return `${year}-${String(await draw(ctx.db, `${id} ${year}`)).padStart(6, '0')}`;
 }

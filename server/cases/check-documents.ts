@@ -1,3 +1,4 @@
+import { acceptsType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
 import { LIMITS, MB } from '@govproc/core/limits';
@@ -18,13 +19,9 @@ function slotProblem(slot: DocRequirement, files: FileRow[], language: Language)
   const text = TEXT[language];
   if (files.length === 0) return slot.required ? text.documentRequired(slot) : undefined;
   if (files.length > LIMITS.filesPerDocument) return text.tooManyFiles(slot);
-  if (!files.every(({ mime }) => accepts(slot, mime))) return text.wrongType(slot);
+  if (!files.every(({ mime }) => acceptsType(slot.mimeTypes, mime))) return text.wrongType(slot);
   const tooLarge = files.some(({ receivedBytes }) => receivedBytes > slot.maxMB * MB);
   return tooLarge ? text.tooLarge(slot) : undefined;
-}
-
-function accepts({ mimeTypes }: DocRequirement, mime: string) {
-  return [mime, mime.replace(/\/.*/, '/*'), '*/*'].some((type) => mimeTypes.includes(type));
 }
 
 /** Matches the files that were sent to the slots that take them. Problems are keyed by docKey. */

@@ -1,16 +1,18 @@
 import type { AgencyRow } from '../agencies';
 import { notFound, type Caller, type Context } from '../platform';
+import { batchedById } from '../platform/db/batch';
 import type { CaseRow } from './tables';
 
 type AgencyRef = Pick<AgencyRow, 'id'>;
 type Person = Pick<Caller, 'personId'>;
 
-const byId = (ctx: Context, id: string) =>
-  ctx.db.selectFrom('cases').selectAll().where('id', '=', id);
+const caseById = batchedById((db, ids) =>
+  db.selectFrom('cases').selectAll().where('id', 'in', ids).execute(),
+);
 
 /** A case, with no check of who asks. */
 export function findCase(ctx: Context, id: string): Promise<CaseRow | undefined> {
-  return byId(ctx, id).executeTakeFirst();
+  return caseById(ctx.db, id);
 }
 
 export function asOwnCase(row: CaseRow | undefined, agency: AgencyRef, caller: Person): CaseRow {
@@ -32,6 +34,10 @@ export async function agencyCase(ctx: Context, agency: AgencyRef, id: string): P
 
 /** The case as it is now, kept from other writers until the transaction ends. */
 export function lockCase(tx: Context, id: string): Promise<CaseRow> {
-  const query = tx.dialect === 'postgres' ? byId(tx, id).forNoKeyUpdate() : byId(tx, id);
-  return query.executeTakeFirstOrThrow(() => notFound('Case'));
+  return tx.db
+    .selectFrom('cases')
+    .selectAll()
+    .where('id', '=', id)
+    .$if(tx.dialect === 'postgres', (query) => query.forNoKeyUpdate())
+    .executeTakeFirstOrThrow(() => notFound('Case'));
 }

@@ -23,13 +23,13 @@ const es: typeof en = {
   tooManyFiles: ({ label }) => `${label} admite ${LIMITS.filesPerDocument} archivos como máximo`,
   wrongType: ({ label, mimeTypes }) => `${label} debe ser de tipo ${mimeTypes.join(', ')}`,
   tooLarge: ({ label, maxMB }) => `${label} puede ocupar ${maxMB} MB como máximo`,
-  notAskedFor: 'La institución no pide este documento',
+  notAskedFor: 'El organismo no pide este documento',
   uploadAgain: 'Vuelva a subir este archivo',
   locationRequired: 'Este trámite debe registrar su ubicación',
   emptyResponse: 'Escriba una respuesta o adjunte un documento',
   codeMail: (agencyName, { procedureName, number, trackingCode }) => ({
-    subject: `Su código de seguimiento del expediente ${number}`,
-    text: `${agencyName} recibió su expediente ${number}: ${procedureName}.\n\nSu código de seguimiento es:\n\n${trackingCode}\n\nEscríbalo en la aplicación para ver cómo avanza su trámite.\n`,
+    subject: `Su código de seguimiento del caso ${number}`,
+    text: `${agencyName} recibió su caso ${number}: ${procedureName}.\n\nSu código de seguimiento es:\n\n${trackingCode}\n\nEscríbalo en la aplicación para ver cómo avanza su trámite.\n`,
   }),
 };
 

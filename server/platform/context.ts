@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Bus } from './bus';
 import type { Config } from './config';
 import type { Db, Dialect, Tables } from './db';
+import { LazyTransaction } from './db/transaction';
 import type { Domain } from './domain';
 import type { FileStore } from './store';
 
@@ -29,8 +30,8 @@ export interface Context extends Services {
    */
   transaction<Result>(work: (tx: Context) => Promise<Result>): Promise<Result>;
   /**
-   * The fast way to add a row. In a transaction on PostgreSQL, consecutive inserts travel as one
-   * statement, so a failure may surface at the next query or at the commit.
+   * The fast way to add a row. In a transaction it is sent with the next query or the commit,
+   * and that is where a failure surfaces.
    */
   insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): Promise<void>;
   /** Runs `effect` once the transaction has committed, or at once outside one. */
@@ -51,28 +52,21 @@ export function createContext(services: Services): Context {
 
   const ctx: Context = {
     ...services,
-    insert: async (table, row) =>
-      void (await services.db
-        .insertInto(table)
-        .values(row as never)
-        .execute()),
+    insert: (table, row) => ctx.transaction((tx) => tx.insert(table, row)),
     afterCommit: (effect) => void runEffect(effect),
     async transaction(work) {
       const effects: Effect[] = [];
-      const result = await services.db.transaction().execute((db) => {
-        const tx: Context = {
-          ...services,
-          db,
-          insert: async (table, row) =>
-            void (await db
-              .insertInto(table)
-              .values(row as never)
-              .execute()),
-          afterCommit: (effect) => void effects.push(effect),
-          transaction: (inner) => inner(tx),
-        };
-        return work(tx);
-      });
+      const open = new LazyTransaction(services.db, services.dialect);
+      const tx: Context = {
+        ...services,
+        get db() {
+          return open.db;
+        },
+        insert: async (table, row) => open.insert({ table, row }),
+        afterCommit: (effect) => void effects.push(effect),
+        transaction: (inner) => inner(tx),
+      };
+      const result = await open.run(() => work(tx));
       for (const effect of effects) await runEffect(effect);
       return result;
     },

@@ -4,7 +4,8 @@ import type { Bus, Envelope, Relay } from '../bus';
 import type { Config } from '../config';
 import { connectionOptions } from './postgres';
 
-const CHANNEL = 'govproc';
+/** Channels span a database, and each of its schemas may hold an installation. */
+const CHANNEL = "'govproc_' || md5(current_schema())";
 /** NOTIFY carries under 8,000 bytes. */
 const BATCH_BYTES = 7500;
 /** Under load, one NOTIFY carries all that this long has gathered. */
@@ -25,7 +26,7 @@ export async function openRelay(config: Config, bus: Bus): Promise<Relay> {
     batch = [];
     batchBytes = 0;
     // What is lost while the link is down is made up for by `bus.resumed`.
-    return client?.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(() => {});
+    return client?.query(`select pg_notify(${CHANNEL}, $1)`, [payload]).catch(() => {});
   }
 
   function send(envelope: Envelope) {
@@ -43,7 +44,7 @@ export async function openRelay(config: Config, bus: Bus): Promise<Relay> {
       if (received.from !== self) received.batch.forEach((envelope) => bus.deliver(envelope));
     });
     await next.connect();
-    await next.query(`listen ${CHANNEL}`);
+    await next.query(`do $$ begin execute 'listen ' || ${CHANNEL}; end $$`);
     if (closed) return next.end();
     client = next.once('end', reconnect);
   }

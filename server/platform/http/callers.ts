@@ -2,6 +2,7 @@ import { languageOf, type Language } from '@govproc/core/language';
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { AgencyRow } from '../../agencies/tables';
 import type { Context } from '../context';
+import { batchedById } from '../db/batch';
 import { accountRequired, ApiError, invalid, notFound } from '../errors';
 import { sha256 } from '../secrets';
 import { timestamp } from '../time';
@@ -46,18 +47,22 @@ export function accessOf(url: string, config?: FastifyContextConfig): Access {
 const unauthorized = () =>
   new ApiError(401, 'unauthorized', 'The token or key is missing, expired or revoked');
 
+const sessionById = batchedById((db, ids) =>
+  db.selectFrom('sessions').selectAll().where('id', 'in', ids).execute(),
+);
+const agencyById = batchedById((db, ids) =>
+  db.selectFrom('agencies').selectAll().where('id', 'in', ids).execute(),
+);
+
 export async function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .select(['id as sessionId', 'personId', 'userId', 'expiresAt', 'demo'])
-    .where('id', '=', sha256(token))
-    .executeTakeFirst();
+  const session = await sessionById(ctx.db, sha256(token));
   if (!session || session.expiresAt <= timestamp(ctx)) return undefined;
-  return session.demo && !ctx.config.demo ? undefined : session;
+  const { id: sessionId, personId, userId, expiresAt, demo } = session;
+  return demo && !ctx.config.demo ? undefined : { sessionId, personId, userId, expiresAt };
 }
 
 export function findAgency(ctx: Context, id: string): Promise<AgencyRow | undefined> {
-  return ctx.db.selectFrom('agencies').selectAll().where('id', '=', id).executeTakeFirst();
+  return agencyById(ctx.db, id);
 }
 
 function findAgencyByKey(ctx: Context, key: string) {

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { notFound } from '../errors';
 import { MINUTE } from '../time';
 import { serveApi } from './api';
+import { manageConnections } from './connections';
 import { replyWithError } from './error-replies';
 import { readCertificate } from './exposure';
 import { addCommonHeaders } from './headers';
@@ -36,6 +37,7 @@ export async function buildHttpServer(ctx: Context) {
     ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms }, 'request');
     done();
   });
+  manageConnections(app);
   addCommonHeaders(app);
   parseJsonBodies(app);
   await app.register(multipart);
