@@ -19,6 +19,9 @@ describe('fees', () => {
     ['S/. 61.20', { amount: 61.2, currency: 'PEN' }],
     ['1.234,50 €', { amount: 1234.5, currency: 'EUR' }],
     ['$1,234.50 MXN', { amount: 1234.5, currency: 'MXN' }],
+    ['USD $25', { amount: 25, currency: 'USD' }],
+    ['１２．５', { amount: 12.5 }],
+    ['1.25E+03', { amount: 1250 }],
     ['$20', { amount: 20, currency: '$' }],
     ['₹1,50,000/-', { amount: 150_000, currency: 'INR' }],
   ])('%j', (cell, fee) => expect(readFee(cell, { thousands: '' })).toEqual(fee));
@@ -36,6 +39,7 @@ describe('fees', () => {
     '.50',
     '$.50',
     '5k',
+    '50p',
     '€5 USD',
   ])('%j stays as written', (text) => expect(readFee(text, { thousands: '' })).toEqual({ text }));
 

@@ -32,9 +32,9 @@ const UNIT_PHRASE = ` ?-?(?:(?:${KIND}) )?(${UNIT})\\b\\.?(?: (?:${KIND})\\b)?`;
 const TERM = new RegExp(`(${FIGURE})${UNIT_PHRASE}`, 'g');
 const SUM = `${TERM.source}(?:,? (?:(?:and|y|con|&) )?${TERM.source}){0,4}`;
 const LEAD_IN =
-  '(?:it )?takes|(?:el (?:tiempo|tramite|plazo) es)|about|around|approx(?:imately)?|usually|typically|normally|generally|estimated|average|within|in|up to|from|between|max(?:imum|imo)?|of|a|no more than|aprox(?:imadamente)?|alrededor|dentro|de|en|entre|hasta|unos|unas|promedio|plazo|no mayor';
+  '(?:it )?takes|(?:el (?:tiempo|tramite|plazo) es)|about|around|approx(?:imately)?|usually|typically|normally|generally|estimated|average|within|in|up to|from|between|max(?:imum|imo)?|of|a|no more than|less than|under|menos de|aprox(?:imadamente)?|alrededor|dentro|de|en|entre|hasta|unos|unas|promedio|plazo|no mayor';
 const AT_ONCE =
-  '(?:on )?(?:the )?same[ -](?:business |working )?day|immediate(?:ly)?|instant(?:ly|aneous|ane[oa])?|on the spot|while you wait|real[ -]time|(?:en )?(?:el )?mismo dia|(?:de |respuesta |entrega |de forma |de manera )?inmediat[oa](?:mente)?|al (?:instante|momento)|en el (?:acto|momento|dia)|(?:en )?tiempo real';
+  '(?:on )?(?:the )?same[ -](?:business |working )?day(?: service)?|immediate(?:ly)?|instant(?:ly|aneous|ane[oa])?|on the spot|while you wait|real[ -]time|(?:en )?(?:el )?mismo dia|(?:de |respuesta |entrega |de forma |de manera )?inmediat[oa](?:mente)?|al (?:instante|momento)|en el (?:acto|momento|dia)|(?:en )?tiempo real';
 const STATEMENT = new RegExp(
   `^(?<lead>(?:[^:\\d]{1,80}: ?)?(?:~ ?|(?:${LEAD_IN})[.,]? ){0,4})` +
     `(?:(?:${AT_ONCE})\\b|(?:(?:(?<low>${FIGURE})(?: ?(?:[-–—]|to|a|or|o|and|y|hasta) ?))|(?<lowSum>${SUM}) ?(?:[-–—]|to|a|hasta) ?)?(?<high>${SUM}))` +
@@ -44,7 +44,7 @@ const REMARK =
   /^ ?(?:$|[.,;(*]|(?:aprox|approx|max|depend)|(?:after|from|upon|once|if|on average|or less|subject to|despues|tras|luego de|desde|a partir|contados|posteriores|si|segun|en promedio|como maximo)\b)/;
 /** Signs of a second period, a lower bound, a deadline or how long a document stays valid. */
 const OTHER_MEANING = new RegExp(
-  `\\d|\\b(?:(?!h\\b|d\\b)(?:${UNIT})|minim\\w+|least|more|longer|plus|then|followed|exclu\\w+|before|prior|advance|valid\\w*|expir\\w+|mas|menos|adicional\\w*|antes|anticipacion|vigen\\w+)\\b`,
+  `\\d|\\b(?:(?!h\\b|d\\b)(?:${UNIT})|minim\\w+|least|more|longer|plus|then|followed|exclu\\w+|before|prior|advance|valid\\w*|expir\\w+|mas|(?:al|lo) menos|adicional\\w*|antes|anticipacion|vigen\\w+)\\b`,
 );
 
 interface Term {
@@ -110,7 +110,9 @@ export function readDuration(text: string): Duration {
 
 /** The unit that a header such as "Processing time (business days)" gives to its bare numbers. */
 export function unitIn(headerWords: string): string {
-  return new RegExp(`\\b${UNIT_PHRASE}`).exec(headerWords)?.[0].trim() ?? '';
+  const [unit = '', ...others] = headerWords.match(new RegExp(`\\b${UNIT_PHRASE}`, 'g')) ?? [];
+  // "Hours or days" settles nothing, and "min" may mean minimum.
+  return others.length > 0 || unit.trim() === 'min' ? '' : unit.trim();
 }
 
 export function writeDuration(duration: Duration, language: Language): string {

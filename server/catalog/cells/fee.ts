@@ -29,6 +29,9 @@ const SIGNS = new Map(
     // Several countries share each of these, so they stay signs.
     $: '$ dollars dolares pesos',
     Bs: 'bs',
+    C$: 'c$',
+    L: 'l',
+    P: 'p',
     Rs: 'rs rupees',
   }).flatMap(([currency, signs]) => signs.split(' ').map((sign) => [sign, currency] as const)),
 );
@@ -37,6 +40,19 @@ const SIGNS = new Map(
 export function readCurrency(text: string): string | undefined {
   const name = plainWords(text);
   return CODES.has(name.toUpperCase()) ? name.toUpperCase() : SIGNS.get(name);
+}
+
+const NOT_MONEY =
+  /%.*?(?=\)|$)|\b(?:u(?:it|ma|tm|vt|f|r|i)|cents|centavos|pence|thousands|miles|sm\w{1,3}v)\b/i;
+
+/** The currency or other unit that a header such as "Fee (USD)" gives to its bare amounts. */
+export function priceUnitIn(header: string): string | undefined {
+  const words = header.replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ');
+  const last = words
+    .split(/[\s()[\],]+/)
+    .slice(1)
+    .findLast(Boolean);
+  return NOT_MONEY.exec(words)?.[0] ?? readCurrency(last ?? '');
 }
 
 /**
@@ -73,8 +89,11 @@ export function readFee(cell: string | number, habits: PriceHabits): Fee | undef
 
   const [, before = '', figure = '', after = ''] = PRICE.exec(words) ?? [];
   // The point in "Q.45" ends an abbreviation, but the one in "$.45" may start the cents.
-  if (/\p{Sc} ?\.$/u.test(before)) return { text: cell };
-  const signs = [before, after].filter(Boolean).map(readCurrency);
+  // "P50" is pesos, but "50p" is pence.
+  if (/\p{Sc} ?\.$/u.test(before) || after === 'p') return { text: cell };
+  const signs = [...before.split(/(?<=^[a-z]{3}) ?(?=\$)/), after]
+    .filter(Boolean)
+    .map(readCurrency);
   const codes = new Set(signs.filter((sign) => sign && CODES.has(sign)));
   // Spanish, because it yields both readings of an ambiguous amount.
   const readings = readNumber(figure, 'es');

@@ -1,7 +1,7 @@
 import { isPlaceholder, plainWords } from './text';
 
-// U+F0xx are Word's Symbol-font bullets; "?" is what is left of one in a Windows-encoded file.
-const BULLET = /^(?:(?:[-–—−─.](?!\d)|[•·●○◦▪■□►▸➢➤✓✔*?\uf000-\uf0ff])+ ?)/;
+// "?" is what Windows encoding leaves of a bullet that it lacks.
+const BULLET = /^(?:(?:[-–—−─.](?!\d)|[•·●○◦▪■□►▸➢➤✓✔*?])+ ?)/;
 const NUMBERING =
   /^(?:\d{1,3}(?:\.?\)|\.-|-\.|\.(?!\d)| ?[-–] (?!\d)|-(?=\p{Lu}\p{Ll}))|\d{1,2}(?:\.\d{1,2})+(?:[.)] |[. ](?=\p{Lu}\p{Ll}))|\(?[a-zA-Z]\)|[a-z]\.-? |(?:[Ss]tep|[Pp]aso|STEP|PASO) \d{1,2}(?: ?[:.)-]+|$)) ?/u;
 const NOTHING =
@@ -9,6 +9,7 @@ const NOTHING =
 
 /** Breaks "1) Form 2) Photo" apart. Only a run that counts up from 1 is taken for a list. */
 function splitNumbered(line: string): string[] {
+  if (!/2[.)]/.test(line)) return [line];
   const starts: number[] = [];
   for (const match of line.matchAll(/(?<![^ :;])\(?(\d{1,2})(?:\)|\.-|\.(?= ?\p{L}))/gu)) {
     if (Number(match[1]) === starts.length + 1) starts.push(match.index);

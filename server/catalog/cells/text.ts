@@ -3,6 +3,8 @@ import { hasMarkup, htmlToText } from './html';
 
 const INVISIBLE =
   /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffe\uffff]/g;
+/** Pasted from Word's Symbol font, and drawn as a box anywhere else. */
+const WORD_BULLET = /[\uf000-\uf0ff]/g;
 const PLACEHOLDER = /^(?:[-–—_.*?/\s]*|#?n\/[ad]|n\.[ad]\.?|s\/[di]|null|nan|#[\w/¡¿]+[!?])$/i;
 
 /** A cell as a citizen should read it: no markup, invisible characters or stray spaces. */
@@ -10,6 +12,7 @@ export function cleanText(cell: string): string {
   const typed = cell.replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
   return (hasMarkup(typed) ? htmlToText(typed) : typed)
     .replace(INVISIBLE, '')
+    .replace(WORD_BULLET, '•')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/ \n ?|\n /g, '\n')
     .replace(/\n{3,}/g, '\n\n')

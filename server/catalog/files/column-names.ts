@@ -28,17 +28,17 @@ const NAMES = {
   description: {
     en: 'Description|long description|full description|details|summary|short description|overview|about|purpose|desc|synopsis',
     es: 'Descripción|qué es|en qué consiste|detalle|resumen|objetivo|objeto|propósito|finalidad',
-    like: /^(?:breve )?descripcion (?:general|breve|corta|ciudadana|detallada)|^(?:brief|general|detailed|breve) descrip|^ques? es\b/,
+    like: /^(?:breve )?descripcion (?:general|breve|corta|ciudadana|detallada|del objetivo)|^(?:brief|general|detailed|breve) descrip|^ques? es\b/,
   },
   department: {
-    en: 'Department|department name|agency|agency name|organisation|organization|organisation name|organization name|ministry|institution|office or division|division|dept|provider|provided by|delivered by|issuing authority|owner',
+    en: 'Department|department name|name of department|name of agency|agency|agency name|organisation|organization|organisation name|organization name|ministry|institution|office or division|division|dept|provider|provided by|delivered by|issuing authority|owner',
     es: 'Dependencia|institución|nombre de la institución|institución nombre|nombre de la dependencia|entidad|nombre de la entidad|entidad nombre|organismo|ministerio|secretaría|departamento|unidad administrativa|unidad orgánica|área',
-    like: /\b(?:responsible|lead|issuing|implementing) (?:agency|department|office|unit|body)|^(?:area|unidad|dependencia|entidad|institucion|organo|organismo) (?:responsable|competente|encargad|ejecutor|que )/,
+    like: /\b(?:responsible|lead|issuing|implementing) (?:agency|department|office|unit|body)|^(?:area|unidad|dependencia|entidad|institucion|organo|organismo|autoridad)(?: ?s)? (?:responsable|competente|encargad|ejecutor|que )/,
   },
   mode: {
     en: 'Mode|channel|channels|delivery mode|mode of delivery|delivery channel|delivery channels|delivery method|application mode|mode of application|application method|modality|online or in person|online/offline|delivery|method',
     es: 'Modalidad|modalidades|canal|canales|modo|presencial o en línea|en línea o presencial|medio|vía',
-    like: /^(?:modalidad|canal|canales|medios?|formas?|tipo) (?:de )?(?:atencion|presentacion|tramitacion|realizacion|prestacion)/,
+    like: /^(?:tipos? de )?(?:modalidad|canal|canales|medios?|formas?|tipo) (?:disponibles )?(?:de )?(?:atencion|presentacion|tramitacion|realizacion|prestacion)/,
   },
   online: {
     en: 'Online|available online|online available|is online|apply online|online availability',
@@ -48,7 +48,7 @@ const NAMES = {
   duration: {
     en: 'Duration|total processing time|processing time|duration days|turnaround|timeframe|timeline|timescale|time limit|SLA|how long it takes|how long|time|days|business days|working days|duration text',
     es: 'Duración|tiempo de respuesta|plazo de respuesta|plazo de resolución|tiempo de entrega|plazo|plazos|tiempo|demora|tardanza|cuánto tarda|cuánto demora|días|días hábiles',
-    like: /\b(?:processing|turn ?around|response|completion|delivery|decision|wait(?:ing)?|lead|estimated|expected|average|typical|sla) (?:times?|days|weeks|period|duration)|^(?:time|days) (?:to (?:process|complete|issue|decision)|required|taken|in )|^(?:duration|duracion)\b|^(?:tiempos?|plazos?|dias|termino)\b.*\b(?:respuesta|resol\w+|entrega|tramitacion|obtencion|estimad\w+|promedio|aproximado|espera|procesamiento|atencion|maximo|legal|dias)\b/,
+    like: /\b(?:processing|turn ?around|response|completion|delivery|decision|wait(?:ing)?|lead|estimated|expected|average|typical|sla) (?:times?|days|weeks|period|duration)|^(?:time|days) (?:to (?:process|complete|issue|decision)|required|taken|in )|^(?:duration|duracion)\b|\btime ?(?:limit|frame|line)\b|^(?:tiempos?|plazos?|dias|termino)\b.*\b(?:respuesta|resol\w+|entrega|tramitacion|obtencion|estimad\w+|promedio|aproximado|espera|procesamiento|atencion|maximo|legal|dias)\b/,
   },
   durationUnit: {
     en: 'Duration unit|time unit|unit of time|processing time unit',
@@ -72,12 +72,12 @@ const NAMES = {
   eligibility: {
     en: 'Who can apply|eligibility|who may avail|who is it for|audience|target audience|applicants|beneficiaries|who',
     es: 'Quién puede solicitarlo|dirigido a|a quién va dirigido|a quién está dirigido|destinatarios|beneficiarios|población objetivo|usuarios|tipo de usuario|solicitante|quién',
-    like: /^eligib|^who (?:can|may|is)\b|^quien(?:es)? (?:lo )?puede/,
+    like: /^eligib|^who (?:can|may|is)\b|^quien(?:es)? (?:lo )?(?:puede|solicita)|^tipos? de (?:usuario|beneficiario)|\btarget (?:group|user)/,
   },
   requirements: {
     en: 'Requirements|requirement|required documents|required docs|documents|documentation|checklist|prerequisites|what you need|what to bring',
     es: 'Requisitos|requisito|requerimientos|documentos|documentación|recaudos|papelería',
-    like: /\brequirements$|^requirements\b|\b(?:documents?|docs|documentation) (?:required|needed|list|checklist)|\b(?:required|supporting|necessary|needed) doc|^requisitos\b|^document(?:os|acion) (?:requerid|necesari|obligatori|solicitad|a |que )|^que (?:se )?necesit/,
+    like: /\brequirements$|^requirements\b|\b(?:documents?|docs|documentation) (?:required|needed|list|checklist|to )|\b(?:required|supporting|necessary|needed) doc|^requisitos\b|^document(?:os|acion) (?:requerid|necesari|obligatori|solicitad|a |que )|^que (?:se )?necesit/,
   },
   requiredDocs: {
     en: 'Files to upload|uploads|required uploads|documents to upload',
@@ -87,7 +87,7 @@ const NAMES = {
   steps: {
     en: 'Steps|client steps|instructions|how to apply|application process|application steps|process',
     es: 'Pasos|pasos a seguir|paso a paso|instrucciones|proceso|etapas',
-    like: /^(?:steps|pasos) |^como (?:y donde )?(?:se |lo )?(?:hac|hag|realiz|solicit|tramit)/,
+    like: /^(?:steps|pasos) |^como (?:y donde )?(?:se |lo )?(?:hac|hag|acced|obten|realiz|solicit|tramit)/,
   },
   outcome: {
     en: 'What you get|outcome|output|result|deliverable|document issued|benefits',
@@ -95,7 +95,7 @@ const NAMES = {
     like: /^(?:documento|producto|comprobante)\b.*\b(?:obt\w+|entrega\w*|emit\w+|expide|recibe|resultante|final)\b/,
   },
   offices: {
-    en: 'Office|offices|office name|where to apply|location|locations|office location|where',
+    en: 'Office|offices|office name|where to apply|where to file|location|locations|office location|where',
     es: 'Oficina|oficinas|lugar de atención|oficina de atención|puntos de atención|dónde se realiza|lugar|sede|sedes|dónde',
   },
   address: {
@@ -122,7 +122,7 @@ const NAMES = {
   url: {
     en: 'Link|URL|website|web page|web link|web|more information|more info',
     es: 'Enlace|sitio web|página web|liga|vínculo|más información',
-    like: /^(?:(?:official|application|info|start|start page|page|portal|website) (?:url|link|website)|(?:url|enlace|link) (?:oficial|web))$/,
+    like: /^(?:(?:official|application|info|start|start page|page|portal|website) (?:url|link|website|portal)|(?:url|enlace|link) (?:oficial|web))$/,
   },
   updatedOn: {
     en: 'Last updated|updated on|updated|updated at|last update|date updated|last modified|modified|last reviewed',

@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 import { HEADER_SEARCH_ROWS, headerScore, tableOf, type HeaderOptions } from './headers';
-import { FILE_LIMITS, TOO_MANY_COLUMNS, TOO_MANY_PROCEDURES } from './limits';
+import { FILE_LIMITS, TOO_MANY_CELLS, TOO_MANY_COLUMNS } from './limits';
 import { CatalogFileError } from './problem';
 import type { Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const BAD_QUOTES =
+  'A quoted cell is not closed properly. The file may be cut short; a quotation mark inside a quoted cell must be doubled';
 const SAMPLE_LENGTH = 64 * 1024;
 /** Apostrophes count too, so that reading can take exactly one off again. */
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
@@ -32,26 +34,23 @@ const unguarded = (cell: string) =>
 export function readCsv(content: string, options: HeaderOptions): Table {
   // Excel obeys a first line such as "sep=;" and does not count it as a row.
   const text = content.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
-  const { data, errors } = Papa.parse<string[]>(text, {
+  const grid: string[][] = [];
+  let cells = 0;
+  Papa.parse<string[]>(text, {
     delimiter: delimiterOf(text, options),
     newline: '\n',
-    preview: FILE_LIMITS.rows + 2,
-    // The fast mode splits the whole text before it heeds `preview`.
+    // The fast mode splits the whole text before the first step.
     fastMode: false,
+    step({ data, errors }) {
+      const row = grid.push(data.map(unguarded));
+      cells += data.length;
+      if (errors.length > 0) throw new CatalogFileError(BAD_QUOTES, { row });
+      if (data.length > FILE_LIMITS.columns) throw new CatalogFileError(TOO_MANY_COLUMNS, { row });
+      if (row > FILE_LIMITS.rows + 1 || cells > FILE_LIMITS.cells)
+        throw new CatalogFileError(TOO_MANY_CELLS);
+    },
   });
-  if (errors[0]) {
-    throw new CatalogFileError(
-      'A quoted cell is not closed properly. The file may be cut short; a quotation mark inside a quoted cell must be doubled',
-      { row: (errors[0].row ?? 0) + 1 },
-    );
-  }
-  if (data.length > FILE_LIMITS.rows + 1) throw new CatalogFileError(TOO_MANY_PROCEDURES);
-  const wide = data.findIndex((cells) => cells.length > FILE_LIMITS.columns);
-  if (wide >= 0) throw new CatalogFileError(TOO_MANY_COLUMNS, { row: wide + 1 });
-  return tableOf(
-    data.map((cells) => cells.map(unguarded)),
-    options,
-  );
+  return tableOf(grid, options);
 }
 
 /** The byte-order mark tells Excel that the file is UTF-8. */

@@ -12,7 +12,8 @@ export interface HeaderOptions {
 export type Mapping = Map<ColumnName, number[]>;
 
 export const HEADER_SEARCH_ROWS = 30;
-const LONGEST_HEADER = 120;
+/** Official forms put a sentence of guidance in each header. */
+const LONGEST_HEADER = 300;
 /** Lists that agencies spread over several columns, which are read one after another. */
 const JOINED: ColumnName[] = ['requirements', 'keywords'];
 /** Headers that are just as likely to be the cells of an ordinary row. */

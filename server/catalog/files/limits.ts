@@ -12,3 +12,4 @@ export const FILE_LIMITS = {
 export const TOO_MANY_PROCEDURES = `A catalog holds at most ${LIMITS.catalogProcedures} procedures`;
 export const TOO_LARGE = `A catalog holds at most ${LIMITS.catalogMB} MB`;
 export const TOO_MANY_COLUMNS = `A catalog file has at most ${FILE_LIMITS.columns} columns`;
+export const TOO_MANY_CELLS = `The file spans more than ${FILE_LIMITS.rows} rows, ${FILE_LIMITS.columns} columns or ${FILE_LIMITS.cells} cells. Delete what lies far below or to the right of the table`;

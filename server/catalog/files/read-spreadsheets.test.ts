@@ -232,3 +232,8 @@ test('ids made from names survive any order of rows, namesakes included', async 
     { seed: 1, numRuns: 20 },
   );
 });
+
+test('a header lends its unit to bare numbers only when it names exactly one', async () => {
+  const { procedures } = await read('ID,Nombre,Costo (en % UIT),Plazo (horas o días)\n7.0,A,2.5,3');
+  expect(procedures).toMatchObject([{ id: '7', fee: { text: '2.5 % UIT' }, durationDays: null }]);
+});

@@ -2,7 +2,7 @@ import { procedureSchema, type Mode, type ProcedureContent } from '@govproc/core
 import { LIMITS } from '@govproc/core/limits';
 import { dateLocale } from '../cells/date';
 import { unitIn } from '../cells/duration';
-import { readCurrency, thousandsMark } from '../cells/fee';
+import { priceUnitIn, thousandsMark } from '../cells/fee';
 import { COLUMN_NAMES, type ColumnName } from './column-names';
 import { headerWords, mapHeaders, type HeaderOptions, type Mapping } from './headers';
 import { isRecord } from './json-text';
@@ -78,13 +78,12 @@ function layoutOf(headers: string[], mapping: Mapping, rows: Row[], locale: stri
   const at = (column: ColumnName) => mapping.get(column)?.[0] ?? headers.length;
   const texts = (column: ColumnName) =>
     rows.map(({ cells }) => cells[at(column)]).filter((cell) => typeof cell === 'string');
-  const [, ...feeWords] = (headers[at('fee')] ?? '').split(/[\s_()[\],]+|(?<=[a-z])(?=[A-Z])/);
   return {
     headers,
     mapping,
     thousands: thousandsMark(texts('fee'), locale),
     dateLocale: dateLocale(texts('updatedOn'), locale),
-    currency: readCurrency(feeWords.findLast(Boolean) ?? ''),
+    priceUnit: priceUnitIn(headers[at('fee')] ?? ''),
     durationUnit: unitIn(headerWords(headers[at('duration')] ?? '')),
   };
 }

@@ -2,7 +2,7 @@ import { MB } from '@govproc/core/limits';
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { tableOf, type HeaderOptions } from './headers';
-import { FILE_LIMITS } from './limits';
+import { FILE_LIMITS, TOO_MANY_CELLS } from './limits';
 import { joinLongCells } from './long-cells';
 import { CatalogFileError } from './problem';
 import type { Cell, Table } from './table';
@@ -52,11 +52,7 @@ export async function readXlsx(bytes: Uint8Array, options: HeaderOptions): Promi
     const parts = unzipSync(bytes, { filter: isXml });
     if (!parts['xl/workbook.xml']) throw new Error('it holds no Excel workbook');
     const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
-    if (cells > FILE_LIMITS.cells) {
-      throw new CatalogFileError(
-        `The workbook spans more than ${FILE_LIMITS.cells} cells or ${FILE_LIMITS.columns} columns. Delete what lies far below or to the right of the table`,
-      );
-    }
+    if (cells > FILE_LIMITS.cells) throw new CatalogFileError(TOO_MANY_CELLS);
     // Packed again without compression, so that it is inflated only once.
     const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]), { trim: false });
     return sheets.map(({ sheet, data }) => ({

@@ -13,7 +13,7 @@ export interface Layout {
   /** A locale with the order of its dates. */
   dateLocale: string;
   /** From headers such as "Fee (USD)" and "Plazo en días". */
-  currency?: string;
+  priceUnit?: string;
   durationUnit?: string;
 }
 
@@ -32,10 +32,6 @@ export class RowReader {
     private readonly cells: Cell[],
     readonly layout: Layout,
   ) {}
-
-  has(column: ColumnName): boolean {
-    return this.layout.mapping.has(column);
-  }
 
   raw(column: ColumnName): Cell {
     return this.cells[this.layout.mapping.get(column)?.[0] ?? this.cells.length] ?? '';

@@ -104,10 +104,10 @@ const fee: Topic = {
   properties: ['fee'],
   read(row) {
     const cell = row.raw('fee');
-    const named = row.line('currency');
+    const named = row.line('currency') || row.layout.priceUnit;
     const stated = readFee(typeof cell === 'number' ? cell : row.text('fee'), {
       thousands: row.layout.thousands,
-      currency: named ? readCurrency(named) : row.layout.currency,
+      currency: readCurrency(named ?? ''),
     });
     if (stated?.text && /\d/.test(stated.text)) {
       row.warn('fee', `${quote(stated.text)} is not one clear amount, so it is shown as written`);

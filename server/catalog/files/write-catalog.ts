@@ -5,7 +5,7 @@ import { titleOf } from './headers';
 import { EXPORT_FORMAT } from './read-json';
 import { readTopic } from './read-table';
 import { RowReader, type Layout } from './row-reader';
-import { sameValue } from './table';
+import { sameValue, type Values } from './table';
 import { TOPICS, type Topic } from './topics';
 
 export const FORMATS = ['json', 'csv', 'xlsx'] as const;
@@ -48,14 +48,21 @@ function cellWriter(topic: Topic, language: Language) {
     }
   }
 
+  const padded = (cells: (string | undefined)[]) => columns.map((_, at) => cells[at] ?? '');
+  // Most values recur down a column, and reading back is the slow part of an export.
+  const written = new Map<string, string[]>();
+
   return (procedure: ProcedureContent) => {
-    const padded = (cells: (string | undefined)[]) => columns.map((_, at) => cells[at] ?? '');
-    const plain = padded(topic.write(procedure, language));
-    if (readsBack(plain, procedure)) return plain;
-    const exact = Object.fromEntries(
-      topic.properties.map((property) => [property, procedure[property]]),
-    );
-    return padded([JSON.stringify(exact).replace(FRAGILE, escaped)]);
+    const values: Values = {};
+    for (const property of topic.properties) values[property] = procedure[property];
+    const exact = JSON.stringify(values);
+    let cells = written.get(exact);
+    if (!cells) {
+      const plain = padded(topic.write(procedure, language));
+      cells = readsBack(plain, procedure) ? plain : padded([exact.replace(FRAGILE, escaped)]);
+      written.set(exact, cells);
+    }
+    return cells;
   };
 }
 
