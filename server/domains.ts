@@ -14,6 +14,7 @@ import type { Domain } from './platform';
 import { platform } from './platform/housekeeping';
 import { reports } from './reports';
 import { signing } from './signing';
+import { sockets } from './sockets';
 import { tracking } from './tracking';
 
 /** Migrations and hooks run in this order, so a domain's tables may refer to those above it. */
@@ -29,6 +30,7 @@ export const domains: Domain[] = [
   health,
   labs,
   reports,
+  sockets,
   chat,
   appointments,
   notifications,

@@ -1,3 +1,21 @@
 import type { Domain } from '../platform';
+import { eraseCaseNotifications, eraseInbox } from './inbox';
+import { relayNudges } from './nudge';
+import { notifyOfMove } from './notify';
+import { routes } from './routes';
+import { seedInbox } from './seed-inbox';
+import { migrations } from './tables';
 
-export const notifications: Domain = { name: 'notifications' };
+export { mailNews, notify } from './notify';
+export { nudge } from './nudge';
+
+export const notifications: Domain = {
+  name: 'notifications',
+  migrations,
+  routes,
+  start: relayNudges,
+  seedDemo: seedInbox,
+  statusChanged: notifyOfMove,
+  eraseCase: eraseCaseNotifications,
+  erasePerson: eraseInbox,
+};

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { languageOf } from '@govproc/core/language';
+import type { Notification } from '@govproc/core/notifications';
+import { getUser } from '../accounts';
+import type { AgencyRow } from '../agencies';
+import type { CaseRow } from '../cases';
+import { queueMail, timestamp, type Context, type StatusMove } from '../platform';
+import { readMailSettings } from './mail-settings';
+import { nudge } from './nudge';
+import { writeMail, type MailedKind } from './text';
+
+type Subject = Pick<CaseRow, 'userId' | 'agencyId'> &
+  Partial<Pick<CaseRow, 'id' | 'number' | 'status'>>;
+
+/** Adds to the inbox of a case's account holder. A guest has none. */
+export async function notify(tx: Context, kind: Notification['kind'], about: Subject) {
+  const { userId, agencyId, id: caseId = null, number: caseNumber = null, status = null } = about;
+  if (!userId) return;
+  await tx.insert('notifications', {
+    id: randomUUID(),
+    userId,
+    kind,
+    agencyId,
+    caseId,
+    caseNumber,
+    status,
+    at: timestamp(tx),
+    readAt: null,
+  });
+  nudge(tx, userId);
+}
+
+async function recipientOf(tx: Context, agency: AgencyRow, { userId, guestEmail }: CaseRow) {
+  if (userId) return (await readMailSettings(tx, userId)).email ? getUser(tx, userId) : undefined;
+  return guestEmail ? { email: guestEmail, language: languageOf(agency.locale) } : undefined;
+}
+
+/** E-mails an account that wants it, or a guest who had their tracking code sent to them. */
+export async function mailNews(tx: Context, kind: MailedKind, agency: AgencyRow, row: CaseRow) {
+  const recipient = await recipientOf(tx, agency, row);
+  if (!recipient) return;
+  const mail = writeMail(recipient.language, kind, agency.name, row);
+  await queueMail(tx, { ...mail, to: recipient.email, personId: row.personId, caseId: row.id });
+}
+
+export async function notifyOfMove(tx: Context, { agency, row, by }: StatusMove): Promise<void> {
+  await notify(tx, 'status', row);
+  // E-mail is for news that a closed app would miss, which the citizen's own moves are not.
+  if (by === 'agency') await mailNews(tx, 'status', agency, row);
+}
