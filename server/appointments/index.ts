@@ -1,3 +1,14 @@
 import type { Domain } from '../platform';
+import { freeSeatOf, releaseWhenCaseEnds } from './end-booking';
+import { routes } from './routes';
+import { seedSlots } from './seed-slots';
+import { migrations } from './tables';
 
-export const appointments: Domain = { name: 'appointments' };
+export const appointments: Domain = {
+  name: 'appointments',
+  migrations,
+  routes,
+  seedDemo: seedSlots,
+  statusChanged: releaseWhenCaseEnds,
+  eraseCase: freeSeatOf,
+};

@@ -1,0 +1,21 @@
+import { isOpen, type CaseStatus } from '../cases';
+
+const HOUR = 3_600_000;
+
+/** Booking and cancelling close two hours ahead, so that the office can plan its day. */
+export const CLOSES_BEFORE_MS = 2 * HOUR;
+
+/** An approved case may still need a visit, to collect what was issued. */
+export function mayBook(status: CaseStatus): boolean {
+  return isOpen(status) || status === 'approved';
+}
+
+export function mayCancel(startsAt: string, now: number): boolean {
+  return Date.parse(startsAt) - now >= CLOSES_BEFORE_MS;
+}
+
+/** 24 elapsed hours before, even if the clocks change in between; null if that has passed. */
+export function reminderTime(startsAt: string, now: number): string | null {
+  const at = Date.parse(startsAt) - 24 * HOUR;
+  return at > now ? new Date(at).toISOString() : null;
+}
