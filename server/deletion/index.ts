@@ -1,3 +1,13 @@
-import type { Domain } from '../platform';
+import { DAY, type Domain } from '../platform';
+import { forgetOldReceipts } from './find-deletions';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const deletion: Domain = { name: 'deletion' };
+export type { OfficeDeletion } from './office-deletions';
+
+export const deletion: Domain = {
+  name: 'deletion',
+  migrations,
+  routes,
+  jobs: [{ name: 'deletion-receipts', everyMs: DAY, run: forgetOldReceipts }],
+};

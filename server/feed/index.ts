@@ -1,3 +1,6 @@
 import type { Domain } from '../platform';
+import { routes } from './routes';
 
-export const feed: Domain = { name: 'feed' };
+export type { FeedEvent } from './events';
+
+export const feed: Domain = { name: 'feed', routes };
