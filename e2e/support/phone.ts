@@ -14,7 +14,7 @@ export async function openApp(page, { agency, citizen = undefined, path = '/cata
     stored[`secret/token/${encodeURIComponent(active.apiBase)}/${citizen.user.id}/`] =
       citizen.token;
 
-  await page.goto('/healthz');
+  await page.goto('/favicon.ico');
   await page.evaluate((entries) => void Object.assign(localStorage, entries), stored);
   await page.goto(path);
 }

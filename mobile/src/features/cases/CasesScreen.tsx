@@ -1,6 +1,5 @@
 import type { Case, CaseStatus } from '@govproc/core/cases';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { ListScreen, Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';
 import { Button, EmptyState, Text } from '@/components/ui';
@@ -32,19 +31,12 @@ function AccountCases() {
   const t = useText();
   const status = useStatusText();
   const cases = useCases();
-  const { hasNextPage, isFetching, isError, fetchNextPage } = cases;
-
-  // A group is right only with every case in it: an old one may be the one that needs action.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
-  }, [hasNextPage, isFetching, isError, fetchNextPage, cases.data]);
-
   return (
     <ListScreen
       title={t('title')}
       subtitle={t('subtitle')}
       query={cases}
-      items={cases.data && grouped(cases.data.pages.flatMap(({ items }) => items))}
+      items={cases.data && grouped(cases.data)}
       itemKey={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={(row) =>
         typeof row === 'string' ? (

@@ -1,20 +1,25 @@
 import type { Attachment, Case, CaseDetail } from '@govproc/core/cases';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Page } from '@/services/api';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Api, Page } from '@/services/api';
 import { shareFile } from '@/services/sharing';
 import { useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { keepOffline } from '@/state/queries';
 
+/** Every page, since the groups are right only with all cases: an old one may need action. */
+async function fetchCases(api: Api, cursor?: string): Promise<Case[]> {
+  const { items, nextCursor } = await api.get<Page<Case>>('/cases', {
+    query: { cursor, limit: 200 },
+  });
+  return nextCursor ? [...items, ...(await fetchCases(api, nextCursor))] : items;
+}
+
 export function useCases() {
   const api = useApi();
-  return useInfiniteQuery({
+  return useQuery({
     queryKey: [...casesKey(api), 'list'],
-    queryFn: ({ pageParam }) =>
-      api.get<Page<Case>>('/cases', { query: { cursor: pageParam || undefined, limit: 200 } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: () => fetchCases(api),
     persister: keepOffline(api),
     // Coming back to the screen then fetches it afresh.
     subscribed: useIsFocused(),
