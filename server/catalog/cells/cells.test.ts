@@ -106,7 +106,7 @@ test.each([
   ['One (1) original and two (2) copies', ['One (1) original and two (2) copies']],
   ['(2) passport photos\nID', ['(2) passport photos', 'ID']],
   ['Ninguno.', []],
-])('list %j', (text, items) => expect(readList(text)).toEqual(items));
+])('list %j', (text, items) => expect(readList(cleanText(text))).toEqual(items));
 
 test.each([
   ['En Línea', 'online'],
