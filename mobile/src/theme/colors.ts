@@ -1,9 +1,8 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
-import mix from 'colord/plugins/mix';
 import palette from './palette.json';
 
-extend([a11y, mix]);
+extend([a11y]);
 
 export type Scheme = keyof typeof palette;
 export type Colors = typeof palette.light;
@@ -32,7 +31,9 @@ const MIN_CONTRAST = 4.6;
 export function colorsFor(scheme: Scheme, agencyColor?: string): Colors {
   const base = palette[scheme];
   let brand = colord(agencyColor ?? base.brand);
-  const soft = colord(base.card).mix(brand, 0.1).toHex();
+  const { h, s } = brand.toHsl();
+  const tint = scheme === 'light' ? { s: Math.min(s, 70), l: 93 } : { s: Math.min(s, 45), l: 17 };
+  const soft = colord({ h, ...tint }).toHex();
   const tints = Object.entries(base).filter(([name]) => name.endsWith('-soft'));
   const grounds = [soft, base.page, base.card, ...tints.map(([, color]) => color)];
   while (grounds.some((ground) => brand.contrast(ground) < MIN_CONTRAST)) {

@@ -1,4 +1,5 @@
 export {
+  colorsFor,
   SHADOWS,
   SOFT_BACKGROUND,
   type ColorName,

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useHere } from '@/components/navigation';
 import { useApi, useDirectoryApi } from '@/state/api';
 import { useSession } from '@/state/session';
@@ -9,7 +9,8 @@ const OPEN_ROUTES = /^(\(auth\)\/agencies|procedure\/|verify|\+not-found)/;
 const ACCOUNT_ROUTES = /^\(auth\)/;
 
 function Detour({ pathname }: { pathname: '/agencies' | '/sign-in' }) {
-  const next = useHere();
+  // Read once: the address changes as soon as the screen that it names is gone.
+  const [next] = useState(useHere());
   return <Redirect href={{ pathname, params: next === '/' ? {} : { next } }} />;
 }
 
