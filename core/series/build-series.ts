@@ -38,7 +38,7 @@ function seriesOf(group: Group, choices: Choices): Series {
     units: unitsOnOffer(group, unit),
     edits: choices.edits
       .filter((edit) => targetOf(edit) === key || (edit.kind === 'split' && edit.from === key))
-      .map((edit) => ({ id: edit.id, kind: edit.kind, name: edit.name })),
+      .map((edit) => ({ id: edit.id, kind: edit.kind, from: edit.from, name: edit.name })),
     pointCount: points.length,
     points,
   };

@@ -41,7 +41,14 @@ export const seriesSchema = z.object({
   /** The units to choose from, `unit` among them. */
   units: z.array(z.string()),
   /** The user's merges and splits that shaped this series, each of which can be undone. */
-  edits: z.array(z.object({ id: z.string(), kind: z.enum(['merge', 'split']), name: z.string() })),
+  edits: z.array(
+    z.object({
+      id: z.string(),
+      kind: z.enum(['merge', 'split']),
+      from: z.string(),
+      name: z.string(),
+    }),
+  ),
   pointCount: z.number(),
   /** Oldest first. */
   points: z.array(pointSchema),

@@ -110,7 +110,7 @@ test('a merge converts, covers later studies, and can be undone', async () => {
   await add('2025-01-15', meter);
   expect(await valuesBySeries()).toEqual([[near(5), 6.2, 6.2], [20]]);
   expect((await series())[0].edits).toEqual([
-    { id: merge.id, kind: 'merge', name: 'Pharmacy meter' },
+    { id: merge.id, kind: 'merge', from: meterKey, name: 'Pharmacy meter' },
   ]);
 
   await ana.delete(`/studies/series-edits/${merge.id}`);

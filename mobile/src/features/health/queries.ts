@@ -8,7 +8,7 @@ import type {
   StudyInput,
   StudySummary,
 } from '@govproc/core/studies';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api, Page } from '@/services/api';
 import { clearCache } from '@/services/cache';
@@ -21,11 +21,11 @@ export const seriesPath = (key: string) => `/studies/series/${encodeURIComponent
 
 /** A read that also answers offline, from its last copy. */
 function kept<Data>(api: Api, path: string) {
-  return {
+  return queryOptions<Data>({
     queryKey: keyOf(api, path),
     queryFn: () => api.get<Data>(path),
     persister: keepOffline(api),
-  };
+  });
 }
 
 export const refreshHealth = (api: Api) => queryClient.invalidateQueries({ queryKey: keyOf(api) });
@@ -80,7 +80,12 @@ export function useStudies() {
 }
 
 export function useStudy(id: string) {
-  return useQuery(kept<Study>(useDirectoryApi(), studyPath(id)));
+  const api = useDirectoryApi();
+  const listed = () => queryClient.getQueryData<Page<Study>>(keyOf(api, '/studies'))?.items;
+  return useQuery({
+    ...kept<Study>(api, studyPath(id)),
+    initialData: () => listed()?.find((study) => study.id === id),
+  });
 }
 
 export function useStudyFiles(id: string) {
@@ -92,7 +97,6 @@ export function useComparison(a: string, b: string) {
   return useQuery({
     queryKey: keyOf(api, 'comparison', a, b),
     queryFn: () => api.get<Comparison>('/studies/comparison', { query: { a, b } }),
-    placeholderData: keepPreviousData,
   });
 }
 

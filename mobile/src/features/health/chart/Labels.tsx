@@ -1,0 +1,115 @@
+import type { ChartLayout, Frame, Mark } from '@govproc/core/charts';
+import { isOutOfRange, type Point } from '@govproc/core/studies';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { type Format, useFormat } from '@/i18n';
+import { useFontScale } from '@/theme';
+import { useWording } from '../wording';
+
+// The caption style's line, and its widest digit, at normal text size.
+const LINE = 16;
+const DIGIT = 7.6;
+const GAP = 6;
+export const TIME_LABEL_WIDTH = 52;
+
+/** An extreme result is a tick too, and may be a conversion with many digits. */
+const tickText = (format: Format, value: number) => format.number(Number(value.toPrecision(4)));
+
+export function valueAxisWidth(
+  { valueTicks }: ChartLayout<Point>,
+  format: Format,
+  scale: number,
+): number {
+  const longest = Math.max(...valueTicks.map(({ value }) => tickText(format, value).length));
+  return Math.ceil(longest * DIGIT * scale) + GAP;
+}
+
+export function ValueAxis({ layout, width }: { layout: ChartLayout<Point>; width: number }) {
+  const format = useFormat();
+  const height = LINE * useFontScale();
+  return layout.valueTicks.map(({ value, y }) => (
+    <View
+      key={value}
+      testID="chart-tick"
+      className="absolute left-0 items-end justify-center"
+      style={{ top: y - height / 2, height, width: width - GAP }}
+    >
+      <Text variant="caption" tone="muted">
+        {tickText(format, value)}
+      </Text>
+    </View>
+  ));
+}
+
+export function TimeAxis({
+  layout,
+  left,
+  width,
+}: {
+  layout: ChartLayout<Point>;
+  left: number;
+  width: number;
+}) {
+  const format = useFormat();
+  const scale = useFontScale();
+  const { timeTicks, timeUnit } = layout;
+  const month = {
+    year: [],
+    month: [{ month: 'short' }],
+    day: [{ month: 'short', day: 'numeric' }],
+  } as const;
+  const lines = [...month[timeUnit], { year: 'numeric' } as const];
+  const labelWidth = (timeUnit === 'day' ? TIME_LABEL_WIDTH : 5 * DIGIT) * scale;
+  return (
+    <View style={{ height: lines.length * LINE * scale + GAP }}>
+      {timeTicks.map(({ date, x }) => (
+        <View
+          key={date}
+          className="absolute bottom-0 items-center"
+          style={{
+            width: labelWidth,
+            left: Math.max(0, Math.min(left + x - labelWidth / 2, width - labelWidth)),
+          }}
+        >
+          {lines.map((parts, line) => (
+            <Text key={line} variant="caption" tone="muted">
+              {format.moment(date, { ...parts, timeZone: 'UTC' })}
+            </Text>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** "High" or "Low" beside each such point that has room for it, the newest first. */
+export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame }) {
+  const say = useWording();
+  const scale = useFontScale();
+  const width = 30 * scale;
+  const height = LINE * scale;
+  const placed: { point: Point; left: number; top: number }[] = [];
+  for (const { point, x, y } of marks.filter((mark) => isOutOfRange(mark.point.flag)).reverse()) {
+    const left = Math.max(0, Math.min(x - width / 2, frame.width - width));
+    const top = point.flag === 'high' ? y - height - 10 : y + 10;
+    const isTaken =
+      placed.some(
+        (word) => Math.abs(word.left - left) < width && Math.abs(word.top - top) < height,
+      ) ||
+      marks.some(
+        (mark) =>
+          mark.x > left - 4 &&
+          mark.x < left + width + 4 &&
+          mark.y > top - 4 &&
+          mark.y < top + height + 4,
+      );
+    if (!isTaken && top >= 0 && top + height <= frame.height) placed.push({ point, left, top });
+  }
+  return placed.map(({ point, ...place }, index) => (
+    <View key={index} className="absolute items-center" style={{ ...place, width }}>
+      <Text variant="caption" weight="bold" tone="warning">
+        {say.flag(point)}
+      </Text>
+    </View>
+  ));
+}

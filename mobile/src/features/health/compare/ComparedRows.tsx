@@ -1,0 +1,73 @@
+import { type Comparison, type ComparisonRow, isOutOfRange } from '@govproc/core/studies';
+import { View } from 'react-native';
+import { Card, Text, Touchable } from '@/components/ui';
+import { useLanguage } from '@/i18n';
+import { useLargeText } from '@/theme';
+import { openSeries } from '../links';
+import { Amount, FlaggedAmount } from '../Result';
+import { useWording } from '../wording';
+import { useCompareText } from './text';
+
+export const SIDES = ['earlier', 'later'] as const;
+
+function ComparedRow({ row }: { row: ComparisonRow }) {
+  const t = useCompareText();
+  const say = useWording();
+  const language = useLanguage();
+  const large = useLargeText();
+  const { seriesKey } = row;
+  const Box = seriesKey ? Touchable : View;
+  return (
+    <Box
+      {...(seriesKey && { onPress: () => openSeries(seriesKey) })}
+      className="gap-1 border-t border-line pt-3"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="semibold">{row.names[language]}</Text>
+        <Text variant="small" tone="muted">
+          {say.change(row.earlier, row.later)}
+        </Text>
+      </View>
+      <View className={large ? 'gap-1' : 'flex-row gap-3'}>
+        {SIDES.map((side) => {
+          const result = row[side];
+          const Shown = result && isOutOfRange(result.flag) ? FlaggedAmount : Amount;
+          return (
+            <View key={side} className={large ? '' : 'flex-1 justify-center'}>
+              {large && (
+                <Text variant="caption" tone="muted">
+                  {t(side)}
+                </Text>
+              )}
+              {result ? (
+                <Shown result={result} unit={row.unit} />
+              ) : (
+                <Text variant="small" tone="muted">
+                  {t('notTested')}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </Box>
+  );
+}
+
+export function ComparedRows({ comparison }: { comparison: Comparison }) {
+  const t = useCompareText();
+  return (['inBoth', 'inOne'] as const).map((group) => {
+    const rows = comparison.rows.filter(
+      ({ earlier, later }) => (earlier && later ? 'inBoth' : 'inOne') === group,
+    );
+    return (
+      rows.length > 0 && (
+        <Card key={group} title={t(group)}>
+          {rows.map((row, index) => (
+            <ComparedRow key={index} row={row} />
+          ))}
+        </Card>
+      )
+    );
+  });
+}

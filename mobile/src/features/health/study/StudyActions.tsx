@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Card, ConfirmSheet, Row } from '@/components/ui';
+import { openComparison } from '../links';
+import { useDeleteStudy } from '../queries';
+import { useStudyText } from './text';
+
+export function StudyActions({ id }: { id: string }) {
+  const t = useStudyText();
+  const deletion = useDeleteStudy(id);
+  const [asking, setAsking] = useState(false);
+  const leave = () => {
+    setAsking(false);
+    router.dismissTo('/health');
+  };
+  return (
+    <Card className="gap-y-0 py-1.5">
+      <Row icon="compare-arrows" title={t('compare')} onPress={() => openComparison(id)} />
+      <Row
+        icon="edit"
+        title={t('correct')}
+        onPress={() => router.push({ pathname: '/study/[id]/edit', params: { id } })}
+      />
+      <Row
+        icon="delete-outline"
+        tone="danger"
+        title={t('delete')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        icon="delete-outline"
+        tone="danger"
+        title={t('deleteTitle')}
+        message={t('deleteHint')}
+        confirmLabel={t('deleteConfirm')}
+        busy={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: leave })}
+      />
+    </Card>
+  );
+}

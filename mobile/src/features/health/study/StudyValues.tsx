@@ -1,0 +1,68 @@
+import { flagOf, isOutOfRange, type Study, type StudyValue } from '@govproc/core/studies';
+import { View } from 'react-native';
+import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { openSeries } from '../links';
+import { FlaggedAmount } from '../Result';
+import { useText } from '../text';
+import { useWording } from '../wording';
+import { useStudyText } from './text';
+
+function PrintedRow({ printed, onPress }: { printed: StudyValue; onPress?: () => void }) {
+  const t = useStudyText();
+  const say = useWording();
+  const { name, unit, specimen } = printed;
+  const note = [specimen && specimen !== 'blood' && t(specimen), say.range(printed)]
+    .filter(Boolean)
+    .join(' · ');
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box
+      {...(onPress && { onPress })}
+      className="flex-row items-center gap-2 border-t border-line pt-3"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold">{name}</Text>
+        <FlaggedAmount result={{ ...printed, flag: flagOf(printed) }} unit={unit} />
+        {note !== '' && (
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+        )}
+      </View>
+      {onPress && <Icon name="chevron-right" />}
+    </Box>
+  );
+}
+
+/** A study's results exactly as printed, those out of range first. */
+export function StudyValues({ study }: { study: Study }) {
+  const t = useText();
+  const rows = (outOfRange: boolean) =>
+    study.values.flatMap((printed, index) => {
+      const key = study.seriesKeys[index];
+      if (isOutOfRange(flagOf(printed)) !== outOfRange) return [];
+      return (
+        <PrintedRow
+          key={index}
+          printed={printed}
+          onPress={key ? () => openSeries(key, study.id) : undefined}
+        />
+      );
+    });
+  const outside = rows(true);
+  const others = rows(false);
+  return (
+    <>
+      {outside.length > 0 && (
+        <Card title={t('outOfRange')} icon="flag">
+          {outside}
+        </Card>
+      )}
+      {others.length > 0 && (
+        <Card title={t('values')} icon="science">
+          {others}
+        </Card>
+      )}
+    </>
+  );
+}
