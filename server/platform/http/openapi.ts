@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../package-root';
 import { accessOf, PUBLIC, type Access } from './callers';
 import { errorSchema } from './error-replies';
@@ -12,6 +13,8 @@ const SECURITY: Record<Access, Record<string, string[]>[]> = {
   office: [{ agencyKey: [] }],
   admin: [{ adminKey: [] }],
 };
+
+const uploadForm = z.object({ file: z.file() });
 
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
@@ -35,7 +38,9 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
       const access = accessOf(document.url, document.route.config);
       const given = document.schema ?? {};
       const response = { ...(given.response ?? {}), default: errorSchema };
-      const schema = { ...given, response, tags: [access], security: SECURITY[access] };
+      // An upload is streamed, so its route validates no body.
+      const body = given.consumes?.includes('multipart/form-data') ? uploadForm : given.body;
+      const schema = { ...given, body, response, tags: [access], security: SECURITY[access] };
       return jsonSchemaTransform({ ...document, schema });
     },
   });
