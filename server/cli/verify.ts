@@ -1,5 +1,64 @@
+import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
+import { OperatorError } from '../platform/errors';
+import { readCertificate, readCertificates } from '../signing/pki/certificate';
+import { unlessInvalid } from '../signing/pki/read-cms';
+import type { Verification, VerifiedSignature } from '../signing/verify/types';
+import { verifyPdf } from '../signing/verify/verify-pdf';
+import { printJson, printRecord, type OutputOptions } from './output';
+
+const VERDICTS: Record<Verification['verdict'], string> = {
+  intact: 'Valid: the document has not changed since it was signed.',
+  changed: 'Not valid: the document was changed after it was signed.',
+  unknown_signer: 'Not valid: no signature is from an authority given with --ca.',
+  unsigned: 'Not valid: the document has no signature.',
+  unreadable: 'Not valid: the file is not a PDF, is damaged, or needs a password.',
+};
+
+const KINDS: Record<VerifiedSignature['kind'], string> = {
+  citizen: 'citizen’s signature; the signer declared the name',
+  agency: 'agency’s seal',
+  timestamp: 'document timestamp',
+  other: 'signature made elsewhere; the name is as its certificate gives it',
+};
+
+async function readRoots(path: string): Promise<string[]> {
+  const bytes = await readFile(path);
+  const roots = unlessInvalid(() =>
+    bytes.includes('-----BEGIN') ? readCertificates(bytes.toString()) : [readCertificate(bytes)],
+  );
+  if (!roots?.length) throw new OperatorError(`${path} holds no readable certificate.`);
+  return roots.map(({ x509 }) => x509.toString());
+}
+
+function printVerification({ verdict, signatures }: Verification) {
+  console.log(VERDICTS[verdict]);
+  signatures.forEach((signature, index) => {
+    console.log(`\n${index + 1}. ${KINDS[signature.kind]}`);
+    printRecord({}, signature, {
+      Name: signature.signerName,
+      Status: signature.problem ?? 'Intact.',
+      Agency: signature.agencyName,
+      Issuer: signature.issuerName,
+      [signature.timestamped ? 'Timestamp' : 'Claimed time']: signature.signedAt,
+      Code: signature.verificationCode,
+    });
+  });
+}
 
 export function define(command: Command): void {
-  command.action(() => command.help());
+  command
+    .argument('<file>', 'the PDF to check')
+    .requiredOption(
+      '--ca <file>',
+      'root certificates to trust, as GET /api/certificates gives them; may be repeated',
+      (path, earlier: string[] = []) => [...earlier, path],
+    )
+    .option('--json', 'print {valid, verdict, signatures}')
+    .action(async (file: string, { ca, json }: OutputOptions & { ca: string[] }) => {
+      const roots = (await Promise.all(ca.map(readRoots))).flat();
+      const verification = await verifyPdf({ pdf: await readFile(file), roots });
+      (json ? printJson : printVerification)(verification);
+      if (!verification.valid) process.exitCode = 1;
+    });
 }
