@@ -17,6 +17,7 @@ export interface Page {
 }
 
 const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
+const HIDDEN_FLAGS = 2 | 32;
 /** What readers assume when a page gives no size. */
 const LETTER: Box = [0, 0, 612, 792];
 
@@ -64,6 +65,9 @@ export function readPages(file: PdfFile, limit = Infinity): Page[] {
 }
 
 export const viewBox = ({ width, height }: Page): Box => [0, 0, width, height];
+
+export const isHidden = (file: PdfFile, annotation: Value) =>
+  ((file.number(annotation, 'F') ?? 0) & HIDDEN_FLAGS) !== 0;
 
 /** Where an annotation is in the page's view. */
 export const annotationBox = (file: PdfFile, page: Page, annotation: Value) =>

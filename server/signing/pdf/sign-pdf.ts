@@ -29,7 +29,7 @@ function addValidationData(revision: Revision, data: Record<'Certs' | 'CRLs', Bu
   const store = revision.editCatalogEntry('DSS');
   for (const [key, items] of Object.entries(data)) {
     const streams = items.map((der) => revision.add(new Stream(dict(), der)));
-    revision.append(store, key, streams);
+    store.set(key, [...revision.file.array(store, key), ...streams]);
   }
 }
 
@@ -45,7 +45,8 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
   return withSignable<Signed>(request.pdf, async (document) => {
     const { timestampService, language, reason } = request;
     const { issuer, timestamping, chain, revocationLists } = openAuthority(request.authority);
-    const revision = new Revision(document.file);
+    const isFirstSignature = document.signatures === 0;
+    const revision = new Revision(document.file, { isFirstSignature });
     const placement = await placeMark(document, revision);
 
     // Certificates, timestamps and PDF dates all count whole seconds.
@@ -75,7 +76,7 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
       Certs: certificates,
       CRLs: [issueRevocationList(issuer, now), ...revocationLists],
     });
-    if (document.signatures === 0) declarePades(revision);
+    if (isFirstSignature) declarePades(revision);
 
     const signed = await embedSignature(revision, signature, async (digest) => {
       const parts = signDigest(signer, OID.data, digest);

@@ -50,7 +50,7 @@ function addAnnotation(revision: Revision, pages: Page[], page: Page, annotation
   const annotations = file.array(page.dict, 'Annots');
   // Adding to a list that several pages share would show the mark on all of them.
   const isShared =
-    page.dict.get('Annots') instanceof Ref &&
+    edited.get('Annots') instanceof Ref &&
     pages.some((other) => other !== page && file.get(other.dict, 'Annots') === annotations);
   if (isShared) edited.set('Annots', annotations);
   revision.append(edited, 'Annots', [annotation]);
@@ -59,31 +59,37 @@ function addAnnotation(revision: Revision, pages: Page[], page: Page, annotation
 /** Puts the signature in the placement's empty field, or else in a new one. */
 export function fillSignatureField(
   revision: Revision,
-  { fields, pages }: SignableDocument,
+  { fields, pages, signatures }: SignableDocument,
   { page, box, existing }: Placement,
   { signature, appearance, description }: FieldContent,
 ) {
   const { file } = revision;
   const AP = appearance && dict({ N: appearance });
-  const form = revision.editCatalogEntry('AcroForm').set('SigFlags', SIGNED_AND_APPEND_ONLY);
+  const form = revision.editCatalogEntry('AcroForm');
+  // Validators hold any needless change against the signatures that are already there.
+  if (signatures === 0) form.set('SigFlags', SIGNED_AND_APPEND_ONLY);
+  const Rect = box ? transform(box, invert(page.toView)).map(rounded) : [0, 0, 0, 0];
+  const annotation = { Type: 'Annot', F: PRINTED | LOCKED, P: page.ref, Rect, AP };
+  // Asked to redraw a form's fields, some readers blank the mark; a stamp under it stays.
+  if (AP && signatures === 0 && file.get(form, 'NeedAppearances') === true) {
+    const stamp = dict({ ...annotation, Subtype: 'Stamp', Contents: textString(description) });
+    addAnnotation(revision, pages, page, revision.add(stamp));
+  }
   if (existing) {
     revision.edit(existing.field).set('V', signature);
     const flags = (file.number(existing.widget, 'F') ?? 0) | PRINTED;
-    if (AP) revision.edit(existing.widget).set('AP', AP).set('F', flags);
+    // Poppler looks for the signature on the widget, also when that is not the field itself.
+    if (AP) revision.edit(existing.widget).set('AP', AP).set('F', flags).set('V', signature);
     return;
   }
   const field = revision.add(
     dict({
-      Type: 'Annot',
+      ...annotation,
       Subtype: 'Widget',
       FT: 'Sig',
       T: textString(unusedFieldName(fields)),
       TU: textString(description),
       V: signature,
-      F: PRINTED | LOCKED,
-      P: page.ref,
-      Rect: box ? transform(box, invert(page.toView)).map(rounded) : [0, 0, 0, 0],
-      AP,
     }),
   );
   revision.append(form, 'Fields', [field]);

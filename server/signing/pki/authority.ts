@@ -4,9 +4,10 @@ import { oid, sequence } from './der';
 import { extension, issueIdentity } from './issue';
 import { privateKeyPem, type CertificateFields, type Identity } from './keys';
 import { OID } from './oids';
+import { remembered } from './remembered';
 import type { Authority } from './types';
 
-export interface OpenAuthority {
+interface OpenAuthority {
   issuer: Identity;
   timestamping: Identity;
   chain: Buffer[];
@@ -41,25 +42,18 @@ export function assembleAuthority(
   };
 }
 
-const KEPT_OPEN = 64;
-const opened = new Map<string, OpenAuthority>();
-
 const identity = (privateKey: string, certificate = ''): Identity => ({
   key: createPrivateKey(privateKey),
-  certificate: readCertificate(certificate),
+  certificate: readCertificate(pemToDer(certificate)),
 });
 
 /** Remembered, since reading the keys takes longer than signing with them. */
-export function openAuthority(authority: Authority): OpenAuthority {
-  const { privateKey, chain, revocationLists, timestamping } = authority;
-  const cacheKey = JSON.stringify(authority);
-  const open = opened.get(cacheKey) ?? {
+export const openAuthority = remembered(
+  64,
+  ({ privateKey, chain, revocationLists, timestamping }: Authority): OpenAuthority => ({
     issuer: identity(privateKey, chain[0]),
     timestamping: identity(timestamping.privateKey, timestamping.certificate),
     chain: chain.map(pemToDer),
     revocationLists: revocationLists.map(pemToDer),
-  };
-  if (opened.size >= KEPT_OPEN) opened.clear();
-  opened.set(cacheKey, open);
-  return open;
-}
+  }),
+);

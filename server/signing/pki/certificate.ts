@@ -1,13 +1,15 @@
 import { X509Certificate } from 'node:crypto';
 import { BitString, OctetString } from 'asn1js';
 import * as pkijs from 'pkijs';
-import type { CertificateFields } from './keys';
+import { digest, type CertificateFields } from './keys';
 import { OID } from './oids';
+import { remembered } from './remembered';
 
 /** The bits of the key usage extension's first byte. */
 export const USAGE = { sign: 0x80, commit: 0x40, issue: 0x04, revoke: 0x02 } as const;
 const ANY_USAGE = 0xff;
 const MAX_CHAIN = 8;
+const MAX_BYTES = 32_768;
 
 export interface Certificate extends CertificateFields {
   x509: X509Certificate;
@@ -26,9 +28,9 @@ function displayName({ typesAndValues }: pkijs.RelativeDistinguishedNames): stri
   return entry?.value.valueBlock.value ?? '';
 }
 
-/** Reads one certificate from PEM or DER. */
-export function readCertificate(encoded: string | Uint8Array): Certificate {
-  const x509 = new X509Certificate(encoded);
+function parse(der: Buffer): Certificate {
+  if (der.length > MAX_BYTES) throw new RangeError('The certificate is too large.');
+  const x509 = new X509Certificate(der);
   const parsed = pkijs.Certificate.fromBER(new Uint8Array(x509.raw));
   const extension = (id: string): unknown =>
     parsed.extensions?.find(({ extnID }) => extnID === id)?.parsedValue;
@@ -56,13 +58,18 @@ export function readCertificate(encoded: string | Uint8Array): Certificate {
   };
 }
 
+export const readCertificate = remembered(1000, parse, (der) =>
+  digest('sha256', der).toString('hex'),
+);
+
 export const pemBlocks = (text: string, label: string): string[] =>
   text.match(new RegExp(`-----BEGIN ${label}-----[^-]+-----END ${label}-----`, 'g')) ?? [];
 
 export const pemToDer = (block: string) =>
   Buffer.from(block.replace(/-----.+?-----/g, ''), 'base64');
 
-export const readCertificates = (pem: string) => pemBlocks(pem, 'CERTIFICATE').map(readCertificate);
+export const readCertificates = (pem: string) =>
+  pemBlocks(pem, 'CERTIFICATE').map(pemToDer).map(readCertificate);
 
 export const issuedBy = ({ x509 }: Certificate, issuer: Certificate) =>
   issuer.x509.ca && x509.checkIssued(issuer.x509) && x509.verify(issuer.x509.publicKey);

@@ -1,5 +1,5 @@
-import { constants, verify } from 'node:crypto';
-import { Constructed, fromBER, ObjectIdentifier, OctetString, Sequence } from 'asn1js';
+import { constants, verify, type VerifyKeyObjectInput } from 'node:crypto';
+import { Constructed, fromBER, ObjectIdentifier, OctetString } from 'asn1js';
 import type { AsnType } from 'asn1js';
 import * as pkijs from 'pkijs';
 import { readCertificate, type Certificate } from './certificate';
@@ -21,6 +21,8 @@ export interface SignedMessage {
 }
 
 const MAX_CERTIFICATES = 30;
+/** Some signers embed a whole revocation list. */
+const MAX_NODES = 300_000;
 
 const childrenOf = (block: unknown): AsnType[] =>
   block instanceof Constructed ? block.valueBlock.value : [];
@@ -31,13 +33,11 @@ const asWritten = (block: AsnType) => Buffer.from(block.valueBeforeDecodeView);
 const attribute = (all: pkijs.SignedAndUnsignedAttributes | undefined, id: string) =>
   all?.attributes.find(({ type }) => type === id)?.values[0] as AsnType | undefined;
 
-/** pkijs would encode them afresh, which alters one that was not strict DER. */
-function certificatesAsWritten(signedData: unknown): Certificate[] {
-  const bag = childrenOf(signedData).find(({ idBlock }) => idBlock.tagNumber === 0);
+function certificatesIn(signedData: AsnType[]): Certificate[] {
+  const bag = signedData.find(({ idBlock }) => idBlock.tagNumber === 0);
   return childrenOf(bag)
-    .filter((block) => block instanceof Sequence)
     .slice(0, MAX_CERTIFICATES)
-    .map((block) => readCertificate(asWritten(block)));
+    .flatMap((block) => unlessInvalid(() => readCertificate(asWritten(block))) ?? []);
 }
 
 function isNamedBy({ sid }: pkijs.SignerInfo, certificate: Certificate): boolean {
@@ -63,13 +63,12 @@ function isPinnedBy({ signedAttrs }: pkijs.SignerInfo, { der }: Certificate): bo
 }
 
 function parse(encoded: Uint8Array): SignedMessage | undefined {
-  const { content: body } = new pkijs.ContentInfo({
-    schema: fromBER(new Uint8Array(encoded)).result,
-  });
-  const { signerInfos, encapContentInfo } = new pkijs.SignedData({ schema: body });
-  const [info] = signerInfos;
-  if (!info) return undefined;
-  const certificates = certificatesAsWritten(body);
+  const { result } = fromBER(new Uint8Array(encoded), { maxNodes: MAX_NODES });
+  const signedData = childrenOf(new pkijs.ContentInfo({ schema: result }).content);
+  // Read part by part, as pkijs's SignedData would parse every certificate a second time.
+  const encapContentInfo = new pkijs.EncapsulatedContentInfo({ schema: signedData[2] });
+  const info = new pkijs.SignerInfo({ schema: childrenOf(signedData.at(-1))[0] });
+  const certificates = certificatesIn(signedData);
   const signer = certificates.find((other) => isNamedBy(info, other) && isPinnedBy(info, other));
   const algorithm = DIGESTS[info.digestAlgorithm.algorithmId];
   if (!signer || !algorithm) return undefined;
@@ -77,8 +76,12 @@ function parse(encoded: Uint8Array): SignedMessage | undefined {
   const { publicKey } = signer.x509;
   const signedAttributes = Buffer.from(info.signedAttrs?.encodedValue ?? new ArrayBuffer(0));
   const signature = Buffer.from(info.signature.getValue());
-  const isPss = info.signatureAlgorithm.algorithmId === OID.rsaPss;
-  const key = { key: publicKey, padding: isPss ? constants.RSA_PKCS1_PSS_PADDING : undefined };
+  const scheme = info.signatureAlgorithm.algorithmId;
+  const key: VerifyKeyObjectInput = {
+    key: publicKey,
+    padding: scheme === OID.rsaPss ? constants.RSA_PKCS1_PSS_PADDING : undefined,
+    dsaEncoding: scheme.startsWith(OID.plainEcdsa) ? 'ieee-p1363' : 'der',
+  };
   const isSigned = (data: Buffer) => {
     const hashesItself = publicKey.asymmetricKeyType?.startsWith('ed');
     return unlessInvalid(() => verify(hashesItself ? null : algorithm, data, key, signature));

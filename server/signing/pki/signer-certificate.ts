@@ -20,7 +20,7 @@ const CLAIMS_PREFIX = 'urn:govproc:signer:1:';
 /** Part of the common name, because that is all that most PDF readers show of a signer. */
 const ROLES: Record<Language, Record<Signer['kind'], string>> = {
   en: { citizen: 'self-declared name', agency: 'agency seal' },
-  es: { citizen: 'nombre declarado', agency: 'sello de la entidad' },
+  es: { citizen: 'nombre declarado', agency: 'sello del organismo' },
 };
 
 /** One line with nothing in it that could hide or reorder the words that follow it. */

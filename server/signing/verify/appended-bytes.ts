@@ -18,7 +18,7 @@ function readAppended(file: PdfFile, from: number): Map<number, Location> {
     } else {
       const { ref, value } = parser.object((length) => file.get(length));
       const type = value instanceof Stream ? file.get(value, 'Type') : null;
-      if (type === 'XRef' && !sections.has(offset)) parser.fail('An unlinked section');
+      if (type === 'XRef' && file.get(value, 'Root') !== file.catalog) parser.fail('Another root');
       definitions.set(ref.number, { offset, generation: ref.generation });
       if (type !== 'ObjStm') continue;
       if (!isAt(file, ref.number, { offset, generation: 0 })) parser.fail('An unlisted stream');
@@ -55,7 +55,10 @@ export function isCleanlyAppended(signed: PdfFile, final: PdfFile): boolean {
   const size = final.number(final.trailer, 'Size') ?? 0;
   const ending = final.bytes.toString('latin1', final.bytes.lastIndexOf('startxref'));
   const isInOrder = added.every(({ offset }, index) => offset > (added[index + 1]?.offset ?? 0));
-  if (final.repaired || added[0] !== final.sections[0] || !isInOrder) return false;
+  const isHybrid = added.some(
+    ({ trailer }) => final.base + (final.number(trailer, 'XRefStm') ?? 0) >= from,
+  );
+  if (final.repaired || isHybrid || added[0] !== final.sections[0] || !isInOrder) return false;
   if (!/^startxref\s+\d+\s+%%EOF[\s\0]*$/.test(ending)) return false;
 
   // Some readers ignore the objects whose number is not below the trailer's size.

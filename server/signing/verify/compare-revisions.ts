@@ -1,14 +1,14 @@
 import { readFields, type Field } from '../pdf/fields';
-import { readPages } from '../pdf/pages';
+import { isHidden, readPages } from '../pdf/pages';
 import type { PdfFile } from '../pdf/syntax/pdf-file';
-import { dict, Ref, Stream, type Dict, type Value } from '../pdf/syntax/values';
+import { dict, Ref, type Dict, type Value } from '../pdf/syntax/values';
 import type { CheckedSignature } from './check-signature';
 import { signatureId } from './find-signatures';
 import type { LaterMark } from './later-marks';
 import { sameObjects, type Allowances } from './same-objects';
 
 /** What signing programs update along the way. None of it is drawn on a page. */
-const BOOKKEEPING = ['DSS', 'Extensions', 'Version', 'Metadata'];
+const BOOKKEEPING = ['DSS', 'Extensions', 'Version', 'Metadata', 'ITXT'];
 const TAGGING = ['StructTreeRoot', 'MarkInfo'];
 const SET_BY_SIGNING = ['V', 'AP', 'AS', 'F', 'Ff', 'MK', 'DA', 'DR', 'Lock', 'P', 'Type', 'M'];
 const DESCRIPTIVE = ['Title', 'Author', 'Subject', 'Keywords'];
@@ -17,12 +17,12 @@ const numberOf = (entry: Value | undefined) => (entry instanceof Ref ? entry.num
 
 /** Sets the revision that a signature covers beside the file as it is now. */
 export class RevisionComparison {
-  /** The widgets that were added, still to be judged by what they cover. */
+  /** The widgets that were added or signed, still to be judged by what they cover. */
   readonly marks: LaterMark[] = [];
   private readonly allowances: Allowances = new Map();
   private readonly before: Value[] = [];
   private readonly after: Value[] = [];
-  private readonly newWidgets = new Map<Dict, CheckedSignature | undefined>();
+  private readonly widgets = new Map<Dict, Omit<LaterMark, 'page' | 'widget'>>();
   private readonly unclaimed: Map<string, CheckedSignature>;
 
   constructor(
@@ -103,6 +103,20 @@ export class RevisionComparison {
     return claimed;
   }
 
+  private noteWidgets(
+    field: Field,
+    signature: LaterMark['signature'],
+    origin: LaterMark['origin'],
+  ) {
+    for (const { dict: widget } of field.widgets) {
+      // Readers go by what the widget says it is, not by where the form lists it.
+      const type = this.final.get(widget, 'FT') ?? this.final.get(widget, 'Parent', 'FT') ?? 'Sig';
+      if (type === 'Sig' && this.final.get(widget, 'Subtype') === 'Widget') {
+        this.widgets.set(widget, { signature, origin });
+      }
+    }
+  }
+
   private matchFields(): boolean {
     const keyOf = ({ entry, name }: Field) => numberOf(entry) ?? name;
     const earlier = readFields(this.signed);
@@ -115,8 +129,11 @@ export class RevisionComparison {
       const signature = before?.signature ? undefined : this.claim(field);
       if (!before) {
         if (!field.isSignature || (field.dict.has('V') && !signature)) return false;
-        for (const widget of field.widgets) this.newWidgets.set(widget.dict, signature);
+        // Objects are numbered in the order in which they are added.
+        const isNewer = (numberOf(field.entry) ?? 0) > (numberOf(field.dict.get('V')) ?? Infinity);
+        this.noteWidgets(field, signature, isNewer ? 'own' : 'added');
       } else if (signature) {
+        this.noteWidgets(field, signature, 'prepared');
         const parts = [field, ...field.widgets];
         [before, ...before.widgets].forEach((part, index) => {
           this.allow(part.dict, parts[index]?.dict ?? dict(), SET_BY_SIGNING);
@@ -134,22 +151,21 @@ export class RevisionComparison {
     const finalPages = readPages(final);
     for (const page of pages) {
       const now = finalPages[page.index]?.dict ?? dict();
-      this.allow(page.dict, now, ['Annots']);
+      this.allow(page.dict, now, ['Annots', 'Tabs']);
+      const earlier = signed.array(page.dict, 'Annots');
+      const shown = new Set(earlier.filter((entry) => !isHidden(signed, entry)).map(numberOf));
+      const listed = new Set(earlier.map(numberOf));
       const kept = final.array(now, 'Annots').filter((entry) => {
         const widget = final.dict(entry);
-        const isMark = widget && this.newWidgets.has(widget) && this.isSignatureWidget(widget);
-        if (isMark) this.marks.push({ page, widget, signature: this.newWidgets.get(widget) });
-        return !isMark;
+        const noted = widget && this.widgets.get(widget);
+        if (!noted) return true;
+        const isInPlace =
+          noted.origin === 'own' ? final.get(widget, 'P') === now : shown.has(numberOf(entry));
+        this.marks.push({ ...noted, page, widget, origin: isInPlace ? noted.origin : 'added' });
+        return listed.has(numberOf(entry));
       });
-      this.expectSame(signed.array(page.dict, 'Annots'), kept);
+      this.expectSame(earlier, kept);
     }
     return pages.length === finalPages.length;
-  }
-
-  /** Readers go by what the widget says it is, not by where the form lists it. */
-  private isSignatureWidget(widget: Dict): boolean {
-    const { final } = this;
-    const type = final.get(widget, 'FT') ?? final.get(widget, 'Parent', 'FT');
-    return type === 'Sig' && final.get(widget, 'Subtype') === 'Widget';
   }
 }

@@ -7,6 +7,8 @@ import { readDate, unlessMalformed, type Dict, type Value } from '../pdf/syntax/
 export interface FoundSignature {
   /** Its byte range, which tells it from the others in any revision of the file. */
   id: string;
+  /** Where in the file it says that it is. */
+  offset: number;
   /** Where the revision that it signed ends. */
   end: number;
   contents: Buffer;
@@ -37,6 +39,7 @@ function describe(file: PdfFile, signature: Dict): FoundSignature {
   const parts: [Buffer, Buffer] = [bytes.subarray(0, gapStart), bytes.subarray(gapEnd, end)];
   return {
     id: signatureId(file, signature),
+    offset: gapStart,
     end,
     contents,
     format: file.get(signature, 'SubFilter'),
@@ -70,5 +73,5 @@ export function findSignatures(file: PdfFile): FoundSignature[] {
   // One that covers nothing and that no field lists belongs to an attached or merged file.
   const all = [...loose.filter(({ covered }) => covered), ...listed];
   const distinct = new Map(all.map((one) => [one.id + one.contents.toString('hex'), one]));
-  return [...distinct.values()].sort((a, b) => a.end - b.end);
+  return [...distinct.values()].sort((a, b) => a.offset - b.offset);
 }

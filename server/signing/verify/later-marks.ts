@@ -5,19 +5,22 @@ import type { PdfFile } from '../pdf/syntax/pdf-file';
 import { Stream, type Dict } from '../pdf/syntax/values';
 import type { CheckedSignature } from './check-signature';
 
-/** A signature field's widget that was not on the page when it was signed. */
+/** A signature field's widget that was added or signed after the signature being checked. */
 export interface LaterMark {
   /** The page in the signed revision. */
   page: Page;
   widget: Dict;
   /** Absent while the field is empty. */
   signature?: CheckedSignature;
+  /** Its field waited on the signed page, came with its own signature, or came some other way. */
+  origin: 'prepared' | 'own' | 'added';
 }
 
 /** In square points of a mark: about an eighth of a letter page. */
 const LARGEST_MARK = 60_000;
 const SHORTEST_RULE = 48;
 const MAX_RULE_ROWS = 8;
+const MAX_CAPTION_SHARE = 0.05;
 const NO_ZOOM_OR_ROTATE = 8 | 16;
 
 function drawsNothing(file: PdfFile, widget: Dict): boolean {
@@ -31,13 +34,16 @@ function drawsNothing(file: PdfFile, widget: Dict): boolean {
   );
 }
 
-/** People sign on ruled lines, so a few long, thin ones do not count as content. */
-function coversContent(box: Box, ink: Box[], scale: number): boolean {
-  const inside = grow(box, -Math.min(scale, widthOf(box) / 4, heightOf(box) / 4));
+const areaOf = (box: Box) => widthOf(box) * heightOf(box);
+
+/** People sign on ruled lines, and a form may print a caption inside its own signature field. */
+function coversContent({ origin }: LaterMark, box: Box, ink: Box[], scale: number): boolean {
+  const border = (origin === 'prepared' ? 4 : 1) * scale;
+  const inside = grow(box, -Math.min(border, widthOf(box) / 4, heightOf(box) / 4));
   const covered = ink.filter((run) => !isEmpty(intersect(run, inside)));
-  return (
-    covered.length > MAX_RULE_ROWS || covered.some((run) => widthOf(run) < SHORTEST_RULE * scale)
-  );
+  const lettering = covered.filter((run) => widthOf(run) < SHORTEST_RULE * scale);
+  if (origin !== 'prepared') return lettering.length > 0 || covered.length > MAX_RULE_ROWS;
+  return lettering.reduce((sum, run) => sum + areaOf(run), 0) > areaOf(box) * MAX_CAPTION_SHARE;
 }
 
 /**
@@ -47,7 +53,10 @@ function coversContent(box: Box, ink: Box[], scale: number): boolean {
 export async function areOnlyMarks(signed: PdfFile, final: PdfFile, marks: LaterMark[]) {
   const inks = new Map<Page, Box[]>();
   const areas = new Map<Page, Map<CheckedSignature, number>>();
-  for (const { page, widget, signature } of marks) {
+  for (const mark of marks) {
+    const { page, widget, signature, origin } = mark;
+    // This service drew that mark, where the form asked for it or where it found the page blank.
+    if (signature?.claims && origin !== 'added') continue;
     const declared = annotationBox(final, page, widget);
     if (isEmpty(declared) || drawsNothing(final, widget)) continue;
     // These flags make a reader draw the mark somewhere other than in its rectangle.
@@ -57,13 +66,13 @@ export async function areOnlyMarks(signed: PdfFile, final: PdfFile, marks: Later
 
     const scale = markScale(signed, page);
     const used = areas.get(page) ?? new Map<CheckedSignature, number>();
-    const area = (used.get(signature) ?? 0) + (widthOf(box) * heightOf(box)) / scale ** 2;
+    const area = (used.get(signature) ?? 0) + areaOf(box) / scale ** 2;
     areas.set(page, used.set(signature, area));
     if (area > LARGEST_MARK) return false;
 
     const ink = inks.get(page) ?? (await pageInk(signed, page));
     inks.set(page, ink);
-    if (coversContent(box, ink, scale)) return false;
+    if (coversContent(mark, box, ink, scale)) return false;
   }
   return true;
 }

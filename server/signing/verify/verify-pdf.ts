@@ -15,6 +15,7 @@ import type { Verification, VerifiedSignature, VerifyRequest } from './types';
 
 const PROBLEMS = {
   altered: 'The signature does not match the contents of the file.',
+  unreadable: 'The signature is damaged, or of a kind that cannot be checked here.',
   malformed: 'Data that is not a well-formed update was added after this signature.',
   edited: 'The document was changed after this signature.',
   covered: 'A mark added after this signature changes what a page shows.',
@@ -36,7 +37,7 @@ async function laterChange(bytes: Buffer, end: number, later: CheckedSignature[]
 }
 
 async function changeSince(bytes: Buffer, signature: CheckedSignature, all: CheckedSignature[]) {
-  if (!signature.isUnaltered) return PROBLEMS.altered;
+  if (!signature.isUnaltered) return signature.signer ? PROBLEMS.altered : PROBLEMS.unreadable;
   const later = all.filter(({ end, isUnaltered }) => isUnaltered && end > signature.end);
   const change = await laterChange(bytes, signature.end, later).catch(ignoreUnreadable);
   return change === undefined ? PROBLEMS.malformed : change;

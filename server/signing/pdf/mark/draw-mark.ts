@@ -1,51 +1,66 @@
-import type { Font } from 'fontkit';
+import type { Font, Glyph } from 'fontkit';
 import { encode } from 'uqr';
 import { heightOf, invert, rounded, widthOf, type Box } from '../geometry';
 import { markScale } from '../pages';
 import { compressed } from '../syntax/filters';
 import type { Revision } from '../syntax/revision';
-import { dict, type Ref } from '../syntax/values';
-import { FontSubset } from './embed-font';
+import { serialize } from '../syntax/serialize';
+import { dict, textString, type Ref } from '../syntax/values';
+import { subsetWith, type FontSubset } from './embed-font';
 import { layoutMark, type MarkLayout } from './layout-mark';
 import type { MarkText } from './mark-text';
 import type { Placement } from './place-mark';
 
 /** Calibrated, because PDF/A allows device colours only when they match the file's profile. */
-const GREY = ['CalGray', dict({ WhitePoint: [0.9505, 1, 1.089], Gamma: 2.2 })];
+const GREY = ['CalGray', dict({ WhitePoint: [0.9642, 1, 0.8249], Gamma: 2.2 })];
 const QUIET_ZONE = 4;
 
 const operation = (operator: string, ...operands: number[]) =>
   `${operands.map(rounded).join(' ')} ${operator}`;
 
 function drawQr(url: string, box: Box): string {
-  const { data, size } = encode(url, { ecc: 'L', boostEcc: true, border: QUIET_ZONE });
-  const bars = data.flatMap((modules, row) =>
-    Array.from(modules.map(Number).join('').matchAll(/1+/g), (bar) =>
-      operation('re', bar.index, row, bar[0].length, 1),
-    ),
-  );
+  // Any mask is valid, and trying all eight for the best takes longer than the rest of the mark.
+  const { data, size } = encode(url, { boostEcc: true, maskPattern: 2, border: QUIET_ZONE });
+  const bars: string[] = [];
+  data.forEach((modules, row) => {
+    for (let start = modules.indexOf(true); start >= 0;) {
+      const end = modules.indexOf(false, start);
+      bars.push(`${start} ${row} ${end - start} 1 re`);
+      start = modules.indexOf(true, end);
+    }
+  });
   const step = widthOf(box) / size;
   return `q ${operation('cm', step, 0, 0, -step, box[0], box[3])}\n${bars.join('\n')} f Q`;
+}
+
+function subsetsFor(lines: MarkLayout['lines']): Map<Font, FontSubset> {
+  const used = new Map<Font, Glyph[]>();
+  for (const { font, glyphs } of lines.flatMap(({ runs }) => runs)) {
+    used.set(font, [...(used.get(font) ?? []), ...glyphs]);
+  }
+  return new Map(Array.from(used, ([font, glyphs]) => [font, subsetWith(font, glyphs)]));
 }
 
 function drawLines(lines: MarkLayout['lines'], fonts: Map<Font, FontSubset>): string {
   const operations = ['BT'];
   for (const { runs, size, x, baseline } of lines) {
     operations.push(operation('Tm', size, 0, 0, size, x, baseline));
-    for (const { font, shaped } of runs) {
-      const subset = fonts.get(font) ?? new FontSubset(font);
-      fonts.set(font, subset);
+    for (const { font, glyphs, positions, text } of runs) {
+      const codes = fonts.get(font)?.codes;
       const back = (units: number) =>
         units ? ` ${rounded((units * 1000) / font.unitsPerEm)} ` : '';
       let shown = `/F${[...fonts.keys()].indexOf(font)} 1 Tf 0 Ts [`;
       let rise = 0;
-      shaped.glyphs.forEach((glyph, index) => {
-        const { xAdvance = 0, xOffset = 0, yOffset = 0 } = shaped.positions[index] ?? {};
+      glyphs.forEach((glyph, index) => {
+        const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {};
         if (yOffset !== rise) shown += `] TJ ${operation('Ts', yOffset / font.unitsPerEm)} [`;
         rise = yOffset;
-        shown += back(-xOffset) + subset.use(glyph) + back(glyph.advanceWidth + xOffset - xAdvance);
+        shown +=
+          back(-xOffset) + codes?.get(glyph.id) + back(glyph.advanceWidth + xOffset - xAdvance);
       });
-      operations.push(`${shown}] TJ`);
+      shown += '] TJ';
+      const meaning = text && serialize(dict({ ActualText: textString(text) }));
+      operations.push(meaning ? `/Span ${meaning} BDC ${shown} EMC` : shown);
     }
   }
   return [...operations, 'ET'].join('\n');
@@ -62,7 +77,7 @@ export function drawMark(
   const [width, height] = [widthOf(box), heightOf(box)];
   const scale = markScale(revision.file, page);
   const { qr, lines } = layoutMark(width, height, scale, text);
-  const fonts = new Map<Font, FontSubset>();
+  const fonts = subsetsFor(lines);
   // A form may print a line or a caption inside its own field, and that has to stay visible.
   const ground = existing
     ? `${operation('re', qr[0], qr[1], widthOf(qr), heightOf(qr))} f`

@@ -1,7 +1,8 @@
-import type { Font, GlyphRun } from 'fontkit';
+import type { Font, Glyph } from 'fontkit';
 import type { Weight } from '../../../platform/pdf/fonts';
-import { directionOf, splitIntoRuns, wrap } from '../../../platform/pdf/runs';
+import { directionOf, splitIntoRuns, wrap, type TextRun } from '../../../platform/pdf/runs';
 import { heightOf, widthOf, type Box } from '../geometry';
+import { USUAL_CHARACTERS } from './embed-font';
 import type { MarkText } from './mark-text';
 
 interface Paragraph {
@@ -9,8 +10,16 @@ interface Paragraph {
   weight: Weight;
 }
 
+interface ShapedRun {
+  font: Font;
+  glyphs: Glyph[];
+  /** Given when shaping may have split, joined or reordered its characters. */
+  text?: string;
+  positions: { xAdvance: number; xOffset?: number; yOffset?: number }[];
+}
+
 interface ShapedLine {
-  runs: { font: Font; shaped: GlyphRun }[];
+  runs: ShapedRun[];
   /** Both relative to the size of the small text. */
   size: number;
   width: number;
@@ -28,12 +37,22 @@ const LARGEST_QR = 96;
 /** Text shrinks this far before it wraps. */
 const SHRINK_BEFORE_WRAPPING = 0.72;
 
+function shapeRun({ font, text }: TextRun): ShapedRun {
+  // Shaping is slow, and all that it would do for the usual characters is kern them.
+  if (![...text].every((character) => USUAL_CHARACTERS.includes(character))) {
+    const { glyphs, positions } = font.layout(text);
+    return { font, glyphs, positions, text };
+  }
+  const glyphs = font.glyphsForString(text);
+  return { font, glyphs, positions: glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth })) };
+}
+
 function shape({ text, weight }: Paragraph, line = text): ShapedLine {
-  const runs = splitIntoRuns(line, weight, directionOf(text)).map((run) => ({
-    font: run.font,
-    shaped: run.font.layout(run.text),
-  }));
-  const ems = runs.reduce((sum, run) => sum + run.shaped.advanceWidth / run.font.unitsPerEm, 0);
+  const runs = splitIntoRuns(line, weight, directionOf(text)).map(shapeRun);
+  let ems = 0;
+  for (const { font, positions } of runs) {
+    for (const { xAdvance } of positions) ems += xAdvance / font.unitsPerEm;
+  }
   return { runs, size: SIZES[weight], width: ems * SIZES[weight] };
 }
 

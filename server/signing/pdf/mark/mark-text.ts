@@ -1,4 +1,5 @@
 import type { Language } from '@govproc/core/language';
+import { remembered } from '../../pki/remembered';
 import type { SignerClaims } from '../../pki/signer-certificate';
 import type { SignRequest } from '../types';
 
@@ -12,19 +13,16 @@ const WORDS: Record<Language, typeof en> = {
   en,
   es: {
     citizen: 'Firmado digitalmente por (nombre declarado)',
-    agency: 'Sello electrónico de la entidad',
+    agency: 'Sello electrónico del organismo',
     code: 'Código de verificación',
   },
 };
 
 export type MarkText = [role: string, name: string, time: string, code: string];
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
-
-/** Year first and with its offset, so that it reads the same in any country. */
-function localTime(time: Date, timeZone: string): string {
-  const clock =
-    clocks.get(timeZone) ??
+const clockOf = remembered(
+  100,
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en', {
       timeZone,
       year: 'numeric',
@@ -35,10 +33,15 @@ function localTime(time: Date, timeZone: string): string {
       second: '2-digit',
       hourCycle: 'h23',
       timeZoneName: 'longOffset',
-    });
-  clocks.set(timeZone, clock);
+    }),
+);
+
+/** Year first and with its offset, so that it reads the same in any country. */
+function localTime(time: Date, timeZone: string): string {
   const { year, month, day, hour, minute, second, timeZoneName } = Object.fromEntries(
-    clock.formatToParts(time).map(({ type, value }) => [type, value]),
+    clockOf(timeZone)
+      .formatToParts(time)
+      .map(({ type, value }) => [type, value]),
   );
   return `${year}-${month}-${day} ${hour}:${minute}:${second} ${timeZoneName?.replace('GMT', 'UTC')}`;
 }

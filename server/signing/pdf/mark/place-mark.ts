@@ -1,6 +1,6 @@
 import { heightOf, intersect, isEmpty, widthOf, type Box } from '../geometry';
 import type { SignableDocument } from '../open-signable';
-import { annotationBox, markScale, viewBox, type Page } from '../pages';
+import { annotationBox, isHidden, markScale, viewBox, type Page } from '../pages';
 import { appendPage, unusedFieldName } from '../signature-field';
 import type { PdfFile } from '../syntax/pdf-file';
 import type { Revision } from '../syntax/revision';
@@ -25,11 +25,11 @@ const USUAL_SHAPES: Shape[] = [
 const TIGHT_SHAPES: Shape[] = [
   { width: 156, height: 42, margin: 9 },
   { width: 60, height: 132, margin: 6 },
-  { width: 270, height: 30, margin: 3 },
+  { width: 132, height: 33, margin: 3 },
+  { width: 228, height: 24, margin: 0 },
 ];
 const SMALLEST_FIELD = { width: 24, height: 8 };
 const PAGES_TRIED = 4;
-const HIDDEN = 2 | 32;
 
 function inEmptyField({ file, pages, fields, restrictions }: SignableDocument) {
   const empty = fields.filter(
@@ -48,7 +48,7 @@ function inEmptyField({ file, pages, fields, restrictions }: SignableDocument) {
       const box = annotationBox(file, page, dict);
       const shown = intersect(box, viewBox(page));
       const isUsable =
-        !((file.number(dict, 'F') ?? 0) & HIDDEN) &&
+        !isHidden(file, dict) &&
         widthOf(shown) >= SMALLEST_FIELD.width &&
         heightOf(shown) >= SMALLEST_FIELD.height;
       if (isUsable) return { page, box, existing: { field, widget } };

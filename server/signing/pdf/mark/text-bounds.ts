@@ -38,7 +38,7 @@ export class TextBounds {
     switch (operator) {
       case 'Tj':
       case 'TJ':
-        return this.show(operands.flat(), style);
+        return this.show(Array.isArray(operands[0]) ? operands[0] : operands, style);
       case '"':
       case "'":
         if (operator === '"') Object.assign(style, { wordSpacing: first, charSpacing: second });

@@ -9,6 +9,8 @@ for (const byte of Buffer.from('()<>[]{}/%')) KINDS[byte] = DELIMITER;
 
 const ESCAPES: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
 const EXACT_DIGITS = 15;
+/** Up to this length, joining characters is quicker than a call into Node's decoder. */
+const SHORT_WORD = 10;
 
 export const isSpace = (byte: number | undefined) => byte !== undefined && KINDS[byte] === SPACE;
 
@@ -45,9 +47,12 @@ export class Lexer {
 
   /** The characters up to the next space or delimiter. */
   word(): string {
-    const start = this.position;
-    while (KINDS[this.bytes[this.position] ?? 0] === REGULAR) this.position++;
-    return this.bytes.toString('latin1', start, this.position);
+    const { bytes, position: start } = this;
+    while (KINDS[bytes[this.position] ?? 0] === REGULAR) this.position++;
+    if (this.position - start > SHORT_WORD) return bytes.toString('latin1', start, this.position);
+    let word = '';
+    for (let at = start; at < this.position; at++) word += String.fromCharCode(bytes[at] ?? 0);
+    return word;
   }
 
   /** An unsigned whole number, if one comes next. */

@@ -14,11 +14,21 @@ export class Revision {
   private readonly objects = new Map<number, { ref: Ref; value: Value }>();
   private size = 1;
 
-  constructor(readonly file: PdfFile) {
+  /** Whether it lists every object itself, so that no reader consults the older sections. */
+  private readonly standsAlone: boolean;
+
+  constructor(
+    readonly file: PdfFile,
+    { isFirstSignature = false } = {},
+  ) {
     const declared = file.number(file.trailer, 'Size') ?? 1;
     if (Number.isInteger(declared) && declared < MAX_OBJECT_NUMBER) this.size = declared;
     for (const number of file.locations.keys()) this.size = Math.max(this.size, number + 1);
     if (this.size > MAX_OBJECT_NUMBER) throw new MalformedPdf('An object number is too high');
+    const isIrregular =
+      declared !== this.size || file.sections.some((section) => section.isIrregular);
+    // Validators reach earlier signatures through the older sections, so those then stay linked.
+    this.standsAlone = file.repaired || (isIrregular && isFirstSignature);
   }
 
   add(value: Value): Ref {
@@ -64,7 +74,7 @@ export class Revision {
   write(): { bytes: Buffer; starts: Map<number, number> } {
     const { file } = this;
     const origin = file.bytes.length - file.base;
-    const locations = file.repaired ? this.repairedLocations() : (new Map() as Locations);
+    const locations: Locations = this.standsAlone ? this.earlierLocations() : new Map();
     const starts = new Map<number, number>();
     const chunks: Buffer[] = [];
     let length = 0;
@@ -105,8 +115,7 @@ export class Revision {
     return edited ? edited.value : this.file.get(value);
   }
 
-  /** A repaired file gets complete cross-references, so that no reader consults the broken ones. */
-  private repairedLocations(): Locations {
+  private earlierLocations(): Locations {
     const { locations, base } = this.file;
     const all: Locations = new Map([[0, null]]);
     for (let number = 1; number < this.size; number++) {
@@ -126,7 +135,7 @@ export class Revision {
 
   private trailer(size: number): Dict {
     const { file } = this;
-    const [previous] = file.repaired ? [] : file.sections;
+    const [previous] = this.standsAlone ? [] : file.sections;
     const version = randomBytes(16);
     // The encryption key depends on the first identifier, even on its absence.
     const identity =

@@ -12,21 +12,26 @@ export interface Section {
   form: 'table' | 'stream';
   locations: Locations;
   trailer: Dict;
+  /** Readable, but of a kind that strict validators refuse. */
+  isIrregular: boolean;
 }
 
 const MAX_OBJECTS = 2_000_000;
 const LAST_GENERATION = 65535;
+const ENTRY_BYTES = 20;
 
 const integers = (value: Value | undefined) =>
   Array.isArray(value) ? value.filter((item) => typeof item === 'number') : undefined;
 
 type Add = (number: number, location: Location | null) => void;
 
-function readTable(parser: Parser, base: number, add: Add): Dict {
+function readTable(parser: Parser, base: number, add: Add) {
+  let isIrregular = false;
   while (!parser.take('trailer')) {
     let first = parser.integer() ?? parser.fail('A broken cross-reference table');
     const count = parser.integer() ?? 0;
     for (let index = 0; index < count; index++) {
+      const previousEnd = parser.position;
       const offset = parser.integer() ?? parser.fail('A short cross-reference table');
       const generation = parser.integer() ?? 0;
       const used = parser.take('n');
@@ -36,12 +41,16 @@ function readTable(parser: Parser, base: number, add: Add): Dict {
       if (first === 1 && opensList && count > 1) {
         parser.forgive('A misnumbered cross-reference table');
         first = 0;
+        isIrregular = true;
       }
+      isIrregular ||=
+        generation > LAST_GENERATION ||
+        (index > 0 && parser.position - previousEnd !== ENTRY_BYTES);
       add(first + index, used && offset > 0 ? { offset: base + offset, generation } : null);
     }
   }
   const trailer = parser.value();
-  return isDict(trailer) ? trailer : parser.fail('No trailer');
+  return isDict(trailer) ? { trailer, isIrregular } : parser.fail('No trailer');
 }
 
 function readRows(entries: Dict, rows: Buffer, base: number, add: Add) {
@@ -88,14 +97,14 @@ export function readSections(bytes: Buffer, { base, strictFrom, decode }: ChainO
     parser.peek();
     const start = parser.position;
     if (parser.take('xref')) {
-      return { offset: start, form: 'table', locations, trailer: readTable(parser, base, add) };
+      return { offset: start, form: 'table', locations, ...readTable(parser, base, add) };
     }
     const { value } = parser.object();
     if (!(value instanceof Stream) || value.dict.get('Type') !== 'XRef') {
       return parser.fail('No cross-reference section');
     }
     readRows(value.dict, decode(value), base, add);
-    return { offset: start, form: 'stream', locations, trailer: value.dict };
+    return { offset: start, form: 'stream', locations, trailer: value.dict, isIrregular: false };
   };
 
   const pointer = bytes.lastIndexOf('startxref');
@@ -109,8 +118,11 @@ export function readSections(bytes: Buffer, { base, strictFrom, decode }: ChainO
     const section = readSection(base + next);
     const hybrid = section.trailer.get('XRefStm');
     if (typeof hybrid === 'number') {
+      section.isIrregular = true;
       for (const [number, location] of readSection(base + hybrid).locations) {
-        if (!section.locations.get(number)) section.locations.set(number, location);
+        // Readers disagree on whether a table that lists an object as deleted has the last word.
+        const isSettled = section.offset >= strictFrom && section.locations.has(number);
+        if (!isSettled && !section.locations.get(number)) section.locations.set(number, location);
       }
     }
     sections.push(section);
