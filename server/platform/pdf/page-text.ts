@@ -1,37 +1,13 @@
 import type { PDFiumDocument } from '@hyzyla/pdfium';
-
-/** The parts of PDFium's C interface that its wrapper builds but does not offer. */
-type Native = Record<
-  | '_FPDF_ClosePage'
-  | '_FORM_OnAfterLoadPage'
-  | '_FORM_OnBeforeClosePage'
-  | '_FPDFPage_Flatten'
-  | '_FPDFPage_GetAnnotCount'
-  | '_FPDFPage_GetAnnot'
-  | '_FPDFPage_CloseAnnot'
-  | '_FPDFPage_RemoveAnnot'
-  | '_FPDFAnnot_GetFlags'
-  | '_FPDFAnnot_IsChecked'
-  | '_FPDFAnnot_GetFormFieldType'
-  | '_FPDFAnnot_GetFormFieldName'
-  | '_FPDFAnnot_GetFormFieldAlternateName'
-  | '_FPDFAnnot_GetFormFieldValue',
-  (...handles: number[]) => number
-> & {
-  HEAPU8: Uint8Array;
-  wasmExports: { malloc(bytes: number): number; free(pointer: number): void };
-};
+import { nativeOf, receive, type Native } from './native';
 
 const FIELD = { checkBox: 2, radioButton: 3, comboBox: 4, listBox: 5, text: 6 };
 const HIDDEN_FLAGS = 2 | 32;
 
 function readFieldString(native: Native, call: Native['_FPDF_ClosePage'], handles: number[]) {
-  const bytes = call(...handles, 0, 0);
-  const pointer = native.wasmExports.malloc(bytes);
-  call(...handles, pointer, bytes);
-  const text = Buffer.from(native.HEAPU8.subarray(pointer, pointer + bytes)).toString('utf16le');
-  native.wasmExports.free(pointer);
-  return text.replaceAll('\0', '').trim();
+  const size = call(...handles, 0, 0);
+  const text = receive(native, size, (pointer) => call(...handles, pointer, size));
+  return text.toString('utf16le').replaceAll('\0', '').trim();
 }
 
 function describeField(native: Native, form: number, annotation: number, type: number) {
@@ -51,7 +27,7 @@ function describeField(native: Native, form: number, annotation: number, type: n
  * notes, signature marks) into the page so that they count as its text.
  */
 function takeAnnotations(document: PDFiumDocument, index: number): string[] {
-  const native: Native = document['module'];
+  const native = nativeOf(document);
   const form = document.initializeFormFields();
   const page: number = document.getPage(index)['pageIdx'];
   const fields: string[] = [];
@@ -90,7 +66,7 @@ export function joinLines(text: string): string[] {
 /** A page's paragraphs, then its filled fields. It alters the open document: draw nothing after. */
 export function readPageText(document: PDFiumDocument, index: number): string[] {
   const fields = takeAnnotations(document, index);
-  const native: Native = document['module'];
+  const native = nativeOf(document);
   const page = document.getPage(index);
   try {
     return [...joinLines(page.getText()), ...fields];

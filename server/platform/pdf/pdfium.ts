@@ -1,4 +1,5 @@
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
+import { nativeOf, receive } from './native';
 
 export interface Bitmap {
   width: number;
@@ -45,5 +46,16 @@ export function drawPage(
     colorSpace: grey ? 'Gray' : 'BGRA',
     render: 'bitmap',
     renderFormFields: true,
+  });
+}
+
+/** In points, without reading what is on the pages. One that cannot be read has the size zero. */
+export function pageSizes(document: PDFiumDocument) {
+  const native = nativeOf(document);
+  return Array.from({ length: document.getPageCount() }, (_, index) => {
+    const size = receive(native, 8, (pointer) =>
+      native._FPDF_GetPageSizeByIndexF(document['documentIdx'], index, pointer),
+    );
+    return { width: size.readFloatLE(0), height: size.readFloatLE(4) };
   });
 }

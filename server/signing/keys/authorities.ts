@@ -1,0 +1,102 @@
+import { readFile } from 'node:fs/promises';
+import {
+  ApiError,
+  lock,
+  OperatorError,
+  perServer,
+  sha256,
+  timestamp,
+  type Context,
+} from '../../platform';
+import type { Authority, SigningAgency } from '../pki/types';
+import { settingsOf } from '../settings';
+import { signingWorkers } from '../workers';
+import { decrypt, encrypt } from './vault';
+
+const operators = perServer((): { authority?: Authority } => ({}));
+
+function rootRow(ctx: Context, { chain }: Authority) {
+  const rootPem = `${chain.at(-1)?.trim()}\n`;
+  return { fingerprint: sha256(rootPem), rootPem, createdAt: timestamp(ctx) };
+}
+
+/** Its root is kept for good, so that files still verify after the operator changes authority. */
+export async function adoptOperatorAuthority(ctx: Context): Promise<void> {
+  const { SIGNING_CERT_FILE, SIGNING_KEY_FILE, SIGNING_KEY_PASSPHRASE } = settingsOf(ctx);
+  if (!SIGNING_CERT_FILE || !SIGNING_KEY_FILE) return;
+  const { loadAuthority } = await import('../pki/load-authority');
+  const authority = await loadAuthority({
+    certificates: await readFile(SIGNING_CERT_FILE, 'utf8'),
+    privateKey: await readFile(SIGNING_KEY_FILE, 'utf8'),
+    passphrase: SIGNING_KEY_PASSPHRASE,
+  }).catch((error: Error) => {
+    throw new OperatorError(`SIGNING_CERT_FILE, SIGNING_KEY_FILE: ${error.message}`);
+  });
+  await ctx.db
+    .insertInto('signing_authorities')
+    .values(rootRow(ctx, authority))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  operators(ctx).authority = authority;
+}
+
+async function findAuthority(ctx: Context, agencyId: string) {
+  const row = await ctx.db
+    .selectFrom('signing_authorities')
+    .select('encryptedKeys')
+    .where('agencyId', '=', agencyId)
+    .where('encryptedKeys', 'is not', null)
+    .executeTakeFirst();
+  if (!row?.encryptedKeys) return undefined;
+  return JSON.parse(decrypt(ctx, row.encryptedKeys, agencyId)) as Authority;
+}
+
+async function makeAuthority(ctx: Context, { id, name }: SigningAgency, { replace = false } = {}) {
+  const authority = await signingWorkers.run('createAuthority', { id, name });
+  return ctx.transaction(async (tx) => {
+    await lock(tx, `signing authority ${id}`);
+    const madeMeanwhile = !replace && (await findAuthority(tx, id));
+    if (madeMeanwhile) return madeMeanwhile;
+    await tx.db
+      .updateTable('signing_authorities')
+      .set({ encryptedKeys: null })
+      .where('agencyId', '=', id)
+      .execute();
+    await tx.insert('signing_authorities', {
+      ...rootRow(tx, authority),
+      agencyId: id,
+      encryptedKeys: encrypt(tx, JSON.stringify(authority), id),
+    });
+    return authority;
+  });
+}
+
+/** The keys that an agency signs with now, made on first use. */
+export async function currentAuthority(ctx: Context, agency: SigningAgency): Promise<Authority> {
+  return (
+    operators(ctx).authority ?? (await findAuthority(ctx, agency.id)) ?? makeAuthority(ctx, agency)
+  );
+}
+
+/** Destroys an agency's keys and makes new ones. The old root stays trusted. */
+export async function rotateAuthority(ctx: Context, agency: SigningAgency) {
+  if (operators(ctx).authority) {
+    const message = 'This server signs with SIGNING_CERT_FILE. Replace that authority instead.';
+    throw new ApiError(409, 'operator_authority', message);
+  }
+  return rootRow(ctx, await makeAuthority(ctx, agency, { replace: true }));
+}
+
+/** Every root that this server has signed under, for one agency or for all. Newest first. */
+export async function listRoots(ctx: Context, agency?: SigningAgency): Promise<string[]> {
+  let query = ctx.db
+    .selectFrom('signing_authorities')
+    .select('rootPem')
+    .orderBy('createdAt', 'desc');
+  if (agency) {
+    // An agency may want to hand out its root before anyone has signed.
+    await currentAuthority(ctx, agency);
+    query = query.where((eb) => eb('agencyId', '=', agency.id).or('agencyId', 'is', null));
+  }
+  return (await query.execute()).map(({ rootPem }) => rootPem);
+}

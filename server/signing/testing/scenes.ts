@@ -1,0 +1,56 @@
+import { generateKeyPairSync, sign } from 'node:crypto';
+import { deviceStatement } from '@govproc/core/signing';
+import type { TestAgency, TestCitizen } from '../../testing';
+
+/** A procedure whose application must be signed. */
+export const LICENCE = {
+  id: 'licence',
+  name: 'Street vendor licence',
+  mode: 'online',
+  needsSignature: true,
+  fields: [
+    { key: 'trade', label: 'Trade name', type: 'text', required: true },
+    { key: 'area', label: 'Area in square metres', type: 'number' },
+    { key: 'opens', label: 'Opening day', type: 'date' },
+  ],
+  requiredDocs: [{ key: 'plan', label: 'Site plan', required: false }],
+};
+
+/** A submitted case in which the agency asks for a signature on `pdf`. */
+export async function requestSignature(agency: TestAgency, citizen: TestCitizen, pdf?: Uint8Array) {
+  const { id } = await citizen.fileCase();
+  const { fileKey } = await agency.upload(pdf, 'Agreement.pdf');
+  const { request } = await agency.move(id, 'action_required', { signFileKey: fileKey });
+  return { id, fileKey, requestId: request?.id };
+}
+
+export const offerOf = (citizen: TestCitizen, id: string) => citizen.post(`/cases/${id}/signing`);
+
+/** The body that signs what the case awaits, with the citizen's password. */
+export async function consentTo(citizen: TestCitizen, id: string) {
+  return { sha256: (await offerOf(citizen, id)).sha256, password: citizen.password };
+}
+
+export async function signCase(citizen: TestCitizen, id: string) {
+  return citizen.post(`/cases/${id}/sign`, await consentTo(citizen, id));
+}
+
+export function newDeviceKey() {
+  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const point = publicKey.export({ type: 'spki', format: 'der' }).subarray(-65);
+  return { privateKey, publicKey: point.toString('hex') };
+}
+
+/** Enrols a phone. `prove` makes the body with which it signs an offer. */
+export async function enrolPhone(citizen: TestCitizen, name = 'Pixel 8') {
+  const { privateKey, publicKey } = newDeviceKey();
+  const { keyId } = await citizen
+    .with({ 'x-device-id': name })
+    .post('/signing-devices', { password: citizen.password, name, publicKey });
+  function prove(caseId: string, { sha256, challenge }: { sha256: string; challenge: string }) {
+    const statement = Buffer.from(deviceStatement({ caseId, sha256, challenge }));
+    const signature = sign('sha256', statement, { key: privateKey, dsaEncoding: 'ieee-p1363' });
+    return { sha256, device: { keyId, challenge, signature: signature.toString('hex') } };
+  }
+  return { keyId, prove };
+}
