@@ -10,7 +10,7 @@ export interface ValueScale {
 const EXTREME = 5;
 /** The share of the plot's height that is kept for extreme results. */
 const EXTREME_ROOM = 0.2;
-const MARGIN = 0.06;
+const MARGIN = 0.03;
 
 const tidy = (value: number) => Number(value.toPrecision(12)) + 0;
 

@@ -86,6 +86,7 @@ export function Chart(props: Props) {
   const minHeight = plotHeight(useFontScale());
   return (
     <View
+      testID="chart"
       className="gap-2"
       style={{ minHeight }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -5,8 +5,8 @@ import { LineChart } from 'react-native-gifted-charts';
 import { useColors } from '@/theme';
 import { Marker } from './Marker';
 
-/** The room that gifted-charts keeps above its highest value, even with its axes hidden. */
-const HEADROOM = 9;
+/** gifted-charts lifts its plot by one pixel for the axis line, even when that is hidden. */
+const AXIS_LINE = 1;
 
 /**
  * The line and its points. gifted-charts is given positions, not results: its own axes and
@@ -20,7 +20,7 @@ export function Trace({ marks, frame: { width, height } }: { marks: Mark<Point>[
     customDataPoint: () => <Marker point={point} testID="chart-point" />,
   }));
   return (
-    <View className="pointer-events-none absolute left-0" style={{ top: -HEADROOM, width }}>
+    <View className="pointer-events-none absolute left-0" style={{ top: AXIS_LINE, width }}>
       <LineChart
         data={data}
         width={width}

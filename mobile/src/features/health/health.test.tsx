@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, press, server } from '@/testing';
+import { addStudy, glucose } from '../../../../server/health/testing/studies';
+
+test('the phone charts two units as one line, and steps through it without the picture', async () => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await addStudy(citizen, {
+    date: '2024-01-15',
+    values: [{ name: 'Glucemia', value: 5, unit: 'mmol/L' }],
+  });
+  await addStudy(citizen, { date: '2025-01-15', values: [glucose(104)] });
+  await openApp({ agency, citizen, path: '/health' });
+
+  await press(/Glucose/);
+  fireEvent(await screen.findByTestId('chart'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  expect(await screen.findAllByTestId('chart-point')).toHaveLength(2);
+  expect(
+    screen.getByLabelText(/^Glucose: 2 results .* Up 14 since Jan 15, 2024/),
+  ).toBeOnTheScreen();
+
+  await press('Earlier result');
+  expect(await screen.findByText('Printed as “Glucemia” 5 mmol/L')).toBeOnTheScreen();
+});
