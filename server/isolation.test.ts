@@ -1,19 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { domains } from './domains';
 import {
   ADMIN_KEY,
+  loadAccessTable,
+  setScene,
   startTestServer,
-  type AccessTable,
   type TestAgency,
   type TestCitizen,
   type TestServer,
 } from './testing';
 
-const table: AccessTable = { 'GET /openapi.json': 'The reference is public.' };
-for (const { name } of domains.filter(({ routes }) => routes)) {
-  Object.assign(table, (await import(`./${name}/testing/access.ts`)).access);
-}
+const table = await loadAccessTable();
 
 let server: TestServer;
 let elsewhere: TestAgency;
@@ -24,19 +20,6 @@ beforeAll(async () => {
   elsewhere = await server.agency();
 });
 afterAll(() => server.stop());
-
-async function setScene() {
-  // More people are made here than one address may make in a minute.
-  await server.ctx.db.deleteFrom('rate_limits').execute();
-  const agency = await server.agency();
-  const owner = await server.citizen(agency);
-  const { fileKey } = await owner.upload();
-  const filed = await owner.fileCase({
-    answers: { reason: randomUUID() },
-    attachments: [{ docKey: 'proof', fileKey }],
-  });
-  return { server, agency, owner, filed, fileKey };
-}
 
 /** Made again only when a route, such as signing out, has ended the last one's session. */
 async function anotherCitizen() {
@@ -59,7 +42,7 @@ for (const [route, row] of Object.entries(table)) {
   if (typeof row === 'string') continue;
 
   test(`${route} serves only its rightful caller`, async () => {
-    const scene = await setScene();
+    const scene = await setScene(server, await server.agency());
     const { agency, owner, filed, fileKey } = scene;
     const [method, pattern] = route.split(' ');
     const { path = pattern, reveals, anyAgency, unharmed, ...request } = await row(scene);

@@ -6,6 +6,7 @@ import { migrations } from './tables';
 export { discardFiles } from './discard-files';
 export {
   agencyFiles,
+  fileForCitizen,
   fileMissing,
   findUploads,
   getFile,

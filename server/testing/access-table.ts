@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Case } from '@govproc/core/cases';
+import { domains } from '../domains';
 import type { TestAgency, TestCitizen } from './actors';
 import type { TestServer } from './test-server';
 
@@ -35,3 +37,23 @@ export type AccessTable = Record<
   string,
   string | ((scene: AccessScene) => RightfulRequest | Promise<RightfulRequest>)
 >;
+
+export async function loadAccessTable(): Promise<AccessTable> {
+  const table: AccessTable = { 'GET /openapi.json': 'The reference is public.' };
+  for (const { name } of domains.filter(({ routes }) => routes)) {
+    Object.assign(table, (await import(`../${name}/testing/access.ts`)).access);
+  }
+  return table;
+}
+
+export async function setScene(server: TestServer, agency: TestAgency): Promise<AccessScene> {
+  // More people are made here than one address may make in a minute.
+  await server.ctx.db.deleteFrom('rate_limits').execute();
+  const owner = await server.citizen(agency);
+  const { fileKey } = await owner.upload();
+  const filed = await owner.fileCase({
+    answers: { reason: randomUUID() },
+    attachments: [{ docKey: 'proof', fileKey }],
+  });
+  return { server, agency, owner, filed, fileKey };
+}

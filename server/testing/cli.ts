@@ -13,8 +13,13 @@ const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 export const GOVPROC = [process.execPath, '--import', tsx, join(packageRoot, 'server/cli/main.ts')];
 
 /** Runs `govproc` to its end, with none of this process's settings. */
-export async function runCli(args: string[], env: Environment = {}, cwd?: string) {
-  const [program = '', ...start] = GOVPROC;
+export async function runCli(
+  args: string[],
+  env: Environment = {},
+  cwd?: string,
+  command = GOVPROC,
+) {
+  const [program = '', ...start] = command;
   const child = spawn(program, [...start, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...env },

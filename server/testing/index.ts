@@ -1,4 +1,4 @@
-export type * from './access-table';
+export * from './access-table';
 export * from './actors';
 export * from './cli';
 export * from './client';

@@ -1,6 +1,7 @@
 import { fileForm, type AccessTable } from '../../testing';
 
-const LOGO = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"><circle r="8"/></svg>';
+export const LOGO =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"><circle r="8"/></svg>';
 
 export const access: AccessTable = {
   'GET /agencies': 'The directory is public.',

@@ -5,11 +5,12 @@ import type {
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { accessOf, identify, type Access } from './callers';
 import { describeApi } from './openapi';
+import { compileValidator } from './validate';
 
 /** Fastify under `/api`, typed by each route's zod schemas. */
 export type Api = FastifyInstance<
@@ -27,7 +28,7 @@ export async function serveApi(app: FastifyInstance, ctx: Context): Promise<Rout
   const routes: RouteList = new Map();
 
   async function plugin(api: FastifyInstance) {
-    api.setValidatorCompiler(validatorCompiler);
+    api.setValidatorCompiler(compileValidator);
     // Parsing drops what the schema does not name, so a row's private columns cannot slip out.
     api.setSerializerCompiler<z.ZodType>(
       ({ schema }) =>

@@ -1,7 +1,7 @@
 import { MB } from '@govproc/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ApiError, errorCode, invalid, invalidFields, OutageError } from '../errors';
+import { ApiError, errorCode, invalid, OutageError } from '../errors';
 import { WorkerError } from '../workers';
 
 export const errorSchema = z.object({
@@ -24,18 +24,8 @@ const POSTGRES_NUL_IN_TEXT = '22021';
 const unavailable = (cause: string) =>
   new ApiError(503, 'unavailable', `${cause}. Try again in a moment.`);
 
-function invalidRequest({ validation = [], validationContext = 'body' }: FastifyError) {
-  return invalidFields(
-    validation.map(({ instancePath, message = 'Invalid' }) => [
-      instancePath.slice(1).replaceAll('/', '.') || validationContext,
-      message,
-    ]),
-  );
-}
-
 function explain(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
-  if (error.validation) return invalidRequest(error);
   const { statusCode = 500, code = '', message, cause } = error;
   if (statusCode === 413) {
     const limit = request.routeOptions.bodyLimit / MB;
