@@ -16,17 +16,18 @@ export function definedAcronyms(text: string, stopWords: ReadonlySet<string>): s
   return groups;
 }
 
-/** The acronyms that people may make of a name: the initials of three to five words in a row. */
-export function likelyAcronyms(name: string[], stopWords: ReadonlySet<string>): Set<string> {
-  const acronyms = new Set<string>();
-  for (const words of [name, name.filter((word) => !stopWords.has(word))]) {
-    const letters = initials(words);
-    words.forEach((first, start) => {
-      if (stopWords.has(first)) return;
-      for (let end = start + 3; end <= Math.min(start + 5, words.length); end++) {
-        if (!stopWords.has(words[end - 1]!)) acronyms.add(letters.slice(start, end));
-      }
-    });
-  }
-  return acronyms;
+/** A name's initials twice: without its stop words, and with theirs in capitals. */
+export function initialsOf(name: string[], stopWords: ReadonlySet<string>): string {
+  const marked = name.map((word) => (stopWords.has(word) ? word.toUpperCase() : word));
+  return `${initials(name.filter((word) => !stopWords.has(word)))} ${initials(marked)}`;
+}
+
+/** The positions of the names in which some words in a row have these three to six initials. */
+export function spelledBy(acronym: string, names: string[]): number[] {
+  if (!/^[a-z]{3,6}$/.test(acronym)) return [];
+  // A stop word may lend a letter to the middle of an acronym, never to an end.
+  const pattern = new RegExp(acronym.replace(/\B.\B/g, (it) => `[${it}${it.toUpperCase()}]`));
+  const positions: number[] = [];
+  names.forEach((name, position) => pattern.test(name) && positions.push(position));
+  return positions;
 }

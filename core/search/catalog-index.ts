@@ -1,6 +1,6 @@
 import type { ProcedureContent } from '../catalog';
-import { definedAcronyms, likelyAcronyms } from './acronyms';
-import { append, Dictionary, type Family, type Term } from './dictionary';
+import { definedAcronyms, initialsOf } from './acronyms';
+import { Dictionary, type Family, type Term } from './dictionary';
 import type { Grammar } from './grammar';
 import { Thesaurus } from './thesaurus';
 import { codesOf, hasDigit, piecesOf, wordsOf } from './tokens';
@@ -49,9 +49,14 @@ export class CatalogIndex {
   readonly titles: Family[][][] = [];
   /** The word families that stand next to each other in some title. */
   readonly neighbours = new Map<Family, Set<Family>>();
-  readonly acronyms = new Map<string, number[]>();
+  readonly initials: string[] = [];
+  private readonly fields: Field[];
 
-  constructor(readonly grammar: Grammar) {
+  constructor(
+    readonly grammar: Grammar,
+    titlesOnly: boolean,
+  ) {
+    this.fields = FIELDS.filter(({ strength }) => !titlesOnly || strength >= TITLE_STRENGTH);
     this.dictionary = new Dictionary(grammar);
     this.thesaurus = new Thesaurus(this.dictionary);
   }
@@ -78,9 +83,7 @@ export class CatalogIndex {
       term.family.lastProcedure = position;
     });
     this.titles.push([name, ...keywords].map((title) => this.addTitle(title)));
-    for (const acronym of likelyAcronyms(wordsOf(name), stopWords)) {
-      append(this.acronyms, acronym, position);
-    }
+    this.initials.push(initialsOf(wordsOf(name), stopWords));
     return definedAcronyms(`${name}. ${description.slice(0, INDEXED_CHARACTERS)}`, stopWords);
   }
 

@@ -1,3 +1,4 @@
+import { spelledBy } from './acronyms';
 import { TITLE_STRENGTH, type CatalogIndex } from './catalog-index';
 import type { Family, Term } from './dictionary';
 import {
@@ -18,8 +19,8 @@ export const scaled = (guesses: Guess[], factor: number) =>
   guesses.map(({ term, trust }) => ({ term, trust: trust * factor }));
 
 function asInitials(index: CatalogIndex, word: string, trust: number): Guess[] {
-  const procedures = index.acronyms.get(word);
-  if (!procedures) return [];
+  const procedures = spelledBy(word, index.initials);
+  if (procedures.length === 0) return [];
   const family: Family = { stem: word, terms: [], procedures: procedures.length, lastProcedure: 0 };
   return [{ term: { word, family, procedures, strengths: procedures.map(() => 1) }, trust }];
 }

@@ -89,6 +89,13 @@ function answers(matches: Match[], position: number, titleLikeness: number): boo
   return mentioned >= total * Math.max(0.44, needed);
 }
 
+/** Beside a real answer to "parking permit", other permits are noise. */
+function onTheSubject(matches: Match[], positions: number[]): number[] {
+  const subjects = matches.filter(({ importance }) => importance === 1);
+  const kept = positions.filter((position) => subjects.some(({ fits }) => fits[position]! > 0));
+  return kept.length > 0 ? kept : positions;
+}
+
 /** The positions of the matching procedures, best first. */
 export function rank(index: CatalogIndex, matches: Match[]) {
   const nameLength = ({ position }: Scored) => index.titles[position]![0]!.length;
@@ -110,10 +117,9 @@ export function rank(index: CatalogIndex, matches: Match[]) {
       return { position, alike, score: score * (1 + 0.6 * alike) };
     })
     .sort(byScore);
-  return {
-    positions: [...finalists, ...scored].map(({ position }) => position),
-    partial: !finalists
-      .slice(0, 3)
-      .some(({ position, alike }) => answers(matches, position, alike)),
-  };
+  const positions = [...finalists, ...scored].map(({ position }) => position);
+  const partial = !finalists
+    .slice(0, 3)
+    .some(({ position, alike }) => answers(matches, position, alike));
+  return { positions: partial ? positions : onTheSubject(matches, positions), partial };
 }

@@ -121,3 +121,15 @@ test('building takes a step for each procedure', () => {
   const steps = (procedures) => [...buildSearch(procedures, SPANISH)].length;
   expect(steps(SPANISH.procedures) - steps([])).toBeGreaterThanOrEqual(SPANISH.procedures.length);
 });
+
+test('beside a real answer, procedures that share only a verb or a kind of paper are left out', () => {
+  const search = inEnglish([{ name: 'Parking permit' }, { name: 'Fishing permit' }]);
+  expect(names(search('parking permit'))).toEqual(['Parking permit']);
+  expect(search('hunting permit')).toMatchObject({ procedures: { length: 2 }, partial: true });
+});
+
+test('finds a name by its initials, with or without its small words', () => {
+  const search = inEnglish([{ name: 'Register a Power of Attorney' }, { name: 'Park Hire' }]);
+  expect(names(search('rpa'))).toEqual(['Register a Power of Attorney']);
+  expect(names(search('rapoa'))).toEqual(['Register a Power of Attorney']);
+});

@@ -13,6 +13,8 @@ export interface SearchOptions {
   locale: string;
   /** The agency's own groups of words that mean the same. */
   synonyms?: readonly (readonly string[])[];
+  /** Reads only names and keywords, which is several times quicker to build. */
+  titlesOnly?: boolean;
 }
 
 export interface SearchResult<Item> {
@@ -48,9 +50,9 @@ function searchIn<Item>(index: CatalogIndex, items: readonly Item[]): Search<Ite
 /** Builds the search one small step at a time, so that a screen can stay responsive meanwhile. */
 export function* buildSearch<Item extends ProcedureContent>(
   procedures: readonly Item[],
-  { locale, synonyms = [] }: SearchOptions,
+  { locale, synonyms = [], titlesOnly = false }: SearchOptions,
 ): Generator<void, Search<Item>> {
-  const index = new CatalogIndex(GRAMMARS[languageOf(locale)]);
+  const index = new CatalogIndex(GRAMMARS[languageOf(locale)], titlesOnly);
   for (const line of index.grammar.everydayWords.split('\n')) {
     yield index.thesaurus.addEverydayLine(line);
   }

@@ -66,7 +66,7 @@ export const [useText, text] = defineText(
     noDuration: 'Duration not stated',
     feeVaries: 'Fee varies',
 
-    guestStrip: 'You are a guest. Some procedures need an account.',
+    guestStrip: 'Some procedures need an account.',
     guestReason: 'With an account you can file any procedure, sign and chat with the agency.',
     signInAction: 'Sign in or create an account',
     keepBrowsing: 'Keep browsing as a guest',
@@ -135,7 +135,7 @@ export const [useText, text] = defineText(
     noDuration: 'Plazo no indicado',
     feeVaries: 'Costo variable',
 
-    guestStrip: 'Entró como invitado. Algunos trámites requieren una cuenta.',
+    guestStrip: 'Algunos trámites requieren una cuenta.',
     guestReason:
       'Con una cuenta puede presentar cualquier trámite, firmar y escribir al organismo.',
     signInAction: 'Iniciar sesión o crear una cuenta',

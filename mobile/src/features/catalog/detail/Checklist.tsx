@@ -61,6 +61,7 @@ function Line({
   return (
     <View>
       <Checkbox
+        plain={!document}
         label={label}
         hint={hint.filter(Boolean).join('\n')}
         checked={ticked}

@@ -1,5 +1,6 @@
+import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useId } from 'react';
 import { Screen } from '@/components/layout';
 import { EmptyState } from '@/components/ui';
@@ -36,7 +37,8 @@ function SharedProcedure({ id, agencyId }: { id: string; agencyId: string }) {
 }
 
 export function ProcedureScreen() {
-  const { id, agency } = useLocalSearchParams<{ id: string; agency?: string }>();
+  // useLocalSearchParams decodes a second time, which would change an id that holds a percent sign.
+  const { id, agency } = useRoute().params as { id: string; agency?: string };
   const hasAgency = useSession((session) => session.agency !== null);
   if (agency) return <SharedProcedure id={id} agencyId={agency} />;
   if (hasAgency) return <ProcedureDetail key={id} id={id} />;

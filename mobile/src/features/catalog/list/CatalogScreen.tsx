@@ -1,4 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import { useScrollToTop } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { Platform, type FlatList } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { ListScreen, Pending } from '@/components/layout';
 import { SearchBox, Skeleton } from '@/components/ui';
@@ -29,6 +32,8 @@ export function CatalogScreen() {
   const catalog = loading.data;
   const whole = catalog && isWhole(catalog) ? catalog : undefined;
   const search = useSearch(whole);
+  const list = useRef<FlatList<Procedure>>(null);
+  useScrollToTop(list);
 
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -73,7 +78,7 @@ export function CatalogScreen() {
       )}
       {catalog && !query && !filtered && (
         <>
-          {hasProcedures && !user && (
+          {!user && !catalog.items.every(guestMayFile) && (
             <GuestStrip label={t('guestStrip')} reason={t('guestReason')} next="/catalog" />
           )}
           <Shelves catalog={catalog} scrolled={scrolled} />
@@ -98,6 +103,9 @@ export function CatalogScreen() {
       top={top}
       empty={outcome ? <NoRows {...outcome} /> : waiting}
       list={{
+        ref: list,
+        // A browser would also dismiss it when shorter results move the list.
+        keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
         initialNumToRender: 3,
         maxToRenderPerBatch: 4,
         windowSize: 5,

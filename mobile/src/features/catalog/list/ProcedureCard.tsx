@@ -52,7 +52,7 @@ export function ProcedureCard({ procedure, highlight }: Props) {
               <Marked text={procedure.department} highlight={highlight} />
             </Text>
           )}
-          {!!excerpt.text && (
+          {!!excerpt.text && (!large || highlight) && (
             <Text variant="small" tone="muted">
               {excerpt.lead && t(excerpt.lead)}
               <Marked text={excerpt.text} highlight={highlight} />

@@ -1,35 +1,51 @@
 import type { Catalog, Procedure } from '@govproc/core/catalog';
-import { buildSearch, type Search } from '@govproc/core/search';
+import { buildSearch, type SearchOptions, type SearchResult } from '@govproc/core/search';
 import { startTransition, useEffect, useState } from 'react';
 import { useAgency } from '@/state/session';
 
 // The first rows are drawn before any work on the index starts.
 const HEAD_START_MS = 150;
 const SLICE_MS = 14;
+// A smaller catalog is indexed whole before anyone has typed a word.
+const TITLES_FIRST_FROM = 300;
 
-/** Runs steps a few milliseconds at a time, so that taps and typing get their turn. Returns a stop. */
-function runInSlices<Result>(steps: Generator<void, Result>, onDone: (result: Result) => void) {
+/** Undefined where it is too early to say. */
+type Finder = (query: string) => SearchResult<Procedure> | undefined;
+
+function* build(items: Procedure[], options: SearchOptions, offer: (finder: Finder) => void) {
+  if (items.length >= TITLES_FIRST_FROM) {
+    const searchTitles = yield* buildSearch(items, { ...options, titlesOnly: true });
+    // Titles can show that something is there, but not that nothing is.
+    offer((query) => {
+      const found = searchTitles(query);
+      return found.partial ? undefined : found;
+    });
+  }
+  offer(yield* buildSearch(items, options));
+}
+
+/** Runs steps a few milliseconds at a time, so that taps and typing get their turn. */
+function runInSlices(steps: Generator): () => void {
   function slice() {
     const deadline = performance.now() + SLICE_MS;
-    let step = steps.next();
-    while (!step.done && performance.now() < deadline) step = steps.next();
-    if (step.done) onDone(step.value);
-    else timer = setTimeout(slice);
+    do {
+      if (steps.next().done) return;
+    } while (performance.now() < deadline);
+    timer = setTimeout(slice);
   }
   let timer = setTimeout(slice, HEAD_START_MS);
   return () => clearTimeout(timer);
 }
 
-/** Undefined until the index is built. After a refresh the old one answers until the new is ready. */
-export function useSearch(catalog: Catalog | undefined): Search<Procedure> | undefined {
+/** After a refresh, the old index answers until the new one is ready. */
+export function useSearch(catalog: Catalog | undefined): Finder | undefined {
   const { locale } = useAgency();
   const { items, synonyms } = catalog ?? {};
-  const [search, setSearch] = useState<Search<Procedure>>();
+  const [finder, setFinder] = useState<Finder>();
   useEffect(() => {
     if (!items) return;
-    return runInSlices(buildSearch(items, { locale, synonyms }), (built) =>
-      startTransition(() => setSearch(() => built)),
-    );
+    const offer = (built: Finder) => startTransition(() => setFinder(() => built));
+    return runInSlices(build(items, { locale, synonyms }, offer));
   }, [items, synonyms, locale]);
-  return search;
+  return finder;
 }
