@@ -1,0 +1,187 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { Command } from 'commander';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { joinSocket } from '../sockets/testing/open-socket';
+import { ADMIN_KEY, GOVPROC, SMALL_PDF, startTestServer, type TestServer } from '../testing';
+import * as agencyCommands from './agency';
+import * as officeCommands from './office';
+
+let server: TestServer;
+let folder: string;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2031-05-01T12:00:00Z');
+  folder = join(server.dataDir, 'desk');
+  await mkdir(folder);
+  await writeFile(join(folder, 'permit.pdf'), SMALL_PDF);
+});
+afterAll(() => server.stop());
+
+/** Runs a command in this process, which spares a start-up, and returns what it printed. */
+const commandsOf =
+  ({ define }, key: string) =>
+  async (...words: string[]) => {
+    const program = new Command().exitOverride();
+    const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+    define(program);
+    try {
+      await program.parseAsync([...words, '--url', server.url, `--key=${key}`], { from: 'user' });
+      const printed = log.mock.calls.join('\n');
+      return words.includes('--json') ? JSON.parse(printed) : printed;
+    } finally {
+      log.mockRestore();
+    }
+  };
+
+test(
+  'the commands in docs/back-office.md lead from nothing to an approved case',
+  { timeout: 240_000 },
+  async () => {
+    const page = await readFile(new URL('../../docs/back-office.md', import.meta.url), 'utf8');
+    const blocks = [...page.matchAll(/```sh\n(.*?)```/gs)].map(([, block]) => block);
+    const env = { PATH: process.env.PATH, GOVPROC_URL: server.url, ADMIN_KEY };
+    await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } }).toFile(
+      join(folder, 'logo.png'),
+    );
+
+    /** As if typed in one shell: variables carry over to the next block. */
+    async function typeNextBlock() {
+      const script = [
+        'set -ae; touch variables; . ./variables',
+        `govproc() { ${GOVPROC.map((word) => `'${word}'`).join(' ')} "$@"; }`,
+        blocks.shift(),
+        'export -p > variables',
+      ].join('\n');
+      return (await promisify(execFile)('sh', ['-c', script], { cwd: folder, env })).stdout;
+    }
+
+    await typeNextBlock();
+    expect((await server.anonymous.get('/agencies')).items).toMatchObject([
+      { id: 'riverside', logoUrl: expect.any(String) },
+    ]);
+    expect(await typeNextBlock()).toMatch(
+      /2031-05-06 09:30 +0 of 5 +market-stall +Town hall, desk 2/,
+    );
+
+    const citizen = await server.citizen({ id: 'riverside' });
+    const { id, number } = await citizen.fileCase({
+      procedureId: 'market-stall',
+      answers: { goods: 'Flowers' },
+    });
+    expect(await typeNextBlock()).toMatch(
+      /2031-000001 +submitted.*Ana María Núñez.*What you sell +Flowers/s,
+    );
+
+    const { request } = await citizen.get(`/cases/${id}`);
+    const [photo, inChat] = [
+      await citizen.upload(SMALL_PDF, 'stall.pdf'),
+      await citizen.upload(SMALL_PDF, 'a:b?.exe'),
+    ];
+    await citizen.post(`/cases/${id}/responses`, {
+      id: randomUUID(),
+      attachments: [{ docKey: request.requestedDocs[0].key, fileKey: photo.fileKey }],
+    });
+    const chat = await joinSocket(server.url, `/chat?caseId=${id}`, citizen);
+    chat.send({
+      type: 'message.send',
+      id: randomUUID(),
+      text: 'Sent\u001b[2J',
+      attachmentKey: inChat.fileKey,
+    });
+    await chat.next('message.ack');
+    const [slot] = (await citizen.get('/slots?procedureId=market-stall')).items;
+    await citizen.post('/appointments', { caseId: id, slotId: slot.id });
+    expect(await typeNextBlock()).toMatch(
+      /agency +A photo from.*citizen.*Sent \[2J.*2031-05-06 09:30 +2031-000001 +booked/s,
+    );
+
+    expect(blocks).toEqual([]);
+    expect(await readdir(join(folder, number))).toEqual(['1-stall.pdf', 'chat-1-a_b_.exe.pdf']);
+    expect(await readFile(join(folder, number, '1-stall.pdf'))).toEqual(SMALL_PDF);
+    expect(await citizen.get(`/cases/${id}`)).toMatchObject({
+      status: 'approved',
+      attachments: [{ label: 'Photo of the stall' }, { role: 'result' }],
+    });
+    expect((await citizen.get(`/cases/${id}/appointments`)).items).toMatchObject([
+      { status: 'attended' },
+    ]);
+  },
+);
+
+test('an agency is not replaced by accident, and a revoked key stops working', async () => {
+  const agency = commandsOf(agencyCommands, ADMIN_KEY);
+  const details = [
+    '--name',
+    'Port',
+    '--region',
+    'Coast',
+    '--color',
+    '#123456',
+    '--locale',
+    'es',
+    '--time-zone',
+    'UTC',
+  ];
+  await agency('create', 'port', ...details);
+  await expect(agency('create', 'port', ...details)).rejects.toThrow('Add --replace');
+  await agency('create', 'port', ...details, '--replace', '--hidden');
+  expect(await agency('list')).toMatch(/port +Port +Coast +no/);
+
+  const { id, key } = await agency('issue-key', 'port', '--json');
+  const office = commandsOf(officeCommands, key);
+  expect(await office('cases')).toBe('None.');
+  await agency('revoke-key', 'port', id);
+  expect(await agency('keys', 'port', '--json')).toMatchObject({
+    items: [{ id, revokedAt: expect.any(String) }],
+  });
+  await expect(office('cases')).rejects.toThrow('revoked');
+});
+
+test('signatures, slots, deletions and the feed can be worked from the command line', async () => {
+  const agency = await server.agency();
+  const office = commandsOf(officeCommands, agency.key);
+  const citizen = await server.citizen(agency);
+  const { id, number } = await citizen.fileCase();
+
+  await expect(office('case', '1999-000001')).rejects.toThrow('There is no case 1999-000001');
+  await expect(office('status', number, 'approved')).rejects.toThrow(
+    'only in_review or action_required',
+  );
+  await expect(office('request', number)).rejects.toThrow('Say what you need');
+  const { request } = await office('request', id, '--sign', join(folder, 'permit.pdf'), '--json');
+  expect(await citizen.download(request.signFileKey)).toEqual(SMALL_PDF);
+
+  const publish = (...more: string[]) =>
+    office('publish-slots', 'permit', '2031-06-02 09:00', '--office', 'Desk', ...more);
+  await publish();
+  await publish('--capacity', '3');
+  const { items: slots } = await office('slots', '--json');
+  expect(slots).toMatchObject([{ startsAt: '2031-06-02T13:00:00.000Z', capacity: 3 }]);
+  await citizen.post('/appointments', { caseId: id, slotId: slots[0].id });
+  expect(await office('cancel-slot', slots[0].id)).toMatch(/Appointments cancelled +1/);
+
+  await citizen.post('/users/deletion', { password: citizen.password });
+  const { items: events } = await office('events', '--json');
+  await office('ack', ...events.slice(0, -1).map((event) => event.id));
+  expect((await office('events')).split('\n')).toEqual([
+    expect.any(String),
+    expect.stringContaining('deletion.requested'),
+  ]);
+  expect(await office('deletions')).toContain(`Ana María Núñez (0123456789)  ${number}`);
+  await office(
+    'answer-deletion',
+    events.at(-1).data.deletionId,
+    'kept',
+    '--reason',
+    'The law says so',
+  );
+  expect((await office('deletions', '--outcome', 'kept', '--json')).items).toMatchObject([
+    { reason: 'The law says so' },
+  ]);
+});

@@ -1,0 +1,61 @@
+import type { Case, StoredFile } from '@govproc/core/cases';
+import type { Command } from 'commander';
+import { OperatorError } from '../../platform/errors';
+import { connect, type ServerOptions } from '../client';
+import type { OutputOptions } from '../output';
+
+export type Options = ServerOptions & OutputOptions;
+export type NewCommand = (usage: string, description: string) => Command;
+
+type Filter = Record<string, string | undefined>;
+
+const PAGE_SIZE = 200;
+
+/** Gathers an option that may be given several times. */
+export const repeated = (value: string, earlier: string[] = []) => [...earlier, value];
+
+/** Follows a list's pages to its end, or to `most` items. */
+export async function readList<Item>(
+  options: Options,
+  path: string,
+  filter: Filter = {},
+  most = Infinity,
+) {
+  const query = new URLSearchParams({ limit: String(Math.min(most, PAGE_SIZE)) });
+  for (const [name, value] of Object.entries(filter))
+    if (value !== undefined) query.set(name, value);
+  const items: Item[] = [];
+  for (;;) {
+    const page = await connect(options).get<{ items: Item[]; nextCursor?: string }>(
+      `${path}?${query}`,
+    );
+    items.push(...page.items);
+    if (!page.nextCursor || items.length >= most) return items.slice(0, most);
+    query.set('cursor', page.nextCursor);
+  }
+}
+
+/** The id of the case that a number or an id names. */
+export async function caseId(options: Options, reference: string): Promise<string> {
+  if (/^[\da-f-]{36}$/i.test(reference)) return reference;
+  const [found] = await readList<Case>(options, '/office/cases', { number: reference });
+  if (!found) throw new OperatorError(`There is no case ${reference}`);
+  return found.id;
+}
+
+export const casePath = async (options: Options, reference: string) =>
+  `/office/cases/${await caseId(options, reference)}`;
+
+export const upload = async (options: Options, file: string) =>
+  (await connect(options).upload<StoredFile>('/office/files', file)).fileKey;
+
+const clocks = new Map<string | undefined, Intl.DateTimeFormat>();
+
+/** Such as `2031-05-06 09:30`, in this computer's zone unless one is given. */
+export function clockTime(at: string, timeZone?: string): string {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short', timeZone });
+  clocks.set(timeZone, clock);
+  return clock.format(new Date(at));
+}
