@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 const id = z.string().trim().min(1).max(200);
+const TIME = { offset: true, local: true };
 
 export const slotInputSchema = z.object({
   /** With an id of the agency's own, publishing again changes the capacity and adds no slot. */
   id: id.optional(),
   procedureId: id,
   /** Without an offset, it is a time on the agency's clock. */
-  startsAt: z.iso.datetime({
-    offset: true,
-    local: true,
-    error: 'Use a time such as 2031-05-06T09:30',
-  }),
+  startsAt: z.union(
+    [z.iso.datetime(TIME), z.iso.datetime({ ...TIME, precision: -1 })],
+    'Use a time such as 2031-05-06T09:30',
+  ),
   office: z.string().trim().min(1).max(500),
   capacity: z.int().min(1).max(100_000),
 });

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { publishSlot } from '../appointments/testing/slots';
+import { DAY, MINUTE } from '../platform';
+import {
+  asCitizen,
+  SMALL_PDF,
+  startTestServer,
+  type TestAgency,
+  type TestCitizen,
+  type TestServer,
+} from '../testing';
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+const ask = (citizen: TestCitizen) =>
+  citizen.post('/users/deletion', { password: citizen.password });
+const lookUp = (receipt: string) => server.anonymous.post('/deletions/lookup', { receipt });
+const at = (agency: TestAgency, { token }: TestCitizen) => asCitizen(server.url, agency.id, token);
+
+async function answer(agency: TestAgency, body: object = { outcome: 'erased' }) {
+  const { id } = (await agency.get('/office/deletions')).items.at(-1);
+  return agency.outcome('POST', `/office/deletions/${id}/answer`, body);
+}
+
+/** Which of these words are in any row of any table, or in a stored file's name. */
+async function stillStored(words: string[]) {
+  const { db, dialect } = server.ctx;
+  const tables =
+    dialect === 'sqlite'
+      ? sql`select name from sqlite_master where type = 'table'`
+      : sql`select tablename as name from pg_tables where schemaname = current_schema()`;
+  const stored = [await readdir(server.dataDir, { recursive: true })];
+  for (const { name } of (await tables.execute(db)).rows)
+    stored.push(await db.selectFrom(name).selectAll().execute());
+  return words.filter((word) => JSON.stringify(stored).includes(word));
+}
+
+test('a request needs the password, marks the user and reaches only agencies with their data', async () => {
+  const [town, stranger] = [await server.agency(), await server.agency()];
+  const citizen = await server.citizen(town);
+  const { number } = await citizen.fileCase();
+  await at(stranger, citizen).fileCase({ draft: true });
+  expect(await citizen.outcome('POST', '/users/deletion', { password: 'wrong' })).toBe(
+    '403 wrong_password',
+  );
+
+  const deletion = await ask(citizen);
+  expect(await ask(citizen)).toEqual(deletion);
+  expect((await citizen.get('/users/me')).deletionRequestedAt).toBe(deletion.deletionRequestedAt);
+  expect(deletion.agencies).toMatchObject([{ agencyId: town.id, outcome: 'pending' }]);
+  expect((await town.get('/office/events')).items.map(({ type }) => type)).toEqual([
+    'case.submitted',
+    'deletion.requested',
+  ]);
+  expect((await town.get('/office/deletions')).items).toMatchObject([
+    { applicant: { email: citizen.email }, cases: [{ number }] },
+  ]);
+  expect((await stranger.get('/office/events')).items).toEqual([]);
+});
+
+test('health data goes at once, and every other row and file with the last answer', async () => {
+  const town = await server.agency();
+  const citizen = await server.citizen(town, { fullName: 'Zenobia Quill', nationalId: 'ZQ-4471' });
+  const [filedFile, scan, sent, issued] = [
+    await citizen.upload(),
+    await citizen.upload(),
+    await town.upload(),
+    await town.upload(),
+  ].map(({ fileKey }) => fileKey);
+  const { id } = await citizen.fileCase({
+    answers: { reason: 'her reason' },
+    attachments: [{ docKey: 'proof', fileKey: filedFile }],
+  });
+  const draft = await citizen.fileCase({ draft: true });
+  await citizen.put('/notifications/settings', { email: true });
+  await citizen.post('/appointments', { caseId: id, slotId: (await publishSlot(town)).id });
+  await town.post(`/office/cases/${id}/messages`, { text: 'a word to her', attachmentKey: sent });
+  await town.move(id, 'in_review');
+  const { attachments } = await town.move(id, 'approved', {
+    note: 'a note on her',
+    resultFileKeys: [issued],
+  });
+  await citizen.post('/studies', {
+    id: randomUUID(),
+    date: '2020-05-04',
+    lab: 'Her laboratory',
+    fileKeys: [scan],
+    values: [{ name: 'Ferritin', value: 41, unit: 'ng/mL' }],
+  });
+
+  const health = ['Her laboratory', 'Ferritin', scan];
+  const rest = [
+    citizen.user.id,
+    citizen.email,
+    'Zenobia',
+    'ZQ-4471',
+    id,
+    draft.id,
+    'her reason',
+    'a word to her',
+    'a note on her',
+    sent,
+    ...attachments.map(({ fileKey }) => fileKey),
+  ];
+  expect(await stillStored(health)).toEqual(health);
+  await ask(citizen);
+  expect(await stillStored([...health, ...rest])).toEqual(rest);
+
+  expect(await answer(town)).toBe('200');
+  await server.runJobs('mail');
+  expect(await stillStored([...rest, issued])).toEqual([]);
+  expect((await town.get('/office/slots')).items).toMatchObject([{ booked: 0 }]);
+  expect(await citizen.outcome('GET', '/users/me')).toBe('401 unauthorized');
+});
+
+test('an agency may keep its cases if it says why, and the person can read that afterwards', async () => {
+  const [town, tax] = [await server.agency(), await server.agency({ name: 'Tax Office' })];
+  const citizen = await server.citizen(town);
+  await citizen.fileCase();
+  const { fileKey } = await at(tax, citizen).upload();
+  const kept = await at(tax, citizen).fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
+  const { receipt } = await ask(citizen);
+
+  await answer(town);
+  expect((await citizen.get('/notifications')).items).toMatchObject([
+    { kind: 'deletion_answered' },
+  ]);
+  expect(await citizen.get('/users/deletion')).toMatchObject({
+    accountErasedAt: null,
+    agencies: [{ outcome: 'erased' }, { outcome: 'pending' }],
+  });
+
+  const keeping = { outcome: 'kept', reason: 'Tax records are kept for five years.' };
+  expect(await answer(tax, { outcome: 'kept', reason: ' ' })).toBe('422 invalid');
+  expect([await answer(tax, keeping), await answer(tax, keeping), await answer(tax)]).toEqual([
+    '200',
+    '200',
+    '409 already_answered',
+  ]);
+  expect(await lookUp(receipt)).toMatchObject({
+    accountErasedAt: expect.any(String),
+    agencies: [{ outcome: 'erased' }, keeping],
+  });
+  expect((await server.sentMail(citizen.email)).at(-1).text).toContain(
+    `Tax Office kept your data. ${keeping.reason}`,
+  );
+  expect(await tax.move(kept.id, 'in_review')).toMatchObject({
+    applicant: { email: citizen.email },
+  });
+  expect(await tax.download(fileKey)).toEqual(SMALL_PDF);
+});
+
+test('the account goes when agencies answer at the same moment', async () => {
+  const agencies = await Promise.all([1, 2, 3, 4].map(() => server.agency()));
+  const citizen = await server.citizen(agencies[0]);
+  for (const agency of agencies) await at(agency, citizen).fileCase();
+  await ask(citizen);
+  expect(await Promise.all(agencies.map((agency) => answer(agency)))).toEqual(Array(4).fill('200'));
+  expect(await stillStored([citizen.user.id])).toEqual([]);
+});
+
+test('a case filed after an agency’s answer is put to it too', async () => {
+  const [town, tax] = [await server.agency(), await server.agency()];
+  const citizen = await server.citizen(town);
+  await citizen.fileCase();
+  await at(tax, citizen).fileCase();
+  const { receipt } = await ask(citizen);
+  await answer(town);
+  server.clock.advance(MINUTE);
+  const late = await citizen.fileCase();
+  await answer(tax);
+  expect((await lookUp(receipt)).accountErasedAt).toBeNull();
+  await answer(town);
+  expect(await stillStored([late.id, citizen.user.id])).toEqual([]);
+});
+
+test('an account that no agency knows goes at once, and its receipt after a year', async () => {
+  const citizen = await server.citizen(await server.agency());
+  const { receipt, ...deletion } = await ask(citizen);
+  expect(deletion).toMatchObject({ accountErasedAt: expect.any(String), agencies: [] });
+  expect(await stillStored([citizen.user.id, receipt])).toEqual([receipt]);
+  server.clock.advance(366 * DAY);
+  await server.runJobs('deletion-receipts');
+  await expect(lookUp(receipt)).rejects.toThrow('404');
+});
