@@ -13,11 +13,21 @@ function newDevice() {
     disk,
     diskFull: false,
     secrets: new Map(),
-    permissions: { camera: GRANTED, location: GRANTED },
+    permissions: { camera: GRANTED, location: GRANTED, notifications: GRANTED, calendar: GRANTED },
     /** What the next picker or the camera returns: files from `cachedFile`, or a promise of them. */
     picks: [],
     /** What Android hands over after it ended the app while the camera was open. */
     pendingPhotos: null,
+    /** Notification requests by their identifiers, and the tap that the app has yet to take. */
+    tray: {
+      shown: new Map(),
+      scheduled: new Map(),
+      channels: new Set(),
+      listeners: new Set(),
+      lastTap: null,
+    },
+    backgroundTasks: new Set(),
+    calendarEvents: [],
   };
 }
 

@@ -10,6 +10,7 @@ import { actorsAt } from '../../../server/testing/actors';
 
 export { SMALL_PDF } from '../../../server/testing/client';
 export * from './device';
+export * from './tray';
 
 /** Makes agencies, citizens and cases on the real server. */
 export const server = actorsAt(DIRECTORY.replace(/\/api$/, ''));

@@ -1,0 +1,2 @@
+/** A phone shows notifications itself. */
+export const Banner = () => null;

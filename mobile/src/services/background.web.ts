@@ -1,0 +1,3 @@
+// A browser runs nothing for a closed page.
+export function defineBackgroundCheck(): void {}
+export function setBackgroundCheck(): void {}
