@@ -1,8 +1,7 @@
-import type { Attachment, Case, CaseDetail } from '@govproc/core/cases';
+import type { Case, CaseDetail } from '@govproc/core/cases';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Page } from '@/services/api';
-import { shareFile } from '@/services/sharing';
 import { useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { keepOffline } from '@/state/queries';
@@ -34,13 +33,5 @@ export function useCaseAction<Body = void>(id: string, action: 'cancel' | 'respo
     mutationFn: (body: Body) => api.post<CaseDetail>(`/cases/${id}/${action}`, body),
     onSuccess: (detail) => queries.setQueryData([...casesKey(api), id], detail),
     onSettled: () => void queries.invalidateQueries({ queryKey: casesKey(api) }),
-  });
-}
-
-export function useShareAttachment({ caseId, fileKey, name, mime }: Attachment) {
-  const api = useApi(caseId);
-  return useMutation({
-    mutationFn: async () =>
-      shareFile({ name, mime, content: await api.download(`/files/${fileKey}`) }),
   });
 }

@@ -1,3 +1,4 @@
+export { CaseFile } from './CaseFile';
 export { Thumbnail } from './FileStrip';
 export { SlotCard } from './SlotCard';
 export { StillNeeded, type Need } from './StillNeeded';

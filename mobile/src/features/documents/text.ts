@@ -21,6 +21,9 @@ export const [useText] = defineText(
     missing: '{{label}}: add this document.',
     unfinished: '{{label}}: the upload has not finished.',
     faulty: '{{label}}: retry or remove the file that failed.',
+    signedFile: 'Signed',
+    sealedFile: 'Sealed',
+    shareNamed: 'Share {{name}}',
     stillNeeded: 'Still needed',
   },
   {
@@ -42,6 +45,9 @@ export const [useText] = defineText(
     missing: '{{label}}: añada este documento.',
     unfinished: '{{label}}: aún no terminó de subirse.',
     faulty: '{{label}}: reintente o quite el archivo que falló.',
+    signedFile: 'Firmado',
+    sealedFile: 'Sellado',
+    shareNamed: 'Compartir {{name}}',
     stillNeeded: 'Aún falta',
   },
 );

@@ -1,0 +1,65 @@
+import type { Attachment, StoredFile } from '@govproc/core/cases';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Card, ErrorNotice, IconButton, Picture, Row, Sheet, type IconName } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { shareFile } from '@/services/sharing';
+import { useApi } from '@/state/api';
+import { useText } from './text';
+
+/** A file that the server holds for a case: an attachment, or one sent in its chat. */
+export function CaseFile({
+  file,
+}: {
+  file: StoredFile & { caseId: string } & Partial<Attachment>;
+}) {
+  const t = useText();
+  const format = useFormat();
+  const api = useApi(file.caseId);
+  const [viewing, setViewing] = useState(false);
+  const { fileKey, caseId, name, mime } = file;
+  const share = useMutation({
+    mutationFn: async () =>
+      shareFile({ name, mime, content: await api.download(`/files/${fileKey}`) }),
+  });
+  const isPhoto = mime.startsWith('image/');
+  const mark = file.signed && t(file.role === 'result' ? 'sealedFile' : 'signedFile');
+
+  function open() {
+    if (mime === 'application/pdf')
+      router.push({ pathname: '/document/[fileKey]', params: { fileKey, caseId } });
+    else if (isPhoto) setViewing(true);
+    else share.mutate();
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Row
+            icon={isPhoto ? 'image' : 'description'}
+            title={name}
+            hint={[file.label, mark, format.bytes(file.sizeBytes)].filter(Boolean).join(' · ')}
+            onPress={open}
+          />
+        </View>
+        <IconButton
+          icon="share"
+          label={t('shareNamed', { name })}
+          disabled={share.isPending}
+          onPress={() => share.mutate()}
+        />
+      </View>
+      <ErrorNotice error={share.error} />
+      <Sheet open={viewing} onClose={() => setViewing(false)} title={name}>
+        <Picture
+          source={api.imageSource(`/files/${fileKey}`)}
+          alt={file.label ?? name}
+          style={{ width: '100%', aspectRatio: 0.8 }}
+        />
+      </Sheet>
+    </>
+  );
+}
