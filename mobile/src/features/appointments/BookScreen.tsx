@@ -1,0 +1,46 @@
+import { mayBook } from '@govproc/core/appointments';
+import type { CaseDetail } from '@govproc/core/cases';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Screen } from '@/components/layout';
+import { Button, Card, EmptyState } from '@/components/ui';
+import { useCase } from '@/state/cases';
+import { Booked } from './Booked';
+import { useAppointment } from './queries';
+import { SlotPicker } from './SlotPicker';
+import { useText } from './text';
+
+function Booking({ detail }: { detail: CaseDetail }) {
+  const t = useText();
+  const { data: latest } = useAppointment(detail.id);
+  const booked = latest?.status === 'booked';
+  if (!booked && mayBook(detail.status)) return <SlotPicker detail={detail} />;
+  return (
+    <Screen
+      title={t('appointment')}
+      subtitle={detail.procedureName}
+      footer={<Button label={t('toCase')} onPress={() => router.dismissTo(`/case/${detail.id}`)} />}
+    >
+      {booked ? (
+        <>
+          <EmptyState
+            icon="event-available"
+            tone="success"
+            title={t('booked')}
+            message={t('cancelRule')}
+          />
+          <Card>
+            <Booked appointment={latest} />
+          </Card>
+        </>
+      ) : (
+        <EmptyState icon="event-busy" title={t('notNow')} />
+      )}
+    </Screen>
+  );
+}
+
+export function BookScreen() {
+  const t = useText();
+  const query = useCase(useLocalSearchParams<{ id: string }>().id);
+  return query.data ? <Booking detail={query.data} /> : <Screen title={t('book')} query={query} />;
+}

@@ -1,0 +1,96 @@
+import { mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
+import type { CaseDetail } from '@govproc/core/cases';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, Card, ConfirmSheet, ErrorNotice, Notice, Text } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { Booked } from './Booked';
+import { useAppointment, useCancelAppointment } from './queries';
+import { useText } from './text';
+import { agencyTime } from './when';
+
+function CancelAppointment({
+  appointment: { id, caseId, startsAt },
+  now,
+}: {
+  appointment: Appointment;
+  now: number;
+}) {
+  const t = useText();
+  const cancel = useCancelAppointment(caseId);
+  const [asking, setAsking] = useState(false);
+  if (!mayCancel(startsAt, now))
+    return (
+      <Text variant="small" tone="muted">
+        {t('tooLate')}
+      </Text>
+    );
+  return (
+    <>
+      <Button small variant="quiet" label={t('cancel')} onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        icon="event-busy"
+        tone="danger"
+        title={t('cancelTitle')}
+        message={t('cancelWarning')}
+        confirmLabel={t('cancel')}
+        dismissLabel={t('keep')}
+        onConfirm={() => cancel.mutate(id)}
+        busy={cancel.isPending}
+        error={cancel.error}
+      />
+    </>
+  );
+}
+
+const ENDING_TONES = {
+  attended: 'success',
+  citizen: 'neutral',
+  case_ended: 'neutral',
+  slot_cancelled: 'warning',
+  missed: 'warning',
+} as const;
+
+function Ended({
+  appointment: { cancelReason, startsAt, timeZone },
+}: {
+  appointment: Appointment;
+}) {
+  const t = useText();
+  const when = agencyTime(useFormat(), startsAt, timeZone);
+  const ending = cancelReason ?? 'attended';
+  return <Notice tone={ENDING_TONES[ending]} text={t(ending, { when })} />;
+}
+
+export function CaseAppointment({ detail: { id, status, procedure } }: { detail: CaseDetail }) {
+  const t = useText();
+  const { data: latest, dataUpdatedAt, error, refetch } = useAppointment(id);
+  const bookable = mayBook(status);
+  if (!latest && !(procedure.needsAppointment && bookable)) return null;
+  return (
+    <Card title={t('appointment')} icon="event">
+      {latest?.status === 'booked' ? (
+        <>
+          <Booked appointment={latest} />
+          <CancelAppointment appointment={latest} now={dataUpdatedAt} />
+        </>
+      ) : (
+        <>
+          {latest && <Ended appointment={latest} />}
+          {latest === null && <Text tone="muted">{t('needed')}</Text>}
+          {latest === undefined && <ErrorNotice error={error} onRetry={refetch} />}
+          {bookable && (
+            <Button
+              variant={latest?.status === 'attended' ? 'soft' : 'filled'}
+              label={t('book')}
+              disabled={latest === undefined}
+              onPress={() => router.push(`/case/${id}/book`)}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Format } from '@/i18n';
+
+/** A moment on the agency's clock. It names the zone, since the phone may be in another. */
+export const agencyTime = (format: Format, at: string, timeZone: string) =>
+  format.moment(at, {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+    timeZone,
+  });
+
+/** Parts of a zoneless `YYYY-MM-DD`. */
+export const dayText = (
+  format: Format,
+  date: string,
+  parts: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' },
+) => format.moment(date, { ...parts, timeZone: 'UTC' });
