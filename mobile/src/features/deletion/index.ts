@@ -1,0 +1,2 @@
+export { DataDeletion } from './DataDeletion';
+export { DeletedAccounts, DeletionWatcher } from './DeletedAccounts';
