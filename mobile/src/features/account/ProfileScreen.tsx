@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';
 import { Button, Card, EmptyState, Row, Text } from '@/components/ui';
+import { DataDeletion, DeletedAccounts } from '@/features/deletion';
+import { NotificationSettings } from '@/features/notifications';
 import { useCommonText, useFormat } from '@/i18n';
 import { useAgency, useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
@@ -48,6 +50,7 @@ export function ProfileScreen() {
   const agency = useAgency();
   return (
     <Screen title={t('profile')}>
+      <DeletedAccounts />
       {user ? (
         <>
           <Identity user={user} />
@@ -71,6 +74,7 @@ export function ProfileScreen() {
           onPress={() => router.push('/agencies')}
         />
       </Card>
+      <NotificationSettings />
       <Preferences />
       <Card title={t('security')} icon="shield">
         {user && <ChangePassword />}
@@ -80,6 +84,7 @@ export function ProfileScreen() {
           hint={t('verifyHint')}
           onPress={() => router.push('/verify')}
         />
+        <DataDeletion />
       </Card>
       <SignOut />
     </Screen>

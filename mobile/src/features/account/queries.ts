@@ -2,6 +2,7 @@ import type { Credentials, User } from '@govproc/core/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useLeaveEntry } from '@/components/navigation';
+import { forgetNotifications } from '@/features/notifications';
 import { currentLanguage } from '@/i18n';
 import { DIRECTORY } from '@/services/network';
 import { apiFor, useApi } from '@/state/api';
@@ -80,6 +81,7 @@ export function useSignOut() {
             .post('/auth/sign-out', {}, { silenceMs: SIGN_OUT_PATIENCE_MS })
             .catch(() => {});
           await forgetAccount(server, user.id);
+          await forgetNotifications(server);
         }),
       ),
   });

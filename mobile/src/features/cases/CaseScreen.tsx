@@ -2,6 +2,8 @@ import type { CaseDetail } from '@govproc/core/cases';
 import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
 import { Card, Fact, Text } from '@/components/ui';
+import { CaseAppointment } from '@/features/appointments';
+import { ChatAction } from '@/features/chat';
 import { useFormat } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
@@ -36,6 +38,8 @@ function Detail({ detail }: { detail: CaseDetail }) {
         icon="workspace-premium"
         files={attachments.filter(({ role }) => role === 'result')}
       />
+      <CaseAppointment detail={detail} />
+      <ChatAction detail={detail} />
       <Timeline events={detail.events} />
       {(procedure.fields.length > 0 || location) && (
         <Card title={t('submittedData')} icon="list-alt">

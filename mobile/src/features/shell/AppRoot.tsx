@@ -6,6 +6,10 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { KeyboardProvider } from '@/components/layout';
 import { AgencyRefresher } from '@/features/agencies';
+import { ReminderKeeper } from '@/features/appointments';
+import { ChatOutbox } from '@/features/chat';
+import { DeletionWatcher } from '@/features/deletion';
+import { NotificationListener } from '@/features/notifications';
 import { watchConnectivity } from '@/services/connectivity';
 import { openLocalData } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
@@ -46,11 +50,15 @@ export function AppRoot() {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider chosen={scheme} agencyColor={agencyColor}>
         <KeyboardProvider>
+          <NotificationListener />
           <Stack
             screenOptions={{ headerShown: false }}
             screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
           />
           <AgencyRefresher />
+          <ReminderKeeper />
+          <ChatOutbox />
+          <DeletionWatcher />
         </KeyboardProvider>
       </ThemeProvider>
     </QueryClientProvider>

@@ -2,7 +2,8 @@ import { Tabs } from 'expo-router';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { TabBar, type Tab } from '@/components/navigation';
+import { HeaderActions, TabBar, type Tab } from '@/components/navigation';
+import { NotificationBell } from '@/features/notifications';
 import { useText } from './text';
 
 /** A browser would let the keyboard reach the tabs behind the open one. */
@@ -21,14 +22,16 @@ export function TabsLayout() {
     { name: 'profile', label: t('profile'), icon: 'account-circle' },
   ];
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <WhileOpen>{children}</WhileOpen>}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      {tabs.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <HeaderActions value={<NotificationBell />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <WhileOpen>{children}</WhileOpen>}
+        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      >
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </HeaderActions>
   );
 }

@@ -1,0 +1,106 @@
+import { publishSlot } from '../server/appointments/testing/slots';
+import { PERMIT, SMALL_PDF } from '../server/testing';
+import { button, checkScreen, expect, field, openApp, pickFiles, test, text } from './support';
+import { pdf } from './support/town';
+
+async function fileInApp(page, server, signedIn) {
+  const agency = await server.agency({
+    procedures: [{ ...PERMIT, requiredDocs: [], needsAppointment: true }],
+  });
+  await publishSlot(agency);
+  await openApp(page, {
+    agency,
+    citizen: signedIn ? await server.citizen(agency) : undefined,
+    path: '/file/permit',
+  });
+  await field(page, 'Reason').fill('A street party');
+  await button(page, 'Next').click();
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Case number')).toBeVisible();
+  const [{ caseId }] = (await agency.get('/office/events')).items;
+  const requested = await agency.move(caseId, 'action_required', {
+    note: 'Which houses are affected?',
+    requestedDocs: [{ key: 'plan', label: 'Plan of the street' }],
+  });
+  return { agency, ...requested };
+}
+
+async function respondAndBook(page) {
+  await button(page, 'Respond to request').click();
+  await field(page, 'Your answer').fill('Numbers 2 to 18');
+  await pickFiles(button(page, 'Choose file'), pdf('plan.pdf'));
+  await button(page, 'Send answer').click();
+  await expect(text(page, /You answered on/)).toBeVisible();
+
+  await button(page, 'Book appointment').click();
+  await page.getByRole('group', { name: 'Town hall' }).getByRole('button').click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Back to the case').click();
+  await expect(button(page, 'Cancel appointment')).toBeVisible();
+}
+
+test('a case goes from submission through a request, a chat and a visit to its issued document', async ({
+  page,
+  server,
+}) => {
+  const { agency, id, number } = await fileInApp(page, server, true);
+  await page.getByRole('button', { name: `Case ${number}: Action required` }).click();
+  await respondAndBook(page);
+
+  const chat = `/office/cases/${id}/messages`;
+  await agency.post(chat, {
+    text: 'Please bring this form with you.',
+    attachmentKey: (await agency.upload(SMALL_PDF, 'form.pdf')).fileKey,
+  });
+  await button(page, 'Dismiss notification').click();
+  await expect(text(page, '1 new message')).toBeVisible();
+  await checkScreen(page, 'case-with-appointment');
+  await button(page, 'Open chat').click();
+  await field(page, 'Message').fill('Should I sign it beforehand?');
+  await button(page, 'Send').click();
+  await expect(text(page, /^sent$/)).toBeVisible();
+  await agency.post(chat, { text: 'No, sign it at the desk.' });
+  await expect(text(page, 'No, sign it at the desk.')).toBeVisible();
+  await expect(text(page, 'form.pdf')).toBeVisible();
+  await checkScreen(page, 'chat');
+
+  const { items: events } = await agency.get('/office/events');
+  expect(events.map(({ type }) => type)).toEqual([
+    'case.submitted',
+    'case.status_changed',
+    'case.responded',
+    'appointment.booked',
+    'message.received',
+  ]);
+  await agency.post(`/office/appointments/${events[3].data.appointmentId}/attendance`, {
+    attended: true,
+  });
+  await agency.move(id, 'in_review');
+  await agency.move(id, 'approved', {
+    resultFileKeys: [(await agency.upload(SMALL_PDF, 'permit.pdf')).fileKey],
+  });
+
+  await page.getByRole('button', { name: `Case ${number}: Approved` }).click();
+  await expect(text(page, /You attended on/)).toBeVisible();
+  await page.getByRole('button', { name: /^permit.*\.pdf/ }).click();
+  await expect(page.getByRole('img', { name: /Page 1/ })).toBeVisible();
+});
+
+test('a guest answers, books and cancels by their code, and has no chat', async ({
+  page,
+  server,
+}) => {
+  const { agency, trackingCode } = await fileInApp(page, server, false);
+  await page.goto('/track');
+  await field(page, 'Tracking code').fill(trackingCode);
+  await button(page, 'Check status').click();
+  await button(page, 'Open case').click();
+  await respondAndBook(page);
+  await expect(text(page, /^Reminder$/)).toBeVisible();
+  await expect(button(page, 'Open chat')).toBeHidden();
+
+  await button(page, 'Cancel appointment').click();
+  await button(page.getByRole('dialog'), 'Cancel appointment').click();
+  await expect(button(page, 'Book appointment')).toBeVisible();
+  expect((await agency.get('/office/slots')).items).toMatchObject([{ booked: 0 }]);
+});

@@ -1,0 +1,2 @@
+import 'expo-router/entry';
+import './src/features/shell/background';
