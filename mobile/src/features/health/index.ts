@@ -1,3 +1,4 @@
+import { lazyPart } from '@/components/layout';
 import { healthScreen } from './health-screen';
 
 export { healthScreen };
@@ -14,4 +15,7 @@ export const StudyScreen = healthScreen(
 );
 export const CompareScreen = healthScreen(
   async () => (await import('./compare/CompareScreen')).CompareScreen,
+);
+export const PrintedResult = lazyPart(
+  async () => (await import('./study/PrintedResult')).PrintedResult,
 );

@@ -2,18 +2,10 @@ import { flagOf, isOutOfRange, type Study, type StudyValue } from '@govproc/core
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { openSeries } from '../links';
-import { FlaggedAmount } from '../Result';
 import { useText } from '../text';
-import { useWording } from '../wording';
-import { useStudyText } from './text';
+import { PrintedResult } from './PrintedResult';
 
 function PrintedRow({ printed, onPress }: { printed: StudyValue; onPress?: () => void }) {
-  const t = useStudyText();
-  const say = useWording();
-  const { name, unit, specimen } = printed;
-  const note = [specimen && specimen !== 'blood' && t(specimen), say.range(printed)]
-    .filter(Boolean)
-    .join(' · ');
   const Box = onPress ? Touchable : View;
   return (
     <Box
@@ -21,13 +13,8 @@ function PrintedRow({ printed, onPress }: { printed: StudyValue; onPress?: () =>
       className="flex-row items-center gap-2 border-t border-line pt-3"
     >
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold">{name}</Text>
-        <FlaggedAmount result={{ ...printed, flag: flagOf(printed) }} unit={unit} />
-        {note !== '' && (
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-        )}
+        <Text weight="semibold">{printed.name}</Text>
+        <PrintedResult value={printed} />
       </View>
       {onPress && <Icon name="chevron-right" />}
     </Box>
