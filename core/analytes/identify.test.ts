@@ -56,6 +56,7 @@ test.each([
     ['GPT/ALT', 'S.G.P.T.', 'Transaminasa glutámico-pirúvica', 'Alanine transaminase'],
   ],
   ['hdl', 'mmol/L', ['c-HDL', 'HDL-C', 'Colesterol de alta densidad', 'Cholesterol, HDL (direct)']],
+  ['tsh', 'mUl/L', ['Hormona estimulante de la tiroides', 'TSH w/reflex to FT4']],
   ['iron', 'mcg/dl', ['lron', 'Sideremia', 'Fe sérico']],
   ['sodium', 'mEq/L', ['Na+', 'Natremia', 'S. Sodium', 'Sodium, serum/plasma']],
   ['egfr', 'ml/min/1,73 m2', ['eGFR (CKD-EPI 2021)', 'Tasa de filtración glomerular', 'TFGe']],

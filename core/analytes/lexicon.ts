@@ -7,6 +7,8 @@ export type Lexicon = Map<string, string[]>;
 
 const LONGEST_FORM = 30;
 const MOST_READINGS = 48;
+/** How a test was ordered or run, where the slash makes no ratio: "w/reflex to FT4", "LC/MS". */
+const ORDERING_NOTE = /(w\/|with) ?(reflex|rfx).*|lc[/-]ms([/-]ms)?/;
 const SIGNS: Record<string, string> = {
   '%': 'percent',
   '#': 'absolute',
@@ -34,6 +36,7 @@ function printedWords(name: string): string[] {
     recogniseUnit(inside) || /\/vol(ume)?$/i.test(inside) ? ' ' : whole,
   );
   return fold(withoutUnit.normalize('NFKC'))
+    .replace(ORDERING_NOTE, ' ')
     .replace(/[%#αβßγ]/g, (sign) => ` ${SIGNS[sign]} `)
     .split(/[\s.,;:*^†_'’"()[\]+·•\u00ad\u200b‐-―-]+/)
     .filter(Boolean);
@@ -57,15 +60,18 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
   from[text.length] = [[]];
   for (let start = text.length - 1; start >= 0; start--) {
     const readings: string[][] = [];
+    // Rules out a connector here: "indirect" is not "in direct".
+    let longerWordFits = false;
     for (let end = Math.min(text.length, start + LONGEST_FORM); end > start; end--) {
       const tails = from[end] ?? [];
       // "Protein S" and "Hemoglobin A" are not a plural and a Spanish word.
       const swallowsLetter = end - start > SHORTEST_FULL_WORD && loneLetterEnds.has(end);
       if (tails.length === 0 || swallowsLetter) continue;
       for (const meaning of lexicon.get(text.slice(start, end)) ?? []) {
-        if (!CONNECTORS.has(meaning)) readings.push(...tails.map((tail) => [meaning, ...tail]));
-        // Only where no longer word fits: "indirect" is not "in direct".
-        else if (start > 0 && end < text.length && readings.length === 0) readings.push(...tails);
+        if (!CONNECTORS.has(meaning)) {
+          readings.push(...tails.map((tail) => [meaning, ...tail]));
+          longerWordFits = true;
+        } else if (start > 0 && end < text.length && !longerWordFits) readings.push(...tails);
       }
     }
     from[start] = readings.sort((a, b) => a.length - b.length).slice(0, MOST_READINGS);

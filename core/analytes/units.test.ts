@@ -11,6 +11,8 @@ test.each([
   ['mm/h', ['mm/1ª hora', 'mm/hr', 'mm in 1st hour']],
   ['mg/g', ['mg/g creat.', 'mg/g de creatinina']],
   ['mg/24 h', ['mg/24hs', 'mg/day']],
+  ['U/L', ['U/l (37 °C)']],
+  ['%', ['% of total Hgb', 'vol%']],
   ['fL', ['µm³', 'fl']],
 ])('%s has many spellings', (label, spellings) => {
   for (const spelling of spellings) expect(recogniseUnit(spelling)?.label, spelling).toBe(label);

@@ -49,25 +49,25 @@ const power = (exponent: number, ...words: string[]) =>
 const UNITS_IN_A_KATAL = 6e7;
 
 const AMOUNTS = [
-  ...prefixed('g|gr|grs|gm|gms|grams?|gramos?', 'g', 'mass'),
+  ...prefixed('gs?|gr|grs|gm|gms|grams?|gramos?', 'g', 'mass'),
   ...prefixed('mol|moles', 'mol', 'moles'),
   ...prefixed('eq', 'Eq', 'charge', 1, 'eq'),
   ...prefixed('u|units?|unidades', 'U', 'activity'),
-  ...prefixed('iu|ui|lu', 'IU', 'activity', 1, '[IU]'),
+  ...prefixed('iu|ui|lu|ul', 'IU', 'activity', 1, '[IU]'),
   ...prefixed('kat', 'kat', 'activity', UNITS_IN_A_KATAL),
   ...prefixed('osm|osmol', 'Osm', 'osmoles', 1, 'osm'),
   part('ml|cc', 'mL', 'volume', 1e-3),
   part('l', 'L', 'volume'),
   part('mm', 'mm', 'length'),
   part('copies|copias', 'copies', 'copies', 1, '{copies}'),
-  part(CELLS, '', 'count'),
+  part(`[1#p]|${CELLS}`, '', 'count'),
   // "mil" is a thousand in Spanish and a million in English, and "G" is giga or grams in
   // capitals. Both readings are kept; the test chooses between them.
   power(3, '1000', 'k', 'th', 'thou', 'thous', 'thousands?', 'mil', 'miles'),
   power(5, 'lakhs?', 'lacs?'),
   power(6, 'm', 'mil', 'mill', 'mio', 'millions?', 'millon', 'millones'),
-  power(9, 'g', 'giga'),
-  power(12, 't', 'tera'),
+  power(9, 'g', 'giga', 'gpt'),
+  power(12, 't', 'tera', 'tpt'),
 ];
 
 // OCR reads the l of a litre as 1 or I.
@@ -92,12 +92,12 @@ const DIVISORS = [
 
 const WHOLE_UNITS = [
   part('|ratio|index|indice|razon|inr', '', 'number', 1, '1'),
-  part('%|percent|porciento', '%', 'percent'),
+  part('%|vol%|percent|porciento', '%', 'percent'),
   part('f[l1i]|um?\\^?3|micras?\\^?3|cumicrons?|femtolit(?:er|re|ro)s?', 'fL', 'cell volume'),
-  part('(?:pg|uug|picogram(?:o?s)?)(?:/cell?)?', 'pg', 'cell mass'),
+  part('(?:pg|uug|picogram(?:o?s)?)(?:/cel(?:l|ula)?)?', 'pg', 'cell mass'),
   part('cumm|cmm|mm\\^?3', '/µL', 'count/volume', 1e6),
   part('fmol', 'fmol', 'cell moles'),
-  part('s|secs?|segs?|seconds?|segundos?', 's', 'time'),
+  part('s|sg|secs?|segs?|seconds?|segundos?', 's', 'time'),
   part('mins?|minutes|minutos', 'min', 'time', 60),
   part('mmhg|torr', 'mmHg', 'pressure', 1, 'mm[Hg]'),
   part('kpa', 'kPa', 'pressure', 7.50062),
@@ -105,7 +105,7 @@ const WHOLE_UNITS = [
   part('mm', 'mm', 'length'),
   part('mm(?:in|at|en|ala|enla)?(?:1|1st|1a|1ra|1era)?(?:h|hr|hour|hora)', 'mm/h', 'length/time'),
   part(
-    'ml/mi?n(?:uto)?[/x]?1,?73(?:m\\^?2?|sqm)?(?:sc)?',
+    'ml/mi?n(?:uto)?[/x]?1,?73(?:m[*^]?2?|sqm)?(?:sc)?',
     'mL/min/1.73m²',
     'filtration',
     1,
@@ -114,6 +114,9 @@ const WHOLE_UNITS = [
   part('ml/s(?:ec)?/1,?73(?:m\\^?2?)?', 'mL/s/1.73m²', 'filtration', 60, 'mL/s/{1.73_m2}'),
 ];
 
+/** What was measured, or how warm: "mg/g creatinine", "% of total Hgb", "U/L 37°C". */
+const TRAILING_NOTE = /(de|of)?(total)?(creatinin[ae]|creat?|cr|hg?b|suero|serum)$|(at?)?37°?c$/;
+
 /** A unit's text without what varies between printers: case, spaces, dots, brackets, µ. */
 export function plainUnit(text: string): string {
   return fold(text.replace(/[⁰¹²³⁴-⁹]+/g, '^$&').normalize('NFKC'))
@@ -121,8 +124,8 @@ export function plainUnit(text: string): string {
     .replace(/[×·]/g, 'x')
     .replace(/(^|\s)(per|por)\s(?!cent|ciento)|^x\s*(?=campo|mm)/g, '/')
     .replace(/[\s.()[\]{}_]/g, '')
-    .replace(/(g|gr|gm|gms)%$/, '$1/dl')
-    .replace(/(de)?(creatinin[ae]|creat|crea|cr|hb)$/, '');
+    .replace(/(g[rm]?s?)%$/, '$1/dl')
+    .replace(TRAILING_NOTE, '');
 }
 
 const matching = (parts: Part[], text: string) =>

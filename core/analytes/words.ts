@@ -21,17 +21,18 @@ export const SYNONYMS = `
   glycated glycosylated glicada glucosilada glicosilada glucada; load carga sobrecarga postcarga poscarga
   hemoglobin hb hgb; erythrocyte hematies eritrocitario; leukocyte leucocyte leucocitario
   platelet plaqueta plaquetario plaquetar thrombocyte; segmented segmentado segs seg
-  neutrophil neut neu neutro; lymphocyte lymph lym linf linfo; monocyte mono monos mon
-  eosinophil eos eo; basophil baso basos bas; reticulocyte retic ret; immature inmaduro
+  neutrophil neut neu ne neutro; lymphocyte lymph lym ly linf linfo lin; monocyte mono monos mon mo
+  eosinophil eos eo; basophil baso basos bas ba; reticulocyte retic ret; immature inmaduro
   band bands banda cayado baston baciliforme abastonado stab; nucleated nucleado
   cholesterol chol col colest cholestrol colesterolemia; triglyceride trig trigs trigliceridemia triacylglycerol
   apolipoprotein apo; bilirubin bilirrubina bili bil bilirrubinemia; albumin alb albuminemia
   protein prot proteinemia; globulin glob; alkaline alk alc; phosphatase phos
   dehydrogenase deshidrogenasa; aminotransferase transaminase; kinase quinasa kinasa
   phosphokinase fosfoquinasa fosfokinasa; transferase transpeptidase; gamma gama
-  oxaloacetic oxalacetic; rbc rbcs; wbc wbcs; inorganic inorg
+  oxaloacetic oxalacetic; rbc rbcs; wbc wbcs; inorganic inorg; creatinuria creatininuria
+  after tras despues; meal comida comer desayuno; african africn afr; american amer am
   creatinine creat crea creatininemia; urea ureico uremia azoemia; estimated estimado est
-  filtration filtrado filt; clearance depuracion aclaramiento; sodium natremia; potassium kalemia potasemia
+  filtration filtrado filt; clearance depuracion aclaramiento; sodium natremia; potassium kalemia kaliemia potasemia
   chloride cloro cloruro cloremia; calcium calcemia; magnesium magnesemia; ionized ionised ionizado ionic
   phosphorus phosphorous fosforo phosphate fosfatemia fosforemia; corrected corregido adjusted
   iron hierro fierro sideremia ferremia fe; copper cobre cupremia; lead plomo plombemia; zinc cinc

@@ -12,7 +12,7 @@ export const bloodCount = {
   hematocrit: {
     names: ['Hematocrit', 'Hematocrito'],
     loinc: '4544-3',
-    spellings: 'hematocrit | hct | hto | htc | hcto | pcv | packed cell volume',
+    spellings: 'hematocrit | hct | hto | htc | hcto | pcv | packed cell volume | ht',
     may: 'percent',
     units: { '%': 1, 'L/L': 0.01 },
     plausible: [8, 80],
@@ -20,7 +20,7 @@ export const bloodCount = {
   red_cells: {
     names: ['Red blood cells', 'Eritrocitos'],
     loinc: '789-8',
-    spellings: 'erythrocyte | red cell | rbc',
+    spellings: 'erythrocyte | red cell | rbc | gr',
     units: { '10^6/µL': 1, '10^12/L': 1 },
     plausible: [0.8, 10],
   },
@@ -54,7 +54,7 @@ export const bloodCount = {
     names: ['Red cell distribution width (RDW)', 'Amplitud de distribución eritrocitaria (ADE)'],
     loinc: '788-0',
     spellings:
-      'rdw | ade | ide | red cell distribution width | erythrocyte distribution width | rbc distribution width',
+      'rdw | ade | ide | red cell distribution width | erythrocyte distribution width | rbc distribution width | erythrocyte distribution index',
     may: 'cv percent',
     units: { '%': 1 },
     plausible: [8, 40],
@@ -70,7 +70,7 @@ export const bloodCount = {
   platelets: {
     names: ['Platelets', 'Plaquetas'],
     loinc: '777-3',
-    spellings: 'platelet | plt | plaq',
+    spellings: 'platelet | plt | plaq | plts',
     units: { '10^3/µL': 1, '10^9/L': 1 },
     plausible: [1, 3000],
   },

@@ -28,7 +28,7 @@ export const electrolytes = {
   bicarbonate: {
     names: ['Carbon dioxide (bicarbonate)', 'Dióxido de carbono (bicarbonato)'],
     loinc: '2028-9',
-    spellings: 'bicarbonate | hco3 | co2 | tco2 | carbon dioxide',
+    spellings: 'bicarbonate | hco3 | co2 | tco2 | carbon dioxide | reserva alkaline',
     units: { 'mmol/L': 1, 'mEq/L': 1 },
     plausible: [2, 65],
   },

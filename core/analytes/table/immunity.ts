@@ -12,7 +12,7 @@ export const immunity = {
     names: ['High-sensitivity CRP', 'Proteína C reactiva ultrasensible'],
     loinc: '30522-7',
     spellings:
-      'crp hs | pcr hs | crp ultrasensitive | pcr ultrasensitive | crp high sensitivity | pcr high sensitivity | reactive hs | reactive ultrasensitive | reactive high sensitivity | reactive cardiac',
+      'crp hs | pcr hs | crp ultrasensitive | pcr ultrasensitive | crp high sensitivity | pcr high sensitivity | reactive hs | reactive ultrasensitive | reactive high sensitivity | reactive cardiac | pcr as',
     may: 'c reactive protein cardiac',
     units: { 'mg/L': 1, 'mg/dL': 0.1 },
     plausible: [0, 500],
@@ -20,7 +20,8 @@ export const immunity = {
   esr: {
     names: ['Erythrocyte sedimentation rate', 'Velocidad de sedimentación globular'],
     loinc: '4537-7',
-    spellings: 'esr | vsg | vhs | ves | sedimentation rate | eritrosedimentacion',
+    spellings:
+      'esr | vsg | vhs | ves | sedimentation rate | eritrosedimentacion | vse | sedimentation corpuscular | sedimentation erythrocyte',
     may: 'erythrocyte corpuscular rate westergren modified 1 1a 1ra 1st primera hour',
     units: { 'mm/h': 1, mm: 1 },
     plausible: [0, 180],
@@ -86,7 +87,7 @@ export const immunity = {
   complement_c3: {
     names: ['Complement C3', 'Complemento C3'],
     loinc: '4485-9',
-    spellings: 'c3',
+    spellings: 'c3 | c3c',
     may: 'complement component',
     units: { 'mg/dL': 1, 'g/L': 0.01 },
     plausible: [5, 400],

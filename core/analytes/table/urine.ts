@@ -56,7 +56,7 @@ export const urine = {
   urine_creatinine: {
     names: ['Urine creatinine', 'Creatinina en orina'],
     loinc: '2161-8',
-    spellings: 'urine creatinine | creatinuria | creatininuria',
+    spellings: 'urine creatinine | creatinuria',
     may: 'random spot',
     units: { 'mg/dL': 1, 'mmol/L': 0.0884 },
     plausible: [1, 900],
@@ -66,7 +66,7 @@ export const urine = {
     names: ['Urine albumin/creatinine ratio', 'Relación albúmina/creatinina en orina'],
     loinc: '9318-7',
     spellings:
-      'albumin / creatinine | microalbumin / creatinine | microalbuminuria / creatinuria | acr | uacr | rac',
+      'albumin / creatinine | microalbumin / creatinine | microalbuminuria / creatinuria | acr | uacr | rac | albuminuria / creatinuria',
     may: 'random spot',
     units: { 'mg/g': 1, 'mg/mmol': 0.1131 },
     plausible: [0, 20000],

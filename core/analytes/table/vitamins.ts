@@ -4,7 +4,7 @@ export const vitamins = {
   vitamin_d: {
     names: ['Vitamin D, 25-hydroxy', 'Vitamina D (25-hidroxi)'],
     loinc: '62292-8',
-    spellings: 'vitamin d | 25 hydroxy d | calcidiol | calcifediol',
+    spellings: 'vitamin d | 25 hydroxy d | calcidiol | calcifediol | vitamin d2 d3',
     may: '25 hydroxy',
     units: { 'ng/mL': 1, 'nmol/L': 2.496 },
     plausible: [1, 400],
