@@ -4,12 +4,17 @@ import { useText } from './text';
 
 export function OlderStudies() {
   const t = useText();
-  const { older } = useStudies();
-  if (!older.exist) return null;
+  const { query } = useStudies();
+  if (!query.hasNextPage) return null;
   return (
     <>
-      <ErrorNotice error={older.error} />
-      <Button variant="soft" label={t('olderStudies')} busy={older.loading} onPress={older.load} />
+      <ErrorNotice error={query.isFetchNextPageError && query.error} />
+      <Button
+        variant="soft"
+        label={t('olderStudies')}
+        busy={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage()}
+      />
     </>
   );
 }

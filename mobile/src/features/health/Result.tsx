@@ -2,7 +2,7 @@ import { isOutOfRange, type StudySummary } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useText } from './text';
-import { type Flagged, type Result, useWording } from './wording';
+import { type Flagged, type Result, typeset, useWording } from './wording';
 
 // Amber, not red: a result outside its range is a question for a doctor, not an alarm.
 const LOOKS = {
@@ -32,14 +32,14 @@ export function Amount({ result, unit, variant = 'section' }: AmountProps) {
   return (
     <Text variant={variant} weight="extrabold" tone={isOutOfRange(result.flag) ? 'warning' : 'ink'}>
       {say.amount(result)}
-      {unit !== '' && <Text variant="small" tone="muted">{` ${unit}`}</Text>}
+      {unit !== '' && <Text variant="small" tone="muted">{` ${typeset(unit)}`}</Text>}
     </Text>
   );
 }
 
 export function FlaggedAmount(props: AmountProps) {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Amount {...props} />
       {props.result.value !== null && <FlagBadge result={props.result} />}
     </View>

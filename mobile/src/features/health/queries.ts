@@ -8,11 +8,19 @@ import type {
   StudyInput,
   StudySummary,
 } from '@govproc/core/studies';
-import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type InvalidateOptions,
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api, Page } from '@/services/api';
 import { clearCache } from '@/services/cache';
 import { useDirectoryApi } from '@/state/api';
+import { pagedQuery } from '@/state/pages';
 import { keepOffline, queryClient } from '@/state/queries';
 
 const keyOf = (api: Api, ...parts: string[]) => [...api.scope, 'health', ...parts];
@@ -28,7 +36,8 @@ function kept<Data>(api: Api, path: string) {
   });
 }
 
-export const refreshHealth = (api: Api) => queryClient.invalidateQueries({ queryKey: keyOf(api) });
+export const refreshHealth = (api: Api, options?: InvalidateOptions) =>
+  queryClient.invalidateQueries({ queryKey: keyOf(api) }, options);
 
 export function useOverview() {
   return useQuery(kept<Overview>(useDirectoryApi(), '/studies/overview'));
@@ -55,36 +64,23 @@ export function useSeries(key: string): Loadable<Series | null> {
   return { ...whole, data: isCurrent || whole.isFetching ? whole.data : newest };
 }
 
-/** The first page of studies is kept for offline use; older ones load when asked for. */
+const studyList = (api: Api) =>
+  pagedQuery<Page<Study>>(api, { key: ['health', 'studies'], path: '/studies', offline: true });
+const listed = (data?: InfiniteData<Page<Study>>) =>
+  data?.pages.flatMap(({ items }) => items) ?? [];
+
 export function useStudies() {
-  const api = useDirectoryApi();
-  const newest = useQuery(kept<Page<Study>>(api, '/studies'));
-  const start = newest.data?.nextCursor;
-  const older = useInfiniteQuery({
-    queryKey: keyOf(api, 'studies after', start ?? ''),
-    queryFn: ({ pageParam }) => api.get<Page<Study>>('/studies', { query: { cursor: pageParam } }),
-    initialPageParam: start,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: ({ state }) => state.data !== undefined,
-  });
-  return {
-    query: newest,
-    studies: [newest.data, ...(older.data?.pages ?? [])].flatMap((page) => page?.items ?? []),
-    older: {
-      exist: older.data ? older.hasNextPage : start !== undefined,
-      loading: older.isFetching,
-      error: older.error,
-      load: () => void older.fetchNextPage(),
-    },
-  };
+  const query = useInfiniteQuery(studyList(useDirectoryApi()));
+  return { query, studies: listed(query.data) };
 }
 
+/** A study that the list has shown opens at once, and offline. */
 export function useStudy(id: string) {
   const api = useDirectoryApi();
-  const listed = () => queryClient.getQueryData<Page<Study>>(keyOf(api, '/studies'))?.items;
   return useQuery({
     ...kept<Study>(api, studyPath(id)),
-    initialData: () => listed()?.find((study) => study.id === id),
+    initialData: () =>
+      listed(queryClient.getQueryData(studyList(api).queryKey)).find((study) => study.id === id),
   });
 }
 

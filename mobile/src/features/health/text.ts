@@ -36,7 +36,7 @@ export const [useText] = defineText(
     within: 'In range',
     noRange: 'No range given',
     unclear: 'May be in or out of range',
-    range: 'Range {{range}}',
+    range: 'Range: {{range}}',
     between: '{{low}} to {{high}}',
     upTo: 'up to {{high}}',
     orMore: '{{low}} or more',

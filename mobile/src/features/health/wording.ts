@@ -18,13 +18,20 @@ export type Flagged = { flag: Flag } & Partial<Pick<Point, 'refLow' | 'refHigh'>
 const wasConverted = (result: Result) =>
   'printed' in result ? isConverted(result) : 'converted' in result && result.converted;
 
-export const withUnit = (amount: string, unit: string) => `${amount} ${unit}`.trim();
+/** Raises an exponent that a lab's printer could only write as 10^3. */
+export const typeset = (unit: string) =>
+  unit.replace(/\^(\d+)/g, (_, power: string) =>
+    [...power].map((digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]).join(''),
+  );
+
+export const withUnit = (amount: string, unit: string) => `${amount} ${typeset(unit)}`.trim();
 
 /** How results are put in words. Chart, table, summary and lists all use it, so they agree. */
 export function useWording() {
   const t = useText();
   const format = useFormat();
-  const number = (value: number, converted: boolean) => format.number(shown(value, converted));
+  const number = (value: number, converted: boolean) =>
+    format.number(shown(value, converted)).replace('-', '−');
 
   return {
     date: format.calendarDate,

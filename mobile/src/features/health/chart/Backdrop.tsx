@@ -38,7 +38,7 @@ export function Backdrop({ layout, frame: { width, height }, selected }: Props) 
             x1={selected.x}
             x2={selected.x}
             y1={selected.y}
-            y2={height}
+            y2={selected.point.flag === 'low' ? 0 : height}
             stroke={colors.outline}
           />
           <Circle

@@ -10,7 +10,11 @@ import { useWording } from '../wording';
 const LINE = 16;
 const DIGIT = 7.6;
 const GAP = 6;
+/** From the centre of a marker to its word. */
+const REACH = 11;
 export const TIME_LABEL_WIDTH = 52;
+
+const within = (position: number, end: number) => Math.max(0, Math.min(position, end));
 
 /** An extreme result is a tick too, and may be a conversion with many digits. */
 const tickText = (format: Format, value: number) => format.number(Number(value.toPrecision(4)));
@@ -60,16 +64,19 @@ export function TimeAxis({
   } as const;
   const lines = [...month[timeUnit], { year: 'numeric' } as const];
   const labelWidth = (timeUnit === 'day' ? TIME_LABEL_WIDTH : 5 * DIGIT) * scale;
+  const labels: { date: string; left: number }[] = [];
+  for (const { date, x } of timeTicks) {
+    const start = within(left + x - labelWidth / 2, width - labelWidth);
+    if (start >= (labels.at(-1)?.left ?? -Infinity) + labelWidth)
+      labels.push({ date, left: start });
+  }
   return (
     <View style={{ height: lines.length * LINE * scale + GAP }}>
-      {timeTicks.map(({ date, x }) => (
+      {labels.map(({ date, ...place }) => (
         <View
           key={date}
           className="absolute bottom-0 items-center"
-          style={{
-            width: labelWidth,
-            left: Math.max(0, Math.min(left + x - labelWidth / 2, width - labelWidth)),
-          }}
+          style={{ ...place, width: labelWidth }}
         >
           {lines.map((parts, line) => (
             <Text key={line} variant="caption" tone="muted">
@@ -82,28 +89,36 @@ export function TimeAxis({
   );
 }
 
+type Spot = { left: number; top: number };
+
 /** "High" or "Low" beside each such point that has room for it, the newest first. */
 export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame }) {
   const say = useWording();
   const scale = useFontScale();
-  const width = 30 * scale;
+  const width = 4 * DIGIT * scale;
   const height = LINE * scale;
-  const placed: { point: Point; left: number; top: number }[] = [];
+  const placed: (Spot & { point: Point })[] = [];
+  const isFree = ({ left, top }: Spot) =>
+    left === within(left, frame.width - width) &&
+    top === within(top, frame.height - height) &&
+    !placed.some(
+      (word) => Math.abs(word.left - left) < width && Math.abs(word.top - top) < height,
+    ) &&
+    !marks.some(
+      ({ x, y }) =>
+        x > left - GAP && x < left + width + GAP && y > top - GAP && y < top + height + GAP,
+    );
+
   for (const { point, x, y } of marks.filter((mark) => isOutOfRange(mark.point.flag)).reverse()) {
-    const left = Math.max(0, Math.min(x - width / 2, frame.width - width));
-    const top = point.flag === 'high' ? y - height - 10 : y + 10;
-    const isTaken =
-      placed.some(
-        (word) => Math.abs(word.left - left) < width && Math.abs(word.top - top) < height,
-      ) ||
-      marks.some(
-        (mark) =>
-          mark.x > left - 4 &&
-          mark.x < left + width + 4 &&
-          mark.y > top - 4 &&
-          mark.y < top + height + 4,
-      );
-    if (!isTaken && top >= 0 && top + height <= frame.height) placed.push({ point, left, top });
+    const spot = [
+      {
+        left: within(x - width / 2, frame.width - width),
+        top: point.flag === 'high' ? y - height - REACH : y + REACH,
+      },
+      { left: x - width - REACH, top: y - height / 2 },
+      { left: x + REACH, top: y - height / 2 },
+    ].find(isFree);
+    if (spot) placed.push({ ...spot, point });
   }
   return placed.map(({ point, ...place }, index) => (
     <View key={index} className="absolute items-center" style={{ ...place, width }}>

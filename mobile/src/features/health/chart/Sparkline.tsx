@@ -5,15 +5,15 @@ import Svg, { Path, Polyline } from 'react-native-svg';
 import { useColors } from '@/theme';
 import { MarkerShape } from './Marker';
 
-const FRAME = { width: 96, height: 52, inset: 6, valueSteps: 12 };
+const FRAME = { height: 52, inset: 6, valueSteps: 12 };
 
-export function Sparkline({ points }: { points: Point[] }) {
+export function Sparkline({ points, width }: { points: Point[]; width: number }) {
   const colors = useColors();
-  const { marks, bands } = layoutChart(points, FRAME);
+  const { marks, bands } = layoutChart(points, { ...FRAME, width });
   const last = marks.at(-1);
   return (
     <View aria-hidden testID="sparkline" className="overflow-hidden rounded-lg bg-page">
-      <Svg width={FRAME.width} height={FRAME.height}>
+      <Svg width={width} height={FRAME.height}>
         <Path d={bandPaths(bands).area} fill={colors['success-soft']} />
         <Polyline
           points={marks.map(({ x, y }) => `${x},${y}`).join(' ')}

@@ -1,10 +1,12 @@
 import type { Study } from '@govproc/core/studies';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { ListScreen } from '@/components/layout';
 import { EmptyState, SearchBox, Text } from '@/components/ui';
+import { useDirectoryApi } from '@/state/api';
 import { OlderStudies } from '../OlderStudies';
 import { usePanelText } from '../panels';
-import { useOverview, useStudies } from '../queries';
+import { refreshHealth, useOverview, useStudies } from '../queries';
 import { searchSeries } from '../search';
 import { Segments } from '../Segments';
 import { useText } from '../text';
@@ -26,6 +28,10 @@ export function DashboardScreen() {
   const [search, setSearch] = useState('');
   const { studyCount = 0, series = [] } = overview.data ?? {};
   const showsValues = view === 'values';
+
+  const api = useDirectoryApi();
+  // A tab stays mounted, and a study may have been added on another phone.
+  useFocusEffect(useCallback(() => void refreshHealth(api, { cancelRefetch: false }), [api]));
 
   const top = (
     <>
@@ -58,7 +64,7 @@ export function DashboardScreen() {
       subtitle={t('subtitle')}
       query={{
         ...(showsValues ? overview : studiesQuery),
-        refetch: () => Promise.all([overview.refetch(), studiesQuery.refetch()]),
+        refetch: () => refreshHealth(api),
       }}
       top={studyCount > 0 && top}
       items={showsValues ? groupSeries(searchSeries(series, search, panelName)) : studies}

@@ -29,7 +29,7 @@ function ValueRow({ series: { key, names, unit, points } }: { series: Series }) 
           {[say.date(latest.date), say.change(points.at(-2), latest)].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Sparkline points={points} />
+      <Sparkline points={points} width={large ? 220 : 96} />
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { useLanguage } from '@/i18n';
 import { useSeries } from '../queries';
 import { Segments } from '../Segments';
 import { useText } from '../text';
+import { typeset } from '../wording';
 import { History } from './History';
 import { useChooseUnit } from './queries';
 import { SourcesCard } from './SourcesCard';
@@ -19,7 +20,7 @@ function UnitCard({ series }: { series: Series }) {
       <Segments
         label={t('unit')}
         options={series.units}
-        labelOf={String}
+        labelOf={typeset}
         value={choice.isPending ? choice.variables : series.unit}
         onChange={choice.mutate}
       />
