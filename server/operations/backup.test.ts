@@ -1,0 +1,89 @@
+import { cp, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { backUp } from '../backup/back-up';
+import { restore } from '../backup/restore';
+import { withInstallation } from '../cli/installation';
+import { readConfig } from '../platform/config';
+import { PATIENTLY, runCli, startTestServer, type TestServer } from '../testing';
+import { expectHistory } from './testing/expect-history';
+import { makeHistory, type History } from './testing/history';
+
+const ON_SQLITE = { DATABASE_URL: '', KEYS_SECRET: '' };
+
+let server: TestServer;
+let history: History;
+let scratch: string;
+
+beforeAll(async () => {
+  scratch = await mkdtemp(join(tmpdir(), 'govproc-backup-'));
+  server = await startTestServer({ env: ON_SQLITE });
+  history = await makeHistory(server);
+  await backUp(server.ctx, join(scratch, 'backup'), () => {});
+});
+afterAll(() => Promise.all([server.stop(), rm(scratch, { recursive: true })]));
+
+const restoreInto = (env: object, backup = 'backup') =>
+  withInstallation(readConfig({ DATA_DIR: join(scratch, 'target'), ...env }), (ctx) =>
+    restore(ctx, join(scratch, backup), () => {}),
+  );
+
+test('a backup taken while cases arrive restores whole, and old signatures verify', async () => {
+  const guest = await server.guest(await server.agency());
+  await guest.fileCase();
+  let done = false;
+  const backingUp = runCli(
+    ['backup', 'live', '--json'],
+    { DATA_DIR: server.dataDir },
+    scratch,
+  ).finally(() => (done = true));
+  await expect.poll(() => guest.fileCase().then(() => done), PATIENTLY).toBe(true);
+  const { status, stdout, stderr } = await backingUp;
+  expect([status, stderr]).toEqual([
+    0,
+    expect.stringMatching(/Records: \d+[^]*Files: (\d+) of \1/),
+  ]);
+
+  const DATA_DIR = join(scratch, 'restored');
+  expect(await runCli(['restore', 'live'], { DATA_DIR }, scratch)).toMatchObject({ status: 0 });
+  const restored = await startTestServer({ env: { ...ON_SQLITE, DATA_DIR } });
+  onTestFinished(restored.stop);
+  const submissions = restored.ctx.db
+    .selectFrom('case_events')
+    .select('id')
+    .where('to', '=', 'submitted');
+  expect(await submissions.execute()).toHaveLength(JSON.parse(stdout).cases);
+  await expectHistory(restored.url, history);
+});
+
+test('neither a backup nor a restore writes over what is there', async () => {
+  await expect(backUp(server.ctx, join(scratch, 'backup'), () => {})).rejects.toThrow('not empty');
+  await expect(restoreInto({ DATA_DIR: server.dataDir })).rejects.toThrow('not empty');
+});
+
+test('a wrong secret, or a damaged, unfinished or newer backup, is refused and leaves room to retry', async () => {
+  await expect(restoreInto({ KEYS_SECRET: 'another secret' })).rejects.toThrow(/^KEYS_SECRET/);
+  const key = history.signedFileKey;
+  const fromTheFuture = async (file: string) =>
+    writeFile(file, (await readFile(file, 'utf8')).replace(/"platform": \d+/, '"platform": 999'));
+  const harms = [
+    [`files/${key.slice(0, 2)}/${key}`, (file) => truncate(file, 100), 'damaged'],
+    ['cases.jsonl.gz', (file) => truncate(file, 100), 'damaged'],
+    ['users.jsonl.gz', rm, 'damaged'],
+    ['manifest.json', rm, 'no finished backup'],
+    ['manifest.json', fromTheFuture, 'newer release'],
+  ] as const;
+  for (const [file, harm, message] of harms) {
+    await cp(join(scratch, 'backup'), join(scratch, 'harmed'), { recursive: true });
+    await harm(join(scratch, 'harmed', file));
+    await expect(restoreInto({}, 'harmed'), file).rejects.toThrow(message);
+  }
+  expect((await restoreInto({})).rowCounts.cases).toBe(2);
+});
+
+test('a backup says so when the store has lost a file', async () => {
+  await server.ctx.store.delete(history.signedFileKey);
+  const { lostFiles } = await backUp(server.ctx, join(scratch, 'lacking'), () => {});
+  expect(lostFiles).toEqual([history.signedFileKey]);
+});
