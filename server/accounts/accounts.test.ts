@@ -64,9 +64,11 @@ test('ten wrong passwords lock one account at one address for 15 minutes', async
   expect(await signIn(email, PASSWORD)).toBe('200');
 });
 
-test('one address gets 120 new guests a minute', async () => {
+test('one IPv6 subscriber gets 120 new guests a minute', async () => {
   const outcomes = await Promise.all(
-    Array.from({ length: 121 }, () => from('203.0.113.8').outcome('POST', '/auth/guest', {})),
+    Array.from({ length: 121 }, (_, n) =>
+      from(`2001:db8::${n}`).outcome('POST', '/auth/guest', {}),
+    ),
   );
   expect(outcomes.filter((outcome) => outcome !== '200')).toEqual(['429 rate_limited']);
 });

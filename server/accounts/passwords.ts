@@ -1,4 +1,11 @@
-import { ApiError, limitFailures, MINUTE, type Account, type Context } from '../platform';
+import {
+  ApiError,
+  limitFailures,
+  MINUTE,
+  networkOf,
+  type Account,
+  type Context,
+} from '../platform';
 import { hashPassword, matchesPassword } from './password-hash';
 import { endSessionsOf } from './sessions';
 import type { UserRow } from './tables';
@@ -12,7 +19,7 @@ function tryPassword(
   password: string,
   address: string,
 ) {
-  return limitFailures(ctx, WRONG_PASSWORDS, `${email} ${address}`, () =>
+  return limitFailures(ctx, WRONG_PASSWORDS, `${email} ${networkOf(address)}`, () =>
     matchesPassword(passwordHash, password),
   );
 }

@@ -7,6 +7,7 @@ import {
   ApiError,
   limitFailures,
   MINUTE,
+  networkOf,
   queueMail,
   randomCode,
   sha256,
@@ -67,7 +68,7 @@ export async function resetPassword(
   { email, code, password }: z.infer<typeof resetSchema>,
   address: string,
 ) {
-  const user = await limitFailures(ctx, WRONG_CODES, `${email} ${address}`, async () => {
+  const user = await limitFailures(ctx, WRONG_CODES, `${email} ${networkOf(address)}`, async () => {
     const passwordHash = await hashPassword(password);
     return ctx.transaction((tx) => redeem(tx, email, code, passwordHash));
   });

@@ -15,6 +15,7 @@ import {
   accountOf,
   callerOf,
   MINUTE,
+  networkOf,
   noContent,
   PUBLIC,
   requestLanguage,
@@ -43,7 +44,7 @@ export function routes(api: Api, ctx: Context): void {
       schema: { summary: 'Create an account', body: registrationSchema, response: credentials },
     },
     async (request) => {
-      await spend(ctx, NEW_PEOPLE, request.ip);
+      await spend(ctx, NEW_PEOPLE, networkOf(request.ip));
       return signedIn(await createUser(ctx, request.body, requestLanguage(request)));
     },
   );
@@ -63,7 +64,7 @@ export function routes(api: Api, ctx: Context): void {
     '/auth/guest',
     { config: PUBLIC, schema: { summary: 'Get a guest’s token', response: credentials } },
     async (request) => {
-      await spend(ctx, NEW_PEOPLE, request.ip);
+      await spend(ctx, NEW_PEOPLE, networkOf(request.ip));
       return { token: await startSession(ctx) };
     },
   );

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { CASE_STATUSES } from '@govproc/core/cases';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -170,4 +171,12 @@ test('erasing takes rows and bytes; a case that the agency keeps still names its
   });
   expect(await agency.outcome('GET', `/office/files/${kept.fileKey}`)).toBe('200');
   expect(await citizen.outcome('GET', '/cases')).toBe('401 unauthorized');
+});
+
+test('no trace of an erased answer stays in the data folder', async () => {
+  const reason = randomUUID();
+  await eraseCase(server.ctx, (await guest.fileCase({ answers: { reason } })).id);
+  await server.runJobs();
+  // In another process, since closing a database file here would drop SQLite's locks on it.
+  expect(spawnSync('grep', ['-r', reason, server.dataDir]).status).toBe(1);
 });

@@ -8,9 +8,9 @@ import {
   type StatusChange,
 } from '@govproc/core/cases';
 import type { AgencyRow } from '../agencies';
-import { agencyFiles } from '../files';
+import { agencyFiles, holdFiles } from '../files';
 import { ApiError, invalid, timestamp, type Caller, type Context } from '../platform';
-import { attachFiles } from './attachments';
+import { attachFiles, caseHold } from './attachments';
 import { agencyCase, lockCase, ownCase } from './find-case';
 import type { CaseRow } from './tables';
 import { recordMove } from './timeline';
@@ -83,7 +83,12 @@ export async function changeStatus(
   for (const domain of ctx.domains) {
     change = (await domain.prepareStatusChange?.(ctx, { agency, row, change })) ?? change;
   }
-  return ctx.transaction(async (tx) => move(tx, agency, await lockCase(tx, id), 'agency', change));
+  return ctx.transaction(async (tx) => {
+    const moved = await move(tx, agency, await lockCase(tx, id), 'agency', change);
+    // A result may have been swapped for its sealed copy; the original must go with the case too.
+    await holdFiles(tx, caseHold(moved), resultFileKeys);
+    return moved;
+  });
 }
 
 /** Cancelling twice is the same as once, so that a lost reply can be retried. */

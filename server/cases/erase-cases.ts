@@ -1,6 +1,8 @@
+import { LIMITS } from '@govproc/core/limits';
 import { eraseFiles } from '../files';
-import { eraseCase, type Context } from '../platform';
+import { DAY, eraseCase, timestamp, type Context } from '../platform';
 import { caseHolder } from './attachments';
+import { lockCase } from './find-case';
 import { applicantSchema } from './present-case';
 
 export async function eraseCaseRecord(tx: Context, caseId: string): Promise<void> {
@@ -28,4 +30,24 @@ export async function detachPerson(tx: Context, personId: string): Promise<void>
     .set({ userId: null, erasedApplicant: JSON.stringify(applicant) })
     .where('personId', '=', personId)
     .execute();
+}
+
+/** A draft is kept no longer than a loose upload. The phone has its own copy to send again. */
+export async function sweepDrafts(ctx: Context, stopping: AbortSignal): Promise<void> {
+  const cutoff = timestamp(ctx, -LIMITS.looseUploadDays * DAY);
+  const abandoned = await ctx.db
+    .selectFrom('cases')
+    .select('id')
+    // Naming every agency lets the query use the index of the back-office's lists.
+    .where('agencyId', 'in', ctx.db.selectFrom('agencies').select('id'))
+    .where('status', '=', 'draft')
+    .where('updatedAt', '<', cutoff)
+    .limit(1000)
+    .execute();
+  for (const { id } of abandoned) {
+    if (stopping.aborted) return;
+    await ctx.transaction(async (tx) => {
+      if ((await lockCase(tx, id)).updatedAt < cutoff) await eraseCase(tx, id);
+    });
+  }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { DAY } from '../platform';
 import {
   PERMIT,
   SMALL_PDF,
@@ -218,4 +219,18 @@ test('cases, files and tokens are still there after a restart', async () => {
   await server.restart();
   expect(await guest.get(`/cases/${filed.id}`)).toMatchObject(filed);
   expect(await agency.download(fileKey)).toEqual(SMALL_PDF);
+});
+
+test('a draft left for 30 days is erased with its files, and a case is not', async () => {
+  const { fileKey } = await guest.upload();
+  const draft = await guest.fileCase({ draft: true, attachments: [{ docKey: 'proof', fileKey }] });
+  const filed = await guest.fileCase();
+  server.clock.advance(31 * DAY);
+  await server.runJobs();
+  const paths = [`/cases/${draft.id}`, `/files/${fileKey}`, `/cases/${filed.id}`];
+  expect(await Promise.all(paths.map((path) => guest.outcome('GET', path)))).toEqual([
+    '404 not_found',
+    '404 not_found',
+    '200',
+  ]);
 });

@@ -1,5 +1,5 @@
-import type { Domain } from '../platform';
-import { detachPerson, eraseCaseRecord } from './erase-cases';
+import { HOUR, type Domain } from '../platform';
+import { detachPerson, eraseCaseRecord, sweepDrafts } from './erase-cases';
 import { routes } from './routes';
 import { migrations } from './tables';
 
@@ -15,6 +15,7 @@ export const cases: Domain = {
   name: 'cases',
   migrations,
   routes,
+  jobs: [{ name: 'draft-sweep', everyMs: HOUR, run: sweepDrafts }],
   eraseCase: eraseCaseRecord,
   erasePerson: detachPerson,
 };

@@ -1,4 +1,4 @@
-import { readdir, readlink } from 'node:fs/promises';
+import { readdir, readFile, readlink } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import { MB } from '@govproc/core/limits';
 import { parse } from 'content-disposition';
@@ -104,6 +104,13 @@ test.each([
     expect(stored.exif).toBeUndefined();
   },
 );
+
+test('a HEIC photo becomes a JPEG without its place', async () => {
+  const photo = await readFile(new URL('testing/located.heic', import.meta.url));
+  const { fileKey, mime } = await guest.upload(photo, 'IMG_0001.HEIC');
+  const { format, width, exif } = await sharp(await guest.download(fileKey)).metadata();
+  expect([mime, format, width, exif]).toEqual(['image/jpeg', 'jpeg', 240, undefined]);
+});
 
 test('a small image that unpacks past 100 megapixels is refused from its header', async () => {
   const png = await picture(8, 8).png().toBuffer();

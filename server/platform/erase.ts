@@ -1,4 +1,6 @@
 import type { Context } from './context';
+import { scrubJob } from './db/scrub';
+import { wakeJob } from './jobs';
 
 // Later domains refer to earlier ones, so they let go first.
 
@@ -6,6 +8,7 @@ import type { Context } from './context';
 export function eraseCase(ctx: Context, caseId: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     for (const domain of tx.domains.toReversed()) await domain.eraseCase?.(tx, caseId);
+    wakeJob(tx, scrubJob.name);
   });
 }
 
@@ -13,5 +16,6 @@ export function eraseCase(ctx: Context, caseId: string): Promise<void> {
 export function erasePerson(ctx: Context, personId: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     for (const domain of tx.domains.toReversed()) await domain.erasePerson?.(tx, personId);
+    wakeJob(tx, scrubJob.name);
   });
 }

@@ -1,3 +1,4 @@
+import { scrubJob } from './db/scrub';
 import type { Domain } from './domain';
 import { mailJob } from './mail/outbox';
 import { forgetOldCounts } from './rate-limits';
@@ -8,7 +9,7 @@ import { MINUTE } from './time';
 export const platform: Domain = {
   name: 'platform',
   migrations,
-  jobs: [mailJob, { name: 'rate-limits', everyMs: 10 * MINUTE, run: forgetOldCounts }],
+  jobs: [mailJob, scrubJob, { name: 'rate-limits', everyMs: 10 * MINUTE, run: forgetOldCounts }],
   async eraseCase({ db }, caseId) {
     await db.deleteFrom('mail_outbox').where('caseId', '=', caseId).execute();
     await db.deleteFrom('office_events').where('caseId', '=', caseId).execute();

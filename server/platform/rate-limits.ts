@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { perServer, type Context } from './context';
 import { ApiError } from './errors';
@@ -10,6 +11,12 @@ export interface RateLimit {
   name: string;
   max: number;
   windowMs: number;
+}
+
+/** What counts as one address. An IPv6 subscriber has a whole /64 to choose from. */
+export function networkOf(address: string): string {
+  if (!ipaddr.IPv6.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
 // Subjects are addresses and e-mails, which the table has no need to hold.

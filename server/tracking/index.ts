@@ -1,6 +1,6 @@
 import { trackingSchema } from '@govproc/core/cases';
 import { z } from 'zod';
-import { PUBLIC, type Domain } from '../platform';
+import { networkOf, PUBLIC, type Domain } from '../platform';
 import { lookUpCode } from './look-up-code';
 
 const schema = {
@@ -14,7 +14,7 @@ export const tracking: Domain = {
   routes(api, ctx) {
     api.post('/tracking/lookup', { config: PUBLIC, schema }, ({ ip, headers, caller, body }) => {
       const deviceId = headers['x-device-id']?.toString();
-      return lookUpCode(ctx, { address: ip, deviceId, caller }, body.code);
+      return lookUpCode(ctx, { address: networkOf(ip), deviceId, caller }, body.code);
     });
   },
 };

@@ -13,6 +13,7 @@ export const connectionOptions = (config: Config): pg.ClientConfig => ({
   application_name: 'govproc',
   connectionTimeoutMillis: 15_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 });
 
 export async function openPostgres(config: Config): Promise<Db> {

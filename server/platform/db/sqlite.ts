@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
@@ -24,11 +25,14 @@ export function openSqlite(config: Config): Db {
   const file = config.memory ? ':memory:' : sqliteFile(config);
   try {
     const database = new StatementKeepingDatabase(file);
+    if (!config.memory) chmodSync(file, 0o600);
     database.pragma('journal_mode = WAL');
     // A reopened WAL file falls back to NORMAL, which can lose the last commits in a power cut.
     database.pragma('synchronous = FULL');
     // Erased rows must not linger in free pages.
     database.pragma('secure_delete = ON');
+    // From here only a checkpoint waits, for a backup's reading, and it stalls every request.
+    database.pragma('busy_timeout = 100');
     return new Kysely({ dialect: new SqliteDialect({ database }) });
   } catch (error) {
     if (!(error instanceof Database.SqliteError)) throw error;

@@ -31,6 +31,7 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
     const limit = request.routeOptions.bodyLimit / MB;
     return new ApiError(413, 'too_large', `The request is larger than ${limit} MB`);
   }
+  if (statusCode === 415) return invalid('Send JSON, with Content-Type: application/json');
   if (statusCode < 500) return invalid(message);
   if (code === POSTGRES_NUL_IN_TEXT) return invalid('Text cannot hold the NUL character');
   if (DISK_FULL.test(errorCode(cause) ?? code)) return unavailable('The server’s storage is full');

@@ -4,7 +4,7 @@ import { LIMITS, MB } from '@govproc/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { notFound } from '../errors';
+import { errorCode, notFound } from '../errors';
 import { MINUTE } from '../time';
 import { serveApi } from './api';
 import { manageConnections } from './connections';
@@ -41,7 +41,15 @@ export async function buildHttpServer(ctx: Context) {
   addCommonHeaders(app);
   parseJsonBodies(app);
   await app.register(multipart);
-  await app.register(websocket, { options: { maxPayload: SOCKET_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: SOCKET_FRAME_BYTES },
+    errorHandler(err, socket) {
+      // A bad frame is the caller's fault, and ws is already closing the socket with the reason.
+      if (errorCode(err)?.startsWith('WS_ERR_')) return;
+      ctx.log.error({ err }, 'socket failed');
+      socket.terminate();
+    },
+  });
 
   app.get('/healthz', async () => {
     await sql`select 1`.execute(ctx.db);

@@ -10,6 +10,7 @@ test('mail waits out a mail server’s outage and a restart, and arrives once', 
   const [port] = await freePorts(1);
   const server = await startTestServer({
     env: {
+      LOG_LEVEL: 'silent',
       MAIL_DIR: '',
       SMTP_URL: `smtp://127.0.0.1:${port}`,
       MAIL_FROM: 'Council <desk@example.org>',
@@ -18,16 +19,21 @@ test('mail waits out a mail server’s outage and a restart, and arrives once', 
   onTestFinished(server.stop);
   const guest = await server.guest(await server.agency());
   const { id, trackingCode } = await guest.fileCase();
-  const askForCode = () =>
-    guest.outcome('POST', `/cases/${id}/email-code`, { email: 'guest@example.org' });
-  expect(await askForCode()).toBe('204');
+  const askForCode = (email = 'guest@example.org') =>
+    guest.outcome('POST', `/cases/${id}/email-code`, { email });
+  expect([await askForCode(), await askForCode('typo@example.org')]).toEqual(['204', '204']);
   await server.runJobs('mail');
   await server.restart();
 
+  const recipients: string[] = [];
   const received: string[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, done) {
+      recipients.push(address);
+      done(address === 'typo@example.org' ? new Error('5.1.1 No such user') : undefined);
+    },
     async onData(stream, _session, done) {
       received.push(await text(stream));
       done();
@@ -40,7 +46,7 @@ test('mail waits out a mail server’s outage and a restart, and arrives once', 
     await server.runJobs('mail');
   }
   expect(received).toEqual([expect.stringContaining(trackingCode)]);
-  expect(received[0]).toContain('To: guest@example.org');
+  expect(recipients.sort()).toEqual(['guest@example.org', 'typo@example.org']);
 
   await server.restart({ env: { SMTP_URL: '', MAIL_FROM: '' } });
   expect(await askForCode()).toBe('503 mail_unavailable');

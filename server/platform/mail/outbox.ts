@@ -5,7 +5,7 @@ import { ApiError } from '../errors';
 import { wakeJob, type Job } from '../jobs';
 import { spend } from '../rate-limits';
 import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time';
-import { deliver, type Mail } from './transport';
+import { deliver, isUnknownRecipient, type Mail } from './transport';
 
 interface QueuedMail extends Mail {
   /** Erasing this person or case takes the unsent message along. */
@@ -57,10 +57,13 @@ async function attempt(ctx: Context, row: Tables['mail_outbox']) {
     if (row.expiresAt > timestamp(ctx)) await deliver(ctx.config, id, { to, subject, text });
     else ctx.log.error({ mailId: id, attempts }, 'mail given up');
   } catch (err) {
-    ctx.log.warn({ err, mailId: id, attempts }, 'mail not sent; will retry');
-    const wait = Math.min(5 * SECOND * 2 ** attempts, 15 * MINUTE);
-    await update.set({ dueAt: timestamp(ctx, wait) }).execute();
-    return;
+    const willRetry = !isUnknownRecipient(err);
+    ctx.log.warn({ err, mailId: id, attempts, willRetry }, 'mail not sent');
+    if (willRetry) {
+      const wait = Math.min(5 * SECOND * 2 ** attempts, 15 * MINUTE);
+      await update.set({ dueAt: timestamp(ctx, wait) }).execute();
+      return;
+    }
   }
   await ctx.db.deleteFrom('mail_outbox').where('id', '=', id).execute();
 }

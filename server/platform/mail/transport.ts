@@ -27,3 +27,7 @@ export async function deliver(config: Config, id: string, mail: Mail): Promise<v
     socketTimeout: 20 * SECOND,
   }).sendMail({ ...mail, from: config.MAIL_FROM, messageId: `<${id}@${domain}>` });
 }
+
+/** Status 5.1.1 (RFC 3463). Other refusals, such as "relaying denied", are the operator's to fix. */
+export const isUnknownRecipient = (error: unknown) =>
+  error instanceof Error && /\b5\d\d[ -]5\.1\.1\b/.test(error.message);

@@ -1,0 +1,12 @@
+import { sql } from 'kysely';
+import type { Job } from '../jobs';
+import { MINUTE } from '../time';
+
+/** Empties SQLite's write-ahead log, where an erased row's old pages would otherwise stay. */
+export const scrubJob: Job = {
+  name: 'scrub-log',
+  everyMs: MINUTE,
+  async run({ db, dialect }) {
+    if (dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  },
+};
