@@ -1,0 +1,118 @@
+import { best } from '../pages/word';
+import {
+  apart,
+  cellsOf,
+  confidenceIn,
+  type Line,
+  plainIn,
+  type Span,
+  spansMatching,
+} from './lines';
+import { DATE, type DateOrder, type DateReadings, daysOf, readingsOf } from './printed-dates';
+import { anyOf, PREVIOUS } from './vocabulary';
+
+/** The first pattern that fits a date's label says what the date is. */
+const LABELS = {
+  other: `birth|(?<![a-z])d\\.?[o0]\\.?b|born|naci|(?<![a-z])nac(?![a-z])|f\\. n\\.|${PREVIOUS}|lmp|fum|menses|period|next|proxim|expir|venc|vigen`,
+  collected: `coll?ect|coll(?![a-z])|drawn?|taken|sampl(?:ed|ing)|(?:sample|specimen) date|date of (?:sample|specimen)|obtained
+    toma|extrac|recolec|recogida|obtencion|muestreo|(?:fecha|f\\.) (?:de )?(?:la )?muestra`,
+  issued: `report|print|impres|emisi|emitid|informe|issued|releas|generat|generad|valida|approv|authori[sz]|autoriz|creat
+    entrega|result|verif|sign|firma|final|complet|salida|edicion|updat|revis`,
+  received: `receiv|receipt|recep|recib|regist|ingreso|admisi|atencion|entrada|service|visit|accession`,
+  ordered: `order|orden|request|solicit|peticion`,
+  plain: `(?<![a-z])(?:dated?|fecha)|tested|performed|realiza`,
+};
+type Kind = keyof typeof LABELS | 'bare';
+const PATTERNS = Object.entries(LABELS).map(([kind, words]) => ({
+  kind: kind as Kind,
+  pattern: new RegExp(anyOf(words)),
+}));
+/** What stands for the day of collection, best first. The day of printing never does. */
+const STAND_INS: Kind[] = ['collected', 'received', 'plain', 'ordered', 'bare'];
+const DATES = new RegExp(String.raw`(?<![\d/]|\d[.,-])(?:${DATE})`, 'g');
+const DAY_MS = 86_400_000;
+/** Results follow their sample within this many days, all but always. */
+const TURNAROUND = 21;
+
+export interface PrintedDate extends Span {
+  kind: Kind;
+  readings: DateReadings;
+}
+
+const kindOf = (label: string) => PATTERNS.find(({ pattern }) => pattern.test(label))?.kind;
+
+export function findDates(lines: Line[]): PrintedDate[] {
+  return lines.flatMap((line, index) =>
+    spansMatching(line, DATES).flatMap((span, nth, all) => {
+      const readings = readingsOf(plainIn(span));
+      if (daysOf(readings).length === 0) return [];
+      const before = line.plain.slice(all[nth - 1]?.to ?? 0, span.from);
+      const kind =
+        kindOf(labelIn(before)) ?? kindAbove(span, lines.slice(Math.max(0, index - 3), index));
+      return { ...span, readings, kind: kind ?? 'bare' };
+    }),
+  );
+}
+
+/** The last field's label in the text before a date, skipping a time of day. */
+function labelIn(before: string): string {
+  const fields = before.replace(/\d\d?:\d\d(:\d\d)? ?([ap]m)?/g, '').split(/[\t:·;]/);
+  return (fields.findLast((field) => /[a-z].*[a-z]/.test(field)) ?? '').slice(-40);
+}
+
+function kindAbove(date: Span, above: Line[]): Kind | undefined {
+  const cell = above
+    .filter(({ page, y, size }) => page === date.line.page && date.line.y - y < 2.6 * size)
+    .flatMap(cellsOf)
+    .findLast((candidate) => apart(candidate, date) < 0);
+  const label = cell ? plainIn(cell) : '';
+  if (/^(current|actual|result(ado)?s?)( [a-z]+)?$/.test(label)) return 'plain';
+  return /\d|: ?\S/.test(label) || label.length > 40 ? undefined : kindOf(label);
+}
+
+/** The order of day and month, if the report's own dates show it. */
+export function orderOf(dates: PrintedDate[]): DateOrder | undefined {
+  const orders: DateOrder[] = ['day first', 'month first'];
+  const only = (fits: (order: DateOrder) => boolean) =>
+    orders.filter(fits).length === 1 ? orders.find(fits) : undefined;
+  const sampled = sampleDates(dates)[0];
+  const followsSoon = (order: DateOrder) =>
+    dates.some(({ kind, readings }) => {
+      const wait = Date.parse(readings[order] ?? '') - Date.parse(sampled?.readings[order] ?? '');
+      const tells = kind !== 'other' && (wait > 0 || daysOf(readings).length === 1);
+      return tells && wait >= 0 && wait <= TURNAROUND * DAY_MS;
+    });
+  return only((order) => dates.every(({ readings }) => readings[order])) ?? only(followsSoon);
+}
+
+function sampleDates(dates: PrintedDate[]): PrintedDate[] {
+  const kind = STAND_INS.find((wanted) => dates.some((date) => date.kind === wanted));
+  return dates.filter((date) => date.kind === kind);
+}
+
+export function possibleDays({ readings }: PrintedDate, order?: DateOrder): string[] {
+  const settled = order && readings[order];
+  return settled ? [settled] : daysOf(readings);
+}
+
+/** `heading` is the date over the column of current results, in a report of several visits. */
+export function collectionDate(dates: PrintedDate[], order?: DateOrder, heading?: PrintedDate) {
+  const labelled = sampleDates(dates);
+  const sameDay = (a: PrintedDate, b: PrintedDate) =>
+    possibleDays(a, order)[0] === possibleDays(b, order)[0];
+  const isStated = labelled[0]?.kind === 'collected' && labelled[0].line !== heading?.line;
+  const candidates = (heading && !isStated ? [heading] : labelled).slice(0, 100);
+  const chosen = best(candidates, (a) => candidates.filter((b) => sameDay(a, b)).length);
+  if (!chosen) {
+    const issued = dates.find(({ kind }) => kind === 'issued');
+    return { date: null, dateChoices: issued ? possibleDays(issued, order) : [] };
+  }
+  const rivals = chosen.kind === 'collected' ? [chosen] : candidates;
+  const days = [...new Set(rivals.flatMap((date) => possibleDays(date, order)))];
+  const isLegible = candidates.some(
+    (date) => sameDay(date, chosen) && confidenceIn(date, /\d/) > 0.7,
+  );
+  return days.length === 1 && isLegible
+    ? { date: days[0] ?? null, dateChoices: [] }
+    : { date: null, dateChoices: days.slice(0, 4) };
+}

@@ -1,0 +1,115 @@
+import { best } from '../pages/word';
+import type { PrintedDate } from './collection-date';
+import { apart, type Line, type Span, spanOf } from './lines';
+import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
+
+/** In the order they are tried, so that "Previous result" is not a result. */
+const TITLES = {
+  previous: `${PREVIOUS}(?: and date)?|change|delta|variacion`,
+  low: `(?:v\\.? |valor |ref\\.? )?min(?:imo|imum)?|(?:limite |lim\\.? )?inferior|lim\\.? inf|(?:ref\\.? )?low(?:er)?(?: limit)?`,
+  high: `(?:v\\.? |valor |ref\\.? )?max(?:imo|imum)?|(?:limite |lim\\.? )?superior|lim\\.? sup|(?:ref\\.? )?(?:high|upper)(?: limit)?`,
+  result: `(?:in|out of|within|outside) range|(?:dentro|fuera)(?: del? (?:rango|limites?|referencia))?
+    (?:current|latest)(?: (?:result|value))?|(?:resultado |valor )?actual|observations?|findings?|relativ[eo]s?|absolut[eo]s?`,
+  range: `${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?`,
+  value: `${RESULT_LABEL}|valores`,
+  name: `(?:test|analyte|component|investigation|parameter|(?:bio)?marker|examination|assay)s?(?: (?:name|description))?|description|name
+    (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)`,
+  unit: `units?|unidad(?:es)?(?: de medida)?|unid|uds?|uom|u\\.m`,
+  other: `flags?|status|estado|alerta|indicador|met(?:hod|odo)(?:logy|logia)?|technology|tecnica|lab|site|loinc|code|codigo
+    date|fecha|specimen|muestra|comments?|notes?|interpreta[tc]ion|observaciones`,
+};
+export type Role = Exclude<keyof typeof TITLES, 'value'>;
+
+export interface Column extends Span {
+  role: Role;
+  date?: PrintedDate;
+}
+
+const TITLE = new RegExp(
+  `(?<![a-z])(?:${Object.entries(TITLES)
+    .map(([role, titles]) => `(?<${role}>${anyOf(titles)})`)
+    .join('|')})(?![a-z])`,
+  'g',
+);
+const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
+
+/** The titles on a line that holds little else. Its first cell may name the section instead. */
+function titlesOn(line: Line, dates: PrintedDate[]): Column[] {
+  const undated = dates.reduce(
+    (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
+    line.plain.replace(/\d\d?:\d\d( ?[ap]m)?/g, (time) => ' '.repeat(time.length)),
+  );
+  const start = undated.indexOf('\t') + 1;
+  if (/\d/.test(undated.slice(start)) || /: *\S/.test(undated)) return [];
+  if (dates.length > 0 && /:/.test(undated.slice(dates.length > 1 ? start : 0))) return [];
+  const titles = [...undated.matchAll(TITLE)].map(({ 0: title, index, groups = {} }): Column => {
+    const role = Object.keys(groups).find((name) => groups[name]);
+    const span = spanOf(line, index, index + title.length);
+    return { ...span, role: role === 'value' ? 'result' : (role as Role) };
+  });
+  const explained = titles
+    .filter(({ from }) => from >= start)
+    .reduce((sum, { from, to }) => sum + letters(undated.slice(from, to)), 0);
+  if (explained < 0.55 * letters(undated.slice(start))) return [];
+  return [...titles, ...dates.map((date): Column => ({ ...date, role: 'previous', date }))];
+}
+
+export interface Calendar {
+  datesOn(line: Line): PrintedDate[];
+  timeOf(date: PrintedDate): number;
+}
+
+/** Titles stacked on two lines are one column, and the more telling word gives its role. */
+function stack(titles: Column[]): Column[] {
+  const telling: Role[] = ['previous', 'low', 'high', 'range', 'result'];
+  const rank = ({ role, date }: Column) =>
+    date || !telling.includes(role) ? 9 : telling.indexOf(role);
+  const columns: Column[] = [];
+  for (const title of titles.toSorted((a, b) => rank(a) - rank(b))) {
+    const over = columns.find((column) => column.line !== title.line && apart(column, title) < 0);
+    if (!over || (title.date && over.date)) columns.push({ ...title });
+    else over.date ??= title.date;
+  }
+  return columns.sort((a, b) => a.left - b.left);
+}
+
+/** Of columns headed by dates, the latest holds today's results. */
+function markCurrent(columns: Column[], calendar: Calendar): Column[] {
+  const dated = columns.filter(({ date }) => date);
+  if (columns.some(({ role, date }) => role === 'result' && !date)) return columns;
+  const latest = best(dated, ({ date }) => (date ? calendar.timeOf(date) : 0));
+  if (dated.length === 1 && latest?.date?.kind === 'other') return columns;
+  for (const column of dated) column.role = column === latest ? 'result' : 'previous';
+  return columns;
+}
+
+/** The header of a table that begins at a line, and how many lines it takes. */
+export function headerAt(lines: Line[], index: number, calendar: Calendar) {
+  const titles: Column[] = [];
+  let length = 0;
+  for (const line of lines.slice(index, index + 3)) {
+    const above = titles.at(-1)?.line;
+    if (above && Math.abs(line.y - above.y) > 2 * line.size) break;
+    const own = titlesOn(line, calendar.datesOn(line));
+    // "Urobilinogen  Normal" is the table's first row, not more of its header.
+    const isRow = above && own.length < 3 && (own[0]?.from ?? 0) > 2 && !own[0]?.date;
+    if (own.length === 0 || isRow) break;
+    titles.push(...own);
+    length += 1;
+  }
+  const columns = markCurrent(stack(titles), calendar);
+  const roles = new Set(columns.map(({ role }) => role));
+  roles.delete('other');
+  const isHeader = roles.has('result') ? roles.size >= 2 : roles.has('name') && roles.size >= 3;
+  const isSpread = roles.size >= 3 || titles.some(({ line }) => line.text.includes('\t'));
+  return isHeader && isSpread ? { columns, length } : undefined;
+}
+
+const middle = ({ left, right }: Span) => (left + right) / 2;
+
+export function columnOf(columns: Column[], span: Span): Column | undefined {
+  return best(
+    columns,
+    (column) => -Math.max(0, apart(column, span)) - 0.2 * Math.abs(middle(column) - middle(span)),
+  );
+}

@@ -1,0 +1,94 @@
+import { canNameTest, isKnown, nameAmong, nameOf } from './names';
+import { isNumeric, type Token } from './tokens';
+
+/** A name and what is printed after it. A line holds one, or several side by side. */
+export interface Entry {
+  name: Token[];
+  tail: Token[];
+}
+
+/** In "Glucose 120 min" or "75 g", the number tells how the test was done. */
+const OF_PROCEDURE = /^(?:min(?:utes|utos|s)?|gr?)$/;
+const LONGEST_NAME = 24;
+
+const isSetOff = ({ after }: Token) => after === 'cell' || after === 'colon';
+const runsOn = (next?: Token) => next?.after === 'space' && next.kind === 'word';
+
+/** Whether a token is the first that follows a name. Names hold numbers too: CA 19-9, CD 4. */
+function beginsTail(tokens: Token[], index: number, start: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token) return false;
+  const rest = tokens.slice(index + 1, index + 9);
+  const hasOwnResult = rest.some(
+    (later, at) =>
+      isSetOff(later) &&
+      (later.kind === 'number' ||
+        later.kind === 'finding' ||
+        (later.kind === 'limit' && rest.slice(at + 1).some(isNumeric))),
+  );
+  switch (token.kind) {
+    case 'result label':
+      return true;
+    case 'range label':
+      return isSetOff(token) || (next !== undefined && isNumeric(next));
+    case 'unit':
+      return token.after === 'cell' && index > start;
+    case 'finding':
+      return isSetOff(token) && !(index === start && (runsOn(next) || rest.some(isNumeric)));
+    case 'number':
+    case 'limit':
+    case 'range':
+      break;
+    default:
+      return false;
+  }
+  if (index === start) return next?.kind !== 'word' || !hasOwnResult;
+  if (isSetOff(token)) return !(runsOn(next) && hasOwnResult);
+  const following = rest.find(({ kind }) => kind !== 'mark');
+  if (following?.kind === 'unit' && following.after === 'space')
+    return !(OF_PROCEDURE.test(following.plain) && rest.some(({ kind }) => kind === 'number'));
+  if (hasOwnResult || following?.kind === 'number') return false;
+  if (token.kind === 'limit') return true;
+  if (following && following.kind !== 'word') return true;
+  return !following && !isKnown(nameOf(tokens.slice(start, index + 1)));
+}
+
+function tailStart(tokens: Token[], start: number): number {
+  const last = Math.min(tokens.length, start + LONGEST_NAME);
+  for (let index = start; index < last; index++) if (beginsTail(tokens, index, start)) return index;
+  return tokens.length;
+}
+
+/** Whether another test begins at a token, after one that already has its result. */
+function beginsEntry(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.kind !== 'word' || token.after === 'colon') return false;
+  if (token.after === 'space' && tokens[index - 1]?.kind === 'word') return false;
+  const start = tailStart(tokens, index);
+  const [value, ...others] = tokens
+    .slice(start, start + 5)
+    .filter(({ kind }) => kind !== 'mark' && kind !== 'result label');
+  const before = tokens.slice(index, start).filter(({ kind }) => kind !== 'mark');
+  if (!value || before.slice(1).some(({ after }) => after === 'cell')) return false;
+  const name = nameOf(nameAmong(tokens.slice(index, start)));
+  if (isKnown(name)) return isNumeric(value) || value.kind === 'finding';
+  const isMeasured = value.kind === 'number' && /unit|range|limit/.test(others[0]?.kind ?? '');
+  return token.after === 'cell' && isMeasured && canNameTest(name);
+}
+
+export function entriesOf(tokens: Token[]): Entry[] {
+  const entries: Entry[] = [];
+  for (let start = 0; start < tokens.length;) {
+    const middle = tailStart(tokens, start);
+    let end = Math.min(tokens.length, middle + 1);
+    while (end < tokens.length && !beginsEntry(tokens, end)) end += 1;
+    const head = tokens.slice(start, middle);
+    const name = nameAmong(head);
+    // A mark may stand before its value, and a result in words may be any word.
+    const between = head.filter(({ from }) => from > (name.at(-1)?.from ?? -1));
+    const kept = between.filter(({ kind }) => kind === 'mark' || kind === 'word');
+    entries.push({ name, tail: [...kept, ...tokens.slice(middle, end)] });
+    start = end;
+  }
+  return entries;
+}

@@ -1,0 +1,112 @@
+import { fullName } from './neighbours';
+import { isKnown } from './names';
+import { type LabelledRange, rangesFor } from './ranges';
+import type { Result } from './results';
+import type { Row } from './rows';
+import type { Token } from './tokens';
+
+/** A result with all that was found for it, and how much of that says it is a lab value. */
+export interface Finding {
+  row: Row;
+  result: Result;
+  name: string;
+  value: Token;
+  unit?: Token;
+  ranges: LabelledRange[];
+  evidence: number;
+}
+
+const ENOUGH = 2.5;
+/** Below this, the user is asked whether it is a result at all. */
+export const CONVINCING = 3.5;
+const STRONG = 4.5;
+
+/** The unit may also stand in the name, after the range, or on a line of its own. */
+function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | undefined {
+  const isUnit = ({ kind }: Token) => kind === 'unit';
+  const isClose = ({ line }: Token) =>
+    Math.abs(line.y - row.line.y) < line.size || /^(units?|unidad(es)?)\s*:/.test(line.plain);
+  const alone = row.below[0]?.tokens.length === 1 ? row.below[0].tokens : [];
+  return (
+    result.unit ??
+    ranges.find(({ unit }) => unit)?.unit ??
+    row.name.flat().slice(1).findLast(isUnit) ??
+    [...row.above, ...row.below].flatMap(({ tokens }) => tokens.filter(isUnit)).find(isClose) ??
+    alone.find(isUnit)
+  );
+}
+
+/** Words that run on after a value, as in a sentence. */
+function wordsAfter({ beside }: Result, value: Token): number {
+  const later = beside.filter(({ from }) => from > value.from);
+  const end = later.findIndex(({ after, kind }) => after === 'cell' || /range|limit/.test(kind));
+  return later.slice(0, end < 0 ? undefined : end).filter(({ kind }) => kind === 'word').length;
+}
+
+function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'evidence'>): number {
+  const isSetOff = value.after === 'cell' || value.after === 'colon';
+  const isLabelled = result.beside.some(({ kind }) => kind === 'result label');
+  const isApart = Math.abs((row.name.at(-1)?.[0]?.line.y ?? 0) - row.line.y) > 1.5 * row.line.size;
+  const hasRange = ranges.length > 0;
+  const signs: [holds: boolean, weight: number][] = result.isNumber
+    ? [
+        [isKnown(name), 2],
+        [
+          unit !== undefined,
+          unit?.kind === 'unit' && /[/%]|^(f|p|se|cu|mm.)/.test(unit.plain) ? 2 : 1,
+        ],
+        [hasRange, 2],
+        [result.isInColumn, 1.5],
+        [isSetOff, 0.5],
+        [row.isInNotes && !(hasRange && isSetOff), -2.5],
+        [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -3],
+        [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
+        [!isSetOff && /^\p{Ll}{2}/u.test(name) && !isKnown(name), -2],
+        [isApart && !isLabelled && !hasRange, -1.5],
+        [!unit && /^\d{7}|^0\d{2}/.test(value.plain), -3],
+      ]
+    : [
+        [value.kind !== 'word', 2],
+        [isKnown(name), 0.5],
+        [isSetOff, 0.5],
+        [result.isInColumn, 0.5],
+        [row.isInNotes, -1.5],
+      ];
+  return signs.reduce((sum, [holds, weight]) => (holds ? sum + weight : sum), 0);
+}
+
+/** Whether two results stand in one table: names in one column, values in another. */
+function linesUp(a: Finding, b: Finding): boolean {
+  const near = (x = 0, y = Infinity) => Math.abs(x - y) < a.row.line.size;
+  const [one, other] = [a.value, b.value];
+  const end = ({ result }: Finding) => result.value.at(-1)?.right ?? 0;
+  return (
+    one.after === 'cell' &&
+    near(a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left) &&
+    (near(one.left, other.left) ||
+      near(end(a), end(b)) ||
+      near((one.left + end(a)) / 2, (other.left + end(b)) / 2))
+  );
+}
+
+/** Keeps the rows that are results, and leaves out addresses, guidance tables and prose. */
+export function findingsOf(rows: Row[]): Finding[] {
+  const findings = rows.flatMap((row) =>
+    row.results.flatMap((result) => {
+      const [value] = result.value;
+      if (!value || row.name.length === 0) return [];
+      const ranges = result.isNumber ? rangesFor(row, result) : [];
+      const unit = result.isNumber ? unitFor(row, result, ranges) : result.unit;
+      const found = { row, result, value, ranges, unit, name: fullName(row.name) };
+      return { ...found, evidence: weigh(found) };
+    }),
+  );
+  return findings
+    .map((finding, index) => {
+      const isInTable = findings
+        .slice(Math.max(0, index - 20), index + 20)
+        .some((other) => other !== finding && other.evidence >= STRONG && linesUp(finding, other));
+      return isInTable ? { ...finding, evidence: finding.evidence + 1.5 } : finding;
+    })
+    .filter(({ evidence }) => evidence >= ENOUGH);
+}

@@ -1,0 +1,53 @@
+import { fold } from '@govproc/core/language';
+import { best, median } from '../pages/word';
+import { cellsOf, type Line, textIn, wordsIn } from './lines';
+import { anyOf, PAPERWORK, SENTENCE } from './vocabulary';
+
+const INSTITUTION =
+  /(?<![a-z])lab|labs?(?![a-z])|laborator|diagnostic|patholog|hospital|clinic|health|salud|medical|institut|cent(?:er|re|ro)|sanatorio/;
+/** Words that make a title or a department, but not the name of a place. */
+const GENERIC = new RegExp(
+  `(?<![a-z])${anyOf(`
+    laborator(?:y|ies|ios?)|labs?|clinic(?:al|[oa]s?)|analisis|pathology|medical|servicio|department|departamento
+    performing|final|de|del|of|the|y|and
+  `)}(?![a-z])`,
+  'g',
+);
+const NOT_THE_LAB =
+  /report|result|informe|technician|pathologist|director|(?<![a-z])(?:no|tests?|notes?|information|history)(?![a-z])|@|www|\.com/;
+const LABEL = new RegExp(
+  `^.*?${anyOf('laborator(?:y|io)|lab(?: name)?|(?:performed|processed|tested) (?:at|by)|realizados? (?:por|en)')} ?: ?(?=\\S)`,
+);
+const TOP_LINES = 6;
+
+/** The lab's name: the most prominent words that sound like an institution, or the letterhead. */
+export function labNameOf(lines: Line[], firstResult?: Line): string | null {
+  const usual = median(lines.map(({ size }) => size));
+  const candidates = lines.flatMap((line, index) => {
+    const isTop =
+      index < TOP_LINES && (line.page < (firstResult?.page ?? 0) || line.y < (firstResult?.y ?? 0));
+    if (!isTop && !INSTITUTION.test(line.plain)) return [];
+    return cellsOf(line).flatMap((cell) => {
+      const label = LABEL.exec(line.plain.slice(cell.from, cell.to))?.[0] ?? '';
+      const parts = textIn(cell)
+        .slice(label.length)
+        .split(/ [-·•] |, (?=\d)|: /);
+      const part = parts.find((piece) => INSTITUTION.test(fold(piece))) ?? parts[0] ?? '';
+      const name = part.replace(/^(?:©|\(c\))? ?\d{4} |[®™]|[\s,.]+$/g, '').trim();
+      const plain = fold(name);
+      const prominence = Math.min(2, (wordsIn(cell)[0]?.size ?? usual) / usual);
+      const isNamed = INSTITUTION.test(plain) || label !== '';
+      const isName =
+        /[a-z]{3}/.test(plain.replace(GENERIC, '')) &&
+        name.length <= 70 &&
+        !/\d{3}/.test(plain) &&
+        !NOT_THE_LAB.test(plain) &&
+        !SENTENCE.test(plain) &&
+        (isNamed ||
+          (index < 2 && prominence > 1.25 && parts.length === 1 && !PAPERWORK.test(plain)));
+      const score = prominence + (isNamed ? 2 : 0) + (isTop ? 1.5 : 0) + (label ? 1.5 : 0);
+      return isName ? { name, score } : [];
+    });
+  });
+  return best(candidates, ({ score }) => score)?.name ?? null;
+}

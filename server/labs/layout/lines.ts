@@ -1,0 +1,156 @@
+import { fold } from '@govproc/core/language';
+import { median, type Word } from '../pages/word';
+
+/** Words that share a baseline. In `text`, a tab stands wherever one cell ends and another begins. */
+export interface Line {
+  page: number;
+  y: number;
+  size: number;
+  words: Word[];
+  /** Where each word begins in `text`. */
+  starts: number[];
+  text: string;
+  /** `text` in lower case without accents, character for character. */
+  plain: string;
+}
+
+// Distances are in type sizes.
+const SAME_LINE = 0.45;
+const NO_GAP = 0.12;
+const CELL_GAP = 0.8;
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+/** Dotted leaders and the rules of a table drawn in characters. */
+const RULES = /(?:[._·] ?){2,}[._·]|\.\.|…+\.*|[-=]{3,}|[|¦─-╿]/g;
+
+export function linesOf(words: Word[], page: number): Line[] {
+  const usual = median(words.map(({ size }) => size));
+  // A watermark crosses rows that it does not belong to.
+  const isHuge = ({ size, text }: Word) => size > 2.2 * usual && !/\d/.test(text);
+  return [words.filter((word) => !isHuge(word)), words.filter(isHuge)]
+    .flatMap(groupByHeight)
+    .map((group) => lineOf(joinFragments(group), page))
+    .filter(({ text }) => text.trim() !== '')
+    .sort((a, b) => a.y - b.y);
+}
+
+function groupByHeight(words: Word[]): Word[][] {
+  const groups: Word[][] = [];
+  for (const word of words.toSorted((a, b) => a.y - b.y)) {
+    const group = groups.at(-1);
+    const middle = group?.[group.length >> 1];
+    if (middle && word.y - middle.y < SAME_LINE * Math.max(word.size, middle.size))
+      group.push(word);
+    else groups.push([word]);
+  }
+  return groups;
+}
+
+/** Mends words that a PDF draws in pieces or twice (for bold), and drops footnote marks. */
+function joinFragments(group: Word[]): Word[] {
+  const words: Word[] = [];
+  let drawn: Word | undefined;
+  for (const word of group.sort((a, b) => a.left - b.left)) {
+    if (word.text === drawn?.text && word.left - drawn.left < NO_GAP * word.size) continue;
+    drawn = word;
+    const last = words.at(-1);
+    if (!last || word.confidence) {
+      words.push({ ...word });
+      continue;
+    }
+    const gap = (word.left - last.right) / last.size;
+    const isRaised = word.size < 0.85 * last.size && last.y - word.y > 0.08 * last.size && gap < 1;
+    const isExponent = isRaised && /^\d+$/.test(word.text) && /(10|[\d/cm]m|^m)$/.test(last.text);
+    if (isRaised && !isExponent && /^([\d,]{1,5}|[a-z*†‡®])$/.test(word.text)) continue;
+    if (isExponent || (gap < NO_GAP && gap > -0.5)) {
+      last.text += isExponent ? superscript(word.text) : word.text;
+      last.right = word.right;
+    } else words.push({ ...word });
+  }
+  return words;
+}
+
+const superscript = (digits: string) => [...digits].map((digit) => SUPERSCRIPTS[+digit]).join('');
+
+export function lineOf(words: Word[], page: number): Line {
+  const starts: number[] = [];
+  let joined = '';
+  words.forEach((word, index) => {
+    const before = words[index - 1];
+    if (before)
+      joined += word.left - before.right > CELL_GAP * Math.min(word.size, before.size) ? '\t' : ' ';
+    starts.push(joined.length);
+    joined += word.confidence ? mendDigits(word.text) : word.text;
+  });
+  const text = joined.replace(/[‐-―−]/g, '-').replace(RULES, (rule) => '\t'.repeat(rule.length));
+  return {
+    page,
+    y: median(words.map(({ y }) => y)),
+    size: median(words.map(({ size }) => size)),
+    words,
+    starts,
+    text,
+    plain: text.replace(/[^\t -~]/g, (letter) => fold(letter)[0] ?? ' ').toLowerCase(),
+  };
+}
+
+/** OCR takes a zero for the letter O. */
+const mendDigits = (text: string) =>
+  text.replace(/(?<=\d[.,]?)o+(?![a-df-z])|(?<![a-z])o(?=[.,]\d)/gi, (os) => '0'.repeat(os.length));
+
+/** A stretch of a line's text. */
+export interface Span {
+  line: Line;
+  from: number;
+  to: number;
+  left: number;
+  right: number;
+}
+
+function wordAt({ starts }: Line, offset: number): number {
+  let [low, high] = [0, starts.length - 1];
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if ((starts[middle] ?? 0) <= offset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+export function spanOf(line: Line, from: number, to: number): Span {
+  const edge = (index: number, offset: number) => {
+    const { left = 0, right = 0, text = ' ' } = line.words[index] ?? {};
+    return left + (right - left) * Math.min(1, (offset - (line.starts[index] ?? 0)) / text.length);
+  };
+  const [left, right] = [edge(wordAt(line, from), from), edge(wordAt(line, to - 1), to)];
+  return { line, from, to, left, right };
+}
+
+export const wordsIn = ({ line, from, to }: Span) =>
+  line.words.slice(wordAt(line, from), wordAt(line, to - 1) + 1);
+
+/** OCR's lowest confidence in a span's characters; 1 for a PDF's own text. */
+export function confidenceIn({ line, from, to }: Span, counted = /./): number {
+  let lowest = 1;
+  for (let offset = from; offset < to; offset++) {
+    const index = wordAt(line, offset);
+    const confidence = line.words[index]?.confidence?.[offset - (line.starts[index] ?? 0)] ?? 1;
+    if (confidence < lowest && counted.test(line.plain.charAt(offset))) lowest = confidence;
+  }
+  return lowest;
+}
+
+export const textIn = ({ line, from, to }: Span) => line.text.slice(from, to);
+export const plainIn = ({ line, from, to }: Span) => line.plain.slice(from, to);
+
+export const spansMatching = (line: Line, pattern: RegExp) =>
+  [...line.plain.matchAll(pattern)].map(({ 0: found, index }) =>
+    spanOf(line, index, index + found.length),
+  );
+
+export const cellsOf = (line: Line) => spansMatching(line, /\S+(?: \S+)*/g);
+
+type Extent = Pick<Span, 'left' | 'right'>;
+
+/** The white space between two things across the page; negative where they overlap. */
+export const apart = (a: Extent, b: Extent) =>
+  Math.max(a.left, b.left) - Math.min(a.right, b.right);

@@ -1,0 +1,81 @@
+import { isKnownTest } from '@govproc/core/analytes';
+import { fold } from '@govproc/core/language';
+import { byCell, textOf, type Token } from './tokens';
+import * as words from './vocabulary';
+
+const LONGEST_NAME = 90;
+const TIER_WORDS = [words.BAD_TIER, words.GOOD_TIER, words.MALE, words.FEMALE, words.PHASE];
+const ANY_TIER_WORD = new RegExp(
+  [...TIER_WORDS, words.TIER_FILLER].map(({ source }) => source).join('|'),
+  'g',
+);
+const RANGE_LABEL = new RegExp(`^[^a-z]*${words.RANGE_LABEL}(?![a-z])`);
+
+export const isKnown = (name: string) =>
+  name !== '' && name.length <= LONGEST_NAME && isKnownTest(name);
+
+/** A name without bullets, numbering, footnote marks or the colon after it. */
+export function tidyName(printed: string): string {
+  const name = printed
+    .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\(\*+\))+/u, '')
+    .replace(/(?:[\s:;,=*†‡_-]|\([*#]*\)|\s\.)+$/, '');
+  const flat = name.replaceAll('^', '');
+  const unmarked = name.replace(/ ?\^[\d, ^]+$| 0\d$/, '').replaceAll('^', '');
+  return unmarked !== flat && isKnown(flat) && !isKnown(unmarked) ? flat : unmarked;
+}
+
+export const nameOf = (tokens: Token[]) => tidyName(textOf(tokens));
+
+/** "Women", "Borderline high", "Reference range": labels of a range, not tests. */
+export function isRangeLabel(name: string): boolean {
+  const plain = fold(name);
+  if (RANGE_LABEL.test(plain)) return true;
+  return (
+    TIER_WORDS.some((tier) => tier.test(plain)) &&
+    !/[a-z]{3}/.test(plain.replace(ANY_TIER_WORD, '')) &&
+    !isKnown(name)
+  );
+}
+
+/** Whether text tells how a test was done, so that the name must be elsewhere. */
+export function isMethod(name: string): boolean {
+  const plain = fold(name);
+  if (words.METHOD_LABEL.test(plain) || words.SPECIMEN_ONLY.test(plain)) return true;
+  const opensWithMethod = words.METHOD.test(plain.split(/[ ,(]/, 1)[0] ?? '');
+  return (
+    /^\([^)]*\)?$/.test(plain) ||
+    (opensWithMethod && !/^calcul\S+ \S/.test(plain) && !isKnown(name))
+  );
+}
+
+/** Whether text could name a test, be it in the table or not. */
+export function canNameTest(name: string): boolean {
+  if (name.length > LONGEST_NAME || !/\p{L}/u.test(name)) return false;
+  const plain = fold(name);
+  const outside = plain.replace(/\(.*?\)/g, '');
+  const isOther =
+    outside.split(' ').length > 9 ||
+    /@|www\.|https?:|[a-z]{3}: \S/.test(outside) ||
+    !/[a-z].*[a-z\d]/.test(plain) ||
+    [words.PAPERWORK, words.SENTENCE, words.NOT_A_NAME, words.NOTES].some((kind) =>
+      kind.test(outside),
+    ) ||
+    words.EARLIER_RESULT.test(plain);
+  return isOther ? isKnown(name) : !isRangeLabel(name) && !isMethod(name);
+}
+
+/** Of the cells before a result, those that name the test: not its code, method or specimen. */
+export function nameAmong(tokens: Token[]): Token[] {
+  const cells = byCell(tokens).filter((cell) => /\p{L}/u.test(textOf(cell)));
+  if (cells.length < 2) return cells[0] ?? [];
+  const worded = cells.filter((cell) => cell.some(({ kind }) => kind !== 'mark'));
+  const [first = [], second = []] = worded;
+  const gap = (second[0]?.left ?? Infinity) - (first.at(-1)?.right ?? 0);
+  const choices =
+    gap < 1.5 * (first[0]?.line.size ?? 0) ? [[...first, ...second], ...worded] : worded;
+  return (
+    choices.find((cell) => isKnown(nameOf(cell))) ??
+    worded.find((cell) => !/^\S*\d{3}\S*$/.test(textOf(cell))) ??
+    []
+  );
+}

@@ -1,0 +1,137 @@
+import { best } from '../pages/word';
+import { isRangeLabel, nameOf } from './names';
+import type { ParsedLine } from './panels';
+import type { Patient } from './patient';
+import type { Result } from './results';
+import type { Row } from './rows';
+import { textOf, type Token } from './tokens';
+import * as words from './vocabulary';
+
+/** A printed range, with the words that say for whom or for what it holds. */
+export interface LabelledRange {
+  range: Token;
+  label: Token[];
+  unit?: Token;
+}
+
+const isRange = ({ kind }: Token) => kind === 'range' || kind === 'limit';
+const canLabel = ({ kind }: Token) => /word|mark|finding|age/.test(kind);
+
+/** Labels stand before their ranges ("Men: 13-17"), or else all after them ("<200 Desirable"). */
+function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRange[] {
+  const positions = tokens.flatMap((token, index) => (isRange(token) ? index : []));
+  const between = (from: number, to?: number) => tokens.slice(from, to).filter(canLabel);
+  const before = (nth: number) => {
+    const at = positions[nth] ?? 0;
+    const label = between((positions[nth - 1] ?? -1) + 1, at);
+    // On the result's own line, a bare "High" marks the result and is no tier.
+    const isMark = isResultLine && nth === 0 && !/:\s*$/.test(textBefore(tokens[at]));
+    return isMark && label.every(({ kind }) => kind === 'mark') ? [] : label;
+  };
+  const after = (nth: number) => {
+    const label = between((positions[nth] ?? 0) + 1, positions[nth + 1]);
+    const isMark = isResultLine && positions.length === 1;
+    return isMark && label.every(({ kind }) => kind === 'mark') ? [] : label;
+  };
+  const labelsLead = before(0).length > 0;
+  return positions.flatMap((at, nth) => {
+    const [range, next] = [tokens[at], tokens[at + 1]];
+    const unit = next?.kind === 'unit' ? next : undefined;
+    return range ? { range, unit, label: labelsLead ? before(nth) : after(nth) } : [];
+  });
+}
+
+const textBefore = (token?: Token) =>
+  token?.line.plain.slice(Math.max(0, token.from - 4), token.from) ?? '';
+
+/** The tokens of a neighbouring line that can belong to a row's range. */
+function rangePart(line: ParsedLine, row: Row, value: Token): Token[] {
+  const { name = [], tail = [] } = line.entries[0] ?? {};
+  const labelAt = line.tokens.findIndex(({ kind }) => kind === 'range label');
+  if (words.EARLIER_RESULT.test(line.plain)) return [];
+  if (row.name.includes(name)) return tail;
+  if (labelAt >= 0 && line.tokens[labelAt]?.after !== 'space') return line.tokens.slice(labelAt);
+  if (name.length === 0 || name[0]?.kind === 'age' || isRangeLabel(nameOf(name)))
+    return line.tokens;
+  const start = line.tokens.findIndex(({ left, after }) => after === 'cell' && left > value.right);
+  return start < 0 ? [] : line.tokens.slice(start);
+}
+
+/** A row's lines end where notes begin or after a wide gap. */
+function ownLinesBelow({ line, below }: Row): ParsedLine[] {
+  const end = below.findIndex(
+    (next, index) =>
+      words.NOTES.test(next.plain) || next.y - (below[index - 1] ?? line).y > 3.5 * line.size,
+  );
+  return below.slice(0, end < 0 ? 12 : end);
+}
+
+/** Every range printed for a result, from the top. */
+export function rangesFor(row: Row, result: Result): LabelledRange[] {
+  const [value] = result.value;
+  const own = rangesAmong(result.beside, true);
+  if (!value || row.results.length > 1) return own;
+  let heading: Token[] = [];
+  const around = (lines: ParsedLine[]) =>
+    lines.flatMap((line) => {
+      const tokens = rangePart(line, row, value);
+      // "Women:" may head several lines of ranges by age.
+      const sex = tokens.filter(({ plain }) => words.MALE.test(plain) || words.FEMALE.test(plain));
+      const inherited = sex.length > 0 ? [] : heading;
+      if (sex.length > 0) heading = sex.slice(-1);
+      return rangesAmong(tokens, false).map((found) => ({
+        ...found,
+        label: [...inherited, ...found.label],
+      }));
+    });
+  return [...around(row.above), ...own, ...around(ownLinesBelow(row))];
+}
+
+function sexOf(label: string, all: string): Patient['sex'] {
+  const [male, female] = [words.MALE.test(label), words.FEMALE.test(label)];
+  if (male || female) return male === female ? undefined : male ? 'male' : 'female';
+  // M is "mujer" beside H, and "male" beside F.
+  const hasH = /(?<![a-z])[hv](?![a-z])/.test(all);
+  if (/(?<![a-z])m$/.test(label)) return hasH && !words.FEMALE.test(all) ? 'female' : 'male';
+  return /^[hv]$/.test(label) && /(?<![a-z])m(?![a-z])/.test(all) ? 'male' : undefined;
+}
+
+function fitOfAge({ label }: LabelledRange, age: number | undefined): number {
+  const span = label.find(({ kind }) => kind === 'age');
+  if (!span) return 0;
+  if (!/[\d ](y|ano)/.test(span.plain)) return -8;
+  const [low, high] = [Number(span.low ?? 0), Number(span.high ?? Infinity)];
+  if (age === undefined) return high <= 18 ? -8 : 0;
+  return age >= low && age <= high ? 2 : -8;
+}
+
+const labelOf = ({ label }: LabelledRange) => label.map(({ plain }) => plain).join(' ');
+
+/**
+ * The range that holds for the patient: of their sex and age, and the desirable tier. Where the
+ * report does not tell which, there is none, and `choices` holds those that it may be.
+ */
+export function chooseRange(ranges: LabelledRange[], patient: Patient, value: Token) {
+  const all = ranges.map(labelOf).join(' ');
+  const scored = ranges.map((found) => {
+    const label = labelOf(found);
+    const sex = sexOf(label, all);
+    const isBeside = found.range.line === value.line;
+    const isBad = words.BAD_TIER.test(label) && !(isBeside && ranges.length === 1);
+    const tier = isBad ? -8 : words.GOOD_TIER.test(label) ? 2 : isBeside && label === '' ? 2.5 : 0;
+    const ofSex = !sex || !patient.sex ? 0 : sex === patient.sex ? 3 : -16;
+    const isOpen =
+      (sex && !patient.sex) ||
+      words.PHASE.test(label) ||
+      (patient.age === undefined && found.label.some(({ kind }) => kind === 'age'));
+    return { found, isOpen, score: tier + ofSex + fitOfAge(found, patient.age) };
+  });
+  const top = best(scored, ({ score }) => score);
+  if (!top || top.score < 0) return { choices: [] };
+  const equals = scored.filter(({ score, isOpen }) => isOpen && score === top.score);
+  if (top.isOpen && equals.length > 1) return { choices: equals.map(({ found }) => found) };
+  return { chosen: top.found, choices: [] };
+}
+
+export const printedLabel = ({ label }: LabelledRange) =>
+  label.map((token) => textOf([token])).join(' ');

@@ -1,0 +1,70 @@
+import { identify } from '@govproc/core/analytes';
+import { fold } from '@govproc/core/language';
+import type { Word } from '../pages/word';
+import { collectionDate, findDates, orderOf, possibleDays } from './collection-date';
+import type { Calendar } from './columns';
+import { CONVINCING, findingsOf } from './evidence';
+import { labNameOf } from './lab-name';
+import { linesOf } from './lines';
+import { isKnown } from './names';
+import { gatherNeighbours } from './neighbours';
+import { commonMark } from './numbers';
+import { inReadingOrder, parse } from './panels';
+import { patientOf } from './patient';
+import { rowsOf } from './rows';
+import { numbersIn, type ReadValue, valueOf } from './values';
+
+/** Reports repeat results in summaries and comments. The first printing with a range is kept. */
+function withoutRepeats(values: ReadValue[]): ReadValue[] {
+  const hasRange = ({ refLow, refHigh }: ReadValue) => Number((refLow ?? refHigh) !== null);
+  const seen = new Set<string>();
+  const kept = values
+    .toSorted((a, b) => hasRange(b) - hasRange(a))
+    .filter((value) => {
+      const result = `${value.value ?? `${value.text} ${value.section}`} ${fold(value.unit)}`;
+      const names = [fold(value.name).replace(/[^a-z\d%#]/g, ''), identify(value)?.key];
+      const keys = names.filter(Boolean).map((name) => `${name} ${result}`);
+      const isRepeat = keys.some((key) => seen.has(key));
+      keys.forEach((key) => seen.add(key));
+      return !isRepeat;
+    });
+  const keep = new Set(kept);
+  return values.filter((value) => keep.has(value));
+}
+
+/** Reads a report from the words on its pages, whether they came from a PDF or from OCR. */
+export function readLayout(pages: Word[][]) {
+  const byPage = pages.map((words, index) => linesOf(words, index + 1).map(parse));
+  const lines = byPage.flat();
+  const dates = findDates(lines);
+  const order = orderOf(dates);
+  const dated = new Set(dates.map(({ line }) => line));
+  const calendar: Calendar = {
+    datesOn: (line) => (dated.has(line) ? dates.filter((date) => date.line === line) : []),
+    timeOf: (date) => Date.parse(possibleDays(date, order)[0] ?? ''),
+  };
+
+  const rows = rowsOf(byPage.flatMap(inReadingOrder), calendar);
+  gatherNeighbours(rows);
+  const found = findingsOf(rows);
+  // An invoice or a timetable has names and numbers too, but no test and no range with a unit.
+  const isReport = found.some(
+    ({ name, unit, ranges, evidence, result, value }) =>
+      (isKnown(name) && (evidence >= CONVINCING || !result.isNumber)) ||
+      (unit?.kind === 'unit' && (ranges.length > 0 || result.isInColumn)) ||
+      /negativ|positiv|reactiv|detect/.test(value.plain),
+  );
+  const findings = isReport ? found : [];
+
+  const numbers = findings.flatMap(({ value, ranges }) =>
+    [value, ...ranges.map(({ range }) => range)].flatMap(numbersIn),
+  );
+  const habits = { patient: patientOf(lines), mark: commonMark(numbers) };
+  const first = findings[0]?.row;
+  const heading = first?.columns.find(({ role }) => role === 'result')?.date;
+  return {
+    ...collectionDate(dates, order, heading),
+    lab: labNameOf(lines, first?.line),
+    values: withoutRepeats(findings.map((finding) => valueOf(finding, habits))),
+  };
+}

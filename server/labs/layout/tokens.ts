@@ -1,0 +1,176 @@
+import { recogniseUnit } from '@govproc/core/analytes';
+import { type Line, type Span, spanOf } from './lines';
+import { NUMBER } from './numbers';
+import { DATE } from './printed-dates';
+import * as words from './vocabulary';
+
+export type TokenKind =
+  | 'date'
+  | 'age'
+  | 'range'
+  | 'limit'
+  | 'number'
+  | 'unit'
+  | 'mark'
+  | 'finding'
+  | 'range label'
+  | 'result label'
+  | 'word';
+
+export interface Token extends Span {
+  kind: TokenKind;
+  plain: string;
+  /** The numbers as printed. A limit such as `<5` has only one end. */
+  low?: string;
+  high?: string;
+  /** What parts it from the token before: a cell's edge, a colon, a comma or a mere space. */
+  after: 'cell' | 'colon' | 'comma' | 'space';
+}
+
+const SIGNED = `[-+]?${NUMBER}`;
+const END = String.raw`(?![\d]|[.,]\d)`;
+const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
+// A dash with a whole range after it is an empty cell or a minus sign.
+const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?)?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?<high>${SIGNED})${END}(?! ?- ?\d+(?![\d/]))`;
+const LIMITS = [
+  String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
+  String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,
+  `(?<low>${NUMBER}) ?${words.OR_MORE}`,
+  `(?<high>${NUMBER}) ?${words.OR_LESS}`,
+];
+
+type Rule = [TokenKind, RegExp];
+const rule = (kind: TokenKind, pattern: string): Rule => [kind, new RegExp(pattern, 'y')];
+
+const NUMERIC_RULES = [
+  rule('date', `(?:${DATE})`),
+  rule('finding', String.raw`[<>]? ?1 ?[:/] ?\d{1,4}(?![\d:/]| ?[ap]m)`),
+  rule('date', String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b\.?)?`),
+  rule('range', RANGE),
+  ...LIMITS.map((limit) => rule('limit', limit)),
+  rule('number', String.raw`(?<low>${SIGNED})${END}(?!\+)`),
+];
+const WORD_RULES = [
+  rule('range label', `${words.RANGE_LABEL}(?![a-z])`),
+  rule('result label', `${words.RESULT_LABEL}(?=\\s*(?:[:=<>\\d]|$))`),
+  rule('finding', words.RESULT_IN_WORDS + WORD_END),
+  rule('mark', `[*↑↓▲▼]+|${words.MARK}${WORD_END}`),
+  // OCR joins a name to its value, and a tier to its limit.
+  rule('word', String.raw`[a-z]{4,}(?=\d[\d.,]*(?:[a-zμµ]{1,4}/|%))|[^\s:;=<>≤≥()[\]]+|\S`),
+];
+const SEPARATOR = /(?:[\s:;()[\]{}•·■-◿✀-➿](?<![▲▼])|=(?![<>])|[-,.](?![\d.]))*/y;
+const AGE = new RegExp(` ?${words.AGE_UNIT}(?![a-z])`, 'y');
+const GLUED_MARK = /(?:hh?|ll?|high|low|a)(?![a-z\d-])/y;
+const UNIT_PIECES = /[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
+/** Units that the table of conversions has no use for, by name or by shape. */
+const OTHER_UNIT =
+  /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnuµμ]?g|score|(?!n\/a$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
+
+function matchAt(pattern: RegExp, text: string, at: number) {
+  pattern.lastIndex = at;
+  return pattern.exec(text);
+}
+
+/** Where the longest unit that begins at an offset ends. */
+function unitEnd({ plain, text }: Line, at: number, anyShape: boolean): number | undefined {
+  const pieces = matchAt(UNIT_PIECES, plain, at)?.[0].split(' ') ?? [];
+  for (; pieces.length > 0; pieces.pop()) {
+    const candidate = pieces.join(' ').replace(/[,.*]+$/, '');
+    if (candidate.length > 28 || /^[\d.,]*$|^(?!10)\d|^1000?(?: |$)/.test(candidate)) continue;
+    const end = at + candidate.length;
+    if (recogniseUnit(text.slice(at, end)) || (anyShape && OTHER_UNIT.test(candidate))) return end;
+  }
+  return undefined;
+}
+
+export const isNumeric = ({ kind }: Token) =>
+  kind === 'number' || kind === 'limit' || kind === 'range';
+
+type Found = Pick<Token, 'kind' | 'to' | 'low' | 'high'>;
+
+function numericAt(line: Line, at: number): Found | undefined {
+  const { plain } = line;
+  if (!/\d/.test(plain.slice(at, at + 28))) return undefined;
+  for (const [kind, pattern] of NUMERIC_RULES) {
+    const match = matchAt(pattern, plain, at);
+    if (!match) continue;
+    const to = at + match[0].length;
+    if (!match.groups) return { kind, to };
+    const age = matchAt(AGE, plain, to);
+    if (age) return { ...match.groups, kind: 'age', to: to + age[0].length };
+    // Digits that run on into letters are part of a name: 25-OH, 24h.
+    const runsOn = /^(?:-?[a-z]|[-/]\d)/.test(plain.slice(to, to + 2));
+    const isMarked = !/^(2|12|24)h/.test(line.text.slice(at)) && matchAt(GLUED_MARK, plain, to);
+    if (!runsOn || isMarked || unitEnd(line, to, true)) return { ...match.groups, kind, to };
+  }
+  return undefined;
+}
+
+function unitAt(
+  line: Line,
+  at: number,
+  after: Token['after'],
+  earlier: Token[],
+): Found | undefined {
+  const last = earlier.at(earlier.at(-1)?.kind === 'mark' ? -2 : -1);
+  const followsNumber = last !== undefined && isNumeric(last);
+  const isBracketed = /[([]/.test(line.plain.charAt(at - 1));
+  if (!followsNumber && after === 'space' && !isBracketed) return undefined;
+  const to = unitEnd(line, at, followsNumber);
+  if (to === undefined) return undefined;
+  // 103/µL is a unit that lost its raised 3 only if a number came before it.
+  if (!followsNumber && /^\d+ ?\//.test(line.plain.slice(at, to))) return undefined;
+  const standsAlone = /^(?:$|\t|[)\]]| [\d<>([])/.test(line.plain.slice(to, to + 2));
+  const startsName = after === 'cell' && /^[a-z%]+\.? [a-z]{2}/.test(line.plain.slice(at, to + 4));
+  return standsAlone || (followsNumber && !startsName) ? { kind: 'unit', to } : undefined;
+}
+
+function wordAt({ plain }: Line, at: number): Found {
+  for (const [kind, pattern] of WORD_RULES) {
+    const match = matchAt(pattern, plain, at);
+    if (match) return { kind, to: at + match[0].length };
+  }
+  return { kind: 'word', to: at + 1 };
+}
+
+function separatorKind(gap: string): Token['after'] {
+  if (gap.includes('\t')) return 'cell';
+  if (/[:=]/.test(gap)) return 'colon';
+  return /[,;.•·]| - /.test(gap) ? 'comma' : 'space';
+}
+
+export function tokensOf(line: Line): Token[] {
+  const tokens: Token[] = [];
+  for (let at = 0; ;) {
+    const gap = matchAt(SEPARATOR, line.plain, at)?.[0] ?? '';
+    at += gap.length;
+    if (at >= line.plain.length) return tokens;
+    const after = tokens.length === 0 ? 'cell' : separatorKind(gap);
+    const found = unitAt(line, at, after, tokens) ?? numericAt(line, at) ?? wordAt(line, at);
+    const { kind, to, low, high } = found;
+    const { left, right } = spanOf(line, at, to);
+    const plain = line.plain.slice(at, to);
+    tokens.push({ line, from: at, to, left, right, kind, low, high, after, plain });
+    at = to;
+  }
+}
+
+/** The text that a run of tokens covers, with the brackets that belong to it. */
+export function textOf(tokens: Token[]): string {
+  const [first, last] = [tokens[0], tokens.at(-1)];
+  if (!first || !last) return '';
+  const { text } = first.line;
+  const from = /[([]/.test(text.charAt(first.from - 1)) ? first.from - 1 : first.from;
+  const closing = /^\.? ?[)\]]+/.exec(text.slice(last.to, last.to + 4))?.[0] ?? '';
+  return (text.slice(from, last.to) + closing).replace(/\s+/g, ' ');
+}
+
+/** Splits tokens where a new cell begins. */
+export function byCell(tokens: Token[]): Token[][] {
+  const cells: Token[][] = [];
+  for (const token of tokens) {
+    if (token.after === 'cell' || cells.length === 0) cells.push([]);
+    cells.at(-1)?.push(token);
+  }
+  return cells;
+}

@@ -1,0 +1,127 @@
+import { identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
+import type { DoubtReason, ExtractedValue } from '@govproc/core/extraction';
+import type { Comparator, StudyValue } from '@govproc/core/studies';
+import type { Word } from '../pages/word';
+import { CONVINCING, type Finding } from './evidence';
+import { confidenceIn, textIn, wordsIn } from './lines';
+import { isKnown } from './names';
+import { ambiguousMark, commonMark, type DecimalMark, numberOf, otherMark } from './numbers';
+import type { Patient } from './patient';
+import { chooseRange, printedLabel } from './ranges';
+import { textOf, type Token } from './tokens';
+import { HIGH_MARK, LOW_MARK } from './vocabulary';
+
+/** A value, with the words on the page that it was read from. */
+export type ReadValue = Omit<ExtractedValue, 'strip'> & { source: Word[] };
+
+export interface Habits {
+  patient: Patient;
+  /** The decimal mark of the report as a whole. */
+  mark?: DecimalMark;
+}
+
+const SURE_OF_DIGIT = 0.9;
+const SURE_OF_LETTER = 0.6;
+const MARKS = { high: new RegExp(`^${HIGH_MARK}$`), low: new RegExp(`^${LOW_MARK}$`) };
+
+export const numbersIn = (token?: Token) =>
+  [token?.low, token?.high].filter((number) => number !== undefined);
+
+type Test = Pick<StudyValue, 'name' | 'unit' | 'specimen'>;
+
+/**
+ * The decimal mark for a row with a number such as 1.250. The row's other numbers come first, then
+ * what is possible for the test, since many labs write 7.300 cells beside 14.1 grams.
+ */
+function markFor(test: Test, numbers: string[], usual?: DecimalMark) {
+  const open = numbers.find(ambiguousMark);
+  const printed = open && ambiguousMark(open);
+  if (!open || !printed) return { mark: usual ?? '.', isSettled: true };
+  const possible = [printed, otherMark(printed)].filter(
+    (mark) => !questionValue({ ...test, value: numberOf(open, mark) }),
+  );
+  const isCellCount = recogniseUnit(test.unit)?.label === '/µL';
+  const likely = isCellCount ? otherMark(printed) : possible.length === 1 ? possible[0] : undefined;
+  const isRangeAlike = numbers.filter(ambiguousMark).length > 1;
+  const settled = commonMark(numbers) ?? (usual || isRangeAlike ? (likely ?? usual) : undefined);
+  return { mark: settled ?? likely ?? printed, isSettled: settled !== undefined };
+}
+
+function endsOf(range: Token | undefined, mark: DecimalMark) {
+  const [refLow = null, refHigh = null] = [range?.low, range?.high].map((end) =>
+    end === undefined ? null : numberOf(end, mark),
+  );
+  const isBackwards = refLow !== null && refHigh !== null && refLow > refHigh;
+  return isBackwards ? { refLow: null, refHigh: null } : { refLow, refHigh };
+}
+
+function comparatorOf({ kind, plain, high }: Token): Comparator | null {
+  if (kind !== 'limit') return null;
+  return `${high === undefined ? '>' : '<'}${/[=≤≥]|igual|equal/.test(plain) ? '=' : ''}`;
+}
+
+/** An H or L that the value and range do not bear out: one of the three was misread. */
+function markDisagrees({ result }: Finding, { value, refLow, refHigh }: StudyValue): boolean {
+  const has = (pattern: RegExp) =>
+    result.beside.some(({ kind, plain }) => kind === 'mark' && pattern.test(plain));
+  if (value === null || (refLow === null && refHigh === null)) return false;
+  return (
+    (has(MARKS.high) && value < (refHigh ?? 0)) || (has(MARKS.low) && value > (refLow ?? Infinity))
+  );
+}
+
+function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: Token): boolean {
+  if (!row.line.words[0]?.confidence) return false;
+  const isNameClear = () =>
+    row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE_OF_LETTER);
+  return (
+    confidenceIn(value, /[^.,]/) < SURE_OF_DIGIT ||
+    (range !== undefined && confidenceIn(range, /\d/) < SURE_OF_LETTER) ||
+    (isKnown(name) ? unit !== undefined && !identify(test) && !test.specimen : !isNameClear())
+  );
+}
+
+export function valueOf(finding: Finding, { patient, mark: usual }: Habits): ReadValue {
+  const { row, result, value: token, evidence } = finding;
+  const unit = finding.unit ? textIn(finding.unit).slice(0, 40) : '';
+  const test = { name: finding.name, unit, specimen: row.specimen };
+  const { chosen, choices } = chooseRange(finding.ranges, patient, token);
+  const [printed = ''] = result.isNumber ? numbersIn(token) : [];
+  const { mark, isSettled } = markFor(test, [printed, ...numbersIn(chosen?.range)], usual);
+  const value: StudyValue = {
+    ...test,
+    value: result.isNumber ? numberOf(printed, mark) : null,
+    text: result.isNumber ? null : textOf(result.value).slice(0, 200),
+    comparator: result.isNumber ? comparatorOf(token) : null,
+    ...endsOf(chosen?.range, mark),
+  };
+
+  const isAmbiguous = !isSettled && ambiguousMark(printed) !== undefined;
+  const lostRange = chosen !== undefined && value.refLow === null && value.refHigh === null;
+  const doubts: (DoubtReason | false | undefined)[] = [
+    isAmbiguous ? 'ambiguous_number' : questionValue(value)?.reason,
+    (lostRange || isHardToRead(finding, test, chosen?.range)) && 'hard_to_read',
+    finding.ranges.length === 1 && markDisagrees(finding, value) && 'mark_disagrees',
+    result.isNumber && (result.hasRival || evidence < CONVINCING) && 'unsure_layout',
+    choices.length > 0 && 'several_ranges',
+  ];
+  const shown = [
+    ...row.name.flat(),
+    ...result.value,
+    ...result.beside,
+    finding.unit,
+    chosen?.range,
+  ];
+  return {
+    ...value,
+    doubts: doubts.filter((doubt) => typeof doubt === 'string'),
+    valueChoices: isAmbiguous ? [mark, otherMark(mark)].map((each) => numberOf(printed, each)) : [],
+    rangeChoices: choices.map((each) => ({
+      label: printedLabel(each),
+      ...endsOf(each.range, mark),
+    })),
+    section: row.section,
+    page: row.line.page,
+    source: [...new Set(shown.flatMap((span) => (span ? wordsIn(span) : [])))],
+  };
+}

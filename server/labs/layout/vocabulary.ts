@@ -1,0 +1,130 @@
+/**
+ * The words of lab reports, as patterns over lower-case text without accents. A space in a phrase
+ * is optional, since OCR drops many.
+ */
+export const anyOf = (phrases: string) =>
+  `(?:${phrases
+    .trim()
+    .split(/\s*\n\s*/)
+    .join('|')
+    .replace(/ /g, ' ?')})`;
+
+const whole = (phrases: string) => new RegExp(`^[^a-z]*${anyOf(phrases)}[^a-z]*$`);
+const opening = (phrases: string) => new RegExp(`^[^a-z]*${anyOf(phrases)}(?![a-z])`);
+const within = (phrases: string) => new RegExp(`(?<![a-z])${anyOf(phrases)}(?![a-z])`);
+
+export const BELOW = anyOf(`
+  < (?:or|o|/)? =|= <|<|≤|(?:less|lower) than(?: or equal to)?|up to|below|under|hasta|max(?:imo|imum)?\\.?:?
+  (?:menor|menos|inferior)(?:es)?(?: o igual)?(?: (?:al|a|de|que))?|inf\\.?(?: a)?
+`);
+export const ABOVE = anyOf(`
+  > (?:or|o|/)? =|= >|>|≥|(?:greater|more|higher) than(?: or equal to)?|above|over|at least|desde
+  (?:mayor|superior)(?:es)?(?: o igual)?(?: (?:al|a|de|que))?|mas de|sup\\.?(?: a)?|min(?:imo|imum):?
+`);
+export const OR_MORE = anyOf(
+  '(?:or|and|&|o|y) (?:more|above|greater|higher|over|mas|mayor|superior)',
+);
+export const OR_LESS = anyOf('(?:or|and|&|o|y) (?:less|below|lower|under|menos|menor|inferior)');
+
+export const RANGE_LABEL = anyOf(`
+  (?:bio(?:logical)?\\.? )?(?:reference|ref\\.?|normal|expected|standard|lab) (?:ranges?|intervals?|values?|limits?)
+  (?:val(?:or|ores|\\.)?|v\\.|rangos?|intervalos?|int\\.|limites?|cifras)(?: biologicos?)?(?: de)? (?:referenci(?:ales|al|a)|ref\\.?|normal(?:es|idad)?|esperados?)
+  reference|referencias?|ranges?|rangos?|intervalo?|limites|limits|ref\\.?|v\\.? [rn]\\.?
+`);
+export const RESULT_LABEL = anyOf(`
+  (?:your |test |observed |patient |measured )?(?:results?|values?)|resultados?|valor(?: (?:hallado|obtenido|encontrado))?
+`);
+
+export const HIGH_MARK = anyOf(
+  'hh?|hi|high|alt[oa]|elevad[oa]|elevated|above (?:high normal|range)|[↑▲⬆]+',
+);
+export const LOW_MARK = anyOf('ll?|lo|low|baj[oa]|disminuid[oa]|below (?:low normal|range)|[↓▼⬇]+');
+export const MARK = anyOf(`
+  ${HIGH_MARK}|${LOW_MARK}|[*!#]+|a?b?normal|critical|critico|borderline|optimal|(?:in|out of) range|[abn]
+`);
+
+export const RESULT_IN_WORDS = anyOf(`
+  (?:no[nt]?[ -]?)?(?:negativ[eoa]s?|positiv[eoa]s?|reactiv[eoa]|detect(?:ed|ad[oa]|able)|present(?:es?)?)
+  neg|pos|absent|ausentes?|ausencia|nil|none(?: (?:seen|detected))?|not seen|traces?|trazas?|indicios|vestigios
+  no (?:contiene|se observan?|se detectan?|hay)|contiene|escas[oa]s?|abundantes?|moderad[oa]s?|regular(?:es)?
+  few|rare|many|moderate|occasional|clear|cloudy|hazy|turbid|(?:pale |dark |light )?yellow|straw|amber
+  amarill[oa](?: (?:claro|ambar|paja|oscuro))?|ambar|limpid[oa]|transparente|(?:lig(?:eramente|\\.) )?turbi[oa]|clar[oa]
+  [1-4]\\+|\\+{1,4}
+`);
+
+export const AGE_UNIT = anyOf(
+  'years?|yrs?|anos?|y(?![ ]*\\d)|months?|meses|mes|days?|dias?|weeks?|semanas?',
+);
+export const MALE = within('males?|men|man|hombres?|varon(?:es)?|masculinos?|masc|h(?= :)');
+export const FEMALE = within('females?|women|woman|mujer(?:es)?|femenin[oa]s?|fem|f');
+
+export const GOOD_TIER = within(`
+  desirable|deseables?|optimal|optimum|optim[oa]s?|normal(?:es)?|ideal|recomendad[oa]|recommended|target
+  suff?icien(?:t|te|cy|cia)|adequate|adecuad[oa]|non?[ -]?diabetic[oa]?s?|low risk|(?:sin|bajo) riesgo|riesgo bajo
+  negativ[eo]|non?[ -]?(?:reactiv[eo]|smokers?|fumador(?:es)?)|adult[oa]?s?|acc?eptable
+`);
+export const BAD_TIER = within(`
+  (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?:very )?high(?: risk)?|low(?! risk)
+  limite(?: alto)?|limitrofe|(?:muy |riesgo )?alto|(?<!riesgo )bajo(?! riesgo)|elevad[oa]|elevated|moderad[oa]|moderate
+  (?:de|insuf?)ficien(?:t|te|cy|cia)|deficit|toxic(?:ity|idad|o)?|(?<!non?[ -]?)(?:pre[ -]?)?diabet(?:es|ic[oa]?s?)
+  impaired|alterada|intermedi(?:ate|o)|(?:increased|average|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
+  child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
+  pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:good|fair|poor|buen|mal) control|smokers?|fumador(?:es)?
+`);
+export const PHASE = within(`
+  foll?icular|lutea?l?|ovula(?:tion|tory|toria|cion)|mid[ -]?cycle|(?:pre|post?)?[ -]?menopaus(?:e|al|ia|icas?)
+`);
+/** Words that only join the words of a tier's label. */
+export const TIER_FILLER = within(
+  'risk|riesgo|levels?|nivel(?:es)?|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd',
+);
+
+export const PREVIOUS = anyOf(`
+  (?:resultados? |valor(?:es)? |res\\.? )?(?:anterior(?:es)?|previos?|historicos?)|ultimo (?:resultado|valor)
+  (?:previous|prior|prev\\.?|past|historical)(?: (?:results?|values?))?|last (?:result|value)
+`);
+export const EARLIER_RESULT = within(PREVIOUS);
+
+/** Opens a line that says how a test was done, or on what. */
+export const METHOD_LABEL = opening(`
+  met(?:hod|odo)(?:logy|logia)?|tecnica|technique|technology|instruments?|equipos?|analy[sz]er|analizador
+  (?:primary )?(?:sample|specimen)(?: type)?|(?:tipo de )?muestra|material
+`);
+export const METHOD = within(`
+  [a-z]*(?:metr(?:y|ia|ic[oa]?)|lumini?scen(?:ce|cia|t|te)|assay|ensayo|graphy|grafia|scop(?:y|ic|ia))
+  calcula(?:ted|do|tion)|calculo|derived|en[zs][yi]matic[oa]?|[ck]inetic[oa]?|imped[ae]n(?:ce|cia)|hexo(?:k|qu)inas[ae]
+  jaffe|biuret|ur(?:e|ic)as[ae]|westergren|e?clia|cmia|elisa|hplc|ifcc|ise|[cg]h?[op][do][ -]?p[oa][dp]
+`);
+export const SPECIMEN_ONLY = whole('serum|suero|plasma|(?:edta )?whole blood|sangre total');
+
+export const NOTES = opening(`
+  notes?|notas?|comments?|comentarios?|interpretation|interpretacion|observaciones|remarks?
+  recommendations?|recomendaciones|clinical (?:significance|use|notes?)|conclusion(?:es)?|disclaimer
+`);
+
+/** What a report states about the patient, the lab or the paperwork. */
+export const PAPERWORK = within(`
+  age|edad|sexo?|gender|genero|dob|birth|nacimiento|nac|name|nombre|patient|paciente|dra?|doctora?|physician|medico
+  date|fecha|pag(?:e|ina)?|hoja|tel(?:efono|ephone|f)?|tfno|phone|mobile|fax|pbx|e-?mail|address|direccion|domicilio
+  street|road|suite|calle|avenida|avda|carrera|sector|zip|[pu]?h?id|mrn|npi|nhs|nhc|d\\.?n\\.?i|nit|rut|curp|cedula|folio
+  account|accession|order|orden|peticion|protocolo|solicitud|invoice|factura|expediente|historia|cama|bed|room|barcode
+  collected|received|reported|printed|registered|impreso|impresion|recepcion|version|iso|licen[cs]e|matricula|lab no
+  weight|peso|height|talla|estatura|bmi|imc|pulse|waist|price|precio|amount|importe|subtotal|tax|vat|iva|discount|descuento
+`);
+export const NOT_A_NAME = whole(
+  'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no',
+);
+
+/** Words of sentences, which the name of a test does not have. */
+export const SENTENCE = within(`
+  is|are|was|were|be|been|has|have|may|can|should|must|will|if|when|than|that|this|these|your|you|between|such
+  es|son|fue|puede|pueden|debe|deben|si|cuando|que|este|esta|estos|sus?|entre|se|suggests?|indicates?|sugiere|indica
+  values|valores|patients|pacientes|individuals|goal|meta|objetivo|stage|estadio
+`);
+export const UNFINISHED = /(?:[,/&(-]|(?<![a-z])(?:de|del|la|en|por|con|of|for|by|to|and|anti))$/;
+
+/** Headings that end a urine or stool section without naming a specimen of their own. */
+export const BLOOD_SECTION =
+  /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|marcadores|markers|perfil|profile|panel|function|funcion|otras|otros|other/;
+export const PART_OF_SECTION =
+  /exam|sediment|microsc|macrosc|fisico|physical|chemical|tira|dipstick/;

@@ -1,0 +1,86 @@
+import { type Box, type Picture, pointAlong } from '../pages/picture';
+import { median, type Word } from '../pages/word';
+import { boxAround, directionOf, findText } from './find-text';
+import { loadModels, type Models } from './models';
+import { type Glyph, readBox } from './read-box';
+import { type Frame, frameOf, isLong, mainDirection } from './straighten';
+
+/** Several times the densest report; past it a picture is texture, and would take minutes. */
+const MOST_BOXES = 1500;
+/** Type size as a share of the box that OCR draws around it. */
+const TYPE_SIZE = 0.72;
+
+/** The words of a photo or scan, whichever way up it was taken. */
+export async function readPicture(picture: Picture): Promise<Word[]> {
+  const models = await loadModels();
+  const blobs = (await findText(models.detector, picture)).slice(0, MOST_BOXES);
+  if (blobs.length === 0) return [];
+  const loose = blobs.map((blob) => boxAround(blob, directionOf(blob)));
+  const turn = await readingDirection(models, picture, loose);
+  const frame = frameOf(loose, turn);
+  const usual = median(loose.filter(isLong).map(({ thickness }) => thickness));
+
+  const words: Word[] = [];
+  for (const [index, blob] of blobs.entries()) {
+    const box = boxAround(blob, frame.angleAt(loose[index] ?? { x: 0, y: 0 }));
+    // A lone digit's box comes out tight, and the network misreads what fills its frame.
+    if (!isLong(box)) box.thickness = Math.max(box.thickness, usual);
+    box.length += 0.25 * box.thickness;
+    words.push(...wordsOf(await readTwice(models, picture, box), box, frame));
+  }
+  return words;
+}
+
+const certainty = (glyphs: Glyph[]) =>
+  glyphs.reduce((sum, { confidence }) => sum + confidence ** 4, 0);
+const textOf = (glyphs: Glyph[]) => glyphs.map(({ character }) => character).join('');
+
+/** Lines look the same upside down, so a few are read both ways. */
+async function readingDirection(models: Models, picture: Picture, boxes: Box[]): Promise<number> {
+  const angle = mainDirection(boxes);
+  let lead = 0;
+  for (const box of boxes.toSorted((a, b) => b.length - a.length).slice(0, 5)) {
+    const piece = { ...box, angle, length: Math.min(box.length, 6 * box.thickness) };
+    lead += certainty(await readBox(models, picture, piece));
+    lead -= certainty(await readBox(models, picture, { ...piece, angle: angle + Math.PI }));
+  }
+  return lead >= 0 ? angle : angle + Math.PI;
+}
+
+/**
+ * OCR can be sure of a wrong number, above all of one that lost its point. Short pieces with digits
+ * get a second, stretched look, and two readings that differ leave the digits in doubt.
+ */
+async function readTwice(models: Models, picture: Picture, box: Box): Promise<Glyph[]> {
+  const first = await readBox(models, picture, box);
+  if (!/^[^a-z\d]{0,3}([\d.,]+( ?[^\d\s-].{0,10})?|.?)$/i.test(textOf(first))) return first;
+  const roomier = {
+    ...box,
+    thickness: 1.1 * box.thickness,
+    length: box.length + 0.3 * box.thickness,
+  };
+  const second = await readBox(models, picture, roomier, 1.5);
+  const digits = (glyphs: Glyph[]) => /[<>]?[\d.]+/.exec(textOf(glyphs).replace(/,/g, '.'))?.[0];
+  const chosen = certainty(second) > certainty(first) ? second : first;
+  if (digits(first) === digits(second)) return chosen;
+  return chosen.map((glyph) => ({ ...glyph, confidence: Math.min(glyph.confidence, 0.6) }));
+}
+
+function wordsOf(glyphs: Glyph[], box: Box, frame: Frame): Word[] {
+  if (certainty(glyphs) < 0.05 * glyphs.length) return [];
+  const size = TYPE_SIZE * box.thickness;
+  return [...textOf(glyphs).matchAll(/\S+/g)].map(({ 0: text, index }) => {
+    const own = glyphs.slice(index, index + text.length);
+    const start = pointAlong(box, (own[0]?.offset ?? 0) - 0.3 * size);
+    const end = pointAlong(box, (own.at(-1)?.offset ?? 0) + 0.3 * size);
+    return {
+      text,
+      left: frame.level(start).x,
+      right: frame.level(end).x,
+      y: frame.level(box).y,
+      size,
+      confidence: own.map(({ confidence }) => confidence),
+      seenAt: [start, end],
+    };
+  });
+}
