@@ -1,3 +1,23 @@
-import type { AccessTable } from '../../testing';
+import { randomUUID } from 'node:crypto';
+import type { AccessScene, AccessTable } from '../../testing';
 
-export const access: AccessTable = {};
+async function queued({ owner }: AccessScene) {
+  const body = { id: randomUUID(), fileKeys: [(await owner.upload()).fileKey] };
+  await owner.post('/extractions', body);
+  const path = `/extractions/${body.id}`;
+  return { body, path, anyAgency: true, unharmed: () => owner.get(path) };
+}
+
+const byId =
+  (rest = '', body?: object) =>
+  async (scene: AccessScene) => {
+    const request = await queued(scene);
+    return { ...request, path: request.path + rest, body };
+  };
+
+export const access: AccessTable = {
+  'POST /extractions': async (scene) => ({ ...(await queued(scene)), path: undefined }),
+  'GET /extractions/:id': byId(),
+  'POST /extractions/:id/retry': byId('/retry', { password: 'a guess' }),
+  'DELETE /extractions/:id': byId(),
+};

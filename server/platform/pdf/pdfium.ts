@@ -18,8 +18,9 @@ let library: Promise<PDFiumLibrary> | undefined;
 export async function withDocument<T>(
   pdf: Uint8Array,
   read: (document: PDFiumDocument) => T | Promise<T>,
+  password?: string,
 ): Promise<T> {
-  const document = await (await (library ??= PDFiumLibrary.init())).loadDocument(pdf);
+  const document = await (await (library ??= PDFiumLibrary.init())).loadDocument(pdf, password);
   try {
     // Without this, PDFium leaves out filled fields and signature marks.
     document.initializeFormFields();

@@ -1,0 +1,34 @@
+import { readLayout } from './layout/read-layout';
+import type { PageSource } from './pages/open-picture';
+import type { Word } from './pages/word';
+
+// Each step loads its own libraries, so a text PDF never pays for OCR, nor a photo for pdf.js.
+const pictures = () => import('./pages/open-picture');
+
+/** The slow parts of reading a report. The server runs them in workers; the CLI, where it is. */
+export const steps = {
+  async readText({ bytes, password }: { bytes: Uint8Array; password?: string }) {
+    return (await import('./pages/pdf-text')).readPdfText(bytes, password);
+  },
+
+  countPages: async (bytes: Uint8Array) => (await pictures()).countImagePages(bytes),
+
+  hasArtwork: async (source: PageSource) => (await pictures()).hasArtwork(source),
+
+  async recognise(source: PageSource) {
+    const { readPicture } = await import('./ocr/read-picture');
+    return readPicture(await (await pictures()).openPicture(source));
+  },
+
+  readLayout: async (pages: Word[][]) => readLayout(pages),
+
+  async drawStrips({ source, rows }: { source: PageSource; rows: Word[][] }) {
+    const { drawStrip } = await import('./pages/strips');
+    const picture = await (await pictures()).openPicture(source);
+    const isInPoints = source.pdf && !rows[0]?.[0]?.confidence;
+    const scale = isInPoints && source.pdf ? picture.width / source.pdf.width : 1;
+    return Promise.all(rows.map((words) => drawStrip(picture, words, scale)));
+  },
+};
+
+export type Steps = typeof steps;

@@ -1,0 +1,4 @@
+import { defineTasks } from '../platform/workers';
+import { steps } from './steps';
+
+export default defineTasks(steps);
