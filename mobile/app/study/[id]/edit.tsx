@@ -1,0 +1,1 @@
+export { CorrectStudyScreen as default } from '@/features/studies';

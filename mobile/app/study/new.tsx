@@ -1,0 +1,1 @@
+export { AddStudyScreen as default } from '@/features/studies';

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { Button, Card, ErrorNotice, Notice } from '@/components/ui';
+import { FileStrip } from '@/features/documents';
+import { useText } from './text';
+import type { Pages } from './use-pages';
+
+export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void }) {
+  const t = useText();
+  const { slot, areUploaded, isOnePdf } = pages;
+
+  // A PDF is a whole report, so there is no other page to wait for.
+  const read = useEffectEvent(onRead);
+  useEffect(() => {
+    if (isOnePdf && areUploaded) read();
+  }, [isOnePdf, areUploaded]);
+
+  return (
+    <Screen
+      title={t('pagesTitle')}
+      subtitle={isOnePdf ? undefined : t('pagesHint')}
+      offlineText={t('offline')}
+      footer={
+        !isOnePdf && (
+          <Button
+            icon="document-scanner"
+            label={t('read')}
+            disabled={!areUploaded}
+            onPress={onRead}
+          />
+        )
+      }
+    >
+      <Card>
+        {slot.entries.map((entry) => (
+          <FileStrip
+            key={entry.file.id}
+            entry={entry}
+            onReplace={() => slot.chooseFile(entry.file.id)}
+            onRemove={() => slot.remove(entry.file.id)}
+          />
+        ))}
+        {slot.refusals.map((error, index) => (
+          <ErrorNotice key={index} error={error} />
+        ))}
+        {!isOnePdf && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              small
+              variant="soft"
+              className="grow"
+              icon="photo-camera"
+              label={t('camera')}
+              disabled={slot.busy}
+              onPress={() => slot.takePhoto()}
+            />
+            <Button
+              small
+              variant="soft"
+              className="grow"
+              icon="photo-library"
+              label={t('photos')}
+              busy={slot.busy}
+              onPress={pages.choosePhotos}
+            />
+          </View>
+        )}
+      </Card>
+      {!isOnePdf && <Notice icon="lightbulb-outline" text={t('photoTip')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import type { ExtractedReport, Extraction } from '@govproc/core/extraction';
+import { LIMITS } from '@govproc/core/limits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { Button, EmptyState, ErrorNotice, ProgressBar, Text, TextField } from '@/components/ui';
+import { useCommonText } from '@/i18n';
+import { useColors } from '@/theme';
+import { useExtraction, useRetryExtraction } from '../queries';
+import { useText } from './text';
+
+function Progress({ extraction }: { extraction?: Extraction }) {
+  const t = useText();
+  const { brand } = useColors();
+  const { ahead = 0, pagesRead = 0, pageCount } = extraction ?? {};
+  const stage = () => {
+    if (ahead > 0) return t('waiting', { count: ahead });
+    if (!pageCount) return t('opening');
+    return pagesRead < pageCount ? t('onPage', { page: pagesRead + 1, pageCount }) : t('finishing');
+  };
+  return (
+    <EmptyState icon="document-scanner" title={t('reading')} message={t('readingHint')}>
+      <View className="w-full gap-3 pt-2">
+        <ProgressBar
+          label={t('reading')}
+          share={pageCount ? (pagesRead + 0.5) / (pageCount + 1) : 0.05}
+        />
+        <View className="flex-row items-center justify-center gap-2">
+          <ActivityIndicator aria-hidden color={brand} />
+          <Text variant="small" weight="semibold" aria-live="polite" className="shrink">
+            {stage()}
+          </Text>
+        </View>
+      </View>
+    </EmptyState>
+  );
+}
+
+interface PasswordProps {
+  wasWrong: boolean;
+  busy: boolean;
+  onSubmit: (password: string) => void;
+}
+
+function PasswordRequest({ wasWrong, busy, onSubmit }: PasswordProps) {
+  const t = useText();
+  const [password, setPassword] = useState('');
+  const submit = () => password !== '' && onSubmit(password);
+  return (
+    <EmptyState icon="lock" title={t('locked')} message={t('lockedHint')}>
+      <View className="w-full gap-3">
+        <TextField
+          label={t('password')}
+          secureTextEntry
+          autoComplete="off"
+          maxLength={200}
+          value={password}
+          error={wasWrong && password === '' ? t('wrongPassword') : undefined}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+        />
+        <Button label={t('unlock')} busy={busy} disabled={password === ''} onPress={submit} />
+      </View>
+    </EmptyState>
+  );
+}
+
+interface Props {
+  id: string;
+  fileKeys: string[];
+  onRead: (report: ExtractedReport) => void;
+  onEnterByHand: () => void;
+  onStartOver: () => void;
+}
+
+export function ReadingStep({ id, fileKeys, onRead, onEnterByHand, onStartOver }: Props) {
+  const t = useText();
+  const common = useCommonText();
+  const { data: extraction, error, refetch } = useExtraction(id, fileKeys);
+  const retry = useRetryExtraction(id);
+  const { report, failure } = extraction ?? {};
+  const isLocked = failure === 'password_needed' || failure === 'wrong_password';
+
+  const finish = useEffectEvent(onRead);
+  useEffect(() => {
+    if (report) finish(report);
+  }, [report]);
+
+  return (
+    <Screen title={t('title')} offlineText={t('offline')}>
+      {!failure && !error && <Progress extraction={extraction} />}
+      {isLocked && (
+        <PasswordRequest
+          wasWrong={failure === 'wrong_password'}
+          busy={retry.isPending}
+          onSubmit={retry.mutate}
+        />
+      )}
+      {failure && !isLocked && (
+        <EmptyState
+          icon="search-off"
+          tone="warning"
+          title={t(failure)}
+          message={t(`${failure}_hint`, { pages: LIMITS.studyPages, values: LIMITS.studyValues })}
+        >
+          {failure === 'interrupted' && (
+            <Button
+              variant="soft"
+              label={common('retry')}
+              busy={retry.isPending}
+              onPress={() => retry.mutate(undefined)}
+            />
+          )}
+        </EmptyState>
+      )}
+      <ErrorNotice error={error} onRetry={refetch} />
+      <ErrorNotice error={retry.error} />
+      {!!(failure ?? error) && (
+        <Button
+          variant={isLocked ? 'outlined' : 'filled'}
+          label={t('byHand')}
+          onPress={onEnterByHand}
+        />
+      )}
+      <Button variant="quiet" label={t('startOver')} onPress={onStartOver} />
+    </Screen>
+  );
+}

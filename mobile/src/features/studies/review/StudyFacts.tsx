@@ -1,0 +1,47 @@
+import { Card, Choice, DateField, TextField } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import type { Review } from '../draft';
+import { useText } from './text';
+
+interface Props {
+  review: Review;
+  dateError: string | undefined;
+  onChange: (changes: Partial<Review>) => void;
+}
+
+export function StudyFacts({ review: { date, dateChoices, lab }, dateError, onChange }: Props) {
+  const t = useText();
+  const format = useFormat();
+  const setDate = (typed: string) => onChange({ date: typed });
+  return (
+    <Card>
+      {dateChoices.length > 0 && (
+        <Choice
+          label={t('whichDate')}
+          hint={t('whichDateHint')}
+          options={dateChoices.map((value) => ({
+            value,
+            label: format.moment(value, { dateStyle: 'long', timeZone: 'UTC' }),
+          }))}
+          value={date}
+          onChange={setDate}
+        />
+      )}
+      <DateField
+        label={t('date')}
+        locale={format.locale}
+        value={date}
+        error={dateError}
+        onChange={setDate}
+      />
+      <TextField
+        label={t('lab')}
+        optional
+        maxLength={200}
+        autoCapitalize="words"
+        value={lab}
+        onChangeText={(typed) => onChange({ lab: typed })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Strip } from '@govproc/core/extraction';
+import { View } from 'react-native';
+import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
+import { PrintedResult } from '@/features/health';
+import { useLargeText } from '@/theme';
+import type { Entry } from '../draft';
+import { PageStrip } from './PageStrip';
+import { Question } from './Question';
+import { useText } from './text';
+
+interface Props {
+  entry: Entry;
+  strip?: Strip | null;
+  onChange: (entry: Entry) => void;
+  onEdit: () => void;
+}
+
+export function ValueCard({ entry, strip, onChange, onEdit }: Props) {
+  const t = useText();
+  const large = useLargeText();
+  const { name } = entry.value;
+  const setRemoved = (isRemoved: boolean) => onChange({ ...entry, isRemoved });
+
+  if (entry.isRemoved) {
+    return (
+      <View className="flex-row flex-wrap items-center justify-between rounded-card bg-inset py-1 pl-4 pr-1">
+        <Text variant="small" tone="muted" aria-live="polite">
+          {t('removed', { name })}
+        </Text>
+        <Button
+          small
+          variant="quiet"
+          label={t('undo')}
+          aria-label={t('undoNamed', { name })}
+          onPress={() => setRemoved(false)}
+        />
+      </View>
+    );
+  }
+  return (
+    <Card role="group" aria-label={name}>
+      <View className={large ? '' : 'flex-row items-start'}>
+        <View className={`gap-1 ${large ? '' : 'flex-1'}`}>
+          <Text weight="bold" level={3}>
+            {name}
+          </Text>
+          <PrintedResult value={entry.value} />
+        </View>
+        <View className={`flex-row justify-end ${large ? '' : '-mr-2 -mt-2'}`}>
+          <IconButton icon="edit" label={t('editNamed', { name })} onPress={onEdit} />
+          <IconButton
+            icon="delete-outline"
+            color="muted"
+            label={t('removeNamed', { name })}
+            onPress={() => setRemoved(true)}
+          />
+        </View>
+      </View>
+      {strip && <PageStrip strip={strip} name={name} />}
+      <Question entry={entry} onChange={onChange} onEdit={onEdit} />
+      {entry.isFirst && entry.doubts.length === 0 && (
+        <Badge tone="success" icon="check" label={t('checked')} />
+      )}
+    </Card>
+  );
+}
