@@ -82,12 +82,24 @@ export function orderOf(dates: PrintedDate[]): DateOrder | undefined {
       const tells = kind !== 'other' && (wait > 0 || daysOf(readings).length === 1);
       return tells && wait >= 0 && wait <= TURNAROUND * DAY_MS;
     });
-  return only((order) => dates.every(({ readings }) => readings[order])) ?? only(followsSoon);
+  const isStated = (order: DateOrder) =>
+    dates.some(({ line }) =>
+      (order === 'day first' ? /dd[-/.]mm/ : /mm[-/.]dd[-/.]/).test(line.plain),
+    );
+  return (
+    only((order) => dates.every(({ readings }) => readings[order])) ??
+    only(isStated) ??
+    only(followsSoon)
+  );
 }
 
 function sampleDates(dates: PrintedDate[]): PrintedDate[] {
   const kind = STAND_INS.find((wanted) => dates.some((date) => date.kind === wanted));
-  return dates.filter((date) => date.kind === kind);
+  const found = dates.filter((date) => date.kind === kind);
+  if (kind !== 'bare') return found;
+  // With no label, a date may be a birthday or the day of printing.
+  if (dates.some((date) => date.kind === 'issued')) return [];
+  return found.filter(({ readings }) => daysOf(readings).every((day) => day > '2010'));
 }
 
 export function possibleDays({ readings }: PrintedDate, order?: DateOrder): string[] {
@@ -107,7 +119,10 @@ export function collectionDate(dates: PrintedDate[], order?: DateOrder, heading?
     const issued = dates.find(({ kind }) => kind === 'issued');
     return { date: null, dateChoices: issued ? possibleDays(issued, order) : [] };
   }
-  const rivals = chosen.kind === 'collected' ? [chosen] : candidates;
+  // Samples of one study may be taken a day or two apart. Further apart, they are two studies.
+  const timeOf = (date: PrintedDate) => Date.parse(possibleDays(date, order)[0] ?? '');
+  const isFar = (date: PrintedDate) => Math.abs(timeOf(date) - timeOf(chosen)) > 7 * DAY_MS;
+  const rivals = [chosen, ...candidates.filter(isFar)];
   const days = [...new Set(rivals.flatMap((date) => possibleDays(date, order)))];
   const isLegible = candidates.some(
     (date) => sameDay(date, chosen) && confidenceIn(date, /\d/) > 0.7,

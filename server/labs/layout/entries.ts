@@ -28,7 +28,7 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   );
   switch (token.kind) {
     case 'result label':
-      return true;
+      return isSetOff(token) || next?.after === 'colon';
     case 'range label':
       return isSetOff(token) || (next !== undefined && isNumeric(next));
     case 'unit':
@@ -45,12 +45,16 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   if (index === start) return next?.kind !== 'word' || !hasOwnResult;
   if (isSetOff(token)) return !(runsOn(next) && hasOwnResult);
   const following = rest.find(({ kind }) => kind !== 'mark');
-  if (following?.kind === 'unit' && following.after === 'space')
-    return !(OF_PROCEDURE.test(following.plain) && rest.some(({ kind }) => kind === 'number'));
+  if (following?.kind === 'unit' && following.after === 'space') {
+    const isInName =
+      OF_PROCEDURE.test(following.plain) && rest.some(({ kind }) => kind === 'number');
+    return !isInName && !(rest[1]?.kind === 'number' && isSetOff(rest[1]));
+  }
   if (hasOwnResult || following?.kind === 'number') return false;
+  if (next?.kind === 'limit' && next.after === 'colon') return false;
   if (token.kind === 'limit') return true;
-  if (following && following.kind !== 'word') return true;
-  return !following && !isKnown(nameOf(tokens.slice(start, index + 1)));
+  if (following?.kind === 'word') return false;
+  return !isKnown(nameOf(tokens.slice(start, index + 1)));
 }
 
 function tailStart(tokens: Token[], start: number): number {
@@ -84,9 +88,9 @@ export function entriesOf(tokens: Token[]): Entry[] {
     while (end < tokens.length && !beginsEntry(tokens, end)) end += 1;
     const head = tokens.slice(start, middle);
     const name = nameAmong(head);
-    // A mark may stand before its value, and a result in words may be any word.
-    const between = head.filter(({ from }) => from > (name.at(-1)?.from ?? -1));
-    const kept = between.filter(({ kind }) => kind === 'mark' || kind === 'word');
+    // Cells after the name hold marks, ranges or results in words. A number there is a method's.
+    const nameEnd = name.at(-1)?.from ?? -1;
+    const kept = head.filter(({ from, kind }) => from > nameEnd && kind !== 'number');
     entries.push({ name, tail: [...kept, ...tokens.slice(middle, end)] });
     start = end;
   }

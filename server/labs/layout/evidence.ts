@@ -1,5 +1,5 @@
 import { fullName } from './neighbours';
-import { isKnown } from './names';
+import { beginsAsKnown, isKnown } from './names';
 import { type LabelledRange, rangesFor } from './ranges';
 import type { Result } from './results';
 import type { Row } from './rows';
@@ -50,7 +50,7 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
   const hasRange = ranges.length > 0;
   const signs: [holds: boolean, weight: number][] = result.isNumber
     ? [
-        [isKnown(name), 2],
+        [isKnown(name) || beginsAsKnown(name), isKnown(name) ? 2 : 1],
         [
           unit !== undefined,
           unit?.kind === 'unit' && /[/%]|^(f|p|se|cu|mm.)/.test(unit.plain) ? 2 : 1,
@@ -58,8 +58,13 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
         [hasRange, 2],
         [result.isInColumn, 1.5],
         [isSetOff, 0.5],
-        [row.isInNotes && !(hasRange && isSetOff), -2.5],
-        [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -3],
+        [row.isInNotes && !(hasRange && isSetOff && (unit || isKnown(name))), -2.5],
+        [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -2],
+        // Limits with no unit are the cells of a table of goals or risks.
+        [
+          value.kind === 'limit' && !unit && (row.isInNotes || !isKnown(name)),
+          row.isInNotes ? -6 : -2,
+        ],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
         [!isSetOff && /^\p{Ll}{2}/u.test(name) && !isKnown(name), -2],
         [isApart && !isLabelled && !hasRange, -1.5],
@@ -80,9 +85,10 @@ function linesUp(a: Finding, b: Finding): boolean {
   const near = (x = 0, y = Infinity) => Math.abs(x - y) < a.row.line.size;
   const [one, other] = [a.value, b.value];
   const end = ({ result }: Finding) => result.value.at(-1)?.right ?? 0;
+  if (!near(a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left)) return false;
+  if (one.after === 'space') return other.after === 'space' && !a.row.isInNotes;
   return (
     one.after === 'cell' &&
-    near(a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left) &&
     (near(one.left, other.left) ||
       near(end(a), end(b)) ||
       near((one.left + end(a)) / 2, (other.left + end(b)) / 2))

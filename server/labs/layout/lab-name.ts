@@ -9,7 +9,7 @@ const INSTITUTION =
 const GENERIC = new RegExp(
   `(?<![a-z])${anyOf(`
     laborator(?:y|ies|ios?)|labs?|clinic(?:al|[oa]s?)|analisis|pathology|medical|servicio|department|departamento
-    performing|final|de|del|of|the|y|and
+    performing|final|(?:bio)?quimica|(?:bio)?chemistry|cent(?:er|re|ro)|health|de|del|of|the|y|and
   `)}(?![a-z])`,
   'g',
 );
@@ -31,7 +31,7 @@ export function labNameOf(lines: Line[], firstResult?: Line): string | null {
       const label = LABEL.exec(line.plain.slice(cell.from, cell.to))?.[0] ?? '';
       const parts = textIn(cell)
         .slice(label.length)
-        .split(/ [-·•] |, (?=\d)|: /);
+        .split(/ [-·•] |, (?=\d)|(?: \S+)?: /);
       const part = parts.find((piece) => INSTITUTION.test(fold(piece))) ?? parts[0] ?? '';
       const name = part.replace(/^(?:©|\(c\))? ?\d{4} |[®™]|[\s,.]+$/g, '').trim();
       const plain = fold(name);
@@ -49,5 +49,9 @@ export function labNameOf(lines: Line[], firstResult?: Line): string | null {
       return isName ? { name, score } : [];
     });
   });
-  return best(candidates, ({ score }) => score)?.name ?? null;
+  // A web or mail address often spells the name, and tells it from a branch or a department.
+  const domains = lines.flatMap(({ plain }) => /(?:www\.|@)([a-z]{5,})\./.exec(plain)?.[1] ?? []);
+  const isInAddress = (name: string) =>
+    domains.some((domain) => fold(name).replaceAll(' ', '').includes(domain));
+  return best(candidates, ({ name, score }) => score + (isInAddress(name) ? 2 : 0))?.name ?? null;
 }

@@ -1,5 +1,6 @@
 import { fold } from '@govproc/core/language';
 import { median, type Word } from '../pages/word';
+import { mendWord } from './misreadings';
 
 /** Words that share a baseline. In `text`, a tab stands wherever one cell ends and another begins. */
 export interface Line {
@@ -18,6 +19,8 @@ export interface Line {
 const SAME_LINE = 0.45;
 const NO_GAP = 0.12;
 const CELL_GAP = 0.8;
+/** OCR knows less exactly where a word ends. */
+const OCR_CELL_GAP = 1.15;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** Dotted leaders and the rules of a table drawn in characters. */
 const RULES = /(?:[._·] ?){2,}[._·]|\.\.|…+\.*|[-=]{3,}|[|¦─-╿]/g;
@@ -76,10 +79,11 @@ export function lineOf(words: Word[], page: number): Line {
   let joined = '';
   words.forEach((word, index) => {
     const before = words[index - 1];
+    const gap = word.confidence ? OCR_CELL_GAP : CELL_GAP;
     if (before)
-      joined += word.left - before.right > CELL_GAP * Math.min(word.size, before.size) ? '\t' : ' ';
+      joined += word.left - before.right > gap * Math.min(word.size, before.size) ? '\t' : ' ';
     starts.push(joined.length);
-    joined += word.confidence ? mendDigits(word.text) : word.text;
+    joined += word.confidence ? mendWord(word.text) : word.text;
   });
   const text = joined.replace(/[‐-―−]/g, '-').replace(RULES, (rule) => '\t'.repeat(rule.length));
   return {
@@ -92,10 +96,6 @@ export function lineOf(words: Word[], page: number): Line {
     plain: text.replace(/[^\t -~]/g, (letter) => fold(letter)[0] ?? ' ').toLowerCase(),
   };
 }
-
-/** OCR takes a zero for the letter O. */
-const mendDigits = (text: string) =>
-  text.replace(/(?<=\d[.,]?)o+(?![a-df-z])|(?<![a-z])o(?=[.,]\d)/gi, (os) => '0'.repeat(os.length));
 
 /** A stretch of a line's text. */
 export interface Span {

@@ -9,6 +9,13 @@ const ANY_TIER_WORD = new RegExp(
   [...TIER_WORDS, words.TIER_FILLER].map(({ source }) => source).join('|'),
   'g',
 );
+const NOT_TESTS = [
+  /@|www\.|https?:|[a-z]{3}: \S/,
+  words.PAPERWORK,
+  words.SENTENCE,
+  words.NOT_A_NAME,
+  words.NOTES,
+];
 const RANGE_LABEL = new RegExp(`^[^a-z]*${words.RANGE_LABEL}(?![a-z])`);
 
 export const isKnown = (name: string) =>
@@ -48,26 +55,38 @@ export function isMethod(name: string): boolean {
   );
 }
 
-/** Whether text could name a test, be it in the table or not. */
-export function canNameTest(name: string): boolean {
+/** Whether a name opens with that of a known test, as in "eGFR using creatinine". */
+export const beginsAsKnown = (name: string) =>
+  [1, 2, 3].some((count) => isKnown(name.split(/[ ,;(]+/, count).join(' ')));
+
+/**
+ * Whether text could name a test, be it in the table or not. Beside a number with its unit and
+ * range (`isMeasured`), words such as "sex" or "weight" no longer speak against it.
+ */
+export function canNameTest(name: string, isMeasured = false): boolean {
   if (name.length > LONGEST_NAME || !/\p{L}/u.test(name)) return false;
   const plain = fold(name);
   const outside = plain.replace(/\(.*?\)/g, '');
-  const isOther =
+  const isUnlikely = () =>
     outside.split(' ').length > 9 ||
-    /@|www\.|https?:|[a-z]{3}: \S/.test(outside) ||
     !/[a-z].*[a-z\d]/.test(plain) ||
-    [words.PAPERWORK, words.SENTENCE, words.NOT_A_NAME, words.NOTES].some((kind) =>
-      kind.test(outside),
-    ) ||
-    words.EARLIER_RESULT.test(plain);
+    NOT_TESTS.some((kind) => kind.test(outside));
+  const isOther = words.EARLIER_RESULT.test(plain) || (!isMeasured && isUnlikely());
   return isOther ? isKnown(name) : !isRangeLabel(name) && !isMethod(name);
+}
+
+/** Drops what only leads up to a known name: "Chemistry:", or an icon that OCR took for a letter. */
+function withoutLeadIn(cell: Token[]): Token[] {
+  const start = cell[0]?.kind === 'mark' ? 1 : cell.findLastIndex(({ after }) => after === 'colon');
+  if (start < 1 || isKnown(nameOf(cell))) return cell;
+  const isLabel = /^(test|prueba|examen|analyte|determinacion)$/.test(cell[0]?.plain ?? '');
+  return isLabel || isKnown(nameOf(cell.slice(start))) ? cell.slice(start) : cell;
 }
 
 /** Of the cells before a result, those that name the test: not its code, method or specimen. */
 export function nameAmong(tokens: Token[]): Token[] {
   const cells = byCell(tokens).filter((cell) => /\p{L}/u.test(textOf(cell)));
-  if (cells.length < 2) return cells[0] ?? [];
+  if (cells.length < 2) return withoutLeadIn(cells[0] ?? []);
   const worded = cells.filter((cell) => cell.some(({ kind }) => kind !== 'mark'));
   const [first = [], second = []] = worded;
   const gap = (second[0]?.left ?? Infinity) - (first.at(-1)?.right ?? 0);

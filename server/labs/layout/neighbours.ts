@@ -1,5 +1,5 @@
 import { fold } from '@govproc/core/language';
-import { best } from '../pages/word';
+import { best, median } from '../pages/word';
 import { wordsIn } from './lines';
 import { canNameTest, isKnown, isMethod, nameOf, tidyName } from './names';
 import type { ParsedLine } from './panels';
@@ -29,7 +29,9 @@ function continues(upper: Token[], lower: Token[], own: Token[], isSetClose: boo
   const other = nameOf(own === upper ? lower : upper);
   const tolerance = over.confidence ? 0.25 : 0.04;
   const isAlike = over.font === under.font && Math.abs(under.size / over.size - 1) < tolerance;
-  if (!isAlike || METHOD.test(fold(other))) return false;
+  const isTitle =
+    /^[^\p{Ll}]{5,}$/u.test(other) && /\p{Ll}{3}/u.test(textOf(own)) && !isMethod(other);
+  if (!isAlike || isTitle || METHOD.test(fold(other))) return false;
   if (isKnown(joined) && !isKnown(nameOf(own))) return true;
   if (isMethod(other)) return isSetClose && own === upper && isKnown(other.replace(/[()]/g, ''));
   if (/^\p{Ll}{2}/u.test(textOf(lower)) && drop < LEADING && !isKnown(nameOf(own))) return true;
@@ -70,12 +72,20 @@ function borrowName(row: Row, previous: Row | undefined, named: ParsedLine | und
   else if (previous && result?.unit && earlier?.unit && result.unit.plain !== earlier.unit.plain) {
     // The same result again, in other units.
     const isNext = Math.abs(row.line.y - previous.line.y) < 2.2 * row.line.size;
-    if (isNext && row.above.length === 0) row.name = previous.name;
+    if (isNext && row.above.length === 0 && row.line.tokens[0] === result.value[0])
+      row.name = previous.name;
   }
 }
 
 /** Shares out the lines between rows, and completes names that wrap or stand on another line. */
 export function gatherNeighbours(rows: Row[]): void {
+  const pitch =
+    median(
+      rows.flatMap(({ line, above }, index) => {
+        const drop = line.y - (rows[index - 1]?.line.y ?? Infinity);
+        return above.length === 0 && drop > 0 ? drop : [];
+      }),
+    ) || Infinity;
   const clearBelow = new Set<Row>();
   const lineBefore = new Map<ParsedLine, ParsedLine | undefined>();
 
@@ -98,7 +108,8 @@ export function gatherNeighbours(rows: Row[]): void {
     if (!own) continue;
     const over = lineBefore.get(row.line);
     const upper = nameOn(over);
-    const isSetClose = over !== undefined && row.above.includes(over);
+    const isSetClose =
+      over !== undefined && row.above.includes(over) && row.line.y - over.y < 0.9 * pitch;
     if (!taken.has(upper) && continues(upper, own, own, isSetClose)) row.name = [upper, own];
 
     const valueLeft = row.results[0]?.value[0]?.left ?? 0;

@@ -15,7 +15,7 @@ export const otherMark = (mark: DecimalMark): DecimalMark => (mark === '.' ? ','
 /** The decimal mark that a number proves its writer to use. */
 export function provenMark(text: string): DecimalMark | undefined {
   if (TWO_WAYS.test(text)) return undefined;
-  const grouping = GROUPED.exec(text)?.[1] ?? /['’]\d{3}([.,])\d{3}$/.exec(text)?.[1];
+  const grouping = GROUPED.exec(text)?.[1];
   if (grouping) return otherMark(grouping as DecimalMark);
   return /([.,])\d+$/.exec(text)?.[1] as DecimalMark | undefined;
 }

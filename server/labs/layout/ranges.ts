@@ -4,7 +4,7 @@ import type { ParsedLine } from './panels';
 import type { Patient } from './patient';
 import type { Result } from './results';
 import type { Row } from './rows';
-import { textOf, type Token } from './tokens';
+import { isRange, textOf, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** A printed range, with the words that say for whom or for what it holds. */
@@ -14,7 +14,6 @@ export interface LabelledRange {
   unit?: Token;
 }
 
-const isRange = ({ kind }: Token) => kind === 'range' || kind === 'limit';
 const canLabel = ({ kind }: Token) => /word|mark|finding|age/.test(kind);
 
 /** Labels stand before their ranges ("Men: 13-17"), or else all after them ("<200 Desirable"). */
@@ -133,5 +132,5 @@ export function chooseRange(ranges: LabelledRange[], patient: Patient, value: To
   return { chosen: top.found, choices: [] };
 }
 
-export const printedLabel = ({ label }: LabelledRange) =>
-  label.map((token) => textOf([token])).join(' ');
+export const printedLabel = ({ label, range }: LabelledRange) =>
+  `${label.map((token) => textOf([token])).join(' ')}: ${textOf([range])}`;

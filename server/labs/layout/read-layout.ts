@@ -14,6 +14,8 @@ import { patientOf } from './patient';
 import { rowsOf } from './rows';
 import { numbersIn, type ReadValue, valueOf } from './values';
 
+const isDose = (unit = '') => /^([mµμ]?g|iu|ui)$/.test(unit);
+
 /** Reports repeat results in summaries and comments. The first printing with a range is kept. */
 function withoutRepeats(values: ReadValue[]): ReadValue[] {
   const hasRange = ({ refLow, refHigh }: ReadValue) => Number((refLow ?? refHigh) !== null);
@@ -50,7 +52,7 @@ export function readLayout(pages: Word[][]) {
   // An invoice or a timetable has names and numbers too, but no test and no range with a unit.
   const isReport = found.some(
     ({ name, unit, ranges, evidence, result, value }) =>
-      (isKnown(name) && (evidence >= CONVINCING || !result.isNumber)) ||
+      (isKnown(name) && !isDose(unit?.plain) && (evidence >= CONVINCING || !result.isNumber)) ||
       (unit?.kind === 'unit' && (ranges.length > 0 || result.isInColumn)) ||
       /negativ|positiv|reactiv|detect/.test(value.plain),
   );

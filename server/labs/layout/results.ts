@@ -1,6 +1,6 @@
 import { type Column, columnOf, type Role } from './columns';
 import { apart } from './lines';
-import { byCell, isNumeric, type Token } from './tokens';
+import { byCell, isNumeric, isRange, type Token } from './tokens';
 import { EARLIER_RESULT } from './vocabulary';
 
 /** One result on a line, with the tokens that describe it. */
@@ -25,7 +25,10 @@ const canBeValue = ({ kind, plain }: Token) =>
 
 /** What each number stands under. With one for every column, their order says it best. */
 function rolesOf(tail: Token[], columns: Column[]): Map<Token, Role | undefined> {
-  const numbers = tail.filter(({ kind }) => kind === 'number');
+  const isCode = (token: Token) =>
+    columns.some((column) => column.role === 'other' && apart(column, token) < 0) &&
+    /^0\d+$/.test(token.plain);
+  const numbers = tail.filter((token) => token.kind === 'number' && !isCode(token));
   const numbered = columns.filter(({ role }) => NUMBER_ROLES.includes(role));
   const roles = new Map(tail.map((token) => [token, columnOf(columns, token)?.role]));
   const hasOtherResult = tail.some(
@@ -60,7 +63,7 @@ function unitAfter(tail: Token[], token: Token): Token | undefined {
 function firstValue(candidates: Token[], tail: Token[]): Token | undefined {
   const [first] = candidates;
   if (first?.kind !== 'limit') return first;
-  const hasRange = tail.some((token) => token.from > first.from && /range|limit/.test(token.kind));
+  const hasRange = tail.some((token) => token.from > first.from && isRange(token));
   const before = tail[tail.indexOf(first) - 1];
   const number = candidates.find(({ kind }) => kind === 'number');
   if (before && /word|finding|range/.test(before.kind) && first.after !== 'cell') return number;
@@ -100,6 +103,7 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
   const current = candidates.filter((token) => roles.get(token) === 'result');
   const isElsewhere = (token: Token) =>
     NUMBER_ROLES.includes(roles.get(token) ?? 'other') ||
+    (roles.get(token) === 'other' && token.kind === 'number') ||
     (roles.get(token) === 'range' && !tail.some((other) => other !== token && isNumeric(other)));
   const first =
     firstValue(current, tail) ??
@@ -120,19 +124,31 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
     const unit = token.from > first.from && token.kind === 'number' && unitAfter(tail, token);
     const isCurrent = !/previous|low|high/.test(roles.get(token) ?? '');
     const isAlone = tail[tail.indexOf(token) - 1]?.kind !== 'word' || token.after === 'cell';
-    return unit && firstUnit && unit.plain !== firstUnit.plain && isCurrent && isAlone;
+    return (
+      unit &&
+      firstUnit &&
+      /[/%]|^se/.test(firstUnit.plain) &&
+      unit.plain !== firstUnit.plain &&
+      isCurrent &&
+      isAlone
+    );
   });
   const split = second ? tail.indexOf(second) : tail.length;
   const parts = second ? [first, second] : [first];
 
+  const [early, late] = [tail.slice(0, split), tail.slice(split)];
+  // Both results may come first, and then both ranges.
+  if (!early.some(isRange) && late.filter(isRange).length === 2)
+    early.push(...late.splice(late.findIndex(isRange), 1));
+
   return parts.map((value) => {
-    const own = value === first ? tail.slice(0, split) : tail.slice(split);
+    const own = value === first ? early : late;
     const beside = own.filter(
       (token) => token !== value && (roles.get(token) !== 'previous' || token.kind === 'range'),
     );
     const others = beside.filter(({ kind, after }) => kind === 'number' && after === 'cell');
     const under = (role: Role) => others.find((token) => roles.get(token) === role);
-    const hasRange = beside.some(({ kind }) => kind === 'range' || kind === 'limit');
+    const hasRange = beside.some(isRange);
     const isPair = !hasRange && others.length === 2;
     const [low, high] = isPair ? others : [under('low'), under('high')];
     const column = columnOf(columns, value);

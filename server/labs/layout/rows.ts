@@ -5,7 +5,7 @@ import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { type Result, resultsIn } from './results';
-import { isNumeric, type Token } from './tokens';
+import { isNumeric, isRange, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** What the lines above a row say about it. */
@@ -27,6 +27,12 @@ export interface Row extends Setting {
   below: ParsedLine[];
 }
 
+const isMeasured = ({ value: [value], unit, beside }: Result) =>
+  value?.kind === 'number' &&
+  value.after === 'cell' &&
+  unit?.kind === 'unit' &&
+  beside.some(isRange);
+
 function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
   if (tail.length === 0) return [];
   const printed = nameOf(name);
@@ -35,7 +41,9 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
   if (name[0] && !isMethod(printed)) {
     const isInRangeColumn = columnOf(columns, name[0])?.role === 'range' && !isKnown(printed);
     const hasNameColumn = columns.some(({ role }) => role === 'name');
-    return canNameTest(printed) && !(isInRangeColumn && hasNameColumn) ? results : [];
+    return canNameTest(printed, results.some(isMeasured)) && !(isInRangeColumn && hasNameColumn)
+      ? results
+      : [];
   }
   // With no name beside it, a limit or a word is more often part of a range than a result.
   const isLabelled = tail.some(({ kind }) => kind === 'result label');
@@ -90,6 +98,7 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       const results = resultsOf(entry, setting.columns);
       if (results.length === 0) continue;
       const name = entry.name.length === 0 || isMethod(nameOf(entry.name)) ? [] : [entry.name];
+      if (results.some(isMeasured)) setting = { ...setting, isInNotes: false };
       const above = loose;
       loose = [];
       rows.push({ ...setting, line, name, results, above, below: loose });

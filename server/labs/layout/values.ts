@@ -4,6 +4,7 @@ import type { Comparator, StudyValue } from '@govproc/core/studies';
 import type { Word } from '../pages/word';
 import { CONVINCING, type Finding } from './evidence';
 import { confidenceIn, textIn, wordsIn } from './lines';
+import { mendName, mendUnit } from './misreadings';
 import { isKnown } from './names';
 import { ambiguousMark, commonMark, type DecimalMark, numberOf, otherMark } from './numbers';
 import type { Patient } from './patient';
@@ -70,8 +71,18 @@ function markDisagrees({ result }: Finding, { value, refLow, refHigh }: StudyVal
   );
 }
 
+const isFromOcr = ({ line }: Token) => line.words[0]?.confidence !== undefined;
+
+function testOf({ name, unit, value, row: { specimen } }: Finding): Test {
+  const printed = unit ? textIn(unit).slice(0, 40) : '';
+  return isFromOcr(value)
+    ? { name: mendName(name), unit: mendUnit(printed), specimen }
+    : { name, unit: printed, specimen };
+}
+
 function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: Token): boolean {
-  if (!row.line.words[0]?.confidence) return false;
+  if (!isFromOcr(value)) return false;
+  if (name !== test.name) return true;
   const isNameClear = () =>
     row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE_OF_LETTER);
   return (
@@ -83,8 +94,7 @@ function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: T
 
 export function valueOf(finding: Finding, { patient, mark: usual }: Habits): ReadValue {
   const { row, result, value: token, evidence } = finding;
-  const unit = finding.unit ? textIn(finding.unit).slice(0, 40) : '';
-  const test = { name: finding.name, unit, specimen: row.specimen };
+  const test = testOf(finding);
   const { chosen, choices } = chooseRange(finding.ranges, patient, token);
   const [printed = ''] = result.isNumber ? numbersIn(token) : [];
   const { mark, isSettled } = markFor(test, [printed, ...numbersIn(chosen?.range)], usual);
@@ -102,7 +112,9 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
     isAmbiguous ? 'ambiguous_number' : questionValue(value)?.reason,
     (lostRange || isHardToRead(finding, test, chosen?.range)) && 'hard_to_read',
     finding.ranges.length === 1 && markDisagrees(finding, value) && 'mark_disagrees',
-    result.isNumber && (result.hasRival || evidence < CONVINCING) && 'unsure_layout',
+    result.isNumber &&
+      (result.hasRival || evidence < CONVINCING || (row.isInNotes && !chosen)) &&
+      'unsure_layout',
     choices.length > 0 && 'several_ranges',
   ];
   const shown = [

@@ -1,6 +1,6 @@
 import { type Box, type Picture, pointAlong } from '../pages/picture';
 import { median, type Word } from '../pages/word';
-import { boxAround, directionOf, findText } from './find-text';
+import { type Blob, boxAround, directionOf, findText } from './find-text';
 import { loadModels, type Models } from './models';
 import { type Glyph, readBox } from './read-box';
 import { type Frame, frameOf, isLong, mainDirection } from './straighten';
@@ -20,15 +20,43 @@ export async function readPicture(picture: Picture): Promise<Word[]> {
   const frame = frameOf(loose, turn);
   const usual = median(loose.filter(isLong).map(({ thickness }) => thickness));
 
-  const words: Word[] = [];
-  for (const [index, blob] of blobs.entries()) {
-    const box = boxAround(blob, frame.angleAt(loose[index] ?? { x: 0, y: 0 }));
+  const boxOf = (blob: Blob) => {
+    const box = boxAround(blob, frame.angleAt({ x: blob.xs[0] ?? 0, y: blob.ys[0] ?? 0 }));
     // A lone digit's box comes out tight, and the network misreads what fills its frame.
-    if (!isLong(box)) box.thickness = Math.max(box.thickness, usual);
-    box.length += 0.25 * box.thickness;
+    const thickness = isLong(box) ? box.thickness : Math.max(box.thickness, usual);
+    return { ...box, thickness, length: box.length + 0.25 * thickness };
+  };
+  const words: Word[] = [];
+  for (const box of joinTouching(blobs, boxOf, frame))
     words.push(...wordsOf(await readTwice(models, picture, box), box, frame));
-  }
   return words;
+}
+
+/** Boxes that overlap along a row would each read the letter between them, or half a number. */
+function joinTouching(blobs: Blob[], boxOf: (blob: Blob) => Box, frame: Frame): Box[] {
+  const pieceOf = (blob: Blob) => {
+    const box = boxOf(blob);
+    const { x, y } = frame.level(box);
+    return { blob, box, y, left: x - box.length / 2, right: x + box.length / 2 };
+  };
+  const joined: ReturnType<typeof pieceOf>[] = [];
+  for (const piece of blobs.map(pieceOf).sort((a, b) => a.left - b.left)) {
+    const { thickness } = piece.box;
+    const before = joined.find(
+      ({ box, y, right }) =>
+        right > piece.left &&
+        Math.abs(y - piece.y) < 0.25 * thickness &&
+        Math.abs(box.thickness - thickness) < 0.4 * thickness,
+    );
+    const { xs, ys } = piece.blob;
+    if (before)
+      Object.assign(
+        before,
+        pieceOf({ xs: before.blob.xs.concat(xs), ys: before.blob.ys.concat(ys) }),
+      );
+    else joined.push(piece);
+  }
+  return joined.map(({ box }) => box);
 }
 
 const certainty = (glyphs: Glyph[]) =>
@@ -69,7 +97,9 @@ async function readTwice(models: Models, picture: Picture, box: Box): Promise<Gl
 function wordsOf(glyphs: Glyph[], box: Box, frame: Frame): Word[] {
   if (certainty(glyphs) < 0.05 * glyphs.length) return [];
   const size = TYPE_SIZE * box.thickness;
-  return [...textOf(glyphs).matchAll(/\S+/g)].map(({ 0: text, index }) => {
+  // Alone in its cell, a ring is a zero.
+  const read = textOf(glyphs).replace(/^[oO]$/, '0');
+  return [...read.matchAll(/\S+/g)].map(({ 0: text, index }) => {
     const own = glyphs.slice(index, index + text.length);
     const start = pointAlong(box, (own[0]?.offset ?? 0) - 0.3 * size);
     const end = pointAlong(box, (own.at(-1)?.offset ?? 0) + 0.3 * size);

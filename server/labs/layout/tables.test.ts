@@ -1,0 +1,271 @@
+import { expect, test } from 'vitest';
+import { readTyped, valuesIn } from '../testing/typed';
+
+test('results in and out of range in two columns, with the unit after the range', () => {
+  expect(
+    valuesIn(`
+Test Name                      In Range    Out Of Range   Reference Range          Lab
+LIPID PANEL, STANDARD
+  CHOLESTEROL, TOTAL                       221 H          <200 mg/dL               KS
+  HDL CHOLESTEROL              58                         > OR = 50 mg/dL          KS
+  LDL-CHOLESTEROL                          139 H          mg/dL (calc)             KS
+      Reference range: <100
+
+      Desirable range <100 mg/dL for primary prevention;
+      <70 mg/dL for patients with heart disease
+      with > or = 2 risk factors.
+  CHOL/HDLC RATIO              3.8                        <5.0 (calc)              KS
+  GLUCOSE                      91                         65-99 mg/dL              KS
+                                          Fasting reference interval
+  eGFR NON-AFR. AMERICAN       88                         > OR = 60 mL/min/1.73m2
+  BUN/CREATININE RATIO         NOT APPLICABLE             6-22 (calc)
+  HEMOGLOBIN A1c               5.4                        <5.7 % of total Hgb
+       <5.7%       Consistent with the absence of diabetes
+       5.7-6.4%    Consistent with increased risk
+  VITAMIN D,25-OH,TOTAL,IA     34                         30-100 ng/mL
+      Deficiency:          <20 ng/mL
+      Optimal:             > or = 30 ng/mL`),
+  ).toEqual([
+    'CHOLESTEROL, TOTAL = 221 mg/dL [..200]',
+    'HDL CHOLESTEROL = 58 mg/dL [50..]',
+    'LDL-CHOLESTEROL = 139 mg/dL [..100]',
+    'CHOL/HDLC RATIO = 3.8 [..5]',
+    'GLUCOSE = 91 mg/dL [65..99]',
+    'eGFR NON-AFR. AMERICAN = 88 mL/min/1.73m2 [60..]',
+    'BUN/CREATININE RATIO = NOT APPLICABLE',
+    'HEMOGLOBIN A1c = 5.4 % [..5.7]',
+    'VITAMIN D,25-OH,TOTAL,IA = 34 ng/mL [30..100]',
+  ]);
+});
+
+test('previous results with their dates, site codes, and guidance between the rows', () => {
+  expect(
+    valuesIn(`
+Test                Current Result and Flag   Previous Result and Date   Units    Reference Interval  Lab
+Glucose             104       High            97       03/14/2024        mg/dL    70-99               01
+Hemoglobin A1c      5.9       High            5.6      03/14/2024        %        4.8-5.6             01
+Please Note:                                                                                          01
+                      Prediabetes: 5.7 - 6.4
+                      Glycemic control for adults with diabetes: <7.0
+T. Chol/HDL Ratio   4.1                                                  ratio    0.0-5.0             01
+                                         Men    Women
+                         1/2 Avg.Risk    3.4    3.3
+                             Avg.Risk    5.0    4.4
+                          2X Avg.Risk    9.6    7.1
+Ferritin                                      61       03/14/2024        ng/mL    30-400              02
+CA 19-9             12                                                   U/mL     0-35                02
+Base excess         -1.5                                                 mmol/L   -2 - 2              02`),
+  ).toEqual([
+    'Glucose = 104 mg/dL [70..99]',
+    'Hemoglobin A1c = 5.9 % [4.8..5.6]',
+    'T. Chol/HDL Ratio = 4.1 ratio [0..5]',
+    'CA 19-9 = 12 U/mL [0..35]',
+    'Base excess = -1.5 mmol/L [-2..2]',
+  ]);
+});
+
+test('a column of methods, marks before values, and digits grouped in lakhs', () => {
+  expect(
+    valuesIn(`
+Name : Mrs. Asha Example            Age/Gender : 44 Y / Female
+TEST NAME                      TECHNOLOGY        VALUE        UNITS        NORMAL RANGE
+25-OH VITAMIN D (TOTAL)        C.L.I.A        L  18.4         ng/ml        Deficiency : <20
+                                                                           Insufficiency : 20-30
+                                                                           Sufficiency : 30-100
+PLATELET COUNT                 IMPEDANCE         2,45,000     /cumm        1,50,000 - 4,10,000
+TOTAL LEUCOCYTE COUNT          FLOW           H  11,200       cells/cu.mm  4,000 - 10,000
+SERUM COPPER                   PHOTOMETRY        112.5        µg/dL        Male : 63.5 - 150
+                                                                           Female : 80 - 155
+ESR                            WESTERGREN        08           mm at 1 hr   0 - 20
+TC/ HDL CHOLESTEROL RATIO      CALCULATED        4.2          Ratio        3 - 5
+Sample Type : SERUM                              Labcode : 2108074501`),
+  ).toEqual([
+    '25-OH VITAMIN D (TOTAL) = 18.4 ng/ml [30..100]',
+    'PLATELET COUNT = 245000 /cumm [150000..410000]',
+    'TOTAL LEUCOCYTE COUNT = 11200 cells/cu.mm [4000..10000]',
+    'SERUM COPPER = 112.5 µg/dL [80..155]',
+    'ESR = 8 mm at 1 hr [0..20]',
+    'TC/ HDL CHOLESTEROL RATIO = 4.2 Ratio [3..5]',
+  ]);
+});
+
+test('results under low, within and high columns', () => {
+  expect(
+    valuesIn(`
+Prueba                    Bajo (LR)   Dentro (LR)   Sobre (LR)    Límites de referencia
+Glucosa                               88                          55 - 99 mg/dL
+Urea                      14.2                                    16.6 - 48.5 mg/dL
+Triglicéridos                                       212           < 150 mg/dL`),
+  ).toEqual([
+    'Glucosa = 88 mg/dL [55..99]',
+    'Urea = 14.2 mg/dL [16.6..48.5]',
+    'Triglicéridos = 212 mg/dL [..150]',
+  ]);
+});
+
+test('codes before names, and the ends of a range in columns of their own', () => {
+  expect(
+    valuesIn(`
+Código   Examen                  Mínimo   Máximo   Resultado   Unidad
+0302047  Glucosa 120 min         70       140      131         mg/dL
+0302067  Colesterol total                 200      187         mg/dL
+0302068  Colesterol HDL          40                52          mg/dL`),
+  ).toEqual([
+    'Glucosa 120 min = 131 mg/dL [70..140]',
+    'Colesterol total = 187 mg/dL [..200]',
+    'Colesterol HDL = 52 mg/dL [40..]',
+  ]);
+});
+
+test('of columns headed by dates, the latest is read, wherever it stands', () => {
+  const page = `
+Component        Ref Range & Units     Mar 3, 2025    Aug 19, 2024   Jan 8, 2023
+Sodium           135 - 145 mmol/L      141            138            140
+Potassium        3.5 - 5.1 mmol/L      5.4 H          4.4
+Magnesium        1.7 - 2.2 mg/dL                      1.9            2.0`;
+  expect(valuesIn(page)).toEqual([
+    'Sodium = 141 mmol/L [135..145]',
+    'Potassium = 5.4 mmol/L [3.5..5.1]',
+  ]);
+  expect(readTyped(page).date).toBe('2025-03-03');
+});
+
+test('two tables side by side, each with its own headings and tiers', () => {
+  const page = `
+Examen        Resultado  Referencia         Examen        Resultado   Referencia
+BIOQUÍMICA                                  ORINA
+Glucosa       92 mg/dL   70 - 100           Densidad      1,020       1,005 - 1,030
+Colesterol    180 mg/dL  Alto: > 240        Glucosa       30 mg/dL    0 - 15
+                         Óptimo: < 200      Nitritos      Negativo
+Creatinina    0,9 mg/dL  0,6 - 1,2`;
+  expect(valuesIn(page)).toEqual([
+    'Glucosa = 92 mg/dL [70..100]',
+    'Colesterol = 180 mg/dL [..200]',
+    'Creatinina = 0.9 mg/dL [0.6..1.2]',
+    'Densidad = 1.02 [1.005..1.03]',
+    'Glucosa = 30 mg/dL [0..15]',
+    'Nitritos = Negativo',
+  ]);
+  const inUrine = readTyped(page).values.map(({ specimen }) => specimen === 'urine');
+  expect(inUrine).toEqual([false, false, false, true, true, true]);
+});
+
+test('a share and a count on one row are two results', () => {
+  expect(
+    valuesIn(`
+Leucocitos            6.800 /mm3        4.000 - 10.000
+Hemoglobina           13.9 g/dl         12.0 - 16.0
+Neutrófilos           61 %      4.148 /mm3      45 - 70     1.800 - 7.000
+Linfocitos            30 % (20 - 45)    2.040 /mm3 (1.000 - 4.000)`),
+  ).toEqual([
+    'Leucocitos = 6800 /mm3 [4000..10000]',
+    'Hemoglobina = 13.9 g/dl [12..16]',
+    'Neutrófilos = 61 % [45..70]',
+    'Neutrófilos = 4148 /mm3 [1800..7000]',
+    'Linfocitos = 30 % [20..45]',
+    'Linfocitos = 2040 /mm3 [1000..4000]',
+  ]);
+});
+
+test('a header holds on the next page, and tables of guidance are not results', () => {
+  expect(
+    valuesIn(
+      `
+Test               Previous    Result    Units     Range
+LDL cholesterol    151         132       mg/dL     <100
+
+Interpretation
+Risk group         LDL goal    Treat at
+Extreme            <50         >=50
+Very high          <70         >=70`,
+      `
+Page 2 of 2                    Phone     5550142
+Creatinine         0.8         1.1       mg/dL     0.7 - 1.3`,
+    ),
+  ).toEqual(['LDL cholesterol = 132 mg/dL [..100]', 'Creatinine = 1.1 mg/dL [0.7..1.3]']);
+});
+
+test('wrapped names are whole, and methods under them are left out', () => {
+  expect(
+    valuesIn(`
+Determinación                  Resultado   Unidades   Valores de referencia
+Concentración de hemoglobina   33,1        g/dL       32,0 - 36,0
+corpuscular media
+
+Hormona estimulante de
+tiroides (TSH)                 2,15        µUI/mL     0,27 - 4,20
+
+Anticuerpos frente a           14          U/mL       Hasta 20
+Saccharomyces IgA
+
+Ferritina                      74          ng/mL      15 - 150
+Quimioluminiscencia
+
+PERFIL HEPÁTICO
+Bilirrubina total              0,6         mg/dL      0,2 - 1,2`),
+  ).toEqual([
+    'Concentración de hemoglobina corpuscular media = 33.1 g/dL [32..36]',
+    'Hormona estimulante de tiroides (TSH) = 2.15 µUI/mL [0.27..4.2]',
+    'Anticuerpos frente a Saccharomyces IgA = 14 U/mL [..20]',
+    'Ferritina = 74 ng/mL [15..150]',
+    'Bilirrubina total = 0.6 mg/dL [0.2..1.2]',
+  ]);
+});
+
+test('results in words, titres and counts a field stay text', () => {
+  expect(
+    valuesIn(`
+Test                 Result            Unit     Reference
+URINE ROUTINE
+Colour               Pale Yellow                Pale Yellow
+Specific Gravity     1.015                      1.005 - 1.030
+pH                   6.0                        5.0 - 8.0
+Protein              Negative          mg/dL    <10
+Ketones              2+                         Negative
+Urobilinogen         Normal                     Normal
+Pus Cells            2-3               /hpf     0 - 5
+SEROLOGY
+ANA titre            1:160                      <1:80`),
+  ).toEqual([
+    'Colour = Pale Yellow',
+    'Specific Gravity = 1.015 [1.005..1.03]',
+    'pH = 6 [5..8]',
+    'Protein = Negative mg/dL',
+    'Ketones = 2+',
+    'Urobilinogen = Normal',
+    'Pus Cells = 2-3 /hpf',
+    'ANA titre = 1:160',
+  ]);
+});
+
+test('names that look like marks, units or paperwork', () => {
+  expect(
+    valuesIn(`
+Analyte                            Value     Unit       Range
+K                                  4.1       mmol/L     3.5 - 5.1
+Mg                                 2.0       mg/dL      1.7 - 2.2
+INR                                1.0                  0.8 - 1.2
+A/G Ratio                          1.6                  1.2 - 2.2
+% Saturation                       31        %          20 - 50
+S. Creatinine                      0.9       mg/dL      0.6 - 1.2
+High Sensitivity CRP               < 0.3     mg/L       < 1.0
+Sex Horm Binding Glob, Serum       41.2      nmol/L     16.5 - 55.9
+17 OH Progesterone                 88        ng/dL      27 - 199
+Omega 3 Index                      5.1       %          8 - 12
+LDL Size                           21.2      nm         >20.5`).map(
+      (value) => value.split(' [')[0],
+    ),
+  ).toEqual([
+    'K = 4.1 mmol/L',
+    'Mg = 2 mg/dL',
+    'INR = 1',
+    'A/G Ratio = 1.6',
+    '% Saturation = 31 %',
+    'S. Creatinine = 0.9 mg/dL',
+    'High Sensitivity CRP = <0.3 mg/L',
+    'Sex Horm Binding Glob, Serum = 41.2 nmol/L',
+    '17 OH Progesterone = 88 ng/dL',
+    'Omega 3 Index = 5.1 %',
+    'LDL Size = 21.2 nm',
+  ]);
+});
