@@ -1,6 +1,5 @@
-import { LIMITS } from '@govproc/core/limits';
 import { discardFiles } from '../files';
-import { type Context, DAY, notFound, timestamp } from '../platform';
+import { type Context, notFound } from '../platform';
 import { fileKeysOf } from './tables';
 
 /** Also erases its uploads, but for those that a saved study holds. */
@@ -21,12 +20,4 @@ export function deleteExtraction(ctx: Context, userId: string, id: string): Prom
 
 export async function eraseExtractionsOf(tx: Context, userId: string): Promise<void> {
   await tx.db.deleteFrom('extractions').where('userId', '=', userId).execute();
-}
-
-/** A reading that was never saved lasts as long as its uploads do. */
-export function sweepExtractions(ctx: Context) {
-  return ctx.db
-    .deleteFrom('extractions')
-    .where('queuedAt', '<', timestamp(ctx, -LIMITS.looseUploadDays * DAY))
-    .execute();
 }

@@ -1,5 +1,5 @@
-import { type Domain, HOUR } from '../platform';
-import { eraseExtractionsOf, sweepExtractions } from './erase-extractions';
+import type { Domain } from '../platform';
+import { eraseExtractionsOf } from './erase-extractions';
 import { routes } from './routes';
 import { migrations } from './tables';
 import { readingJobs } from './work-queue';
@@ -9,7 +9,7 @@ export const labs: Domain = {
   name: 'labs',
   migrations,
   routes,
-  jobs: [...readingJobs, { name: 'extraction-sweep', everyMs: HOUR, run: sweepExtractions }],
+  jobs: readingJobs,
   stop: stopWorkers,
   erasePerson: eraseExtractionsOf,
 };

@@ -59,7 +59,7 @@ export async function startExtraction(ctx: Context, userId: string, input: Extra
       .execute();
     await tx.db
       .insertInto('extractions')
-      .values({ id: input.id, userId, fileKeys, ...queued(tx) })
+      .values({ id: input.id, userId, fileKey: input.fileKeys[0] ?? '', fileKeys, ...queued(tx) })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });

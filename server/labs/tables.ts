@@ -6,6 +6,8 @@ export interface ExtractionRow extends Pick<
   'id' | 'status' | 'pagesRead' | 'pageCount' | 'failure'
 > {
   userId: string;
+  /** The first file. What was read from a file must not outlive it. */
+  fileKey: string;
   /** JSON, as is `report`. */
   fileKeys: string;
   report: string | null;
@@ -35,6 +37,9 @@ export const migrations: Migration[] = [
       .addColumn('id', 'text', primaryKey)
       .addColumn('userId', 'text', (column) => column.notNull().references('users.id'))
       .addColumn('status', 'text', required)
+      .addColumn('fileKey', 'text', (column) =>
+        column.notNull().references('files.fileKey').onDelete('cascade'),
+      )
       .addColumn('fileKeys', 'text', required)
       .addColumn('pagesRead', 'integer', required)
       .addColumn('pageCount', 'integer')
@@ -46,6 +51,7 @@ export const migrations: Migration[] = [
       .addColumn('queuedAt', 'text', required)
       .addColumn('report', 'text')
       .execute();
+    await schema.createIndex('extractions_file').on('extractions').column('fileKey').execute();
     await schema.createIndex('extractions_user').on('extractions').column('userId').execute();
     await schema
       .createIndex('extractions_queue')

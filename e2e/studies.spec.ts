@@ -1,0 +1,180 @@
+import { photograph } from '../server/labs/testing/paper';
+import { slip } from '../server/labs/testing/slips';
+import { SMALL_PDF } from '../server/testing';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  heading,
+  openApp,
+  pickFiles,
+  test,
+  text,
+} from './support';
+import { pdf } from './support/town';
+
+const READING = { timeout: 120_000 };
+const card = (page, name) => page.getByRole('group', { name, exact: true });
+
+async function openAddStudy(page, server) {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await openApp(page, { agency, citizen, path: '/study/new' });
+  await expect(button(page, 'Choose a PDF')).toBeVisible();
+  return citizen;
+}
+
+async function save(page) {
+  await button(page, 'Save study').click();
+  await page.waitForURL(/\/study\/[\da-f-]{36}$/);
+}
+
+test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 points', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  const citizen = await openAddStudy(page, server);
+  await checkScreen(page, 'study-source');
+  await pickFiles(button(page, 'Choose a PDF'), pdf('march.pdf', await slip()));
+  await expect(card(page, 'Glucose, fasting')).toContainText('92 mg/dL', READING);
+  await expect(page.getByAltText('Glucose, fasting, as printed in the report')).toBeVisible();
+  await expect(field(page, 'Lab')).toHaveValue('Alder Creek Diagnostics');
+  await save(page);
+
+  await page.goto('/study/new');
+  const paper = await slip({
+    lab: 'Laboratorio Monte Claro',
+    dateLine: 'Fecha de toma: 20/09/2024',
+    rows: [
+      ['Glucemia', '6,1', 'mmol/L', '3,9 - 5,5'],
+      ['Sodio', '139', 'mmol/L', '136 - 145'],
+    ],
+  });
+  const buffer = await photograph(paper, { width: 900 });
+  await pickFiles(button(page, 'Take photo'), { name: 'page.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(button(page, 'Read the report')).toBeEnabled();
+  await checkScreen(page, 'study-pages');
+  await button(page, 'Read the report').click();
+  await expect(page.getByRole('progressbar', { name: 'Reading your report' })).toBeVisible();
+  await page.reload();
+  await expect(card(page, 'Glucemia')).toContainText('6.1 mmol/L', READING);
+  await checkScreen(page, 'study-review-photo');
+  await save(page);
+
+  await page.goto('/series/glucose');
+  await expect(page.getByRole('button', { name: /2024.*mmol\/L/ })).toHaveCount(2);
+  const { unit, points } = await citizen.get('/studies/series/glucose');
+  expect({ unit, points }).toMatchObject({
+    unit: 'mmol/L',
+    points: [
+      { date: '2024-03-14', value: expect.closeTo(5.11, 1), flag: 'within' },
+      { date: '2024-09-20', value: 6.1, flag: 'high' },
+    ],
+  });
+});
+
+test('a locked PDF is opened, its questions are answered, and a second copy is noticed', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  const citizen = await openAddStudy(page, server);
+  const locked = await slip({
+    password: 'ñandú 77',
+    dateLine: 'Collected: 03/04/2025',
+    rows: [
+      ['Sodium', '140', 'mmol/L', '136 - 145'],
+      ['Ferritin', '1.250', 'ng/mL', '30 - 400'],
+      ['Potassium', '42', 'mmol/L', '3 - 5'],
+    ],
+  });
+  async function unlock(password) {
+    await field(page, 'PDF password').fill(password, READING);
+    await button(page, 'Open the PDF').click();
+  }
+  async function answer() {
+    await page.getByRole('radio', { name: 'April 3, 2025' }).click(READING);
+    await button(page, '1250 ng/mL').click();
+  }
+
+  await pickFiles(button(page, 'Choose a PDF'), pdf('locked.pdf', locked));
+  await unlock('a guess');
+  await expect(text(page, 'That password does not open this PDF.')).toBeVisible(READING);
+  await checkScreen(page, 'study-password');
+  await unlock('ñandú 77');
+
+  await expect(heading(page, '2 values to check')).toBeVisible(READING);
+  await expect(page.getByRole('heading', { level: 3 })).toHaveText([
+    'Ferritin',
+    'Potassium',
+    'Sodium',
+  ]);
+  await checkScreen(page, 'study-review');
+  await button(page, 'Save study').click();
+  await expect(text(page, 'Enter the day the sample was taken.')).toBeVisible();
+  await expect(text(page, 'Choose one first')).toBeVisible();
+  expect((await citizen.get('/studies/series')).items).toEqual([]);
+
+  await answer();
+  await button(page, 'Change to 4.2').click();
+  await button(page, 'Remove Sodium').click();
+  await page.reload();
+  await expect(text(page, 'Sodium removed')).toBeVisible();
+  await save(page);
+  const [study] = (await citizen.get('/studies')).items;
+  expect(study).toMatchObject({ date: '2025-04-03', values: [{ value: 1250 }, { value: 4.2 }] });
+
+  await page.goto('/study/new');
+  await pickFiles(button(page, 'Choose a PDF'), pdf('again.pdf', locked));
+  await unlock('ñandú 77');
+  await answer();
+  await button(page, 'Save study').click();
+  await expect(heading(page, '1 value is not checked')).toBeVisible();
+  await button(page, 'Save anyway').click();
+  await button(page, 'Discard this copy').click();
+  await expect(button(page, 'Save study')).toBeHidden();
+  expect((await citizen.get('/studies')).items).toHaveLength(1);
+  expect(await citizen.download(study.fileKey)).toEqual(locked);
+});
+
+test('a file that cannot be read leads to entry by hand, and the study is then corrected', async ({
+  page,
+  server,
+}) => {
+  const citizen = await openAddStudy(page, server);
+  await pickFiles(button(page, 'Choose a PDF'), pdf('blank.pdf', SMALL_PDF));
+  await expect(heading(page, 'This file could not be read')).toBeVisible(READING);
+  await button(page, 'Enter by hand').click();
+
+  await field(page, 'Date of the sample').fill('14 March 2024');
+  await button(page, 'Add a value').click();
+  await field(page, 'Test').fill('ferri');
+  await button(page, 'Ferritin').click();
+  await button(page, 'ng/mL').click();
+  await field(page, 'Result').fill('5 ng');
+  await button(page, 'Done').click();
+  await expect(text(page, 'Enter the result without its unit')).toBeVisible();
+  await checkScreen(page, 'study-value');
+  await field(page, 'Result').fill('<5');
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Done').click();
+  await save(page);
+  const [{ id, values }] = (await citizen.get('/studies')).items;
+  expect(values).toMatchObject([{ name: 'Ferritin', comparator: '<', value: 5, unit: 'ng/mL' }]);
+
+  await page.getByRole('button', { name: /^Correct/ }).click();
+  await button(page, 'Edit Ferritin').click();
+  await field(page, 'Result').fill('51,5');
+  await field(page, 'Range from').fill('15');
+  await button(page, 'Done').click();
+  await page.reload();
+  await expect(card(page, 'Ferritin')).toContainText('51.5');
+  await save(page);
+  expect(await citizen.get(`/studies/${id}`)).toMatchObject({
+    date: '2024-03-14',
+    values: [{ comparator: null, value: 51.5, refLow: 15 }],
+  });
+});

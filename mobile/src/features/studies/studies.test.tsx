@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { formatFor } from '@/i18n';
+import { cachedFile, device, openApp, press, restartApp, server, type } from '@/testing';
+import { fieldsOf, valueFormSchema } from './review/value-form';
+
+const TEXT = [
+  'Alder Creek Diagnostics',
+  'Patient: Jane Example, seen at the request of her family doctor',
+  'Collected: 14 March 2024',
+  'Glucose: 92 mg/dL 70 - 99',
+  'Potassium: 42 mmol/L 3.5 - 5.1',
+]
+  .map((line, index) => `BT /F 11 Tf 50 ${740 - 20 * index} Td (${line}) Tj ET\n`)
+  .join('');
+
+const REPORT = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]/Contents 4 0 R
+/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
+4 0 obj <</Length ${TEXT.length}>> stream
+${TEXT}endstream endobj
+trailer <</Root 1 0 R>>
+%%EOF`;
+
+test('adds a study from a PDF, and keeps the review through a restart', async () => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await openApp({ agency, citizen, path: '/study/new' });
+  device.picks = [cachedFile('march.pdf', REPORT)];
+  await press('Choose a PDF');
+  await screen.findByText('1 value to check', {}, { timeout: 90_000 });
+  await press('Change to 4.2');
+  await press('Add a value');
+  await type('Test', 'Nitrites');
+  await type('Result', 'Negative');
+  await press('Urine', 'radio');
+  await press('Done');
+  await screen.findByText('Nitrites');
+
+  restartApp('/study/new');
+  await press('Save study');
+  await waitFor(async () =>
+    expect((await citizen.get('/studies')).items).toMatchObject([
+      {
+        date: '2024-03-14',
+        lab: 'Alder Creek Diagnostics',
+        fileKeys: [expect.any(String)],
+        values: [
+          { name: 'Glucose', value: 92, unit: 'mg/dL', refLow: 70, refHigh: 99 },
+          { name: 'Potassium', value: 4.2 },
+          { name: 'Nitrites', text: 'Negative', specimen: 'urine' },
+        ],
+      },
+    ]),
+  );
+}, 180_000);
+
+test('a typed 1,250 is asked about in Spanish, but not one that was left as it was', () => {
+  const format = formatFor('es');
+  const value = {
+    name: 'TSH',
+    value: 1.255,
+    unit: 'mUI/L',
+    refLow: null,
+    refHigh: 4.125,
+    specimen: null,
+  };
+  const fields = fieldsOf(value, format);
+  const schema = valueFormSchema({ value }, format);
+  expect(schema.parse(fields)).toMatchObject({ value, doubts: [] });
+  const asked = schema.parse({ ...fields, value: '1,250' });
+  expect([asked.doubts, asked.valueChoices.sort()]).toEqual([['ambiguous_number'], [1.25, 1250]]);
+  for (const [field, typed] of [
+    ['refLow', '1.005'],
+    ['refLow', 'none'],
+    ['name', ' '],
+    ['value', ''],
+  ])
+    expect(schema.safeParse({ ...fields, [field]: typed }).error.issues).toMatchObject([
+      { path: [field] },
+    ]);
+});
