@@ -12,6 +12,7 @@ import {
   test,
   text,
 } from './support';
+import { readChart } from './support/chart';
 import { pdf } from './support/town';
 
 const READING = { timeout: 120_000 };
@@ -64,7 +65,8 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
   await save(page);
 
   await page.goto('/series/glucose');
-  await expect(page.getByRole('button', { name: /2024.*mmol\/L/ })).toHaveCount(2);
+  const drawn = (await readChart(page, 2)).points.map(({ value }) => value);
+  expect(drawn).toEqual([expect.closeTo(5.11, 1), expect.closeTo(6.1, 1)]);
   const { unit, points } = await citizen.get('/studies/series/glucose');
   expect({ unit, points }).toMatchObject({
     unit: 'mmol/L',

@@ -66,7 +66,7 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
           row.isInNotes ? -6 : -2,
         ],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
-        [!isSetOff && /^\p{Ll}{2}/u.test(name) && !isKnown(name), -2],
+        [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !isKnown(name), -2],
         [isApart && !isLabelled && !hasRange, -1.5],
         [!unit && /^\d{7}|^0\d{2}/.test(value.plain), -3],
       ]

@@ -4,7 +4,7 @@ import { cellsOf, type Line, textIn, wordsIn } from './lines';
 import { anyOf, PAPERWORK, SENTENCE } from './vocabulary';
 
 const INSTITUTION =
-  /(?<![a-z])lab|labs?(?![a-z])|laborator|diagnostic|patholog|hospital|clinic|health|salud|medical|institut|cent(?:er|re|ro)|sanatorio/;
+  /(?<![a-z])lab|labs?(?![a-z])|laborator|diagnostic|patholog|hospital|(?<!sub)clinic|health|salud|medical|institut|cent(?:er|re|ro)|sanatorio/;
 /** Words that make a title or a department, but not the name of a place. */
 const GENERIC = new RegExp(
   `(?<![a-z])${anyOf(`

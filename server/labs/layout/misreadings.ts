@@ -10,6 +10,7 @@ export const mendWord = (text: string) =>
 
 export function mendUnit(unit: string): string {
   const mended = unit
+    .replace(/^([mnpuμ]?(?:g|mol|Eq|[Il]?U))[iIl1]??([dm]?[lL])$/, '$1/$2')
     .replace(/(?<=\/[dmuμ]?|^f)[1I]$|(?<=mo)[1I]/g, 'l')
     .replace(/(?<=^[muμk]?)[l1](?=U\/)|(?<=^[muμk]?U)[l1](?=\/)/, 'I')
     .replace(/(?<=^[mnpuμ]?)q(?=\/)/, 'g')
@@ -17,15 +18,18 @@ export function mendUnit(unit: string): string {
   return recogniseUnit(mended) ? mended : unit;
 }
 
-let spellings: Map<string, string> | undefined;
+const QUALIFIERS = ['fasting', 'ayunas', 'serum', 'suero', 'count', 'calculated', 'level'];
+
+let vocabulary: Map<string, string> | undefined;
 
 /** The words of known tests' names, by their form without accents. */
 function knownWords(): Map<string, string> {
   const words = () =>
     ANALYTES.flatMap(
-      ({ names }) => `${names.es} ${names.en}`.toLowerCase().match(/\p{L}{5,}/gu) ?? [],
+      ({ names, spellings }) =>
+        `${spellings} ${names.es} ${names.en}`.toLowerCase().match(/\p{L}{4,}/gu) ?? [],
     );
-  return (spellings ??= new Map(words().map((word) => [fold(word), word])));
+  return (vocabulary ??= new Map([...words(), ...QUALIFIERS].map((word) => [fold(word), word])));
 }
 
 function isOneSlipFrom(read: string, word: string): boolean {
@@ -36,17 +40,27 @@ function isOneSlipFrom(read: string, word: string): boolean {
   return rest(read) === rest(word);
 }
 
+function inCaseOf(read: string, word: string): string {
+  if (!/\p{Ll}/u.test(read)) return word.toUpperCase();
+  return /^\p{Lu}/u.test(read) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+}
+
 /** The known test that a name from OCR is a letter away from, or else the name as it was read. */
 export function mendName(name: string): string {
   if (isKnownTest(name)) return name;
-  const mended = name.replace(/[\p{L}\d]{5,}/gu, (read) => {
-    const plain = fold(read);
-    if (knownWords().has(plain)) return read;
-    const [word] = [...knownWords()].filter(([known]) => isOneSlipFrom(plain, known));
-    if (!word) return read;
-    const [, spelled] = word;
-    if (!/\p{Ll}/u.test(read)) return spelled.toUpperCase();
-    return /^\p{Lu}/u.test(read) ? spelled.charAt(0).toUpperCase() + spelled.slice(1) : spelled;
-  });
-  return isKnownTest(mended) ? mended : name;
+  // In an abbreviation every letter counts.
+  const guesses = [...name.matchAll(/[\p{L}\d]{5,}|\p{L}?\p{Ll}{3}/gu)].flatMap(
+    ({ 0: read, index }) => {
+      const plain = fold(read);
+      if (knownWords().has(plain)) return [];
+      return [...knownWords()]
+        .filter(([known]) => isOneSlipFrom(plain, known))
+        .map(
+          ([, word]) =>
+            name.slice(0, index) + inCaseOf(read, word) + name.slice(index + read.length),
+        );
+    },
+  );
+  const withoutFootnote = name.replace(/ ?[oa°'"]\d?$|0\d$/, '');
+  return [withoutFootnote, ...guesses].find(isKnownTest) ?? name;
 }

@@ -12,6 +12,7 @@ const LEADING = 1.45;
 
 export const fullName = (parts: Token[][]) => tidyName(parts.map(textOf).join(' '));
 const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
+const isBracketed = (part: Token[]) => /^\(.{1,16}\)$/.test(textOf(part));
 const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
 
 /** Whether `lower` carries on the name that `upper` begins. `own` is the part beside the result. */
@@ -33,7 +34,7 @@ function continues(upper: Token[], lower: Token[], own: Token[], isSetClose: boo
     /^[^\p{Ll}]{5,}$/u.test(other) && /\p{Ll}{3}/u.test(textOf(own)) && !isMethod(other);
   if (!isAlike || isTitle || METHOD.test(fold(other))) return false;
   if (isKnown(joined) && !isKnown(nameOf(own))) return true;
-  if (isMethod(other)) return isSetClose && own === upper && isKnown(other.replace(/[()]/g, ''));
+  if (isMethod(other)) return false;
   if (/^\p{Ll}{2}/u.test(textOf(lower)) && drop < LEADING && !isKnown(nameOf(own))) return true;
   const repeats = isKnown(other) && isKnown(nameOf(own));
   return isSetClose && drop < LEADING && !repeats && (isKnown(joined) || !isKnown(nameOf(own)));
@@ -103,6 +104,11 @@ export function gatherNeighbours(rows: Row[]): void {
   });
 
   const taken = new Set(rows.flatMap(({ name }) => name));
+  // Where many names have brackets under them, these hold methods. A few are part of the name.
+  const bracketed = rows.flatMap((row) => [row.line, ...row.below].map(nameOn).filter(isBracketed));
+  const bracketsAreMethods =
+    bracketed.length > 0.3 * rows.length ||
+    bracketed.some((part) => METHOD.test(fold(textOf(part))));
   for (const row of rows) {
     const [own] = row.name;
     if (!own) continue;
@@ -113,12 +119,16 @@ export function gatherNeighbours(rows: Row[]): void {
     if (!taken.has(upper) && continues(upper, own, own, isSetClose)) row.name = [upper, own];
 
     const valueLeft = row.results[0]?.value[0]?.left ?? 0;
-    const lower = row.below
-      .slice(0, 2)
+    const lower = [row.line, ...row.below.slice(0, 2)]
       .map(nameOn)
-      .find(([word]) => word && word.left < valueLeft);
+      .find((part) => part !== own && (part[0]?.left ?? Infinity) < valueLeft);
     const straddles = own[0]?.line !== row.line;
-    if (lower && lower !== own && continues(own, lower, own, straddles || clearBelow.has(row))) {
+    const isClose = straddles || clearBelow.has(row);
+    if (!lower || taken.has(lower)) continue;
+    if (
+      (isClose && isBracketed(lower) && !bracketsAreMethods) ||
+      continues(own, lower, own, isClose)
+    ) {
       row.name = [...row.name, lower];
       taken.add(lower);
     }

@@ -1,5 +1,5 @@
 import { best } from '../pages/word';
-import { isRangeLabel, nameOf } from './names';
+import { isKnown, isRangeLabel, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import type { Patient } from './patient';
 import type { Result } from './results';
@@ -52,6 +52,7 @@ function rangePart(line: ParsedLine, row: Row, value: Token): Token[] {
   if (labelAt >= 0 && line.tokens[labelAt]?.after !== 'space') return line.tokens.slice(labelAt);
   if (name.length === 0 || name[0]?.kind === 'age' || isRangeLabel(nameOf(name)))
     return line.tokens;
+  if (isKnown(nameOf(name)) && tail.some(({ kind }) => kind === 'unit')) return [];
   const start = line.tokens.findIndex(({ left, after }) => after === 'cell' && left > value.right);
   return start < 0 ? [] : line.tokens.slice(start);
 }

@@ -21,8 +21,8 @@ export interface Habits {
   mark?: DecimalMark;
 }
 
-const SURE_OF_DIGIT = 0.9;
-const SURE_OF_LETTER = 0.6;
+const SURE = 0.9;
+const FAIRLY_SURE = 0.6;
 const MARKS = { high: new RegExp(`^${HIGH_MARK}$`), low: new RegExp(`^${LOW_MARK}$`) };
 
 export const numbersIn = (token?: Token) =>
@@ -30,27 +30,33 @@ export const numbersIn = (token?: Token) =>
 
 type Test = Pick<StudyValue, 'name' | 'unit' | 'specimen'>;
 
-/**
- * The decimal mark for a row with a number such as 1.250. The row's other numbers come first, then
- * what is possible for the test, since many labs write 7.300 cells beside 14.1 grams.
- */
-function markFor(test: Test, numbers: string[], usual?: DecimalMark) {
-  const open = numbers.find(ambiguousMark);
-  const printed = open && ambiguousMark(open);
-  if (!open || !printed) return { mark: usual ?? '.', isSettled: true };
-  const possible = [printed, otherMark(printed)].filter(
-    (mark) => !questionValue({ ...test, value: numberOf(open, mark) }),
-  );
-  const isCellCount = recogniseUnit(test.unit)?.label === '/µL';
-  const likely = isCellCount ? otherMark(printed) : possible.length === 1 ? possible[0] : undefined;
-  const isRangeAlike = numbers.filter(ambiguousMark).length > 1;
-  const settled = commonMark(numbers) ?? (usual || isRangeAlike ? (likely ?? usual) : undefined);
-  return { mark: settled ?? likely ?? printed, isSettled: settled !== undefined };
+/** Reads a number, taking the mark in one such as 1.250 as decimal or as grouping. */
+function read(text: string, asDecimal: boolean): number {
+  const mark = ambiguousMark(text) ?? '.';
+  return numberOf(text, asDecimal ? mark : otherMark(mark));
 }
 
-function endsOf(range: Token | undefined, mark: DecimalMark) {
+/**
+ * Whether a row's numbers such as 1.250 are decimals. Its other numbers come first, then what is
+ * possible for the test, since many labs write 7.300 cells beside 14.1 grams.
+ */
+function decimalsIn(test: Test, numbers: string[], usual?: DecimalMark) {
+  const [open, ...alike] = numbers.filter(ambiguousMark);
+  if (!open) return { asDecimal: true, isSettled: true };
+  const by = (mark?: DecimalMark) => mark && mark === ambiguousMark(open);
+  const possible = [true, false].filter(
+    (way) => !questionValue({ ...test, value: read(open, way) }),
+  );
+  const isCellCount = recogniseUnit(test.unit)?.label === '/µL';
+  const likely = isCellCount ? false : possible.length === 1 ? possible[0] : undefined;
+  const hasContext = usual !== undefined || alike.length > 0;
+  const settled = by(commonMark(numbers)) ?? (hasContext ? (likely ?? by(usual)) : undefined);
+  return { asDecimal: settled ?? likely ?? true, isSettled: settled !== undefined };
+}
+
+function endsOf(range: Token | undefined, asDecimal: boolean) {
   const [refLow = null, refHigh = null] = [range?.low, range?.high].map((end) =>
-    end === undefined ? null : numberOf(end, mark),
+    end === undefined ? null : read(end, asDecimal),
   );
   const isBackwards = refLow !== null && refHigh !== null && refLow > refHigh;
   return isBackwards ? { refLow: null, refHigh: null } : { refLow, refHigh };
@@ -84,10 +90,10 @@ function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: T
   if (!isFromOcr(value)) return false;
   if (name !== test.name) return true;
   const isNameClear = () =>
-    row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE_OF_LETTER);
+    row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE);
   return (
-    confidenceIn(value, /[^.,]/) < SURE_OF_DIGIT ||
-    (range !== undefined && confidenceIn(range, /\d/) < SURE_OF_LETTER) ||
+    confidenceIn(value, /[^.,]/) < SURE ||
+    (range !== undefined && confidenceIn(range, /\d/) < FAIRLY_SURE) ||
     (isKnown(name) ? unit !== undefined && !identify(test) && !test.specimen : !isNameClear())
   );
 }
@@ -97,13 +103,13 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
   const test = testOf(finding);
   const { chosen, choices } = chooseRange(finding.ranges, patient, token);
   const [printed = ''] = result.isNumber ? numbersIn(token) : [];
-  const { mark, isSettled } = markFor(test, [printed, ...numbersIn(chosen?.range)], usual);
+  const { asDecimal, isSettled } = decimalsIn(test, [printed, ...numbersIn(chosen?.range)], usual);
   const value: StudyValue = {
     ...test,
-    value: result.isNumber ? numberOf(printed, mark) : null,
+    value: result.isNumber ? read(printed, asDecimal) : null,
     text: result.isNumber ? null : textOf(result.value).slice(0, 200),
     comparator: result.isNumber ? comparatorOf(token) : null,
-    ...endsOf(chosen?.range, mark),
+    ...endsOf(chosen?.range, asDecimal),
   };
 
   const isAmbiguous = !isSettled && ambiguousMark(printed) !== undefined;
@@ -127,10 +133,10 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
   return {
     ...value,
     doubts: doubts.filter((doubt) => typeof doubt === 'string'),
-    valueChoices: isAmbiguous ? [mark, otherMark(mark)].map((each) => numberOf(printed, each)) : [],
+    valueChoices: isAmbiguous ? [read(printed, asDecimal), read(printed, !asDecimal)] : [],
     rangeChoices: choices.map((each) => ({
       label: printedLabel(each),
-      ...endsOf(each.range, mark),
+      ...endsOf(each.range, asDecimal),
     })),
     section: row.section,
     page: row.line.page,

@@ -67,7 +67,7 @@ export const BAD_TIER = within(`
   (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?:very )?high(?: risk)?|low(?! risk)
   limite(?: alto)?|limitrofe|(?:muy |riesgo )?alto|(?<!riesgo )bajo(?! riesgo)|elevad[oa]|elevated|moderad[oa]|moderate
   (?:de|insuf?)ficien(?:t|te|cy|cia)|deficit|toxic(?:ity|idad|o)?|(?<!non?[ -]?)(?:pre[ -]?)?diabet(?:es|ic[oa]?s?)
-  impaired|alterada|intermedi(?:ate|o)|(?:increased|average|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
+  impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
   child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
   pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:good|fair|poor|buen|mal) control|smokers?|fumador(?:es)?
 `);

@@ -5,6 +5,7 @@ import type { Models } from './models';
 const HEIGHT = 48;
 const WIDEST = 3200;
 const DARK = 140;
+const NOTHING_SKIPPED = { rival: '', rivalry: 0 };
 
 export interface Glyph {
   character: string;
@@ -33,7 +34,12 @@ export async function readBox(models: Models, picture: Picture, box: Box, stretc
     const before = steps[index - 1];
     if (!before) return [glyph];
     const mark = (sign: string) => [{ ...glyph, character: sign, confidence: 1 }, glyph];
-    if (raised[index] && !raised[index - 1] && before.character !== '^') return mark('^');
+    if (
+      raised[index] &&
+      !raised[index - 1] &&
+      !/(?:[1-9^/-]|\d[.,])$/.test((steps[index - 2]?.character ?? '') + before.character)
+    )
+      return mark('^');
     // Trained on Chinese, the network seldom dares a space. White paper and a hint are enough.
     const gap = widestGap(ink, before.x, x) / stretch / HEIGHT;
     const inNumber = /[\d.,]/.test(before.character) && /[\d.,]/.test(character);
@@ -51,20 +57,26 @@ function decode(
   width: number,
 ): Step[] {
   const steps: Step[] = [];
-  let [previous, space] = ['', 0];
+  let [previous, space, skipped] = ['', 0, NOTHING_SKIPPED];
   for (let frame = 0; frame < frames; frame++) {
-    let [character, confidence] = ['', 0];
+    let [character, confidence, rival, rivalry] = ['', 0, '', 0];
     for (const entry of alphabet) {
       let probability = 0;
       for (const index of entry.indexes) probability += data[frame * classes + index] ?? 0;
       if (entry.character === ' ') space = Math.max(space, probability);
+      else if (entry.character && probability > rivalry)
+        [rival, rivalry] = [entry.character, probability];
       if (probability > confidence) [character, confidence] = [entry.character, probability];
     }
     const last = steps.at(-1);
-    if (character.trim() && character !== previous) {
+    if (!character.trim()) {
+      if (rivalry > skipped.rivalry && rival !== last?.character) skipped = { rival, rivalry };
+    } else if (character !== previous) {
+      // A character that nearly made it, such as a faint decimal point, casts doubt on the next.
+      if (skipped.rival !== character) confidence = Math.min(confidence, 1 - skipped.rivalry);
       steps.push({ character, confidence, space, x: ((frame + 0.5) * width) / frames });
-      space = 0;
-    } else if (character.trim() && last) last.confidence = Math.max(last.confidence, confidence);
+      [space, skipped] = [0, NOTHING_SKIPPED];
+    } else if (last) last.confidence = Math.max(last.confidence, confidence);
     previous = character;
   }
   return steps;
@@ -90,9 +102,16 @@ function widestGap(ink: number[], from: number, to: number): number {
 
 /** Digits that float above the baseline: footnote marks and exponents. */
 function raisedSteps(steps: Step[], ink: number[]): boolean[] {
-  const foot = ({ x }: Step) => Math.max(...ink.slice(Math.max(0, x - 4), x + 6));
-  const baseline = median(steps.filter(({ character }) => /[a-z]/i.test(character)).map(foot));
+  const feet = steps.map(({ x }, index) =>
+    Math.max(
+      ...ink.slice(Math.max(0, x - 3), Math.max(x + 6, (steps[index + 1]?.x ?? x + 24) - 10)),
+    ),
+  );
+  const baseline = median(feet.filter((_, index) => /[a-z]/i.test(steps[index]?.character ?? '')));
+  const floats = feet.map((foot) => foot > 0 && foot < baseline - 0.13 * HEIGHT);
+  // At the end of a name, a small 01 is as often read as a letter.
+  const lastOnLine = floats.lastIndexOf(false);
   return steps.map(
-    (step) => /\d/.test(step.character) && foot(step) > 0 && foot(step) < baseline - 0.15 * HEIGHT,
+    ({ character }, index) => !!floats[index] && (index > lastOnLine ? /\w/ : /\d/).test(character),
   );
 }

@@ -1,5 +1,5 @@
 export { CaseFile } from './CaseFile';
-export { Thumbnail } from './FileStrip';
+export { FileStrip, Thumbnail } from './FileStrip';
 export { SlotCard } from './SlotCard';
 export { StillNeeded, type Need } from './StillNeeded';
-export { useDocuments, type Documents } from './use-documents';
+export { useDocuments, type Documents, type Slot } from './use-documents';

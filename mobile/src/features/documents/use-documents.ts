@@ -42,6 +42,7 @@ export function useDocuments(
   wanted: DocRequirement[],
   record: WithFiles,
   update: Update<WithFiles>,
+  limit: number = LIMITS.filesPerDocument,
 ) {
   const t = useText();
   const files = record.files.filter(({ docKey }) => wanted.some(({ key }) => key === docKey));
@@ -57,7 +58,6 @@ export function useDocuments(
     update((current) => {
       if (replaces)
         return { files: current.files.map((file) => (file.id === replaces ? added : file)) };
-      const limit = LIMITS.filesPerDocument;
       const full = current.files.filter(({ docKey }) => docKey === added.docKey).length >= limit;
       if (full) throw new AppError('too_many_files', { limit });
       return { files: [...current.files, added] };
@@ -121,6 +121,7 @@ export function useDocuments(
       refusals,
       lack: lack(),
       remove,
+      add: (picking: Promise<PickedFile[]>) => add(rules, picking),
       chooseFile: (replaces?: string) =>
         add(rules, chooseFiles(rules.mimeTypes, !replaces), replaces),
       takePhoto(replaces?: string) {
