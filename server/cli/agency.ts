@@ -96,4 +96,12 @@ export function define(program: Command): void {
       await printKeys(id, options);
     },
   );
+
+  command(
+    'rotate-signing-keys <id>',
+    'Make new signing keys, and print their root certificate',
+  ).action(async (id: string, options: Options) => {
+    const authority = await connect(options).post<{ rootPem: string }>(`${pathOf(id)}/authority`);
+    console.log(options.json ? JSON.stringify(authority) : authority.rootPem);
+  });
 }

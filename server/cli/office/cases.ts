@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Case, StoredFile } from '@govproc/core/cases';
+import type { SignatureRecord } from '@govproc/core/signing';
 import { InvalidArgumentError } from 'commander';
 import type { OfficeCase } from '../../cases';
 import { connect } from '../client';
@@ -61,6 +62,17 @@ async function showCase(reference: string, options: Options) {
   }
 }
 
+async function listSignatures(reference: string, options: Options) {
+  const path = `${await casePath(options, reference)}/signatures`;
+  printList(options, await readList<SignatureRecord>(options, path), {
+    SIGNED: ({ signedAt }) => clockTime(signedAt),
+    BY: ({ signerName }) => signerName,
+    WITH: ({ method }) => method,
+    CODE: ({ verificationCode }) => verificationCode,
+    FILE: ({ fileName }) => fileName,
+  });
+}
+
 async function download(reference: string, options: Options & { to?: string }) {
   const client = connect(options);
   const path = await casePath(options, reference);
@@ -96,6 +108,9 @@ export function defineCases(command: NewCommand): void {
     .option('--limit <count>', 'how many at most', count, 50)
     .action(listCases);
   command('case <case>', 'Show a case: applicant, answers, files and timeline').action(showCase);
+  command('signatures <case>', 'List who signed a case’s documents, when and how').action(
+    listSignatures,
+  );
   command('download <case>', 'Save a case’s files, with those of its chat')
     .option('--to <folder>', 'where to (default: a folder named after the case)')
     .action(download);

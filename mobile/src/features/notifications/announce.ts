@@ -1,5 +1,6 @@
 import type { Inbox, Notification } from '@govproc/core/notifications';
 import type { Api } from '@/services/api';
+import { clearCache } from '@/services/cache';
 import { pushChannel } from '@/services/push';
 import { readStored, store } from '@/services/storage';
 import { keyText } from '@/services/storage-key';
@@ -45,6 +46,9 @@ export async function announce(account: Api, inbox: Inbox, openPath?: string): P
   const fresh = isSignedIn(account) ? takeNew(account, inbox) : [];
   for (const agencyId of new Set(fresh.map((item) => item.agencyId)))
     void refresh(casesKey(atAgency(account, agencyId)));
+  // The cases that an agency has erased must not live on in this phone's offline copies.
+  for (const { agencyId } of fresh.filter(({ kind }) => kind === 'deletion_answered'))
+    void clearCache(atAgency(account, agencyId).scope);
   if (inbox.items.length === 0 || !pushSettings().updates) return;
 
   const news = fresh.filter((item) => !item.readAt && !isInSight(item, openPath));

@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestPermissionsAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 import '@/features/shell/background';
@@ -26,8 +26,8 @@ const VISIT = {
 };
 
 /** The process ends, and its memory with it. */
-function closeApp() {
-  cleanup();
+async function closeApp() {
+  await cleanupAsync();
   useSession.setState({ agency: null, visits: {} });
 }
 
@@ -63,15 +63,15 @@ test('a push arrives once, live or in the background, and a tap opens its case u
   const elsewhere = await server.agency({ name: 'Harbour Office' });
   await openApp({ agency: elsewhere, citizen });
   await screen.findByLabelText('Notifications, 1 unread');
-  closeApp();
+  await closeApp();
 
   await agency.move(id, 'action_required', { note: 'Send a plan' });
   await runBackgroundTasks();
   expect(shownNotifications()).toEqual([`Case ${number}: Action required`]);
   tapNotification();
   await runBackgroundTasks();
-  closeApp();
-  restartApp();
+  await closeApp();
+  await restartApp();
   await screen.findAllByText('Send a plan');
   expect(useSession.getState().agency.id).toBe(agency.id);
 
@@ -108,13 +108,14 @@ test('a reminder is 24 hours ahead across a clock change, and follows the accoun
 
   await agency.move(id, 'in_review');
   await waitFor(() => expect(shownNotifications()).toHaveLength(1));
-  restartApp('/profile');
+  await closeApp();
+  await restartApp('/profile');
   await press('Sign out');
   await waitFor(() =>
     expect([...reminderTimes(), ...shownNotifications(), ...device.backgroundTasks]).toEqual([]),
   );
 
-  closeApp();
+  await closeApp();
   const { email, password } = citizen;
   await openApp({
     agency,
@@ -122,7 +123,7 @@ test('a reminder is 24 hours ahead across a clock change, and follows the accoun
     path: '/track',
   });
   await waitFor(() => expect(reminderTimes()).toEqual([slot.dayBefore]));
-  closeApp();
+  await closeApp();
   await agency.delete(`/office/slots/${slot.id}`);
   await runBackgroundTasks();
   expect(reminderTimes()).toEqual([]);
@@ -153,7 +154,8 @@ test('a guest who denies permissions can still book, and is told what will not w
   await press('Add to calendar');
   await waitFor(() => expect(device.calendarEvents).toHaveLength(1));
 
-  restartApp('/profile');
+  await closeApp();
+  await restartApp('/profile');
   await screen.findByText('This phone does not let the app show notifications.');
   expect(screen.getByText('Open Settings')).toBeOnTheScreen();
 });
