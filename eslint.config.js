@@ -19,6 +19,14 @@ const leaving = (depth) =>
   ban(`^(\\.\\./){${depth}}`, 'Leave a feature through the @/ alias, not a relative path.');
 const inApp = [noServer, coreByName, noRoutes];
 
+// Node and Chromium have these, so no test would notice. tsc refuses anything after ES2023.
+const notInHermes = [
+  ...['toSorted', 'formatRange'].map((property) => ({ property })),
+  ...['RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((missing) => ({ ...missing, message: 'Hermes lacks it.' }));
+
 export default defineConfig([
   globalIgnores(['dist', '.cache', '.data', 'test-results', 'mobile/{.expo,android,ios}']),
   { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
@@ -46,6 +54,11 @@ export default defineConfig([
     },
   },
   only(['core/**'], noServer, noApp, ban('^node:', 'core does no I/O and runs on the phone.')),
+  {
+    files: ['core/**', 'mobile/{app,src}/**'],
+    ignores: ['**/*.{test,web}.{ts,tsx}', '**/testing/**'],
+    rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
   only(['server/**'], noApp, coreByName),
   only(['mobile/app/**'], ...inApp, featureIndex),
   only(['mobile/src/*/**'], ...inApp, noFeatures),

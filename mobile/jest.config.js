@@ -4,6 +4,8 @@ const SHIPPED_AS_SOURCE =
 module.exports = {
   globalSetup: './src/testing/start-server.js',
   globalTeardown: './src/testing/stop-server.js',
+  // The app, like any on a phone, keeps timers and sockets until its process ends.
+  forceExit: true,
   testTimeout: 240_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

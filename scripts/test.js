@@ -16,7 +16,7 @@ if (names.length > waiting.length) {
 }
 
 /** Runs a suite, and prints its output in one piece when it ends. */
-async function runSuite({ name, before, command, cwd, env, counts, skip }) {
+async function runSuite({ name, before, command, after, cwd, env, counts, skip }) {
   if (skip) {
     console.log(`\n── ${name}: skipped (${skip})`);
     return { skipped: 1 };
@@ -25,7 +25,7 @@ async function runSuite({ name, before, command, cwd, env, counts, skip }) {
   const started = Date.now();
   const output = [];
   let status = 0;
-  for (const [program, ...args] of before ? [before, command] : [command]) {
+  for (const [program, ...args] of [before, command, after].filter(Boolean)) {
     const options = {
       cwd,
       env: { TEST_DATABASE_URL: '', ...env },

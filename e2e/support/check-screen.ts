@@ -1,14 +1,29 @@
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import axe from 'axe-core';
 import { findLayoutFaults } from './layout-faults';
 
 const USUAL = { name: 'light', width: 390, height: 844, text: '100%', colorScheme: 'light' };
 const DARK = { ...USUAL, name: 'dark', colorScheme: 'dark' };
-const HARDEST = { ...USUAL, name: 'large', width: 320, height: 640, text: '200%' };
+const LARGE = { ...USUAL, name: 'large-en', width: 320, height: 640, text: '200%' };
+// Spanish has the longer words.
+const HARDEST = { ...LARGE, name: 'large', language: 'es' };
+const inDark = (look) => ({ ...look, name: `${look.name}-dark`, colorScheme: 'dark' });
 
-async function show(page, { width, height, text, colorScheme }) {
+const { SCREENSHOTS, SWEEP } = process.env;
+const LOOKS = [
+  ...(SCREENSHOTS || SWEEP ? [USUAL, DARK] : []),
+  ...(SWEEP ? [LARGE, inDark(LARGE), inDark(HARDEST)] : []),
+  HARDEST,
+];
+
+async function show(page, { width, height, text, colorScheme, language }) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  await page.evaluate((tag) => {
+    if (tag) Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    else delete navigator.languages;
+    dispatchEvent(new Event('languagechange'));
+  }, language);
   await page.evaluate(async (size) => {
     document.documentElement.style.setProperty('text-size-adjust', size);
     await document.fonts.ready;
@@ -33,12 +48,12 @@ async function findAxeFaults(page) {
 }
 
 /**
- * Checks what is on screen at 320 px with 200% text: no clipped text, small target or axe failure.
- * With SCREENSHOTS=1 it also checks light and dark, and saves pictures in .cache/screens.
+ * Checks what is on screen in Spanish at 320 px with 200% text: no clipped text, small target or axe
+ * failure. SWEEP=all adds every language and theme; SCREENSHOTS=1 saves pictures in .cache/screens.
  */
 export async function checkScreen(page, name) {
-  const { SCREENSHOTS } = process.env;
-  for (const look of SCREENSHOTS ? [USUAL, DARK, HARDEST] : [HARDEST]) {
+  test.info().annotations.push({ type: 'swept', description: new URL(page.url()).pathname });
+  for (const look of LOOKS) {
     await show(page, look);
     const faults = [...(await page.evaluate(findLayoutFaults)), ...(await findAxeFaults(page))];
     expect.soft(faults, `${name} (${look.name})`).toEqual([]);

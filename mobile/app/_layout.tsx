@@ -1,1 +1,1 @@
-export { AppRoot as default } from '@/features/shell';
+export { AppRoot as default, CrashScreen as ErrorBoundary } from '@/features/shell';

@@ -28,6 +28,7 @@ export const [useCommonText, commonText] = defineText(
       'Your latest changes are not saved on this phone. Free some storage before you close the app.',
     sections: 'Sections',
     done: 'Done',
+    dateExample: 'For example, {{example}}',
     pickDate: 'Open the calendar',
   },
   {
@@ -56,6 +57,7 @@ export const [useCommonText, commonText] = defineText(
       'Sus últimos cambios no están guardados en este teléfono. Libere espacio antes de cerrar la aplicación.',
     sections: 'Secciones',
     done: 'Listo',
+    dateExample: 'Por ejemplo, {{example}}',
     pickDate: 'Abrir el calendario',
   },
 );

@@ -1,4 +1,10 @@
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  cleanupAsync,
+  fireEventAsync,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
@@ -16,11 +22,11 @@ export * from './tray';
 export const server = actorsAt(DIRECTORY.replace(/\/api$/, ''));
 
 /** Ends the app without warning, and starts it from what the phone has stored. */
-export function restartApp(path = '/') {
-  cleanup();
+export async function restartApp(path = '/') {
+  await cleanupAsync();
   queryClient.clear();
   // Not renderRouter: its fake timers cannot wait for a real server.
-  render(createElement(ExpoRoot, { context: getMockContext('./app'), location: path }));
+  await renderAsync(createElement(ExpoRoot, { context: getMockContext('./app'), location: path }));
 }
 
 /** Starts the app's real routes on a phone that has an agency, and a signed-in `citizen` or a guest. */
@@ -30,15 +36,15 @@ export async function openApp({ agency, citizen = undefined, path = '/' }) {
   chooseAgency(items.find(({ id }) => id === agency.id));
   if (citizen) await beginSession(DIRECTORY, citizen.user, citizen.token);
   else continueAsGuest(DIRECTORY);
-  restartApp(path);
+  await restartApp(path);
 }
 
 /** Waits until a control is there and enabled, then presses it. */
 export async function press(name, role = 'button') {
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole(role, { name }));
+  await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

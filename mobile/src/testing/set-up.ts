@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 import { WebSocket } from 'ws';
 import { queryClient } from '@/state/queries';
@@ -41,8 +41,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   queryClient.clear();
   rmSync(device.disk, { recursive: true });
 });

@@ -50,6 +50,8 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
                 className={`flex-1 items-center gap-0.5 ${large ? 'justify-center' : 'justify-end'}`}
                 onPress={() => {
                   feelSelection();
+                  const target = state.routes.find(({ name }) => name === tab.name)?.key;
+                  navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
                   navigation.navigate(tab.name);
                 }}
               >

@@ -1,5 +1,5 @@
 export { HeaderActions } from './Header';
 export { Logo } from './Logo';
-export { goBack, goToSignIn, useHere, useLeaveEntry } from './routing';
+export { goBack, goToSignIn, useHere, useLeaveEntry, useParams } from './routing';
 export { TabBar, type Tab } from './TabBar';
 export { Welcome } from './Welcome';

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import {
   router,
   useGlobalSearchParams,
@@ -6,6 +7,11 @@ import {
   useSegments,
   type Href,
 } from 'expo-router';
+
+/** This screen's parameters. expo-router's own hook decodes them twice, which changes `a%2Fb`. */
+export function useParams<Params extends object>(): Params {
+  return (useRoute().params ?? {}) as Params;
+}
 
 /** Back, or to the start when the screen was opened by a link. */
 export function goBack(): void {

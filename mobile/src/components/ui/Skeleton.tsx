@@ -12,10 +12,14 @@ export function Skeleton({ cards = 3 }: { cards?: number }) {
     const fadeTo = (toValue: number) =>
       Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
-    const started = AccessibilityInfo.isReduceMotionEnabled().then(
-      (still) => still || pulse.start(),
+    let shown = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (still) => shown && !still && pulse.start(),
     );
-    return () => void started.then(() => pulse.stop());
+    return () => {
+      shown = false;
+      pulse.stop();
+    };
   }, [opacity]);
 
   return (

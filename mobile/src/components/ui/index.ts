@@ -15,4 +15,4 @@ export { Skeleton } from './Skeleton';
 export { Text, type TextTone } from './Text';
 export { SearchBox, TextField, type TextFieldProps } from './TextField';
 export { Touchable } from './Touchable';
-export { DatePickerButton } from './DatePickerButton';
+export { DateField } from './DateField';

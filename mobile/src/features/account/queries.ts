@@ -1,7 +1,6 @@
 import type { Credentials, User } from '@govproc/core/accounts';
 import { useMutation } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { useLeaveEntry } from '@/components/navigation';
+import { useLeaveEntry, useParams } from '@/components/navigation';
 import { forgetNotifications } from '@/features/notifications';
 import { currentLanguage } from '@/i18n';
 import { DIRECTORY } from '@/services/network';
@@ -19,7 +18,7 @@ type EntryParams = {
 };
 
 export function useEntry() {
-  const params = useLocalSearchParams<EntryParams>();
+  const params = useParams<EntryParams>();
   const agency = useAgency();
   const leaveEntry = useLeaveEntry();
   const elsewhere = params.server === 'directory' && agency.apiBase !== DIRECTORY;

@@ -1,10 +1,10 @@
 import type { Agency } from '@govproc/core/agencies';
 import { fold } from '@govproc/core/language';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ListScreen } from '@/components/layout';
-import { Logo, useLeaveEntry, Welcome } from '@/components/navigation';
+import { Logo, useLeaveEntry, useParams, Welcome } from '@/components/navigation';
 import { Badge, Card, EmptyState, Icon, SearchBox, Text } from '@/components/ui';
 import { chooseAgency, useSession, visitTo } from '@/state/session';
 import { useLargeText } from '@/theme';
@@ -32,7 +32,7 @@ function AgencyCard({ agency, onPress }: { agency: Agency; onPress: () => void }
 
 export function AgencyPickerScreen() {
   const t = useText();
-  const params = useLocalSearchParams<{ next?: string }>();
+  const params = useParams<{ next?: string }>();
   const agencies = useAgencies();
   const leaveEntry = useLeaveEntry();
   const [search, setSearch] = useState('');

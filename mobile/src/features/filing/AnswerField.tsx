@@ -1,9 +1,8 @@
-import { dateOrder, readDate, type FieldDef } from '@govproc/core/forms';
+import type { FieldDef } from '@govproc/core/forms';
 import { fold } from '@govproc/core/language';
 import { useState, type RefCallback } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
-import { Choice, DatePickerButton, SearchBox, Text, TextField } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { Choice, DateField, SearchBox, Text, TextField } from '@/components/ui';
 import { useText } from './text';
 
 interface Props {
@@ -64,40 +63,6 @@ function ChoiceAnswer(props: Props) {
   );
 }
 
-const DATE_EXAMPLES = {
-  'day-first': '27/03/1990',
-  'month-first': '03/27/1990',
-  unknown: '1990-03-27',
-};
-
-/** Typing a birth date is quicker than winding a picker back, so both work. */
-function DateAnswer(props: Props) {
-  const t = useText();
-  const format = useFormat();
-  const { field, locale, value, onChange, ref } = props;
-  const [date, other] = readDate(value, locale);
-  const example = t('dateExample', { example: DATE_EXAMPLES[dateOrder(locale) ?? 'unknown'] });
-  return (
-    <>
-      <TextField
-        ref={ref}
-        {...wording(props)}
-        hint={field.hint ? `${field.hint}\n${example}` : example}
-        value={value}
-        onChangeText={onChange}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        after={<DatePickerButton label={field.label} value={date} onPick={onChange} />}
-      />
-      {date && !other && (
-        <Text variant="small" tone="muted" className="-mt-3">
-          {format.calendarDate(date)}
-        </Text>
-      )}
-    </>
-  );
-}
-
 function keypad({ type, min, max }: FieldDef): TextInputProps {
   if (type === 'idnumber') return { autoCapitalize: 'characters', autoCorrect: false };
   if (type === 'text') return { multiline: (max ?? 0) > LONG_ANSWER };
@@ -109,7 +74,16 @@ function keypad({ type, min, max }: FieldDef): TextInputProps {
 export function AnswerField(props: Props) {
   const { field, value, onChange, ref } = props;
   if (field.type === 'choice') return <ChoiceAnswer {...props} />;
-  if (field.type === 'date') return <DateAnswer {...props} />;
+  if (field.type === 'date')
+    return (
+      <DateField
+        ref={ref}
+        {...wording(props)}
+        locale={props.locale}
+        value={value}
+        onChange={onChange}
+      />
+    );
   return (
     <TextField
       ref={ref}

@@ -1,7 +1,7 @@
 import { guestMayFile } from '@govproc/core/catalog';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Screen } from '@/components/layout';
+import { useParams } from '@/components/navigation';
 import { Button, EmptyState } from '@/components/ui';
 import { useProcedure, Withdrawn } from '@/features/catalog';
 import { useCommonText, useFormat } from '@/i18n';
@@ -20,7 +20,7 @@ export function FilingScreen() {
   const format = useFormat();
   const api = useApi();
   const user = useUser();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<{ id: string }>();
   const query = useProcedure(id);
   const draft = useDraft(id);
   // On a shared phone, a guest's draft may be someone else's.

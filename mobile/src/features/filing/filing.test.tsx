@@ -105,7 +105,7 @@ test('gets the photo back when the app was ended while the camera was open', asy
   await press('Take photo');
 
   device.pendingPhotos = [await sidewaysPhoto()];
-  restartApp('/file/stall');
+  await restartApp('/file/stall');
   expect(await screen.findByText('IMG_1.jpg')).toBeOnTheScreen();
   await screen.findByText(/Uploaded/);
 });
@@ -130,7 +130,7 @@ test('with full storage, caches give way first and then the citizen is told', as
   await screen.findByText(/not saved on this phone/);
   await press('Retry');
   await screen.findByText('Draft saved');
-  restartApp('/file/stall');
+  await restartApp('/file/stall');
   expect(await screen.findByDisplayValue('Saved on request')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -14,7 +15,7 @@ import { watchConnectivity } from '@/services/connectivity';
 import { openLocalData } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
 import { useSession } from '@/state/session';
-import { useSettings } from '@/state/settings';
+import { applySettings, useSettings } from '@/state/settings';
 import { FONTS, ThemeProvider } from '@/theme';
 import { Gate } from './Gate';
 
@@ -44,6 +45,8 @@ function useStarted(): boolean {
 export function AppRoot() {
   const { scheme } = useSettings();
   const agencyColor = useSession(({ agency }) => agency?.primaryColor);
+  const [{ languageTag }] = useLocales();
+  useEffect(() => applySettings(), [languageTag]);
   if (!useStarted()) return null;
 
   return (

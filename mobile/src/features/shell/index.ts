@@ -2,3 +2,4 @@ export { AppRoot } from './AppRoot';
 export { NotFoundScreen } from './NotFoundScreen';
 export { TabsLayout } from './TabsLayout';
 export { Start } from './Start';
+export { CrashScreen } from './CrashScreen';
