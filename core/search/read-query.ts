@@ -97,12 +97,16 @@ function addSlipsSeenInContext(
   });
 }
 
-function importanceOf({ grammar }: CatalogIndex, word: string) {
+function importanceOf({ grammar }: CatalogIndex, word: string, guesses: Guess[]) {
   if (grammar.stopWords.has(word)) return IMPORTANCE.unfinished;
   // Ages, amounts and years describe the asker more often than they name a procedure.
-  const isQuantity = hasDigit(word) && /^(\d\d?|20\d\d)$/.test(word);
-  if (grammar.lightWords.has(word) || isQuantity || word.length === 1) return IMPORTANCE.light;
-  return grammar.actionWords.has(word) ? IMPORTANCE.action : IMPORTANCE.subject;
+  if (/^(.|\d\d|20\d\d)$/.test(word)) return IMPORTANCE.light;
+  // A plural, a slip or a half-typed word counts as the word that it most likely is.
+  const best = Math.max(SURE, ...guesses.map(({ trust }) => trust));
+  const meant = guesses.find(({ trust }) => trust === best)?.term.word ?? word;
+  const isAmong = (words: ReadonlySet<string>) => words.has(word) || words.has(meant);
+  if (isAmong(grammar.lightWords)) return IMPORTANCE.light;
+  return isAmong(grammar.actionWords) ? IMPORTANCE.action : IMPORTANCE.subject;
 }
 
 export function readQuery(index: CatalogIndex, query: string): Concept[] {
@@ -116,7 +120,7 @@ export function readQuery(index: CatalogIndex, query: string): Concept[] {
     const guesses = isStopWord
       ? completionsOf(dictionary, word, 0.65)
       : guessWord(index, word, isLast);
-    return [{ word, importance: importanceOf(index, word), guesses, readings: [] }];
+    return [{ word, importance: importanceOf(index, word, guesses), guesses, readings: [] }];
   });
   addSlipsSeenInContext(index, concepts);
   addJoinedWords(index, words, concepts);
