@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+/** The longest that a server may wait for its model, and so the app for a reading. */
+export const LONGEST_READING_SECONDS = 300;
+
+export const writingRequestSchema = z.object({
+  /** Decides the language, and how numbers and dates look. By default, Accept-Language does. */
+  locale: z
+    .string()
+    .regex(/^e[ns](-[A-Z]{2})?$/, 'Use en or es, with or without a country, such as es-MX')
+    .optional(),
+});
+
+const writingSchema = z.object({
+  studyId: z.string(),
+  /** Markdown: headings, paragraphs, lists and emphasis. */
+  text: z.string(),
+  locale: z.string(),
+  educational: z.literal(true),
+  /** The study, or an earlier result that the text compares it with, has changed since. */
+  outdated: z.boolean(),
+  createdAt: z.string(),
+});
+export type Writing = z.infer<typeof writingSchema>;
+
+export const readingSchema = writingSchema.extend({ writtenBy: z.enum(['model', 'reference']) });
+export type Reading = z.infer<typeof readingSchema>;
+
+export const reportSchema = writingSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  sources: z.array(z.object({ title: z.string(), url: z.string() })).min(1),
+  pdfKey: z.string(),
+});
+export type Report = z.infer<typeof reportSchema>;
+export type ReportSource = Report['sources'][number];

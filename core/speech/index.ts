@@ -1,0 +1,1 @@
+export { splitForSpeech, spokenText } from './spoken-text';

@@ -1,0 +1,43 @@
+import { languageOf } from '@govproc/core/language';
+import { splitForSpeech, spokenText } from '@govproc/core/speech';
+import { speak, stop } from 'expo-speech';
+
+/** Android refuses about 4,000 characters, and some browser voices fall silent far sooner. */
+const LONGEST_PIECE = 200;
+
+let stopCurrent: (() => void) | undefined;
+
+/**
+ * Reads text or Markdown of any length aloud, in place of whatever was being read. Returns the
+ * function that stops it. `onEnd` is called once, however it ends.
+ */
+export function readAloud(text: string, locale: string, onEnd: (failed: boolean) => void) {
+  stopCurrent?.();
+  const pieces = splitForSpeech(spokenText(text, languageOf(locale)), LONGEST_PIECE);
+  let ended = false;
+
+  function end(failed: boolean) {
+    if (ended) return;
+    ended = true;
+    onEnd(failed);
+  }
+
+  function sayNext() {
+    const piece = pieces.shift();
+    if (ended || piece === undefined) return end(false);
+    speak(piece, {
+      language: locale,
+      onDone: sayNext,
+      onStopped: () => end(false),
+      onError: () => end(true),
+    });
+  }
+
+  sayNext();
+  stopCurrent = () => {
+    if (ended) return;
+    end(false);
+    void stop();
+  };
+  return stopCurrent;
+}
