@@ -105,6 +105,8 @@ test.each([
   ['Vitamin B1', 'nmol/L', 'vitamin_b1'],
   ['1,25-dihydroxyvitamin D', 'pg/mL', 'calcitriol'],
   ['Folate, RBC', 'ng/mL', null],
+  ['IGF-II', 'ng/mL', null],
+  ['Apolipoprotein A-II', 'mg/dL', null],
   ['hs-CRP', 'mg/L', 'crp_sensitive'],
   ['Prothrombin time, control', 's', null],
   ['TSH receptor antibodies', 'IU/L', null],

@@ -69,7 +69,9 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
       if (tails.length === 0 || swallowsLetter) continue;
       for (const meaning of lexicon.get(text.slice(start, end)) ?? []) {
         if (!CONNECTORS.has(meaning)) {
-          readings.push(...tails.map((tail) => [meaning, ...tail]));
+          // "IGF-II" is not IGF-I with its letter said twice.
+          const fitting = tails.filter(([next]) => meaning.length > 1 || next !== meaning);
+          readings.push(...fitting.map((tail) => [meaning, ...tail]));
           longerWordFits = true;
         } else if (start > 0 && end < text.length && !longerWordFits) readings.push(...tails);
       }

@@ -20,7 +20,8 @@ export const bloodCount = {
   red_cells: {
     names: ['Red blood cells', 'Eritrocitos'],
     loinc: '789-8',
-    spellings: 'erythrocyte | red cell | rbc | gr',
+    spellings: 'erythrocyte | red cell | rbc',
+    may: 'gr',
     units: { '10^6/µL': 1, '10^12/L': 1 },
     plausible: [0.8, 10],
   },

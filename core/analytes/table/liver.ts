@@ -68,7 +68,7 @@ export const liver = {
   total_protein: {
     names: ['Total protein', 'Proteínas totales'],
     loinc: '2885-2',
-    spellings: 'protein total | protein blood | protidemia',
+    spellings: 'protein total | protein blood | protidemia | tp',
     units: { 'g/dL': 1, 'g/L': 10 },
     plausible: [2, 16],
   },
