@@ -119,6 +119,7 @@ test('a chart is true to its axis, answers each tap, and follows the user’s ch
   await expect(text(page, /^Glucose: 4 results/)).toBeVisible();
   await button(page, 'Split results off').click();
   await page.getByRole('checkbox', { name: 'Glucemia' }).click();
+  await checkScreen(page, 'health-split');
   await button(page, 'Split off').click();
   await expect(text(page, /^Glucose: 3 results/)).toBeVisible();
   await button(page, 'Back').click();
@@ -197,6 +198,7 @@ test.describe('with the app installed', () => {
     expect(JSON.parse(await download(button(page, 'Health record (FHIR R4)'))).resourceType).toBe(
       'Bundle',
     );
+    await checkScreen(page, 'health-export');
     await button(page, 'Close').click();
 
     await row(page, /Sep 28, 2023/).click();
@@ -204,6 +206,7 @@ test.describe('with the app installed', () => {
     expect(await download(row(page, /Open document.pdf/))).toEqual(SMALL_PDF);
     await checkScreen(page, 'health-study');
     await button(page, 'Delete study').click();
+    await checkScreen(page, 'health-delete');
     await button(page, 'Delete').click();
     await expect(row(page, /\d values?/)).toHaveCount(3);
 
@@ -226,8 +229,13 @@ test('a long history loads whole, and its older studies on request', async ({ pa
       values: [glucose(80 + ((visit * 7) % 30))],
     });
   await openApp(page, person);
+  await page.route('**/studies/series/glucose', (route) => route.abort());
   await row(page, /^Glucose/).click();
+  await expect(text(page, 'the latest 12 of 45 results')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
   await expect(page.getByRole('img', { name: /^Glucose: 45 results/ })).toBeVisible();
+  await checkScreen(page, 'health-crowded');
   await button(page, 'Back').click();
   await choose(page, 'Studies');
   await button(page, 'Compare two studies').click();

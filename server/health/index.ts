@@ -5,6 +5,7 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { allSeries, ownStudy } from './find-studies';
+export { lockProfile } from './profile';
 
 export const health: Domain = {
   name: 'health',

@@ -19,3 +19,4 @@ export const CompareScreen = healthScreen(
 export const PrintedResult = lazyPart(
   async () => (await import('./study/PrintedResult')).PrintedResult,
 );
+export const StudyValues = lazyPart(async () => (await import('./study/StudyValues')).StudyValues);

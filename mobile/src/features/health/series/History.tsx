@@ -3,6 +3,7 @@ import type { Point, Series } from '@govproc/core/studies';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Notice, Text } from '@/components/ui';
+import { ListenButton } from '@/components/ui/ListenButton';
 import { useLanguage } from '@/i18n';
 import { feelSelection } from '@/services/haptics';
 import { Chart } from '../chart/Chart';
@@ -96,6 +97,7 @@ export function History({ series, studyId }: { series: Series; studyId?: string 
       {selected && (
         <Card title={t('summary')} icon="notes">
           <Text>{summary}</Text>
+          <ListenButton key={summary} text={summary} className="self-start" />
         </Card>
       )}
     </>

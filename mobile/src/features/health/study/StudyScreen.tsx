@@ -5,6 +5,7 @@ import { useStudy } from '../queries';
 import { StudyBadges } from '../Result';
 import { useText } from '../text';
 import { useWording } from '../wording';
+import { Explanations } from './Explanations';
 import { Originals } from './Originals';
 import { StudyActions } from './StudyActions';
 import { StudyValues } from './StudyValues';
@@ -25,6 +26,7 @@ export function StudyScreen() {
       {(study) => (
         <>
           <StudyBadges study={summarise(study)} />
+          <Explanations id={id} />
           <StudyValues study={study} />
           {study.fileKeys.length > 0 && <Originals studyId={id} />}
           <StudyActions id={id} />
