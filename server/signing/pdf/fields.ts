@@ -1,5 +1,5 @@
 import type { PdfFile } from './syntax/pdf-file';
-import { readText, type Dict, type Value } from './syntax/values';
+import { MalformedPdf, readText, type Dict, type Value } from './syntax/values';
 
 /** A dictionary, and the reference or value by which its parent lists it. */
 interface Listed {
@@ -17,6 +17,15 @@ export interface Field extends Listed {
 }
 
 const MAX_DEPTH = 50;
+
+/** An entry of a widget, or else of its nearest ancestor that has one. */
+export function inherited(file: PdfFile, widget: Dict, key: string): Value {
+  let node: Dict | undefined = widget;
+  for (let depth = 0; node && !node.has(key) && depth < MAX_DEPTH; depth++)
+    node = file.dict(node, 'Parent');
+  if (node && !node.has(key)) throw new MalformedPdf('A field is its own ancestor');
+  return file.get(node, key);
+}
 
 /** The form's fields that hold a value, in order. */
 export function readFields(file: PdfFile): Field[] {

@@ -4,6 +4,7 @@ import * as pkijs from 'pkijs';
 import { digest, type CertificateFields } from './keys';
 import { OID } from './oids';
 import { remembered } from './remembered';
+import { unlessInvalid } from './unless-invalid';
 
 /** The bits of the key usage extension's first byte. */
 export const USAGE = { sign: 0x80, commit: 0x40, issue: 0x04, revoke: 0x02 } as const;
@@ -72,7 +73,9 @@ export const readCertificates = (pem: string) =>
   pemBlocks(pem, 'CERTIFICATE').map(pemToDer).map(readCertificate);
 
 export const issuedBy = ({ x509 }: Certificate, issuer: Certificate) =>
-  issuer.x509.ca && x509.checkIssued(issuer.x509) && x509.verify(issuer.x509.publicKey);
+  issuer.x509.ca &&
+  x509.checkIssued(issuer.x509) &&
+  unlessInvalid(() => x509.verify(issuer.x509.publicKey)) === true;
 
 export const inForceAt = (time: Date, { notBefore, notAfter }: Certificate) =>
   notBefore <= time && time <= notAfter;

@@ -5,6 +5,7 @@ import * as pkijs from 'pkijs';
 import { readCertificate, type Certificate } from './certificate';
 import { digest } from './keys';
 import { DIGESTS, OID } from './oids';
+import { unlessInvalid } from './unless-invalid';
 
 /** A CMS signed message (RFC 5652) from any source. */
 export interface SignedMessage {
@@ -101,15 +102,6 @@ function parse(encoded: Uint8Array): SignedMessage | undefined {
       return Boolean(isSigned(signedAttributes) && stated?.equals(digest(algorithm, ...content)));
     },
   };
-}
-
-/** ASN.1 readers and OpenSSL throw many kinds of error at bytes that they cannot use. */
-export function unlessInvalid<Result>(read: () => Result): Result | undefined {
-  try {
-    return read();
-  } catch {
-    return undefined;
-  }
 }
 
 /** Undefined when the bytes are not a signed message that includes its signer's certificate. */

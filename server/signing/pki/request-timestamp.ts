@@ -1,9 +1,9 @@
 import { fromBER, Sequence } from 'asn1js';
 import { integer, sequence, TRUE } from './der';
 import { randomSerial } from './keys';
-import { unlessInvalid } from './read-cms';
 import { agreesWith, imprintOf, readTimestamp } from './timestamp';
 import type { TimestampService } from './types';
+import { unlessInvalid } from './unless-invalid';
 
 /** The room that a signature keeps for an outside token, whose size is not known beforehand. */
 export const MAX_TOKEN_BYTES = 16_384;

@@ -2,7 +2,8 @@ import { TSTInfo } from 'pkijs';
 import { generalizedTime, integer, octets, oid, sequence } from './der';
 import { digest, randomSerial, type Identity } from './keys';
 import { DIGESTS, OID } from './oids';
-import { readMessage, unlessInvalid, type SignedMessage } from './read-cms';
+import { readMessage, type SignedMessage } from './read-cms';
+import { unlessInvalid } from './unless-invalid';
 import { SHA256, signDigest, writeMessage } from './write-cms';
 
 export interface Timestamp {

@@ -1,4 +1,4 @@
-import { readFields, type Field } from '../pdf/fields';
+import { inherited, readFields, type Field } from '../pdf/fields';
 import { isHidden, readPages } from '../pdf/pages';
 import type { PdfFile } from '../pdf/syntax/pdf-file';
 import { dict, Ref, type Dict, type Value } from '../pdf/syntax/values';
@@ -110,10 +110,12 @@ export class RevisionComparison {
   ) {
     for (const { dict: widget } of field.widgets) {
       // Readers go by what the widget says it is, not by where the form lists it.
-      const type = this.final.get(widget, 'FT') ?? this.final.get(widget, 'Parent', 'FT') ?? 'Sig';
-      if (type === 'Sig' && this.final.get(widget, 'Subtype') === 'Widget') {
-        this.widgets.set(widget, { signature, origin });
-      }
+      const isMark =
+        (inherited(this.final, widget, 'FT') ?? 'Sig') === 'Sig' &&
+        this.final.get(widget, 'Subtype') === 'Widget';
+      const bringsActions =
+        origin !== 'prepared' && ['A', 'AA'].some((key) => inherited(this.final, widget, key));
+      if (isMark && !bringsActions) this.widgets.set(widget, { signature, origin });
     }
   }
 
@@ -121,7 +123,8 @@ export class RevisionComparison {
     const keyOf = ({ entry, name }: Field) => numberOf(entry) ?? name;
     const earlier = readFields(this.signed);
     const unmatched = new Map(earlier.map((field) => [keyOf(field), field]));
-    this.matchForm(earlier.some((field) => !field.isSignature));
+    const answered = new Set(earlier.filter((field) => !field.isSignature).map(({ name }) => name));
+    this.matchForm(answered.size > 0);
 
     for (const field of readFields(this.final)) {
       const before = unmatched.get(keyOf(field));
@@ -129,6 +132,8 @@ export class RevisionComparison {
       const signature = before?.signature ? undefined : this.claim(field);
       if (!before) {
         if (!field.isSignature || (field.dict.has('V') && !signature)) return false;
+        // Readers merge fields of one name, and then show one value in both.
+        if (answered.has(field.name)) return false;
         // Objects are numbered in the order in which they are added.
         const isNewer = (numberOf(field.entry) ?? 0) > (numberOf(field.dict.get('V')) ?? Infinity);
         this.noteWidgets(field, signature, isNewer ? 'own' : 'added');

@@ -18,6 +18,8 @@ export interface LaterMark {
 
 /** In square points of a mark: about an eighth of a letter page. */
 const LARGEST_MARK = 60_000;
+/** Readers disagree on what a number means once it overflows. */
+const LARGEST_COORDINATE = 32_767;
 const SHORTEST_RULE = 48;
 const MAX_RULE_ROWS = 8;
 const MAX_CAPTION_SHARE = 0.05;
@@ -57,6 +59,8 @@ export async function areOnlyMarks(signed: PdfFile, final: PdfFile, marks: Later
     const { page, widget, signature, origin } = mark;
     // This service drew that mark, where the form asked for it or where it found the page blank.
     if (signature?.claims && origin !== 'added') continue;
+    const corners = final.array(widget, 'Rect').map((corner) => final.number(corner) ?? Infinity);
+    if (corners.some((corner) => Math.abs(corner) > LARGEST_COORDINATE)) return false;
     const declared = annotationBox(final, page, widget);
     if (isEmpty(declared) || drawsNothing(final, widget)) continue;
     // These flags make a reader draw the mark somewhere other than in its rectangle.

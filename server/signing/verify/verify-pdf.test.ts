@@ -93,6 +93,9 @@ describe('what may follow a signature', () => {
     ['fills the empty half of the page', '/Rect [0 120 612 560]'],
     ['hides the earlier mark', '/Rect [400 30 580 90]'],
     ['grows when the page is zoomed out', `${IN_BLANK} /F 12`],
+    ['is off the page only until a number overflows', '/Rect [99999999999 696 700 714]'],
+    ['runs a script', '/AA <</PO <</S /JavaScript /JS (1)>>>>'],
+    ['takes the name of an answer', '/T (field0)'],
     ['is really a comment', `${IN_BLANK} /Subtype /FreeText`],
   ])('finds a sound signature whose mark %s', async (_, entries) => {
     expect(await outcome(await countersigned(signed, entries, WHITE_OUT))).toBe(

@@ -87,7 +87,11 @@ export async function verifyPdf({ pdf, roots }: VerifyRequest): Promise<Verifica
 
   // What happened before the first trusted signature is part of what that signer saw and signed.
   const first = checked.findIndex(({ isTrusted, isTimestamp }) => isTrusted && !isTimestamp);
-  const isChanged = signatures.slice(Math.max(first, 0)).some(({ status }) => status === 'changed');
+  // One with a false byte range cannot be dated; had it come later, it would count as a change.
+  const decisive = signatures.filter(
+    (_, index) => first < 0 || index === first || (index > first && checked[index]?.covered),
+  );
+  const isChanged = decisive.some(({ status }) => status === 'changed');
   const verdict = isChanged ? 'changed' : first < 0 ? 'unknown_signer' : 'intact';
   return { valid: verdict === 'intact', verdict, signatures };
 }

@@ -3,20 +3,29 @@ import { encode } from 'uqr';
 import { heightOf, invert, rounded, widthOf, type Box } from '../geometry';
 import { markScale } from '../pages';
 import { compressed } from '../syntax/filters';
+import type { PdfFile } from '../syntax/pdf-file';
 import type { Revision } from '../syntax/revision';
 import { serialize } from '../syntax/serialize';
-import { dict, textString, type Ref } from '../syntax/values';
+import { dict, Stream, textString, unlessMalformed, type Ref, type Value } from '../syntax/values';
 import { subsetWith, type FontSubset } from './embed-font';
 import { layoutMark, type MarkLayout } from './layout-mark';
 import type { MarkText } from './mark-text';
 import type { Placement } from './place-mark';
 
-/** Calibrated, because PDF/A allows device colours only when they match the file's profile. */
-const GREY = ['CalGray', dict({ WhitePoint: [0.9642, 1, 0.8249], Gamma: 2.2 })];
 const QUIET_ZONE = 4;
 
 const operation = (operator: string, ...operands: number[]) =>
   `${operands.map(rounded).join(' ')} ${operator}`;
+
+/** PDF/A allows device grey only with an output profile, but readers tint the calibrated one. */
+function greyFor(file: PdfFile): Value {
+  const metadata = file.get(file.catalog, 'Metadata');
+  const needsCalibration =
+    metadata instanceof Stream &&
+    !file.catalog.has('OutputIntents') &&
+    unlessMalformed(() => file.decode(metadata).includes('/pdfa/ns/id/'));
+  return needsCalibration ? ['CalGray', dict({ WhitePoint: [0.9642, 1, 0.8249] })] : 'DeviceGray';
+}
 
 function drawQr(url: string, box: Box): string {
   // Any mask is valid, and trying all eight for the best takes longer than the rest of the mark.
@@ -92,7 +101,7 @@ export function drawMark(
       Subtype: 'Form',
       BBox: [0, 0, width, height].map(rounded),
       Matrix: [...invert(page.toView).slice(0, 4), 0, 0],
-      Resources: dict({ ColorSpace: dict({ Grey: GREY }), Font }),
+      Resources: dict({ ColorSpace: dict({ Grey: greyFor(revision.file) }), Font }),
     }),
   );
 }

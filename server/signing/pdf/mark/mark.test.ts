@@ -45,7 +45,8 @@ describe('what the mark says', () => {
   });
 
   it('adds nothing that PDF/A-1 forbids', async () => {
-    const pdf = makePdf();
+    const claim = stream('<x xmlns:pdfaid="http://www.aiim.org/pdfa/ns/id/" pdfaid:part="1"/>');
+    const pdf = makePdf({ catalog: '/Metadata 10 0 R', objects: { 10: claim } });
     const added = (await sign(pdf)).pdf.toString('latin1', pdf.length);
     const count = (word: string) => added.split(word).length - 1;
     expect(['/FontFile2', '/CIDSet', '/ToUnicode', '/Type0'].map(count)).toEqual([2, 2, 2, 2]);

@@ -21,12 +21,12 @@ const USUAL_SHAPES: Shape[] = [
   { width: 228, height: 60, margin: 30 },
   { width: 228, height: 48, margin: 15 },
 ];
-/** For crowded pages: a column for a side margin, and strips for a narrow foot or head. */
+/** For crowded pages: small marks for a gap, a side margin, a corner and a narrow foot. */
 const TIGHT_SHAPES: Shape[] = [
   { width: 156, height: 42, margin: 9 },
   { width: 60, height: 132, margin: 6 },
-  { width: 132, height: 33, margin: 3 },
-  { width: 228, height: 24, margin: 0 },
+  { width: 108, height: 39, margin: 3 },
+  { width: 156, height: 27, margin: 3 },
 ];
 const SMALLEST_FIELD = { width: 24, height: 8 };
 const PAGES_TRIED = 4;

@@ -39,7 +39,6 @@ function readTable(parser: Parser, base: number, add: Add) {
       // Some scanners number the table from 1 although it opens with the entry of object 0.
       const opensList = index === 0 && !used && generation === LAST_GENERATION;
       if (first === 1 && opensList && count > 1) {
-        parser.forgive('A misnumbered cross-reference table');
         first = 0;
         isIrregular = true;
       }
@@ -49,6 +48,7 @@ function readTable(parser: Parser, base: number, add: Add) {
       add(first + index, used && offset > 0 ? { offset: base + offset, generation } : null);
     }
   }
+  if (isIrregular) parser.forgive('An irregular cross-reference table');
   const trailer = parser.value();
   return isDict(trailer) ? { trailer, isIrregular } : parser.fail('No trailer');
 }
