@@ -9,27 +9,32 @@ type SlotRow = Tables['slots'];
 
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 const ROWS_A_STATEMENT = 1000;
+const MOST_PROBLEMS = 20;
 
-/** Undefined for a time that the zone's clocks skip or pass twice. */
-async function instantOf(time: string, timeZone: string): Promise<string | undefined> {
-  if (HAS_OFFSET.test(time)) return new Date(time).toISOString();
+/** Reads times as instants. One that the zone's clocks skip or pass twice gives undefined. */
+async function clockOf(timeZone: string) {
   const { Temporal } = await import('temporal-polyfill');
-  try {
-    const zoned = Temporal.PlainDateTime.from(time).toZonedDateTime(timeZone, {
-      disambiguation: 'reject',
-    });
-    return new Date(zoned.epochMilliseconds).toISOString();
-  } catch {
-    return undefined;
-  }
+  return (time: string): string | undefined => {
+    if (HAS_OFFSET.test(time)) return new Date(time).toISOString();
+    try {
+      const zoned = Temporal.PlainDateTime.from(time).toZonedDateTime(timeZone, {
+        disambiguation: 'reject',
+      });
+      return new Date(zoned.epochMilliseconds).toISOString();
+    } catch {
+      return undefined;
+    }
+  };
 }
 
 async function checkSlots(ctx: Context, agency: AgencyRow, items: SlotInput[]) {
+  const instantOf = await clockOf(agency.timeZone);
   const rows = new Map<string, SlotRow>();
   const problems: [string, string][] = [];
   for (const [index, { id = randomUUID(), ...item }] of items.entries()) {
+    if (problems.length === MOST_PROBLEMS) break;
     const refuse = (field: string, why: string) => problems.push([`items.${index}.${field}`, why]);
-    const startsAt = await instantOf(item.startsAt, agency.timeZone);
+    const startsAt = instantOf(item.startsAt);
     if (!(await findProcedure(ctx, agency, item.procedureId))) {
       refuse('procedureId', `The catalog has no procedure ${item.procedureId}`);
     } else if (!startsAt) {
