@@ -43,6 +43,7 @@ test('of two people who confirm the last seat together, one is told that it is g
   const late = phones[outcomes.indexOf('Slot no longer available')];
   await expect(text(late, 'Market annex')).toBeVisible();
   await expect(time(late)).toBeHidden();
+  await checkScreen(late, 'booking-refused');
   await phones[1].close();
 });
 
@@ -85,6 +86,7 @@ test('a reminder is scheduled 24 hours before a booking, and goes when the booki
 
   await button(page, 'Back to the case').click();
   await button(page, 'Cancel appointment').click();
+  await checkScreen(page, 'booking-cancel');
   await button(page.getByRole('dialog'), 'Cancel appointment').click();
   await expect(text(page, /You cancelled your appointment/)).toBeVisible();
   await expect.poll(() => reminders(page)).toEqual([]);

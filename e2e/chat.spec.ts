@@ -35,6 +35,11 @@ test.describe(() => {
     await openApp(page, { agency, citizen, path: `/case/${id}` });
     await button(page, 'Open chat').click();
     await expect(text(page, 'No messages yet')).toBeVisible();
+    await button(page, 'Attach a file').click();
+    await field(page, 'Message').fill('word '.repeat(801));
+    await expect(text(page, /4000 characters at most/)).toBeVisible();
+    await expect(button(page, 'Send')).toBeDisabled();
+    await checkScreen(page, 'chat-empty');
     await untilInstalled(page);
 
     await context.setOffline(true);
@@ -47,7 +52,6 @@ test.describe(() => {
     await expect(text(page, 'Written while you were away')).toBeVisible();
 
     await context.setOffline(true);
-    await button(page, 'Attach a file').click();
     await pickFiles(button(page, 'Choose file'), pdf('plan.pdf'));
     await expect(button(page, 'Remove plan.pdf')).toBeVisible();
     await say(page, 'Here it is');

@@ -8,7 +8,7 @@ import { ErrorNotice } from './Notice';
 import { Text } from './Text';
 
 // The gesture and animation libraries load when the first sheet opens.
-const SheetPanel = lazy(() => import('./SheetPanel'));
+const SheetPanel = lazy(async () => ({ default: (await import('./animated')).SheetPanel }));
 
 interface SheetProps {
   open: boolean;

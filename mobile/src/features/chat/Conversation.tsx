@@ -3,8 +3,8 @@ import { takesMessages } from '@govproc/core/chat';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef, type ComponentProps } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
-import { COLUMN, Frame, Pending } from '@/components/layout';
+import type { GiftedChat, IMessage } from 'react-native-gifted-chat';
+import { COLUMN, Frame, lazyPart, Pending } from '@/components/layout';
 import { ScreenTop } from '@/components/layout/ScreenTop';
 import { Button, EmptyState, Notice, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
@@ -20,7 +20,12 @@ import { useText } from './text';
 interface Line extends IMessage {
   entry: Entry;
 }
-type ListRef = NonNullable<ComponentProps<typeof GiftedChat<Line>>['messagesContainerRef']>;
+type MessagesProps = ComponentProps<typeof GiftedChat<Line>>;
+type ListRef = NonNullable<MessagesProps['messagesContainerRef']>;
+
+const Messages = lazyPart<MessagesProps>(
+  async () => (await import('@/components/ui/animated')).GiftedChat<Line>,
+);
 
 const toLine = (entry: Entry): Line => ({
   _id: entry.id,
@@ -81,7 +86,7 @@ export function Conversation({ detail }: { detail: CaseDetail }) {
           </View>
         </ScrollView>
       ) : (
-        <GiftedChat<Line>
+        <Messages
           messages={lines}
           user={{ _id: 'citizen' }}
           messagesContainerRef={list}
