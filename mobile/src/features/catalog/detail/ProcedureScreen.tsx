@@ -1,8 +1,8 @@
-import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useId } from 'react';
 import { Screen } from '@/components/layout';
+import { useParams } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
 import { activateAgency } from '@/features/agencies';
 import { useSession } from '@/state/session';
@@ -37,8 +37,7 @@ function SharedProcedure({ id, agencyId }: { id: string; agencyId: string }) {
 }
 
 export function ProcedureScreen() {
-  // useLocalSearchParams decodes a second time, which would change an id that holds a percent sign.
-  const { id, agency } = useRoute().params as { id: string; agency?: string };
+  const { id, agency } = useParams<{ id: string; agency?: string }>();
   const hasAgency = useSession((session) => session.agency !== null);
   if (agency) return <SharedProcedure id={id} agencyId={agency} />;
   if (hasAgency) return <ProcedureDetail key={id} id={id} />;

@@ -1,4 +1,5 @@
 import { guestMayFile, type Catalog, type Procedure } from '@govproc/core/catalog';
+import { useDeferredValue } from 'react';
 import { Card, Row, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useUser } from '@/state/session';
@@ -66,26 +67,19 @@ function Related({ procedure, catalog }: Props) {
   );
 }
 
-/** In the order of a citizen's questions. A section that the agency left empty is not shown. */
-export function Sections({ procedure, catalog }: Props) {
+function Particulars({ procedure, catalog }: Props) {
   const t = useDetailText();
   const catalogText = useText();
   const format = useFormat();
   useRecordView(procedure);
-
-  const { durationText, updatedOn, url } = procedure;
-  const duration = briefDuration(procedure, catalogText);
-  const fee = briefFee(procedure.fee, catalogText, format.locale);
-  const feeText = procedure.fee?.text;
+  const { durationText, fee, updatedOn, url } = procedure;
   return (
     <>
-      <Summary procedure={procedure} duration={duration} fee={fee} />
-      <AccountStrip procedure={procedure} />
-      <ProseCard title={t('about')} icon="info-outline" text={ownDescription(procedure)} />
-      <ProseCard title={t('eligibility')} icon="groups" text={procedure.eligibility} />
       <Checklist procedure={procedure} catalog={catalog} />
-      {feeText !== fee && <ProseCard title={t('feeNotes')} icon="payments" text={feeText} />}
-      {durationText !== duration && (
+      {fee?.text !== briefFee(fee, catalogText, format.locale) && (
+        <ProseCard title={t('feeNotes')} icon="payments" text={fee?.text} />
+      )}
+      {durationText !== briefDuration(procedure, catalogText) && (
         <ProseCard title={t('durationNotes')} icon="schedule" text={durationText} />
       )}
       <Needs procedure={procedure} />
@@ -101,6 +95,22 @@ export function Sections({ procedure, catalog }: Props) {
           {t('updated', { date: format.calendarDate(updatedOn) })}
         </Text>
       )}
+    </>
+  );
+}
+
+/** In the order of a citizen's questions. A section that the agency left empty is not shown. */
+export function Sections({ procedure, catalog }: Props) {
+  const t = useDetailText();
+  // The top of the page answers the tap at once, and the rest follows it.
+  const opened = useDeferredValue(true, false);
+  return (
+    <>
+      <Summary procedure={procedure} />
+      <AccountStrip procedure={procedure} />
+      <ProseCard title={t('about')} icon="info-outline" text={ownDescription(procedure)} />
+      <ProseCard title={t('eligibility')} icon="groups" text={procedure.eligibility} />
+      {opened && <Particulars procedure={procedure} catalog={catalog} />}
     </>
   );
 }

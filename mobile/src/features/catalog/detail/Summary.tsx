@@ -1,9 +1,11 @@
 import type { Procedure } from '@govproc/core/catalog';
 import { View } from 'react-native';
 import { Card, Icon, Text, type IconName } from '@/components/ui';
+import { useFormat } from '@/i18n';
 import { SOFT_BACKGROUND, useLargeText, type Tone } from '@/theme';
 import { Badges } from '../Badges';
-import { categoryLabel } from '../describe';
+import { briefDuration, briefFee, categoryLabel } from '../describe';
+import { useText } from '../text';
 import { useDetailText } from './text';
 
 // At title size, a longer name would fill the first screen by itself.
@@ -36,15 +38,12 @@ function Tile({ icon, tone, label, value }: TileProps) {
   );
 }
 
-interface Props {
-  procedure: Procedure;
-  duration?: string;
-  fee?: string;
-}
-
-export function Summary({ procedure, duration, fee }: Props) {
+export function Summary({ procedure }: { procedure: Procedure }) {
   const t = useDetailText();
   const large = useLargeText();
+  const catalogText = useText();
+  const duration = briefDuration(procedure, catalogText);
+  const fee = briefFee(procedure.fee, catalogText, useFormat().locale);
   const { name, category, department } = procedure;
   const source = [...new Set([categoryLabel(category), department])].filter(Boolean).join(' · ');
   return (

@@ -1,10 +1,9 @@
 import { guestMayFile, type Procedure } from '@govproc/core/catalog';
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Platform, type FlatList } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { ListScreen, Pending } from '@/components/layout';
-import { SearchBox, Skeleton } from '@/components/ui';
+import { Skeleton } from '@/components/ui';
 import { feelSelection } from '@/services/haptics';
 import { useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
@@ -18,10 +17,10 @@ import { FilterBar } from './FilterBar';
 import { listingOf } from './listing';
 import { NoRows, RowsHeading } from './Outcome';
 import { ProcedureCard } from './ProcedureCard';
+import { SearchField, type SearchFieldHandle } from './SearchField';
 import { Shelves } from './Shelves';
 import { useSearch } from './use-search';
 
-const TYPING_PAUSE_MS = 120;
 const NEAR_TOP = 24;
 
 export function CatalogScreen() {
@@ -32,14 +31,13 @@ export function CatalogScreen() {
   const catalog = loading.data;
   const whole = catalog && isWhole(catalog) ? catalog : undefined;
   const search = useSearch(whole);
+  const searchField = useRef<SearchFieldHandle>(null);
   const list = useRef<FlatList<Procedure>>(null);
   useScrollToTop(list);
 
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const [scrolled, setScrolled] = useState(false);
-  // Deferred, so that drawing the results gives way to the next key.
-  const query = useDeferredValue(useDebounce(typed.trim(), TYPING_PAUSE_MS)[0]);
 
   const found = useMemo(() => (query ? search?.(query) : undefined), [search, query]);
   const listing = useMemo(
@@ -54,8 +52,9 @@ export function CatalogScreen() {
     filtered,
     partial: !!found?.partial,
     onClearFilters: () => setFilters({}),
-    onClearQuery: () => setTyped(''),
   };
+
+  const clearQuery = () => searchField.current?.clear();
 
   function changeFilters(changed: Filters) {
     feelSelection();
@@ -65,14 +64,7 @@ export function CatalogScreen() {
   const hasProcedures = catalog?.total !== 0;
   const top = (
     <>
-      {hasProcedures && (
-        <SearchBox
-          label={t('searchLabel')}
-          placeholder={t(large ? 'search' : 'searchPrompt')}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      )}
+      {hasProcedures && <SearchField ref={searchField} onQuery={setQuery} />}
       {hasProcedures && counts && (
         <FilterBar listing={counts} filters={filters} onChange={changeFilters} />
       )}
@@ -101,7 +93,7 @@ export function CatalogScreen() {
         <ProcedureCard procedure={procedure} highlight={found?.highlight} />
       )}
       top={top}
-      empty={outcome ? <NoRows {...outcome} /> : waiting}
+      empty={outcome ? <NoRows {...outcome} onClearQuery={clearQuery} /> : waiting}
       list={{
         ref: list,
         // A browser would also dismiss it when shorter results move the list.

@@ -8,13 +8,12 @@ import type { Listing } from './listing';
 
 const QUOTED_LENGTH = 80;
 
-export interface OutcomeProps {
+interface OutcomeProps {
   listing: Listing;
   query: string;
   partial: boolean;
   filtered: boolean;
   onClearFilters: () => void;
-  onClearQuery: () => void;
 }
 
 /** Stands above the rows and says what they are. */
@@ -46,7 +45,12 @@ export function RowsHeading({ listing, query, partial, filtered, onClearFilters 
 }
 
 /** Says why there are no rows, and offers the way out. */
-export function NoRows({ listing: { hidden }, query, onClearFilters, onClearQuery }: OutcomeProps) {
+export function NoRows({
+  listing: { hidden },
+  query,
+  onClearFilters,
+  onClearQuery,
+}: OutcomeProps & { onClearQuery: () => void }) {
   const t = useText();
   const common = useCommonText();
   const format = useFormat();
