@@ -74,3 +74,21 @@ test('a deletion request reaches every server, and Profile shows each answer to 
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
   for (const { citizen } of [town, tax]) expect(stored).not.toContain(citizen.user.id);
 });
+
+test('an account with no cases is deleted at once', async ({ page, server }) => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await openApp(page, { agency, citizen, path: '/profile' });
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await button(page, 'Delete my data').click();
+  await expect(text(page, 'Enter your password.')).toBeVisible();
+  await field(page, 'Password').fill(citizen.password);
+  await button(page, 'Delete my data').click();
+  await expect(text(page, 'Your account was deleted')).toBeInViewport();
+  expect(await citizen.outcome('GET', '/users/me')).toBe('401 unauthorized');
+
+  await button(page, 'Remove this notice').click();
+  await expect(text(page, 'Your account was deleted')).toBeHidden();
+  await button(page, 'Notifications').click();
+  await expect(text(page, 'Sign in to get notifications')).toBeVisible();
+});

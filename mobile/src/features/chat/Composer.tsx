@@ -2,7 +2,7 @@ import { DEFAULT_MIME_TYPES } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { Button, ErrorNotice, IconButton, Notice, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { removeFile } from '@/services/file-store';
@@ -53,6 +53,12 @@ export function Composer({ chat, onSent }: { chat: Chat; onSent: () => void }) {
     onSent();
   }
 
+  function toggleSources() {
+    // With large text, they do not fit above the keyboard.
+    Keyboard.dismiss();
+    setChoosing(!choosing);
+  }
+
   function detach(id: string) {
     change({ file: undefined });
     void removeFile(id);
@@ -92,7 +98,7 @@ export function Composer({ chat, onSent }: { chat: Chat; onSent: () => void }) {
           label={t('attach')}
           aria-expanded={choosing}
           disabled={!!file}
-          onPress={() => setChoosing(!choosing)}
+          onPress={toggleSources}
         />
         <TextInput
           multiline

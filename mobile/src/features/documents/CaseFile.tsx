@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, ErrorNotice, IconButton, Picture, Row, Sheet, type IconName } from '@/components/ui';
+import { ErrorNotice, IconButton, Picture, Row, Sheet } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { shareFile } from '@/services/sharing';
 import { useApi } from '@/state/api';

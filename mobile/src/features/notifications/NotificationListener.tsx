@@ -1,7 +1,6 @@
-import type { Inbox } from '@govproc/core/notifications';
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Api } from '@/services/api';
 import { pushChannel, type Destination } from '@/services/push';
 import { useAccountApis } from '@/state/accounts';
@@ -18,15 +17,14 @@ const ignore = () => {};
 
 function AccountListener({ account, path }: { account: Api; path: string }) {
   const { data } = useQuery(recentQuery(account));
-  const show = useEffectEvent((inbox: Inbox) => announce(account, inbox, path).catch(ignore));
   useEffect(() => {
     // Someone whose token expired here may have left reminders.
     forgetNotifications(account.server).catch(ignore);
     return pushChannel.register(account);
   }, [account]);
   useEffect(() => {
-    if (data) void show(data);
-  }, [data]);
+    if (data) announce(account, data, path).catch(ignore);
+  }, [account, data, path]);
   return null;
 }
 
@@ -38,7 +36,10 @@ function ReadOnSight({ path }: { path: string }) {
     .map(({ id }) => id)
     .join();
   useEffect(() => {
-    if (unread && isInFront()) markRead(unread.split(','));
+    if (!unread) return;
+    const read = () => isInFront() && markRead(unread.split(','));
+    read();
+    return focusManager.subscribe(read);
   }, [unread, markRead]);
   return null;
 }
