@@ -1,4 +1,5 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { ApiError, lock, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
@@ -10,18 +11,26 @@ import type { FileRow } from './tables';
 type Owner = { ownerId: string; agencyId: string | null } | { ownerId: null; agencyId: string };
 type NewFile = Owner & { name: string; mime: string; bytes: Uint8Array; signed?: boolean };
 
+/** A megabyte at a time, so that other requests get their turn. */
+async function digest(bytes: Uint8Array) {
+  const hash = createHash('sha256');
+  for (let at = 0; at < bytes.length; at += MB) {
+    if (at > 0) await nextTurn();
+    hash.update(bytes.subarray(at, at + MB));
+  }
+  return hash.digest('hex');
+}
+
 async function describe(
   ctx: Context,
   { bytes, signed = false, ...file }: NewFile,
 ): Promise<FileRow> {
-  // Web Crypto hashes off the main thread.
-  const digest = await subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>);
   return {
     ...file,
     fileKey: randomUUID(),
     sizeBytes: bytes.length,
     receivedBytes: bytes.length,
-    sha256: Buffer.from(digest).toString('hex'),
+    sha256: await digest(bytes),
     signed: Number(signed),
     createdAt: timestamp(ctx),
     looseSince: timestamp(ctx),

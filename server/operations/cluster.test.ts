@@ -13,6 +13,7 @@ import { joinSocket } from '../sockets/testing/open-socket';
 import {
   asCitizen,
   fileForm,
+  PATIENTLY,
   PERMIT,
   requireTool,
   SMALL_PDF,
@@ -109,6 +110,19 @@ describe.skipIf(!available)('two processes on PostgreSQL and S3', { timeout }, (
       const others = await at.download(signed[1 - n].fileKey);
       expect((await at.post('/verify', fileForm(others))).valid).toBe(true);
       expect(String((await at.send('GET', '/certificates')).bytes).match(/BEGIN/g)).toHaveLength(1);
+    });
+  });
+
+  test('read each queued lab report once', async () => {
+    await inTurn(6, async (at) =>
+      at.post('/extractions', {
+        id: randomUUID(),
+        fileKeys: [(await at.upload('No lab report')).fileKey],
+      }),
+    );
+    await inside({}, async ({ db }) => {
+      const queue = () => db.selectFrom('extractions').select(['status', 'attempts']).execute();
+      await expect.poll(queue, PATIENTLY).toEqual(Array(6).fill({ status: 'failed', attempts: 1 }));
     });
   });
 
