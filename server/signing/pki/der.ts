@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 /**
  * Writes ASN.1 DER. A signature needs a certificate, a revocation list and two signed messages,
  * and building those with an ASN.1 object library takes longer than all the rest of signing.
@@ -31,13 +33,15 @@ export function integer(value: number | Uint8Array): Buffer {
   return tagged(0x02, Buffer.alloc((bytes[0] ?? 0) >= 0x80 ? 1 : 0), bytes);
 }
 
-export function oid(dotted: string): Buffer {
+function encodeOid(dotted: string): Buffer {
   const [first = 0, second = 0, ...rest] = dotted.split('.').map(Number);
   const bytes = [first * 40 + second, ...rest].flatMap((arc) =>
     digitsOf(arc, 128).map((digit, index, all) => (index < all.length - 1 ? digit | 0x80 : digit)),
   );
   return tagged(0x06, Buffer.from(bytes));
 }
+
+export const oid = remembered(100, encodeOid, String);
 
 const timeDigits = (time: Date) => `${time.toISOString().replace(/\D/g, '').slice(0, 14)}Z`;
 

@@ -7,11 +7,11 @@ export function remembered<Input, Result>(
   const results = new Map<string, Result>();
   return (input: Input): Result => {
     const key = keyOf(input);
-    const result = results.get(key) ?? compute(input);
-    results.delete(key);
+    const known = results.get(key);
+    if (known !== undefined) return known;
+    if (results.size >= limit) results.clear();
+    const result = compute(input);
     results.set(key, result);
-    const [leastRecent = key] = results.keys();
-    if (results.size > limit) results.delete(leastRecent);
     return result;
   };
 }

@@ -141,7 +141,10 @@ export class RevisionComparison {
         this.noteWidgets(field, signature, 'prepared');
         const parts = [field, ...field.widgets];
         [before, ...before.widgets].forEach((part, index) => {
-          this.allow(part.dict, parts[index]?.dict ?? dict(), SET_BY_SIGNING);
+          const now = parts[index]?.dict ?? dict();
+          // Programs that draw no mark shrink the field that they sign to nothing.
+          const isUnseen = this.final.numbers(now, 'Rect').every((corner) => corner === 0);
+          this.allow(part.dict, now, isUnseen ? [...SET_BY_SIGNING, 'Rect'] : SET_BY_SIGNING);
         });
       } else {
         this.expectSame(before.entry, field.entry);
@@ -156,7 +159,7 @@ export class RevisionComparison {
     const finalPages = readPages(final);
     for (const page of pages) {
       const now = finalPages[page.index]?.dict ?? dict();
-      this.allow(page.dict, now, ['Annots', 'Tabs']);
+      this.allow(page.dict, now, ['Annots', 'Tabs', 'StructParents']);
       const earlier = signed.array(page.dict, 'Annots');
       const shown = new Set(earlier.filter((entry) => !isHidden(signed, entry)).map(numberOf));
       const listed = new Set(earlier.map(numberOf));

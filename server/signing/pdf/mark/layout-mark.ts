@@ -1,6 +1,7 @@
 import type { Font, Glyph } from 'fontkit';
 import type { Weight } from '../../../platform/pdf/fonts';
 import { directionOf, splitIntoRuns, wrap, type TextRun } from '../../../platform/pdf/runs';
+import { remembered } from '../../pki/remembered';
 import { heightOf, widthOf, type Box } from '../geometry';
 import { USUAL_CHARACTERS } from './embed-font';
 import type { MarkText } from './mark-text';
@@ -47,7 +48,7 @@ function shapeRun({ font, text }: TextRun): ShapedRun {
   return { font, glyphs, positions: glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth })) };
 }
 
-function shape({ text, weight }: Paragraph, line = text): ShapedLine {
+function shapeLine({ text, weight, line = text }: Paragraph & { line?: string }): ShapedLine {
   const runs = splitIntoRuns(line, weight, directionOf(text)).map(shapeRun);
   let ems = 0;
   for (const { font, positions } of runs) {
@@ -55,6 +56,8 @@ function shape({ text, weight }: Paragraph, line = text): ShapedLine {
   }
   return { runs, size: SIZES[weight], width: ems * SIZES[weight] };
 }
+
+const shape = remembered(200, shapeLine);
 
 const heightOfLines = (lines: ShapedLine[]) =>
   lines.reduce((sum, { size }) => sum + size * LINE_HEIGHT, 0);
@@ -73,7 +76,7 @@ function fit(paragraphs: Paragraph[], area: Box, largest: number) {
   for (let size = ceiling * 0.85; size > best.size; size *= 0.85) {
     const lines = paragraphs.flatMap((paragraph) =>
       wrap(paragraph.text, paragraph.weight, widthOf(area) / size / SIZES[paragraph.weight]).map(
-        (line) => shape(paragraph, line),
+        (line) => shape({ ...paragraph, line }),
       ),
     );
     const wrapped = sized(lines);
