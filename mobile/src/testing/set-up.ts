@@ -32,6 +32,11 @@ Object.assign(globalThis, {
   WebSocket,
 });
 
+// A cold first render can outlast an idle connection, so test set-up keeps none open.
+const nodeFetch = fetch;
+globalThis.fetch = (url, init) =>
+  nodeFetch(url, { ...init, headers: { ...init?.headers, connection: 'close' } });
+
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
