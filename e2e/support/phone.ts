@@ -14,7 +14,10 @@ export async function openApp(page, { agency, citizen = undefined, path = '/cata
     stored[`secret/token/${encodeURIComponent(active.apiBase)}/${citizen.user.id}/`] =
       citizen.token;
 
-  await page.goto('/favicon.ico');
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/blank');
   await page.evaluate((entries) => void Object.assign(localStorage, entries), stored);
   await page.goto(path);
 }
