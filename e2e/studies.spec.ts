@@ -22,7 +22,7 @@ async function openAddStudy(page, server) {
   const agency = await server.agency();
   const citizen = await server.citizen(agency);
   await openApp(page, { agency, citizen, path: '/study/new' });
-  await expect(button(page, 'Choose a PDF')).toBeVisible();
+  await expect(button(page, /^Choose a PDF/)).toBeVisible();
   return citizen;
 }
 
@@ -38,7 +38,7 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
   test.slow();
   const citizen = await openAddStudy(page, server);
   await checkScreen(page, 'study-source');
-  await pickFiles(button(page, 'Choose a PDF'), pdf('march.pdf', await slip()));
+  await pickFiles(button(page, /^Choose a PDF/), pdf('march.pdf', await slip()));
   await expect(card(page, 'Glucose, fasting')).toContainText('92 mg/dL', READING);
   await expect(page.getByAltText('Glucose, fasting, as printed in the report')).toBeVisible();
   await expect(field(page, 'Lab')).toHaveValue('Alder Creek Diagnostics');
@@ -54,7 +54,11 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
     ],
   });
   const buffer = await photograph(paper, { width: 900 });
-  await pickFiles(button(page, 'Take photo'), { name: 'page.jpg', mimeType: 'image/jpeg', buffer });
+  await pickFiles(button(page, /^Take photo/), {
+    name: 'page.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await expect(button(page, 'Read the report')).toBeEnabled();
   await checkScreen(page, 'study-pages');
   await button(page, 'Read the report').click();
@@ -97,11 +101,11 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
     await button(page, 'Open the PDF').click();
   }
   async function answer() {
-    await page.getByRole('radio', { name: 'April 3, 2025' }).click(READING);
+    await page.getByRole('radio', { name: 'Apr 3, 2025' }).click(READING);
     await button(page, '1250 ng/mL').click();
   }
 
-  await pickFiles(button(page, 'Choose a PDF'), pdf('locked.pdf', locked));
+  await pickFiles(button(page, /^Choose a PDF/), pdf('locked.pdf', locked));
   await unlock('a guess');
   await expect(text(page, 'That password does not open this PDF.')).toBeVisible(READING);
   await checkScreen(page, 'study-password');
@@ -115,7 +119,7 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   ]);
   await checkScreen(page, 'study-review');
   await button(page, 'Save study').click();
-  await expect(text(page, 'Enter the day the sample was taken.')).toBeVisible();
+  await expect(text(page, 'Give the day the sample was taken.')).toBeVisible();
   await expect(text(page, 'Choose one first')).toBeVisible();
   expect((await citizen.get('/studies/series')).items).toEqual([]);
 
@@ -129,12 +133,14 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   expect(study).toMatchObject({ date: '2025-04-03', values: [{ value: 1250 }, { value: 4.2 }] });
 
   await page.goto('/study/new');
-  await pickFiles(button(page, 'Choose a PDF'), pdf('again.pdf', locked));
+  await pickFiles(button(page, /^Choose a PDF/), pdf('again.pdf', locked));
   await unlock('ñandú 77');
   await answer();
   await button(page, 'Save study').click();
   await expect(heading(page, '1 value is not checked')).toBeVisible();
   await button(page, 'Save anyway').click();
+  await expect(heading(page, 'You already have this study')).toBeVisible();
+  await checkScreen(page, 'study-duplicate');
   await button(page, 'Discard this copy').click();
   await expect(button(page, 'Save study')).toBeHidden();
   expect((await citizen.get('/studies')).items).toHaveLength(1);
@@ -146,8 +152,9 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   server,
 }) => {
   const citizen = await openAddStudy(page, server);
-  await pickFiles(button(page, 'Choose a PDF'), pdf('blank.pdf', SMALL_PDF));
+  await pickFiles(button(page, /^Choose a PDF/), pdf('blank.pdf', SMALL_PDF));
   await expect(heading(page, 'This file could not be read')).toBeVisible(READING);
+  await checkScreen(page, 'study-unreadable');
   await button(page, 'Enter by hand').click();
 
   await field(page, 'Date of the sample').fill('14 March 2024');
@@ -174,6 +181,7 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await button(page, 'Done').click();
   await page.reload();
   await expect(card(page, 'Ferritin')).toContainText('51.5');
+  await checkScreen(page, 'study-correction');
   await save(page);
   expect(await citizen.get(`/studies/${id}`)).toMatchObject({
     date: '2024-03-14',

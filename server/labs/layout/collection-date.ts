@@ -43,7 +43,7 @@ const kindOf = (label: string) => PATTERNS.find(({ pattern }) => pattern.test(la
 
 export function findDates(lines: Line[]): PrintedDate[] {
   return lines.flatMap((line, index) =>
-    spansMatching(line, DATES).flatMap((span, nth, all) => {
+    (/\d\d/.test(line.plain) ? spansMatching(line, DATES) : []).flatMap((span, nth, all) => {
       const readings = readingsOf(plainIn(span));
       if (daysOf(readings).length === 0) return [];
       const before = line.plain.slice(all[nth - 1]?.to ?? 0, span.from);

@@ -1,6 +1,6 @@
 import { best } from '../pages/word';
 import type { PrintedDate } from './collection-date';
-import { apart, type Line, type Span, spanOf } from './lines';
+import { apart, type Line, matchesOf, type Span, spanOf } from './lines';
 import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
 
 /** In the order they are tried, so that "Previous result" is not a result. */
@@ -35,6 +35,7 @@ const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
 
 /** The titles on a line that holds little else. Its first cell may name the section instead. */
 function titlesOn(line: Line, dates: PrintedDate[]): Column[] {
+  if (line.words.length > 12 && !line.text.includes('\t')) return [];
   const undated = dates.reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
     line.plain.replace(/\d\d?:\d\d( ?[ap]m)?/g, (time) => ' '.repeat(time.length)),
@@ -42,7 +43,7 @@ function titlesOn(line: Line, dates: PrintedDate[]): Column[] {
   const start = undated.indexOf('\t') + 1;
   if (/\d/.test(undated.slice(start)) || /: *\S/.test(undated)) return [];
   if (dates.length > 0 && /:/.test(undated.slice(dates.length > 1 ? start : 0))) return [];
-  const titles = [...undated.matchAll(TITLE)].map(({ 0: title, index, groups = {} }): Column => {
+  const titles = matchesOf(undated, TITLE).map(({ 0: title, index, groups = {} }): Column => {
     const role = Object.keys(groups).find((name) => groups[name]);
     const span = spanOf(line, index, index + title.length);
     return { ...span, role: role === 'value' ? 'result' : (role as Role) };
@@ -97,6 +98,7 @@ export function headerAt(lines: Line[], index: number, calendar: Calendar) {
     titles.push(...own);
     length += 1;
   }
+  if (titles.length < 2) return undefined;
   const columns = markCurrent(stack(titles), calendar);
   const roles = new Set(columns.map(({ role }) => role));
   roles.delete('other');

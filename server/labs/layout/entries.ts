@@ -17,7 +17,7 @@ const runsOn = (next?: Token) => next?.after === 'space' && next.kind === 'word'
 /** Whether a token is the first that follows a name. Names hold numbers too: CA 19-9, CD 4. */
 function beginsTail(tokens: Token[], index: number, start: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (!token) return false;
+  if (!token || token.kind === 'word') return false;
   const rest = tokens.slice(index + 1, index + 9);
   const hasOwnResult = rest.some(
     (later, at) =>

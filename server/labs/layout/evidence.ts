@@ -62,7 +62,7 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
         [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -2],
         // Limits with no unit are the cells of a table of goals or risks.
         [
-          value.kind === 'limit' && !unit && (row.isInNotes || !isKnown(name)),
+          value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isKnown(name)),
           row.isInNotes ? -6 : -2,
         ],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],

@@ -57,7 +57,7 @@ function joinFragments(group: Word[]): Word[] {
     drawn = word;
     const last = words.at(-1);
     if (!last || word.confidence) {
-      words.push({ ...word });
+      words.push(word);
       continue;
     }
     const gap = (word.left - last.right) / last.size;
@@ -65,9 +65,14 @@ function joinFragments(group: Word[]): Word[] {
     const isExponent = isRaised && /^\d+$/.test(word.text) && /(10|[\d/cm]m|^m)$/.test(last.text);
     if (isRaised && !isExponent && /^([\d,]{1,5}|[a-z*†‡®])$/.test(word.text)) continue;
     if (isExponent || (gap < NO_GAP && gap > -0.5)) {
-      last.text += isExponent ? superscript(word.text) : word.text;
-      last.right = word.right;
-    } else words.push({ ...word });
+      const text = last.text + (isExponent ? superscript(word.text) : word.text);
+      words[words.length - 1] = {
+        ...last,
+        text,
+        right: word.right,
+        seenAt: [last.seenAt[0], word.seenAt[1]],
+      };
+    } else words.push(word);
   }
   return words;
 }
@@ -116,13 +121,16 @@ function wordAt({ starts }: Line, offset: number): number {
   return low;
 }
 
+function edgeAt({ words, starts }: Line, index: number, offset: number): number {
+  const word = words[index];
+  if (!word) return 0;
+  const share = Math.min(1, (offset - (starts[index] ?? 0)) / word.text.length);
+  return word.left + (word.right - word.left) * share;
+}
+
 export function spanOf(line: Line, from: number, to: number): Span {
-  const edge = (index: number, offset: number) => {
-    const { left = 0, right = 0, text = ' ' } = line.words[index] ?? {};
-    return left + (right - left) * Math.min(1, (offset - (line.starts[index] ?? 0)) / text.length);
-  };
-  const [left, right] = [edge(wordAt(line, from), from), edge(wordAt(line, to - 1), to)];
-  return { line, from, to, left, right };
+  const left = edgeAt(line, wordAt(line, from), from);
+  return { line, from, to, left, right: edgeAt(line, wordAt(line, to - 1), to) };
 }
 
 export const wordsIn = ({ line, from, to }: Span) =>
@@ -142,8 +150,15 @@ export function confidenceIn({ line, from, to }: Span, counted = /./): number {
 export const textIn = ({ line, from, to }: Span) => line.text.slice(from, to);
 export const plainIn = ({ line, from, to }: Span) => line.plain.slice(from, to);
 
+/** As `matchAll`, which copies its pattern on each call: costly for ones as long as ours. */
+export function matchesOf(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches = [];
+  for (let match; (match = pattern.exec(text));) matches.push(match);
+  return matches;
+}
+
 export const spansMatching = (line: Line, pattern: RegExp) =>
-  [...line.plain.matchAll(pattern)].map(({ 0: found, index }) =>
+  matchesOf(line.plain, pattern).map(({ 0: found, index }) =>
     spanOf(line, index, index + found.length),
   );
 

@@ -23,6 +23,7 @@ export const isKnown = (name: string) =>
 
 /** A name without bullets, numbering, footnote marks or the colon after it. */
 export function tidyName(printed: string): string {
+  if (/^[a-z][^^*#]*[a-z)]$/i.test(printed)) return printed;
   const name = printed
     .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\(\*+\))+/u, '')
     .replace(/(?:[\s:;,=*†‡_-]|\([*#]*\)|\s\.)+$/, '');

@@ -10,7 +10,8 @@ export interface ParsedLine extends Line {
 }
 
 export function parse(line: Line): ParsedLine {
-  const tokens = tokensOf(line);
+  const isProse = line.words.length > 10 && !/[\d\t:]/.test(line.text);
+  const tokens = isProse ? [] : tokensOf(line);
   return Object.assign(line, { tokens, entries: entriesOf(tokens) });
 }
 

@@ -19,6 +19,8 @@ export interface Result {
 const NUMBER_ROLES: Role[] = ['result', 'previous', 'low', 'high'];
 const PER_FIELD = /campo|[hl]pf|cpo|\/c$/;
 
+const isCondition = ({ plain }: Token) => /^(when|if|cuando|si)$/.test(plain);
+
 const canBeValue = ({ kind, plain }: Token) =>
   kind === 'number' ||
   (kind === 'limit' && /^(?:[<>≤≥]|less|menor|inferior|mayor|superior|greater)/.test(plain));
@@ -146,7 +148,10 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
     const beside = own.filter(
       (token) => token !== value && (roles.get(token) !== 'previous' || token.kind === 'range'),
     );
-    const others = beside.filter(({ kind, after }) => kind === 'number' && after === 'cell');
+    const isWordless = !beside.some(({ kind }) => kind === 'word');
+    const others = beside.filter(
+      ({ kind, after }) => kind === 'number' && (after === 'cell' || isWordless),
+    );
     const under = (role: Role) => others.find((token) => roles.get(token) === role);
     const hasRange = beside.some(isRange);
     const isPair = !hasRange && others.length === 2;
@@ -157,7 +162,7 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
       isNumber: true,
       unit:
         unitAfter(own, value) ??
-        own.find(({ kind }) => kind === 'unit') ??
+        own.find(({ kind }, at) => kind === 'unit' && !own.slice(0, at).some(isCondition)) ??
         unitByColumn(own, roles),
       beside: withRangeOfEnds(beside, low, high),
       isInColumn: column?.role === 'result' && apart(column, value) < 3 * value.line.size,

@@ -56,7 +56,8 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
 /** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
 function settingAfter(line: ParsedLine, setting: Setting): Setting {
   const { plain, tokens, entries } = line;
-  if (words.NOTES.test(plain)) return { ...setting, isInNotes: true };
+  // A remark in a table's own columns ends with its line.
+  if (words.NOTES.test(plain)) return { ...setting, isInNotes: !/^[^\t:]+\t[^:]/.test(plain) };
   const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
   if (stated) return { ...setting, specimen: specimenOf(stated) ?? setting.specimen };
 

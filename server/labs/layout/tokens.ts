@@ -60,6 +60,7 @@ const WORD_RULES = [
 ];
 const SEPARATOR = /(?:[\s:;()[\]{}•·■-◿✀-➿](?<![▲▼])|=(?![<>])|[-,.](?![\d.]))*/y;
 const AGE = new RegExp(` ?${words.AGE_UNIT}(?![a-z])`, 'y');
+const NEAR_DIGIT = /[^\d\t]{0,26}\t?\d/y;
 const GLUED_MARK = /(?:hh?|ll?|high|low|a)(?![a-z\d-])/y;
 const UNIT_PIECES = /[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
 /** Units that the table of conversions has no use for, by name or by shape. */
@@ -90,7 +91,7 @@ type Found = Pick<Token, 'kind' | 'to' | 'low' | 'high'>;
 
 function numericAt(line: Line, at: number): Found | undefined {
   const { plain } = line;
-  if (!/\d/.test(plain.slice(at, at + 28))) return undefined;
+  if (!matchAt(NEAR_DIGIT, plain, at)) return undefined;
   for (const [kind, pattern] of NUMERIC_RULES) {
     const match = matchAt(pattern, plain, at);
     if (!match) continue;

@@ -9,14 +9,16 @@ export type Network = (
   picture: Picture,
 ) => Promise<{ data: Float32Array; dims: readonly number[] }>;
 
+export const SESSION_OPTIONS = {
+  // The arena would keep the largest page's gigabyte for as long as the worker lives.
+  enableCpuMemArena: false,
+  // Reading must leave cores for requests.
+  intraOpNumThreads: Math.max(1, Math.min(4, availableParallelism() >> 1)),
+  logSeverityLevel: 3,
+} as const;
+
 async function openNetwork(path: string, mean: number, deviation: number): Promise<Network> {
-  const session = await onnx.InferenceSession.create(path, {
-    // The arena would keep the largest page's gigabyte for as long as the worker lives.
-    enableCpuMemArena: false,
-    // Reading must leave cores for requests.
-    intraOpNumThreads: Math.max(1, Math.min(4, availableParallelism() >> 1)),
-    logSeverityLevel: 3,
-  });
+  const session = await onnx.InferenceSession.create(path, SESSION_OPTIONS);
   return async ({ data, width, height }) => {
     const channels = new Float32Array(3 * data.length);
     for (let at = 0; at < data.length; at++)

@@ -16,7 +16,7 @@ export interface PageSource {
 const MOST_PIXELS = 6_000_000;
 const PDF_WIDTH = 1800;
 /** Text turned into outlines takes a path for each word or letter. */
-const OUTLINED_TEXT = 150;
+const OUTLINED_TEXT = 40;
 
 const openImage = (bytes: Uint8Array, page = 0) =>
   sharp(bytes, { page, autoOrient: true, limitInputPixels: LIMITS.imagePixels, failOn: 'error' });
@@ -58,8 +58,7 @@ export function hasArtwork({ bytes, index, pdf }: PageSource): Promise<boolean> 
     (document) => {
       const types = [...document.getPage(index).objects()].map(({ type }) => type);
       const paths = types.filter((type) => type === 'path').length;
-      const isOutlined = paths > (types.includes('text') ? OUTLINED_TEXT : 0);
-      return types.includes('image') || types.includes('form') || isOutlined;
+      return types.includes('image') || types.includes('form') || paths > OUTLINED_TEXT;
     },
     pdf?.password,
   ).catch(refuse);

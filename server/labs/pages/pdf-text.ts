@@ -63,15 +63,15 @@ async function readPage(page: PDFPageProxy): Promise<TextPage> {
   // Text that runs another way than the rest is a watermark or a note in the margin.
   const main = best(lengths, ([, length]) => length)?.[0] ?? 0;
   const [cos, sin] = [Math.cos((main * Math.PI) / 180), Math.sin((main * Math.PI) / 180)];
+  const seen = (x: number, y: number) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
   const words: Word[] = [];
   for (const { item, degrees, size, ...origin } of runs) {
     if (degrees !== main || !(size > 0)) continue;
     const start = origin.x * cos + origin.y * sin;
     const y = origin.y * cos - origin.x * sin - 0.35 * size;
-    const along = (offset: number) => start + (item.width * offset) / item.str.length;
-    const seen = (x: number) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+    const pitch = item.width / item.str.length;
     for (const { 0: printed, index } of item.str.matchAll(/\S+/g)) {
-      const [left, right] = [along(index), along(index + printed.length)];
+      const [left, right] = [start + pitch * index, start + pitch * (index + printed.length)];
       const text = /[^ -~]/.test(printed) ? tidy(printed) : printed;
       words.push({
         text,
@@ -80,7 +80,7 @@ async function readPage(page: PDFPageProxy): Promise<TextPage> {
         y,
         size,
         font: item.fontName,
-        seenAt: [seen(left), seen(right)],
+        seenAt: [seen(left, y), seen(right, y)],
       });
     }
   }

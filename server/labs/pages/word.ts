@@ -20,7 +20,7 @@ export interface Word {
 }
 
 export function median(numbers: number[]): number {
-  return numbers.toSorted((a, b) => a - b)[numbers.length >> 1] ?? 0;
+  return new Float64Array(numbers).sort()[numbers.length >> 1] ?? 0;
 }
 
 /** The item with the highest score; the first of equals. */

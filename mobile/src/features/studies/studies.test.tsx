@@ -28,7 +28,7 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
   const citizen = await server.citizen(agency);
   await openApp({ agency, citizen, path: '/study/new' });
   device.picks = [cachedFile('march.pdf', REPORT)];
-  await press('Choose a PDF');
+  await press(/^Choose a PDF/);
   await screen.findByText('1 value to check', {}, { timeout: 90_000 });
   await press('Change to 4.2');
   await press('Add a value');
@@ -38,7 +38,7 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
   await press('Done');
   await screen.findByText('Nitrites');
 
-  restartApp('/study/new');
+  await restartApp('/study/new');
   await press('Save study');
   await waitFor(async () =>
     expect((await citizen.get('/studies')).items).toMatchObject([

@@ -15,19 +15,13 @@ interface SourceProps {
 function Source({ source, icon, tone, onPress }: SourceProps) {
   const t = useText();
   const large = useLargeText();
-  const hint = t(`${source}Hint`);
   return (
-    <Card
-      aria-label={t(source)}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      className="flex-row items-center"
-    >
+    <Card onPress={() => onPress()} className="flex-row items-center">
       {!large && <IconCircle name={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
         <Text variant="heading">{t(source)}</Text>
         <Text variant="small" tone="muted">
-          {hint}
+          {t(`${source}Hint`)}
         </Text>
       </View>
       <Icon name="chevron-right" />

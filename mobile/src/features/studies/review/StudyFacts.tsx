@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Card, Choice, DateField, TextField } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { Review } from '../draft';
@@ -13,27 +14,32 @@ export function StudyFacts({ review: { date, dateChoices, lab }, dateError, onCh
   const t = useText();
   const format = useFormat();
   const setDate = (typed: string) => onChange({ date: typed });
+  const [isAnotherDay, setIsAnotherDay] = useState(date !== '' && !dateChoices.includes(date));
+  const days = dateChoices.map((value) => ({ value, label: format.calendarDate(value) }));
   return (
     <Card>
       {dateChoices.length > 0 && (
         <Choice
           label={t('whichDate')}
           hint={t('whichDateHint')}
-          options={dateChoices.map((value) => ({
-            value,
-            label: format.moment(value, { dateStyle: 'long', timeZone: 'UTC' }),
-          }))}
+          error={isAnotherDay ? undefined : dateError}
+          options={[...days, { value: '', label: t('anotherDay') }]}
+          value={isAnotherDay ? '' : date || undefined}
+          onChange={(day) => {
+            setIsAnotherDay(day === '');
+            setDate(day);
+          }}
+        />
+      )}
+      {(dateChoices.length === 0 || isAnotherDay) && (
+        <DateField
+          label={t('date')}
+          locale={format.locale}
           value={date}
+          error={dateError}
           onChange={setDate}
         />
       )}
-      <DateField
-        label={t('date')}
-        locale={format.locale}
-        value={date}
-        error={dateError}
-        onChange={setDate}
-      />
       <TextField
         label={t('lab')}
         optional

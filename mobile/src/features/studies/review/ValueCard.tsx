@@ -44,7 +44,7 @@ export function ValueCard({ entry, strip, onChange, onEdit }: Props) {
           <Text weight="bold" level={3}>
             {name}
           </Text>
-          <PrintedResult value={entry.value} />
+          {entry.doubts[0] !== 'ambiguous_number' && <PrintedResult value={entry.value} />}
         </View>
         <View className={`flex-row justify-end ${large ? '' : '-mr-2 -mt-2'}`}>
           <IconButton icon="edit" label={t('editNamed', { name })} onPress={onEdit} />
