@@ -39,7 +39,7 @@ function patternOf(analyte: Analyte): Pattern {
   };
 }
 
-let index: { patterns: Pattern[]; lexicon: Lexicon } | undefined;
+let index: { byWord: Map<string, Pattern[]>; lexicon: Lexicon } | undefined;
 
 function buildIndex() {
   const patterns = ANALYTES.map(patternOf);
@@ -48,7 +48,13 @@ function buildIndex() {
     ...ratios.flat(2),
     ...may,
   ]);
-  return { patterns, lexicon: buildLexicon(words) };
+  const byWord = new Map<string, Pattern[]>();
+  for (const pattern of patterns) {
+    for (const word of new Set([...pattern.spellings.flat(), ...pattern.ratios.flat(2)])) {
+      byWord.set(word, [...(byWord.get(word) ?? []), pattern]);
+    }
+  }
+  return { byWord, lexicon: buildLexicon(words) };
 }
 
 /** Whether every word is accounted for. One word left over may be what makes it another test. */
@@ -87,11 +93,12 @@ function spellsRatio(pattern: Pattern, words: string[]): boolean {
 const readings = remembered((name) => readingsOf(name, (index ??= buildIndex()).lexicon));
 
 function findTests(name: string, heading: Specimen): Analyte[] {
-  const { patterns } = (index ??= buildIndex());
+  const { byWord } = (index ??= buildIndex());
   const found = readings(name).flatMap((words) => {
     const named = NAMED_SPECIMENS.find((specimen) => words.includes(specimen));
     const specimen = named ?? (SAYS_SERUM.test(fold(name)) ? 'blood' : heading);
-    return patterns.filter(
+    const sharingAWord = new Set(words.flatMap((word) => byWord.get(word) ?? []));
+    return [...sharingAWord].filter(
       (pattern) =>
         (specimen === 'blood' || pattern.analyte.specimen === specimen) &&
         (spellsTest(pattern, words, specimen) || spellsRatio(pattern, words)),
