@@ -98,9 +98,7 @@ test('thinning a dense chart keeps its ends, its peak and its dip', () => {
   const points = Array.from({ length: 500 }, (_, day) =>
     point(day, { 123: 140, 321: 50 }[day] ?? 90 + (day % 7)),
   );
-  const kept = thinMarks(layoutChart(points, FRAME).marks, FRAME.width, 16).map(
-    (mark) => mark.point,
-  );
+  const kept = thinMarks(layoutChart(points, FRAME).marks, 16).map((mark) => mark.point);
   expect(kept.length).toBeLessThan(45);
   expect(kept).toEqual(expect.arrayContaining([0, 123, 321, 499].map((day) => points[day])));
 });

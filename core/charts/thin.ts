@@ -1,11 +1,14 @@
 import type { Mark } from './layout';
 
+/** A result a month for five years. */
+const ALWAYS_DRAWN = 60;
+
 /**
  * The marks worth drawing when there are more than fit: the first, the last, and the highest and
  * lowest of each column, so no peak or dip disappears.
  */
-export function thinMarks<P>(marks: Mark<P>[], width: number, columnWidth: number): Mark<P>[] {
-  if (marks.length <= (2 * width) / columnWidth) return marks;
+export function thinMarks<P>(marks: Mark<P>[], columnWidth: number): Mark<P>[] {
+  if (marks.length <= ALWAYS_DRAWN) return marks;
   const columns = new Map<number, [top: Mark<P>, bottom: Mark<P>]>();
   for (const mark of marks) {
     const column = Math.floor(mark.x / columnWidth);

@@ -33,7 +33,7 @@ function useDrawing(points: Point[], width: number) {
   const timeTicks = Math.max(2, Math.floor((width - left - INSET) / (TIME_LABEL_WIDTH * scale)));
   const frame = { ...size, width: width - left, timeTicks };
   const layout = layoutChart(points, frame);
-  const marks = thinMarks(layout.marks, frame.width, COLUMN);
+  const marks = thinMarks(layout.marks, COLUMN);
   return { left, frame, layout, marks, zones: touchZones(marks, frame.width, frame.height) };
 }
 

@@ -110,14 +110,10 @@ export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame
     );
 
   for (const { point, x, y } of marks.filter((mark) => isOutOfRange(mark.point.flag)).reverse()) {
-    const spot = [
-      {
-        left: within(x - width / 2, frame.width - width),
-        top: point.flag === 'high' ? y - height - REACH : y + REACH,
-      },
-      { left: x - width - REACH, top: y - height / 2 },
-      { left: x + REACH, top: y - height / 2 },
-    ].find(isFree);
+    const top = point.flag === 'high' ? y - height - REACH : y + REACH;
+    const beyond = [{ left: within(x - width / 2, frame.width - width), top }];
+    const beside = [x - width - REACH, x + REACH].map((left) => ({ left, top: y - height / 2 }));
+    const spot = (top === within(top, frame.height - height) ? beyond : beside).find(isFree);
     if (spot) placed.push({ ...spot, point });
   }
   return placed.map(({ point, ...place }, index) => (

@@ -1,10 +1,11 @@
 import { EXPORT_FORMATS, type ExportFormat, EXPORTS } from '@govproc/core/studies';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button, Card, ErrorNotice, Row, Sheet } from '@/components/ui';
+import { Button, ErrorNotice, Row, Sheet } from '@/components/ui';
 import { shareFile } from '@/services/sharing';
 import { useDirectoryApi } from '@/state/api';
 import { openComparison } from '../links';
+import { Menu } from '../Menu';
 import { useText } from '../text';
 
 function useExport() {
@@ -23,7 +24,7 @@ export function StudyTools({ studyCount }: { studyCount: number }) {
   const exporting = useExport();
   const [open, setOpen] = useState(false);
   return (
-    <Card className="gap-y-0 py-1.5">
+    <Menu>
       {studyCount > 1 && (
         <Row icon="compare-arrows" title={t('compare')} onPress={() => openComparison()} />
       )}
@@ -46,6 +47,6 @@ export function StudyTools({ studyCount }: { studyCount: number }) {
         ))}
         <ErrorNotice error={exporting.error} />
       </Sheet>
-    </Card>
+    </Menu>
   );
 }

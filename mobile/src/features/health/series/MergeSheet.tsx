@@ -27,7 +27,7 @@ export function MergeSheet({
   const [from, setFrom] = useState<string>();
   // The usual case is a name that we did not recognise, in the same unit.
   const likeness = (other: Series) =>
-    Number(other.analyteKey === null) + Number(other.unit === series.unit);
+    2 * Number(other.analyteKey === null) + Number(other.unit === series.unit);
   const offered = searchSeries(others, query)
     .sort((a, b) => likeness(b) - likeness(a))
     .slice(0, OFFERED);

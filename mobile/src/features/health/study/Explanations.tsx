@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { Card, Row } from '@/components/ui';
+import { Row } from '@/components/ui';
+import { Menu } from '../Menu';
 import { useStudyText } from './text';
 
 export function Explanations({ id }: { id: string }) {
   const t = useStudyText();
   return (
-    <Card className="gap-y-0 py-1.5">
+    <Menu>
       <Row
         icon="menu-book"
         title={t('reading')}
@@ -16,6 +17,6 @@ export function Explanations({ id }: { id: string }) {
         title={t('report')}
         onPress={() => router.push({ pathname: '/study/[id]/report', params: { id } })}
       />
-    </Card>
+    </Menu>
   );
 }

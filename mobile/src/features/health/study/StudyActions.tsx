@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Card, ConfirmSheet, Row } from '@/components/ui';
+import { ConfirmSheet, Row } from '@/components/ui';
 import { openComparison } from '../links';
+import { Menu } from '../Menu';
 import { useDeleteStudy } from '../queries';
 import { useStudyText } from './text';
 
@@ -14,7 +15,7 @@ export function StudyActions({ id }: { id: string }) {
     router.dismissTo('/health');
   };
   return (
-    <Card className="gap-y-0 py-1.5">
+    <Menu>
       <Row icon="compare-arrows" title={t('compare')} onPress={() => openComparison(id)} />
       <Row
         icon="edit"
@@ -39,6 +40,6 @@ export function StudyActions({ id }: { id: string }) {
         error={deletion.error}
         onConfirm={() => deletion.mutate(undefined, { onSuccess: leave })}
       />
-    </Card>
+    </Menu>
   );
 }
