@@ -3,6 +3,7 @@ import { briefDuration, briefFee, categoryLabel, ownDescription, shorten } from 
 import { checklistEntries, isNeeded } from './detail/checklist-entries';
 import { phonesIn } from './detail/phones';
 import { text } from './text';
+import { topicOf } from './topics';
 
 beforeEach(() => applyLanguage('en'));
 
@@ -15,7 +16,7 @@ test.each([
   [{ durationDays: 5, durationMinDays: 5 }, '5 days'],
   [{ durationDays: 2, durationMinDays: 0 }, 'Up to 2 days'],
   [{ durationDays: null, durationText: 'After the hearing' }, 'After the hearing'],
-  [{ durationDays: null, durationText: 'It depends. '.repeat(9) }, 'Duration varies'],
+  [{ durationDays: null, durationText: 'It depends. '.repeat(9) }, 'See duration note'],
 ])('the duration %j reads %s', (timing, words) => {
   expect(briefDuration(timing, text)).toBe(words);
 });
@@ -61,4 +62,13 @@ test('a checklist line keeps its key when others are added, and a repeated line 
       .map(({ key }) => key);
   expect(new Set(keys(requirements)).size).toBe(2);
   expect(keys(['Form', ...requirements]).slice(1)).toEqual(keys(requirements));
+});
+
+test.each([
+  ['Farm subsidy', '', 'agriculture'],
+  ['Licencia de farmacia', '', 'medical-services'],
+  ['Petition', 'Educación', 'school'],
+  ['Taxi stand', '', 'description'],
+])('"%s" in "%s" has the icon %s', (name, category, icon) => {
+  expect(topicOf({ name, category }).icon).toBe(icon);
 });

@@ -62,9 +62,9 @@ export const [useText, text] = defineText(
     businessDays_other: '{{count}} business days',
     range: '{{from}} to {{days}}',
     upTo: 'Up to {{days}}',
-    durationVaries: 'Duration varies',
+    durationVaries: 'See duration note',
     noDuration: 'Duration not stated',
-    feeVaries: 'Fee varies',
+    feeVaries: 'See fee note',
 
     guestStrip: 'Some procedures need an account.',
     guestReason: 'With an account you can file any procedure, sign and chat with the agency.',
@@ -131,9 +131,9 @@ export const [useText, text] = defineText(
     businessDays_other: '{{count}} días hábiles',
     range: 'De {{from}} a {{days}}',
     upTo: 'Hasta {{days}}',
-    durationVaries: 'Plazo variable',
+    durationVaries: 'Ver nota del plazo',
     noDuration: 'Plazo no indicado',
-    feeVaries: 'Costo variable',
+    feeVaries: 'Ver nota del costo',
 
     guestStrip: 'Algunos trámites requieren una cuenta.',
     guestReason:

@@ -29,7 +29,7 @@ const TOPICS = [
   topic(
     'agriculture',
     'success',
-    'agri agro farm fertiliz plaguicida semilla fitosanit fish pesca',
+    'agri agro farm. farmer farming fertiliz plaguicida semilla fitosanit fish pesca',
   ),
   topic('medical-services', 'danger', 'health medic hospital salud sanitari farmac pharma'),
   topic('school', 'warning', 'educa school student scholar escol escuela estudi beca. docente'),

@@ -14,7 +14,7 @@ function Marked({ text, highlight }: { text: string; highlight?: Highlight }) {
   if (!highlight) return text;
   return highlight(text).map((segment, index) =>
     segment.matched ? (
-      <Span key={index} testID="match" className="bg-warning-soft text-ink">
+      <Span key={index} testID="match" className="bg-warning-soft text-warning">
         {segment.text}
       </Span>
     ) : (
