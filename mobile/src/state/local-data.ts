@@ -1,3 +1,4 @@
+import { deleteDeviceKey } from '@/services/biometrics';
 import { clearCache } from '@/services/cache';
 import { keptFileIds, removeFile } from '@/services/file-store';
 import { clearStagedFiles } from '@/services/sharing';
@@ -32,6 +33,6 @@ export async function forgetAccount(server: string, userId: string): Promise<voi
   const theirs = [server, userId];
   await endSession(server);
   queryClient.removeQueries({ queryKey: theirs });
-  await Promise.all([clearStored(theirs), clearCache(theirs)]);
+  await Promise.all([clearStored(theirs), clearCache(theirs), deleteDeviceKey(theirs)]);
   await sweepFiles();
 }

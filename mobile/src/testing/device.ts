@@ -14,6 +14,8 @@ function newDevice() {
     diskFull: false,
     secrets: new Map(),
     permissions: { camera: GRANTED, location: GRANTED, notifications: GRANTED, calendar: GRANTED },
+    /** `guarded` holds the secrets that need biometrics; changing the biometrics clears it. */
+    biometrics: { enrolled: true, accepts: true, prompts: 0, guarded: new Map() },
     /** What the next picker or the camera returns: files from `cachedFile`, or a promise of them. */
     picks: [],
     /** What Android hands over after it ended the app while the camera was open. */

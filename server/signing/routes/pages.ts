@@ -1,7 +1,7 @@
 import { documentOutlineSchema, MAX_PAGE_WIDTH, pageTextSchema } from '@govproc/core/signing';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { fileForCitizen } from '../../files/find-files';
+import { fileForCitizen } from '../../files';
 import { agencyOf, callerOf, type Api, type Context } from '../../platform';
 import { outlineOf, pictureOfPage, textOfPage } from '../pages/read-pages';
 

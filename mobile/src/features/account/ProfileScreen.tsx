@@ -6,6 +6,7 @@ import { goToSignIn } from '@/components/navigation';
 import { Button, Card, EmptyState, Row, Text } from '@/components/ui';
 import { DataDeletion, DeletedAccounts } from '@/features/deletion';
 import { NotificationSettings } from '@/features/notifications';
+import { SigningDevices } from '@/features/signing';
 import { useCommonText, useFormat } from '@/i18n';
 import { useAgency, useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
@@ -78,6 +79,7 @@ export function ProfileScreen() {
       <Preferences />
       <Card title={t('security')} icon="shield">
         {user && <ChangePassword />}
+        {user && <SigningDevices />}
         <Row
           icon="verified"
           title={t('verify')}

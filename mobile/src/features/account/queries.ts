@@ -2,6 +2,7 @@ import type { Credentials, User } from '@govproc/core/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useLeaveEntry, useParams } from '@/components/navigation';
 import { forgetNotifications } from '@/features/notifications';
+import { retireThisPhone } from '@/features/signing';
 import { currentLanguage } from '@/i18n';
 import { DIRECTORY } from '@/services/network';
 import { apiFor, useApi } from '@/state/api';
@@ -76,9 +77,10 @@ export function useSignOut() {
     mutationFn: () =>
       Promise.all(
         accounts().map(async ({ server, user }) => {
-          await apiFor(server, user.id, null)
-            .post('/auth/sign-out', {}, { silenceMs: SIGN_OUT_PATIENCE_MS })
-            .catch(() => {});
+          const api = apiFor(server, user.id, null);
+          const patience = { silenceMs: SIGN_OUT_PATIENCE_MS };
+          await retireThisPhone(api, patience);
+          await api.post('/auth/sign-out', {}, patience).catch(() => {});
           await forgetAccount(server, user.id);
           await forgetNotifications(server);
         }),

@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout';
 import { Card, Fact, Text } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
+import { CaseSignatures } from '@/features/signing';
 import { useFormat } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
@@ -38,6 +39,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
         icon="workspace-premium"
         files={attachments.filter(({ role }) => role === 'result')}
       />
+      <CaseSignatures detail={detail} />
       <CaseAppointment detail={detail} />
       <ChatAction detail={detail} />
       <Timeline events={detail.events} />

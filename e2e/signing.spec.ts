@@ -1,0 +1,199 @@
+import { readFile } from 'node:fs/promises';
+import { agreementPdf } from '../server/signing/testing/agreement';
+import { enrolPhone, LICENCE, requestSignature, signCase } from '../server/signing/testing/scenes';
+import { startTestServer } from '../server/testing';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  heading,
+  openApp,
+  pickFiles,
+  test,
+  text,
+} from './support';
+import { pdf } from './support/town';
+
+const picture = (page, number) =>
+  page.getByAltText(`Picture of page ${number}.`).filter({ visible: true }).first();
+const showAs = (page, name) => page.getByRole('radio', { name }).click();
+
+async function sign(page, password) {
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign').click();
+}
+
+test('an application is read, signed, voided by an edit, signed again and submitted', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency({ procedures: [{ ...LICENCE, requiredDocs: [] }] });
+  const citizen = await server.citizen(agency);
+  await openApp(page, { agency, citizen, path: '/file/licence' });
+  await field(page, 'Trade name').fill('Flores Ana');
+  await button(page, 'Next').click();
+  await expect(picture(page, 1)).toBeVisible();
+
+  await sign(page, 'not my password');
+  await expect(text(page, 'That password is wrong.')).toBeVisible();
+  await checkScreen(page, 'signing-step');
+  await showAs(page, 'Text');
+  await expect(text(page, 'Flores Ana')).toBeVisible();
+  await sign(page, citizen.password);
+  await expect(heading(page, 'Application signed')).toBeInViewport();
+  const firstCode = await page.getByTestId('verification-code').innerText();
+  await checkScreen(page, 'signing-receipt');
+
+  await page.reload();
+  await expect(text(page, firstCode)).toBeVisible();
+  await button(page, 'Back').click();
+  await field(page, 'Trade name').fill('Frutas Ana');
+  await expect(text(page, 'that signature no longer counts')).toBeVisible();
+  await button(page, 'Next').click();
+  await showAs(page, 'Text');
+  await expect(text(page, 'Frutas Ana')).toBeVisible();
+  await sign(page, citizen.password);
+  const code = await page.getByTestId('verification-code').innerText();
+  await button(page, 'Next').click();
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Case number')).toBeVisible();
+
+  const [{ id }] = (await agency.get('/office/cases')).items;
+  const { items } = await agency.get(`/office/cases/${id}/signatures`);
+  expect(items).toMatchObject([{ verificationCode: code, method: 'password' }]);
+  expect(code).not.toBe(firstCode);
+});
+
+test('the agency’s PDF is read in full screen, signed despite a lost reply, and shared', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  const { id } = await requestSignature(agency, citizen, await agreementPdf(30));
+  const fetched = new Set();
+  page.on('request', (request) => fetched.add(request.url().match(/pages\/(\d+)\?/)?.[1]));
+  await openApp(page, { agency, citizen, path: `/case/${id}` });
+  await button(page, 'Sign').click();
+  await expect(text(page, 'Page 1 of 30')).toBeVisible();
+  await button(page, 'Next page').click();
+
+  await button(page, 'Open in full screen').click();
+  await expect(button(page, 'Zoom out')).toBeDisabled();
+  await expect(picture(page, 2)).toBeInViewport({ ratio: 0.9 });
+  await checkScreen(page, 'signing-reader');
+  const { width } = await picture(page, 2).boundingBox();
+  const zoom = async () => (await picture(page, 2).boundingBox()).width / width;
+  await button(page, 'Zoom in').click();
+  await expect.poll(zoom).toBeCloseTo(2, 1);
+  await expect(picture(page, 2)).toBeInViewport({ ratio: 0.2 });
+
+  const fingers = await page.context().newCDPSession(page);
+  const touch = (type, ...places) =>
+    fingers.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: places.map((x, id) => ({ id, x, y: 400 })),
+    });
+  await touch('touchStart', 150, 250);
+  await touch('touchMove', 125, 275);
+  await touch('touchEnd');
+  await expect.poll(zoom).toBeCloseTo(3, 1);
+  expect(fetched.size).toBeLessThan(12);
+
+  await showAs(page, 'Text');
+  await expect(text(page, /^Clause 2$/)).toBeVisible();
+  await checkScreen(page, 'signing-reader-text');
+  await button(page, 'Back').click();
+
+  await page.route('**/api/cases/*/sign', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await sign(page, citizen.password);
+  await expect(heading(page, 'Document signed')).toBeVisible();
+  await button(page, 'Back to the case').click();
+  await expect(button(page, 'Sign')).toBeHidden();
+
+  const { items } = await agency.get(`/office/cases/${id}/signatures`);
+  expect(items).toHaveLength(1);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('Agreement (signed).pdf');
+  expect(
+    (await readFile(await download.path())).equals(await agency.download(items[0].fileKey)),
+  ).toBe(true);
+  await checkScreen(page, 'signing-case');
+  await button(page, 'Audit record').click();
+  await expect(text(page, items[0].documentSha256.slice(0, 8))).toBeVisible();
+  await checkScreen(page, 'signing-audit');
+});
+
+test('a citizen declines with a reason, and revokes a device', async ({ page, server }) => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  const { id } = await requestSignature(agency, citizen);
+  await enrolPhone(citizen, 'Lost phone');
+  await openApp(page, { agency, citizen, path: `/case/${id}/sign` });
+  await button(page, 'Decline to sign').click();
+  await button(page, 'Decline and send').click();
+  await expect(text(page, 'Tell the agency why')).toBeVisible();
+  await field(page, 'Reason').fill('The fee is wrong');
+  await checkScreen(page, 'signing-decline');
+  await button(page, 'Decline and send').click();
+  await expect(page).toHaveURL(`/case/${id}`);
+  await expect(text(page, 'The fee is wrong')).toBeVisible();
+
+  await page.goto('/profile');
+  await text(page, 'Signing devices').click();
+  await expect(text(page, 'Lost phone')).toBeVisible();
+  await checkScreen(page, 'signing-devices');
+  await button(page, 'Remove Lost phone').click();
+  await expect(text(page, 'No device can sign for you.')).toBeVisible();
+  expect((await citizen.get('/signing-devices')).items).toEqual([]);
+});
+
+async function signedAt(server) {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  const { id } = await requestSignature(agency, citizen);
+  const { fileKey, verificationCode } = await signCase(citizen, id);
+  return { code: verificationCode, bytes: await citizen.download(fileKey) };
+}
+
+test('anyone verifies a document by its code or its file', async ({ page, server }) => {
+  const { code, bytes } = await signedAt(server);
+  const stranger = await startTestServer();
+  const foreign = await signedAt(stranger).finally(stranger.stop);
+
+  await page.goto(`/verify?code=${code}`);
+  await expect(text(page, 'A. M. N.')).toBeVisible();
+  await expect(text(page, 'Núñez')).toBeHidden();
+  await checkScreen(page, 'verify-code');
+  await pickFiles(button(page, 'Choose file'), pdf('signed.pdf', bytes));
+  await expect(heading(page, 'Signed and intact')).toBeVisible();
+  await expect(text(page, 'Ana María Núñez')).toBeVisible();
+  await expect(text(page, 'Nobody checked it against an identity document')).toBeVisible();
+  await checkScreen(page, 'verify-intact');
+
+  const edited = Buffer.from(bytes.toString('latin1').replace('612 792', '612 793'), 'latin1');
+  for (const [verdict, file] of [
+    ['Changed after signing', pdf('edited.pdf', edited)],
+    ['Signed by someone this server does not know', pdf('foreign.pdf', foreign.bytes)],
+    ['Not signed', pdf()],
+  ]) {
+    await button(page, 'Verify another document').click();
+    await pickFiles(button(page, 'Choose file'), file);
+    await expect(heading(page, verdict)).toBeVisible();
+  }
+
+  await button(page, 'Verify another document').click();
+  await field(page, 'Verification code').fill('AAAA AAAA AAAA');
+  await button(page, 'Check code').click();
+  await expect(text(page, 'No signature here has this code')).toBeVisible();
+  await checkScreen(page, 'verify');
+  await field(page, 'Verification code').fill(code.toLowerCase());
+  await button(page, 'Check code').click();
+  await expect(text(page, 'A. M. N.')).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import type { SignatureRecord } from '@govproc/core/signing';
+import { Divider, Fact, Sheet } from '@/components/ui';
+import { useFormat } from '@/i18n';
+import { Fingerprint } from './Fingerprint';
+import { methodOf, useText } from './text';
+
+const TO_THE_SECOND: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  second: '2-digit',
+  timeZoneName: 'short',
+};
+
+interface Props {
+  record: SignatureRecord;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function AuditSheet({ record, open, onClose }: Props) {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <Sheet open={open} onClose={onClose} title={t('audit')} message={t('auditIntro')}>
+      <Fact label={t('signer')} value={record.signerName} />
+      <Fact label={t('nationalId')} value={record.signerNationalId} />
+      <Fact label={t('how')} value={methodOf(record, t)} />
+      <Fact label={t('consentText')} value={record.consentText} />
+      <Divider />
+      {(['shownAt', 'consentedAt', 'signedAt'] as const).map((moment) => (
+        <Fact key={moment} label={t(moment)} value={format.moment(record[moment], TO_THE_SECOND)} />
+      ))}
+      <Divider />
+      {(['documentSha256', 'signedSha256', 'certificateSerial'] as const).map((name) => (
+        <Fingerprint key={name} label={t(name)} hex={record[name]} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { LIMITS } from '@govproc/core/limits';
+import { declineSchema } from '@govproc/core/signing';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button, ConfirmSheet, FormField } from '@/components/ui';
+import { useDecline } from './queries';
+import { useText } from './text';
+
+const reasonSchema = declineSchema.pick({ reason: true });
+
+interface Props {
+  caseId: string;
+  requestId: string;
+  onDeclined: () => void;
+}
+
+export function DeclineSigning({ caseId, requestId, onDeclined }: Props) {
+  const t = useText();
+  const decline = useDecline(caseId);
+  const [open, setOpen] = useState(false);
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(reasonSchema) });
+
+  function leave() {
+    setOpen(false);
+    onDeclined();
+  }
+
+  return (
+    <>
+      <Button variant="quiet" label={t('decline')} onPress={() => setOpen(true)} />
+      <ConfirmSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        tone="danger"
+        title={t('declineTitle')}
+        message={t('declineEffect')}
+        confirmLabel={t('declineConfirm')}
+        onConfirm={handleSubmit(({ reason }) =>
+          decline.mutate({ requestId, reason }, { onSuccess: leave }),
+        )}
+        busy={decline.isPending}
+        error={decline.error}
+      >
+        <FormField
+          control={control}
+          name="reason"
+          label={t('reason')}
+          invalidText={t('reasonMissing')}
+          multiline
+          maxLength={LIMITS.messageChars}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

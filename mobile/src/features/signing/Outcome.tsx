@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { IconCircle, Text, type IconName } from '@/components/ui';
+import type { Tone } from '@/theme';
+
+interface Props {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+/** The head of a card that gives a result. It replaces what had the focus, so it is announced. */
+export function Outcome({ icon, tone, title, message }: Props) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <View role="status" className="items-center gap-2 py-2">
+      <IconCircle name={icon} size={64} tone={tone} />
+      <Text variant="title" level={2} className="text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useOffer, useSign } from './queries';
+import { Receipt } from './Receipt';
+import { SigningDesk } from './SigningDesk';
+
+/** Signs a draft's application. `onSigned` is also called if it turns out to be signed already. */
+export function SignatureStep({ caseId, onSigned }: { caseId: string; onSigned: () => void }) {
+  const offer = useOffer(caseId);
+  const signing = useSign(caseId);
+  const record = signing.data?.record ?? offer.data?.signature;
+
+  const report = useEffectEvent(onSigned);
+  const signed = !!record;
+  useEffect(() => {
+    if (signed) report();
+  }, [signed]);
+
+  return record ? (
+    <Receipt record={record} enrolmentFailed={signing.data?.enrolmentFailed} />
+  ) : (
+    <SigningDesk caseId={caseId} signing={signing} />
+  );
+}

@@ -1,0 +1,47 @@
+import { defineErrorText, defineText } from '@/i18n';
+
+export const [useText] = defineText(
+  'reader',
+  {
+    document: 'Document',
+    mode: 'Show the document as',
+    pages: 'Pages',
+    text: 'Text',
+    pageOf: 'Page {{page}} of {{total}}',
+    pictureOf: 'Picture of page {{page}}. Choose Text to read it.',
+    previous: 'Previous page',
+    next: 'Next page',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    fullScreen: 'Open in full screen',
+    share: 'Share the document',
+    tapToEnlarge: 'Tap the page to read it in full screen.',
+    textLeavesOut: 'Text only: pictures and layout are under Pages.',
+    noText: 'This page has no text. It may be a scan: see it under Pages.',
+  },
+  {
+    document: 'Documento',
+    mode: 'Mostrar el documento como',
+    pages: 'Páginas',
+    text: 'Texto',
+    pageOf: 'Página {{page}} de {{total}}',
+    pictureOf: 'Imagen de la página {{page}}. Elija Texto para leerla.',
+    previous: 'Página anterior',
+    next: 'Página siguiente',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reducir',
+    fullScreen: 'Abrir a pantalla completa',
+    share: 'Compartir el documento',
+    tapToEnlarge: 'Toque la página para leerla a pantalla completa.',
+    textLeavesOut: 'Solo texto: las imágenes y el diseño están en Páginas.',
+    noText: 'Esta página no tiene texto. Puede ser un escaneo: véala en Páginas.',
+  },
+);
+
+defineErrorText(
+  { unreadable_pdf: 'This document is damaged or needs a password. Share it to try another app.' },
+  {
+    unreadable_pdf:
+      'Este documento está dañado o pide contraseña. Compártalo para probar con otra aplicación.',
+  },
+);
