@@ -77,6 +77,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await openApp(page, { agency, citizen, path: `/case/${id}` });
   await button(page, 'Sign').click();
   await expect(text(page, 'Page 1 of 30')).toBeVisible();
+  await checkScreen(page, 'signing-request');
   await button(page, 'Next page').click();
 
   await button(page, 'Open in full screen').click();
@@ -102,7 +103,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   expect(fetched.size).toBeLessThan(12);
 
   await showAs(page, 'Text');
-  await expect(text(page, /^Clause 2$/)).toBeVisible();
+  await expect(text(page, /^Clause 2$/)).toBeInViewport();
   await checkScreen(page, 'signing-reader-text');
   await button(page, 'Back').click();
 
@@ -186,6 +187,7 @@ test('anyone verifies a document by its code or its file', async ({ page, server
     await button(page, 'Verify another document').click();
     await pickFiles(button(page, 'Choose file'), file);
     await expect(heading(page, verdict)).toBeVisible();
+    await checkScreen(page, `verify-${file.name}`);
   }
 
   await button(page, 'Verify another document').click();

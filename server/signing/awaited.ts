@@ -1,6 +1,7 @@
+import type { AgencyRequest } from '@govproc/core/cases';
 import type { UserRow } from '../accounts';
 import { requestOf, type CaseRow } from '../cases';
-import { ApiError, sha256 } from '../platform';
+import { ApiError, sha256, timestamp, type Context } from '../platform';
 
 export const APPLICATION = 'application';
 
@@ -22,6 +23,12 @@ export function awaitedOf(row: CaseRow, { fullName, nationalId }: UserRow): Awai
   const request = requestOf(row);
   if (!request?.signFileKey) return undefined;
   return { subject: request.id, basis: request.id, fileKey: request.signFileKey };
+}
+
+/** What signing or declining changes in the request. If it asked for nothing else, it is answered. */
+export function settledRequest(ctx: Context, row: CaseRow): Partial<AgencyRequest> {
+  const asksForMore = requestOf(row)?.requestedDocs.length;
+  return { signFileKey: null, ...(!asksForMore && { answeredAt: timestamp(ctx) }) };
 }
 
 export const nothingToSign = () =>

@@ -1,7 +1,7 @@
 import type { Decline } from '@govproc/core/signing';
 import { listEvents, lockCase, recordCitizenAct, requestOf, type CaseRow } from '../cases';
 import { recordOfficeEvent, type Context } from '../platform';
-import { nothingToSign } from './awaited';
+import { nothingToSign, settledRequest } from './awaited';
 
 /** The timeline's event takes the request's id, so a retry is recorded once. */
 export function declineSigning(
@@ -19,7 +19,7 @@ export function declineSigning(
       kind: 'declined',
       id: requestId,
       note: reason,
-      request: { signFileKey: null },
+      request: settledRequest(tx, row),
     });
     await recordOfficeEvent(tx, {
       agencyId,

@@ -38,7 +38,10 @@ describe('a PDF from the agency', () => {
     expect(signed.subarray(0, original.length).equals(original)).toBe(true);
     expect(record).toMatchObject({ requestId, fileName: 'Agreement (signed).pdf' });
     const detail = await citizen.get(`/cases/${id}`);
-    expect(detail).toMatchObject({ status: 'action_required', request: { signFileKey: null } });
+    expect(detail).toMatchObject({
+      status: 'action_required',
+      request: { signFileKey: null, answeredAt: expect.any(String) },
+    });
     expect(detail.events.at(-1).kind).toBe('signed');
     expect(await feedOf(id)).toMatchObject([
       { type: 'case.signed', data: { fileKey: record.fileKey } },

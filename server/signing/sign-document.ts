@@ -12,7 +12,7 @@ import {
   type Account,
   type Context,
 } from '../platform';
-import { APPLICATION, awaitedOf, documentChanged, nothingToSign } from './awaited';
+import { APPLICATION, awaitedOf, documentChanged, nothingToSign, settledRequest } from './awaited';
 import { spendChallenge } from './challenges';
 import { confirmDevice, recordDeviceUse } from './devices';
 import { findSignature, listSignatures } from './find-signatures';
@@ -64,7 +64,7 @@ async function attachSignature(tx: Context, row: CaseRow, record: SignatureRecor
   await attachFiles(tx, row, 'signed', [{ docKey: 'signed', fileKey }]);
   // The agency hears of an application's signature only when the case is submitted.
   if (!requestId) return;
-  await recordCitizenAct(tx, row, { kind: 'signed', request: { signFileKey: null } });
+  await recordCitizenAct(tx, row, { kind: 'signed', request: settledRequest(tx, row) });
   await recordOfficeEvent(tx, {
     agencyId: row.agencyId,
     type: 'case.signed',

@@ -108,6 +108,15 @@ describe('documents', () => {
     expect(text).toEqual(['Payment', 'amount: 1,500']);
   });
 
+  test('after a crash of PDFium, the file is read again on a new one', async () => {
+    const instances = new Set();
+    const pages = await withDocument(await write(() => {}), (document) => {
+      if (instances.add(document.module).size === 1) throw new WebAssembly.RuntimeError('Aborted');
+      return document.getPageCount();
+    });
+    expect(pages).toBe(1);
+  });
+
   test('headings and list items stay on their own lines', () => {
     const text =
       'Terms\r\nThe holder must keep the stall clean and\r\nopen, and must also do these\r\na) pay';

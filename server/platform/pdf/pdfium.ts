@@ -14,19 +14,39 @@ const MAX_SIDE = 16_000;
 
 let library: Promise<PDFiumLibrary> | undefined;
 
-/** PDFium blocks its thread: call this in a worker. Throws if the file cannot be opened. */
-export async function withDocument<T>(
-  pdf: Uint8Array,
-  read: (document: PDFiumDocument) => T | Promise<T>,
-  password?: string,
-): Promise<T> {
+type Reader<T> = (document: PDFiumDocument) => T | Promise<T>;
+
+async function readOnce<T>(pdf: Uint8Array, read: Reader<T>, password?: string): Promise<T> {
   const document = await (await (library ??= PDFiumLibrary.init())).loadDocument(pdf, password);
+  // This build can corrupt its heap on a JPEG 2000 image, so no later file may share that heap.
+  if (Buffer.from(pdf.buffer, pdf.byteOffset, pdf.length).includes('JPXDecode'))
+    library = undefined;
   try {
     // Without this, PDFium leaves out filled fields and signature marks.
     document.initializeFormFields();
     return await read(document);
   } finally {
     document.destroy();
+  }
+}
+
+/**
+ * PDFium blocks its thread: call this in a worker. Throws if the file cannot be opened. `read` may
+ * run twice, since a crash of PDFium can be the doing of an earlier file.
+ */
+export async function withDocument<T>(
+  pdf: Uint8Array,
+  read: Reader<T>,
+  password?: string,
+): Promise<T> {
+  for (let retries = 1; ; retries--) {
+    try {
+      return await readOnce(pdf, read, password);
+    } catch (error) {
+      const crashed = error instanceof WebAssembly.RuntimeError;
+      if (crashed) library = undefined;
+      if (!crashed || retries === 0) throw error;
+    }
   }
 }
 
@@ -39,7 +59,10 @@ export function drawPage(
   const page = document.getPage(index);
   const { originalWidth, originalHeight } = page.getOriginalSize();
   const ratio = originalHeight / originalWidth;
-  if (!(ratio > 0 && Number.isFinite(ratio))) throw new Error(`Page ${index + 1} cannot be read.`);
+  if (!(ratio > 0 && Number.isFinite(ratio))) {
+    nativeOf(document)._FPDF_ClosePage(page['pageIdx']);
+    throw new Error(`Page ${index + 1} cannot be read.`);
+  }
   const fitted = Math.min(width, Math.sqrt(MAX_PIXELS / ratio), MAX_SIDE / ratio);
   return page.render({
     width: Math.max(1, Math.round(fitted)),

@@ -1,9 +1,10 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
+import type { ProcedureInput } from '@govproc/core/catalog';
 import { deviceStatement } from '@govproc/core/signing';
 import type { TestAgency, TestCitizen } from '../../testing';
 
 /** A procedure whose application must be signed. */
-export const LICENCE = {
+export const LICENCE: ProcedureInput = {
   id: 'licence',
   name: 'Street vendor licence',
   mode: 'online',

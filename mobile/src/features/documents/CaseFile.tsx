@@ -1,13 +1,12 @@
 import type { Attachment, StoredFile } from '@govproc/core/cases';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ErrorNotice, IconButton, Picture, Row, Sheet } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { shareFile } from '@/services/sharing';
 import { useApi } from '@/state/api';
 import { useText } from './text';
+import { useShareFile } from './use-share-file';
 
 /** A file that the server holds for a case: an attachment, or one sent in its chat. */
 export function CaseFile({
@@ -20,10 +19,7 @@ export function CaseFile({
   const api = useApi(file.caseId);
   const [viewing, setViewing] = useState(false);
   const { fileKey, caseId, name, mime } = file;
-  const share = useMutation({
-    mutationFn: async () =>
-      shareFile({ name, mime, content: await api.download(`/files/${fileKey}`) }),
-  });
+  const share = useShareFile(file);
   const isPhoto = mime.startsWith('image/');
   const mark = file.signed && t(file.role === 'result' ? 'sealedFile' : 'signedFile');
 

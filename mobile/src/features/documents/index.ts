@@ -3,3 +3,4 @@ export { FileStrip, Thumbnail } from './FileStrip';
 export { SlotCard } from './SlotCard';
 export { StillNeeded, type Need } from './StillNeeded';
 export { useDocuments, type Documents, type Slot } from './use-documents';
+export { useShareFile } from './use-share-file';

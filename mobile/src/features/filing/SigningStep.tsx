@@ -1,7 +1,8 @@
 import { Pending } from '@/components/layout';
-import { Button, Notice } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { StillNeeded } from '@/features/documents';
 import { SignatureStep } from '@/features/signing';
+import { useOnline } from '@/services/network';
 import { useServerDraft } from './queries';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
@@ -21,12 +22,11 @@ function Application({ filing }: { filing: Filing }) {
 
 export function SigningStep({ filing }: { filing: Filing }) {
   const t = useText();
-  // Until it is signed, Sign is this step's one filled button.
-  const skip = (
-    <Button variant="outlined" label={t('next')} onPress={() => filing.goTo('review')} />
-  );
+  const online = useOnline();
+  // Sign is below the document. A Next button in view would be pressed instead.
+  const awaitsSignature = online && !filing.signed && filing.contentNeeds.length === 0;
   return (
-    <StepScreen filing={filing} footer={filing.signed ? undefined : skip}>
+    <StepScreen filing={filing} footer={awaitsSignature ? false : undefined}>
       {filing.contentNeeds.length > 0 ? (
         <>
           <Notice text={t('signLater')} />

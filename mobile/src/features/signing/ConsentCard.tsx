@@ -39,8 +39,11 @@ export function ConsentCard({ shown, busy, error, onConfirm }: Props) {
   return (
     <Card title={t('signAs', { name: user?.fullName ?? '' })} icon="draw">
       <Text>{CONSENT[language]}</Text>
-      {byPassword && <PasswordField control={control} onSubmit={signByPassword} />}
-      <ErrorNotice error={error} />
+      {byPassword ? (
+        <PasswordField control={control} onSubmit={signByPassword} error={error} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       {sensor && !enrolled && (
         <Checkbox plain label={t(`${sensor}NextTime`)} checked={enrol} onChange={setEnrol} />
       )}

@@ -2,8 +2,10 @@ import { passwordSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormField } from '@/components/ui';
+import { ErrorNotice, FormField } from '@/components/ui';
 import { useAccountFields } from '@/features/account';
+import { useErrorText } from '@/i18n';
+import { hasCode } from '@/services/errors';
 
 const schema = z.object({ password: passwordSchema });
 
@@ -12,17 +14,25 @@ export const usePasswordForm = () => useForm({ resolver: zodResolver(schema) });
 interface Props {
   control: ReturnType<typeof usePasswordForm>['control'];
   onSubmit: () => void;
+  /** Why the last attempt failed. A wrong password shows at the field, anything else under it. */
+  error: unknown;
 }
 
-export function PasswordField({ control, onSubmit }: Props) {
+export function PasswordField({ control, onSubmit, error }: Props) {
   const { password } = useAccountFields();
+  const errorText = useErrorText();
+  const isWrong = hasCode(error, 'wrong_password');
   return (
-    <FormField
-      control={control}
-      name="password"
-      {...password}
-      returnKeyType="go"
-      onSubmitEditing={onSubmit}
-    />
+    <>
+      <FormField
+        control={control}
+        name="password"
+        {...password}
+        {...(isWrong && { error: errorText(error) })}
+        returnKeyType="go"
+        onSubmitEditing={onSubmit}
+      />
+      {!isWrong && <ErrorNotice error={error} />}
+    </>
   );
 }

@@ -15,7 +15,7 @@ const enrolled = async () => (await citizen.get('/signing-devices')).items;
 /** Opens a new request for a signature. Returns a function that waits for its audit record. */
 async function openRequest() {
   const { id } = await requestSignature(agency, citizen);
-  restartApp(`/case/${id}/sign`);
+  await restartApp(`/case/${id}/sign`);
   const picture = await screen.findByLabelText(/Picture of page 1/);
   expect(screen.getByRole('button', { name: /^Sign/ })).toBeDisabled();
   fireEvent(picture, 'load', { nativeEvent: {} });
@@ -49,7 +49,7 @@ test('biometrics are turned on with one password, and sign from then on', async 
   expect((await second()).method).toBe('device');
   expect(device.biometrics.prompts).toBe(2);
 
-  restartApp('/profile');
+  await restartApp('/profile');
   await press('Sign out');
   await waitFor(() => expect(device.biometrics.guarded.size).toBe(0));
   const { token } = await server.anonymous.post('/auth/sign-in', {

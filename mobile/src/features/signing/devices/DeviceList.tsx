@@ -40,8 +40,7 @@ function Enrolment({ sensor }: { sensor: Sensor }) {
       <Text variant="small" tone="muted">
         {t('sharedPhone')}
       </Text>
-      <PasswordField control={control} onSubmit={submit} />
-      <ErrorNotice error={enrol.error} />
+      <PasswordField control={control} onSubmit={submit} error={enrol.error} />
       <Button label={t('turnOn')} busy={enrol.isPending} onPress={submit} />
     </Card>
   );

@@ -34,10 +34,10 @@ export function DocumentCard({
           onPress={() => openDocument(file, { page, zoom: 2 })}
         />
       </View>
-      <View className="gap-2 rounded-xl bg-inset p-2">
+      <View className="-mx-2 gap-1.5 rounded-xl bg-inset p-1.5">
         <Pager page={page} total={outline.data.pages.length} onChange={setPage} />
         {mode === 'text' ? (
-          <View className="gap-3 rounded-lg bg-card p-3">
+          <View className="rounded-lg bg-card p-3">
             <PageWords file={file} page={page} onShown={onShown} />
           </View>
         ) : (
@@ -58,9 +58,11 @@ export function DocumentCard({
           </Touchable>
         )}
       </View>
-      <Text variant="small" tone="muted" className="text-center">
-        {t(mode === 'text' ? 'textLeavesOut' : 'tapToEnlarge')}
-      </Text>
+      {mode === 'text' && (
+        <Text variant="small" tone="muted" className="text-center">
+          {t('textLeavesOut')}
+        </Text>
+      )}
     </Card>
   );
 }

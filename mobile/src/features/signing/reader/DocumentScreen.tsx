@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { COLUMN, Frame, ListScreen, Screen } from '@/components/layout';
-import { Card, ErrorNotice, IconButton, Text } from '@/components/ui';
+import { Button, Card, ErrorNotice, IconButton, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';
 import { ModeSwitch, type ReadingMode } from './Controls';
 import { clampZoom, MAX_ZOOM, nextZoom } from './layout';
@@ -70,10 +70,17 @@ function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
   if (mode === 'text') {
     return (
       <ListScreen
+        key={page}
         {...frame}
         title={name}
         subtitle={t('textLeavesOut')}
-        items={pages.map((_, index) => index + 1)}
+        // Pages of text have no known height to scroll by, so the list starts at the one being read.
+        items={pages.map((_, index) => index + 1).slice(page - 1)}
+        top={
+          page > 1 && (
+            <Button small variant="soft" label={t('fromStart')} onPress={() => setPage(1)} />
+          )
+        }
         itemKey={String}
         list={{ initialNumToRender: 2 }}
         renderItem={(number) => (

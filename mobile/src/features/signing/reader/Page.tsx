@@ -45,6 +45,7 @@ export function PagePicture({
           source={picture.data}
           alt={t('pictureOf', { page })}
           style={{ width, height }}
+          contentFit="fill"
           onLoad={() => onShown?.(file.fileKey)}
         />
       ) : (

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { router } from 'expo-router';
 import { PixelRatio } from 'react-native';
-import { useShareAttachment } from '@/features/cases';
+import { useShareFile } from '@/features/documents';
 import { useApi } from '@/state/api';
 
 export interface CaseFile {
@@ -24,7 +24,7 @@ export function openDocument(
 }
 
 export const useShareDocument = (file: CaseFile, name: string) =>
-  useShareAttachment({ ...file, name, mime: 'application/pdf' });
+  useShareFile({ ...file, name, mime: 'application/pdf' });
 
 /** A file never changes, so nothing about it goes stale. */
 function usePages({ caseId, fileKey }: CaseFile, part = '') {
