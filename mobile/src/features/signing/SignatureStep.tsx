@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { useOffer, useSign } from './queries';
 import { Receipt } from './Receipt';
 import { SigningDesk } from './SigningDesk';
@@ -9,11 +9,12 @@ export function SignatureStep({ caseId, onSigned }: { caseId: string; onSigned: 
   const signing = useSign(caseId);
   const record = signing.data?.record ?? offer.data?.signature;
 
-  const report = useEffectEvent(onSigned);
-  const signed = !!record;
+  const reported = useRef(false);
   useEffect(() => {
-    if (signed) report();
-  }, [signed]);
+    if (!record || reported.current) return;
+    reported.current = true;
+    onSigned();
+  }, [record, onSigned]);
 
   return record ? (
     <Receipt record={record} enrolmentFailed={signing.data?.enrolmentFailed} />
