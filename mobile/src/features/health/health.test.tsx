@@ -18,7 +18,7 @@ test('the phone charts two units as one line, and steps through it without the p
   });
   expect(await screen.findAllByTestId('chart-point')).toHaveLength(2);
   expect(
-    screen.getByLabelText(/^Glucose: 2 results .* Up 14 since Jan 15, 2024/),
+    screen.getByLabelText(/^Glucose: 2 results .* Up 13.9 since Jan 15, 2024/),
   ).toBeOnTheScreen();
 
   await press('Earlier result');

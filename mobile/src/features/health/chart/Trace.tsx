@@ -34,6 +34,9 @@ export function Trace({ marks, frame: { width, height } }: { marks: Mark<Point>[
         strokeLinecap="round"
         dataPointsWidth={MARKER_SIZE}
         dataPointsHeight={MARKER_SIZE}
+        // Even unanimated, it would run timed animations of nothing for seconds after opening.
+        animateTogether
+        animationDuration={1}
         disableScroll
         hideAxesAndRules
         yAxisLabelWidth={0}
