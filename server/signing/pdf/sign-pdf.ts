@@ -1,5 +1,6 @@
 import { openAuthority } from '../pki/authority';
 import { issueRevocationList } from '../pki/issue';
+import { digest } from '../pki/keys';
 import { OID } from '../pki/oids';
 import { MAX_TOKEN_BYTES, requestTimestamp } from '../pki/request-timestamp';
 import { issueSigner, plainName, type SignerClaims } from '../pki/signer-certificate';
@@ -78,11 +79,11 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
     });
     if (isFirstSignature) declarePades(revision);
 
-    const signed = await embedSignature(revision, signature, async (digest) => {
-      const parts = signDigest(signer, OID.data, digest);
+    const signed = await embedSignature(revision, signature, async (sha256) => {
+      const parts = signDigest(signer, OID.data, sha256);
       const timestampToken = timestampService
         ? await requestTimestamp(timestampService, parts.signature, now)
-        : issueTimestamp(timestamping, parts.signature, now);
+        : issueTimestamp(timestamping, digest('sha256', parts.signature), now);
       return writeMessage({ ...parts, chain, timestampToken });
     });
     return {

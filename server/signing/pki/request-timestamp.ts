@@ -1,6 +1,6 @@
 import { fromBER, Sequence } from 'asn1js';
 import { integer, sequence, TRUE } from './der';
-import { randomSerial } from './keys';
+import { digest, randomSerial } from './keys';
 import { agreesWith, imprintOf, readTimestamp } from './timestamp';
 import type { TimestampService } from './types';
 import { unlessInvalid } from './unless-invalid';
@@ -39,7 +39,7 @@ async function post(service: TimestampService, query: Buffer) {
 /** An RFC 3161 token over `data` from the operator's service, which sees only a hash. */
 export async function requestTimestamp(service: TimestampService, data: Buffer, now: Date) {
   const nonce = randomSerial().subarray(0, 8);
-  const query = sequence(integer(1), imprintOf(data), integer(nonce), TRUE);
+  const query = sequence(integer(1), imprintOf(digest('sha256', data)), integer(nonce), TRUE);
   // The cause is dropped because it can quote the URL, with its credentials.
   const { status, reply } = await post(service, query).catch(() => fail('did not answer'));
   if (status !== 200) fail(`answered with HTTP status ${status}`);

@@ -18,14 +18,14 @@ const MAX_DRIFT_MS = 5 * 60_000;
 export const agreesWith = ({ time }: Timestamp, claimed: Date) =>
   Math.abs(time.getTime() - claimed.getTime()) <= MAX_DRIFT_MS;
 
-export const imprintOf = (data: Buffer) => sequence(SHA256, octets(digest('sha256', data)));
+export const imprintOf = (sha256: Uint8Array) => sequence(SHA256, octets(sha256));
 
-/** An RFC 3161 token over `data` from the built-in timestamp unit. */
-export function issueTimestamp(unit: Identity, data: Buffer, now: Date): Buffer {
+/** An RFC 3161 token over a SHA-256 digest, from the built-in timestamp unit. */
+export function issueTimestamp(unit: Identity, sha256: Uint8Array, now: Date): Buffer {
   const timestampInfo = sequence(
     integer(1),
     oid(OID.anyPolicy),
-    imprintOf(data),
+    imprintOf(sha256),
     integer(randomSerial()),
     generalizedTime(now),
   );
