@@ -17,4 +17,6 @@ export const LIMITS = {
   signedPdfPages: 500,
   studyPages: 30,
   studyValues: 500,
+  /** The longest that a server may wait for its model, and so the app for a reading. */
+  readingSeconds: 300,
 } as const;

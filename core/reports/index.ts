@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** The longest that a server may wait for its model, and so the app for a reading. */
-export const LONGEST_READING_SECONDS = 300;
-
 export const writingRequestSchema = z.object({
   /** Decides the language, and how numbers and dates look. By default, Accept-Language does. */
   locale: z

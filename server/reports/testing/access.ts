@@ -1,3 +1,17 @@
-import type { AccessTable } from '../../testing';
+import { addStudy } from '../../health/testing/studies';
+import type { AccessScene, AccessTable } from '../../testing';
 
-export const access: AccessTable = {};
+const written =
+  (kind: string, body?: object) =>
+  async ({ owner }: AccessScene) => {
+    const path = `/studies/${(await addStudy(owner)).id}/${kind}`;
+    await owner.post(path);
+    return { path, body, anyAgency: true };
+  };
+
+export const access: AccessTable = {
+  'POST /studies/:id/reading': written('reading', {}),
+  'GET /studies/:id/reading': written('reading'),
+  'POST /studies/:id/report': written('report', {}),
+  'GET /studies/:id/report': written('report'),
+};

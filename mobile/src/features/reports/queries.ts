@@ -1,0 +1,60 @@
+import { LIMITS } from '@govproc/core/limits';
+import type { Reading, Report } from '@govproc/core/reports';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useParams } from '@/components/navigation';
+import { useStudy } from '@/features/health';
+import { useFormat } from '@/i18n';
+import { hasCode } from '@/services/errors';
+import type { OutgoingFile } from '@/services/sharing';
+import { useDirectoryApi } from '@/state/api';
+import { keepOffline } from '@/state/queries';
+import { useText } from './text';
+
+interface Kinds {
+  reading: Reading;
+  report: Report;
+}
+
+/** The server gives up on a slow model first, and says so. */
+const PATIENT = { silenceMs: (LIMITS.readingSeconds + 15) * 1000 };
+
+/** The route's study with its reading or report, which is written when first asked for. */
+export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
+  const t = useText();
+  const api = useDirectoryApi();
+  const { locale, calendarDate } = useFormat();
+  const { id } = useParams<{ id: string }>();
+  const study = useStudy(id);
+  const path = `/studies/${encodeURIComponent(id)}/${kind}`;
+  const write = () => api.post<Kinds[Kind]>(path, { locale }, PATIENT);
+
+  const query = useQuery<Kinds[Kind]>({
+    // Under the health area's key, so that any change to a study asks again whether it is outdated.
+    queryKey: [...api.scope, 'health', path, locale],
+    queryFn: () =>
+      api.get<Kinds[Kind]>(path, { query: { locale } }).catch((error: unknown) => {
+        if (hasCode(error, 'not_found')) return write();
+        throw error;
+      }),
+    persister: keepOffline(api),
+    // A second try unasked would double the wait for a slow model.
+    retry: false,
+  });
+  const update = useMutation({ mutationFn: write, onSuccess: () => query.refetch() });
+  const subtitle = study.data && t('study', { date: calendarDate(study.data.date) });
+  return { id, study, query, update, subtitle };
+}
+
+/** Fetches a report's PDF and hands it to the share sheet or the printer. */
+export function usePdf(send: (file: OutgoingFile) => Promise<void>, date: string | undefined) {
+  const t = useText();
+  const api = useDirectoryApi();
+  return useMutation({
+    mutationFn: async ({ pdfKey }: Report) =>
+      send({
+        name: `${[t('fileName'), date].filter(Boolean).join('-')}.pdf`,
+        mime: 'application/pdf',
+        content: await api.download(`/files/${pdfKey}`),
+      }),
+  });
+}

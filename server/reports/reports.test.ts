@@ -1,0 +1,146 @@
+import { execFileSync } from 'node:child_process';
+import { ANALYTES } from '@govproc/core/analytes';
+import { describe, expect, test } from 'vitest';
+import { withAccounts } from '../health/testing/account';
+import { addStudy, glucose, newStudy } from '../health/testing/studies';
+import { requireTool } from '../testing';
+import { result } from './testing/findings';
+
+const scene = withAccounts();
+const sodium = result('Sodium', 140, 'mmol/L', 135, 145);
+
+async function twoStudies(person = scene.ana) {
+  const earlier = await addStudy(person, { values: [result('Glucemia', 5, 'mmol/L', 3.9, 6.1)] });
+  const later = await addStudy(person, { date: '2025-01-20', values: [sodium, glucose(104.5)] });
+  return { earlier: `/studies/${earlier.id}`, later: `/studies/${later.id}` };
+}
+
+test('with no model, a reading comes from the notes and says so', async () => {
+  const { earlier, later } = await twoStudies();
+  const reading = await scene.ana.post(`${later}/reading`);
+  expect(reading).toMatchObject({ educational: true, writtenBy: 'reference', outdated: false });
+  expect(reading.text).toMatch(
+    /^\*Educational information.*reference notes.*## Glucose.*## Sodium/s,
+  );
+  expect(reading.text).not.toMatch(/\bAI\b/);
+  expect(reading.text).toContain(
+    'The result is 104.5 mg/dL, above the lab’s range (70 to 100 mg/dL). Up from 90.1 mg/dL on March 10, 2024',
+  );
+  expect((await scene.ana.post(`${earlier}/reading`)).text).not.toContain('2025');
+});
+
+test('language follows the request, and numbers follow the country', async () => {
+  const { later } = await twoStudies();
+  const spanish = await scene.ana.with({ 'accept-language': 'es' }).post(`${later}/reading`);
+  expect(spanish.text).toContain('104,5 mg/dL, por encima del rango');
+  expect((await scene.ana.post(`${later}/reading`, { locale: 'es-MX' })).text).toContain(
+    '104.5 mg/dL, por encima',
+  );
+  expect(await scene.ana.outcome('POST', `${later}/reading`, { locale: 'x' })).toBe('422 invalid');
+});
+
+test('unknown tests, limits and words give a reading and a report with a source', async () => {
+  const { id } = await addStudy(scene.ana, {
+    values: [
+      result('![Zeta](x)\n# index', 3, 'zu'),
+      { ...result('Omega factor', 5, 'zu', 1, 3), comparator: '<' },
+      { name: 'Look', text: '*Clear*' },
+    ],
+  });
+  const { text } = await scene.ana.post(`/studies/${id}/reading`);
+  expect(text).toContain('## !\\[Zeta\\](x) \\# index\n\nWe have no reference note');
+  expect(text).toContain('3 zu, with no range given.');
+  expect(text).toContain('\\<5 zu, a limit that cannot be placed');
+  expect(text).toContain('“\\*Clear\\*”');
+  expect(text).not.toMatch(/normal|within/);
+  const { sources } = await scene.ana.post(`/studies/${id}/report`);
+  expect(sources).toEqual([
+    expect.objectContaining({ url: expect.stringContaining('understand') }),
+  ]);
+});
+
+test('a unit that means a thousand or a million by the test is written out', async () => {
+  const { id } = await addStudy(scene.ana, { values: [result('RBC', 4.8, 'mil/uL', 4, 6)] });
+  expect((await scene.ana.post(`/studies/${id}/reading`)).text).toContain('4.8 ×10^6/µL');
+});
+
+test('a report is made once, and a correction outdates it and the reading', async () => {
+  const { ana } = scene;
+  const { later } = await twoStudies();
+  const [report, again] = await Promise.all([
+    ana.post(`${later}/report`),
+    ana.post(`${later}/report`),
+  ]);
+  expect(again).toEqual(report);
+  expect(report.text).toMatch(
+    /out of range\n\n- \*\*Glucose.*Changes over time.*Up from.*Questions to ask.*Sodium/s,
+  );
+  await ana.post(`${later}/reading`);
+
+  await addStudy(ana, { date: '2025-06-01' });
+  await ana.put('/studies/series/glucose/unit', { unit: 'mmol/L' });
+  expect(await ana.get(`${later}/report`)).toEqual(report);
+
+  await ana.put(later, newStudy({ date: '2025-01-20', values: [glucose(99)] }));
+  expect(await ana.get(`${later}/report`)).toEqual({ ...report, outdated: true });
+  expect(await ana.get(`${later}/reading`)).toMatchObject({ outdated: true });
+  expect(await ana.post(`${later}/report`)).toMatchObject({
+    outdated: false,
+    text: expect.stringContaining('No value is outside'),
+  });
+  expect(await ana.outcome('GET', `/files/${report.pdfKey}`)).toBe('404 not_found');
+});
+
+test('correcting an earlier study outdates what quotes it, and deleting it erases that', async () => {
+  const { ana } = scene;
+  const { earlier, later } = await twoStudies();
+  const { pdfKey } = await ana.post(`${later}/report`);
+  await ana.put(earlier, newStudy());
+  expect(await ana.get(`${later}/report`)).toMatchObject({ outdated: true });
+  await ana.delete(earlier);
+  expect(await ana.outcome('GET', `${later}/report`)).toBe('404 not_found');
+  expect(await ana.outcome('GET', `/files/${pdfKey}`)).toBe('404 not_found');
+});
+
+test.each([
+  ['the study', (person, path) => person.delete(path)],
+  ['one’s data', (person) => person.post('/users/deletion', { password: person.password })],
+])('only its owner reads a report, and deleting %s leaves nothing of it', async (_, erase) => {
+  const { ana, server, agency } = scene;
+  const { later } = await twoStudies();
+  await ana.post(`${later}/reading`);
+  const { pdfKey } = await ana.post(`${later}/report`);
+  expect(await ana.outcome('GET', `/files/${pdfKey}`)).toBe('200');
+  expect(await (await server.citizen(agency)).outcome('GET', `/files/${pdfKey}`)).toBe(
+    '404 not_found',
+  );
+  expect(await agency.outcome('GET', `/office/files/${pdfKey}`)).toBe('404 not_found');
+
+  await erase(ana, later);
+  const { db } = server.ctx;
+  expect(
+    await db.selectFrom('study_writings').selectAll().where('userId', '=', ana.user.id).execute(),
+  ).toEqual([]);
+  expect(
+    await db.selectFrom('files').selectAll().where('ownerId', '=', ana.user.id).execute(),
+  ).toEqual([]);
+});
+
+describe.skipIf(!requireTool('pdftotext'))('the PDF', () => {
+  test('of 60 values in Spanish holds the label, every value, a chart for each out of range and each source', async () => {
+    const values = ANALYTES.filter((_, index) => index % 3 === 0)
+      .slice(0, 60)
+      .map(({ names, units }, index) => result(names.es, index + 0.25, units[0], 2, 55));
+    const { id } = await addStudy(scene.ana, { values });
+    const { pdfKey, sources } = await scene.ana.post(`/studies/${id}/report`, { locale: 'es' });
+    const { bytes } = await scene.ana.send('GET', `/files/${pdfKey}`);
+    const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes }).toString();
+
+    const resultsBetween = (from, to) =>
+      text.slice(text.indexOf(from), text.indexOf(to)).match(/\d+,25/g);
+    expect(text).toContain('No es un diagnóstico');
+    expect(resultsBetween('Gráficas', 'Preguntas')).toHaveLength(7);
+    expect(resultsBetween('Todos los valores', 'Cambios en el tiempo')).toHaveLength(60);
+    for (const { url } of sources) expect(text).toContain(url);
+  });
+});
