@@ -83,7 +83,7 @@ test('a case goes from submission through a request, a chat and a visit to its i
   await page.getByRole('button', { name: `Case ${number}: Approved` }).click();
   await expect(text(page, /You attended on/)).toBeVisible();
   await page.getByRole('button', { name: /^permit.*\.pdf/ }).click();
-  await expect(page.getByRole('img', { name: /Page 1/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /Picture of page 1/ })).toBeVisible();
 });
 
 test('a guest answers, books and cancels by their code, and has no chat', async ({
