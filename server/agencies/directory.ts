@@ -2,7 +2,7 @@ import type { Agency, AgencyInput } from '@govproc/core/agencies';
 import type { Context } from '../platform';
 import type { AgencyRow } from './tables';
 
-export function presentAgency(ctx: Context, row: AgencyRow, origin = ctx.publicUrl()): Agency {
+export function presentAgency(row: AgencyRow, origin: string): Agency {
   const ownBase = `${origin}/api`;
   return {
     ...row,

@@ -2,9 +2,9 @@ import type { Domain } from '../platform';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export { listAgencies, presentAgency, saveAgency } from './directory';
+export { listAgencies, saveAgency } from './directory';
 export { issueKey } from './keys';
-export { readLogo, saveLogo } from './logos';
+export { saveLogo } from './logos';
 export type { AgencyKey } from './routes';
 export type { AgencyRow } from './tables';
 

@@ -31,7 +31,7 @@ export function routes(api: Api, ctx: Context): void {
   const presentTo =
     ({ protocol, host }: FastifyRequest) =>
     (row: AgencyRow) =>
-      presentAgency(ctx, row, ctx.config.PUBLIC_URL ?? `${protocol}://${host}`);
+      presentAgency(row, ctx.config.PUBLIC_URL ?? `${protocol}://${host}`);
 
   async function knownId(id: string) {
     if (!(await findAgency(ctx, id))) throw notFound('Agency');

@@ -7,7 +7,7 @@ export { attachFiles, caseHold, detachFiles, listAttachments } from './attachmen
 export { changeStatus } from './change-status';
 export { fileCase } from './file-case';
 export { agencyCase, findCase, lockCase, ownCase } from './find-case';
-export { caseDetail, presentCase, type OfficeCase } from './present-case';
+export { presentCase, type OfficeCase } from './present-case';
 export type { CaseRow } from './tables';
 export { listEvents, recordCitizenAct, requestOf } from './timeline';
 

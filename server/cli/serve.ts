@@ -34,6 +34,9 @@ async function serve(modes: Modes) {
         log.error({ err }, 'certificate not renewed');
       }
     });
+  } else if (config.TRUSTED_PROXIES) {
+    // Unheard, a service manager's reload would end the process.
+    process.on('SIGHUP', () => {});
   }
   // Node would print the error's message, which may quote a citizen's data.
   process.on('uncaughtException', (err) => {

@@ -1,7 +1,7 @@
 export { publish } from './bus';
 export { readSettings, type Config } from './config';
 export { perServer, type Context } from './context';
-export type { Db, Tables } from './db';
+export type { Tables } from './db';
 export { lock, serialKey, type Migration } from './db/migrate';
 export type { CaseFiling, DemoScene, Domain, StatusMove, StatusRequest } from './domain';
 export { eraseCase, erasePerson } from './erase';
