@@ -33,6 +33,8 @@ const DATES = new RegExp(String.raw`(?<![\d/]|\d[.,-])(?:${DATE})`, 'g');
 const DAY_MS = 86_400_000;
 /** Results follow their sample within this many days, all but always. */
 const TURNAROUND = 21;
+/** Samples of one study may be taken days apart. Further apart than this, they are two studies. */
+export const ONE_VISIT_MS = 7 * DAY_MS;
 
 export interface PrintedDate extends Span {
   kind: Kind;
@@ -107,7 +109,7 @@ export function possibleDays({ readings }: PrintedDate, order?: DateOrder): stri
   return settled ? [settled] : daysOf(readings);
 }
 
-/** `heading` is the date over the column of current results, in a report of several visits. */
+/** `heading` is the date printed over or beside the current results. */
 export function collectionDate(dates: PrintedDate[], order?: DateOrder, heading?: PrintedDate) {
   const labelled = sampleDates(dates);
   const sameDay = (a: PrintedDate, b: PrintedDate) =>
@@ -119,9 +121,9 @@ export function collectionDate(dates: PrintedDate[], order?: DateOrder, heading?
     const issued = dates.find(({ kind }) => kind === 'issued');
     return { date: null, dateChoices: issued ? possibleDays(issued, order) : [] };
   }
-  // Samples of one study may be taken a day or two apart. Further apart, they are two studies.
+
   const timeOf = (date: PrintedDate) => Date.parse(possibleDays(date, order)[0] ?? '');
-  const isFar = (date: PrintedDate) => Math.abs(timeOf(date) - timeOf(chosen)) > 7 * DAY_MS;
+  const isFar = (date: PrintedDate) => Math.abs(timeOf(date) - timeOf(chosen)) > ONE_VISIT_MS;
   const rivals = [chosen, ...candidates.filter(isFar)];
   const days = [...new Set(rivals.flatMap((date) => possibleDays(date, order)))];
   const isLegible = candidates.some(

@@ -1,6 +1,8 @@
 import { best } from '../pages/word';
 import type { PrintedDate } from './collection-date';
 import { apart, type Line, matchesOf, type Span, spanOf } from './lines';
+import type { ParsedLine } from './panels';
+import { isNumeric, type Token } from './tokens';
 import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
 
 /** In the order they are tried, so that "Previous result" is not a result. */
@@ -10,8 +12,8 @@ const TITLES = {
   high: `(?:v\\.? |valor |ref\\.? )?max(?:imo|imum)?|(?:limite |lim\\.? )?superior|lim\\.? sup|(?:ref\\.? )?(?:high|upper)(?: limit)?`,
   result: `(?:in|out of|within|outside) range|(?:dentro|fuera)(?: del? (?:rango|limites?|referencia))?
     (?:current|latest)(?: (?:result|value))?|(?:resultado |valor )?actual|observations?|findings?|relativ[eo]s?|absolut[eo]s?`,
-  range: `${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?`,
-  value: `${RESULT_LABEL}|valores`,
+  range: `${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?|(?:fe)?males?|(?:wo)?men|hombres|varones|mujeres`,
+  value: `(?:patient )?${RESULT_LABEL}|valores`,
   name: `(?:test|analyte|component|investigation|parameter|(?:bio)?marker|examination|assay)s?(?: (?:name|description))?|description|name
     (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)`,
   unit: `units?|unidad(?:es)?(?: de medida)?|unid|uds?|uom|u\\.m`,
@@ -23,6 +25,8 @@ export type Role = Exclude<keyof typeof TITLES, 'value'>;
 export interface Column extends Span {
   role: Role;
   date?: PrintedDate;
+  /** For a column that is headed by the unit of its results. */
+  unit?: Token;
 }
 
 const TITLE = new RegExp(
@@ -34,11 +38,13 @@ const TITLE = new RegExp(
 const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
 
 /** The titles on a line that holds little else. Its first cell may name the section instead. */
-function titlesOn(line: Line, dates: PrintedDate[]): Column[] {
+function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   if (line.words.length > 12 && !line.text.includes('\t')) return [];
-  const undated = dates.reduce(
+  if (line.tokens.some(isNumeric) && dates.length === 0) return [];
+  const units = line.tokens.filter(({ kind }) => kind === 'unit');
+  const undated = [...dates, ...units].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
-    line.plain.replace(/\d\d?:\d\d( ?[ap]m)?/g, (time) => ' '.repeat(time.length)),
+    line.plain.replace(/\d\d?:\d\d( ?[ap]m)?|\/mm3/g, (aside) => ' '.repeat(aside.length)),
   );
   const start = undated.indexOf('\t') + 1;
   if (/\d/.test(undated.slice(start)) || /: *\S/.test(undated)) return [];
@@ -52,12 +58,27 @@ function titlesOn(line: Line, dates: PrintedDate[]): Column[] {
     .filter(({ from }) => from >= start)
     .reduce((sum, { from, to }) => sum + letters(undated.slice(from, to)), 0);
   if (explained < 0.55 * letters(undated.slice(start))) return [];
-  return [...titles, ...dates.map((date): Column => ({ ...date, role: 'previous', date }))];
+  const heads = units.filter(({ after }) => after === 'cell');
+  const byUnit =
+    heads.length === 2 && heads[0]?.plain !== heads[1]?.plain
+      ? heads.map((unit): Column => ({ ...unit, role: 'result', unit }))
+      : [];
+  return [
+    ...titles,
+    ...byUnit,
+    ...dates.map((date): Column => ({ ...date, role: 'previous', date })),
+  ];
 }
 
 export interface Calendar {
   datesOn(line: Line): PrintedDate[];
   timeOf(date: PrintedDate): number;
+}
+
+function belongTogether(column: Column, title: Column): boolean {
+  if (column.line !== title.line) return apart(column, title) < 0;
+  const isDateOf = title.date !== undefined && /result|previous/.test(column.role);
+  return isDateOf && column.left < title.left && apart(column, title) < 1.5 * title.line.size;
 }
 
 /** Titles stacked on two lines are one column, and the more telling word gives its role. */
@@ -67,9 +88,9 @@ function stack(titles: Column[]): Column[] {
     date || !telling.includes(role) ? 9 : telling.indexOf(role);
   const columns: Column[] = [];
   for (const title of titles.toSorted((a, b) => rank(a) - rank(b))) {
-    const over = columns.find((column) => column.line !== title.line && apart(column, title) < 0);
-    if (!over || (title.date && over.date)) columns.push({ ...title });
-    else over.date ??= title.date;
+    const over = columns.find((column) => belongTogether(column, title));
+    if (!over || (title.date && over.date) || (title.unit && over.unit)) columns.push({ ...title });
+    else [over.date, over.unit] = [over.date ?? title.date, over.unit ?? title.unit];
   }
   return columns.sort((a, b) => a.left - b.left);
 }
@@ -85,7 +106,7 @@ function markCurrent(columns: Column[], calendar: Calendar): Column[] {
 }
 
 /** The header of a table that begins at a line, and how many lines it takes. */
-export function headerAt(lines: Line[], index: number, calendar: Calendar) {
+export function headerAt(lines: ParsedLine[], index: number, calendar: Calendar) {
   const titles: Column[] = [];
   let length = 0;
   for (const line of lines.slice(index, index + 3)) {
@@ -102,7 +123,9 @@ export function headerAt(lines: Line[], index: number, calendar: Calendar) {
   const columns = markCurrent(stack(titles), calendar);
   const roles = new Set(columns.map(({ role }) => role));
   roles.delete('other');
-  const isHeader = roles.has('result') ? roles.size >= 2 : roles.has('name') && roles.size >= 3;
+  const isHeader = roles.has('result')
+    ? roles.size >= 2 || columns.some(({ unit }) => unit)
+    : roles.has('name') && roles.size >= 3;
   const isSpread = roles.size >= 3 || titles.some(({ line }) => line.text.includes('\t'));
   return isHeader && isSpread ? { columns, length } : undefined;
 }

@@ -42,7 +42,8 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
     default:
       return false;
   }
-  if (index === start) return next?.kind !== 'word' || !hasOwnResult;
+  if (index === start)
+    return !(hasOwnResult && (next?.kind === 'word' || OF_PROCEDURE.test(next?.plain ?? '')));
   if (isSetOff(token)) return !(runsOn(next) && hasOwnResult);
   const following = rest.find(({ kind }) => kind !== 'mark');
   if (following?.kind === 'unit' && following.after === 'space') {
@@ -53,7 +54,11 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   if (hasOwnResult || following?.kind === 'number') return false;
   if (next?.kind === 'limit' && next.after === 'colon') return false;
   if (token.kind === 'limit') return true;
-  if (following?.kind === 'word') return false;
+  if (
+    following?.kind === 'word' &&
+    !(following.after !== 'space' && isKnown(nameOf(tokens.slice(start, index))))
+  )
+    return false;
   return !isKnown(nameOf(tokens.slice(start, index + 1)));
 }
 

@@ -1,9 +1,10 @@
+import { recogniseUnit } from '@govproc/core/analytes';
 import { fullName } from './neighbours';
 import { beginsAsKnown, isKnown } from './names';
 import { type LabelledRange, rangesFor } from './ranges';
 import type { Result } from './results';
 import type { Row } from './rows';
-import type { Token } from './tokens';
+import { isNumeric, isRange, type Token } from './tokens';
 
 /** A result with all that was found for it, and how much of that says it is a lab value. */
 export interface Finding {
@@ -27,10 +28,16 @@ function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | und
   const isClose = ({ line }: Token) =>
     Math.abs(line.y - row.line.y) < line.size || /^(units?|unidad(es)?)\s*:/.test(line.plain);
   const alone = row.below[0]?.tokens.length === 1 ? row.below[0].tokens : [];
+  // "A/G" after a value repeats the ratio's name, and is no unit.
+  const isEcho = result.unit && row.name.flat().some(({ plain }) => plain === result.unit?.plain);
+  if (isEcho && !recogniseUnit(result.unit?.plain ?? '')) return undefined;
   return (
     result.unit ??
     ranges.find(({ unit }) => unit)?.unit ??
-    row.name.flat().slice(1).findLast(isUnit) ??
+    row.name
+      .flat()
+      .slice(1)
+      .findLast((token) => isUnit(token) && recogniseUnit(token.plain)?.label) ??
     [...row.above, ...row.below].flatMap(({ tokens }) => tokens.filter(isUnit)).find(isClose) ??
     alone.find(isUnit)
   );
@@ -41,6 +48,14 @@ function wordsAfter({ beside }: Result, value: Token): number {
   const later = beside.filter(({ from }) => from > value.from);
   const end = later.findIndex(({ after, kind }) => after === 'cell' || /range|limit/.test(kind));
   return later.slice(0, end < 0 ? undefined : end).filter(({ kind }) => kind === 'word').length;
+}
+
+/** A row of nothing but numbers or ranges, more than its table has columns for, is a scale. */
+function isScale({ value, beside, unit }: Result, { columns }: Row): boolean {
+  const cells = [...value, ...beside].filter((token) => isNumeric(token) && token.after === 'cell');
+  return (
+    !unit && (cells.every(isRange) ? cells.length > 2 : cells.length > Math.max(3, columns.length))
+  );
 }
 
 function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'evidence'>): number {
@@ -66,8 +81,9 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
           row.isInNotes ? -6 : -2,
         ],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
-        [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !isKnown(name), -2],
+        [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !beginsAsKnown(name), -3],
         [isApart && !isLabelled && !hasRange, -1.5],
+        [isScale(result, row), -4],
         [!unit && /^\d{7}|^0\d{2}/.test(value.plain), -3],
       ]
     : [
@@ -86,12 +102,11 @@ function linesUp(a: Finding, b: Finding): boolean {
   const [one, other] = [a.value, b.value];
   const end = ({ result }: Finding) => result.value.at(-1)?.right ?? 0;
   if (!near(a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left)) return false;
-  if (one.after === 'space') return other.after === 'space' && !a.row.isInNotes;
+  if (one.after !== 'cell') return other.after === one.after && !a.row.isInNotes;
   return (
-    one.after === 'cell' &&
-    (near(one.left, other.left) ||
-      near(end(a), end(b)) ||
-      near((one.left + end(a)) / 2, (other.left + end(b)) / 2))
+    near(one.left, other.left) ||
+    near(end(a), end(b)) ||
+    near((one.left + end(a)) / 2, (other.left + end(b)) / 2)
   );
 }
 

@@ -14,10 +14,11 @@ const GENERIC = new RegExp(
   'g',
 );
 const NOT_THE_LAB =
-  /report|result|informe|technician|pathologist|director|(?<![a-z])(?:no|tests?|notes?|information|history)(?![a-z])|@|www|\.com/;
+  /report|result|informe|technician|pathologist|director|(?<![a-z])(?:no|tests?|notes?|comments?|information|history)(?![a-z])|@|www|\.com/;
 const LABEL = new RegExp(
   `^.*?${anyOf('laborator(?:y|io)|lab(?: name)?|(?:performed|processed|tested) (?:at|by)|realizados? (?:por|en)')} ?: ?(?=\\S)`,
 );
+const ORDERED_BY = /^(?:ordering|ordered by|referring|referred by|client|procedencia|solicitante)/;
 const TOP_LINES = 6;
 
 /** The lab's name: the most prominent words that sound like an institution, or the letterhead. */
@@ -27,19 +28,21 @@ export function labNameOf(lines: Line[], firstResult?: Line): string | null {
     const isTop =
       index < TOP_LINES && (line.page < (firstResult?.page ?? 0) || line.y < (firstResult?.y ?? 0));
     if (!isTop && !INSTITUTION.test(line.plain)) return [];
+    if (ORDERED_BY.test(line.plain) || ORDERED_BY.test(lines[index - 1]?.plain ?? '')) return [];
     return cellsOf(line).flatMap((cell) => {
       const label = LABEL.exec(line.plain.slice(cell.from, cell.to))?.[0] ?? '';
       const parts = textIn(cell)
         .slice(label.length)
-        .split(/ [-·•] |, (?=\d)|(?: \S+)?: /);
+        .split(/ [-·•] |, (?=\d|LLC|Inc)|(?: \S+)?: /);
       const part = parts.find((piece) => INSTITUTION.test(fold(piece))) ?? parts[0] ?? '';
-      const name = part.replace(/^(?:©|\(c\))? ?\d{4} |[®™]|[\s,.]+$/g, '').trim();
+      const name = part.replace(/^(?:©|\(c\))?  ?(?:\d{4} ?- ?)?\d{4} |[®™]|[\s,.]+$/g, '').trim();
       const plain = fold(name);
       const prominence = Math.min(2, (wordsIn(cell)[0]?.size ?? usual) / usual);
       const isNamed = INSTITUTION.test(plain) || label !== '';
       const isName =
         /[a-z]{3}/.test(plain.replace(GENERIC, '')) &&
         name.length <= 70 &&
+        cell.to - cell.from <= 110 &&
         !/\d{3}/.test(plain) &&
         !NOT_THE_LAB.test(plain) &&
         !SENTENCE.test(plain) &&

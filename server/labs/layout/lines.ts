@@ -16,7 +16,7 @@ export interface Line {
 }
 
 // Distances are in type sizes.
-const SAME_LINE = 0.45;
+const SAME_LINE = 0.5;
 const NO_GAP = 0.12;
 const CELL_GAP = 0.8;
 /** OCR knows less exactly where a word ends. */
@@ -41,8 +41,7 @@ function groupByHeight(words: Word[]): Word[][] {
   for (const word of words.toSorted((a, b) => a.y - b.y)) {
     const group = groups.at(-1);
     const middle = group?.[group.length >> 1];
-    if (middle && word.y - middle.y < SAME_LINE * Math.max(word.size, middle.size))
-      group.push(word);
+    if (middle && word.y - middle.y < (SAME_LINE * (word.size + middle.size)) / 2) group.push(word);
     else groups.push([word]);
   }
   return groups;
@@ -63,7 +62,7 @@ function joinFragments(group: Word[]): Word[] {
     const gap = (word.left - last.right) / last.size;
     const isRaised = word.size < 0.85 * last.size && last.y - word.y > 0.08 * last.size && gap < 1;
     const isExponent = isRaised && /^\d+$/.test(word.text) && /(10|[\d/cm]m|^m)$/.test(last.text);
-    if (isRaised && !isExponent && /^([\d,]{1,5}|[a-z*†‡®])$/.test(word.text)) continue;
+    if (isRaised && !isExponent && /^([\d,]{1,5}|[a-z*†‡®](,\d*)?)$/i.test(word.text)) continue;
     if (isExponent || (gap < NO_GAP && gap > -0.5)) {
       const text = last.text + (isExponent ? superscript(word.text) : word.text);
       words[words.length - 1] = {

@@ -105,7 +105,7 @@ test('ranges are the patient’s, by sex, age and the desirable tier', () => {
 });
 
 test('when the report does not say whose range holds, the user is asked', () => {
-  expect(readTyped(RANGES).values[0]).toMatchObject({
+  expect(readTyped(`Drawn at 8 am\n${RANGES}`).values[0]).toMatchObject({
     refLow: null,
     doubts: ['several_ranges'],
     rangeChoices: [

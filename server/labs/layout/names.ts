@@ -26,7 +26,7 @@ export function tidyName(printed: string): string {
   if (/^[a-z][^^*#]*[a-z)]$/i.test(printed)) return printed;
   const name = printed
     .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\(\*+\))+/u, '')
-    .replace(/(?:[\s:;,=*†‡_-]|\([*#]*\)|\s\.)+$/, '');
+    .replace(/(?:[\s:;,=*@†‡_-]|\([*#]*\)|\s\.)+$/, '');
   const flat = name.replaceAll('^', '');
   const unmarked = name.replace(/ ?\^[\w, ^]{1,5}$| 0\d$/, '').replaceAll('^', '');
   return unmarked !== flat && isKnown(flat) && !isKnown(unmarked) ? flat : unmarked;
@@ -40,7 +40,7 @@ export function isRangeLabel(name: string): boolean {
   if (RANGE_LABEL.test(plain)) return true;
   return (
     TIER_WORDS.some((tier) => tier.test(plain)) &&
-    !/[a-z]{3}/.test(plain.replace(ANY_TIER_WORD, '')) &&
+    !/[a-z]{2}/.test(plain.replace(ANY_TIER_WORD, '')) &&
     !isKnown(name)
   );
 }
@@ -78,10 +78,14 @@ export function canNameTest(name: string, isMeasured = false): boolean {
 
 /** Drops what only leads up to a known name: "Chemistry:", or an icon that OCR took for a letter. */
 function withoutLeadIn(cell: Token[]): Token[] {
-  const start = cell[0]?.kind === 'mark' ? 1 : cell.findLastIndex(({ after }) => after === 'colon');
-  if (start < 1 || isKnown(nameOf(cell))) return cell;
+  const start =
+    cell[0]?.kind === 'mark' && cell[0].plain.length === 1
+      ? 1
+      : cell.findLastIndex(({ after }) => after === 'colon');
+  if (start < 1) return cell;
   const isLabel = /^(test|prueba|examen|analyte|determinacion)$/.test(cell[0]?.plain ?? '');
-  return isLabel || isKnown(nameOf(cell.slice(start))) ? cell.slice(start) : cell;
+  const rest = cell.slice(start);
+  return isLabel || (isKnown(nameOf(rest)) && !isKnown(nameOf(cell))) ? rest : cell;
 }
 
 /** Of the cells before a result, those that name the test: not its code, method or specimen. */

@@ -9,10 +9,11 @@ const SEX = '(female|femenin[oa]|fem|mujer|male|masculino|masc|hombre|varon|[fmh
 const YEARS = '(?:years?|yrs?|y|anos|a)(?:\\(s\\))?';
 const SEX_PATTERNS = [
   `(?:sexo?|gender|genero)[\\s:.]*${SEX}`,
-  `\\d ?${YEARS}\\s*[/,·-]?\\s*${SEX}(?!\\s*:)`,
+  `\\d ?${YEARS}\\s*(?:[/,·]\\s*|(?=male|female))${SEX}(?!\\s*:)`,
   `(?:sexo?|gender)[\\s:]*\\d+\\s*/\\s*${SEX}`,
   `(?<![a-z])${SEX}\\s*[/,·]\\s*\\d+ ?${YEARS}(?![a-z])`,
   '(?:name|patient|paciente|nombre)[\\s:]*(mrs|ms|miss|mr|sra|srta|sr)[. ]',
+  `¶(?:sexo?|gender)(?:\\t[^¶]*)?¶${SEX}`,
 ].map((pattern) => new RegExp(pattern));
 const AGE_PATTERNS = [
   /(?<![a-z])(?:age|edad)(?: ?\/ ?(?:sexo?|gender))?[\s:]*(\d{1,3})(?! ?(?:\d|-|mes|month|d[ai]))/,

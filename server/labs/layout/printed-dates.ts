@@ -16,7 +16,7 @@ const MONTH_PATTERNS = MONTHS.map((month) => new RegExp(month));
 const MONTH = `(?:${MONTHS.join('|')})\\.?`;
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th|º)?`;
 // OCR may join the time to the year.
-const YEAR = String.raw`(?:(?:19|20)\d\d(?=\d\d?:|\d{4}|\D|$)|\d\d(?![\d:a-z]|[.,]\d))`;
+const YEAR = String.raw`(?:(?:19|20)\d\d(?!:\d)(?=\d\d?:|\d{4}|\D|$)|\d\d(?:(?=\d\d:\d)|(?![\d:a-z]|[.,]\d)))`;
 
 export const DATE = [
   String.raw`(?:19|20)\d\d(?:-\d\d?-|/\d\d?/|\.\d\d?\.)\d\d?`,

@@ -1,4 +1,6 @@
 import { best } from '../pages/word';
+import { columnOf } from './columns';
+import { plainIn } from './lines';
 import { isKnown, isRangeLabel, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import type { Patient } from './patient';
@@ -66,17 +68,27 @@ function ownLinesBelow({ line, below }: Row): ParsedLine[] {
   return below.slice(0, end < 0 ? 12 : end);
 }
 
+const namesSex = ({ plain }: Token) => words.MALE.test(plain) || words.FEMALE.test(plain);
+
+/** Ranges for men and for women may each have a column. */
+function underTitle(found: LabelledRange, { columns }: Row): LabelledRange {
+  const column = columnOf(columns, found.range);
+  if (!column) return found;
+  const title: Token = { ...column, kind: 'word', after: 'cell', plain: plainIn(column) };
+  return namesSex(title) ? { ...found, label: [title, ...found.label] } : found;
+}
+
 /** Every range printed for a result, from the top. */
 export function rangesFor(row: Row, result: Result): LabelledRange[] {
   const [value] = result.value;
-  const own = rangesAmong(result.beside, true);
+  const own = rangesAmong(result.beside, true).map((found) => underTitle(found, row));
   if (!value || row.results.length > 1) return own;
   let heading: Token[] = [];
   const around = (lines: ParsedLine[]) =>
     lines.flatMap((line) => {
       const tokens = rangePart(line, row, value);
       // "Women:" may head several lines of ranges by age.
-      const sex = tokens.filter(({ plain }) => words.MALE.test(plain) || words.FEMALE.test(plain));
+      const sex = tokens.filter(namesSex);
       const inherited = sex.length > 0 ? [] : heading;
       if (sex.length > 0) heading = sex.slice(-1);
       return rangesAmong(tokens, false).map((found) => ({
@@ -113,12 +125,19 @@ const labelOf = ({ label }: LabelledRange) => label.map(({ plain }) => plain).jo
  */
 export function chooseRange(ranges: LabelledRange[], patient: Patient, value: Token) {
   const all = ranges.map(labelOf).join(' ');
+  const firstBeside = ranges.find(({ range }) => range.line === value.line);
   const scored = ranges.map((found) => {
     const label = labelOf(found);
     const sex = sexOf(label, all);
     const isBeside = found.range.line === value.line;
     const isBad = words.BAD_TIER.test(label) && !(isBeside && ranges.length === 1);
-    const tier = isBad ? -8 : words.GOOD_TIER.test(label) ? 2 : isBeside && label === '' ? 2.5 : 0;
+    const tier = isBad
+      ? -8
+      : words.GOOD_TIER.test(label)
+        ? 2
+        : found === firstBeside && label === ''
+          ? 2.5
+          : 0;
     const ofSex = !sex || !patient.sex ? 0 : sex === patient.sex ? 3 : -16;
     const isOpen =
       (sex && !patient.sex) ||

@@ -1,9 +1,16 @@
 import { identify } from '@govproc/core/analytes';
 import { fold } from '@govproc/core/language';
-import type { Word } from '../pages/word';
-import { collectionDate, findDates, orderOf, possibleDays } from './collection-date';
+import { best, type Word } from '../pages/word';
+import {
+  collectionDate,
+  findDates,
+  ONE_VISIT_MS,
+  orderOf,
+  possibleDays,
+  type PrintedDate,
+} from './collection-date';
 import type { Calendar } from './columns';
-import { CONVINCING, findingsOf } from './evidence';
+import { CONVINCING, type Finding, findingsOf } from './evidence';
 import { labNameOf } from './lab-name';
 import { linesOf } from './lines';
 import { isKnown } from './names';
@@ -13,6 +20,7 @@ import { inReadingOrder, parse } from './panels';
 import { patientOf } from './patient';
 import { rowsOf } from './rows';
 import { numbersIn, type ReadValue, valueOf } from './values';
+import { unwrapCells } from './wrapped-cells';
 
 const isDose = (unit = '') => /^([mµμ]?g|iu|ui)$/.test(unit);
 
@@ -34,9 +42,25 @@ function withoutRepeats(values: ReadValue[]): ReadValue[] {
   return values.filter((value) => keep.has(value));
 }
 
+/** Where most rows carry a date, the latest is the study's, and much older rows are history. */
+function latestVisit(findings: Finding[], { datesOn, timeOf }: Calendar) {
+  const dates = findings.map(({ row, result }) => {
+    const token = result.beside.find(({ kind }) => kind === 'date');
+    const hasEarlierResult = result.hasRival || row.columns.some(({ role }) => role === 'previous');
+    return datesOn(row.line).find(
+      ({ from, kind }) => from === token?.from && kind !== 'other' && !hasEarlierResult,
+    );
+  });
+  const known = dates.filter((date) => date !== undefined);
+  const rowDate = known.length > findings.length / 2 ? best(known, timeOf) : undefined;
+  const isCurrent = (date?: PrintedDate) =>
+    !date || !rowDate || timeOf(rowDate) - timeOf(date) <= ONE_VISIT_MS;
+  return { rowDate, findings: findings.filter((_, index) => isCurrent(dates[index])) };
+}
+
 /** Reads a report from the words on its pages, whether they came from a PDF or from OCR. */
 export function readLayout(pages: Word[][]) {
-  const byPage = pages.map((words, index) => linesOf(words, index + 1).map(parse));
+  const byPage = pages.map((words, index) => unwrapCells(linesOf(words, index + 1)).map(parse));
   const lines = byPage.flat();
   const dates = findDates(lines);
   const order = orderOf(dates);
@@ -56,14 +80,14 @@ export function readLayout(pages: Word[][]) {
       (unit?.kind === 'unit' && (ranges.length > 0 || result.isInColumn)) ||
       /negativ|positiv|reactiv|detect/.test(value.plain),
   );
-  const findings = isReport ? found : [];
+  const { findings, rowDate } = latestVisit(isReport ? found : [], calendar);
 
   const numbers = findings.flatMap(({ value, ranges }) =>
     [value, ...ranges.map(({ range }) => range)].flatMap(numbersIn),
   );
   const habits = { patient: patientOf(lines), mark: commonMark(numbers) };
   const first = findings[0]?.row;
-  const heading = first?.columns.find(({ role }) => role === 'result')?.date;
+  const heading = first?.columns.find(({ role }) => role === 'result')?.date ?? rowDate;
   return {
     ...collectionDate(dates, order, heading),
     lab: labNameOf(lines, first?.line),

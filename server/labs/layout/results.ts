@@ -67,7 +67,9 @@ function firstValue(candidates: Token[], tail: Token[]): Token | undefined {
   if (first?.kind !== 'limit') return first;
   const hasRange = tail.some((token) => token.from > first.from && isRange(token));
   const before = tail[tail.indexOf(first) - 1];
-  const number = candidates.find(({ kind }) => kind === 'number');
+  const number = candidates.find(
+    ({ kind, from, line }) => kind === 'number' && line.plain[from - 1] !== '(',
+  );
   if (before && /word|finding|range/.test(before.kind) && first.after !== 'cell') return number;
   return hasRange ? first : (number ?? first);
 }
@@ -89,7 +91,11 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   const unit = tail.find(({ kind }) => kind === 'unit');
   const isCount = first.kind === 'range' && PER_FIELD.test(unit?.plain ?? '');
   const isFinding = first.kind === 'finding' || first.plain === 'normal' || isCount;
-  const isFreeText = columns.length > 0 && !cell.some(isNumeric) && /word|mark/.test(first.kind);
+  const isFreeText =
+    columns.length > 0 &&
+    !cell.some(isNumeric) &&
+    /word|mark/.test(first.kind) &&
+    !/^\s?:/.test(first.line.plain.slice(cell.at(-1)?.to));
   if (!isFinding && !(isFreeText && cell.some(({ kind }) => kind !== 'mark'))) return [];
   const value = cell.filter(({ kind }) => kind !== 'unit');
   const isInColumn = columns.length > 0;
@@ -121,9 +127,10 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
   )
     return inWords;
 
-  const firstUnit = unitAfter(tail, first);
+  const unitOf = (token: Token) => unitAfter(tail, token) ?? columnOf(columns, token)?.unit;
+  const firstUnit = unitOf(first);
   const second = candidates.find((token) => {
-    const unit = token.from > first.from && token.kind === 'number' && unitAfter(tail, token);
+    const unit = token.from > first.from && token.kind === 'number' && unitOf(token);
     const isCurrent = !/previous|low|high/.test(roles.get(token) ?? '');
     const isAlone = tail[tail.indexOf(token) - 1]?.kind !== 'word' || token.after === 'cell';
     return (
@@ -139,8 +146,9 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
   const parts = second ? [first, second] : [first];
 
   const [early, late] = [tail.slice(0, split), tail.slice(split)];
-  // Both results may come first, and then both ranges.
-  if (!early.some(isRange) && late.filter(isRange).length === 2)
+  // Both results may come first, and then both ranges. One in brackets has none of its own.
+  const isAside = second?.line.plain[second.from - 1] === '(';
+  if (!early.some(isRange) && late.filter(isRange).length >= (isAside ? 1 : 2))
     early.push(...late.splice(late.findIndex(isRange), 1));
 
   return parts.map((value) => {
@@ -161,7 +169,7 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
       value: [value],
       isNumber: true,
       unit:
-        unitAfter(own, value) ??
+        unitOf(value) ??
         own.find(({ kind }, at) => kind === 'unit' && !own.slice(0, at).some(isCondition)) ??
         unitByColumn(own, roles),
       beside: withRangeOfEnds(beside, low, high),

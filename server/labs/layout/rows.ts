@@ -5,7 +5,7 @@ import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { type Result, resultsIn } from './results';
-import { isNumeric, isRange, type Token } from './tokens';
+import { byCell, isNumeric, isRange, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** What the lines above a row say about it. */
@@ -49,7 +49,9 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
   const isLabelled = tail.some(({ kind }) => kind === 'result label');
   return results.filter(
     ({ value: [value], isInColumn }) =>
-      isLabelled || value?.kind === 'number' || (isInColumn && value?.kind !== 'word'),
+      isLabelled ||
+      (value?.after !== 'space' &&
+        (value?.kind === 'number' || (isInColumn && value?.kind !== 'word'))),
   );
 }
 
@@ -57,7 +59,9 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
 function settingAfter(line: ParsedLine, setting: Setting): Setting {
   const { plain, tokens, entries } = line;
   // A remark in a table's own columns ends with its line.
-  if (words.NOTES.test(plain)) return { ...setting, isInNotes: !/^[^\t:]+\t[^:]/.test(plain) };
+  if (words.NOTES.test(plain)) return { ...setting, isInNotes: !/^[a-z]+\t[^:]/.test(plain) };
+  const cells = byCell(tokens).length;
+  if (cells > 1 && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
   const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
   if (stated) return { ...setting, specimen: specimenOf(stated) ?? setting.specimen };
 
@@ -88,7 +92,7 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
     if (header) {
       const namesSection = !header.columns.some(({ role }) => role === 'name');
       if (namesSection) setting = settingAfter(line, setting);
-      setting = { ...setting, columns: header.columns, isInNotes: false };
+      setting = { ...setting, columns: header.columns, isInNotes: words.NOTES.test(line.plain) };
       resumeAt = index + header.length;
       // A table of one row may have the name of its test over the header.
       loose = namesSection ? loose.slice(-2) : [];

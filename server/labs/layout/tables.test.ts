@@ -269,3 +269,75 @@ LDL Size                           21.2      nm         >20.5`).map(
     'LDL Size = 21.2 nm',
   ]);
 });
+
+test('columns headed by units give each number its unit', () => {
+  expect(
+    valuesIn(`
+Differential      %       x10^9/L     Range %     Range
+Neutrophils       55      3.3         40 - 75     2.0 - 7.5`),
+  ).toEqual(['Neutrophils = 55 % [40..75]', 'Neutrophils = 3.3 x10^9/L [2..7.5]']);
+});
+
+test('a date beside the title of the results is theirs, and a questionnaire has none', () => {
+  const page = `
+Test            Result 21/06/2023        Range
+Insulin                   9.1            2.6 - 24.9 µU/mL
+
+Symptoms        Result 21/06/2023
+Tiredness       40%`;
+  expect([readTyped(page).date, ...valuesIn(page)]).toEqual([
+    '2023-06-21',
+    'Insulin = 9.1 µU/mL [2.6..24.9]',
+  ]);
+});
+
+test('of rows that each carry a date, those of the latest visit are read', () => {
+  const page = `
+Printed: 30/09/2025
+Test        Result   Units    Date
+Glucose     97       mg/dL    14/02/2024
+Glucose     104      mg/dL    18/08/2025
+Sodium      139      mmol/L   18/08/2025`;
+  expect([readTyped(page).date, ...valuesIn(page)]).toEqual([
+    '2025-08-18',
+    'Glucose = 104 mg/dL',
+    'Sodium = 139 mmol/L',
+  ]);
+});
+
+test('scales and references under a result are not more results', () => {
+  expect(
+    valuesIn(`
+Investigation         Result       Reference        Unit
+Base excess           - 2.1        -2.0 - +3.0      mmol/L
+Vitamin D             28.1         30 - 100         ng/mL
+   level of vitamin D less than 20 ng/mL (1,2).
+Fasting glucose       <100         100-125          >=126
+HbA1c (%)             6      7      8      9      10
+
+Stage                 eGFR         Description
+Kidney failure        <15
+                      (mg/dL)      (mg/dL)
+Cholesterol           < 200        < 240`),
+  ).toEqual(['Base excess = -2.1 mmol/L [-2..3]', 'Vitamin D = 28.1 ng/mL [30..100]']);
+});
+
+test('ranges in a column for each sex, and cells that a narrow column broke', () => {
+  expect(
+    valuesIn(`
+Sexo: Mujer
+
+Prueba        Resultado   Unidad    Hombres       Mujeres
+Hemoglobina   13,1        g/dL      13,5 - 17,5   12,0 - 15,5
+Hb F          <1,0        %         <1,5          <2,0
+Plaquetas     250000      /mm3      <400000       150000 -
+                                                  410000
+FG estimado   95          mL/min/   >60           >60
+                          1,73m2`),
+  ).toEqual([
+    'Hemoglobina = 13.1 g/dL [12..15.5]',
+    'Hb F = <1 % [..2]',
+    'Plaquetas = 250000 /mm3 [150000..410000]',
+    'FG estimado = 95 mL/min/1,73m2 [60..]',
+  ]);
+});

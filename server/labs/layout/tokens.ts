@@ -134,9 +134,13 @@ function wordAt({ plain }: Line, at: number): Found {
   return { kind: 'word', to: at + 1 };
 }
 
-function separatorKind(gap: string): Token['after'] {
-  if (gap.includes('\t')) return 'cell';
+function separatorKind(gap: string, earlier: Token[]): Token['after'] {
+  const last = earlier.at(-1);
+  if (!last || gap.includes('\t')) return 'cell';
   if (/[:=]/.test(gap)) return 'colon';
+  // A value still opens its cell when an H or an arrow stands before it.
+  const isSign = last.kind === 'mark' && last.plain.length <= 2 && earlier.length > 1;
+  if (isSign && /[\d<>]/.test(last.line.plain.charAt(last.to + gap.length))) return last.after;
   return /[,;.•·]| - /.test(gap) ? 'comma' : 'space';
 }
 
@@ -146,7 +150,7 @@ export function tokensOf(line: Line): Token[] {
     const gap = matchAt(SEPARATOR, line.plain, at)?.[0] ?? '';
     at += gap.length;
     if (at >= line.plain.length) return tokens;
-    const after = tokens.length === 0 ? 'cell' : separatorKind(gap);
+    const after = separatorKind(gap, tokens);
     const found = unitAt(line, at, after, tokens) ?? numericAt(line, at) ?? wordAt(line, at);
     const { kind, to, low, high } = found;
     const { left, right } = spanOf(line, at, to);

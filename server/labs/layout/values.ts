@@ -62,6 +62,12 @@ function endsOf(range: Token | undefined, asDecimal: boolean) {
   return isBackwards ? { refLow: null, refHigh: null } : { refLow, refHigh };
 }
 
+/** A dash set apart from its number is a minus only for a test whose range goes below zero. */
+function signedNumber(value: Token, range?: Token): string {
+  const hasDash = value.line.plain.endsWith('\t- ', value.from);
+  return (hasDash && range?.low?.startsWith('-') ? '-' : '') + numbersIn(value)[0];
+}
+
 function comparatorOf({ kind, plain, high }: Token): Comparator | null {
   if (kind !== 'limit') return null;
   return `${high === undefined ? '>' : '<'}${/[=≤≥]|igual|equal/.test(plain) ? '=' : ''}`;
@@ -102,7 +108,7 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
   const { row, result, value: token, evidence } = finding;
   const test = testOf(finding);
   const { chosen, choices } = chooseRange(finding.ranges, patient, token);
-  const [printed = ''] = result.isNumber ? numbersIn(token) : [];
+  const printed = result.isNumber ? signedNumber(token, chosen?.range) : '';
   const { asDecimal, isSettled } = decimalsIn(test, [printed, ...numbersIn(chosen?.range)], usual);
   const value: StudyValue = {
     ...test,

@@ -32,7 +32,7 @@ export const RANGE_LABEL = anyOf(`
   reference|referencias?|ranges?|rangos?|intervalo?|limites|limits|ref\\.?|v\\.? [rn]\\.?
 `);
 export const RESULT_LABEL = anyOf(`
-  (?:your |test |observed |patient |measured )?(?:results?|values?)|resultados?|valor(?: (?:hallado|obtenido|encontrado))?
+  (?:your |test |observed |measured )?(?:results?|values?)|resultados?|valor(?: (?:hallado|obtenido|encontrado))?
 `);
 
 export const HIGH_MARK = anyOf(
@@ -76,7 +76,7 @@ export const PHASE = within(`
 `);
 /** Words that only join the words of a tier's label. */
 export const TIER_FILLER = within(
-  'risk|riesgo|levels?|nivel(?:es)?|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd',
+  'risk|riesgo|levels?|nivel(?:es)?|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd|er|do|no|years?|yrs|anos',
 );
 
 export const PREVIOUS = anyOf(`
@@ -100,6 +100,13 @@ export const SPECIMEN_ONLY = whole('serum|suero|plasma|(?:edta )?whole blood|san
 export const NOTES = opening(`
   notes?|notas?|comments?|comentarios?|interpretation|interpretacion|observaciones|remarks?
   recommendations?|recomendaciones|clinical (?:significance|use|notes?)|conclusion(?:es)?|disclaimer
+  symptoms?|sintomas|questionnaire|cuestionario|therapies|medications?|medicacion|please note
+`);
+
+/** Titles of a table that explains results. */
+export const GUIDANCE = within(`
+  recommendations?|guidelines?|goals?|classification|interpretation|stages?|risk (?:category|group|level)
+  recomendacion(?:es)?|metas?|objetivos?|clasificacion|interpretacion|estadios?
 `);
 
 /** What a report states about the patient, the lab or the paperwork. */
