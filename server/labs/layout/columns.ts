@@ -41,7 +41,7 @@ const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
 function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   if (line.words.length > 12 && !line.text.includes('\t')) return [];
   if (line.tokens.some(isNumeric) && dates.length === 0) return [];
-  const units = line.tokens.filter(({ kind }) => kind === 'unit');
+  const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
   const undated = [...dates, ...units].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
     line.plain.replace(/\d\d?:\d\d( ?[ap]m)?|\/mm3/g, (aside) => ' '.repeat(aside.length)),

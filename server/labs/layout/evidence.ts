@@ -83,7 +83,7 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
         [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !beginsAsKnown(name), -3],
         [isApart && !isLabelled && !hasRange, -1.5],
-        [isScale(result, row), -4],
+        [isScale(result, row), -8],
         [!unit && /^\d{7}|^0\d{2}/.test(value.plain), -3],
       ]
     : [

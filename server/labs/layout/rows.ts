@@ -59,7 +59,11 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
 function settingAfter(line: ParsedLine, setting: Setting): Setting {
   const { plain, tokens, entries } = line;
   // A remark in a table's own columns ends with its line.
-  if (words.NOTES.test(plain)) return { ...setting, isInNotes: !/^[a-z]+\t[^:]/.test(plain) };
+  if (words.NOTES.test(plain))
+    return {
+      ...setting,
+      isInNotes: !/^(?:interp|comment|coment|remark|observ)[a-z]*\t[^:]/.test(plain),
+    };
   const cells = byCell(tokens).length;
   if (cells > 1 && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
   const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];

@@ -33,7 +33,7 @@ LIPID PANEL, STANDARD
     'GLUCOSE = 91 mg/dL [65..99]',
     'eGFR NON-AFR. AMERICAN = 88 mL/min/1.73m2 [60..]',
     'BUN/CREATININE RATIO = NOT APPLICABLE',
-    'HEMOGLOBIN A1c = 5.4 % [..5.7]',
+    'HEMOGLOBIN A1c = 5.4 % of total Hgb [..5.7]',
     'VITAMIN D,25-OH,TOTAL,IA = 34 ng/mL [30..100]',
   ]);
 });

@@ -31,7 +31,7 @@ const SIGNED = `[-+]?${NUMBER}`;
 const END = String.raw`(?![\d]|[.,]\d)`;
 const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
 // A dash with a whole range after it is an empty cell or a minus sign.
-const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?)?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?<high>${SIGNED})${END}(?! ?- ?\d+(?![\d/]))`;
+const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?)?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
 const LIMITS = [
   String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
   String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,
