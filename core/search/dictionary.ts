@@ -87,7 +87,7 @@ export class Dictionary {
   }
 }
 
-function append<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value) {
+export function append<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value) {
   const list = map.get(key);
   if (list) list.push(value);
   else map.set(key, [value]);
