@@ -46,6 +46,20 @@ export function caseAppointments(ctx: Context, caseId: string): Promise<Appointm
   return appointmentsWhere(ctx, { caseId }).orderBy('seq', 'desc').execute();
 }
 
+/** Found first, or SQLite reads all of an agency's appointments to sort one person's. */
+async function idsOfPerson(ctx: Context, { personId, agencyId }: Filter) {
+  const cases = ctx.db
+    .selectFrom('cases')
+    .select('id')
+    .where(({ and }) => and({ personId, agencyId }));
+  const rows = await ctx.db
+    .selectFrom('appointments')
+    .select('id')
+    .where('caseId', 'in', cases)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** One page in the order that they start, from the time `from`. */
 export async function listAppointments(
   ctx: Context,
@@ -57,7 +71,12 @@ export async function listAppointments(
   }: Filter & { from?: string; cursor?: string; limit: number },
 ) {
   const [startsAt, seq] = readCursor(cursor, positionSchema) ?? [from, 0];
-  const rows = await appointmentsWhere(ctx, filter)
+  const ids = filter.personId ? await idsOfPerson(ctx, filter) : undefined;
+  if (ids?.length === 0) return { items: [] };
+  const candidates = ids
+    ? appointmentsWhere(ctx, { status: filter.status }).where('appointments.id', 'in', ids)
+    : appointmentsWhere(ctx, filter);
+  const rows = await candidates
     .where((eb) => eb(eb.refTuple('startsAt', 'seq'), '>', eb.tuple(startsAt, seq)))
     .orderBy('startsAt')
     .orderBy('seq')

@@ -54,7 +54,7 @@ export const migrations: Migration[] = [
     await schema
       .createIndex('appointments_slot')
       .on('appointments')
-      .columns(['agencyId', 'slotId'])
+      .columns(['slotId', 'agencyId'])
       .execute();
     await schema
       .createIndex('appointments_one_booking')
