@@ -1,8 +1,6 @@
 import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestPermissionsAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-// Compiled here, since on a cold cache that takes longer than a test waits for a screen.
-import '@/components/ui/animated';
 import '@/features/shell/background';
 import { DIRECTORY } from '@/services/network';
 import { GUEST, setToken, useSession } from '@/state/session';
@@ -18,6 +16,8 @@ import {
   shownNotifications,
   tapNotification,
 } from '@/testing';
+// After the mocks above. On a cold cache, compiling it takes longer than a test waits for a screen.
+import '@/components/ui/animated';
 
 const VISIT = {
   id: 'permit',
