@@ -65,7 +65,8 @@ export const SUITES = [
     ],
   },
   {
-    ...vitest('postgresql', '--maxWorkers=50%', 'server'),
+    // The tests of server/operations start a PostgreSQL of their own.
+    ...vitest('postgresql', '--maxWorkers=50%', '--exclude=server/operations/**', 'server'),
     env: { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL },
     skip:
       !process.env.TEST_DATABASE_URL && 'set TEST_DATABASE_URL to run the API tests on PostgreSQL',
