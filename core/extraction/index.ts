@@ -55,6 +55,8 @@ export const extractedReportSchema = z.object({
   values: z.array(extractedValueSchema),
   /** Photos and scanned pages on which nothing could be read. */
   unreadPages: z.array(z.number()),
+  /** Tests whose row OCR found, but not their result. */
+  unreadTests: z.array(z.string()),
 });
 export type ExtractedReport = z.infer<typeof extractedReportSchema>;
 

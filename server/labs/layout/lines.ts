@@ -21,6 +21,8 @@ const NO_GAP = 0.12;
 const CELL_GAP = 0.8;
 /** OCR knows less exactly where a word ends. */
 const OCR_CELL_GAP = 1.15;
+/** More characters than fit across any page. */
+const LONGEST_LINE = 600;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** Dotted leaders and the rules of a table drawn in characters. */
 const RULES = /(?:[._·] ?){2,}[._·]|\.\.|…+\.*|[-=]{3,}|[|¦─-╿]/g;
@@ -32,7 +34,7 @@ export function linesOf(words: Word[], page: number): Line[] {
   return [words.filter((word) => !isHuge(word)), words.filter(isHuge)]
     .flatMap(groupByHeight)
     .map((group) => lineOf(joinFragments(group), page))
-    .filter(({ text }) => text.trim() !== '')
+    .filter(({ text }) => text.trim() !== '' && text.length <= LONGEST_LINE)
     .sort((a, b) => a.y - b.y);
 }
 

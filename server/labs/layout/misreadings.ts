@@ -5,6 +5,8 @@ import { fold } from '@govproc/core/language';
 export const mendWord = (text: string) =>
   text
     .replace(/(?<=[a-z]i)6(?=n)/g, 'ó')
+    .replace(/(?<=\p{L}{3})0(?=:|$)/gu, 'o')
+    .replace(/(?<!\p{L})[Il](?=mm\^?3|cu?mm|[uμ]L$|hpf|campo)/gu, '/')
     .replace(/(?<=\p{L}\p{Ll})[01](?=\p{Ll}{2}(?![/\d]))/gu, (digit) => (digit === '0' ? 'o' : 'l'))
     .replace(/(?<=\d[.,]?)o+(?![a-df-z])|(?<![a-z])o(?=[.,]\d)/gi, (os) => '0'.repeat(os.length));
 
@@ -14,6 +16,7 @@ export function mendUnit(unit: string): string {
     .replace(/(?<=\/[dmuμ]?|^f)[1I]$|(?<=mo)[1I]/g, 'l')
     .replace(/(?<=^[muμk]?)[l1](?=U\/)|(?<=^[muμk]?U)[l1](?=\/)/, 'I')
     .replace(/(?<=^[mnpuμ]?)q(?=\/)/, 'g')
+    .replace(/g\/[dm]$/, '$&L')
     .replace('μ', 'µ');
   return recogniseUnit(mended) ? mended : unit;
 }
@@ -63,4 +66,16 @@ export function mendName(name: string): string {
   );
   const withoutFootnote = name.replace(/ ?[oa°'"]\d?$|0\d$/, '');
   return [withoutFootnote, ...guesses].find(isKnownTest) ?? name;
+}
+
+let accented: Map<string, string> | undefined;
+
+/** OCR drops most accents. Capitals are left alone, since labs often print them without. */
+export function restoreAccents(name: string): string {
+  const words = () =>
+    ANALYTES.flatMap(({ names }) => names.es.toLowerCase().match(/\p{L}*[áéíóúñ]\p{L}*/gu) ?? []);
+  accented ??= new Map(words().map((word) => [fold(word), word]));
+  return name.replace(/\p{L}\p{Ll}{3,}/gu, (read) =>
+    inCaseOf(read, accented?.get(fold(read)) ?? read),
+  );
 }

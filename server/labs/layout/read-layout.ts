@@ -12,11 +12,11 @@ import {
 import type { Calendar } from './columns';
 import { CONVINCING, type Finding, findingsOf } from './evidence';
 import { labNameOf } from './lab-name';
-import { linesOf } from './lines';
-import { isKnown } from './names';
+import { type Line, linesOf } from './lines';
+import { isKnown, nameOf } from './names';
 import { gatherNeighbours } from './neighbours';
 import { commonMark } from './numbers';
-import { inReadingOrder, parse } from './panels';
+import { inReadingOrder, parse, type ParsedLine } from './panels';
 import { patientOf } from './patient';
 import { rowsOf } from './rows';
 import { numbersIn, type ReadValue, valueOf } from './values';
@@ -58,19 +58,33 @@ function latestVisit(findings: Finding[], { datesOn, timeOf }: Calendar) {
   return { rowDate, findings: findings.filter((_, index) => isCurrent(dates[index])) };
 }
 
+function testsWithoutResult(lines: ParsedLine[], findings: Finding[]): string[] {
+  const used = new Set(findings.flatMap(({ row }) => row.name));
+  return lines
+    .flatMap(({ words, entries }) => (words[0]?.confidence ? entries : []))
+    .filter(
+      ({ name, tail }) =>
+        !used.has(name) && tail.some(({ kind, after }) => after === 'cell' && kind === 'unit'),
+    )
+    .map(({ name }) => nameOf(name))
+    .filter(isKnown);
+}
+
 /** Reads a report from the words on its pages, whether they came from a PDF or from OCR. */
 export function readLayout(pages: Word[][]) {
   const byPage = pages.map((words, index) => unwrapCells(linesOf(words, index + 1)).map(parse));
   const lines = byPage.flat();
   const dates = findDates(lines);
   const order = orderOf(dates);
-  const dated = new Set(dates.map(({ line }) => line));
+  const dated = new Map<Line, PrintedDate[]>(dates.map(({ line }) => [line, []]));
+  for (const date of dates) dated.get(date.line)?.push(date);
   const calendar: Calendar = {
-    datesOn: (line) => (dated.has(line) ? dates.filter((date) => date.line === line) : []),
+    datesOn: (line) => dated.get(line) ?? [],
     timeOf: (date) => Date.parse(possibleDays(date, order)[0] ?? ''),
   };
 
-  const rows = rowsOf(byPage.flatMap(inReadingOrder), calendar);
+  const ordered = byPage.flatMap(inReadingOrder);
+  const rows = rowsOf(ordered, calendar);
   gatherNeighbours(rows);
   const found = findingsOf(rows);
   // An invoice or a timetable has names and numbers too, but no test and no range with a unit.
@@ -91,6 +105,7 @@ export function readLayout(pages: Word[][]) {
   return {
     ...collectionDate(dates, order, heading),
     lab: labNameOf(lines, first?.line),
+    unreadTests: testsWithoutResult(ordered, findings),
     values: withoutRepeats(findings.map((finding) => valueOf(finding, habits))),
   };
 }

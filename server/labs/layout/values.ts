@@ -1,10 +1,11 @@
 import { identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
 import type { DoubtReason, ExtractedValue } from '@govproc/core/extraction';
+import { fold } from '@govproc/core/language';
 import type { Comparator, StudyValue } from '@govproc/core/studies';
 import type { Word } from '../pages/word';
 import { CONVINCING, type Finding } from './evidence';
 import { confidenceIn, textIn, wordsIn } from './lines';
-import { mendName, mendUnit } from './misreadings';
+import { mendName, mendUnit, restoreAccents } from './misreadings';
 import { isKnown } from './names';
 import { ambiguousMark, commonMark, type DecimalMark, numberOf, otherMark } from './numbers';
 import type { Patient } from './patient';
@@ -88,17 +89,17 @@ const isFromOcr = ({ line }: Token) => line.words[0]?.confidence !== undefined;
 function testOf({ name, unit, value, row: { specimen } }: Finding): Test {
   const printed = unit ? textIn(unit).slice(0, 40) : '';
   return isFromOcr(value)
-    ? { name: mendName(name), unit: mendUnit(printed), specimen }
+    ? { name: restoreAccents(mendName(name)), unit: mendUnit(printed), specimen }
     : { name, unit: printed, specimen };
 }
 
 function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: Token): boolean {
   if (!isFromOcr(value)) return false;
-  if (name !== test.name) return true;
+  if (fold(name) !== fold(test.name)) return true;
   const isNameClear = () =>
     row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE);
   return (
-    confidenceIn(value, /[^.,]/) < SURE ||
+    confidenceIn(value, /\w/) < SURE ||
     (range !== undefined && confidenceIn(range, /\d/) < FAIRLY_SURE) ||
     (isKnown(name) ? unit !== undefined && !identify(test) && !test.specimen : !isNameClear())
   );

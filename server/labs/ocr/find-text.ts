@@ -5,8 +5,8 @@ import type { Network } from './models';
 /** Finding text needs fewer pixels than reading it, and its memory grows with each. */
 const LONG_EDGE = 1440;
 const GRID = 32;
-const INK = 0.25;
-const LEAST_SCORE = 0.45;
+const INK = 0.2;
+const LEAST_SCORE = 0.35;
 /** The network marks the core of each line; PaddleOCR grows it back by this ratio. */
 const GROWTH = 1.6;
 

@@ -27,6 +27,7 @@ export async function readBox(models: Models, picture: Picture, box: Box, stretc
   const line = evenLight(cutOut(picture, box, width, HEIGHT));
   const steps = decode(models, await models.recogniser(line), width);
   const ink = inkByColumn(line);
+  markArrows(steps, ink, stretch);
   const raised = raisedSteps(steps, ink);
 
   return steps.flatMap(({ character, confidence, x, space }, index): Glyph[] => {
@@ -98,6 +99,19 @@ function widestGap(ink: number[], from: number, to: number): number {
     widest = Math.max(widest, run);
   }
   return widest;
+}
+
+/** The arrow that marks a high or low result reads as an unsure 1, a little apart from the number. */
+function markArrows(steps: Step[], ink: number[], stretch: number): void {
+  const text = steps.map(({ character }) => character).join('');
+  for (const { index } of text.matchAll(/^1(?=\d)|(?<=^[\d.,]*\d)1(?![\d.,-])/g)) {
+    const [step, digit] = [steps[index], steps[index === 0 ? 1 : index - 1]];
+    if (!step || !digit || step.confidence > 0.9) continue;
+    const gap = widestGap(ink, Math.min(step.x, digit.x), Math.max(step.x, digit.x));
+    if (gap < 0.17 * stretch * HEIGHT) continue;
+    step.character = '*';
+    digit.confidence = Math.min(digit.confidence, step.confidence);
+  }
 }
 
 /** Digits that float above the baseline: footnote marks and exponents. */

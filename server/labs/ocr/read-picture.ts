@@ -7,8 +7,11 @@ import { type Frame, frameOf, isLong, mainDirection } from './straighten';
 
 /** Several times the densest report; past it a picture is texture, and would take minutes. */
 const MOST_BOXES = 1500;
-/** Type size as a share of the box that OCR draws around it. */
-const TYPE_SIZE = 0.72;
+
+interface Piece {
+  box: Box;
+  glyphs: Glyph[];
+}
 
 /** The words of a photo or scan, whichever way up it was taken. */
 export async function readPicture(picture: Picture): Promise<Word[]> {
@@ -26,10 +29,22 @@ export async function readPicture(picture: Picture): Promise<Word[]> {
     const thickness = isLong(box) ? box.thickness : Math.max(box.thickness, usual);
     return { ...box, thickness, length: box.length + 0.25 * thickness };
   };
-  const words: Word[] = [];
+  const pieces: Piece[] = [];
   for (const box of joinTouching(blobs, boxOf, frame))
-    words.push(...wordsOf(await readTwice(models, picture, box), box, frame));
-  return words;
+    pieces.push({ box, glyphs: await readTwice(models, picture, box) });
+  const scale = typeScaleOf(pieces);
+  return pieces.flatMap((piece) => wordsOf(piece, scale * piece.box.thickness, frame));
+}
+
+/** Type size over box height, which varies with the resolution. A letter is about half as wide as high. */
+function typeScaleOf(pieces: Piece[]): number {
+  const scales = pieces
+    .filter(({ glyphs }) => glyphs.length > 5)
+    .map(({ glyphs, box }) => {
+      const pitch = ((glyphs.at(-1)?.offset ?? 0) - (glyphs[0]?.offset ?? 0)) / (glyphs.length - 1);
+      return (2 * pitch) / box.thickness;
+    });
+  return Math.max(0.68, Math.min(1.25, median(scales)));
 }
 
 /** Boxes that overlap along a row would each read the letter between them, or half a number. */
@@ -63,6 +78,15 @@ const certainty = (glyphs: Glyph[]) =>
   glyphs.reduce((sum, { confidence }) => sum + confidence ** 4, 0);
 const textOf = (glyphs: Glyph[]) => glyphs.map(({ character }) => character).join('');
 
+/** A decimal point is more often lost than invented; any other extra character is suspect. */
+function merit(glyphs: Glyph[]): number {
+  const text = textOf(glyphs);
+  const hasPoint = /\d[.,]\d/.test(text);
+  return (
+    certainty(glyphs) / (glyphs.length + 0.5) + (hasPoint ? 0.3 : 0) + (/\d/.test(text) ? 0.2 : 0)
+  );
+}
+
 /** Lines look the same upside down, so a few are read both ways. */
 async function readingDirection(models: Models, picture: Picture, boxes: Box[]): Promise<number> {
   const angle = mainDirection(boxes);
@@ -89,14 +113,14 @@ async function readTwice(models: Models, picture: Picture, box: Box): Promise<Gl
   };
   const second = await readBox(models, picture, roomier, 1.5);
   const digits = (glyphs: Glyph[]) => /[<>]?[\d.]+/.exec(textOf(glyphs).replace(/,/g, '.'))?.[0];
-  const chosen = certainty(second) > certainty(first) ? second : first;
+  const chosen = merit(second) > merit(first) ? second : first;
   if (digits(first) === digits(second)) return chosen;
   return chosen.map((glyph) => ({ ...glyph, confidence: Math.min(glyph.confidence, 0.6) }));
 }
 
-function wordsOf(glyphs: Glyph[], box: Box, frame: Frame): Word[] {
+function wordsOf({ glyphs, box }: Piece, size: number, frame: Frame): Word[] {
   if (certainty(glyphs) < 0.05 * glyphs.length) return [];
-  const size = TYPE_SIZE * box.thickness;
+
   // Alone in its cell, a ring is a zero.
   const read = textOf(glyphs).replace(/^[oO]$/, '0');
   return [...read.matchAll(/\S+/g)].map(({ 0: text, index }) => {

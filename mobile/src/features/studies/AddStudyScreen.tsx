@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation';
 import { ErrorNotice, Notice } from '@/components/ui';
@@ -8,7 +8,14 @@ import { useCorrectStudy, useCreateStudy, useFindDuplicates } from '@/features/h
 import { AppError, hasCode } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
 import { discardDraft, useSavedRecord } from '@/state/drafts';
-import { EMPTY_REVIEW, reviewOf, studyDraftKey, type NewStudyDraft } from './draft';
+import {
+  dropIfEmpty,
+  EMPTY_REVIEW,
+  isUntouched,
+  reviewOf,
+  studyDraftKey,
+  type NewStudyDraft,
+} from './draft';
 import { PagesStep } from './intake/PagesStep';
 import { ReadingStep } from './intake/ReadingStep';
 import { SourceStep } from './intake/SourceStep';
@@ -33,6 +40,9 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
   const correct = useCorrectStudy(id);
   const duplicates = useFindDuplicates();
   const [hasEnded, setHasEnded] = useState(false);
+
+  // Backing out of the camera leaves an empty draft, which sign-out would warn of as unsent.
+  useEffect(() => () => dropIfEmpty(studyDraftKey(api)), [api]);
 
   function end() {
     setHasEnded(true);
@@ -59,7 +69,7 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
 
   if (hasEnded) return <Screen />;
   if (review) {
-    const unread = report?.unreadPages ?? [];
+    const { unreadPages: unread = [], unreadTests: missed = [] } = report ?? {};
     return (
       <ReviewStep
         title={t(report ? 'reviewTitle' : 'byHandTitle')}
@@ -73,6 +83,7 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
           duplicates.mutateAsync({ id, fileKeys: pages.fileKeys, ...content })
         }
         save={save}
+        onBack={isUntouched(review) ? () => update(() => ({ review: undefined })) : undefined}
         discardLabel={t('discardStudy')}
         onDiscard={() => {
           end();
@@ -84,6 +95,9 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
             tone="warning"
             text={t('unreadPages', { count: unread.length, pages: unread.join(', ') })}
           />
+        )}
+        {missed.length > 0 && (
+          <Notice tone="warning" text={t('unreadTests', { tests: missed.join(', ') })} />
         )}
         {pages.slot.entries.map(({ file, error, retry }) => (
           <ErrorNotice key={file.id} error={error} onRetry={retry} />
@@ -97,6 +111,10 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
         id={extractionId}
         fileKeys={pages.fileKeys}
         onRead={(read) => update(() => ({ review: reviewOf(read) }))}
+        onFilesLost={() => {
+          pages.uploadAgain();
+          update(() => ({ extractionId: undefined }));
+        }}
         onEnterByHand={enterByHand}
         onStartOver={() => {
           end();

@@ -1,7 +1,8 @@
 import type { ExtractedReport, ExtractedValue } from '@govproc/core/extraction';
 import type { StudyValue } from '@govproc/core/studies';
 import type { Api } from '@/services/api';
-import { UNSENT } from '@/services/storage';
+import { clearStored, readStored, UNSENT } from '@/services/storage';
+import type { StorageKey } from '@/services/storage-key';
 import type { WithFiles } from '@/state/drafts';
 
 export type Questions = Pick<ExtractedValue, 'doubts' | 'valueChoices' | 'rangeChoices'>;
@@ -58,3 +59,12 @@ export function reviewOf({ date, dateChoices, lab, values }: ExtractedReport): R
 export const keptEntries = ({ entries }: Review) => entries.filter(({ isRemoved }) => !isRemoved);
 export const openEntries = (review: Review) =>
   keptEntries(review).filter(({ doubts }) => doubts.length > 0);
+
+export const isUntouched = ({ date, lab, entries }: Review) =>
+  date + lab === '' && entries.length === 0;
+
+export function dropIfEmpty(key: StorageKey): void {
+  const draft = readStored<NewStudyDraft>(key);
+  const isEmpty = draft?.files.length === 0 && !draft.awaitedPhoto;
+  if (isEmpty && isUntouched(draft.review ?? EMPTY_REVIEW)) void clearStored(key);
+}

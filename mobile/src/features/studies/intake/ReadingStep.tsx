@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, EmptyState, ErrorNotice, ProgressBar, Text, TextField } from '@/components/ui';
 import { useCommonText } from '@/i18n';
+import { hasCode } from '@/services/errors';
 import { useColors } from '@/theme';
 import { useExtraction, useRetryExtraction } from '../queries';
 import { useText } from './text';
@@ -69,11 +70,20 @@ interface Props {
   id: string;
   fileKeys: string[];
   onRead: (report: ExtractedReport) => void;
+  /** The server drops uploads that have waited for weeks. */
+  onFilesLost: () => void;
   onEnterByHand: () => void;
   onStartOver: () => void;
 }
 
-export function ReadingStep({ id, fileKeys, onRead, onEnterByHand, onStartOver }: Props) {
+export function ReadingStep({
+  id,
+  fileKeys,
+  onRead,
+  onFilesLost,
+  onEnterByHand,
+  onStartOver,
+}: Props) {
   const t = useText();
   const common = useCommonText();
   const { data: extraction, error, refetch } = useExtraction(id, fileKeys);
@@ -85,6 +95,11 @@ export function ReadingStep({ id, fileKeys, onRead, onEnterByHand, onStartOver }
   useEffect(() => {
     if (report) finish(report);
   }, [report]);
+
+  const recover = useEffectEvent(onFilesLost);
+  useEffect(() => {
+    if (hasCode(error, 'file_missing', 'not_found')) recover();
+  }, [error]);
 
   return (
     <Screen title={t('title')} offlineText={t('offline')}>

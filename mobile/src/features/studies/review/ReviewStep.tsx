@@ -21,6 +21,7 @@ interface Props extends Saver {
   onChange: (changes: Partial<Review>) => void;
   discardLabel: string;
   onDiscard?: () => void;
+  onBack?: () => void;
   /** Notices, shown above the date. */
   children?: ReactNode;
 }
@@ -54,6 +55,7 @@ export function ReviewStep(props: Props) {
       <ListScreen
         title={props.title}
         subtitle={props.subtitle}
+        onBack={props.onBack}
         offlineText={t('offline')}
         list={{ ref: list }}
         top={

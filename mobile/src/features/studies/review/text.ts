@@ -14,6 +14,7 @@ export const [useText, text] = defineText(
     offline: 'You are offline. Your work is kept on this phone until you can save it.',
     unreadPages_one: 'No values were found on page {{pages}}. If it has any, add them below.',
     unreadPages_other: 'No values were found on pages {{pages}}. If they have any, add them below.',
+    unreadTests: 'No result could be read for {{tests}}. Add what is missing below.',
     date: 'Date of the sample',
     whichDate: 'When was the sample taken?',
     whichDateHint: 'The report does not settle it.',
@@ -100,6 +101,7 @@ export const [useText, text] = defineText(
     unreadPages_one: 'No se hallaron valores en la página {{pages}}. Si los tiene, añádalos abajo.',
     unreadPages_other:
       'No se hallaron valores en las páginas {{pages}}. Si los tienen, añádalos abajo.',
+    unreadTests: 'No se pudo leer el resultado de {{tests}}. Añada abajo lo que falte.',
     date: 'Fecha de la muestra',
     whichDate: '¿Cuándo se tomó la muestra?',
     whichDateHint: 'El informe no lo deja claro.',
