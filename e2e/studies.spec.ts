@@ -69,7 +69,7 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
   await save(page);
 
   await page.goto('/series/glucose');
-  const drawn = (await readChart(page, 2)).points.map(({ value }) => value);
+  const drawn = (await readChart(page, 2)).map(({ value }) => value);
   expect(drawn).toEqual([expect.closeTo(5.11, 1), expect.closeTo(6.1, 1)]);
   const { unit, points } = await citizen.get('/studies/series/glucose');
   expect({ unit, points }).toMatchObject({

@@ -7,7 +7,9 @@ export const mendWord = (text: string) =>
     .replace(/(?<=[a-z]i)6(?=n)/g, 'ó')
     .replace(/(?<=\p{L}{3})0(?=:|$)/gu, 'o')
     .replace(/(?<!\p{L})[Il](?=mm\^?3|cu?mm|[uμ]L$|hpf|campo)/gu, '/')
-    .replace(/(?<=\p{L}\p{Ll})[01](?=\p{Ll}{2}(?![/\d]))/gu, (digit) => (digit === '0' ? 'o' : 'l'))
+    .replace(/(?<=\p{L}\p{Ll}1?)[01](?=1?\p{Ll}{2}(?![/\d]))/gu, (digit) =>
+      digit === '0' ? 'o' : 'l',
+    )
     .replace(/(?<=\d[.,]?)o+(?![a-df-z])|(?<![a-z])o(?=[.,]\d)/gi, (os) => '0'.repeat(os.length));
 
 export function mendUnit(unit: string): string {

@@ -35,12 +35,7 @@ export async function readBox(models: Models, picture: Picture, box: Box, stretc
     const before = steps[index - 1];
     if (!before) return [glyph];
     const mark = (sign: string) => [{ ...glyph, character: sign, confidence: 1 }, glyph];
-    if (
-      raised[index] &&
-      !raised[index - 1] &&
-      !/(?:[1-9^/-]|\d[.,])$/.test((steps[index - 2]?.character ?? '') + before.character)
-    )
-      return mark('^');
+    if (raised[index] && !raised[index - 1]) return mark('^');
     // Trained on Chinese, the network seldom dares a space. White paper and a hint are enough.
     const gap = widestGap(ink, before.x, x) / stretch / HEIGHT;
     const inNumber = /[\d.,]/.test(before.character) && /[\d.,]/.test(character);
@@ -121,11 +116,16 @@ function raisedSteps(steps: Step[], ink: number[]): boolean[] {
       ...ink.slice(Math.max(0, x - 3), Math.max(x + 6, (steps[index + 1]?.x ?? x + 24) - 10)),
     ),
   );
-  const baseline = median(feet.filter((_, index) => /[a-z]/i.test(steps[index]?.character ?? '')));
-  const floats = feet.map((foot) => foot > 0 && foot < baseline - 0.13 * HEIGHT);
-  // At the end of a name, a small 01 is as often read as a letter.
-  const lastOnLine = floats.lastIndexOf(false);
-  return steps.map(
-    ({ character }, index) => !!floats[index] && (index > lastOnLine ? /\w/ : /\d/).test(character),
-  );
+  const text = steps.map(({ character }) => character).join('');
+  return feet.map((foot, index) => {
+    const before = text.slice(0, index);
+    const isExponent = /(?:(?<![\d.,/])10|m)\d$/.test(before + text[index]);
+    // At the end of a name, a small 01 is as often read as a letter.
+    const isFootnote = /[a-z].*[\w).]$/i.test(before) && /^[\w,]{1,3}$/.test(text.slice(index));
+    if (!isExponent && !isFootnote) return false;
+    // The baseline drifts along a line, so only near neighbours show where it is.
+    const baseline = median(feet.slice(Math.max(0, index - 5), index));
+    const lowest = isExponent ? foot : Math.max(...feet.slice(index));
+    return lowest > 0 && lowest < baseline - 0.13 * HEIGHT;
+  });
 }

@@ -54,7 +54,7 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
       },
     ]),
   );
-}, 180_000);
+});
 
 test('a typed 1,250 is asked about in Spanish, but not one that was left as it was', () => {
   const format = formatFor('es');
