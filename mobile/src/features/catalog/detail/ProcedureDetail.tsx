@@ -7,9 +7,9 @@ import { useCommonText } from '@/i18n';
 import { feelSelection } from '@/services/haptics';
 import { shareText } from '@/services/sharing';
 import { useDraft } from '@/state/drafts';
-import { useUser } from '@/state/session';
+import { useAgency, useUser, visitTo } from '@/state/session';
 import { useRecent, useSaved, type Bookmark } from '../bookmarks';
-import { openWizard, procedurePath, sharedLink } from '../links';
+import { openWizard, procedurePath, sharedLink, wizardPath } from '../links';
 import { useOfflineText } from '../offline-text';
 import { useProcedure } from '../queries';
 import { Sections } from './Sections';
@@ -24,6 +24,10 @@ function StartButton({ procedure }: { procedure: Procedure }) {
   const user = useUser();
   const { id } = procedure;
   const draft = useDraft(id);
+  const { apiBase } = useAgency();
+  // Someone who came by a shared link has yet to choose between an account and going as a guest.
+  const start = () =>
+    user || visitTo(apiBase).asGuest ? openWizard(id) : goToSignIn(wizardPath(id));
   if (!user && !guestMayFile(procedure)) {
     return (
       <Button
@@ -33,7 +37,7 @@ function StartButton({ procedure }: { procedure: Procedure }) {
       />
     );
   }
-  return <Button label={t(draft ? 'continueDraft' : 'start')} onPress={() => openWizard(id)} />;
+  return <Button label={t(draft ? 'continueDraft' : 'start')} onPress={start} />;
 }
 
 function SaveButton({ bookmark }: { bookmark: Bookmark }) {
