@@ -31,6 +31,7 @@ export function PageList({ file, pages, page, onPage, zoom, onZoom }: Props) {
   const across = useRef<ScrollView>(null);
   const down = useRef<FlatList<PageRow>>(null);
   const view = useRef({ x: 0, y: rows[firstIndex]?.offset ?? 0, width, zoom });
+  const target = useRef<{ x?: number; y?: number }>({});
   // What was in the middle of the window stays there through a zoom, and on top through a rotation.
   useLayoutEffect(() => {
     const before = view.current;
@@ -40,9 +41,19 @@ export function PageList({ file, pages, page, onPage, zoom, onZoom }: Props) {
     const x = Math.max(0, before.x * growth + window.width * shift);
     const y = before.y > 0 ? Math.max(0, before.y * growth + window.height * shift) : 0;
     view.current = { x, y, width, zoom };
+    target.current = { x, y };
     across.current?.scrollTo({ x, animated: false });
     down.current?.scrollToOffset({ offset: y, animated: false });
   }, [width, zoom, window]);
+
+  /** Android scrolls before it applies a new layout, and so stops short at the old size. */
+  function scrollAgain(axis: 'x' | 'y') {
+    const offset = target.current[axis];
+    if (offset === undefined) return;
+    target.current[axis] = undefined;
+    if (axis === 'x') across.current?.scrollTo({ x: offset, animated: false });
+    else down.current?.scrollToOffset({ offset, animated: false });
+  }
 
   return (
     <View
@@ -55,6 +66,7 @@ export function PageList({ file, pages, page, onPage, zoom, onZoom }: Props) {
           ref={across}
           horizontal
           bounces={false}
+          onContentSizeChange={() => scrollAgain('x')}
           scrollEnabled={!pinching}
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => (view.current.x = nativeEvent.contentOffset.x)}
@@ -71,6 +83,7 @@ export function PageList({ file, pages, page, onPage, zoom, onZoom }: Props) {
             initialNumToRender={2}
             maxToRenderPerBatch={2}
             windowSize={3}
+            onContentSizeChange={() => scrollAgain('y')}
             scrollEnabled={!pinching}
             scrollEventThrottle={50}
             onScroll={({ nativeEvent: { contentOffset } }) => {
