@@ -84,7 +84,8 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await expect(button(page, 'Zoom out')).toBeDisabled();
   await expect(picture(page, 2)).toBeInViewport({ ratio: 0.9 });
   await checkScreen(page, 'signing-reader');
-  const { width } = await picture(page, 2).boundingBox();
+  const { x, width } = await picture(page, 2).boundingBox();
+  expect((await picture(page, 3).boundingBox()).x).toBe(x);
   const zoom = async () => (await picture(page, 2).boundingBox()).width / width;
   await button(page, 'Zoom in').click();
   await expect.poll(zoom).toBeCloseTo(2, 1);

@@ -4,7 +4,7 @@ import type { Language } from '../language';
 /** The app shows this sentence, and the audit record keeps it. */
 export const CONSENT: Record<Language, string> = {
   en: 'By signing, I confirm that I have read this document and agree to sign it electronically.',
-  es: 'Al firmar, confirmo que he leído este documento y acepto firmarlo electrónicamente.',
+  es: 'Al firmar, confirmo que he leído este documento y acepto firmarlo de forma electrónica.',
 };
 
 /** Longer than a tracking code, so that one is never taken for the other. */

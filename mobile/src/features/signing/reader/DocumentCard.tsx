@@ -30,6 +30,7 @@ export function DocumentCard({
         <ModeSwitch mode={mode} onChange={setMode} />
         <IconButton
           icon="zoom-in"
+          className="ml-auto"
           label={t('zoomIn')}
           onPress={() => openDocument(file, { page, zoom: 2 })}
         />

@@ -37,7 +37,8 @@ export function PagePicture({
   const picture = usePagePicture(file, page, width);
   return (
     <View
-      style={[SHADOWS.card, { width, height }]}
+      // Not an array: nativewind adds each class to it for good, so the padding would stay.
+      style={{ ...SHADOWS.card, width, height }}
       className={picture.data ? 'bg-paper' : 'justify-center bg-card p-3'}
     >
       {picture.data ? (
