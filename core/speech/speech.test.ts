@@ -17,7 +17,7 @@ test.each([
   ],
   [
     'en',
-    '7.2 x 10^3/uL and 4.8 10⁶/µL',
+    '7.2 x 10^3/uL and 4.8 ×10⁶/µL',
     '7.2 thousand per microliter and 4.8 million per microliter.',
   ],
   [

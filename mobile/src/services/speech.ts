@@ -27,6 +27,8 @@ export function readAloud(text: string, locale: string, onEnd: (failed: boolean)
     if (ended || piece === undefined) return end(false);
     speak(piece, {
       language: locale,
+      // In the app’s own audio session, an iPhone set to silent would say nothing.
+      useApplicationAudioSession: false,
       onDone: sayNext,
       onStopped: () => end(false),
       onError: () => end(true),
