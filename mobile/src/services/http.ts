@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { ApiError, AppError, type ErrorBody } from './errors';
 import { isOnline, isSafeAddress } from './network';
 
@@ -68,9 +69,16 @@ export async function sendRequest<T>(request: HttpRequest): Promise<HttpReply<T>
       xhr.open(method, url);
       xhr.responseType = binary ? 'arraybuffer' : 'text';
       for (const [name, value] of Object.entries(headers)) xhr.setRequestHeader(name, value);
+      // iOS alone reads this as a limit on silence, and without it gives up after a minute.
+      if (Platform.OS === 'ios') xhr.timeout = silenceMs;
       xhr.onload = resolve;
-      xhr.onerror = xhr.onabort = () =>
-        reject(new AppError(signal?.aborted ? 'aborted' : isOnline() ? 'unreachable' : 'offline'));
+      xhr.onerror =
+        xhr.ontimeout =
+        xhr.onabort =
+          () =>
+            reject(
+              new AppError(signal?.aborted ? 'aborted' : isOnline() ? 'unreachable' : 'offline'),
+            );
       xhr.onprogress = heard;
       xhr.upload.onprogress = ({ loaded, total }) => {
         heard();
