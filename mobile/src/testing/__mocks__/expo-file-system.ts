@@ -11,6 +11,8 @@ class Entry {
     this.path = join(...parts.map((part) => part.path ?? part.replace('file://', '')));
     this.uri = `file://${this.path}`;
     this.name = basename(this.path);
+    // As java.net.URI does, with the signs that the library leaves unescaped.
+    if (/[[\]^|]/.test(this.name)) throw new Error('Illegal character in path');
   }
   get exists() {
     return fs.existsSync(this.path);
