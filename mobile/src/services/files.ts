@@ -43,6 +43,9 @@ export async function choosePhotos(multiple = true): Promise<PickedFile[]> {
     await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: multiple,
+      // Otherwise iOS hands over the original, which may be RAW or a 10-bit HEIC.
+      preferredAssetRepresentationMode:
+        ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }),
   );
 }

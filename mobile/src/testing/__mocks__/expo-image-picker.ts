@@ -1,5 +1,6 @@
 import { device, nextPick } from '../device';
 
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: 'compatible' };
 export const requestCameraPermissionsAsync = async () => device.permissions.camera;
 export const launchCameraAsync = nextPick;
 export const launchImageLibraryAsync = nextPick;
