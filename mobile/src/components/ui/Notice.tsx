@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Linking, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Linking, Platform, View } from 'react-native';
 import { useCommonText, useErrorText } from '@/i18n';
 import { PermissionError } from '@/services/errors';
 import { SOFT_BACKGROUND, useLargeText, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './LiveText';
 import { Text } from './Text';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -24,10 +25,7 @@ interface Props {
 /** A tinted strip. Screen readers announce it when it appears or changes. */
 export function Notice({ text, tone = 'info', icon, children }: Props) {
   const large = useLargeText();
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text, { onAppearing: true });
 
   return (
     <View

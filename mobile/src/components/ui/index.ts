@@ -6,6 +6,7 @@ export { Checkbox, Choice, Toggle } from './Choice';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';
 export { Icon, IconCircle, type IconName } from './Icon';
+export { useAnnouncement } from './LiveText';
 export { ErrorNotice, Notice } from './Notice';
 export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';

@@ -1,0 +1,18 @@
+import { render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { LiveText } from './LiveText';
+
+const page = (status) => (
+  <>
+    <LiveText role="alert">Name is required</LiveText>
+    <LiveText>{status}</LiveText>
+  </>
+);
+
+test('an error is announced when it appears, and a status when it changes', () => {
+  render(page('Pending'));
+  screen.rerender(page('Sent'));
+  const said = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([it]) => it);
+  expect(said).toEqual(Platform.OS === 'ios' ? ['Name is required', 'Sent'] : []);
+  expect(screen.getByText('Sent')).toHaveProp('accessibilityLiveRegion', 'polite');
+});

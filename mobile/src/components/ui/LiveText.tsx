@@ -1,0 +1,19 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, Text, type TextProps } from 'react-native';
+
+/** iOS has no live regions. This has it say a text when it changes, or also when it appears. */
+export function useAnnouncement(text: string, { onAppearing = false } = {}): void {
+  const said = useRef(onAppearing ? '' : text);
+  useEffect(() => {
+    if (Platform.OS === 'ios' && text && text !== said.current)
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    said.current = text;
+  }, [text]);
+}
+
+/** What `Text` with `aria-live` is on a phone, where React Native reads that prop only on views. */
+export function LiveText(props: TextProps) {
+  const text = typeof props.children === 'string' ? props.children : '';
+  useAnnouncement(text, { onAppearing: props.role === 'alert' });
+  return <Text accessibilityLiveRegion="polite" {...props} />;
+}
