@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { focusControl } from '../layout/reveal';
 import { FieldFrame, type FieldText } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,8 +10,8 @@ interface ChoiceProps<Value extends string> extends FieldText {
   options: { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** Reaches the first option, for moving focus to it. */
-  ref?: Ref<View>;
+  /** Moves focus to the first option. */
+  ref?: Ref<{ focus: () => void }>;
   /** Shown between the label and the options. */
   children?: ReactNode;
 }
@@ -24,17 +25,29 @@ export function Choice<Value extends string>({
   children,
   ...text
 }: ChoiceProps<Value>) {
+  const group = useRef<View>(null);
+  const first = useRef<View>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        if (first.current && group.current) focusControl(first.current, group.current);
+      },
+    }),
+    [],
+  );
+
   return (
     <FieldFrame {...text}>
       {children}
-      <View role="radiogroup" aria-label={text.label} className="gap-2">
+      <View ref={group} role="radiogroup" aria-label={text.label} className="gap-2">
         {options.map((option, index) => {
           const checked = option.value === value;
           const look = checked ? 'border-brand bg-brand-soft' : 'border-line bg-card';
           return (
             <Touchable
               key={option.value}
-              ref={index === 0 ? ref : undefined}
+              ref={index === 0 ? first : undefined}
               role="radio"
               aria-checked={checked}
               onPress={() => onChange(option.value)}

@@ -5,8 +5,11 @@ import BottomSheet, {
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { KeyboardRoom } from '../layout/keyboard';
+import { revealFocusedField, useRevealOnShrink } from '../layout/reveal';
 
 // The library's own ground and handle are announced as sliders, in English.
 function Ground({ style }: BottomSheetBackgroundProps) {
@@ -25,6 +28,18 @@ export default function SheetPanel({
   children: ReactNode;
 }) {
   const insets = useSafeAreaInsets();
+  const top = insets.top + 24;
+  const position = useSharedValue(0);
+  const onLayout = useRevealOnShrink();
+  // The library undoes any scrolling until the keyboard has pushed the sheet all the way up.
+  useAnimatedReaction(
+    () => position.get() === top,
+    (isUp, wasUp) => {
+      if (isUp && !wasUp) scheduleOnRN(revealFocusedField);
+    },
+    [top],
+  );
+
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <Pressable
@@ -39,12 +54,13 @@ export default function SheetPanel({
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
-          topInset={insets.top + 24}
+          topInset={top}
+          animatedPosition={position}
           backgroundComponent={Ground}
           handleComponent={Handle}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" onLayout={onLayout}>
             <View
               className="w-full max-w-column gap-3 self-center px-4 pt-1"
               style={{ paddingBottom: insets.bottom + 16 }}

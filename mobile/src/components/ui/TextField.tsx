@@ -2,6 +2,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useCommonText } from '@/i18n';
 import { useColors } from '@/theme';
+import { revealFocusedField } from '../layout/reveal';
 import { IconButton } from './Button';
 import { FieldFrame, type FieldText } from './FieldFrame';
 import { Icon } from './Icon';
@@ -36,6 +37,7 @@ function Input({
         className={`min-w-0 flex-1 px-3 py-2.5 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
         onFocus={(event) => {
           setFocused(true);
+          revealFocusedField();
           onFocus?.(event);
         }}
         onBlur={(event) => {
