@@ -1,7 +1,10 @@
+import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo, TextInput } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Choice } from '../ui/Choice';
+import SheetPanel from '../ui/SheetPanel';
 import { TextField } from '../ui/TextField';
 import { useRevealOnShrink } from './reveal';
 
@@ -16,11 +19,6 @@ function focusField(top, height) {
   });
   return () => scroller.scrollTo.mock.calls.map(([{ y }]) => y);
 }
-
-beforeAll(() => {
-  // React Native's own mock leaves it out.
-  TextInput.State ??= { currentlyFocusedInput: () => null };
-});
 
 test.each([
   ['under the keyboard', 600, 50, [830]],
@@ -38,6 +36,20 @@ test('a page scrolls to its field when the keyboard opens, and stays put when it
   const scrolledTo = focusField(600, 50);
   const { result } = renderHook(useRevealOnShrink);
   for (const height of [640, 300, 640]) result.current({ nativeEvent: { layout: { height } } });
+  expect(scrolledTo()).toEqual([830]);
+});
+
+test('a sheet scrolls to its field when the keyboard opens', () => {
+  const scrolledTo = focusField(600, 50);
+  render(
+    <SafeAreaInsetsContext value={{ top: 20, bottom: 0 }}>
+      <SheetPanel>
+        <TextField label="Name" />
+      </SheetPanel>
+    </SafeAreaInsetsContext>,
+  );
+  for (const height of [640, 300])
+    fireEvent(screen.getByLabelText('Name'), 'layout', { nativeEvent: { layout: { height } } });
   expect(scrolledTo()).toEqual([830]);
 });
 
