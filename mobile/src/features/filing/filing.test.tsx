@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { readCache, writeCache } from '@/services/cache';
@@ -102,7 +102,8 @@ test('explains each denied permission, and offers Settings once it is denied for
 test('gets the photo back when the app was ended while the camera was open', async () => {
   await openDocuments();
   device.picks = new Promise(() => {});
-  await press('Take photo');
+  // `press` would wait for the camera to close.
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Take photo' })));
 
   device.pendingPhotos = [await sidewaysPhoto()];
   await restartApp('/file/stall');
