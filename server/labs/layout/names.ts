@@ -28,7 +28,7 @@ export function tidyName(printed: string): string {
     .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\(\*+\))+/u, '')
     .replace(/(?:[\s:;,=*@†‡_-]|\([*#]*\)|\s\.)+$/, '');
   const flat = name.replaceAll('^', '');
-  const unmarked = name.replace(/ ?\^[\w, ^]{1,5}$| 0\d$/, '').replaceAll('^', '');
+  const unmarked = name.replace(/ ?\^[\w, ^]{1,5}$| 0\d$|[⁰¹²³]+$/, '').replaceAll('^', '');
   return unmarked !== flat && isKnown(flat) && !isKnown(unmarked) ? flat : unmarked;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, Card, ErrorNotice, Notice } from '@/components/ui';
@@ -11,10 +11,9 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
   const { slot, areUploaded, isOnePdf } = pages;
 
   // A PDF is a whole report, so there is no other page to wait for.
-  const read = useEffectEvent(onRead);
   useEffect(() => {
-    if (isOnePdf && areUploaded) read();
-  }, [isOnePdf, areUploaded]);
+    if (isOnePdf && areUploaded) onRead();
+  }, [isOnePdf, areUploaded, onRead]);
 
   return (
     <Screen

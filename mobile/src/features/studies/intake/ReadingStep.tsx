@@ -1,6 +1,6 @@
 import type { ExtractedReport, Extraction } from '@govproc/core/extraction';
 import { LIMITS } from '@govproc/core/limits';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, EmptyState, ErrorNotice, ProgressBar, Text, TextField } from '@/components/ui';
@@ -91,15 +91,13 @@ export function ReadingStep({
   const { report, failure } = extraction ?? {};
   const isLocked = failure === 'password_needed' || failure === 'wrong_password';
 
-  const finish = useEffectEvent(onRead);
   useEffect(() => {
-    if (report) finish(report);
-  }, [report]);
+    if (report) onRead(report);
+  }, [report, onRead]);
 
-  const recover = useEffectEvent(onFilesLost);
   useEffect(() => {
-    if (hasCode(error, 'file_missing', 'not_found')) recover();
-  }, [error]);
+    if (hasCode(error, 'file_missing', 'not_found')) onFilesLost();
+  }, [error, onFilesLost]);
 
   return (
     <Screen title={t('title')} offlineText={t('offline')}>
