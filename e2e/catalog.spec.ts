@@ -236,7 +236,11 @@ test('a shared link opens its agency and procedure on a fresh install', async ({
   const agency = await server.agency({
     name: 'Harbour Council',
     procedures: [
-      { ...MARRIAGE, id: 'marriage', fields: [{ key: 'partner', label: 'Partner', type: 'text' }] },
+      {
+        ...MARRIAGE,
+        id: 'M55/5 100%',
+        fields: [{ key: 'partner', label: 'Partner', type: 'text' }],
+      },
     ],
   });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);

@@ -1,12 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import {
-  router,
-  useGlobalSearchParams,
-  useNavigation,
-  usePathname,
-  useSegments,
-  type Href,
-} from 'expo-router';
+import { getFocusedRouteNameFromRoute, useRoute } from '@react-navigation/native';
+import { router, useNavigation, type Href } from 'expo-router';
 
 /** This screen's parameters. expo-router's own hook decodes them twice, which changes `a%2Fb`. */
 export function useParams<Params extends object>(): Params {
@@ -24,17 +17,19 @@ export function goToSignIn(next: string, server?: 'directory'): void {
   router.push({ pathname: '/sign-in', params: { next, ...(server && { server }) } });
 }
 
-/** This screen's address, with its query. */
+/** This screen's address, from its route: during a push, the router's is still the last screen's. */
 export function useHere(): string {
-  const path = usePathname();
-  const segments: string[] = useSegments();
-  const query = Object.entries(useGlobalSearchParams())
-    .filter(
-      ([name, value]) =>
-        typeof value === 'string' && name !== 'screen' && !segments.includes(`[${name}]`),
-    )
-    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`);
-  return query.length > 0 ? `${path}?${query.join('&')}` : path;
+  const route = useRoute();
+  if (route.name === '(tabs)') return `/${getFocusedRouteNameFromRoute(route) ?? ''}`;
+  const params: Record<string, unknown> = { ...route.params };
+  const encoded = (name: string) => encodeURIComponent(String(params[name]));
+  const path = route.name
+    .replace(/\/?index$/, '')
+    .replace(/\[(\w+)\]/g, (_, name) => encoded(name));
+  const query = Object.keys(params)
+    .filter((name) => typeof params[name] === 'string' && !route.name.includes(`[${name}]`))
+    .map((name) => `${name}=${encoded(name)}`);
+  return query.length > 0 ? `/${path}?${query.join('&')}` : `/${path}`;
 }
 
 /** Leaves the agency picker and the account screens for `next`, and takes them out of the history. */

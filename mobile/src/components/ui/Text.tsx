@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import { useLargeText } from '@/theme';
+import { LiveText } from './LiveText';
 
 const SIZES = {
   display: 'text-display',
@@ -66,8 +67,9 @@ export function Text({
 }: Props) {
   const size = SIZES[(useLargeText() && WHEN_ENLARGED[variant]) || variant];
   const family = WEIGHTS[weight ?? OWN_WEIGHT[variant] ?? 'regular'];
+  const Base = rest['aria-live'] && Platform.OS !== 'web' ? LiveText : NativeText;
   return (
-    <NativeText
+    <Base
       {...(level && { role: 'heading', 'aria-level': level })}
       className={`max-w-full ${size} ${family} ${TONES[tone]} ${className}`}
       {...rest}

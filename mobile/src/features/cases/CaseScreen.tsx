@@ -1,11 +1,11 @@
 import type { CaseDetail } from '@govproc/core/cases';
 import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
-import { Card, Fact, Text } from '@/components/ui';
+import { Card, Fact, Text, useAnnouncement } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
 import { CaseSignatures } from '@/features/signing';
-import { useFormat } from '@/i18n';
+import { useFormat, useStatusText } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
 import { CaseBadges } from './CaseCard';
@@ -19,6 +19,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
   const t = useText();
   const format = useFormat();
   const { id, status, procedure, attachments, location } = detail;
+  useAnnouncement(useStatusText()(status));
   return (
     <>
       <Card aria-live="polite">

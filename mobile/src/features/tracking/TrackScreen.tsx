@@ -5,8 +5,17 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { Screen } from '@/components/layout';
-import { Button, Card, ErrorNotice, FormField, Notice, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormField,
+  Notice,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { StatusBadge, Timeline } from '@/features/cases';
+import { useStatusText } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useLookup, useOpenOwnCase } from './queries';
 import { useText } from './text';
@@ -22,6 +31,8 @@ export function TrackScreen() {
   const submit = handleSubmit(({ code }) => lookup.mutate(code, { onSuccess: Keyboard.dismiss }));
   const found = lookup.data;
   const own = found?.own;
+  const status = useStatusText();
+  useAnnouncement(found ? `${found.procedureName}: ${status(found.status)}` : '');
 
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>

@@ -1,6 +1,6 @@
 import type { Point } from '@govproc/core/studies';
 import { View } from 'react-native';
-import { Button, IconButton, Text } from '@/components/ui';
+import { Button, IconButton, Text, useAnnouncement } from '@/components/ui';
 import { openStudy } from '../links';
 import { FlaggedAmount } from '../Result';
 import { useWording, withUnit } from '../wording';
@@ -20,6 +20,7 @@ export function PointDetail({ points, point, unit, onSelect }: Props) {
   const stepTo = (other?: Point) => ({ disabled: !other, onPress: () => other && onSelect(other) });
   const index = points.indexOf(point);
   const result = withUnit(say.amount({ ...point, value: printed.value }), printed.unit);
+  useAnnouncement(`${say.date(point.date)}: ${result}`);
   return (
     <View className="gap-2 rounded-field bg-inset p-3">
       <View accessible testID="chart-reading" aria-live="polite" className="gap-1">
