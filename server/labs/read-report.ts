@@ -109,7 +109,7 @@ export async function readReport(
     ...report,
     values: values.map((value) => {
       const { source, ...rest } = value;
-      return { ...rest, strip: strips?.get(value) ?? null };
+      return Object.assign(rest, { strip: strips?.get(value) ?? null });
     }),
     unreadPages: pages.flatMap(({ needsOcr }, index) =>
       needsOcr && !values.some(({ page }) => page === index + 1) ? index + 1 : [],

@@ -1,10 +1,10 @@
 import { createRequire } from 'node:module';
 import { dirname, join, sep } from 'node:path';
 import { LIMITS } from '@govproc/core/limits';
-import { getDocument, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { PDFPageProxy } from 'pdfjs-dist/types/src/display/api';
+import type { PDFPageProxy, TextItem } from 'pdfjs-dist/types/src/display/api';
 import { unreadable } from '../unreadable';
-import { best, type Word } from './word';
+import { getDocument, Util } from './pdfjs';
+import { best, type Point, type Word } from './word';
 
 export interface TextPage {
   /** In points, as the page is shown. */
@@ -29,12 +29,15 @@ export function openPdf(bytes: Uint8Array, password?: string) {
 
 export async function readPdfText(bytes: Uint8Array, password?: string): Promise<TextPage[]> {
   const task = openPdf(bytes, password);
-  const pages: TextPage[] = [];
+  let pages: TextPage[] = [];
   try {
     const document = await task.promise;
-    if (document.numPages <= LIMITS.studyPages)
-      for (let number = 1; number <= document.numPages; number++)
-        pages.push(await readPage(await document.getPage(number)));
+    const length = document.numPages;
+    // pdf.js inflates streams on other threads, so one page is parsed while another waits.
+    if (length <= LIMITS.studyPages)
+      pages = await Promise.all(
+        Array.from({ length }, (_, index) => document.getPage(index + 1).then(readPage)),
+      );
   } catch (error) {
     const isLocked = error instanceof Error && error.name === 'PasswordException';
     throw unreadable(isLocked ? (password ? 'wrong_password' : 'password_needed') : 'unreadable');
@@ -46,44 +49,65 @@ export async function readPdfText(bytes: Uint8Array, password?: string): Promise
   return pages;
 }
 
+/** A stretch of text that pdf.js gives as one, placed on the page as it is shown. */
+interface Run extends Point {
+  item: TextItem;
+  degrees: number;
+  size: number;
+}
+
+function runOf(item: TextItem, view: number[]): Run {
+  const matrix: number[] = Util.transform(view, item.transform);
+  const { 0: a = 1, 1: b = 0, 2: c = 0, 3: d = 1, 4: x = 0, 5: y = 0 } = matrix;
+  const degrees = (Math.round((Math.atan2(b, a) * 18) / Math.PI) * 10 + 360) % 360;
+  return { item, x, y, degrees, size: Math.abs(a * d - b * c) / Math.hypot(a, b) };
+}
+
+const turned = (x: number, y: number, cos: number, sin: number): Point => ({
+  x: x * cos - y * sin,
+  y: x * sin + y * cos,
+});
+
+function addWords(words: Word[], run: Run): void {
+  const { item, degrees, size } = run;
+  const cos = Math.cos((degrees * Math.PI) / 180);
+  const sin = Math.sin((degrees * Math.PI) / 180);
+  const start = run.x * cos + run.y * sin;
+  const y = run.y * cos - run.x * sin - 0.35 * size;
+  const pitch = item.width / item.str.length;
+  let index = 0;
+  for (const printed of item.str.split(/\s/)) {
+    const left = start + pitch * index;
+    const right = left + pitch * printed.length;
+    index += printed.length + 1;
+    if (printed === '') continue;
+    words.push({
+      text: /[^ -~]/.test(printed) ? tidy(printed) : printed,
+      left,
+      right,
+      y,
+      size,
+      font: item.fontName,
+      seenAt: [turned(left, y, cos, sin), turned(right, y, cos, sin)],
+    });
+  }
+}
+
 async function readPage(page: PDFPageProxy): Promise<TextPage> {
   const viewport = page.getViewport({ scale: 1 });
   // Normalising would turn 10³ into 103.
   const { items } = await page.getTextContent({ disableNormalization: true });
+  const runs = items
+    .filter((item): item is TextItem => 'str' in item && item.str.trim() !== '')
+    .map((item) => runOf(item, viewport.transform));
   const lengths = new Map<number, number>();
-  const runs = items.flatMap((item) => {
-    if (!('str' in item) || item.str.trim() === '') return [];
-    const matrix: number[] = Util.transform(viewport.transform, item.transform);
-    const [a = 1, b = 0, c = 0, d = 1, x = 0, y = 0] = matrix;
-    const degrees = (Math.round((Math.atan2(b, a) * 18) / Math.PI) * 10 + 360) % 360;
+  for (const { degrees, item } of runs)
     lengths.set(degrees, (lengths.get(degrees) ?? 0) + item.str.length);
-    return { item, x, y, degrees, size: Math.abs(a * d - b * c) / Math.hypot(a, b) };
-  });
 
   // Text that runs another way than the rest is a watermark or a note in the margin.
-  const main = best(lengths, ([, length]) => length)?.[0] ?? 0;
-  const [cos, sin] = [Math.cos((main * Math.PI) / 180), Math.sin((main * Math.PI) / 180)];
-  const seen = (x: number, y: number) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+  const main = best(lengths, ([, length]) => length)?.[0];
   const words: Word[] = [];
-  for (const { item, degrees, size, ...origin } of runs) {
-    if (degrees !== main || !(size > 0)) continue;
-    const start = origin.x * cos + origin.y * sin;
-    const y = origin.y * cos - origin.x * sin - 0.35 * size;
-    const pitch = item.width / item.str.length;
-    for (const { 0: printed, index } of item.str.matchAll(/\S+/g)) {
-      const [left, right] = [start + pitch * index, start + pitch * (index + printed.length)];
-      const text = /[^ -~]/.test(printed) ? tidy(printed) : printed;
-      words.push({
-        text,
-        left,
-        right,
-        y,
-        size,
-        font: item.fontName,
-        seenAt: [seen(left, y), seen(right, y)],
-      });
-    }
-  }
+  for (const run of runs) if (run.degrees === main && run.size > 0) addWords(words, run);
   return { width: viewport.width, words };
 }
 

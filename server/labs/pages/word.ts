@@ -20,6 +20,8 @@ export interface Word {
 }
 
 export function median(numbers: number[]): number {
+  // The words of a line mostly share one height and one size.
+  if (numbers.every((number) => number === numbers[0])) return numbers[0] ?? 0;
   return new Float64Array(numbers).sort()[numbers.length >> 1] ?? 0;
 }
 
