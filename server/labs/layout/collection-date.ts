@@ -51,7 +51,7 @@ export function findDates(lines: Line[]): PrintedDate[] {
       const before = line.plain.slice(all[nth - 1]?.to ?? 0, span.from);
       const kind =
         kindOf(labelIn(before)) ?? kindAbove(span, lines.slice(Math.max(0, index - 3), index));
-      return { ...span, readings, kind: kind ?? 'bare' };
+      return Object.assign(span, { readings, kind: kind ?? 'bare' });
     }),
   );
 }
@@ -64,7 +64,11 @@ function labelIn(before: string): string {
 
 function kindAbove(date: Span, above: Line[]): Kind | undefined {
   const cell = above
-    .filter(({ page, y, size }) => page === date.line.page && date.line.y - y < 2.6 * size)
+    .filter(({ page, y, size, plain }, index) => {
+      // The titles of a padded table stand further from their values than a label does.
+      const isHeader = index === above.length - 1 && plain.includes('\t') && !/\d/.test(plain);
+      return page === date.line.page && date.line.y - y < (isHeader ? 4.5 : 2.6) * size;
+    })
     .flatMap(cellsOf)
     .findLast((candidate) => apart(candidate, date) < 0);
   const label = cell ? plainIn(cell) : '';

@@ -42,8 +42,11 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
     default:
       return false;
   }
-  if (index === start)
+  if (index === start) {
+    // A line of its own may hold a name, or the end of one: "25 OH vitamin D", "24 horas".
+    if (runsOn(next) && /^\d\d?$/.test(token.plain) && !rest.some(isNumeric)) return false;
     return !(hasOwnResult && (next?.kind === 'word' || OF_PROCEDURE.test(next?.plain ?? '')));
+  }
   if (isSetOff(token)) return !(runsOn(next) && hasOwnResult);
   const following = rest.find(({ kind }) => kind !== 'mark');
   if (following?.kind === 'unit' && following.after === 'space') {

@@ -1,10 +1,10 @@
 import { recogniseUnit } from '@govproc/core/analytes';
-import { fullName } from './neighbours';
 import { beginsAsKnown, isKnown } from './names';
 import { type LabelledRange, rangesFor } from './ranges';
 import type { Result } from './results';
 import type { Row } from './rows';
 import { isNumeric, isRange, type Token } from './tokens';
+import { fullName } from './wrapped-names';
 
 /** A result with all that was found for it, and how much of that says it is a lab value. */
 export interface Finding {
@@ -22,9 +22,10 @@ const ENOUGH = 2.5;
 export const CONVINCING = 3.5;
 const STRONG = 4.5;
 
+const isUnit = ({ kind }: Token) => kind === 'unit';
+
 /** The unit may also stand in the name, after the range, or on a line of its own. */
 function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | undefined {
-  const isUnit = ({ kind }: Token) => kind === 'unit';
   const isClose = ({ line }: Token) =>
     Math.abs(line.y - row.line.y) < line.size || /^(units?|unidad(es)?)\s*:/.test(line.plain);
   const alone = row.below[0]?.tokens.length === 1 ? row.below[0].tokens : [];
@@ -58,14 +59,15 @@ function isScale({ value, beside, unit }: Result, { columns }: Row): boolean {
   );
 }
 
-function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'evidence'>): number {
+function weigh({ row, result, name, value, unit, ranges }: Finding): number {
   const isSetOff = value.after === 'cell' || value.after === 'colon';
   const isLabelled = result.beside.some(({ kind }) => kind === 'result label');
   const isApart = Math.abs((row.name.at(-1)?.[0]?.line.y ?? 0) - row.line.y) > 1.5 * row.line.size;
   const hasRange = ranges.length > 0;
+  const isTest = isKnown(name);
   const signs: [holds: boolean, weight: number][] = result.isNumber
     ? [
-        [isKnown(name) || beginsAsKnown(name), isKnown(name) ? 2 : 1],
+        [isTest || beginsAsKnown(name), isTest ? 2 : 1],
         [
           unit !== undefined,
           unit?.kind === 'unit' && /[/%]|^(f|p|se|cu|mm.)/.test(unit.plain) ? 2 : 1,
@@ -73,11 +75,11 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
         [hasRange, 2],
         [result.isInColumn, 1.5],
         [isSetOff, 0.5],
-        [row.isInNotes && !(hasRange && isSetOff && (unit || isKnown(name))), -2.5],
+        [row.isInNotes && !(hasRange && isSetOff && (unit || isTest)), -2.5],
         [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -2],
         // Limits with no unit are the cells of a table of goals or risks.
         [
-          value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isKnown(name)),
+          value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isTest),
           row.isInNotes ? -6 : -2,
         ],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
@@ -88,7 +90,7 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
       ]
     : [
         [value.kind !== 'word', 2],
-        [isKnown(name), 0.5],
+        [isTest, 0.5],
         [isSetOff, 0.5],
         [result.isInColumn, 0.5],
         [row.isInNotes, -1.5],
@@ -96,17 +98,19 @@ function weigh({ row, result, name, value, unit, ranges }: Omit<Finding, 'eviden
   return signs.reduce((sum, [holds, weight]) => (holds ? sum + weight : sum), 0);
 }
 
+const near = (size: number, x = 0, y = Infinity) => Math.abs(x - y) < size;
+const rightOf = ({ result }: Finding) => result.value.at(-1)?.right ?? 0;
+
 /** Whether two results stand in one table: names in one column, values in another. */
 function linesUp(a: Finding, b: Finding): boolean {
-  const near = (x = 0, y = Infinity) => Math.abs(x - y) < a.row.line.size;
+  const { size } = a.row.line;
   const [one, other] = [a.value, b.value];
-  const end = ({ result }: Finding) => result.value.at(-1)?.right ?? 0;
-  if (!near(a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left)) return false;
+  if (!near(size, a.row.name[0]?.[0]?.left, b.row.name[0]?.[0]?.left)) return false;
   if (one.after !== 'cell') return other.after === one.after && !a.row.isInNotes;
   return (
-    near(one.left, other.left) ||
-    near(end(a), end(b)) ||
-    near((one.left + end(a)) / 2, (other.left + end(b)) / 2)
+    near(size, one.left, other.left) ||
+    near(size, rightOf(a), rightOf(b)) ||
+    near(size, (one.left + rightOf(a)) / 2, (other.left + rightOf(b)) / 2)
   );
 }
 
@@ -118,8 +122,9 @@ export function findingsOf(rows: Row[]): Finding[] {
       if (!value || row.name.length === 0) return [];
       const ranges = result.isNumber ? rangesFor(row, result) : [];
       const unit = result.isNumber ? unitFor(row, result, ranges) : result.unit;
-      const found = { row, result, value, ranges, unit, name: fullName(row.name) };
-      return { ...found, evidence: weigh(found) };
+      const found = { row, result, value, ranges, unit, name: fullName(row.name), evidence: 0 };
+      found.evidence = weigh(found);
+      return found;
     }),
   );
   return findings

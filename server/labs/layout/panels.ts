@@ -18,7 +18,7 @@ export function parse(line: Line): ParsedLine {
 /** Where a second test begins on a line that already has one. */
 function secondStart({ entries, tokens }: ParsedLine): number | undefined {
   const [name] = entries[1]?.name ?? [];
-  if (name) return name.after === 'cell' ? name.left : undefined;
+  if (name) return name.after === 'cell' && entries[0]?.name.length ? name.left : undefined;
   const cells = tokens.some(isNumeric) ? [] : byCell(tokens);
   const areTitles = cells.length > 1 && cells.every((cell) => isKnown(nameOf(cell)));
   return areTitles ? cells[1]?.[0]?.left : undefined;
@@ -27,10 +27,13 @@ function secondStart({ entries, tokens }: ParsedLine): number | undefined {
 /** Whether cutting a line at the gutter leaves each side whole. */
 function partsCleanly({ tokens, size }: ParsedLine, gutter: number): boolean {
   const index = tokens.findIndex(({ right }) => right > gutter);
-  const first = tokens[index];
-  if (!first) return true;
+  const [opening, first] = [tokens[0], tokens[index]];
+  if (!opening || !first) return true;
   if (first.left < gutter || first.after !== 'cell') return false;
-  const isTwin = first.kind === tokens[0]?.kind;
+  const isTwin =
+    first.kind === opening.kind ||
+    first.plain === opening.plain ||
+    (isNumeric(first) && isNumeric(opening));
   return index === 0 || isTwin || (first.kind === 'word' && first.left < gutter + 3 * size);
 }
 

@@ -68,14 +68,16 @@ function ownLinesBelow({ line, below }: Row): ParsedLine[] {
   return below.slice(0, end < 0 ? 12 : end);
 }
 
-const namesSex = ({ plain }: Token) => words.MALE.test(plain) || words.FEMALE.test(plain);
+const namesSex = ({ plain }: Pick<Token, 'plain'>) =>
+  words.MALE.test(plain) || words.FEMALE.test(plain);
 
 /** Ranges for men and for women may each have a column. */
 function underTitle(found: LabelledRange, { columns }: Row): LabelledRange {
   const column = columnOf(columns, found.range);
   if (!column) return found;
-  const title: Token = { ...column, kind: 'word', after: 'cell', plain: plainIn(column) };
-  return namesSex(title) ? { ...found, label: [title, ...found.label] } : found;
+  const plain = plainIn(column);
+  if (!namesSex({ plain })) return found;
+  return { ...found, label: [{ ...column, kind: 'word', after: 'cell', plain }, ...found.label] };
 }
 
 /** Every range printed for a result, from the top. */
@@ -86,6 +88,7 @@ export function rangesFor(row: Row, result: Result): LabelledRange[] {
   let heading: Token[] = [];
   const around = (lines: ParsedLine[]) =>
     lines.flatMap((line) => {
+      if (!line.tokens.some(isRange) && !namesSex(line)) return [];
       const tokens = rangePart(line, row, value);
       // "Women:" may head several lines of ranges by age.
       const sex = tokens.filter(namesSex);

@@ -5,7 +5,8 @@ import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { type Result, resultsIn } from './results';
-import { byCell, isNumeric, isRange, type Token } from './tokens';
+import { entriesUnder } from './table-entries';
+import { isNumeric, isRange, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** What the lines above a row say about it. */
@@ -33,11 +34,11 @@ const isMeasured = ({ value: [value], unit, beside }: Result) =>
   unit?.kind === 'unit' &&
   beside.some(isRange);
 
-function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
+function resultsOf({ name, tail }: Entry, columns: Column[], above?: ParsedLine): Result[] {
   if (tail.length === 0) return [];
-  const printed = nameOf(name);
   const results = resultsIn(tail, columns);
   if (results.length === 0) return [];
+  const printed = nameOf(name);
   if (name[0] && !isMethod(printed)) {
     const isInRangeColumn = columnOf(columns, name[0])?.role === 'range' && !isKnown(printed);
     const hasNameColumn = columns.some(({ role }) => role === 'name');
@@ -46,7 +47,8 @@ function resultsOf({ name, tail }: Entry, columns: Column[]): Result[] {
       : [];
   }
   // With no name beside it, a limit or a word is more often part of a range than a result.
-  const isLabelled = tail.some(({ kind }) => kind === 'result label');
+  const label = above?.tokens.length === 1 ? above.tokens : [];
+  const isLabelled = [...label, ...tail].some(({ kind }) => kind === 'result label');
   return results.filter(
     ({ value: [value], isInColumn }) =>
       isLabelled ||
@@ -64,18 +66,19 @@ function settingAfter(line: ParsedLine, setting: Setting): Setting {
       ...setting,
       isInNotes: !/^(?:interp|comment|coment|remark|observ)[a-z]*\t[^:]/.test(plain),
     };
-  const cells = byCell(tokens).length;
-  if (cells > 1 && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
+  const hasCells = tokens.findLastIndex(({ after }) => after === 'cell') > 0;
+  if (hasCells && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
   const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
   if (stated) return { ...setting, specimen: specimenOf(stated) ?? setting.specimen };
 
   const title = nameOf(entries[0]?.name ?? []);
   const isHeading =
     tokens.length <= 9 && /^[\p{Lu}\d].{2,}[^.]$/u.test(title) && !entries[0]?.tail.some(isNumeric);
-  if (!isHeading || !canNameTest(title)) return setting;
+  if (!isHeading) return setting;
   const named = specimenOf(title);
   const isNewSection = words.BLOOD_SECTION.test(plain) && !words.PART_OF_SECTION.test(plain);
   if (!named && !isNewSection && title !== title.toUpperCase()) return setting;
+  if (!canNameTest(title)) return setting;
   // A test's own name says nothing of the tests that follow it.
   const isTest = isKnown(title);
   const specimen = isTest && named ? null : (named ?? (isNewSection ? null : setting.specimen));
@@ -103,8 +106,9 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       return;
     }
     const count = rows.length;
+    line.entries = entriesUnder(setting.columns, line);
     for (const entry of line.entries) {
-      const results = resultsOf(entry, setting.columns);
+      const results = resultsOf(entry, setting.columns, before);
       if (results.length === 0) continue;
       const name = entry.name.length === 0 || isMethod(nameOf(entry.name)) ? [] : [entry.name];
       if (results.some(isMeasured)) setting = { ...setting, isInNotes: false };

@@ -62,7 +62,7 @@ const SEPARATOR = /(?:[\s:;()[\]{}•·■-◿✀-➿](?<![▲▼])|=(?![<>])|[-
 const AGE = new RegExp(` ?${words.AGE_UNIT}(?![a-z])`, 'y');
 const NEAR_DIGIT = /[^\d\t]{0,26}\t?\d/y;
 const GLUED_MARK = /(?:hh?|ll?|high|low|a)(?![a-z\d-])/y;
-const UNIT_PIECES = /[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
+const UNIT_PIECES = /(?=10|\D)[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
 /** Units that the table of conversions has no use for, by name or by shape. */
 const OTHER_UNIT =
   /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnpuµμ]?(?:g|mol|eq|[il]?u)(?:\/|[il1]?[dm]?l)?|score|(?!n\/a$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
@@ -74,10 +74,10 @@ function matchAt(pattern: RegExp, text: string, at: number) {
 
 /** Where the longest unit that begins at an offset ends. */
 function unitEnd({ plain, text }: Line, at: number, anyShape: boolean): number | undefined {
-  const pieces = matchAt(UNIT_PIECES, plain, at)?.[0].split(' ') ?? [];
-  for (; pieces.length > 0; pieces.pop()) {
-    const candidate = pieces.join(' ').replace(/[,.*]+$/, '');
-    if (candidate.length > 28 || /^[\d.,]*$|^(?!10)\d|^1000?(?: |$)/.test(candidate)) continue;
+  const pieces = matchAt(UNIT_PIECES, plain, at)?.[0] ?? '';
+  for (let length = pieces.length; length > 0; length = pieces.lastIndexOf(' ', length - 1)) {
+    const candidate = pieces.slice(0, length).replace(/[,.*]+$/, '');
+    if (candidate.length > 28 || /^[\d.,]*$|^1000?(?: |$)/.test(candidate)) continue;
     const end = at + candidate.length;
     if (recogniseUnit(text.slice(at, end)) || (anyShape && OTHER_UNIT.test(candidate))) return end;
   }

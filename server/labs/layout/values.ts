@@ -111,12 +111,16 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
   const { chosen, choices } = chooseRange(finding.ranges, patient, token);
   const printed = result.isNumber ? signedNumber(token, chosen?.range) : '';
   const { asDecimal, isSettled } = decimalsIn(test, [printed, ...numbersIn(chosen?.range)], usual);
+  const { refLow, refHigh } = endsOf(chosen?.range, asDecimal);
   const value: StudyValue = {
-    ...test,
+    name: test.name,
+    unit: test.unit,
+    specimen: test.specimen,
     value: result.isNumber ? read(printed, asDecimal) : null,
     text: result.isNumber ? null : textOf(result.value).slice(0, 200),
     comparator: result.isNumber ? comparatorOf(token) : null,
-    ...endsOf(chosen?.range, asDecimal),
+    refLow,
+    refHigh,
   };
 
   const isAmbiguous = !isSettled && ambiguousMark(printed) !== undefined;
@@ -137,8 +141,7 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
     finding.unit,
     chosen?.range,
   ];
-  return {
-    ...value,
+  return Object.assign(value, {
     doubts: doubts.filter((doubt) => typeof doubt === 'string'),
     valueChoices: isAmbiguous ? [read(printed, asDecimal), read(printed, !asDecimal)] : [],
     rangeChoices: choices.map((each) => ({
@@ -148,5 +151,5 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
     section: row.section,
     page: row.line.page,
     source: [...new Set(shown.flatMap((span) => (span ? wordsIn(span) : [])))],
-  };
+  });
 }

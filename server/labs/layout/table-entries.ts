@@ -1,0 +1,22 @@
+import { type Column, columnOf } from './columns';
+import { entriesOf, type Entry } from './entries';
+import type { ParsedLine } from './panels';
+import { byCell, type Token } from './tokens';
+
+/** A whole number in a cell before the column of names counts the rows, or is the test's code. */
+function opensWithItemNumber([first, next]: Token[], names: Column): boolean {
+  if (!first || next?.after !== 'cell' || next.kind === 'unit') return false;
+  return first.right < names.left && /^\d+$/.test(first.plain);
+}
+
+/** A line's entries, in the light of a header that puts something before the names. */
+export function entriesUnder(columns: Column[], { tokens, entries }: ParsedLine): Entry[] {
+  const names = columns.find(({ role }) => role === 'name');
+  if (!names || entries[0]?.name.length) return entries;
+  if (!columns.some(({ role, left }) => role === 'result' && left < names.left))
+    return opensWithItemNumber(tokens, names) ? entriesOf(tokens.slice(1)) : entries;
+  const name = byCell(tokens).find(
+    ([first]) => first?.kind === 'word' && columnOf(columns, first) === names,
+  );
+  return name ? [{ name, tail: tokens.filter((token) => !name.includes(token)) }] : entries;
+}

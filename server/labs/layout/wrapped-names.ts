@@ -1,0 +1,94 @@
+import { fold } from '@govproc/core/language';
+import { wordsIn } from './lines';
+import { canNameTest, isKnown, isMethod, nameOf, tidyName } from './names';
+import type { ParsedLine } from './panels';
+import type { Row } from './rows';
+import { textOf, type Token } from './tokens';
+import { METHOD, UNFINISHED } from './vocabulary';
+
+/** How the rows of a report are spaced. */
+interface Spacing {
+  /** The usual drop from one row to the next. */
+  pitch: number;
+  /** Rows whose lines below are plainly nearer to them than to the next row. */
+  clearBelow: Set<Row>;
+  /** The lines between a row's name and the row before. */
+  linesBefore: Map<Row, ParsedLine[]>;
+}
+
+/** Lines of one table cell lie at most this many type sizes apart. */
+const LEADING = 1.45;
+const MOST_EXTRA_LINES = 3;
+
+/** The text of one line of a name, with the comma or dash that it breaks off at. */
+function partText(part: Token[]): string {
+  const last = part.at(-1);
+  const ending = last && /^[)\]]?( ?,| -)(?:\t|$)/.exec(last.line.text.slice(last.to));
+  return textOf(part) + (ending?.[1] ?? '');
+}
+
+export const fullName = (parts: Token[][]) => tidyName(parts.map(partText).join(' '));
+export const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
+const isBracketed = (part: Token[]) => /^\(.{1,16}\)$/.test(textOf(part));
+const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
+const valueLeft = ({ results }: Row) => results[0]?.value[0]?.left ?? 0;
+
+/** Whether `part`, on the line over or under a row's name, is more of that name. */
+function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: boolean): boolean {
+  const parts = side === 'over' ? [part, ...row.name] : [...row.name, part];
+  const [upper = [], lower = []] = side === 'over' ? parts : parts.slice(-2);
+  const [top, bottom] = [upper[0], lower[0]];
+  if (!top || !bottom) return false;
+  const [over, under] = [wordsIn(top)[0], wordsIn(bottom)[0]];
+  if (!over || !under) return false;
+  const drop = (under.y - over.y) / over.size;
+  if (drop > 1.9 || Math.abs(top.left - bottom.left) > 2.5 * over.size) return false;
+  const [own, other, joined] = [fullName(row.name), nameOf(part), fullName(parts)];
+  // A word such as "sex" that did not rule out the row does not rule out the rest of its name.
+  if (!canNameTest(joined, !canNameTest(own))) return false;
+  if (isUnfinished(partText(upper))) return true;
+
+  const tolerance = over.confidence ? 0.25 : 0.04;
+  const isAlike = over.font === under.font && Math.abs(under.size / over.size - 1) < tolerance;
+  const isTitle = /^[^\p{Ll}]{5,}$/u.test(other) && /\p{Ll}{3}/u.test(own) && !isMethod(other);
+  if (!isAlike || isTitle || METHOD.test(fold(other))) return false;
+  if (isKnown(joined) && !isKnown(own)) return true;
+  if (isMethod(other) || drop >= LEADING) return false;
+  const isAroundResult = top.line.y < row.line.y && row.line.y < bottom.line.y;
+  if (isAroundResult || (/^\p{Ll}{2}/u.test(textOf(lower)) && !isKnown(own))) return true;
+  const room = valueLeft(row) - (upper.at(-1)?.right ?? 0) - 2 * over.size;
+  const hadToWrap = under.right - under.left > room;
+  return isSetClose && (hadToWrap || !isKnown(own) || (isKnown(joined) && !isKnown(other)));
+}
+
+/** Adds to each row's name the lines that it wraps onto, upwards and downwards. */
+export function completeNames(rows: Row[], { pitch, clearBelow, linesBefore }: Spacing): void {
+  const taken = new Set(rows.flatMap(({ name }) => name));
+  // Where many names have brackets under them, these hold methods. A few are part of the name.
+  const bracketed = rows.flatMap((row) => [row.line, ...row.below].map(nameOn).filter(isBracketed));
+  const bracketsAreMethods =
+    bracketed.length > 0.3 * rows.length ||
+    bracketed.some((part) => METHOD.test(fold(textOf(part))));
+
+  for (const row of rows) {
+    const [own] = row.name;
+    if (!own?.[0]) continue;
+    let { y } = own[0].line;
+    for (const line of linesBefore.get(row)?.slice(-MOST_EXTRA_LINES).reverse() ?? []) {
+      const upper = nameOn(line);
+      const isSetClose = row.above.includes(line) && y - line.y < 0.9 * pitch;
+      if (taken.has(upper) || !continues(row, upper, 'over', isSetClose)) break;
+      row.name = [upper, ...row.name];
+      y = line.y;
+    }
+
+    const isClose = own[0].line !== row.line || clearBelow.has(row);
+    for (const lower of [row.line, ...row.below.slice(0, MOST_EXTRA_LINES)].map(nameOn)) {
+      if (lower === own || (lower[0]?.left ?? Infinity) >= valueLeft(row)) continue;
+      const isAside = isClose && isBracketed(lower) && !bracketsAreMethods;
+      if (taken.has(lower) || !(isAside || continues(row, lower, 'under', isClose))) break;
+      row.name = [...row.name, lower];
+      taken.add(lower);
+    }
+  }
+}
