@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { FORMULA } from '../../platform/csv';
 import { HEADER_SEARCH_ROWS, headerScore, tableOf, type HeaderOptions } from './headers';
 import { FILE_LIMITS, TOO_MANY_CELLS, TOO_MANY_COLUMNS } from './limits';
 import { CatalogFileError } from './problem';
@@ -8,8 +9,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const BAD_QUOTES =
   'A quoted cell is not closed properly. The file may be cut short; a quotation mark inside a quoted cell must be doubled';
 const SAMPLE_LENGTH = 64 * 1024;
-/** Apostrophes count too, so that reading can take exactly one off again. */
-const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 
 /** The delimiter that reveals the best header. Counting marks fails on titles and on prose. */
 function delimiterOf(text: string, options: HeaderOptions): string | undefined {
@@ -52,7 +51,3 @@ export function readCsv(content: string, options: HeaderOptions): Table {
   });
   return tableOf(grid, options);
 }
-
-/** The byte-order mark tells Excel that the file is UTF-8. */
-export const writeCsv = (grid: string[][]) =>
-  `\ufeff${Papa.unparse(grid, { escapeFormulae: FORMULA })}\r\n`;

@@ -1,6 +1,6 @@
 import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
-import { writeCsv } from './csv';
+import { writeCsv } from '../../platform/csv';
 import { titleOf } from './headers';
 import { EXPORT_FORMAT } from './read-json';
 import { readTopic } from './read-table';

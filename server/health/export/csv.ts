@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import { writeCsv } from '../../platform/csv';
 import type { ExportedStudy } from './results';
 
 const COLUMNS = [
@@ -16,19 +16,12 @@ const COLUMNS = [
   'test',
   'loinc',
   'studyId',
-];
+] as const;
 
-/** One row a result. The byte order mark makes Excel read µ and accents rightly. */
+/** One row a result. */
 export function toCsv(studies: ExportedStudy[]): string {
   const rows = studies.flatMap(({ id, date, lab, values }) =>
     values.map((result) => ({ ...result, date, lab, studyId: id, test: result.test?.names.en })),
   );
-  return stringify(rows, {
-    columns: COLUMNS,
-    header: true,
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
-  });
+  return writeCsv([[...COLUMNS], ...rows.map((row) => COLUMNS.map((column) => row[column]))]);
 }

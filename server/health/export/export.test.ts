@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import { beforeEach, expect, test } from 'vitest';
 import { withAccounts } from '../testing/account';
 import { addStudy } from '../testing/studies';
@@ -19,7 +19,7 @@ beforeEach(async () => {
     lab: '',
     values: [
       { name: '=SUM(A1)', text: '+++' },
-      { name: 'Index', value: 0 },
+      { name: 'Index;=1+1', value: 0 },
     ],
   });
 });
@@ -27,7 +27,10 @@ beforeEach(async () => {
 test('the CSV has every result as printed, and nothing a spreadsheet would run', async () => {
   const { bytes, headers } = await scene.ana.send('GET', '/studies/export?format=csv');
   expect(headers.get('content-type')).toContain('text/csv');
-  expect(parse(bytes, { bom: true, columns: true })).toMatchObject([
+  const text = Buffer.from(bytes).toString();
+  expect(text).toMatch(/^\ufeffdate,lab,.*\r\n/);
+  expect(text).toContain(',"Index;=1+1",');
+  expect(Papa.parse(text, { header: true, skipEmptyLines: true }).data).toMatchObject([
     {
       date: '2024-03-10',
       lab: 'Núñez, "Centro"',
