@@ -120,7 +120,9 @@ export function routes(api: Api, ctx: Context): void {
       config: ACCOUNT,
       schema: {
         summary: 'Change my profile',
-        body: profileSchema.partial().extend({ language }),
+        body: profileSchema
+          .partial()
+          .extend({ language, phone: profileSchema.shape.phone.nullable() }),
         response: { 200: userSchema },
       },
     },

@@ -1,6 +1,7 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
 import { z } from 'zod';
+import { dropUnsetFields } from '../platform/http/nulls';
 import { sha256 } from '../platform/secrets';
 import { parseJson } from './files/json-text';
 import { CatalogFileError, quote } from './files/problem';
@@ -60,7 +61,9 @@ export function readPublication({
   body: Uint8Array;
 }): VersionedPublication | { problems: Problems } {
   try {
-    const result = publicationSchema.safeParse(parseJson(new TextDecoder().decode(body)));
+    const data = parseJson(new TextDecoder().decode(body));
+    dropUnsetFields(publicationSchema, data);
+    const result = publicationSchema.safeParse(data);
     if (result.success) return withVersions(agencyId, result.data);
     const issues = result.error.issues.slice(0, 100);
     return { problems: issues.map(({ path, message }) => [path.join('.') || 'body', message]) };

@@ -61,3 +61,18 @@ test('mistakes are reported by record and key', async () => {
   ]);
   expect(errorsOf(await read('[\n{"id": "a",}\n]'))[0].message).toContain('line 2');
 });
+
+test('null inside a field, a document, a fee or an office is a value left out', async () => {
+  const item = (unset) => ({
+    id: 'a',
+    name: 'Permit',
+    mode: 'online',
+    fields: [{ key: 'goods', label: 'Goods', type: 'text', options: unset, pattern: unset }],
+    requiredDocs: [{ key: 'd1', label: 'Deed', maxMB: unset }],
+    fee: { amount: 5, currency: unset },
+    offices: [{ name: 'Town hall', address: '1 Main Street', phone: unset }],
+  });
+  const file = await readJson([item(null)]);
+  expect(file.problems).toEqual([]);
+  expect(file.procedures).toEqual((await readJson([item(undefined)])).procedures);
+});

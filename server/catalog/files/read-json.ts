@@ -1,4 +1,5 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
+import { dropUnsetFields } from '../../platform/http/nulls';
 import { hasMarkup } from '../cells/html';
 import { mapHeaders, type HeaderOptions } from './headers';
 import { flatten, isRecord, parseJson } from './json-text';
@@ -73,6 +74,7 @@ export function readJson(text: string, options: HeaderOptions): JsonCatalog {
     const exact: Values = {};
     for (const [key, value] of Object.entries(record)) {
       if (SERVED.includes(key)) continue;
+      if (isProperty(key)) dropUnsetFields(procedureSchema.shape[key], value);
       if (
         isProperty(key) &&
         !chosen.has(key) &&

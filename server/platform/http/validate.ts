@@ -1,6 +1,7 @@
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 import { invalidFields } from '../errors';
+import { dropUnsetFields } from './nulls';
 
 /** Listing all that is wrong in a megabyte would stall the server, so past this the first will do. */
 const LIST_ALL_CHARS = 32 * 1024;
@@ -9,6 +10,7 @@ const FIRST_PROBLEM: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarl
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'body' }) =>
   (data: unknown) => {
+    dropUnsetFields(schema, data);
     const { data: value, error } = schema.safeParse(data, FIRST_PROBLEM);
     if (!error) return { value };
     const small = JSON.stringify(data ?? null).length <= LIST_ALL_CHARS;
