@@ -34,7 +34,8 @@ interface Source {
   synonyms?: string[][];
 }
 
-const OTHER_FORMAT = /^[^]{0,16}\0|^\s*(?:%PDF|```|<[!?a-z])/i;
+const OTHER_FORMAT = /^[^]{0,16}\0|^\s*(?:%PDF|<[!?a-z])/i;
+const CODE_FENCE = /^\s*```/;
 /** A CSV file may open with a bracketed title or header, such as "[Draft] Services". */
 const JSON_START = /^\s*(?:\{|\[(?!\p{Lu}|\w+\].)|\/[/*])/u;
 
@@ -47,6 +48,8 @@ async function open(bytes: Buffer, options: ReadOptions, problems: Problem[]): P
     return { tables: chooseSheets(await readXlsx(bytes, options), options, problems) };
   }
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  if (CODE_FENCE.test(text))
+    throw new CatalogFileError('The file is a Markdown code block. Remove its two ``` lines');
   if (OTHER_FORMAT.test(text)) {
     throw new CatalogFileError(
       'The file is not JSON, CSV or XLSX. If it is an XLS workbook or has a password, save it as plain XLSX',

@@ -76,3 +76,8 @@ test('null inside a field, a document, a fee or an office is a value left out', 
   expect(file.problems).toEqual([]);
   expect(file.procedures).toEqual((await readJson([item(undefined)])).procedures);
 });
+
+test('a file pasted with its Markdown fence is refused for that', async () => {
+  const { problems } = await read('```json\n[{"name": "Permit"}]\n```\n');
+  expect(problems).toMatchObject([{ message: expect.stringContaining('Markdown code block') }]);
+});
