@@ -34,6 +34,7 @@ test('an application is read, signed, voided by an edit, signed again and submit
   await field(page, 'Trade name').fill('Flores Ana');
   await button(page, 'Next').click();
   await expect(picture(page, 1)).toBeVisible();
+  await expect(text(page, 'then sign below it')).toBeInViewport();
 
   await sign(page, 'not my password');
   await expect(text(page, 'That password is wrong.')).toBeVisible();
@@ -115,6 +116,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await expect(heading(page, 'Document signed')).toBeVisible();
   await button(page, 'Back to the case').click();
   await expect(button(page, 'Sign')).toBeHidden();
+  await expect(heading(page, 'What the agency asked for')).toBeVisible();
 
   const { items } = await agency.get(`/office/cases/${id}/signatures`);
   expect(items).toHaveLength(1);

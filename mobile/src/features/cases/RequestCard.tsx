@@ -9,7 +9,7 @@ export function RequestCard({ caseId, request }: { caseId: string; request: Agen
   const format = useFormat();
   const { note, requestedDocs, answeredAt, signFileKey } = request;
   return (
-    <Card title={t('request')} icon="feedback">
+    <Card title={t(answeredAt ? 'answeredRequest' : 'request')} icon="feedback">
       {!!note && <Text selectable>{note}</Text>}
       {requestedDocs.length > 0 && (
         <Fact label={t('requested')} value={requestedDocs.map(({ label }) => label).join('\n')} />

@@ -66,6 +66,11 @@ export function Conversation({ detail }: { detail: CaseDetail }) {
         <Text variant="section" level={1}>
           {large ? t('title') : t('about', { number: detail.number })}
         </Text>
+        {!large && (
+          <Text variant="small" tone="muted" className="-mt-2">
+            {detail.procedureName}
+          </Text>
+        )}
         <ScreenTop query={lines.length > 0 ? { ...history, data: lines } : history} />
       </View>
       {lines.length === 0 ? (

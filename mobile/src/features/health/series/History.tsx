@@ -54,7 +54,8 @@ export function History({ series, studyId }: { series: Series; studyId?: string 
   // By study rather than by object, so that the choice survives a change of unit.
   const [chosen, setChosen] = useState({ studyId, repeat: 0 });
   const points = pointsIn(period, series.points);
-  const summary = useSummary(series.names[useLanguage()], series.unit, points);
+  const paragraphs = useSummary(series.names[useLanguage()], series.unit, points);
+  const summary = paragraphs.join(' ');
 
   const pointsOfStudy = (id?: string) => points.filter((point) => point.studyId === id);
   const selected = pointsOfStudy(chosen.studyId)[chosen.repeat] ?? points.at(-1);
@@ -96,7 +97,9 @@ export function History({ series, studyId }: { series: Series; studyId?: string 
       </Card>
       {selected && (
         <Card title={t('summary')} icon="notes">
-          <Text>{summary}</Text>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph}>{paragraph}</Text>
+          ))}
           <ListenButton key={summary} text={summary} className="self-start" />
         </Card>
       )}

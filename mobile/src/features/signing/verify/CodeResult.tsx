@@ -18,13 +18,13 @@ export function CodeResult({ record, children }: { record: CodeRecord; children:
         title={t(`${record.kind}Code`)}
         message={t('codeLimit')}
       />
+      {children}
       <Divider />
       <Fact label={t('code')} value={record.code} />
       <Fact label={t('agencyName')} value={record.agencyName} />
       <Fact label={t('timestamped')} value={format.dateTime(record.signedAt)} />
       {!!record.initials && <Fact label={t('initials')} value={record.initials} />}
       <Fingerprint label={t('sha256')} hex={record.sha256} />
-      {children}
     </Card>
   );
 }

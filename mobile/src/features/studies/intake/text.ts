@@ -6,7 +6,7 @@ export const [useText] = defineText(
     title: 'Add study',
     subtitle: 'We read the report, and you check each value before it is saved.',
     pdf: 'Choose a PDF',
-    pdfHint: 'The file that the lab sent you. The most exact.',
+    pdfHint: 'The lab’s own file is read most accurately.',
     camera: 'Take photo',
     cameraHint: 'Of a paper report, one page at a time.',
     photos: 'Choose photos',
