@@ -1,7 +1,9 @@
+import { fold } from '@govproc/core/language';
 import { best, median } from '../pages/word';
 import { canNameTest, isKnown, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import type { Row } from './rows';
+import { GUIDANCE } from './vocabulary';
 import { completeNames, nameOn } from './wrapped-names';
 
 /** The line that names a result printed without one: the nearest above, a known test first. */
@@ -10,7 +12,9 @@ function namingLine({ above, line, results }: Row): ParsedLine | undefined {
   const near = above.slice(-4).filter((candidate) => {
     const name = nameOn(candidate);
     const isBefore = (name[0]?.left ?? Infinity) < (value?.right ?? 0);
-    return isBefore && line.y - candidate.y < 8 * candidate.size && canNameTest(nameOf(name));
+    const isNear = line.y - candidate.y < 8 * candidate.size;
+    const printed = nameOf(name);
+    return isBefore && isNear && canNameTest(printed) && !GUIDANCE.test(fold(printed));
   });
   const nearest = near.at(-1);
   if (nearest && line.y - nearest.y < line.size) return nearest;

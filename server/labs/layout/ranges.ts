@@ -134,18 +134,16 @@ export function chooseRange(ranges: LabelledRange[], patient: Patient, value: To
     const sex = sexOf(label, all);
     const isBeside = found.range.line === value.line;
     const isBad = words.BAD_TIER.test(label) && !(isBeside && ranges.length === 1);
-    const tier = isBad
-      ? -8
-      : words.GOOD_TIER.test(label)
-        ? 2
-        : found === firstBeside && label === ''
-          ? 2.5
-          : 0;
     const ofSex = !sex || !patient.sex ? 0 : sex === patient.sex ? 3 : -16;
     const isOpen =
       (sex && !patient.sex) ||
       words.PHASE.test(label) ||
       (patient.age === undefined && found.label.some(({ kind }) => kind === 'age'));
+    // A cell after the range that names no tier is the method, or the code of the lab.
+    const [word] = found.label;
+    const isBare = !word || (!isOpen && word.after === 'cell' && word.from > found.range.from);
+    const isOwn = found === firstBeside && isBare;
+    const tier = isBad ? -8 : words.GOOD_TIER.test(label) ? 2 : isOwn ? 2.5 : 0;
     return { found, isOpen, score: tier + ofSex + fitOfAge(found, patient.age) };
   });
   const top = best(scored, ({ score }) => score);

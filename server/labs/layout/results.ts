@@ -106,8 +106,9 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
 export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
   const isTabular = tail.some(({ after }) => after === 'cell');
   const columns = isTabular && allColumns.some(({ role }) => role === 'result') ? allColumns : [];
+  const candidates = tail.some(canBeValue) ? unlabelled(tail).filter(canBeValue) : [];
+  if (candidates.length === 0) return resultInWords(tail, columns);
   const roles = rolesOf(tail, columns);
-  const candidates = unlabelled(tail).filter(canBeValue);
   const current = candidates.filter((token) => roles.get(token) === 'result');
   const isElsewhere = (token: Token) =>
     NUMBER_ROLES.includes(roles.get(token) ?? 'other') ||
@@ -119,13 +120,9 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
       candidates.filter((token) => !isElsewhere(token)),
       tail,
     );
-  const inWords = resultInWords(tail, columns);
+  const inWords = first?.kind === 'number' ? [] : resultInWords(tail, columns);
   const finding = inWords[0]?.value[0];
-  if (
-    !first ||
-    (finding?.kind === 'finding' && finding.from < first.from && first.kind === 'limit')
-  )
-    return inWords;
+  if (!first || (finding?.kind === 'finding' && finding.from < first.from)) return inWords;
 
   const unitOf = (token: Token) => unitAfter(tail, token) ?? columnOf(columns, token)?.unit;
   const firstUnit = unitOf(first);

@@ -120,3 +120,20 @@ Kidney failure        <15
 Cholesterol           < 200        < 240`),
   ).toEqual(['Base excess = -2.1 mmol/L [-2..3]', 'Vitamin D = 28.1 ng/mL [30..100]']);
 });
+
+test('guidance under a row is no result, and gives way to the row’s own range', () => {
+  expect(
+    valuesIn(`
+Test            Result    Range        Units       Site
+Folate          9.0       4 - 20       ng/mL       QX
+  Optimal:                > 6
+Lymphocytes     2.2       1.0 - 3.5    x E9/L      QX
+Erythroblasts   1         0 - 2        /100 WBC    QX
+                Society Guidelines:
+                <3 % Normal`),
+  ).toEqual([
+    'Folate = 9 ng/mL [4..20]',
+    'Lymphocytes = 2.2 x E9/L [1..3.5]',
+    'Erythroblasts = 1 /100 WBC [0..2]',
+  ]);
+});
