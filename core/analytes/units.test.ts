@@ -6,7 +6,7 @@ test.each([
   ['µg/dL', ['mcg/dl', 'ug/dL', 'μg/dL']],
   ['µIU/mL', ['uUI/ml', 'u[IU]/mL']],
   ['10^3/µL', ['x10³/µL', 'K/uL', '10*3/mm3', 'x10E3/uL', 'miles/mm³', '×103/µl', 'x 1000/cumm']],
-  ['10^9/L', ['×10⁹/L', 'x10e9/l']],
+  ['10^9/L', ['×10⁹/L', 'x10e9/l', 'x E9/L']],
   ['/µL', ['cells/mcL', 'por mm3', 'células/µL']],
   ['mm/h', ['mm/1ª hora', 'mm/hr', 'mm in 1st hour']],
   ['mg/g', ['mg/g creat.', 'mg/g de creatinina']],

@@ -38,7 +38,7 @@ function prefixed(spelling: string, label: string, dimension: string, scale = 1,
 const CELLS = '(?:cells?|cel|cels|celulas|leu|leuc|ery|eri|hem|plaq)?';
 const power = (exponent: number, ...words: string[]) =>
   part(
-    `[x*]?(?:${[`10[e^*]{0,2}${exponent}`, ...words].join('|')})(?:de)?${CELLS}`,
+    `[x*]?(?:${[`(?:10[e^*]{0,2}|e)${exponent}`, ...words].join('|')})(?:de)?${CELLS}`,
     `10^${exponent}`,
     'count',
     10 ** exponent,
