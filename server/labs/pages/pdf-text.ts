@@ -29,15 +29,12 @@ export function openPdf(bytes: Uint8Array, password?: string) {
 
 export async function readPdfText(bytes: Uint8Array, password?: string): Promise<TextPage[]> {
   const task = openPdf(bytes, password);
-  let pages: TextPage[] = [];
+  const pages: TextPage[] = [];
   try {
     const document = await task.promise;
-    const length = document.numPages;
-    // pdf.js inflates streams on other threads, so one page is parsed while another waits.
-    if (length <= LIMITS.studyPages)
-      pages = await Promise.all(
-        Array.from({ length }, (_, index) => document.getPage(index + 1).then(readPage)),
-      );
+    if (document.numPages <= LIMITS.studyPages)
+      for (let number = 1; number <= document.numPages; number++)
+        pages.push(await readPage(await document.getPage(number)));
   } catch (error) {
     const isLocked = error instanceof Error && error.name === 'PasswordException';
     throw unreadable(isLocked ? (password ? 'wrong_password' : 'password_needed') : 'unreadable');
