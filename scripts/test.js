@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, rmSync } from 'node:fs';
+import { createInterface } from 'node:readline';
 import { ensureChromium } from './lib/chromium.js';
 import { installPackages } from './lib/install.js';
 import { spawnOptions } from './lib/run.js';
@@ -15,7 +16,7 @@ if (names.length > waiting.length) {
   process.exit(2);
 }
 
-/** Runs a suite, and prints its output in one piece when it ends. */
+/** Runs a suite, with its name before each line that it prints. */
 async function runSuite({ name, before, command, after, cwd, env, counts, skip }) {
   if (skip) {
     console.log(`\n── ${name}: skipped (${skip})`);
@@ -23,7 +24,6 @@ async function runSuite({ name, before, command, after, cwd, env, counts, skip }
   }
   console.log(`── ${name}: started`);
   const started = Date.now();
-  const output = [];
   let status = 0;
   for (const [program, ...args] of [before, command, after].filter(Boolean)) {
     const options = {
@@ -33,13 +33,13 @@ async function runSuite({ name, before, command, after, cwd, env, counts, skip }
     };
     const child = spawn(program, args, spawnOptions(options));
     for (const stream of [child.stdout, child.stderr])
-      stream.on('data', (chunk) => output.push(chunk));
+      createInterface(stream).on('line', (line) => console.log(`[${name}] ${line}`));
     [status] = await once(child, 'close');
     if (status !== 0) break;
   }
   const ok = status === 0;
   const seconds = Math.round((Date.now() - started) / 1000);
-  console.log(`\n${Buffer.concat(output)}\n── ${name}: ${ok ? 'ok' : 'FAILED'} in ${seconds} s`);
+  console.log(`── ${name}: ${ok ? 'ok' : 'FAILED'} in ${seconds} s`);
   if (ok) return counts?.(name) ?? { passed: 1 };
   try {
     const counted = counts(name);
@@ -64,6 +64,6 @@ async function work() {
 }
 await Promise.all(Array.from({ length: SIDE_BY_SIDE }, work));
 
-if (total.skipped > 0) console.log(`\nSkipped for lack of another program: ${total.skipped}`);
+if (total.skipped > 0) console.log(`\nSkipped: ${total.skipped}`);
 console.log(`\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;

@@ -13,8 +13,13 @@ export function patternFault(pattern: string): string | null {
   }
 }
 
+const KEPT_COMPILED = 250;
+const recentlyCompiled = new Map<string, RE2JS>();
+
 /** The first text that matches the pattern from end to end. */
 export function firstMatching(pattern: string, texts: string[]): string | undefined {
-  const compiled = RE2JS.compile(pattern);
+  if (recentlyCompiled.size > KEPT_COMPILED) recentlyCompiled.clear();
+  const compiled = recentlyCompiled.get(pattern) ?? RE2JS.compile(pattern);
+  recentlyCompiled.set(pattern, compiled);
   return texts.find((text) => compiled.matches(text));
 }

@@ -114,12 +114,12 @@ describe.skipIf(!available)('two processes on PostgreSQL and S3', { timeout }, (
   });
 
   test('read each queued lab report once', async () => {
-    await inTurn(6, async (at) =>
-      at.post('/extractions', {
-        id: randomUUID(),
-        fileKeys: [(await at.upload('No lab report')).fileKey],
-      }),
-    );
+    // A person each, since one may have only three waiting.
+    await inTurn(6, async (_, n) => {
+      const citizen = await (n % 2 ? b : a).citizen(agency);
+      const { fileKey } = await citizen.upload('No lab report');
+      await citizen.post('/extractions', { id: randomUUID(), fileKeys: [fileKey] });
+    });
     await inside({}, async ({ db }) => {
       const queue = () => db.selectFrom('extractions').select(['status', 'attempts']).execute();
       await expect.poll(queue, PATIENTLY).toEqual(Array(6).fill({ status: 'failed', attempts: 1 }));

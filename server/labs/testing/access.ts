@@ -16,7 +16,11 @@ const byId =
   };
 
 export const access: AccessTable = {
-  'POST /extractions': async (scene) => ({ ...(await queued(scene)), path: undefined }),
+  // To anyone else the owner's upload is missing, which is a 422.
+  async 'POST /extractions'(scene) {
+    const request = await queued(scene);
+    return { ...request, path: undefined, reveals: [request.body.id] };
+  },
   'GET /extractions/:id': byId(),
   'POST /extractions/:id/retry': byId('/retry', { password: 'a guess' }),
   'DELETE /extractions/:id': byId(),

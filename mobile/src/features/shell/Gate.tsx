@@ -18,12 +18,16 @@ function Detour({ pathname }: { pathname: '/agencies' | '/sign-in' }) {
 export function Gate({ route, children }: { route: string; children: ReactNode }) {
   const agency = useSession((session) => session.agency);
   const visit = useSession(({ visits }) => agency && visits[agency.apiBase]);
-  const scopes = [useApi().scope, useDirectoryApi().scope];
 
   if (OPEN_ROUTES.test(route)) return children;
   if (!agency) return <Detour pathname="/agencies" />;
   if (ACCOUNT_ROUTES.test(route)) return children;
   if (!visit?.user && !visit?.asGuest) return <Detour pathname="/sign-in" />;
-  // Nothing that a screen holds in memory carries over to another person or agency.
-  return <Fragment key={scopes.join()}>{children}</Fragment>;
+  // The tabs wrap each of their screens instead, so that the open tab stays open.
+  return route === '(tabs)' ? children : <PerPerson>{children}</PerPerson>;
+}
+
+/** Nothing that a screen holds in memory carries over to another person or agency. */
+export function PerPerson({ children }: { children: ReactNode }) {
+  return <Fragment key={[useApi().scope, useDirectoryApi().scope].join()}>{children}</Fragment>;
 }

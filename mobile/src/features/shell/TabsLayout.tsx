@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { HeaderActions, TabBar, type Tab } from '@/components/navigation';
 import { NotificationBell } from '@/features/notifications';
+import { PerPerson } from './Gate';
 import { useText } from './text';
 
 /** A browser would let the keyboard reach the tabs behind the open one. */
@@ -25,7 +26,11 @@ export function TabsLayout() {
     <HeaderActions value={<NotificationBell />}>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <WhileOpen>{children}</WhileOpen>}
+        screenLayout={({ children }) => (
+          <WhileOpen>
+            <PerPerson>{children}</PerPerson>
+          </WhileOpen>
+        )}
         tabBar={(props) => <TabBar {...props} tabs={tabs} />}
       >
         {tabs.map(({ name }) => (
