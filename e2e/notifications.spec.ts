@@ -1,4 +1,4 @@
-import { asCitizen } from '../server/testing';
+import { asCitizen, PERMIT } from '../server/testing';
 import { button, checkScreen, expect, heading, openApp, tab, test, text } from './support';
 import { filedCase } from './support/filed-case';
 
@@ -48,7 +48,7 @@ test('a status push arrives once, and tapping it opens the case at its new event
   });
 
   await push(/Riverside Council 1 unread/).click();
-  await expect(push(/Unread.*In review/)).toBeVisible();
+  await expect(push(/Unread.*In review/)).toContainText(PERMIT.name);
   await checkScreen(page, 'notifications');
   await button(page, 'Mark all as read').click();
   await expect(push(/Unread/)).toBeHidden();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListScreen, Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';
 import { Badge, Button, Card, EmptyState, ErrorNotice, Row, Skeleton, Text } from '@/components/ui';
+import { useCases } from '@/features/cases';
 import { useCommonText, useFormat, useStatusText } from '@/i18n';
 import { useApi } from '@/state/api';
 import { useUser } from '@/state/session';
@@ -21,7 +22,7 @@ const TONES: Record<Notification['kind'], Tone> = {
   deletion_answered: 'neutral',
 };
 
-function NotificationCard({ item }: { item: Notification }) {
+function NotificationCard({ item, procedureName }: { item: Notification; procedureName?: string }) {
   const t = useText();
   const statusText = useStatusText();
   const format = useFormat();
@@ -35,6 +36,11 @@ function NotificationCard({ item }: { item: Notification }) {
         </Text>
       </View>
       <Text variant="heading">{describe(item, t, statusText)}</Text>
+      {!!procedureName && (
+        <Text tone="muted" className="-mt-2">
+          {procedureName}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -46,6 +52,8 @@ function AgencyInbox() {
   const markRead = useMarkRead(api);
   const switchAgency = useMutation({ mutationFn: openDestination });
   const unread = useUnread();
+  // A notification carries only the case's number, which few people remember.
+  const cases = useCases().data;
   // Another agency's cases stay hidden, so its notifications are only counted.
   const elsewhere = unread.filter(({ agencyId }) => agencyId !== api.agencyId);
   return (
@@ -55,7 +63,12 @@ function AgencyInbox() {
       query={query}
       items={query.data?.pages.flatMap(({ items }) => items)}
       itemKey={({ id }) => id}
-      renderItem={(item) => <NotificationCard item={item} />}
+      renderItem={(item) => (
+        <NotificationCard
+          item={item}
+          procedureName={cases?.find(({ id }) => id === item.caseId)?.procedureName}
+        />
+      )}
       top={
         <>
           {elsewhere.map(({ agencyId, agencyName, count }) => (
