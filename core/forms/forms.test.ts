@@ -153,6 +153,15 @@ describe('a form', () => {
     ]);
   });
 
+  test.each([
+    ['Which records?', 'Which records? An answer is required.'],
+    ['Surname:', 'Surname: an answer is required.'],
+  ])('the label %j keeps its own punctuation', (label, message) => {
+    expect(checkAnswers([field('text', { label, required: true })], {}).problems.k.message).toBe(
+      message,
+    );
+  });
+
   test('what the app accepts, the server accepts unchanged in any locale', () => {
     const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d.,/ -]{1,11}$/));
     fc.assert(

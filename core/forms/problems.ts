@@ -46,5 +46,8 @@ export interface Fault {
 
 /** A sentence that names the field and says how to mend the answer. */
 export function describeFault(label: string, { code, limit }: Fault, language: Language): string {
-  return `${label}: ${{ en, es }[language][code].replace('{limit}', String(limit))}`;
+  const advice = { en, es }[language][code].replace('{limit}', String(limit));
+  return /[.?!]$/.test(label)
+    ? `${label} ${advice.charAt(0).toUpperCase()}${advice.slice(1)}`
+    : `${label.replace(/:$/, '')}: ${advice}`;
 }

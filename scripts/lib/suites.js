@@ -31,6 +31,14 @@ const vitest = (name, ...args) => ({
   counts: jestCounts,
 });
 
+// These use no database, or start one of their own.
+const RUN_ONCE = [
+  'operations/**',
+  'signing/{pdf,pki,verify}/**',
+  'labs/{layout/**,files.*}',
+  'platform/{pdf/**,workers.*}',
+];
+
 /** Longest first. A suite without `counts` is one check, judged by its exit status. */
 export const SUITES = [
   {
@@ -65,8 +73,12 @@ export const SUITES = [
     ],
   },
   {
-    // The tests of server/operations start a PostgreSQL of their own.
-    ...vitest('postgresql', '--maxWorkers=50%', '--exclude=server/operations/**', 'server'),
+    ...vitest(
+      'postgresql',
+      '--maxWorkers=50%',
+      'server/',
+      ...RUN_ONCE.map((path) => `--exclude=server/${path}`),
+    ),
     env: { TEST_DATABASE_URL: process.env.TEST_DATABASE_URL },
     skip:
       !process.env.TEST_DATABASE_URL && 'set TEST_DATABASE_URL to run the API tests on PostgreSQL',

@@ -32,11 +32,15 @@ export function colorsFor(scheme: Scheme, agencyColor?: string): Colors {
   const base = palette[scheme];
   let brand = colord(agencyColor ?? base.brand);
   const { h, s } = brand.toHsl();
-  const tint = scheme === 'light' ? { s: Math.min(s, 70), l: 93 } : { s: Math.min(s, 45), l: 17 };
-  const soft = colord({ h, ...tint }).toHex();
+  const tint = scheme === 'light' ? { s: Math.min(s, 70), l: 93 } : { s: Math.min(s, 50), l: 28 };
+  let ground = colord({ h, ...tint });
+  // At one lightness, a green or a yellow is far brighter than a purple.
+  while (scheme === 'dark' && ground.contrast(base.muted) < MIN_CONTRAST + 0.5)
+    ground = ground.darken(0.01);
+  const soft = ground.toHex();
   const tints = Object.entries(base).filter(([name]) => name.endsWith('-soft'));
   const grounds = [soft, base.page, base.card, ...tints.map(([, color]) => color)];
-  while (grounds.some((ground) => brand.contrast(ground) < MIN_CONTRAST)) {
+  while (grounds.some((behind) => brand.contrast(behind) < MIN_CONTRAST)) {
     brand = scheme === 'light' ? brand.darken(0.01) : brand.lighten(0.01);
   }
   return { ...base, brand: brand.toHex(), 'brand-soft': soft };

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import type { Socket } from 'node:net';
 import { LIMITS, MB } from '@govproc/core/limits';
 import type { FastifyInstance } from 'fastify';
 import { SECOND } from '../time';
@@ -28,9 +29,22 @@ export function manageConnections(app: FastifyInstance): void {
     done();
   });
 
+  const sockets = new Set<Socket>();
+  for (const event of ['connection', 'secureConnection']) {
+    app.server.on(event, (socket: Socket) =>
+      sockets.add(socket.once('close', () => sockets.delete(socket))),
+    );
+  }
+
+  function closeUnused() {
+    app.server.closeIdleConnections();
+    // A browser opens connections ahead of need, and Node does not count those as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   // Node closes only the connections that are idle as the stop begins, and would wait for the rest.
   app.addHook('preClose', (done) => {
-    const timer = setInterval(() => app.server.closeIdleConnections(), 20).unref();
+    const timer = setInterval(closeUnused, 20).unref();
     app.server.once('close', () => clearInterval(timer));
     done();
   });

@@ -34,6 +34,8 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
       pointerEvents="box-none"
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
+      {/* Hides the sliver of text that would scroll by under the capsule. */}
+      <View className="absolute inset-x-0 bottom-0 h-1/2 bg-page" />
       <View
         className="rounded-[32px] border border-line bg-card px-1 py-1.5"
         style={SHADOWS.floating}

@@ -64,7 +64,7 @@ export const [useText, text] = defineText(
     upTo: 'Up to {{days}}',
     durationVaries: 'See duration note',
     noDuration: 'Duration not stated',
-    feeVaries: 'See fee note',
+    feeVaries: 'See what it costs',
 
     guestStrip: 'Some procedures need an account.',
     guestReason: 'With an account you can file any procedure, sign and chat with the agency.',
@@ -133,7 +133,7 @@ export const [useText, text] = defineText(
     upTo: 'Hasta {{days}}',
     durationVaries: 'Ver nota del plazo',
     noDuration: 'Plazo no indicado',
-    feeVaries: 'Ver nota del costo',
+    feeVaries: 'Ver cuánto cuesta',
 
     guestStrip: 'Algunos trámites requieren una cuenta.',
     guestReason:
