@@ -44,7 +44,7 @@ export const SUITES = [
   {
     name: 'browser',
     before: ['node', 'scripts/build-web.js'],
-    command: ['playwright', 'test', '--reporter=list,json', '--workers=50%'],
+    command: ['playwright', 'test', '--reporter=list,json', '--workers=2'],
     after: ['node', 'scripts/check-sweep.js'],
     env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('browser') },
     counts: playwrightCounts,
