@@ -118,3 +118,16 @@ test('the layout check finds clipped text and small targets, and passes what scr
     'small target: Tiny',
   ]);
 });
+
+test('a screen opens behind its pulsing skeleton on a slow CPU', async ({
+  page,
+  context,
+  server,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page, { agency: await server.agency() });
+  await expect(tab(page, 'Track')).toBeVisible();
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await tab(page, 'Track').click();
+  await expect(button(page, 'Check status')).toBeVisible({ timeout: 90_000 });
+});
