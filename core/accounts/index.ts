@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MIN_PASSWORD_LENGTH } from './rules';
 
-export const MIN_PASSWORD_LENGTH = 8;
+export * from './rules';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);

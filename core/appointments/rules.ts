@@ -1,4 +1,4 @@
-import { isOpen, type CaseStatus } from '../cases';
+import { isOpen, type CaseStatus } from '../cases/rules';
 
 const HOUR = 3_600_000;
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { fieldDefSchema } from '../forms';
 import { LIMITS } from '../limits';
-
-export const DEFAULT_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
+import { DEFAULT_MIME_TYPES } from './rules';
 export const MODES = ['online', 'in_person', 'both'] as const;
 export type Mode = (typeof MODES)[number];
 

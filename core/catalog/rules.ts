@@ -1,5 +1,7 @@
 import { LIMITS } from '../limits';
-import { DEFAULT_MIME_TYPES, type DocRequirement, type ProcedureContent } from './procedure';
+import type { DocRequirement, ProcedureContent } from './procedure';
+
+export const DEFAULT_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
 /** Guests can neither sign nor chat, so needing either overrides `guestAllowed`. */
 export function guestMayFile(

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { storedFileSchema, type CaseStatus } from '../cases';
+import { storedFileSchema } from '../cases';
 import { LIMITS } from '../limits';
+
+export * from './rules';
 
 /** The sender makes the id, so a message that is sent again is stored once. */
 export const messageInputSchema = z.object({
@@ -42,8 +44,3 @@ export type ChatFrame =
   | { type: 'message.new'; message: Message }
   | { type: 'message.ack'; id: string; message: Message }
   | { type: 'message.ack'; id: string; error: Refusal };
-
-/** A decided case can still be asked about, until the agency closes it. */
-export function takesMessages(status: CaseStatus): boolean {
-  return status !== 'draft' && status !== 'closed' && status !== 'cancelled';
-}

@@ -1,0 +1,3 @@
+export * from './documents';
+export * from './status';
+export * from './tracking-code';
