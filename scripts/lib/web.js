@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { finishWebBuild } from './finish-web.js';
 import { quietly, root, run } from './run.js';
 
 const NOT_BUNDLED = /^(node_modules|\.expo|android|ios|testing|expo-env\.d\.ts)$|\.test\.tsx?$/;
@@ -22,20 +23,6 @@ function sourceHash() {
   return hash.digest('hex');
 }
 
-/** Tells the service worker which files make up this build. */
-function listFilesInWorker(id) {
-  const web = join(root, 'dist/web');
-  const files = readdirSync(web, { recursive: true })
-    .map((path) => `/${path.replaceAll('\\', '/')}`)
-    .filter((path) => /^\/(_expo|assets)\/.*\.(js|css|ttf|png)$/.test(path));
-  const worker = readFileSync(join(web, 'sw.js'), 'utf8');
-  const line = `const BUILD = ${JSON.stringify({ id, files })};`;
-  writeFileSync(
-    join(web, 'sw.js'),
-    worker.replace(/^const BUILD = .*$/m, () => line),
-  );
-}
-
 /** Builds the web app into dist/web unless it was built from these same sources. */
 export function buildWeb() {
   const stamp = join(root, '.cache', 'web-build');
@@ -49,7 +36,7 @@ export function buildWeb() {
     env: { EXPO_NO_DOTENV: '1' },
     ...quietly,
   });
-  listFilesInWorker(hash);
+  finishWebBuild(join(root, 'dist/web'), hash);
   mkdirSync(join(root, '.cache'), { recursive: true });
   writeFileSync(stamp, hash);
 }

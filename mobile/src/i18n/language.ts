@@ -1,11 +1,9 @@
 import { languageOf, type Language } from '@govproc/core/language';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { create } from 'zustand';
-import { announceLanguage } from './platform';
+import { announceLanguage, deviceLocales } from './platform';
 
-const deviceLanguage = () =>
-  languageOf(getLocales().find(({ languageTag }) => /^e[ns]\b/.test(languageTag))?.languageTag);
+const deviceLanguage = () => languageOf(deviceLocales().find((tag) => /^e[ns]\b/.test(tag)));
 
 export const useLanguage = create<Language>(deviceLanguage);
 export const currentLanguage = (): Language => useLanguage.getState();
@@ -30,6 +28,6 @@ export function applyLanguage(language: Language = deviceLanguage()): void {
 
 /** The phone's own region for a language, such as `es-MX`, which decides how numbers look. */
 export function localeFor(language: Language): string {
-  const locale = getLocales().find(({ languageCode }) => languageCode === language);
-  return /^[a-z]{2}-[A-Z]{2}/.exec(locale?.languageTag ?? '')?.[0] ?? language;
+  const locale = deviceLocales().find((tag) => tag.split('-')[0] === language);
+  return /^[a-z]{2}-[A-Z]{2}/.exec(locale ?? '')?.[0] ?? language;
 }

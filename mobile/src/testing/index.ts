@@ -8,6 +8,7 @@ import {
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
+import { startUp } from '@/features/shell/start-up';
 import { DIRECTORY } from '@/services/network';
 import { openLocalData } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
@@ -25,6 +26,7 @@ export const server = actorsAt(DIRECTORY.replace(/\/api$/, ''));
 export async function restartApp(path = '/') {
   await cleanupAsync();
   queryClient.clear();
+  startUp();
   // Not renderRouter: its fake timers cannot wait for a real server.
   await renderAsync(createElement(ExpoRoot, { context: getMockContext('./app'), location: path }));
 }

@@ -6,9 +6,8 @@ probe.style.cssText = 'position:fixed;top:0;visibility:hidden;font:20px/1 sans-s
 probe.textContent = '\u00a0';
 document.body.append(probe);
 
-const measure = () => probe.offsetHeight / 20;
-const useMeasured = create(measure);
-new ResizeObserver(() => useMeasured.setState(measure())).observe(probe);
+const useMeasured = create(() => 1);
+new ResizeObserver(() => useMeasured.setState(probe.offsetHeight / 20)).observe(probe);
 
 export function useFontScale(): number {
   return useMeasured();

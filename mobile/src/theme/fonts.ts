@@ -3,7 +3,6 @@ import { PublicSans_600SemiBold } from '@expo-google-fonts/public-sans/600SemiBo
 import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold';
 import { PublicSans_800ExtraBold } from '@expo-google-fonts/public-sans/800ExtraBold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useFontScale } from './font-scale';
 
 export const FONTS = {
   'PublicSans-Regular': PublicSans_400Regular,
@@ -12,8 +11,3 @@ export const FONTS = {
   'PublicSans-ExtraBold': PublicSans_800ExtraBold,
   ...MaterialIcons.font,
 };
-
-/** True when text is so large that things side by side should stack instead. */
-export function useLargeText(): boolean {
-  return useFontScale() >= 1.3;
-}

@@ -14,4 +14,6 @@ body {
 /* Icons are glyphs. As on a phone, they keep their size when text grows. */
 .glyph {
   text-size-adjust: 100%;
+  flex-shrink: 0;
+  user-select: none;
 }

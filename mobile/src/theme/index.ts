@@ -8,5 +8,6 @@ export {
   type Tone,
 } from './colors';
 export { useFontScale } from './font-scale';
-export { FONTS, useLargeText } from './fonts';
+export { useLargeText } from './large-text';
+export { loadFonts } from './load-fonts';
 export { ThemeProvider, useColors, useScheme } from './ThemeProvider';

@@ -1,9 +1,8 @@
 import { dateOrder, readDate } from '@govproc/core/forms';
 import { View } from 'react-native';
 import { useCommonText, useFormat } from '@/i18n';
+import { Text, TextField, type TextFieldProps } from '../ui';
 import { DatePickerButton } from './DatePickerButton';
-import { Text } from './Text';
-import { TextField, type TextFieldProps } from './TextField';
 
 const EXAMPLES = { 'day-first': '27/03/1990', 'month-first': '03/27/1990', unknown: '1990-03-27' };
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import DatePicker from 'react-native-date-picker';
 import { useCommonText, useFormat } from '@/i18n';
 import { useScheme } from '@/theme';
-import { IconButton } from './Button';
+import { IconButton } from '../ui';
 
 export interface DatePickerButtonProps {
   /** The name of the field that it fills. */

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useCommonText } from '@/i18n';
-import { IconButton } from './Button';
+import { IconButton } from '../ui';
 import type { DatePickerButtonProps } from './DatePickerButton';
 
 export function DatePickerButton({ value, onPick }: DatePickerButtonProps) {

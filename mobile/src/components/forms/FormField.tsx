@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField, type TextFieldProps } from '../ui';
 
 interface Props<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

@@ -11,7 +11,7 @@ export interface Loadable<Data> {
 }
 
 /** Stands in for data that is not there: loading, offline or failed. */
-export function Pending({ query }: { query: Loadable<unknown> }) {
+export function Pending({ query, cards }: { query: Loadable<unknown>; cards?: number }) {
   const t = useCommonText();
   const errorText = useErrorText();
   const online = useOnline();
@@ -25,7 +25,7 @@ export function Pending({ query }: { query: Loadable<unknown> }) {
       />
     );
   }
-  if (!query.error || query.isFetching) return <Skeleton />;
+  if (!query.error || query.isFetching) return <Skeleton cards={cards} />;
   return (
     <EmptyState
       icon="error-outline"

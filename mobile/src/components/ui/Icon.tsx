@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { SOFT_BACKGROUND, useColors, type ColorName, type Tone } from '@/theme';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
@@ -13,9 +13,21 @@ interface Props {
 export function Icon({ name, size = 22, color = 'muted' }: Props & { color?: ColorName }) {
   const colors = useColors();
   return (
-    <View aria-hidden className="glyph" style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={colors[color]} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className="glyph"
+      style={{
+        width: size,
+        height: size,
+        fontSize: size,
+        lineHeight: size,
+        fontFamily: MaterialIcons.getFontFamily(),
+        color: colors[color],
+      }}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
   );
 }
 

@@ -1,14 +1,24 @@
-import { lazy, Suspense, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
 import { useCommonText } from '@/i18n';
 import type { Tone } from '@/theme';
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { ErrorNotice } from './Notice';
+import { onDemand } from './on-demand';
 import { Text } from './Text';
 
 // The gesture and animation libraries load when the first sheet opens.
-const SheetPanel = lazy(async () => ({ default: (await import('./animated')).SheetPanel }));
+const SheetPanel = onDemand(
+  async () => (await import('./animated')).SheetPanel,
+  // Without them it still works, as a plain page.
+  ({ error }, { children }) =>
+    error && (
+      <ScrollView className="bg-card" contentContainerClassName="gap-3 p-4">
+        {children}
+      </ScrollView>
+    ),
+);
 
 interface SheetProps {
   open: boolean;
@@ -45,27 +55,25 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Suspense>
-        <SheetPanel onClose={onClose}>
-          <View className="items-center gap-2 pb-2">
-            {icon && (
-              <View className="mb-1 rounded-full border-2 border-line p-1">
-                <IconCircle name={icon} size={64} tone={tone} />
-              </View>
-            )}
-            <Text variant="title" level={2} className="text-center">
-              {title}
+      <SheetPanel onClose={onClose}>
+        <View className="items-center gap-2 pb-2">
+          {icon && (
+            <View className="mb-1 rounded-full border-2 border-line p-1">
+              <IconCircle name={icon} size={64} tone={tone} />
+            </View>
+          )}
+          <Text variant="title" level={2} className="text-center">
+            {title}
+          </Text>
+          {!!message && (
+            <Text tone="muted" className="text-center">
+              {message}
             </Text>
-            {!!message && (
-              <Text tone="muted" className="text-center">
-                {message}
-              </Text>
-            )}
-          </View>
-          {children}
-          <Button variant="quiet" label={dismissLabel ?? t('close')} onPress={onClose} />
-        </SheetPanel>
-      </Suspense>
+          )}
+        </View>
+        {children}
+        <Button variant="quiet" label={dismissLabel ?? t('close')} onPress={onClose} />
+      </SheetPanel>
     </Modal>
   );
 }

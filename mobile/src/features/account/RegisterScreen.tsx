@@ -1,8 +1,9 @@
 import { registrationSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
-import { Button, ErrorNotice, FormField } from '@/components/ui';
+import { Button, ErrorNotice } from '@/components/ui';
 import { useAccountFields } from './fields';
 import { useEnter } from './queries';
 import { useText } from './text';

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@govproc/core/accounts';
+import { MIN_PASSWORD_LENGTH } from '@govproc/core/accounts/rules';
 import { useText } from './text';
 
 /** The label, keypad, autofill hint and error of each account field, for `FormField`. */

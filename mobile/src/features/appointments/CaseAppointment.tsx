@@ -1,4 +1,5 @@
-import { mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
+import type { Appointment } from '@govproc/core/appointments';
+import { mayBook, mayCancel } from '@govproc/core/appointments/rules';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router } from 'expo-router';
 import { useState } from 'react';

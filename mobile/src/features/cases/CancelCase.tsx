@@ -1,4 +1,5 @@
-import { mayMove, type Case } from '@govproc/core/cases';
+import type { Case } from '@govproc/core/cases';
+import { mayMove } from '@govproc/core/cases/rules';
 import { useState } from 'react';
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useCaseAction } from './queries';

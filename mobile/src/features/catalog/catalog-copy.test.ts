@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { copyOf, isWhole, readCopy, writeCopy } from './catalog-copy';
+import { copyOf, isWhole, readCopy, readHead, writeCopy } from './catalog-copy';
 
 const FOLDER = ['catalog', 'server', 'agency'];
 
@@ -11,7 +11,7 @@ const catalog = (length, etag, description = '') =>
     },
     etag,
   );
-const read = () => readCopy(FOLDER, () => {});
+const read = () => readCopy(FOLDER);
 const storedValues = async () =>
   (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(([, value]) => value);
 
@@ -26,9 +26,8 @@ test.each([0, 1, 12, 13, 112, 113])(
 
 test('a 4 MB catalog gives its first rows first, and no entry passes Android’s 2 MB', async () => {
   await writeCopy(FOLDER, catalog(1303, 'v1', 'ñ'.repeat(1600)));
-  const onFirstRows = jest.fn();
-  expect(isWhole(await readCopy(FOLDER, onFirstRows))).toBe(true);
-  expect(onFirstRows.mock.calls).toMatchObject([[{ items: { length: 12 }, total: 1303 }]]);
+  expect(await readHead(FOLDER)).toMatchObject({ items: { length: 12 }, total: 1303 });
+  expect(isWhole(await read())).toBe(true);
   for (const value of await storedValues()) expect(Buffer.byteLength(value)).toBeLessThan(2e6);
 });
 

@@ -33,11 +33,13 @@ export function copyOf({ items, synonyms }: Catalog, etag: string | null): Catal
 const headKey = (folder: StorageKey) => [...folder, 'head'];
 const partKey = (folder: StorageKey, shelf: string, part: number) => [...folder, shelf, `${part}`];
 
-/** Hands over the first rows at once, whatever the catalog's size, and resolves to all of it. */
-export async function readCopy(folder: StorageKey, onFirstRows: (copy: CatalogCopy) => void) {
+/** The first rows, which are as quick to read whatever the catalog's size. */
+export const readHead = async (folder: StorageKey) =>
+  (await readCache<Head>(headKey(folder)))?.copy;
+
+export async function readCopy(folder: StorageKey) {
   const head = await readCache<Head>(headKey(folder));
   if (!head) return undefined;
-  onFirstRows(head.copy);
   const items = [...head.copy.items];
   for (let part = 0; part < head.parts; part++) {
     const more = await readCache<Procedure[]>(partKey(folder, head.shelf, part));

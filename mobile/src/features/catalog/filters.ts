@@ -1,4 +1,5 @@
-import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 
 export interface Filters {
   mode?: 'online' | 'in_person';

@@ -1,4 +1,4 @@
 export { ProcedureScreen } from './detail/ProcedureScreen';
 export { Withdrawn } from './detail/Withdrawn';
 export { CatalogScreen } from './list/CatalogScreen';
-export { useCatalog, useProcedure } from './queries';
+export { readFirstRows, useProcedure } from './queries';

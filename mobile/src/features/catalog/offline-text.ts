@@ -1,4 +1,5 @@
 import { useFormat } from '@/i18n';
+import { useOnline } from '@/services/network';
 import type { CatalogCopy } from './catalog-copy';
 import { useText } from './text';
 
@@ -6,5 +7,6 @@ import { useText } from './text';
 export function useOfflineText(catalog: CatalogCopy | undefined): string | undefined {
   const t = useText();
   const format = useFormat();
-  return catalog && t('offlineSince', { date: format.date(catalog.checkedAt) });
+  if (useOnline() || !catalog) return undefined;
+  return t('offlineSince', { date: format.date(catalog.checkedAt) });
 }

@@ -2,12 +2,19 @@ import type { Catalog, Procedure } from '@govproc/core/catalog';
 import { useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api } from '@/services/api';
+import { afterFrame } from '@/services/idle';
+import type { StorageKey } from '@/services/storage-key';
 import { useApi } from '@/state/api';
 import { queryClient } from '@/state/queries';
-import { copyOf, isWhole, readCopy, writeCopy, type CatalogCopy } from './catalog-copy';
+import { useSession } from '@/state/session';
+import { copyOf, isWhole, readCopy, readHead, writeCopy, type CatalogCopy } from './catalog-copy';
 
 // A catalog is public, so everyone who uses the phone shares one copy.
-const keyOf = (api: Api) => ['catalog', api.server, api.agencyId ?? ''];
+const keyOf = (api: Pick<Api, 'server' | 'agencyId'>) => [
+  'catalog',
+  api.server,
+  api.agencyId ?? '',
+];
 
 async function refresh(api: Api, held: CatalogCopy | undefined): Promise<CatalogCopy> {
   const reply = await api.request<Catalog>('GET', '/procedures', undefined, {
@@ -20,12 +27,27 @@ async function refresh(api: Api, held: CatalogCopy | undefined): Promise<Catalog
   return unchanged ? { ...held, checkedAt: Date.now() } : copyOf(reply.body, etag);
 }
 
+const shownAt = (key: StorageKey) => queryClient.getQueryData<CatalogCopy>(key);
+const show = (key: StorageKey, copy?: CatalogCopy) =>
+  queryClient.setQueryData<CatalogCopy>(key, copy);
+
+/** Run at start-up, so that the first screen is drawn once, with its rows. */
+export async function readFirstRows(): Promise<void> {
+  const { agency } = useSession.getState();
+  const key = agency && keyOf({ server: agency.apiBase, agencyId: agency.id });
+  if (key) show(key, await readHead(key));
+}
+
+async function readWhole(key: StorageKey): Promise<CatalogCopy | undefined> {
+  const shown = shownAt(key) ?? show(key, await readHead(key));
+  if (!shown || isWhole(shown)) return shown;
+  await afterFrame();
+  return show(key, await readCopy(key));
+}
+
 async function loadCatalog(api: Api): Promise<CatalogCopy> {
   const key = keyOf(api);
-  const show = (copy: CatalogCopy | undefined) => queryClient.setQueryData<CatalogCopy>(key, copy);
-  const shown = queryClient.getQueryData<CatalogCopy>(key);
-  const held = shown && isWhole(shown) ? shown : show(await readCopy(key, show));
-  const fresh = await refresh(api, held);
+  const fresh = await refresh(api, await readWhole(key));
   void writeCopy(key, fresh);
   return fresh;
 }

@@ -1,5 +1,5 @@
 import type { CaseDetail } from '@govproc/core/cases';
-import { takesMessages } from '@govproc/core/chat';
+import { takesMessages } from '@govproc/core/chat/rules';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef, type ComponentProps } from 'react';
 import { Platform, ScrollView, View } from 'react-native';

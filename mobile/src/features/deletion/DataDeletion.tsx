@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { lazyPart } from '@/components/layout';
 import { Notice, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useAccountApis } from '@/state/accounts';
@@ -7,7 +7,7 @@ import { Answers } from './Answers';
 import { setUnasked, useDeletions, useUnasked } from './queries';
 import { useText } from './text';
 
-const RequestSheet = lazy(async () => ({ default: (await import('./RequestSheet')).RequestSheet }));
+const RequestSheet = lazyPart(async () => (await import('./RequestSheet')).RequestSheet);
 
 export function DataDeletion() {
   const t = useText();
@@ -31,9 +31,7 @@ export function DataDeletion() {
       )}
       <Answers agencies={deletions.flatMap(({ agencies }) => agencies)} />
       {unasked.length > 0 && (
-        <Suspense>
-          <RequestSheet key={unasked.length} unasked={unasked} named={severalServers} />
-        </Suspense>
+        <RequestSheet key={unasked.length} unasked={unasked} named={severalServers} />
       )}
     </>
   );

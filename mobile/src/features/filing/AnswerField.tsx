@@ -2,7 +2,8 @@ import type { FieldDef } from '@govproc/core/forms';
 import { fold } from '@govproc/core/language';
 import { useState, type RefCallback } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
-import { Choice, DateField, SearchBox, Text, TextField } from '@/components/ui';
+import { DateField } from '@/components/forms';
+import { Choice, SearchBox, Text, TextField } from '@/components/ui';
 import { useText } from './text';
 
 interface Props {

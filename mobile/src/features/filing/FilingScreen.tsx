@@ -1,4 +1,4 @@
-import { guestMayFile } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 import { useState } from 'react';
 import { Screen } from '@/components/layout';
 import { useParams } from '@/components/navigation';

@@ -1,4 +1,5 @@
-import { documentSlots, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { documentSlots } from '@govproc/core/catalog/rules';
 import { formPages, type FieldDef } from '@govproc/core/forms';
 
 export interface Step {

@@ -1,4 +1,5 @@
-import { documentSlots, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { documentSlots } from '@govproc/core/catalog/rules';
 import { checkAnswers } from '@govproc/core/forms';
 import { randomUUID } from 'expo-crypto';
 import { useDocuments, type Need } from '@/features/documents';

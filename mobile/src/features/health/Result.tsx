@@ -1,4 +1,5 @@
-import { isOutOfRange, type StudySummary } from '@govproc/core/studies';
+import type { StudySummary } from '@govproc/core/studies';
+import { isOutOfRange } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useText } from './text';

@@ -39,7 +39,8 @@ export function refreshInbox(account: Api) {
 
 /** How many are unread at each agency where this phone has an account. */
 export function useUnread(): Inbox['unread'] {
-  const queries = useAccountApis().map(recentQuery);
+  // The listener does the fetching.
+  const queries = useAccountApis().map((account) => ({ ...recentQuery(account), enabled: false }));
   return useQueries({ queries }).flatMap(({ data }) => data?.unread ?? []);
 }
 

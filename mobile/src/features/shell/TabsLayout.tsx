@@ -1,16 +1,23 @@
 import { Tabs } from 'expo-router';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { HeaderActions, TabBar, type Tab } from '@/components/navigation';
 import { NotificationBell } from '@/features/notifications';
 import { PerPerson } from './Gate';
+import { Preloader } from './Preloader';
 import { useText } from './text';
 
-/** A browser would let the keyboard reach the tabs behind the open one. */
-function WhileOpen({ children }: { children: ReactNode }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;
+function TabScreen({ children }: { children: ReactNode }) {
+  const open = useIsFocused();
+  // A tab that is prepared behind the open one is drawn in the background.
+  const ready = useDeferredValue(true, open) || open;
+  return (
+    // A browser would let the keyboard reach the tabs behind the open one.
+    <View className={`flex-1 ${open ? '' : 'web:invisible'}`}>
+      {ready && <PerPerson>{children}</PerPerson>}
+    </View>
+  );
 }
 
 export function TabsLayout() {
@@ -26,12 +33,13 @@ export function TabsLayout() {
     <HeaderActions value={<NotificationBell />}>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => (
-          <WhileOpen>
-            <PerPerson>{children}</PerPerson>
-          </WhileOpen>
+        screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
+        tabBar={(props) => (
+          <>
+            <TabBar {...props} tabs={tabs} />
+            <Preloader navigation={props.navigation} />
+          </>
         )}
-        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
       >
         {tabs.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />

@@ -3,7 +3,8 @@ import { declineSchema } from '@govproc/core/signing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, ConfirmSheet, FormField } from '@/components/ui';
+import { FormField } from '@/components/forms';
+import { Button, ConfirmSheet } from '@/components/ui';
 import { useDecline } from './queries';
 import { useText } from './text';
 

@@ -1,19 +1,12 @@
-import { isTrackingCode, normalizeCode } from '@govproc/core/cases';
+import { isTrackingCode, normalizeCode } from '@govproc/core/cases/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
+import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  FormField,
-  Notice,
-  Text,
-  useAnnouncement,
-} from '@/components/ui';
+import { Button, Card, ErrorNotice, Notice, Text, useAnnouncement } from '@/components/ui';
 import { StatusBadge, Timeline } from '@/features/cases';
 import { useStatusText } from '@/i18n';
 import { hasCode } from '@/services/errors';

@@ -1,4 +1,5 @@
-import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 import { View } from 'react-native';
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';

@@ -1,4 +1,5 @@
-import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 import { useMutation } from '@tanstack/react-query';
 import { Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';

@@ -1,4 +1,5 @@
-import { guestMayFile, type Catalog, type Procedure } from '@govproc/core/catalog';
+import type { Catalog, Procedure } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 import { useDeferredValue } from 'react';
 import { Card, Row, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';

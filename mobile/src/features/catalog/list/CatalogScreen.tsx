@@ -1,4 +1,5 @@
-import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import type { Procedure } from '@govproc/core/catalog';
+import { guestMayFile } from '@govproc/core/catalog/rules';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { Platform, type FlatList } from 'react-native';
@@ -98,7 +99,7 @@ export function CatalogScreen() {
         ref: list,
         // A browser would also dismiss it when shorter results move the list.
         keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-        initialNumToRender: 3,
+        initialNumToRender: 2,
         maxToRenderPerBatch: 4,
         windowSize: 5,
         scrollEventThrottle: 50,

@@ -1,6 +1,7 @@
 import type { Catalog, Procedure } from '@govproc/core/catalog';
 import { buildSearch, type SearchOptions, type SearchResult } from '@govproc/core/search';
-import { startTransition, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useAgency } from '@/state/session';
 
 // The first rows are drawn before any work on the index starts.
@@ -42,10 +43,11 @@ export function useSearch(catalog: Catalog | undefined): Finder | undefined {
   const { locale } = useAgency();
   const { items, synonyms } = catalog ?? {};
   const [finder, setFinder] = useState<Finder>();
-  useEffect(() => {
-    if (!items) return;
+  const steps = useMemo(() => {
     const offer = (built: Finder) => startTransition(() => setFinder(() => built));
-    return runInSlices(build(items, { locale, synonyms }, offer));
+    return items && build(items, { locale, synonyms }, offer);
   }, [items, synonyms, locale]);
+  // The work pauses while another screen is open.
+  useFocusEffect(useCallback(() => steps && runInSlices(steps), [steps]));
   return finder;
 }

@@ -1,5 +1,6 @@
 import { bandPaths, type ChartLayout, type Frame, type Mark } from '@govproc/core/charts';
-import { isOutOfRange, type Point } from '@govproc/core/studies';
+import type { Point } from '@govproc/core/studies';
+import { isOutOfRange } from '@govproc/core/studies/rules';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useColors } from '@/theme';
 

@@ -1,4 +1,5 @@
-import { type Comparison, type ComparisonRow, isOutOfRange } from '@govproc/core/studies';
+import type { Comparison, ComparisonRow } from '@govproc/core/studies';
+import { isOutOfRange } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
 import { Card, Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';

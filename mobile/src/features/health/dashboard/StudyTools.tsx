@@ -1,4 +1,5 @@
-import { EXPORT_FORMATS, type ExportFormat, EXPORTS } from '@govproc/core/studies';
+import type { ExportFormat } from '@govproc/core/studies';
+import { EXPORT_FORMATS, EXPORTS } from '@govproc/core/studies/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button, ErrorNotice, Row, Sheet } from '@/components/ui';

@@ -1,4 +1,5 @@
-import { isOutOfRange, type Panel, PANELS, type Series } from '@govproc/core/studies';
+import type { Panel, Series } from '@govproc/core/studies';
+import { isOutOfRange, PANELS } from '@govproc/core/studies/rules';
 
 export interface ValueGroup {
   id: string;

@@ -1,4 +1,5 @@
-import { isOutOfRange, type Point } from '@govproc/core/studies';
+import type { Point } from '@govproc/core/studies';
+import { isOutOfRange } from '@govproc/core/studies/rules';
 import { useText } from '../text';
 import { useWording, withUnit } from '../wording';
 import { useSeriesText } from './text';

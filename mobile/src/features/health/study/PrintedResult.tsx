@@ -1,4 +1,5 @@
-import { flagOf, type StudyValue } from '@govproc/core/studies';
+import type { StudyValue } from '@govproc/core/studies';
+import { flagOf } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { FlaggedAmount } from '../Result';

@@ -1,4 +1,5 @@
-import { flagOf, isOutOfRange, type Study, type StudyValue } from '@govproc/core/studies';
+import type { Study, StudyValue } from '@govproc/core/studies';
+import { flagOf, isOutOfRange } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { openSeries } from '../links';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Card, Choice, DateField, TextField } from '@/components/ui';
+import { DateField } from '@/components/forms';
+import { Card, Choice, TextField } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { Review } from '../draft';
 import { useText } from './text';

@@ -1,0 +1,4 @@
+export { ProfileScreen } from './ProfileScreen';
+export { RegisterScreen } from './RegisterScreen';
+export { ResetPasswordScreen } from './ResetPasswordScreen';
+export { SignInScreen } from './SignInScreen';
