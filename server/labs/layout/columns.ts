@@ -37,10 +37,17 @@ const TITLE = new RegExp(
 );
 const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
 
+/** The day of sampling beside that of printing or of birth: fields of a form, not several visits. */
+function arePaperwork(dates: PrintedDate[]): boolean {
+  const has = (kinds: RegExp) => dates.some(({ kind }) => kinds.test(kind));
+  return has(/collected|received|ordered/) && has(/issued|other/);
+}
+
 /** The titles on a line that holds little else. Its first cell may name the section instead. */
 function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   if (line.words.length > 12 && !line.text.includes('\t')) return [];
   if (line.tokens.some(isNumeric) && dates.length === 0) return [];
+  if (arePaperwork(dates)) return [];
   const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
   const undated = [...dates, ...units].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),

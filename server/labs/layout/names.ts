@@ -49,7 +49,8 @@ export function isRangeLabel(name: string): boolean {
 export function isMethod(name: string): boolean {
   const plain = fold(name);
   if (words.METHOD_LABEL.test(plain) || words.SPECIMEN_ONLY.test(plain)) return true;
-  const opensWithMethod = words.METHOD.test(plain.split(/[ ,(]/, 1)[0] ?? '');
+  const [opening = ''] = plain.replace(words.SPECIMEN_FIRST, '').split(/[ ,(]/, 1);
+  const opensWithMethod = words.METHOD.test(opening.replace(/\b([a-z])\./g, '$1'));
   return (
     /^\([^)]*\)?$/.test(plain) ||
     (opensWithMethod && !/^calcul\S+ \S/.test(plain) && !isKnown(name))
@@ -95,8 +96,8 @@ export function nameAmong(tokens: Token[]): Token[] {
   const worded = cells.filter((cell) => cell.some(({ kind }) => kind !== 'mark'));
   const [first = [], second = []] = worded;
   const gap = (second[0]?.left ?? Infinity) - (first.at(-1)?.right ?? 0);
-  const choices =
-    gap < 1.5 * (first[0]?.line.size ?? 0) ? [[...first, ...second], ...worded] : worded;
+  const mayBeOne = gap < 1.5 * (first[0]?.line.size ?? 0) && !isMethod(nameOf(second));
+  const choices = mayBeOne ? [[...first, ...second], ...worded] : worded;
   return (
     choices.find((cell) => isKnown(nameOf(cell))) ??
     worded.find((cell) => !/^\S*\d{3}\S*$/.test(textOf(cell))) ??

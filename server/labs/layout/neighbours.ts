@@ -46,15 +46,19 @@ function borrowName(row: Row, previous: Row | undefined, named: ParsedLine | und
   }
 }
 
+/** The usual drop to a row from the last line of the row before. */
+function pitchOf(rows: Row[]): number {
+  const drops = rows.flatMap(({ line, above }, index) => {
+    const previous = rows[index - 1];
+    const drop = line.y - ((previous?.below.at(-1) ?? previous?.line)?.y ?? Infinity);
+    return above.length === 0 && drop > 0 ? drop : [];
+  });
+  return median(drops) || Infinity;
+}
+
 /** Shares out the lines between rows, and completes names that wrap or stand on another line. */
 export function gatherNeighbours(rows: Row[]): void {
-  const pitch =
-    median(
-      rows.flatMap(({ line, above }, index) => {
-        const drop = line.y - (rows[index - 1]?.line.y ?? Infinity);
-        return above.length === 0 && drop > 0 ? drop : [];
-      }),
-    ) || Infinity;
+  const lastRows = rows.filter(({ below }, index) => below !== rows[index + 1]?.above);
   const clearBelow = new Set<Row>();
   const linesBefore = new Map<Row, ParsedLine[]>();
 
@@ -71,5 +75,8 @@ export function gatherNeighbours(rows: Row[]): void {
     if (previous && parting.isClear) clearBelow.add(previous);
   });
 
+  const pitch = pitchOf(rows);
+  for (const row of pitch < Infinity ? lastRows : [])
+    if ((row.below[0]?.y ?? Infinity) - row.line.y < 0.88 * pitch) clearBelow.add(row);
   completeNames(rows, { pitch, clearBelow, linesBefore });
 }

@@ -34,7 +34,9 @@ function partsCleanly({ tokens, size }: ParsedLine, gutter: number): boolean {
     first.kind === opening.kind ||
     first.plain === opening.plain ||
     (isNumeric(first) && isNumeric(opening));
-  return index === 0 || isTwin || (first.kind === 'word' && first.left < gutter + 3 * size);
+  // Cards side by side fall out of step where a line of one wraps.
+  const isOwn = first.kind === 'word' || opening.kind !== 'word';
+  return index === 0 || isTwin || (isOwn && first.left < gutter + 3 * size);
 }
 
 /** A page's lines in reading order: where two lists stand side by side, one after the other. */

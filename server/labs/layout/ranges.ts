@@ -1,7 +1,7 @@
 import { best } from '../pages/word';
 import { columnOf } from './columns';
 import { plainIn } from './lines';
-import { isKnown, isRangeLabel, nameOf } from './names';
+import { isKnown, isMethod, isRangeLabel, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import type { Patient } from './patient';
 import type { Result } from './results';
@@ -55,7 +55,10 @@ function rangePart(line: ParsedLine, row: Row, value: Token): Token[] {
   if (name.length === 0 || name[0]?.kind === 'age' || isRangeLabel(nameOf(name)))
     return line.tokens;
   if (isKnown(nameOf(name)) && tail.some(({ kind }) => kind === 'unit')) return [];
-  const start = line.tokens.findIndex(({ left, after }) => after === 'cell' && left > value.right);
+  // Beside the method, a range may stand right under the result.
+  const methodEnd = isMethod(nameOf(name)) ? name.at(-1)?.right : undefined;
+  const edge = Math.min(value.right, methodEnd ?? Infinity);
+  const start = line.tokens.findIndex(({ left, after }) => after === 'cell' && left > edge);
   return start < 0 ? [] : line.tokens.slice(start);
 }
 

@@ -121,7 +121,7 @@ function unitAt(
   if (to === undefined) return undefined;
   // 103/µL is a unit that lost its raised 3 only if a number came before it.
   if (!followsNumber && /^\d+ ?\//.test(line.plain.slice(at, to))) return undefined;
-  const standsAlone = /^(?:$|\t|[)\]]| [\d<>([])/.test(line.plain.slice(to, to + 2));
+  const standsAlone = /^(?:$|\.?\t|[)\]]| [\d<>([])/.test(line.plain.slice(to, to + 2));
   const startsName = after === 'cell' && /^[a-z%]+\.? [a-z]{2}/.test(line.plain.slice(at, to + 4));
   return standsAlone || (followsNumber && !startsName) ? { kind: 'unit', to } : undefined;
 }

@@ -95,7 +95,10 @@ export const METHOD = within(`
   calcula(?:ted|do|tion)|calculo|derived|en[zs][yi]matic[oa]?|[ck]inetic[oa]?|imped[ae]n(?:ce|cia)|hexo(?:k|qu)inas[ae]
   jaffe|biuret|ur(?:e|ic)as[ae]|westergren|e?clia|cmia|elisa|hplc|ifcc|ise|[cg]h?[op][do][ -]?p[oa][dp]
 `);
-export const SPECIMEN_ONLY = whole('serum|suero|plasma|(?:edta )?whole blood|sangre total');
+const SPECIMEN = 'serum|suero|plasma|(?:edta )?whole blood|sangre total';
+export const SPECIMEN_ONLY = whole(SPECIMEN);
+/** As in "Serum, by ELISA". */
+export const SPECIMEN_FIRST = new RegExp(`^${anyOf(SPECIMEN)}[^a-z]+(?:by |por )?`);
 
 export const NOTES = opening(`
   notes?|notas?|comments?|comentarios?|interpretation|interpretacion|observaciones|remarks?

@@ -1,31 +1,65 @@
-import { apart, cellsOf, type Line, lineOf, plainIn, wordsIn } from './lines';
+import type { Word } from '../pages/word';
+import { apart, cellsOf, type Line, lineOf, plainIn, type Span, wordsIn } from './lines';
+import { BAD_TIER, FEMALE, GOOD_TIER, MALE } from './vocabulary';
 
-const BROKEN_OFF = /(?:\d ?-|[a-z]\/|\/1\.)(?=\t|$)/;
+const FIGURE = String.raw`(?<![a-z\d])\d+`;
+// Not "Max" or "Hasta", which also head columns of numbers.
+const OPEN_LIMIT = '[<>≤≥]=?|than|(?:up|equal) to|(?:menor|mayor|[fp]erior|igual) (?:a|de|que)';
+const TIER = [GOOD_TIER, BAD_TIER, MALE, FEMALE].map(({ source }) => source).join('|');
 
-/** Brings up the rest of a range or unit that a narrow column broke in two. */
-export function unwrapCells(lines: Line[]): Line[] {
-  const whole: Line[] = [];
-  for (let line of lines) {
-    const upper = whole.at(-1);
-    if (upper && BROKEN_OFF.test(upper.plain) && line.y - upper.y < 1.5 * upper.size) {
-      const start = cellsOf(upper).find(
-        (cell, index) => index > 0 && BROKEN_OFF.test(plainIn(cell)),
-      );
-      const rest = start && cellsOf(line).find((cell) => apart(cell, start) < 0);
-      const [last, [word, more] = []] = [start && wordsIn(start).at(-1), rest && wordsIn(rest)];
-      if (last && word && !more) {
-        const joined = { ...last, text: last.text + word.text };
-        whole[whole.length - 1] = lineOf(
-          upper.words.map((own) => (own === last ? joined : own)),
-          line.page,
-        );
-        line = lineOf(
-          line.words.filter((own) => own !== word),
-          line.page,
-        );
-      }
+/** How a cell ends where it was broken, how its rest begins, and whether they are one word. */
+const BREAKS = [
+  { end: `${FIGURE}(?: ?[-~]| to)|${OPEN_LIMIT}`, rest: /^[\d.,]/ },
+  { end: `(?:${TIER}) ?:`, rest: /^(?:[<>≤≥]=? ?|[\d.,]+ ?- ?)[\d.,]+$/ },
+  { end: '(?<![a-z])x', rest: /^(?:10[^\d.,\s]|e\d|mm)/ },
+  { end: String.raw`[a-z]/|/1\.`, rest: /^\S+$/, isOneWord: true },
+  { end: `${FIGURE}-`, rest: /^[a-z]/, isOneWord: true },
+].map((kind) => ({ ...kind, ending: new RegExp(`(?:${kind.end})$`) }));
+const ANY_BREAK = new RegExp(`(?:${BREAKS.map(({ end }) => end).join('|')})(?=\t|$)`);
+
+/** A line keeps its place even with no words left, since gaps tell one row from the next. */
+const withWords = ({ page, y, size }: Line, words: Word[]) => ({ ...lineOf(words, page), y, size });
+
+/** Beside a centred row, the next line of a cell is not the next line of the page. */
+function cellUnder(cell: Span, following: Line[]): Span | undefined {
+  const { y, size } = cell.line;
+  return following
+    .filter((line) => line.y - y < 1.5 * size)
+    .flatMap(cellsOf)
+    .find((other) => apart(other, cell) < 0);
+}
+
+/** The two lines after a cell's rest has moved up, if it is its rest. */
+function mended(cell: Span, rest: Span): [upper: Line, lower: Line] | undefined {
+  const kind = BREAKS.find(
+    (kind) => kind.ending.test(plainIn(cell)) && kind.rest.test(plainIn(rest)),
+  );
+  const [last, moved] = [wordsIn(cell).at(-1), wordsIn(rest)];
+  if (!kind || !last) return undefined;
+  const added = moved.map((word) => ({ ...word, left: last.right, right: last.right }));
+  const text = last.text + (kind.isOneWord ? added.shift()?.text : '');
+  const upper = cell.line.words.flatMap((own) =>
+    own === last ? [{ ...own, text }, ...added] : own,
+  );
+  const lower = rest.line.words.filter((own) => !moved.includes(own));
+  return [withWords(cell.line, upper), withWords(rest.line, lower)];
+}
+
+/** Brings up the rest of each range, unit or "25-OH" that a narrow column broke in two. */
+export function unwrapCells(broken: Line[]): Line[] {
+  const lines = [...broken];
+  const margin = Math.min(...lines.map(({ words }) => words[0].left));
+  const isName = (cell: Span) =>
+    cell.left < margin + 4 * cell.line.size && !/\d/.test(plainIn(cell));
+  // From the bottom, so that a rest is whole before it moves.
+  for (let index = lines.length - 2; index >= 0; index--) {
+    if (!ANY_BREAK.test(lines[index].plain)) continue;
+    for (const nth of cellsOf(lines[index]).keys()) {
+      const cell = cellsOf(lines[index]).at(nth);
+      const rest = cell && !isName(cell) && cellUnder(cell, lines.slice(index + 1, index + 3));
+      const both = rest && mended(cell, rest);
+      if (both) [lines[index], lines[lines.indexOf(rest.line, index)]] = both;
     }
-    if (line.words.length > 0) whole.push(line);
   }
-  return whole;
+  return lines;
 }

@@ -56,7 +56,9 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
   if (isMethod(other) || drop >= LEADING) return false;
   const isAroundResult = top.line.y < row.line.y && row.line.y < bottom.line.y;
   if (isAroundResult || (/^\p{Ll}{2}/u.test(textOf(lower)) && !isKnown(own))) return true;
-  const room = valueLeft(row) - (upper.at(-1)?.right ?? 0) - 2 * over.size;
+  const end = upper.at(-1)?.right ?? 0;
+  const nextColumn = row.columns.find(({ role, left }) => role !== 'name' && left > end);
+  const room = Math.min(valueLeft(row), nextColumn?.left ?? Infinity) - end - 2 * over.size;
   const hadToWrap = under.right - under.left > room;
   return isSetClose && (hadToWrap || !isKnown(own) || (isKnown(joined) && !isKnown(other)));
 }
@@ -82,6 +84,8 @@ export function completeNames(rows: Row[], { pitch, clearBelow, linesBefore }: S
       y = line.y;
     }
 
+    // What wraps from a line without cells is its end, not its name.
+    if (own[0].line === row.line && !row.line.text.includes('\t')) continue;
     const isClose = own[0].line !== row.line || clearBelow.has(row);
     for (const lower of [row.line, ...row.below.slice(0, MOST_EXTRA_LINES)].map(nameOn)) {
       if (lower === own || (lower[0]?.left ?? Infinity) >= valueLeft(row)) continue;
