@@ -1,6 +1,7 @@
 import type { Study, studyCorrectionSchema } from '@govproc/core/studies';
 import type { z } from 'zod';
 import { ApiError, type Context, timestamp } from '../platform';
+import { checkDate } from './check-date';
 import { checkRoom } from './check-room';
 import { fileKeysOf, ownStudy, ownStudyRow } from './find-studies';
 import { changeProfile } from './profile';
@@ -28,6 +29,7 @@ export async function correctStudy(
     if (revision !== row.revision) {
       throw new ApiError(409, 'study_changed', 'The study was corrected elsewhere in the meantime');
     }
+    if (date !== row.date) checkDate(tx, date);
     await checkRoom(tx, userId, values.length - row.resultCount);
     await tx.db
       .updateTable('studies')

@@ -2,6 +2,7 @@ import { createPlacer } from '@govproc/core/series';
 import type { Study, studyInputSchema } from '@govproc/core/studies';
 import type { z } from 'zod';
 import { ApiError, type Context, notFound, sha256, timestamp } from '../platform';
+import { checkDate } from './check-date';
 import { checkRoom } from './check-room';
 import { presentStudy } from './find-studies';
 import { changeProfile } from './profile';
@@ -29,6 +30,7 @@ async function insertOnce(
     throw new ApiError(409, 'study_exists', 'This study is already saved with other content');
   }
 
+  checkDate(tx, date);
   await checkRoom(tx, userId, values.length);
   const now = timestamp(tx);
   const row = {

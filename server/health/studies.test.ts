@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { erasePerson } from '../platform';
 import { ADMIN_KEY, SMALL_PDF, startTestServer } from '../testing';
 import { MOST_RESULTS } from './check-room';
@@ -33,6 +33,25 @@ test('a study is stored as printed, and once however often it is sent', async ()
   expect(await ana.outcome('POST', '/studies', { ...input, lab: 'Other' })).toBe(
     '409 study_exists',
   );
+});
+
+test('a study is dated today at the latest, wherever on Earth that is', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
+  server.clock.set('2031-05-01T09:59:00Z');
+  const ana = await server.citizen(await server.agency());
+  const input = newStudy({ date: '2031-05-02' });
+  const path = `/studies/${input.id}`;
+  expect(await ana.outcome('POST', '/studies', input)).toBe('422 invalid');
+
+  server.clock.set('2031-05-01T10:00:00Z');
+  await ana.post('/studies', input);
+  expect(await ana.outcome('PUT', path, { ...input, date: '2031-05-03' })).toBe('422 invalid');
+
+  // One that was stored with a future date can still be retried and corrected.
+  server.clock.set('2031-05-01T09:59:00Z');
+  await ana.post('/studies', input);
+  expect(await ana.put(path, { ...input, lab: 'Other' })).toMatchObject({ date: '2031-05-02' });
 });
 
 test('a study that makes no sense is refused and leaves nothing', async () => {
