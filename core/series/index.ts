@@ -1,4 +1,4 @@
-export { buildSeries } from './build-series';
+export { buildOneSeries, buildSeries } from './build-series';
 export { type Choices, isSplitOff, NO_CHOICES, targetOf } from './choices';
 export { compareStudies } from './compare';
 export { isSameReport } from './duplicate';

@@ -33,23 +33,23 @@ function isSameResult(a: Result, b: Result): boolean {
 }
 
 /** Of a result printed twice, keeps the copy with a range, then the one that needs no converting. */
-function withoutRepeats(results: Result[], target: Measure): Result[] {
+export function withoutRepeats(results: Result[], target: Measure): Result[] {
   const worth = ({ printed, measure }: Result) =>
     ((printed.refLow ?? printed.refHigh) === null ? 0 : 2) +
     (measure.factor === target.factor ? 1 : 0);
-  const byStudy = new Map<StudyResults, Result[]>();
+  const kept: Result[] = [];
+  let studyStart = 0;
   for (const result of results) {
-    const kept = byStudy.get(result.study) ?? [];
-    const twin = kept.find((other) => isSameResult(other, result));
+    if (kept.at(-1)?.study !== result.study) studyStart = kept.length;
+    const twin = kept.slice(studyStart).find((other) => isSameResult(other, result));
     if (!twin) kept.push(result);
-    else if (worth(result) > worth(twin)) kept[kept.indexOf(twin)] = result;
-    byStudy.set(result.study, kept);
+    else if (worth(result) > worth(twin)) kept[kept.lastIndexOf(twin)] = result;
   }
-  return [...byStudy.values()].flat();
+  return kept;
 }
 
 export function pointsOf(results: Result[], target: Measure): Point[] {
-  return withoutRepeats(results, target).map(({ study, printed, value, measure }) => {
+  return results.map(({ study, printed, value, measure }) => {
     const inTarget = (number: number) => {
       const converted = convertMeasure(number, measure, target);
       if (converted === number) return number;
