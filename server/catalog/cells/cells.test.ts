@@ -21,6 +21,7 @@ describe('fees', () => {
     ['$1,234.50 MXN', { amount: 1234.5, currency: 'MXN' }],
     ['USD $25', { amount: 25, currency: 'USD' }],
     ['１２．５', { amount: 12.5 }],
+    ['0E+00', { amount: 0 }],
     ['1.25E+03', { amount: 1250 }],
     ['$20', { amount: 20, currency: '$' }],
     ['₹1,50,000/-', { amount: 150_000, currency: 'INR' }],

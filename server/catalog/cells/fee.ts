@@ -5,7 +5,7 @@ import { plainWords } from './text';
 
 const FREE =
   /^(?:free(?: of (?:charge|cost))?|no(?:ne)?|nil|no (?:fees?|charges?|cost|payment)(?: required)?|(?:(?:el |este )?(?:tramite|servicio) )?(?:es )?(?:gratis|gratuit[oa]|(?:sin|no tiene)(?: ningun)? (?:costo|coste|cargo|cobro)(?: alguno)?)|ningun[oa]|no tiene)$/;
-const PRICE = /^([^\d]{0,20}?) ?(\d(?:[\d.,' ]{0,20}\d)?)(?:[.,/]-)? ?([^\d]{0,20})$/;
+const PRICE = /^([^\d]{0,20}?) ?(\d(?:[\d.,' ]{0,20}\d)?)(?:[.,/]-| –)? ?([^\d]{0,20})$/;
 
 const CODES = new Set(Intl.supportedValuesOf('currency'));
 const SIGNS = new Map(
@@ -47,7 +47,7 @@ const NOT_MONEY =
 
 /** The currency or other unit that a header such as "Fee (USD)" gives to its bare amounts. */
 export function priceUnitIn(header: string): string | undefined {
-  const words = header.replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ');
+  const words = header.normalize('NFKC').replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ');
   const last = words
     .split(/[\s()[\],]+/)
     .slice(1)
@@ -82,10 +82,10 @@ export function readFee(cell: string | number, habits: PriceHabits): Fee | undef
     // A workbook's formulas leave binary noise, such as 12.100000000000001.
     return cell >= 0 ? priced(Number(cell.toPrecision(15))) : { text: String(cell) };
   }
-  if (!cell) return undefined;
+  if (!cell || readCurrency(cell)) return undefined;
   const words = plainWords(cell);
   if (FREE.test(words)) return { amount: 0 };
-  if (/^\d[.,]\d+e[+-]\d\d$/.test(words)) return priced(Number(words.replace(',', '.')));
+  if (/^\d(?:[.,]\d+)?e[+-]\d\d$/.test(words)) return priced(Number(words.replace(',', '.')));
 
   const [, before = '', figure = '', after = ''] = PRICE.exec(words) ?? [];
   // The point in "Q.45" ends an abbreviation, but the one in "$.45" may start the cents.

@@ -81,3 +81,11 @@ test('a file pasted with its Markdown fence is refused for that', async () => {
   const { problems } = await read('```json\n[{"name": "Permit"}]\n```\n');
   expect(problems).toMatchObject([{ message: expect.stringContaining('Markdown code block') }]);
 });
+
+test.each([
+  ['12.50', { amount: 12.5, currency: 'USD' }],
+  [null, undefined],
+])('a fee whose amount is %j', async (amount, fee) => {
+  const file = await read(JSON.stringify([{ name: 'Permit', fee: { amount, currency: 'USD' } }]));
+  expect(file.procedures[0].fee).toEqual(fee);
+});

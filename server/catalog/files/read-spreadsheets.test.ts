@@ -237,3 +237,11 @@ test('a header lends its unit to bare numbers only when it names exactly one', a
   const { procedures } = await read('ID,Nombre,Costo (en % UIT),Plazo (horas o días)\n7.0,A,2.5,3');
   expect(procedures).toMatchObject([{ id: '7', fee: { text: '2.5 % UIT' }, durationDays: null }]);
 });
+
+test('a formula’s error is pointed out, since it would turn a requirement off', async () => {
+  const { procedures, problems } = await read(
+    'Name,Mode,Fee （USD）,Needs signature\nPermit,Online,25,#REF!',
+  );
+  expect(procedures).toMatchObject([{ fee: { amount: 25, currency: 'USD' } }]);
+  expect(problems).toMatchObject([{ severity: 'warning', row: 2, column: 'Needs signature' }]);
+});

@@ -3,6 +3,7 @@ import { LIMITS } from '@govproc/core/limits';
 import { dateLocale } from '../cells/date';
 import { unitIn } from '../cells/duration';
 import { priceUnitIn, thousandsMark } from '../cells/fee';
+import { isFormulaError } from '../cells/text';
 import { COLUMN_NAMES, type ColumnName } from './column-names';
 import { headerWords, mapHeaders, type HeaderOptions, type Mapping } from './headers';
 import { isRecord } from './json-text';
@@ -114,6 +115,11 @@ function readRow(
     }
   }
   Object.assign(values, row.exact);
+  for (const column of layout.mapping.keys()) {
+    const cell = String(reader.raw(column));
+    if (isFormulaError(cell))
+      reader.warn(column, `${quote(cell)} is a formula’s error, so it is read as empty`);
+  }
   for (const { column, message } of reader.warnings)
     problems.push(warningAt(placeOf(column), message));
 
