@@ -145,6 +145,31 @@ test('an agency is not replaced by accident, and a revoked key stops working', a
   await expect(office('cases')).rejects.toThrow('revoked');
 });
 
+test('a slot is offered once however its time is typed, and a slip is named', async () => {
+  const office = commandsOf(officeCommands, (await server.agency()).key);
+  const publish = (...words: string[]) =>
+    office('publish-slots', 'permit', '--office', 'Desk', ...words);
+  for (const time of ['2031-06-02 9:00', '2031-06-02T09:00:00\r', '2031-06-02T13:00Z'])
+    await publish(time);
+  expect((await office('slots', '--json')).items).toMatchObject([
+    { startsAt: '2031-06-02T13:00:00.000Z' },
+  ]);
+
+  await expect(publish('2031-06-02 2:30 PM')).rejects.toThrow('2031-06-02 2:30 PM: Use a time');
+  await expect(publish('2031-06-03T09:00', '--capacity', '1.000')).rejects.toThrow('digits only');
+  const warn = vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await publish('2013-06-02T09:00');
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('2013-06-02 09:00 is past'));
+});
+
+test('a case is found by its number or id as people type and paste them', async () => {
+  const agency = await server.agency();
+  const office = commandsOf(officeCommands, agency.key);
+  const { id } = await (await server.citizen(agency)).fileCase();
+  for (const typed of ['2031-1', ' 2031–000001\r', `${id} `])
+    expect(await office('case', typed, '--json')).toMatchObject({ id });
+});
+
 test('signatures, slots, deletions and the feed can be worked from the command line', async () => {
   const agency = await server.agency();
   const office = commandsOf(officeCommands, agency.key);

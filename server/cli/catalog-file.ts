@@ -35,11 +35,11 @@ function addColumn(choice: string, chosen: FileOptions['column']): FileOptions['
 
 export const localeOption = (meaning: string) =>
   new Option('--locale <locale>', meaning).argParser((locale) => {
-    try {
-      return new Intl.Locale(locale.replace('_', '-')).baseName;
-    } catch {
-      throw new InvalidArgumentError('Use a locale such as en or es-GT.');
-    }
+    const tag = locale.trim().replace('_', '-');
+    // Intl would take "spanish" for a language that it does not know, and so for English.
+    if (/^[a-z]{2,3}(-[a-z]{4})?(-[a-z]{2}|-\d{3})?$/i.test(tag))
+      return new Intl.Locale(tag).baseName;
+    throw new InvalidArgumentError('Use a locale such as en or es-GT.');
   });
 
 export const withFileOptions = (command: Command) =>

@@ -25,7 +25,12 @@ export function withServerOptions(
     .addOption(new Option('--key <key>', whose).env(keyVariable))
     .option('--json', 'print JSON')
     .hook('preAction', () => {
-      if (!command.opts().key) throw new OperatorError(`Give ${whose} in ${keyVariable} or --key`);
+      const { url, key } = command.opts<ServerOptions>();
+      if (!key) throw new OperatorError(`Give ${whose} in ${keyVariable} or --key`);
+      if (!/^\s*https?:\/\//i.test(url))
+        throw new OperatorError(
+          'Begin the address in GOVPROC_URL or --url with https:// or http://',
+        );
     });
 }
 
@@ -43,7 +48,7 @@ async function refusal(response: Response) {
 
 /** Calls the API. Paths follow `/api`; a refusal is thrown as an `ApiError`. */
 export function connect({ url, key }: ServerOptions) {
-  const apiBase = `${url.replace(/(\/api)?\/*$/, '')}/api`;
+  const apiBase = `${url.trim().replace(/(\/api)?\/*$/, '')}/api`;
 
   async function send(method: string, path: string, body?: unknown) {
     const json = body !== undefined && !(body instanceof FormData);

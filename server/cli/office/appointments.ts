@@ -1,10 +1,15 @@
 import { hash } from 'node:crypto';
-import type { Appointment, Slot } from '@govproc/core/appointments';
+import {
+  CLOSES_BEFORE_MS,
+  slotInputSchema,
+  type Appointment,
+  type Slot,
+} from '@govproc/core/appointments';
 import { Argument } from 'commander';
 import { OperatorError } from '../../platform/errors';
 import { connect } from '../client';
 import { printList, printRecord } from '../output';
-import { caseId, clockTime, readList, type NewCommand, type Options } from './shared';
+import { caseId, clockTime, count, readList, type NewCommand, type Options } from './shared';
 
 function printSlots(options: Options, slots: Slot[]) {
   printList(options, slots, {
@@ -16,26 +21,50 @@ function printSlots(options: Options, slots: Slot[]) {
   });
 }
 
+function slotTime(typed: string): string {
+  const time = typed
+    .trim()
+    .replace(/(?:\s+|T)(\d\d?)/, (_, hour: string) => `T${hour.padStart(2, '0')}`);
+  const { error } = slotInputSchema.shape.startsAt.safeParse(time);
+  if (error) throw new OperatorError(`${typed.trim()}: ${error.issues[0].message}`);
+  return time;
+}
+
+/** The same id each time, however the time is spelled, so that no run doubles the seats. */
+async function slotIds(options: Options, procedureId: string, office: string) {
+  const offered = new Map<string | number, string>();
+  for (const slot of await readList<Slot>(options, '/office/slots', { procedureId })) {
+    if (slot.office !== office) continue;
+    offered.set(Date.parse(slot.startsAt), slot.id);
+    offered.set(clockTime(slot.startsAt, slot.timeZone).replace(' ', 'T'), slot.id);
+  }
+  return (time: string) =>
+    offered.get(/T.*[Z+-]/.test(time) ? Date.parse(time) : time.slice(0, 16)) ??
+    hash('sha256', JSON.stringify([procedureId, office, time])).slice(0, 12);
+}
+
 async function publishSlots(
   procedureId: string,
-  times: string[],
-  options: Options & { office: string; capacity: string },
+  typed: string[],
+  options: Options & { office: string; capacity: number },
 ) {
-  const { office } = options;
-  const slots = times
-    .map((time) => time.trim().replace(' ', 'T'))
-    .map((startsAt) => ({
-      // The same id each time, so that running a command twice does not double the seats.
-      id: hash('sha256', JSON.stringify([procedureId, office, startsAt])).slice(0, 12),
+  const times = typed.map(slotTime);
+  const office = options.office.trim();
+  const idAt = await slotIds(options, procedureId, office);
+  const { items } = await connect(options).post<{ items: Slot[] }>('/office/slots', {
+    items: times.map((startsAt) => ({
+      id: idAt(startsAt),
       procedureId,
       startsAt,
       office,
-      capacity: Number(options.capacity),
-    }));
-  const { items } = await connect(options).post<{ items: Slot[] }>('/office/slots', {
-    items: slots,
+      capacity: options.capacity,
+    })),
   });
   printSlots(options, items);
+  for (const { startsAt, timeZone } of items) {
+    if (Date.parse(startsAt) - Date.now() > CLOSES_BEFORE_MS) continue;
+    console.error(`warning: ${clockTime(startsAt, timeZone)} is past, or too soon to be booked`);
+  }
 }
 
 async function cancelSlot(id: string, options: Options) {
@@ -75,7 +104,7 @@ export function defineAppointments(command: NewCommand): void {
     'Offer slots at times on the agency’s clock, such as 2031-05-06T09:30',
   )
     .requiredOption('--office <place>', 'where to go')
-    .option('--capacity <seats>', 'how many people each slot takes', '1')
+    .option('--capacity <seats>', 'how many people each slot takes', count, 1)
     .action(publishSlots);
 
   command('slots [procedure-id]', 'List the slots to come').action(

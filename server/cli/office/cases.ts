@@ -2,20 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Case, StoredFile } from '@govproc/core/cases';
 import type { SignatureRecord } from '@govproc/core/signing';
-import { InvalidArgumentError } from 'commander';
 import type { OfficeCase } from '../../cases';
 import { connect } from '../client';
 import { printList, printRecord, printRows } from '../output';
 import { readChat } from './chat';
-import { casePath, clockTime, readList, type NewCommand, type Options } from './shared';
+import { casePath, clockTime, count, readList, type NewCommand, type Options } from './shared';
 
 /** Short enough that 4-byte characters still fit a file system's 255 bytes. */
 const NAME_LENGTH = 60;
-
-function count(text: string): number {
-  if (/^[1-9]\d*$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('Use a whole number from 1.');
-}
 
 async function listCases(options: Options & { status?: string; limit: number }) {
   const { status, limit } = options;

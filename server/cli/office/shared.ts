@@ -1,5 +1,5 @@
 import type { Case, StoredFile } from '@govproc/core/cases';
-import type { Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { OperatorError } from '../../platform/errors';
 import { connect, type ServerOptions } from '../client';
 import type { OutputOptions } from '../output';
@@ -13,6 +13,11 @@ const PAGE_SIZE = 200;
 
 /** Gathers an option that may be given several times. */
 export const repeated = (value: string, earlier: string[] = []) => [...earlier, value];
+
+export function count(text: string): number {
+  if (/^[1-9]\d*$/.test(text.trim())) return Number(text);
+  throw new InvalidArgumentError('Use a whole number from 1, in digits only.');
+}
 
 /** Follows a list's pages to its end, or to `most` items. */
 export async function readList<Item>(
@@ -35,11 +40,13 @@ export async function readList<Item>(
   }
 }
 
-/** The id of the case that a number or an id names. */
+/** The id of the case that a number or an id names. `2031-42` is `2031-000042`. */
 export async function caseId(options: Options, reference: string): Promise<string> {
-  if (/^[\da-f-]{36}$/i.test(reference)) return reference;
-  const [found] = await readList<Case>(options, '/office/cases', { number: reference });
-  if (!found) throw new OperatorError(`There is no case ${reference}`);
+  const typed = reference.trim().replace(/\p{Pd}/gu, '-');
+  if (/^[\da-f-]{36}$/i.test(typed)) return typed;
+  const number = typed.replace(/(?<=^\d{4}-)\d+$/, (serial) => serial.padStart(6, '0'));
+  const [found] = await readList<Case>(options, '/office/cases', { number });
+  if (!found) throw new OperatorError(`There is no case ${number}`);
   return found.id;
 }
 
