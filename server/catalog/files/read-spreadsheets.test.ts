@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { errorsOf, read, workbook } from '../testing/files';
@@ -244,4 +245,21 @@ test('a formula’s error is pointed out, since it would turn a requirement off'
   );
   expect(procedures).toMatchObject([{ fee: { amount: 25, currency: 'USD' } }]);
   expect(problems).toMatchObject([{ severity: 'warning', row: 2, column: 'Needs signature' }]);
+});
+
+test('a formula’s error in a workbook is pointed out too', async () => {
+  const parts = unzipSync(
+    await workbook({
+      List: [
+        ['Name', 'Mode', 'Fee'],
+        ['Permit', 'Online', 25],
+      ],
+    }),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  const failed = '<c r="C2" t="e"><f>1/0</f><v>#DIV/0!</v></c>';
+  parts[sheet] = strToU8(strFromU8(parts[sheet]).replace(/<c r="C2".*?<\/c>/, failed));
+  expect((await read(zipSync(parts))).problems).toMatchObject([
+    { row: 2, column: 'Fee', message: expect.stringContaining('#DIV/0!') },
+  ]);
 });

@@ -25,9 +25,11 @@ function checkUnpackedSize(bytes: Uint8Array) {
   }
 }
 
+const bufferOf = (part: Uint8Array) => Buffer.from(part.buffer, part.byteOffset, part.length);
+
 /** The reader fills in every cell up to the farthest one, however few of them hold anything. */
 function cellsSpanned(part: Uint8Array): number {
-  const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
+  const xml = bufferOf(part).toString('latin1');
   let [rows, columns] = [0, 1];
   const places =
     /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,500}\s)?r\s*=\s*["']([A-Z]*)([^"'<>]*)["'][^<>]*>/g;
@@ -38,6 +40,13 @@ function cellsSpanned(part: Uint8Array): number {
     columns = Math.max(columns, column);
   }
   return rows <= FILE_LIMITS.rows && columns <= FILE_LIMITS.columns ? rows * columns : Infinity;
+}
+
+/** The reader takes a formula's error, such as `#REF!`, for an empty cell. */
+function withErrorsAsText(part: Uint8Array): Uint8Array {
+  if (!bufferOf(part).includes(' t="e"')) return part;
+  const xml = bufferOf(part).toString();
+  return Buffer.from(xml.replace(/(<(?:\w+:)?c\b[^<>]{0,500} t=)"e"/g, '$1"str"'));
 }
 
 function cellOf(value: unknown): Cell {
@@ -53,6 +62,7 @@ export async function readXlsx(bytes: Uint8Array, options: HeaderOptions): Promi
     if (!parts['xl/workbook.xml']) throw new Error('it holds no Excel workbook');
     const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
     if (cells > FILE_LIMITS.cells) throw new CatalogFileError(TOO_MANY_CELLS);
+    for (const [name, part] of Object.entries(parts)) parts[name] = withErrorsAsText(part);
     // Packed again without compression, so that it is inflated only once.
     const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]), { trim: false });
     return sheets.map(({ sheet, data }) => ({
