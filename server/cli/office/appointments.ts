@@ -26,7 +26,7 @@ function slotTime(typed: string): string {
     .trim()
     .replace(/(?:\s+|T)(\d\d?)/, (_, hour: string) => `T${hour.padStart(2, '0')}`);
   const { error } = slotInputSchema.shape.startsAt.safeParse(time);
-  if (error) throw new OperatorError(`${typed.trim()}: ${error.issues[0].message}`);
+  if (error) throw new OperatorError(`${typed.trim()}: ${error.issues[0]?.message}`);
   return time;
 }
 

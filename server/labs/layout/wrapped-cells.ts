@@ -48,14 +48,14 @@ function mended(cell: Span, rest: Span): [upper: Line, lower: Line] | undefined 
 /** Brings up the rest of each range, unit or "25-OH" that a narrow column broke in two. */
 export function unwrapCells(broken: Line[]): Line[] {
   const lines = [...broken];
-  const margin = Math.min(...lines.map(({ words }) => words[0].left));
+  const margin = Math.min(...lines.map(({ words }) => words[0]?.left ?? Infinity));
   const isName = (cell: Span) =>
     cell.left < margin + 4 * cell.line.size && !/\d/.test(plainIn(cell));
   // From the bottom, so that a rest is whole before it moves.
-  for (let index = lines.length - 2; index >= 0; index--) {
-    if (!ANY_BREAK.test(lines[index].plain)) continue;
-    for (const nth of cellsOf(lines[index]).keys()) {
-      const cell = cellsOf(lines[index]).at(nth);
+  for (const [index, line] of [...broken.entries()].reverse()) {
+    if (!ANY_BREAK.test(line.plain)) continue;
+    for (const nth of cellsOf(line).keys()) {
+      const cell = cellsOf(lines[index] ?? line)[nth];
       const rest = cell && !isName(cell) && cellUnder(cell, lines.slice(index + 1, index + 3));
       const both = rest && mended(cell, rest);
       if (both) [lines[index], lines[lines.indexOf(rest.line, index)]] = both;
