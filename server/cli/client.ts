@@ -18,7 +18,9 @@ export function withServerOptions(
   command: Command,
   keyVariable: 'AGENCY_KEY' | 'ADMIN_KEY' = 'AGENCY_KEY',
 ): Command {
-  const local = `http://127.0.0.1:${process.env.PORT || 8080}`;
+  const { PORT, PUBLIC_URL, TLS_CERT_FILE } = process.env;
+  // A server with its own certificate answers no plain HTTP, even on loopback.
+  const local = (TLS_CERT_FILE && PUBLIC_URL) || `http://127.0.0.1:${PORT || 8080}`;
   const whose = keyVariable === 'ADMIN_KEY' ? 'the operator’s key' : 'the agency’s back-office key';
   return command
     .addOption(new Option('--url <address>', 'the server').env('GOVPROC_URL').default(local))

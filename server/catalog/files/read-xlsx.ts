@@ -43,7 +43,7 @@ function cellsSpanned(part: Uint8Array): number {
 }
 
 /** The reader takes a formula's error, such as `#REF!`, for an empty cell. */
-function withErrorsAsText(part: Uint8Array): Uint8Array {
+function withErrorsAsText(part: Uint8Array<ArrayBuffer>) {
   if (!bufferOf(part).includes(' t="e"')) return part;
   const xml = bufferOf(part).toString();
   return Buffer.from(xml.replace(/(<(?:\w+:)?c\b[^<>]{0,500} t=)"e"/g, '$1"str"'));
