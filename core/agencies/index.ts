@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-const acceptedBy = (construct: (value: string) => unknown) => (value: string) => {
+/** Intl alone would take `spanish` for a language, and `CST` for Chicago with its summer time. */
+const acceptedBy = (shape: RegExp, construct: (value: string) => unknown) => (value: string) => {
   try {
     construct(value);
-    return true;
+    return shape.test(value);
   } catch {
     return false;
   }
@@ -18,11 +19,11 @@ export const agencyInputSchema = z.object({
   region: z.string().trim().max(200),
   primaryColor: z.string().regex(/^#([0-9a-fA-F]{3}){1,2}$/, 'Use a colour such as #176B87'),
   locale: z.string().refine(
-    acceptedBy((locale) => new Intl.DateTimeFormat(locale)),
+    acceptedBy(/^[a-z]{2,3}(-|$)/i, (locale) => new Intl.DateTimeFormat(locale)),
     'Use a locale such as en or es-GT',
   ),
   timeZone: z.string().refine(
-    acceptedBy((timeZone) => new Intl.DateTimeFormat('en', { timeZone })),
+    acceptedBy(/^(?!.ST$)/i, (timeZone) => new Intl.DateTimeFormat('en', { timeZone })),
     'Use a time zone such as America/Guatemala',
   ),
   apiBase: z

@@ -26,13 +26,17 @@ test('the directory gives each active agency’s apiBase, which is this server b
   await expect((await server.guest(closed)).fileCase()).rejects.toThrow('procedure_withdrawn');
 });
 
-test('a wrong colour, locale or time zone is named', async () => {
+test.each([
+  ['en_US', 'Mars/Olympus'],
+  ['spanish', 'CST'],
+  ['e', 'bst'],
+])('a wrong colour, locale (%s) or time zone (%s) is named', async (locale, timeZone) => {
   const { body } = await server.admin.send('PUT', '/admin/agencies/bad', {
     name: 'Bad',
     region: '',
     primaryColor: 'teal',
-    locale: 'en_US',
-    timeZone: 'Mars/Olympus',
+    locale,
+    timeZone,
   });
   expect(Object.keys(body.error.fields)).toEqual(['primaryColor', 'locale', 'timeZone']);
 });
