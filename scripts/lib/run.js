@@ -28,5 +28,10 @@ export function run(command, args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** Babel makes much short-lived garbage, and compiles a fifth faster with room for it. */
+export const FOR_BABEL = {
+  NODE_OPTIONS: `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 /** Set-up output goes to standard error, which leaves standard output to the real command. */
 export const quietly = { stdio: ['ignore', 2, 2] };

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { root } from './run.js';
+import { FOR_BABEL, root } from './run.js';
 
 export const reports = join(root, '.cache', 'reports');
 
@@ -53,12 +53,14 @@ export const SUITES = [
   {
     name: 'native',
     cwd: 'mobile',
+    env: FOR_BABEL,
     command: ['jest', '--runInBand', '--json', `--outputFile=${reportOf('native')}`],
     counts: jestCounts,
   },
   {
     name: 'bundles',
     cwd: 'mobile',
+    env: FOR_BABEL,
     // Hermes has no compiler for Linux on Arm.
     command: [
       'expo',

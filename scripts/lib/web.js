@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { finishWebBuild } from './finish-web.js';
-import { quietly, root, run } from './run.js';
+import { FOR_BABEL, quietly, root, run } from './run.js';
 
 const NOT_BUNDLED = /^(node_modules|\.expo|android|ios|testing|expo-env\.d\.ts)$|\.test\.tsx?$/;
 
@@ -17,7 +17,8 @@ function filesUnder(folder) {
 
 function sourceHash() {
   const hash = createHash('sha256');
-  for (const path of ['package-lock.json', ...filesUnder('core'), ...filesUnder('mobile')].sort()) {
+  const tooling = ['package-lock.json', 'scripts/lib/finish-web.js'];
+  for (const path of [...tooling, ...filesUnder('core'), ...filesUnder('mobile')].sort()) {
     hash.update(path).update(readFileSync(join(root, path)));
   }
   return hash.digest('hex');
@@ -33,7 +34,7 @@ export function buildWeb() {
   run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], {
     cwd: 'mobile',
     // The web app talks to the server that serves it, whatever .env says for phones.
-    env: { EXPO_NO_DOTENV: '1' },
+    env: { ...FOR_BABEL, EXPO_NO_DOTENV: '1' },
     ...quietly,
   });
   finishWebBuild(join(root, 'dist/web'), hash);
