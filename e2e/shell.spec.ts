@@ -125,9 +125,54 @@ test('a screen opens behind its pulsing skeleton on a slow CPU', async ({
   server,
 }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
-  await openApp(page, { agency: await server.agency() });
-  await expect(tab(page, 'Track')).toBeVisible();
+  const agency = await server.agency();
+  await openApp(page, { agency, citizen: await server.citizen(agency) });
+  await expect(tab(page, 'Health')).toBeVisible();
   await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await tab(page, 'Track').click();
-  await expect(button(page, 'Check status')).toBeVisible({ timeout: 90_000 });
+  await tab(page, 'Health').click();
+  await expect(button(page, 'Add study')).toBeVisible({ timeout: 90_000 });
+});
+
+test('the catalog needs no form library, and charts, chat and signing wait to be opened', async ({
+  page,
+  server,
+}) => {
+  const scripts = [];
+  page.on('response', (reply) => reply.url().endsWith('.js') && scripts.push(reply));
+  const holding = async (replies, ...signs) => {
+    const code = (await Promise.all(replies.map((reply) => reply.text()))).join();
+    return signs.filter((sign) => code.includes(sign));
+  };
+  const agency = await server.agency();
+  await openApp(page, { agency, citizen: await server.citizen(agency) });
+  // Profile is the last tab to be prepared.
+  await expect(page.getByText('Edit personal data')).toBeAttached();
+  await expect(page.getByText('Edit personal data')).toBeHidden();
+
+  const forms = ['ZodError', 'RE2JS', 'shouldUnregister'];
+  const atStart = scripts.filter((reply) => reply.url().includes('/index-'));
+  expect(await holding(atStart, 'Procedure catalog', ...forms)).toEqual(['Procedure catalog']);
+  expect(await holding(scripts, ...forms, 'yAxisExtraHeight', 'GC_WRAPPER', '/decline')).toEqual(
+    forms,
+  );
+});
+
+test('a screen whose code fails to download says so, and opens on Retry', async ({
+  page,
+  server,
+}) => {
+  await page.route(/\/(__common|TrackScreen)-/, (route) => route.abort());
+  await page.route(/\/animated-/, (route) => route.abort());
+  await openApp(page, { agency: await server.agency(), path: '/track' });
+  await expect(text(page, 'The server did not answer')).toBeVisible();
+  await page.unroute(/\/(__common|TrackScreen)-/);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Check status')).toBeVisible();
+
+  // A sheet does without its animation.
+  await page.evaluate(() => document.documentElement.style.setProperty('text-size-adjust', '200%'));
+  await tab(page, 'Catalog').click();
+  await button(page, 'Filters').click();
+  await button(page, 'Show 1 procedure').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
