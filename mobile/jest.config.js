@@ -2,7 +2,7 @@ const SHIPPED_AS_SOURCE =
   'react-native|@react-native|expo|@expo|@react-navigation|nativewind|@gorhom|@noble|@orama|gifted-charts|standard-navigation';
 
 module.exports = {
-  globalSetup: './src/testing/start-server.js',
+  globalSetup: './src/testing/before-all.js',
   globalTeardown: './src/testing/stop-server.js',
   // The app, like any on a phone, keeps timers and sockets until its process ends.
   forceExit: true,

@@ -14,6 +14,8 @@ import { openLocalData } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
 import { beginSession, chooseAgency, continueAsGuest } from '@/state/session';
 import { actorsAt } from '../../../server/testing/actors';
+import { device } from './device';
+import { definedTasks } from './tray';
 
 export { SMALL_PDF } from '../../../server/testing/client';
 export * from './device';
@@ -29,6 +31,12 @@ export async function restartApp(path = '/') {
   startUp();
   // Not renderRouter: its fake timers cannot wait for a real server.
   await renderAsync(createElement(ExpoRoot, { context: getMockContext('./app'), location: path }));
+}
+
+/** What the system does now and then to a closed app: it loads the code, and shows no screen. */
+export function runBackgroundTasks() {
+  startUp();
+  return Promise.all([...device.backgroundTasks].map((name) => definedTasks.get(name)()));
 }
 
 /** Starts the app's real routes on a phone that has an agency, and a signed-in `citizen` or a guest. */

@@ -1,1 +1,1 @@
-// Jest has no layout, so the style sheet is left out.
+// Metro compiles the style sheet for a phone; under Jest, styles.ts does.

@@ -5,6 +5,7 @@ import { WebSocket } from 'ws';
 import { queryClient } from '@/state/queries';
 import { device, resetDevice } from './device';
 import { PhoneFormData, PhoneXMLHttpRequest } from './network';
+import { lackingStyles, loadStyles } from './styles';
 
 // Only the device is faked: by the libraries' own mocks here, and by ours in __mocks__.
 jest.mock('react-native-worklets', () =>
@@ -43,6 +44,7 @@ beforeEach(async () => {
   // Replies from a real server arrive outside act(), as they do on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetDevice();
+  loadStyles();
   await AsyncStorage.clear();
 });
 
@@ -50,4 +52,5 @@ afterEach(async () => {
   await cleanupAsync();
   queryClient.clear();
   rmSync(device.disk, { recursive: true });
+  expect(lackingStyles()).toEqual([]);
 });

@@ -2,10 +2,6 @@ import { device } from './device';
 
 export const definedTasks = new Map();
 
-/** What the system does now and then, whether or not the app is on screen. */
-export const runBackgroundTasks = () =>
-  Promise.all([...device.backgroundTasks].map((name) => definedTasks.get(name)()));
-
 export const shownNotifications = () =>
   [...device.tray.shown.values()].map(({ content }) => content.body);
 
