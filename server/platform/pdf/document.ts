@@ -1,7 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { Weight } from './fonts';
-import { directionOf, splitIntoRuns, widthOfRuns, wrap, type Direction } from './runs';
+import {
+  directionOf,
+  shapesByWord,
+  splitIntoRuns,
+  widthOfRuns,
+  wrap,
+  type Direction,
+} from './runs';
 
 export type Document = PDFKit.PDFDocument;
 
@@ -68,7 +75,8 @@ function drawLine(doc: Document, line: string, direction: Direction, style: Full
     const reordered = REORDERING_SCRIPTS.test(text);
     if (reordered) doc.markContent('Span', { actual: text });
     // With `features`, pdfkit shapes the run whole instead of word by word.
-    doc.text(text, x, top + size * 1.1, { lineBreak: false, baseline: 'alphabetic', features: [] });
+    const features = shapesByWord(text) ? undefined : [];
+    doc.text(text, x, top + size * 1.1, { lineBreak: false, baseline: 'alphabetic', features });
     if (reordered) doc.endMarkedContent();
     x += widths[index] ?? 0;
   });

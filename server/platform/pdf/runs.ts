@@ -1,6 +1,7 @@
 import bidiFactory from 'bidi-js';
 import type { Font } from 'fontkit';
 import { LineBreaker } from 'linebreak';
+import { LRUCache } from 'lru-cache';
 import { fontFor, mainFont, type Weight } from './fonts';
 
 export type Direction = 'ltr' | 'rtl';
@@ -78,23 +79,29 @@ export function splitIntoRuns(line: string, weight: Weight, direction?: Directio
     .map((run) => orient(run, run.level % 2 ? 'rtl' : 'ltr'));
 }
 
+/** Latin text looks the same shaped word by word, and its words come again and again. */
+export const shapesByWord = (text: string) => LATIN.test(text);
+
+const widths = new LRUCache<string, number, TextRun>({
+  maxSize: 100_000,
+  sizeCalculation: (_, key) => key.length,
+  memoMethod: (_key, _stale, { context: { font, text } }) =>
+    font.layout(text).advanceWidth / font.unitsPerEm,
+});
+
 /** The width at font size 1. */
 export function widthOfRuns(runs: TextRun[]): number {
-  return runs.reduce(
-    (sum, { font, text }) => sum + font.layout(text).advanceWidth / font.unitsPerEm,
-    0,
-  );
+  let sum = 0;
+  for (const { font, text: whole } of runs) {
+    for (const text of shapesByWord(whole) ? whole.split(/( )/) : [whole])
+      sum += widths.memo(`${font.postscriptName} ${text}`, { context: { font, text } });
+  }
+  return sum;
 }
 
 /** Breaks a paragraph into lines of at most `width` at font size 1, inside a word if it must. */
 export function wrap(paragraph: string, weight: Weight, width: number): string[] {
-  const widths = new Map<string, number>();
-  function measure(text: string) {
-    const known = widths.get(text) ?? widthOfRuns(splitIntoRuns(text, weight));
-    widths.set(text, known);
-    return known;
-  }
-
+  const measure = (text: string) => widthOfRuns(splitIntoRuns(text, weight));
   const pieces = Array.from(new LineBreaker(drawable(paragraph))).flatMap(({ substring }) =>
     measure(substring.trimEnd()) > width ? graphemesOf(substring) : substring,
   );
