@@ -1,6 +1,6 @@
 import { text as readText } from 'node:stream/consumers';
 import { publishSlot } from '../server/appointments/testing/slots';
-import { button, checkScreen, expect, openApp, test, text } from './support';
+import { button, checkScreen, checkSheet, expect, openApp, test, text } from './support';
 import { filedCase } from './support/filed-case';
 
 const DAY = 86_400_000;
@@ -31,7 +31,7 @@ test('of two people who confirm the last seat together, one is told that it is g
   });
 
   for (const phone of phones) await time(phone).click();
-  await checkScreen(page, 'booking-confirm');
+  await checkSheet(page, 'booking-confirm');
   const outcomes = await Promise.all(
     phones.map(async (phone) => {
       await button(phone, 'Confirm').click();
@@ -86,7 +86,7 @@ test('a reminder is scheduled 24 hours before a booking, and goes when the booki
 
   await button(page, 'Back to the case').click();
   await button(page, 'Cancel appointment').click();
-  await checkScreen(page, 'booking-cancel');
+  await checkSheet(page, 'booking-cancel');
   await button(page.getByRole('dialog'), 'Cancel appointment').click();
   await expect(text(page, /You cancelled your appointment/)).toBeVisible();
   await expect.poll(() => reminders(page)).toEqual([]);

@@ -1,6 +1,7 @@
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
   field,
   heading,
@@ -73,7 +74,7 @@ test('a large catalog keeps its place, refreshes by ETag, and works offline', as
   await checkScreen(page, 'catalog-offline');
   await button(page, 'Más categorías').click();
   await page.getByRole('dialog').getByRole('radio', { name: LONGEST.category }).click();
-  await checkScreen(page, 'catalog-filters');
+  await checkSheet(page, 'catalog-filters');
   await button(page, 'Ver 1 trámite').click();
   await expect(rows).toHaveCount(1);
   await button(page, 'Quitar filtros').click();

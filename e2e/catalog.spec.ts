@@ -1,4 +1,14 @@
-import { button, checkScreen, expect, field, heading, openApp, test, text } from './support';
+import {
+  button,
+  checkScreen,
+  checkSheet,
+  expect,
+  field,
+  heading,
+  openApp,
+  test,
+  text,
+} from './support';
 
 const PARKING = {
   id: 'parking',
@@ -216,7 +226,7 @@ test('acceptance 4: a guest reads "Sign in required" where a signature is needed
   await expect(button(page, 'Start')).toBeHidden();
   await button(page, 'This procedure needs an account.').click();
   await expect(text(page, 'only an account can sign')).toBeVisible();
-  await checkScreen(page, 'sign-in-required');
+  await checkSheet(page, 'sign-in-required');
   await button(page, 'Keep browsing as a guest').click();
 
   await button(page, 'Sign in required').click();

@@ -1,5 +1,15 @@
 import { startTestServer } from '../server/testing';
-import { button, checkScreen, expect, field, openApp, tab, test as base, text } from './support';
+import {
+  button,
+  checkScreen,
+  checkSheet,
+  expect,
+  field,
+  openApp,
+  tab,
+  test as base,
+  text,
+} from './support';
 import { filedCase } from './support/filed-case';
 
 const test = base.extend({
@@ -49,7 +59,7 @@ test('a deletion request reaches every server, and Profile shows each answer to 
   await expect(text(page, /lab studies and health reports are erased at once/)).toBeVisible();
   await passwordAt(server).fill(town.citizen.password);
   await passwordAt(secondServer).fill('not this one');
-  await checkScreen(page, 'deletion-request');
+  await checkSheet(page, 'deletion-request');
   await button(page, 'Delete my data').click();
   await expect(text(page, 'That password is wrong.')).toBeVisible();
   await expect(passwordAt(server)).toBeHidden();

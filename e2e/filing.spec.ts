@@ -3,6 +3,7 @@ import { PERMIT, SMALL_PDF } from '../server/testing';
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
   field,
   heading,
@@ -112,6 +113,7 @@ test('check 3: a guest files with a photo and a PDF, and tracks the case after a
       'naturalHeight',
       2000,
     );
+    await checkSheet(page, 'case-photo');
     await button(page, 'Close').click();
     await checkScreen(page, 'case');
     await button(page, 'Respond to request').click();
@@ -152,6 +154,7 @@ test('check 5: bad files are refused at their slot, and a failed upload can be r
     await pickFiles(button(proof, 'Choose file'), file);
     await expect(proof.getByRole('alert')).toContainText(message);
   }
+  await checkScreen(page, 'file-refused');
   await next(page);
   await expect(button(page, 'Submit')).toBeDisabled();
   await button(page, 'Proof of address: add this document.').click();
@@ -173,6 +176,7 @@ test('check 5: bad files are refused at their slot, and a failed upload can be r
     });
     await button(page, 'Submit').click();
     await expect(text(page, 'The server did not answer')).toBeVisible();
+    await checkScreen(page, 'submit-failed');
     await button(page, 'Submit').click();
     const code = await page.getByTestId('tracking-code').innerText();
     expect(
@@ -205,6 +209,7 @@ test.describe(() => {
       await expect(text(reopened, answer)).toBeVisible();
     await expect(text(reopened, 'You are offline')).toBeVisible();
     await expect(button(reopened, 'Submit')).toBeDisabled();
+    await checkScreen(reopened, 'review-offline');
 
     await context.setOffline(false);
     await button(reopened, 'Submit').click();
@@ -240,7 +245,7 @@ test('check 11: without location permission, Submit is blocked and the screen sa
   await expect(text(page, 'Within 20 m')).toBeVisible();
   await button(page, 'Cancel case').click();
   await expect(heading(page, 'Cancel this case?')).toBeVisible();
-  await checkScreen(page, 'cancel-case');
+  await checkSheet(page, 'cancel-case');
   await button(page.getByRole('dialog'), 'Cancel case').click();
   await expect(page.getByRole('listitem').getByText('Cancelled')).toBeVisible();
 });
@@ -260,11 +265,13 @@ test('a draft outlives changes to its procedure, and says why it stops when that
     'Number of guests',
   );
   await expect(field(page, 'Reason')).toHaveValue('A street party');
+  await checkScreen(page, 'wizard-changed');
 
   await agency.publish([PARKING]);
   await page.reload();
   await expect(heading(page, 'This procedure is no longer offered')).toBeVisible();
   await button(page, 'Discard draft').click();
+  await checkSheet(page, 'discard-draft');
   await button(page, 'Discard').click();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

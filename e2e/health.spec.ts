@@ -4,6 +4,7 @@ import { SMALL_PDF } from '../server/testing';
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
   field,
   heading,
@@ -112,14 +113,14 @@ test('a chart is true to its axis, answers each tap, and follows the user’s ch
 
   await button(page, 'Merge with another chart').click();
   await choose(page, 'Meter');
-  await checkScreen(page, 'health-merge');
+  await checkSheet(page, 'health-merge');
   await button(page, 'Merge').click();
   await expect(text(page, /^Glucose: 5 results/)).toBeVisible();
   await button(page, 'Undo').click();
   await expect(text(page, /^Glucose: 4 results/)).toBeVisible();
   await button(page, 'Split results off').click();
   await page.getByRole('checkbox', { name: 'Glucemia' }).click();
-  await checkScreen(page, 'health-split');
+  await checkSheet(page, 'health-split');
   await button(page, 'Split off').click();
   await expect(text(page, /^Glucose: 3 results/)).toBeVisible();
   await button(page, 'Back').click();
@@ -187,6 +188,7 @@ test.describe('with the app installed', () => {
     await expect(row(page, /Sodium Down 2 141 mmol\/L 139/)).toBeVisible();
     await checkScreen(page, 'health-compare');
     await row(page, /^Earlier/).click();
+    await checkSheet(page, 'health-choose');
     await row(page, /Apr 11, 2021/).click();
     await expect(row(page, /Glucose Down 13 117 mg\/dL High 104/)).toBeVisible();
     await button(page, 'Back').click();
@@ -198,7 +200,7 @@ test.describe('with the app installed', () => {
     expect(JSON.parse(await download(button(page, 'Health record (FHIR R4)'))).resourceType).toBe(
       'Bundle',
     );
-    await checkScreen(page, 'health-export');
+    await checkSheet(page, 'health-export');
     await button(page, 'Close').click();
 
     await row(page, /Sep 28, 2023/).click();
@@ -206,7 +208,7 @@ test.describe('with the app installed', () => {
     expect(await download(row(page, /Open document.pdf/))).toEqual(SMALL_PDF);
     await checkScreen(page, 'health-study');
     await button(page, 'Delete study').click();
-    await checkScreen(page, 'health-delete');
+    await checkSheet(page, 'health-delete');
     await button(page, 'Delete').click();
     await expect(row(page, /\d values?/)).toHaveCount(3);
 
@@ -232,6 +234,7 @@ test('a long history loads whole, and its older studies on request', async ({ pa
   await page.route('**/studies/series/glucose', (route) => route.abort());
   await row(page, /^Glucose/).click();
   await expect(text(page, 'the latest 12 of 45 results')).toBeVisible();
+  await checkScreen(page, 'health-partial');
   await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(page.getByRole('img', { name: /^Glucose: 45 results/ })).toBeVisible();
@@ -254,6 +257,7 @@ test('a guest is asked to sign in, and a new account is shown how to start', asy
   const { citizen, ...asGuest } = await someone(server);
   await openApp(page, asGuest);
   await expect(heading(page, 'Sign in required')).toBeVisible();
+  await checkScreen(page, 'health-guest');
   await button(page, 'Sign in').click();
   await field(page, 'Email').fill(citizen.email);
   await field(page, 'Password').fill(citizen.password);

@@ -1,5 +1,15 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { button, expect, field, heading, openApp, pickFiles, test, text } from './support';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openApp,
+  openBlankPage,
+  pickFiles,
+  test,
+  text,
+} from './support';
 import { pdf } from './support/town';
 
 // Each file in releases/ is what one release left on a phone. Every later release must open it.
@@ -40,10 +50,9 @@ for (const file of readdirSync(folder)) {
   test(`the phone's stored state ${file} opens whole, with no server`, async ({ page, server }) => {
     const recorded = readFileSync(new URL(file, folder), 'utf8');
     const { caseId, stored } = JSON.parse(moved(recorded, RECORDED_AT, server.url));
-    await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
     await page.route('**/api/**', (route) => route.abort());
     await page.routeWebSocket(/./, () => {});
-    await page.goto('/blank');
+    await openBlankPage(page);
     await page.evaluate(exchangeStorage, stored);
 
     await page.goto('/procedure/permit');

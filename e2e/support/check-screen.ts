@@ -64,3 +64,9 @@ export async function checkScreen(page, name) {
   }
   await show(page, USUAL);
 }
+
+/** The same for a sheet. It waits for the sheet to rise, since an empty one would pass. */
+export async function checkSheet(page, name) {
+  await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
+  await checkScreen(page, name);
+}

@@ -1,4 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+
+/** A page that shares the app's storage without running the app. */
+export async function openBlankPage(page) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/blank');
+}
 
 /** Opens the app on a phone that already has an agency, and a signed-in `citizen` or a guest. */
 export async function openApp(page, { agency, citizen = undefined, path = '/catalog' }) {
@@ -14,10 +23,7 @@ export async function openApp(page, { agency, citizen = undefined, path = '/cata
     stored[`secret/token/${encodeURIComponent(active.apiBase)}/${citizen.user.id}/`] =
       citizen.token;
 
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
-    times: 1,
-  });
-  await page.goto('/blank');
+  await openBlankPage(page);
   await page.evaluate((entries) => void Object.assign(localStorage, entries), stored);
   await page.goto(path);
 }
@@ -44,4 +50,10 @@ export async function pickFiles(trigger, ...files) {
     trigger.click(),
   ]);
   await chooser.setFiles(files);
+}
+
+/** An error stands at its field, and the focus has moved there. */
+export async function expectRefusal(input, words) {
+  await expect(input).toHaveAccessibleDescription(words);
+  await expect(input).toBeFocused();
 }
