@@ -6,12 +6,16 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export interface Focusable {
+  focus: () => void;
+}
+
 interface ChoiceProps<Value extends string> extends FieldText {
   options: { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   /** Moves focus to the first option. */
-  ref?: Ref<{ focus: () => void }>;
+  ref?: Ref<Focusable>;
   /** Shown between the label and the options. */
   children?: ReactNode;
 }

@@ -3,7 +3,7 @@ import type { Tone } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconCircle, type IconName } from './Icon';
-import { Text } from './Text';
+import { Statement } from './Statement';
 
 interface Props {
   icon: IconName;
@@ -19,14 +19,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Pro
   return (
     <Card className="items-center py-7">
       <IconCircle name={icon} size={64} tone={tone} />
-      <Text variant="heading" level={2} aria-live="polite" className="text-center">
-        {title}
-      </Text>
-      {!!message && (
-        <Text tone="muted" className="text-center">
-          {message}
-        </Text>
-      )}
+      <Statement variant="heading" aria-live="polite" title={title} message={message} />
       {action && <Button label={action.label} onPress={() => action.onPress()} />}
       {children}
     </Card>

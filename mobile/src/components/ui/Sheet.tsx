@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { ErrorNotice } from './Notice';
 import { onDemand } from './on-demand';
-import { Text } from './Text';
+import { Statement } from './Statement';
 
 // The gesture and animation libraries load when the first sheet opens.
 const SheetPanel = onDemand(
@@ -62,14 +62,7 @@ export function Sheet({
               <IconCircle name={icon} size={64} tone={tone} />
             </View>
           )}
-          <Text variant="title" level={2} className="text-center">
-            {title}
-          </Text>
-          {!!message && (
-            <Text tone="muted" className="text-center">
-              {message}
-            </Text>
-          )}
+          <Statement title={title} message={message} />
         </View>
         {children}
         <Button variant="quiet" label={dismissLabel ?? t('close')} onPress={onClose} />

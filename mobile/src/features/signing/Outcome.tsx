@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { IconCircle, Text, type IconName } from '@/components/ui';
+import { IconCircle, Statement, type IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
 
 interface Props {
@@ -18,12 +18,7 @@ export function Outcome({ icon, tone, title, message }: Props) {
   return (
     <View role="status" className="items-center gap-2 py-2">
       <IconCircle name={icon} size={64} tone={tone} />
-      <Text variant="title" level={2} className="text-center">
-        {title}
-      </Text>
-      <Text tone="muted" className="text-center">
-        {message}
-      </Text>
+      <Statement title={title} message={message} />
     </View>
   );
 }
