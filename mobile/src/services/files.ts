@@ -25,7 +25,7 @@ function pickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
 }
 
 /** Like the other pickers, resolves to no files when the person backs out. */
-export async function takePhoto(): Promise<PickedFile[]> {
+async function takePhoto(): Promise<PickedFile[]> {
   const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new PermissionError('camera_denied', !canAskAgain);
   return pickedPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
@@ -38,7 +38,7 @@ export async function recoverPhoto(): Promise<PickedFile[]> {
 }
 
 /** The system's photo picker, which needs no permission. */
-export async function choosePhotos(multiple = true): Promise<PickedFile[]> {
+async function choosePhotos(multiple: boolean): Promise<PickedFile[]> {
   return pickedPhotos(
     await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ['images'],
@@ -55,6 +55,13 @@ export async function chooseFiles(mimeTypes: string[], multiple = true): Promise
   const type = photoTypeFor(mimeTypes) ? [...mimeTypes, 'image/*'] : mimeTypes;
   const { assets } = await getDocumentAsync({ type, multiple, base64: false });
   return assets ?? [];
+}
+
+export type FileSource = 'camera' | 'photos' | 'files';
+
+export function pickFrom(source: FileSource, { mimeTypes }: FileRules, multiple: boolean) {
+  if (source === 'camera') return takePhoto();
+  return source === 'photos' ? choosePhotos(multiple) : chooseFiles(mimeTypes, multiple);
 }
 
 function typeOfContent(head: Uint8Array): string {

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import sharp from 'sharp';
 
 export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const DENIED = { status: 'denied', granted: false, canAskAgain: true };
@@ -16,8 +17,10 @@ function newDevice() {
     permissions: { camera: GRANTED, location: GRANTED, notifications: GRANTED, calendar: GRANTED },
     /** `guarded` holds the secrets that need biometrics; changing the biometrics clears it. */
     biometrics: { enrolled: true, accepts: true, prompts: 0, guarded: new Map() },
-    /** What the next picker or the camera returns: files from `cachedFile`, or a promise of them. */
+    /** What the next file picker or the camera returns: files from `cachedFile`, or a promise of them. */
     picks: [],
+    /** The same for the photo library, which iOS's file picker cannot reach. */
+    library: [],
     /** What Android hands over after it ended the app while the camera was open. */
     pendingPhotos: null,
     /** Notification requests by their identifiers, and the tap that the app has yet to take. */
@@ -44,8 +47,17 @@ export function cachedFile(name, bytes) {
   return { uri: `file://${path}`, name, fileName: name };
 }
 
-export async function nextPick() {
-  const assets = await device.picks;
-  device.picks = [];
+export const sidewaysPhoto = async (name = 'IMG_1.jpg') =>
+  cachedFile(
+    name,
+    await sharp({ create: { width: 2400, height: 1200, channels: 3, background: 'teal' } })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer(),
+  );
+
+export async function nextPick(from = 'picks') {
+  const assets = await device[from];
+  device[from] = [];
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }

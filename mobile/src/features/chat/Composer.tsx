@@ -1,55 +1,27 @@
-import { DEFAULT_MIME_TYPES } from '@govproc/core/catalog/rules';
 import { LIMITS } from '@govproc/core/limits';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
-import { Button, ErrorNotice, IconButton, Notice, Row } from '@/components/ui';
+import { ErrorNotice, IconButton, Notice, Row } from '@/components/ui';
+import { SourceButtons, sourcesFor } from '@/features/documents';
 import { useFormat } from '@/i18n';
 import { removeFile } from '@/services/file-store';
-import { acceptFile, chooseFiles, choosePhotos, takePhoto } from '@/services/files';
-import { readStored, store, UNSENT, useStored } from '@/services/storage';
 import { useColors } from '@/theme';
-import { enqueue, type Chat, type Draft } from './outbox';
+import { enqueue, type Chat } from './outbox';
 import { useText } from './text';
-
-const RULES = { mimeTypes: DEFAULT_MIME_TYPES, maxMB: LIMITS.defaultUploadMB };
-const BLANK: Draft = { text: '' };
-const SOURCES = [
-  ['takePhoto', takePhoto],
-  ['choosePhoto', () => choosePhotos(false)],
-  ['chooseFile', () => chooseFiles(RULES.mimeTypes, false)],
-] as const;
-
-/** What is typed stays on the phone until it is sent. */
-function useDraft({ api, caseId }: Chat) {
-  const key = [...api.scope, UNSENT, 'chat-draft', caseId];
-  function change(part: Partial<Draft>) {
-    const draft = { ...BLANK, ...readStored<Draft>(key), ...part };
-    void store(key, draft.text || draft.file ? draft : undefined);
-  }
-  return [useStored<Draft>(key) ?? BLANK, change] as const;
-}
+import { RULES, useDraft } from './use-draft';
 
 export function Composer({ chat, onSent }: { chat: Chat; onSent: () => void }) {
   const t = useText();
   const format = useFormat();
   const colors = useColors();
-  const [{ text, file }, change] = useDraft(chat);
+  const { text, file, change, attach, attachError, clear } = useDraft(chat);
   const [choosing, setChoosing] = useState(false);
-  const attach = useMutation({
-    async mutationFn(pick: typeof takePhoto) {
-      setChoosing(false);
-      const [picked] = await pick();
-      if (picked) change({ file: await acceptFile(picked, RULES) });
-    },
-  });
   const { length } = text.trim();
   const limit = LIMITS.messageChars;
 
   function send() {
     void enqueue(chat, { text, file });
-    change({ text: '', file: undefined });
-    attach.reset();
+    clear();
     onSent();
   }
 
@@ -66,21 +38,16 @@ export function Composer({ chat, onSent }: { chat: Chat; onSent: () => void }) {
 
   return (
     <>
-      <ErrorNotice error={attach.error} />
+      <ErrorNotice error={attachError} />
       {length > limit && <Notice tone="danger" text={t('tooLong', { limit, length })} />}
       {choosing && (
-        <View className="flex-row flex-wrap gap-2">
-          {SOURCES.map(([name, pick]) => (
-            <Button
-              key={name}
-              small
-              variant="soft"
-              className="grow"
-              label={t(name)}
-              onPress={() => attach.mutate(pick)}
-            />
-          ))}
-        </View>
+        <SourceButtons
+          sources={sourcesFor(RULES)}
+          onPick={(source) => {
+            setChoosing(false);
+            attach(source);
+          }}
+        />
       )}
       {file && (
         <Row icon="attach-file" title={file.name} hint={format.bytes(file.sizeBytes)}>

@@ -56,7 +56,10 @@ export function Conversation({ detail }: { detail: CaseDetail }) {
     <Frame
       footer={
         open ? (
-          <Composer chat={chat} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
+          <Composer
+            chat={chat}
+            onSent={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
         ) : (
           <Notice tone="neutral" icon="lock" text={t('closed')} />
         )

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Badge, Button, Card, ErrorNotice, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { formatNames } from '@/services/file-types';
-import { photoTypeFor } from '@/services/photos';
 import { FileStrip } from './FileStrip';
+import { SourceButtons, sourcesFor } from './SourceButtons';
 import { useText } from './text';
 import type { Slot } from './use-documents';
 
@@ -58,37 +58,19 @@ export function SlotCard({ slot }: { slot: Slot }) {
       {slot.refusals.map((error, index) => (
         <ErrorNotice key={index} error={error} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
-        {!!photoTypeFor(rules.mimeTypes) && (
-          <Button
-            small
-            variant="soft"
-            className="grow"
-            icon="photo-camera"
-            label={t('takePhoto')}
-            disabled={busy}
-            onPress={() => slot.takePhoto(replacing?.id)}
-          />
-        )}
+      <SourceButtons
+        sources={sourcesFor(rules)}
+        busy={busy}
+        onPick={(source) => slot.pick(source, replacing?.id)}
+      />
+      {replacing && (
         <Button
           small
-          variant="soft"
-          className="grow"
-          icon="upload-file"
-          label={t('chooseFile')}
-          busy={busy}
-          onPress={() => slot.chooseFile(replacing?.id)}
+          variant="quiet"
+          label={common('cancel')}
+          onPress={() => setReplacingId(undefined)}
         />
-        {replacing && (
-          <Button
-            small
-            variant="quiet"
-            className="grow"
-            label={common('cancel')}
-            onPress={() => setReplacingId(undefined)}
-          />
-        )}
-      </View>
+      )}
     </Card>
   );
 }

@@ -8,11 +8,11 @@ import { AppError } from '@/services/errors';
 import { removeFile } from '@/services/file-store';
 import {
   acceptFile,
-  chooseFiles,
+  pickFrom,
   recoverPhoto,
-  takePhoto,
   tooLarge,
   wrongType,
+  type FileSource,
   type PickedFile,
 } from '@/services/files';
 import type { SlotFile, Update, WithFiles } from '@/state/drafts';
@@ -123,11 +123,10 @@ export function useDocuments(
       lack: lack(),
       remove,
       add: (picking: Promise<PickedFile[]>) => add(rules, picking),
-      chooseFile: (replaces?: string) =>
-        add(rules, chooseFiles(rules.mimeTypes, !replaces), replaces),
-      takePhoto(replaces?: string) {
+      pick(source: FileSource, replaces?: string) {
+        if (source !== 'camera') return add(rules, pickFrom(source, rules, !replaces), replaces);
         awaitPhoto({ docKey: rules.key, replaces });
-        return add(rules, takePhoto().finally(awaitPhoto), replaces);
+        return add(rules, pickFrom(source, rules, false).finally(awaitPhoto), replaces);
       },
     };
   });

@@ -13,6 +13,7 @@ import {
   press,
   restartApp,
   server,
+  sidewaysPhoto,
   SMALL_PDF,
   type,
 } from '@/testing';
@@ -30,15 +31,6 @@ const PROCEDURE = {
   requiredDocs: [{ key: 'id', label: 'Identity card' }],
 };
 
-const sidewaysPhoto = async () =>
-  cachedFile(
-    'IMG_1.jpg',
-    await sharp({ create: { width: 2400, height: 1200, channels: 3, background: 'teal' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer(),
-  );
-
 async function openDocuments() {
   const agency = await server.agency({ procedures: [PROCEDURE] });
   await openApp({ agency, citizen: await server.citizen(agency), path: '/file/stall' });
@@ -48,11 +40,14 @@ async function openDocuments() {
   return agency;
 }
 
-test('files a case with a photo, a PDF, a picked date and a location', async () => {
+test('files a case with a new photo, one from the library, a PDF, a picked date and a location', async () => {
   const agency = await openDocuments();
   device.picks = [await sidewaysPhoto()];
   await press('Take photo');
   await screen.findByText('IMG_1.jpg');
+  device.library = [await sidewaysPhoto('IMG_2.jpg')];
+  await press('Choose photo');
+  await screen.findByText('IMG_2.jpg');
   device.picks = [cachedFile('cédula 身份证.pdf', SMALL_PDF)];
   await press('Choose file');
   await screen.findByText('cédula 身份证.pdf');
@@ -73,7 +68,11 @@ test('files a case with a photo, a PDF, a picked date and a location', async () 
   const filed = await agency.get(`/office/cases/${id}`);
   expect(filed.answers).toEqual({ name: 'Flores Ana', born: '1990-01-01' });
   expect(filed.location).toMatchObject({ lat: 14.6349, accuracyM: 12 });
-  expect(filed.attachments.map(({ name }) => name)).toEqual(['IMG_1.jpg', 'cédula 身份证.pdf']);
+  expect(filed.attachments.map(({ name }) => name)).toEqual([
+    'IMG_1.jpg',
+    'IMG_2.jpg',
+    'cédula 身份证.pdf',
+  ]);
   const photo = await sharp(await agency.download(filed.attachments[0].fileKey)).metadata();
   expect([photo.width, photo.height]).toEqual([1000, 2000]);
 });

@@ -1,1 +1,3 @@
-export { nextPick as getDocumentAsync } from '../device';
+import { nextPick } from '../device';
+
+export const getDocumentAsync = () => nextPick();

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { Button, Card, ErrorNotice, Notice } from '@/components/ui';
-import { FileStrip } from '@/features/documents';
+import { FileStrip, SourceButtons } from '@/features/documents';
 import { useText } from './text';
 import type { Pages } from './use-pages';
 
@@ -36,7 +35,7 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
           <FileStrip
             key={entry.file.id}
             entry={entry}
-            onReplace={() => slot.chooseFile(entry.file.id)}
+            onReplace={() => slot.pick(isOnePdf ? 'files' : 'photos', entry.file.id)}
             onRemove={() => slot.remove(entry.file.id)}
           />
         ))}
@@ -44,26 +43,7 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
           <ErrorNotice key={index} error={error} />
         ))}
         {!isOnePdf && (
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              small
-              variant="soft"
-              className="grow"
-              icon="photo-camera"
-              label={t('camera')}
-              disabled={slot.busy}
-              onPress={() => slot.takePhoto()}
-            />
-            <Button
-              small
-              variant="soft"
-              className="grow"
-              icon="photo-library"
-              label={t('photos')}
-              busy={slot.busy}
-              onPress={pages.choosePhotos}
-            />
-          </View>
+          <SourceButtons sources={['camera', 'photos']} busy={slot.busy} onPick={slot.pick} />
         )}
       </Card>
       {!isOnePdf && <Notice icon="lightbulb-outline" text={t('photoTip')} />}

@@ -39,8 +39,13 @@ export function SourceStep({ pages, onEnterByHand }: { pages: Pages; onEnterByHa
         <ErrorNotice key={index} error={error} />
       ))}
       <Source source="pdf" icon="picture-as-pdf" tone="brand" onPress={pages.choosePdf} />
-      <Source source="camera" icon="photo-camera" tone="info" onPress={slot.takePhoto} />
-      <Source source="photos" icon="photo-library" tone="success" onPress={pages.choosePhotos} />
+      <Source source="camera" icon="photo-camera" tone="info" onPress={() => slot.pick('camera')} />
+      <Source
+        source="photos"
+        icon="photo-library"
+        tone="success"
+        onPress={() => slot.pick('photos')}
+      />
       <Source source="byHand" icon="edit-note" tone="warning" onPress={onEnterByHand} />
       <View className="flex-row gap-2 px-1 pt-2">
         <Icon name="lock-outline" size={18} />

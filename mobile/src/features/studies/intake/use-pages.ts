@@ -1,7 +1,7 @@
 import { LIMITS } from '@govproc/core/limits';
 import { useDocuments, type Slot } from '@/features/documents';
 import type { Api } from '@/services/api';
-import { chooseFiles, choosePhotos } from '@/services/files';
+import { chooseFiles } from '@/services/files';
 import type { Update, WithFiles } from '@/state/drafts';
 import { useText } from './text';
 
@@ -29,6 +29,5 @@ export function usePages(api: Api, draft: WithFiles, update: Update<WithFiles>) 
     uploadAgain: documents.uploadAgain,
     // One at a time: several PDFs are nearly always several studies, each with its own date.
     choosePdf: () => slot.add(chooseFiles([PDF], false)),
-    choosePhotos: () => slot.add(choosePhotos()),
   };
 }
