@@ -2,7 +2,9 @@ import { PERMIT } from '../server/testing';
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
+  expectRefusal,
   field,
   heading,
   openApp,
@@ -77,6 +79,7 @@ test('check 1: the app takes the agency’s name and colour, and a switch hides 
       ]);
     }
     await expect(text(page, /Try again in \d+ seconds/)).toBeVisible();
+    await checkScreen(page, 'track-refused');
   });
 });
 
@@ -98,9 +101,13 @@ test('a draft follows its guest into an account, waits out an expired token, and
   await button(page, 'Create account').click();
   await field(page, 'Full name').fill('Omar Haddad');
   await field(page, 'National ID').fill('00442211');
-  await field(page, 'Email').fill(owner.email);
+  await field(page, 'Email').fill(neighbour.email);
   await field(page, 'Password').fill(owner.password);
+  await button(page, 'Create account').click();
+  await expectRefusal(field(page, 'Email'), /already has an account/);
   await checkScreen(page, 'register');
+  await field(page, 'Email').fill(owner.email);
+  await expect(text(page, 'already has an account')).toBeHidden();
   await button(page, 'Create account').click();
   await expect(text(page, 'A private matter')).toBeVisible();
   await expect(button(page, 'Submit')).toBeEnabled();
@@ -109,6 +116,7 @@ test('a draft follows its guest into an account, waits out an expired token, and
   await server.runJobs();
   await page.goto('/cases');
   await expect(text(page, 'Your sign-in has expired')).toBeVisible();
+  await checkScreen(page, 'sign-in-expired');
   await signIn(page, neighbour);
   await expect(text(page, 'You have no procedures yet')).toBeVisible();
   await page.goto('/file/permit');
@@ -116,6 +124,7 @@ test('a draft follows its guest into an account, waits out an expired token, and
   await field(page, 'Reason').fill('The neighbour’s own');
   await page.goto('/profile');
   await button(page, 'Sign out').click();
+  await checkSheet(page, 'sign-out');
   await button(page, 'Delete and sign out').click();
   await expect(button(page, 'Continue as guest')).toBeVisible();
   await expect
@@ -147,15 +156,21 @@ test('a password is reset by code and changed; details, theme and language are k
   await button(page, 'Send code').click();
   await expect(text(page, 'a code is on its way')).toBeVisible();
   const [code] = (await server.sentMail(email))[0].text.match(/\b[A-Z2-9]{8,}\b/);
-  await field(page, 'Code from the email').fill(code.toLowerCase());
+  await field(page, 'Code from the email').fill([...code].reverse().join(''));
   await field(page, 'New password').fill('the second password');
+  await button(page, 'Reset password').click();
+  await expectRefusal(field(page, 'Code from the email'), /That code is wrong/);
   await checkScreen(page, 'reset-password');
+  await field(page, 'Code from the email').fill(code.toLowerCase());
   await button(page, 'Reset password').click();
 
   await button(page, 'Change password').click();
-  await field(page, 'Current password').fill('the second password');
+  await field(page, 'Current password').fill('the first password');
   await field(page, 'New password').fill('the third password');
-  await checkScreen(page, 'change-password');
+  await button(page, 'Save').click();
+  await expectRefusal(field(page, 'Current password'), 'That password is wrong.');
+  await checkSheet(page, 'change-password');
+  await field(page, 'Current password').fill('the second password');
   await button(page, 'Save').click();
   await expect(text(page, 'Your password was changed.')).toBeVisible();
   expect(
@@ -167,6 +182,7 @@ test('a password is reset by code and changed; details, theme and language are k
 
   await button(page, 'Edit personal data').click();
   await field(page, 'Phone').fill('+502 5555 0100');
+  await checkSheet(page, 'personal-data');
   await button(page, 'Save').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'Español' }).click();

@@ -5,7 +5,9 @@ import { startTestServer } from '../server/testing';
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
+  expectRefusal,
   field,
   heading,
   openApp,
@@ -37,7 +39,7 @@ test('an application is read, signed, voided by an edit, signed again and submit
   await expect(text(page, 'then sign below it')).toBeInViewport();
 
   await sign(page, 'not my password');
-  await expect(text(page, 'That password is wrong.')).toBeVisible();
+  await expectRefusal(field(page, 'Password'), 'That password is wrong.');
   await checkScreen(page, 'signing-step');
   await showAs(page, 'Text');
   await expect(text(page, 'Flores Ana')).toBeVisible();
@@ -87,7 +89,8 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await checkScreen(page, 'signing-reader');
   const { x, width } = await picture(page, 2).boundingBox();
   expect((await picture(page, 3).boundingBox()).x).toBe(x);
-  const zoom = async () => (await picture(page, 2).boundingBox()).width / width;
+  // There is no box while a sharper picture takes the place of the first.
+  const zoom = async () => (await picture(page, 2).boundingBox())?.width / width;
   await button(page, 'Zoom in').click();
   await expect.poll(zoom).toBeCloseTo(2, 1);
   await expect(picture(page, 2)).toBeInViewport({ ratio: 0.2 });
@@ -131,7 +134,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await checkScreen(page, 'signing-case');
   await button(page, 'Audit record').click();
   await expect(text(page, items[0].documentSha256.slice(0, 8))).toBeVisible();
-  await checkScreen(page, 'signing-audit');
+  await checkSheet(page, 'signing-audit');
 });
 
 test('a citizen declines with a reason, and revokes a device', async ({ page, server }) => {
@@ -144,7 +147,7 @@ test('a citizen declines with a reason, and revokes a device', async ({ page, se
   await button(page, 'Decline and send').click();
   await expect(text(page, 'Tell the agency why')).toBeVisible();
   await field(page, 'Reason').fill('The fee is wrong');
-  await checkScreen(page, 'signing-decline');
+  await checkSheet(page, 'signing-decline');
   await button(page, 'Decline and send').click();
   await expect(page).toHaveURL(`/case/${id}`);
   await expect(text(page, 'The fee is wrong')).toBeVisible();
@@ -152,7 +155,7 @@ test('a citizen declines with a reason, and revokes a device', async ({ page, se
   await page.goto('/profile');
   await text(page, 'Signing devices').click();
   await expect(text(page, 'Lost phone')).toBeVisible();
-  await checkScreen(page, 'signing-devices');
+  await checkSheet(page, 'signing-devices');
   await button(page, 'Remove Lost phone').click();
   await expect(text(page, 'No device can sign for you.')).toBeVisible();
   expect((await citizen.get('/signing-devices')).items).toEqual([]);

@@ -4,7 +4,9 @@ import { SMALL_PDF } from '../server/testing';
 import {
   button,
   checkScreen,
+  checkSheet,
   expect,
+  expectRefusal,
   field,
   heading,
   openApp,
@@ -108,6 +110,7 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   await pickFiles(button(page, /^Choose a PDF/), pdf('locked.pdf', locked));
   await unlock('a guess');
   await expect(text(page, 'That password does not open this PDF.')).toBeVisible(READING);
+  await expect(field(page, 'PDF password')).toBeFocused();
   await checkScreen(page, 'study-password');
   await unlock('ñandú 77');
 
@@ -120,6 +123,7 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   await checkScreen(page, 'study-review');
   await button(page, 'Save study').click();
   await expect(text(page, 'Give the day the sample was taken.')).toBeVisible();
+  await expect(page.getByRole('radio').first()).toBeFocused();
   await expect(text(page, 'Choose one first')).toBeVisible();
   expect((await citizen.get('/studies/series')).items).toEqual([]);
 
@@ -138,9 +142,10 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   await answer();
   await button(page, 'Save study').click();
   await expect(heading(page, '1 value is not checked')).toBeVisible();
+  await checkSheet(page, 'study-unchecked');
   await button(page, 'Save anyway').click();
   await expect(heading(page, 'You already have this study')).toBeVisible();
-  await checkScreen(page, 'study-duplicate');
+  await checkSheet(page, 'study-duplicate');
   await button(page, 'Discard this copy').click();
   await expect(button(page, 'Save study')).toBeHidden();
   expect((await citizen.get('/studies')).items).toHaveLength(1);
@@ -157,7 +162,9 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await checkScreen(page, 'study-unreadable');
   await button(page, 'Enter by hand').click();
 
-  await field(page, 'Date of the sample').fill('14 March 2024');
+  // The phone's clock runs years ahead, so only the server knows that this day has not come.
+  await page.clock.setSystemTime('2099-06-01');
+  await field(page, 'Date of the sample').fill('14 March 2099');
   await button(page, 'Add a value').click();
   await field(page, 'Test').fill('ferri');
   await button(page, 'Ferritin').click();
@@ -165,11 +172,15 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await field(page, 'Result').fill('5 ng');
   await button(page, 'Done').click();
   await expect(text(page, 'Enter the result without its unit')).toBeVisible();
-  await checkScreen(page, 'study-value');
+  await checkSheet(page, 'study-value');
   await field(page, 'Result').fill('<5');
   await button(page, 'Cancel').click();
+  await checkSheet(page, 'study-drop-edit');
   await button(page, 'Keep editing').click();
   await button(page, 'Done').click();
+  await button(page, 'Save study').click();
+  await expectRefusal(field(page, 'Date of the sample'), 'This day has not come yet.');
+  await field(page, 'Date of the sample').fill('14 March 2024');
   await save(page);
   const [{ id, values }] = (await citizen.get('/studies')).items;
   expect(values).toMatchObject([{ name: 'Ferritin', comparator: '<', value: 5, unit: 'ng/mL' }]);
@@ -182,6 +193,9 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await page.reload();
   await expect(card(page, 'Ferritin')).toContainText('51.5');
   await checkScreen(page, 'study-correction');
+  await button(page, 'Discard my changes').click();
+  await checkSheet(page, 'study-discard');
+  await button(page, 'Not now').click();
   await save(page);
   expect(await citizen.get(`/studies/${id}`)).toMatchObject({
     date: '2024-03-14',

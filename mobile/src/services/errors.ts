@@ -45,6 +45,11 @@ export function hasCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof AppError && codes.includes(error.code);
 }
 
+/** Sorts an error into one that has this code, which a field shows, and any other. */
+export function splitError(error: unknown, code: string): [refusal: unknown, other: unknown] {
+  return hasCode(error, code) ? [error, undefined] : [undefined, error];
+}
+
 /** Whether the same request may work if it is simply sent again. */
 export function isPassing(error: unknown): boolean {
   return error instanceof ApiError ? error.status >= 500 : hasCode(error, 'offline', 'unreachable');

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { FormField } from '@/components/forms';
 import { ConfirmSheet, Notice, Row } from '@/components/ui';
 import { useCommonText } from '@/i18n';
+import { splitError } from '@/services/errors';
 import { useAccountFields } from './fields';
 import { useChangePassword } from './queries';
 import { useText } from './text';
@@ -16,6 +17,12 @@ export function ChangePassword() {
   const change = useChangePassword();
   const [open, setOpen] = useState(false);
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(passwordChangeSchema) });
+  const [refusal, error] = splitError(change.error, 'wrong_password');
+
+  function start() {
+    change.reset();
+    setOpen(true);
+  }
 
   function close() {
     setOpen(false);
@@ -24,7 +31,7 @@ export function ChangePassword() {
 
   return (
     <>
-      <Row icon="lock" title={t('changePassword')} onPress={() => setOpen(true)} />
+      <Row icon="lock" title={t('changePassword')} onPress={start} />
       {change.isSuccess && <Notice tone="success" text={t('passwordChanged')} />}
       <ConfirmSheet
         open={open}
@@ -33,13 +40,14 @@ export function ChangePassword() {
         confirmLabel={common('save')}
         onConfirm={handleSubmit((passwords) => change.mutate(passwords, { onSuccess: close }))}
         busy={change.isPending}
-        error={change.error}
+        error={error}
       >
         <FormField
           control={control}
           name="password"
           {...fields.password}
           label={t('currentPassword')}
+          refusal={refusal}
         />
         <FormField control={control} name="newPassword" {...fields.newPassword} />
       </ConfirmSheet>

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Button, ErrorNotice } from '@/components/ui';
+import { splitError } from '@/services/errors';
 import { useAccountFields } from './fields';
 import { useEnter } from './queries';
 import { useText } from './text';
@@ -14,12 +15,13 @@ export function RegisterScreen() {
   const register = useEnter('/auth/register');
   const { control, handleSubmit } = useForm({ resolver: zodResolver(registrationSchema) });
   const submit = handleSubmit((values) => register.mutate(values));
+  const [refusal, error] = splitError(register.error, 'email_taken');
   return (
     <Screen plain title={t('register')} subtitle={t('registerHint')}>
       <FormField control={control} name="fullName" {...fields.fullName} />
       <FormField control={control} name="nationalId" {...fields.nationalId} />
       <FormField control={control} name="phone" {...fields.phone} />
-      <FormField control={control} name="email" {...fields.email} />
+      <FormField control={control} name="email" {...fields.email} refusal={refusal} />
       <FormField
         control={control}
         name="password"
@@ -27,7 +29,7 @@ export function RegisterScreen() {
         label={t('password')}
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={register.error} />
+      <ErrorNotice error={error} />
       <Button className="mt-2" label={t('register')} busy={register.isPending} onPress={submit} />
     </Screen>
   );

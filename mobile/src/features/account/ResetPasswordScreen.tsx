@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Button, ErrorNotice, Notice } from '@/components/ui';
+import { splitError } from '@/services/errors';
 import { useAccountFields } from './fields';
 import { useEnter, useRequestReset } from './queries';
 import { useText } from './text';
@@ -17,17 +18,18 @@ function NewPasswordForm({ email }: { email: string }) {
     defaultValues: { email },
   });
   const submit = handleSubmit((values) => reset.mutate(values));
+  const [refusal, error] = splitError(reset.error, 'wrong_code');
   return (
     <>
       <Notice tone="success" text={t('codeSent', { email })} />
-      <FormField control={control} name="code" {...fields.code} />
+      <FormField control={control} name="code" {...fields.code} refusal={refusal} />
       <FormField
         control={control}
         name="password"
         {...fields.newPassword}
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={reset.error} />
+      <ErrorNotice error={error} />
       <Button label={t('reset')} busy={reset.isPending} onPress={submit} />
     </>
   );

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormField } from '@/components/forms';
 import { ConfirmSheet, Notice } from '@/components/ui';
-import { useErrorText } from '@/i18n';
 import { useSession } from '@/state/session';
 import { setUnasked, useRequestDeletion, type Unasked } from './queries';
 import { hostOf, useText } from './text';
@@ -14,7 +13,6 @@ const formSchema = z.object({ passwords: z.array(passwordSchema) });
 /** Each server has its own field, since one server must never be sent another's password. */
 export function RequestSheet({ unasked, named }: { unasked: Unasked[]; named: boolean }) {
   const t = useText();
-  const errorText = useErrorText();
   const request = useRequestDeletion(unasked);
   const visits = useSession((session) => session.visits);
   const { control, handleSubmit } = useForm({
@@ -46,7 +44,7 @@ export function RequestSheet({ unasked, named }: { unasked: Unasked[]; named: bo
           label={named ? t('passwordAt', { host: hostOf(server) }) : t('password')}
           hint={visits[server]?.user?.email}
           invalidText={t('passwordMissing')}
-          {...(!!error && { error: errorText(error) })}
+          refusal={error}
           secureTextEntry
           autoComplete="current-password"
         />

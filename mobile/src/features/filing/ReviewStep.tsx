@@ -67,7 +67,8 @@ export function ReviewStep({ filing }: { filing: Filing }) {
             <ErrorNotice error={submit.error} />
           ) : (
             <Text
-              role="status"
+              role="alert"
+              aria-live="polite"
               variant="small"
               weight="bold"
               tone="warning"

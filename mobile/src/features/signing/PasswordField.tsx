@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { FormField } from '@/components/forms';
 import { ErrorNotice } from '@/components/ui';
 import { useAccountFields } from '@/features/account';
-import { useErrorText } from '@/i18n';
-import { hasCode } from '@/services/errors';
+import { splitError } from '@/services/errors';
 
 const schema = z.object({ password: passwordSchema });
 
@@ -21,19 +20,18 @@ interface Props {
 
 export function PasswordField({ control, onSubmit, error }: Props) {
   const { password } = useAccountFields();
-  const errorText = useErrorText();
-  const isWrong = hasCode(error, 'wrong_password');
+  const [refusal, other] = splitError(error, 'wrong_password');
   return (
     <>
       <FormField
         control={control}
         name="password"
         {...password}
-        {...(isWrong && { error: errorText(error) })}
+        refusal={refusal}
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />
-      {!isWrong && <ErrorNotice error={error} />}
+      <ErrorNotice error={other} />
     </>
   );
 }

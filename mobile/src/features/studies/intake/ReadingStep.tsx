@@ -53,6 +53,7 @@ function PasswordRequest({ wasWrong, busy, onSubmit }: PasswordProps) {
         <TextField
           label={t('password')}
           secureTextEntry
+          autoFocus={wasWrong}
           autoComplete="off"
           maxLength={200}
           value={password}

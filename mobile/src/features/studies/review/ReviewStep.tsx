@@ -3,7 +3,15 @@ import { LIMITS } from '@govproc/core/limits';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { ListScreen } from '@/components/layout';
-import { Button, ConfirmSheet, EmptyState, ErrorNotice, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  ErrorNotice,
+  Sheet,
+  Text,
+  type Focusable,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { keptEntries, openEntries, type Entry, type Review } from '../draft';
 import { StudyFacts } from './StudyFacts';
@@ -32,7 +40,15 @@ export function ReviewStep(props: Props) {
   const t = useText();
   const format = useFormat();
   const list = useRef<FlatList<Entry>>(null);
-  const saving = useSaving(review, props, () => list.current?.scrollToOffset({ offset: 0 }));
+  const date = useRef<Focusable>(null);
+  const showTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const saving = useSaving(review, props, {
+    showTop,
+    focusDate() {
+      showTop();
+      date.current?.focus();
+    },
+  });
   const [editing, setEditing] = useState<number>();
   const [isDiscarding, setIsDiscarding] = useState(false);
 
@@ -63,6 +79,7 @@ export function ReviewStep(props: Props) {
             {props.children}
             <StudyFacts
               review={review}
+              dateRef={(control) => void (date.current = control)}
               dateError={saving.dateProblem && t(saving.dateProblem)}
               onChange={onChange}
             />

@@ -1,17 +1,24 @@
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import { DateField } from '@/components/forms';
-import { Card, Choice, TextField } from '@/components/ui';
+import { Card, Choice, TextField, type Focusable } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { Review } from '../draft';
 import { useText } from './text';
 
 interface Props {
   review: Review;
+  /** Whichever control is asking for the date. */
+  dateRef: RefCallback<Focusable>;
   dateError: string | undefined;
   onChange: (changes: Partial<Review>) => void;
 }
 
-export function StudyFacts({ review: { date, dateChoices, lab }, dateError, onChange }: Props) {
+export function StudyFacts({
+  review: { date, dateChoices, lab },
+  dateRef,
+  dateError,
+  onChange,
+}: Props) {
   const t = useText();
   const format = useFormat();
   const setDate = (typed: string) => onChange({ date: typed });
@@ -21,6 +28,7 @@ export function StudyFacts({ review: { date, dateChoices, lab }, dateError, onCh
     <Card>
       {dateChoices.length > 0 && (
         <Choice
+          ref={isAnotherDay ? undefined : dateRef}
           label={t('whichDate')}
           hint={t('whichDateHint')}
           error={isAnotherDay ? undefined : dateError}
@@ -34,6 +42,7 @@ export function StudyFacts({ review: { date, dateChoices, lab }, dateError, onCh
       )}
       {(dateChoices.length === 0 || isAnotherDay) && (
         <DateField
+          ref={dateRef}
           label={t('date')}
           locale={format.locale}
           value={date}

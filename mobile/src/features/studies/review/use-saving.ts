@@ -2,7 +2,7 @@ import { readDate } from '@govproc/core/forms';
 import type { Study, StudySummary } from '@govproc/core/studies';
 import { useState } from 'react';
 import { useFormat } from '@/i18n';
-import { AppError } from '@/services/errors';
+import { ApiError, AppError } from '@/services/errors';
 import { keptEntries, openEntries, type Review } from '../draft';
 
 export type StudyContent = Pick<Study, 'date' | 'lab' | 'values'>;
@@ -20,16 +20,27 @@ function dateProblemOf([date, other]: string[]) {
   return new Date(`${date}T00:00:00`) > new Date() ? 'dateAhead' : undefined;
 }
 
-/** Saving, with what must be settled or confirmed first. `showTop` brings the open points into view. */
-export function useSaving(review: Review, { save, findDuplicates }: Saver, showTop: () => void) {
+/** Ways to bring an open point into view. */
+interface Pointers {
+  showTop: () => void;
+  focusDate: () => void;
+}
+
+/** Saving, with what must be settled or confirmed first. */
+export function useSaving(
+  review: Review,
+  { save, findDuplicates }: Saver,
+  { showTop, focusDate }: Pointers,
+) {
   const { locale } = useFormat();
   const [hasTried, setHasTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>();
   const [question, setQuestion] = useState<Question>();
+  const [refusedDate, setRefusedDate] = useState<string>();
 
   const dates = readDate(review.date, locale);
-  const dateProblem = dateProblemOf(dates);
+  const dateProblem = review.date === refusedDate ? 'dateAhead' : dateProblemOf(dates);
   const open = openEntries(review);
   const values = keptEntries(review).map(({ value }) => value);
   const content = { date: dates[0] ?? '', lab: review.lab, values };
@@ -42,12 +53,20 @@ export function useSaving(review: Review, { save, findDuplicates }: Saver, showT
     else await save(content);
   }
 
+  function fail(cause: unknown) {
+    // A phone whose clock runs ahead lets through a day that the server knows has not come.
+    if (cause instanceof ApiError && cause.fields.date) {
+      setRefusedDate(review.date);
+      focusDate();
+    } else setError(cause);
+  }
+
   function attempt(mayRepeat: boolean) {
     setQuestion(undefined);
     setError(undefined);
     setBusy(true);
     void send(mayRepeat)
-      .catch(setError)
+      .catch(fail)
       .finally(() => setBusy(false));
   }
 
@@ -58,7 +77,8 @@ export function useSaving(review: Review, { save, findDuplicates }: Saver, showT
     dateProblem: hasTried ? dateProblem : undefined,
     start() {
       setHasTried(true);
-      if (dateProblem || obstacle) showTop();
+      if (dateProblem) focusDate();
+      else if (obstacle) showTop();
       else if (open.length > 0) setQuestion({ kind: 'unchecked', count: open.length });
       else attempt(false);
     },
