@@ -23,6 +23,15 @@ test('a status push arrives once, and tapping it opens the case at its new event
   await button(page, 'Back').click();
   await expect(button(page, 'Notifications')).toBeVisible();
 
+  await test.step('a push goes away once its case is opened some other way', async () => {
+    await agency.move(id, 'in_review');
+    await agency.move(id, 'action_required');
+    await expect(push(`Case ${number}: Action required`)).toBeVisible();
+    await text(page, 'View details').click();
+    await expect(button(page, 'Dismiss notification')).toBeHidden();
+    await button(page, 'Back').click();
+  });
+
   await test.step('news from another agency waits while offline, and switches agency', async () => {
     const harbour = await server.agency({ name: 'Harbour Office', primaryColor: '#C2410C' });
     await context.setOffline(true);

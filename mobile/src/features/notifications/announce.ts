@@ -41,6 +41,15 @@ function isInSight(item: Notification, openPath?: string) {
   return item.kind === 'status' && (item.status === 'submitted' || item.status === 'cancelled');
 }
 
+/** What has been read, in the app or on another phone, leaves the tray. */
+async function dismissRead(account: Api, { items }: Inbox) {
+  const read = items
+    .filter(({ readAt }) => readAt)
+    .map(({ id }) => noticeId(account, 'update', id));
+  const shown = await pushChannel.shownIds();
+  await Promise.all(shown.filter((id) => read.includes(id)).map(pushChannel.remove));
+}
+
 /** Shows each notification once, however many times and by whichever way the inbox is read. */
 export async function announce(account: Api, inbox: Inbox, openPath?: string): Promise<void> {
   const fresh = isSignedIn(account) ? takeNew(account, inbox) : [];
@@ -62,6 +71,7 @@ export async function announce(account: Api, inbox: Inbox, openPath?: string): P
       destination: { path: pathOf(item), agencyId: item.agencyId },
     });
   }
+  await dismissRead(account, inbox);
 }
 
 /** For the background check, which has no screen. */
