@@ -80,6 +80,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await openApp(page, { agency, citizen, path: `/case/${id}` });
   await button(page, 'Sign').click();
   await expect(text(page, 'Page 1 of 30')).toBeVisible();
+  await expect(text(page, 'then sign below it')).toBeInViewport();
   await checkScreen(page, 'signing-request');
   await button(page, 'Next page').click();
 

@@ -1,7 +1,7 @@
 import type { CaseDetail } from '@govproc/core/cases';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Pending, Screen } from '@/components/layout';
-import { Button, EmptyState, Notice } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
 import { useCase } from '@/state/cases';
 import { DeclineSigning } from './DeclineSigning';
 import { useSign, useSignatures } from './queries';
@@ -30,8 +30,7 @@ function Request({ detail: { id, procedureName, request } }: { detail: CaseDetai
     <Screen title={t('readAndSign')} subtitle={procedureName}>
       {request?.signFileKey ? (
         <>
-          {!!request.note && <Notice icon="feedback" text={request.note} />}
-          <SigningDesk caseId={id} requestId={request.id} signing={signing} />
+          <SigningDesk caseId={id} requestId={request.id} note={request.note} signing={signing} />
           <DeclineSigning caseId={id} requestId={request.id} onDeclined={toCase.onPress} />
         </>
       ) : signatures.isFetching ? (

@@ -1,13 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { Notice } from '@/components/ui';
 import { useOffer, useSign } from './queries';
 import { Receipt } from './Receipt';
 import { SigningDesk } from './SigningDesk';
-import { useText } from './text';
 
 /** Signs a draft's application. `onSigned` is also called if it turns out to be signed already. */
 export function SignatureStep({ caseId, onSigned }: { caseId: string; onSigned: () => void }) {
-  const t = useText();
   const offer = useOffer(caseId);
   const signing = useSign(caseId);
   const record = signing.data?.record ?? offer.data?.signature;
@@ -22,9 +19,6 @@ export function SignatureStep({ caseId, onSigned }: { caseId: string; onSigned: 
   return record ? (
     <Receipt record={record} enrolmentFailed={signing.data?.enrolmentFailed} />
   ) : (
-    <>
-      <Notice icon="draw" text={t('readFirst')} />
-      <SigningDesk caseId={caseId} signing={signing} />
-    </>
+    <SigningDesk caseId={caseId} signing={signing} />
   );
 }
