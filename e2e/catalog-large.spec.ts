@@ -22,6 +22,7 @@ const LONGEST = {
   ).join('\n'),
   category: 'Territorio, vivienda, infraestructura y telecomunicaciones',
   mode: 'in_person',
+  requiredDocs: numbered(2, (n) => ({ key: `d${n}`, label: `Plano ${n}` })),
   requirements: numbered(218, (n) => (n % 20 === 1 ? `Parte ${n}:` : `Copia legalizada ${n}`)),
   steps: numbered(40, (n) => `Acuda a la ventanilla ${n}.`),
 };
@@ -83,10 +84,11 @@ test('a large catalog keeps its place, refreshes by ETag, and works offline', as
   await expect(rows).toHaveCount(1);
   await rows.click();
   await expect(heading(page, LONGEST.name)).toBeVisible();
+  await expect(text(page, 'hasta 10 MB')).toHaveText('Cada archivo: PDF, JPG, PNG · hasta 10 MB');
   await checkScreen(page, 'procedure-long');
   await button(page, 'Leer más').click();
   await expect(text(page, 'Artículo 200.')).toBeVisible();
-  for (const more of [60, 60, 60, 26]) await button(page, `Ver ${more} más`).click();
+  for (const more of [60, 60, 60, 28]) await button(page, `Ver ${more} más`).click();
   await page.getByRole('checkbox', { name: 'Copia legalizada 218' }).click();
-  await expect(text(page, 'Tiene 1 de 207')).toBeVisible();
+  await expect(text(page, 'Tiene 1 de 209')).toBeVisible();
 });

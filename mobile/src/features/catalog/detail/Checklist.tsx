@@ -1,4 +1,4 @@
-import type { Catalog, Procedure } from '@govproc/core/catalog';
+import type { Catalog, DocRequirement, Procedure } from '@govproc/core/catalog';
 import { View } from 'react-native';
 import { Card, Checkbox, Icon, ProgressBar, Text, Touchable } from '@/components/ui';
 import { useCommonText, useFormat } from '@/i18n';
@@ -26,6 +26,8 @@ function setTick(storageKey: StorageKey, entryKey: string, ticked: boolean) {
 
 interface LineProps {
   entry: Entry;
+  /** The formats and size of its file. */
+  limits: string | undefined;
   ticked: boolean;
   storageKey: StorageKey;
   catalog: Catalog;
@@ -33,13 +35,13 @@ interface LineProps {
 
 function Line({
   entry: { key, label, isHeading, document },
+  limits,
   ticked,
   storageKey,
   catalog,
 }: LineProps) {
   const t = useDetailText();
   const common = useCommonText();
-  const format = useFormat();
   if (isHeading) {
     return (
       <Text variant="small" weight="bold" tone="brand" level={3} className="pb-0.5 pt-3">
@@ -47,16 +49,8 @@ function Line({
       </Text>
     );
   }
-  const limits =
-    document &&
-    t('fileLimits', {
-      formats: formatNames(document.mimeTypes),
-      size: format.number(document.maxMB),
-    });
-  const hint = [
-    document?.hint,
-    document?.required === false ? `${common('optional')} · ${limits}` : limits,
-  ];
+  const terms = [document?.required === false && common('optional'), limits];
+  const hint = [document?.hint, terms.filter(Boolean).join(' · ')];
   const issuer = document?.issuedBy ? findProcedure(catalog, document.issuedBy) : undefined;
   return (
     <View>
@@ -85,6 +79,7 @@ function Line({
 
 export function Checklist({ procedure, catalog }: { procedure: Procedure; catalog: Catalog }) {
   const t = useDetailText();
+  const format = useFormat();
   const storageKey = ticksKey(useApi(), procedure.id);
   const ticks = new Set(useStored<string[]>(storageKey));
   const entries = checklistEntries(procedure, t('alsoNeeded'));
@@ -93,6 +88,10 @@ export function Checklist({ procedure, catalog }: { procedure: Procedure; catalo
   const needed = entries.filter(isNeeded);
   const [done, total] = [needed.filter(({ key }) => ticks.has(key)).length, needed.length];
   const progress = done === total ? t('allReady') : t('ready', { done, total });
+  const limitsOf = ({ mimeTypes, maxMB }: DocRequirement) =>
+    t('fileLimits', { formats: formatNames(mimeTypes), size: format.number(maxMB) });
+  const [first, ...others] = procedure.requiredDocs.map(limitsOf);
+  const shared = others.length > 0 && others.every((limits) => limits === first) && first;
   return (
     <Card title={t('documents')} icon="fact-check">
       {total > 0 && (
@@ -109,6 +108,7 @@ export function Checklist({ procedure, catalog }: { procedure: Procedure; catalo
             <Line
               key={entry.key}
               entry={entry}
+              limits={entry.document && !shared ? limitsOf(entry.document) : undefined}
               ticked={ticks.has(entry.key)}
               storageKey={storageKey}
               catalog={catalog}
@@ -116,6 +116,11 @@ export function Checklist({ procedure, catalog }: { procedure: Procedure; catalo
           )}
         </ShowMore>
       </View>
+      {!!shared && (
+        <Text variant="small" tone="muted" className="border-t border-line pt-3">
+          {t('eachFile', { limits: shared })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -32,6 +32,7 @@ export const [useDetailText] = defineText(
     ready: '{{done}} of {{total}} ready',
     allReady: 'You have everything',
     fileLimits: '{{formats}} · up to {{size}} MB',
+    eachFile: 'Each file: {{limits}}',
     getIt: 'Get it here: {{name}}',
 
     needs: 'Before you start',
@@ -102,6 +103,7 @@ export const [useDetailText] = defineText(
     ready: 'Tiene {{done}} de {{total}}',
     allReady: 'Ya lo tiene todo',
     fileLimits: '{{formats}} · hasta {{size}} MB',
+    eachFile: 'Cada archivo: {{limits}}',
     getIt: 'Obténgalo aquí: {{name}}',
 
     needs: 'Antes de comenzar',
