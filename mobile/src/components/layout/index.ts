@@ -3,3 +3,4 @@ export { KeyboardProvider } from './keyboard';
 export { lazyPart, lazyScreen } from './lazy';
 export { Pending, type Loadable } from './Pending';
 export { ListScreen, Screen } from './Screen';
+export { useGradual } from './use-gradual';

@@ -32,7 +32,8 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
       className="absolute bottom-0 w-full max-w-[480px] self-center px-3 pt-5"
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       pointerEvents="box-none"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      // A browser measures it as 0 behind another screen, which would draw every tab again.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
     >
       {/* Hides the sliver of text that would scroll by under the capsule. */}
       <View className="absolute inset-x-0 bottom-0 h-1/2 bg-page" />

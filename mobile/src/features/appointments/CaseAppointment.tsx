@@ -2,10 +2,12 @@ import type { Appointment } from '@govproc/core/appointments';
 import { mayBook, mayCancel } from '@govproc/core/appointments/rules';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button, Card, ConfirmSheet, ErrorNotice, Notice, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { afterFrame, whenIdle } from '@/services/idle';
 import { Booked } from './Booked';
+import { BookScreen } from './lazy-screen';
 import { useAppointment, useCancelAppointment } from './queries';
 import { useText } from './text';
 import { agencyTime } from './when';
@@ -69,7 +71,9 @@ export function CaseAppointment({ detail: { id, status, procedure } }: { detail:
   const t = useText();
   const { data: latest, dataUpdatedAt, error, refetch } = useAppointment(id);
   const bookable = mayBook(status);
-  if (!latest && !(procedure.needsAppointment && bookable)) return null;
+  const wanted = procedure.needsAppointment && bookable;
+  useEffect(() => (wanted ? whenIdle([afterFrame, BookScreen.preload]) : undefined), [wanted]);
+  if (!latest && !wanted) return null;
   return (
     <Card title={t('appointment')} icon="event">
       {latest?.status === 'booked' ? (

@@ -1,7 +1,8 @@
 import { checkAnswer, describeFault, type FieldDef } from '@govproc/core/forms';
 import type { Language } from '@govproc/core/language';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { memo } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { Card } from '@/components/ui';
 import { useLanguage } from '@/i18n';
@@ -26,6 +27,35 @@ function pageSchema(fields: FieldDef[], locale: string, language: Language) {
   });
 }
 
+interface AnswerProps {
+  control: Control<{ typed: string[] }>;
+  index: number;
+  field: FieldDef;
+  locale: string;
+  update: Filing['update'];
+}
+
+// Each key saves the draft, which draws the step again. Only the field that changed need follow.
+const Answer = memo(function Answer({ control, index, field, locale, update }: AnswerProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: `typed.${index}` });
+  return (
+    <AnswerField
+      ref={ref}
+      field={field}
+      locale={locale}
+      value={value}
+      error={error?.message}
+      onChange={(typed) => {
+        onChange(typed);
+        update(({ answers }) => ({ answers: { ...answers, [field.key]: typed } }));
+      }}
+    />
+  );
+});
+
 export function FormStep({ filing }: { filing: Filing }) {
   const { step, draft, locale, update } = filing;
   const saved = new Map(Object.entries(draft.answers));
@@ -38,24 +68,7 @@ export function FormStep({ filing }: { filing: Filing }) {
     <StepScreen filing={filing} beforeNext={handleSubmit}>
       <Card className="gap-5">
         {step.fields.map((field, index) => (
-          <Controller
-            key={field.key}
-            control={control}
-            name={`typed.${index}`}
-            render={({ field: { ref, value, onChange }, fieldState }) => (
-              <AnswerField
-                ref={ref}
-                field={field}
-                locale={locale}
-                value={value}
-                error={fieldState.error?.message}
-                onChange={(typed) => {
-                  onChange(typed);
-                  update(({ answers }) => ({ answers: { ...answers, [field.key]: typed } }));
-                }}
-              />
-            )}
-          />
+          <Answer key={field.key} {...{ control, index, field, locale, update }} />
         ))}
       </Card>
     </StepScreen>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useGradual } from '@/components/layout';
 import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
 import { AnswerFacts, LocationFacts } from '@/features/cases';
 import { StillNeeded } from '@/features/documents';
@@ -12,6 +13,8 @@ import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
 import type { Filing } from './use-filing';
+
+const FIRST_STEPS = 4;
 
 function Summary({ filing, step }: { filing: Filing; step: Step }) {
   const t = useText();
@@ -57,6 +60,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
   const agency = useAgency();
   const user = useUser();
   const submit = useSubmit(filing);
+  const steps = useGradual(filing.steps, FIRST_STEPS);
   const { id } = filing.procedure;
   return (
     <StepScreen
@@ -88,7 +92,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
     >
       <StillNeeded needs={filing.needs} />
       <Text>{t('reviewHint', { agency: agency.name })}</Text>
-      {filing.steps.map((step) => (
+      {steps.map((step) => (
         <Summary key={step.id} filing={filing} step={step} />
       ))}
       {!user && (

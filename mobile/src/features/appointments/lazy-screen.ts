@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/components/layout';
+
+export const BookScreen = lazyScreen(async () => (await import('./BookScreen')).BookScreen);
