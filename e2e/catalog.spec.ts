@@ -131,6 +131,7 @@ test('browse, filter and search the catalog, with nothing typed leaving the phon
   await checkScreen(page, 'catalog-partial');
   await search.fill('zebra');
   await expect(heading(page, 'Nothing matches “zebra”')).toBeVisible();
+  await checkScreen(page, 'catalog-no-match');
   expect(requests.filter((url) => url.includes('/api/'))).toEqual([]);
 
   await search.fill('we want a wedding');
@@ -274,10 +275,12 @@ test('a shared link opens its agency and procedure on a fresh install', async ({
 
   await openApp(page, { agency: other });
   await expect(heading(page, 'This agency has no procedures published')).toBeVisible();
+  await checkScreen(page, 'catalog-empty');
   await page.goto(link);
   await expect(text(page, 'Harbour Council')).toBeVisible();
   await expect(button(page, 'Continue draft')).toBeVisible();
 
   await page.goto('/procedure/birth?agency=nowhere');
   await expect(heading(page, 'The agency in this link is not listed')).toBeVisible();
+  await checkScreen(page, 'unknown-agency');
 });

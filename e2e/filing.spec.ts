@@ -256,7 +256,18 @@ test('a draft outlives changes to its procedure, and says why it stops when that
 }) => {
   const agency = await server.agency();
   await openApp(page, { agency, citizen: await server.citizen(agency), path: '/file/permit' });
+  await page.evaluate(() => {
+    window.withRoom = Storage.prototype.setItem;
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
   await field(page, 'Reason').fill('A street party');
+  await expect(text(page, 'not saved on this phone')).toBeVisible();
+  await checkScreen(page, 'storage-full');
+  await page.evaluate(() => void (Storage.prototype.setItem = window.withRoom));
+  await button(page, 'Retry').click();
+  await expect(text(page, 'Draft saved')).toBeVisible();
 
   const guests = { key: 'guests', label: 'Number of guests', type: 'number', required: true };
   await agency.publish([{ ...PERMIT, fields: [...PERMIT.fields, guests] }]);

@@ -24,6 +24,8 @@ async function show(page, { width, height, text, colorScheme, language }) {
     else delete navigator.languages;
     dispatchEvent(new Event('languagechange'));
   }, language);
+  // Texts from the server load again in the new language, and a skeleton would pass.
+  await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
   await page.evaluate(async (size) => {
     document.documentElement.style.setProperty('text-size-adjust', size);
     await document.fonts.ready;

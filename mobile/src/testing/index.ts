@@ -1,5 +1,7 @@
 import {
+  act,
   cleanupAsync,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -14,7 +16,7 @@ import { openLocalData } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
 import { beginSession, chooseAgency, continueAsGuest } from '@/state/session';
 import { actorsAt } from '../../../server/testing/actors';
-import { device } from './device';
+import { device, sidewaysPhoto } from './device';
 import { definedTasks } from './tray';
 
 export { SMALL_PDF } from '../../../server/testing/client';
@@ -57,4 +59,14 @@ export async function press(name, role = 'button') {
 
 export async function type(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens the camera, where Android ends the app, and starts it again with IMG_1.jpg waiting. */
+export async function restartBehindCamera(path) {
+  device.picks = new Promise(() => {});
+  const camera = await screen.findByRole('button', { name: /^Take photo/ });
+  // `press` would wait for the camera to close.
+  await act(async () => void fireEvent.press(camera));
+  device.pendingPhotos = [await sidewaysPhoto()];
+  await restartApp(path);
 }

@@ -28,6 +28,7 @@ export function Skeleton({ cards = 3 }: { cards?: number }) {
     <Animated.View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('loading')}
       style={{ opacity, gap: 12 }}
     >

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { readCache, writeCache } from '@/services/cache';
@@ -12,6 +12,7 @@ import {
   openApp,
   press,
   restartApp,
+  restartBehindCamera,
   server,
   sidewaysPhoto,
   SMALL_PDF,
@@ -100,12 +101,7 @@ test('explains each denied permission, and offers Settings once it is denied for
 
 test('gets the photo back when the app was ended while the camera was open', async () => {
   await openDocuments();
-  device.picks = new Promise(() => {});
-  // `press` would wait for the camera to close.
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Take photo' })));
-
-  device.pendingPhotos = [await sidewaysPhoto()];
-  await restartApp('/file/stall');
+  await restartBehindCamera('/file/stall');
   expect(await screen.findByText('IMG_1.jpg')).toBeOnTheScreen();
   await screen.findByText(/Uploaded/);
 });

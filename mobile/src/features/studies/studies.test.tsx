@@ -1,6 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { formatFor } from '@/i18n';
-import { cachedFile, device, openApp, press, restartApp, server, type } from '@/testing';
+import {
+  cachedFile,
+  DENIED_FOR_GOOD,
+  device,
+  GRANTED,
+  openApp,
+  press,
+  restartApp,
+  restartBehindCamera,
+  server,
+  sidewaysPhoto,
+  type,
+} from '@/testing';
 import { fieldsOf, valueFormSchema } from './review/value-form';
 
 const TEXT = [
@@ -54,6 +66,29 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
       },
     ]),
   );
+});
+
+test('pages are added past a denied camera, full storage and the end of the app', async () => {
+  const agency = await server.agency();
+  await openApp({ agency, citizen: await server.citizen(agency), path: '/study/new' });
+  device.permissions.camera = DENIED_FOR_GOOD;
+  await press(/^Take photo/);
+  await screen.findByRole('button', { name: 'Open Settings' });
+
+  device.permissions.camera = GRANTED;
+  await restartBehindCamera('/study/new');
+  await screen.findByText('IMG_1.jpg');
+
+  device.diskFull = true;
+  device.library = [await sidewaysPhoto('IMG_2.jpg')];
+  await press('Choose photo');
+  await screen.findByText(/no room on this phone/);
+
+  device.diskFull = false;
+  device.library = [await sidewaysPhoto('IMG_2.jpg')];
+  await press('Replace IMG_1.jpg');
+  await screen.findByText('IMG_2.jpg');
+  expect(screen.queryByText('IMG_1.jpg')).toBeNull();
 });
 
 test('a typed 1,250 is asked about in Spanish, but not one that was left as it was', () => {
