@@ -20,10 +20,13 @@ test('of two people who confirm the last seat together, one is told that it is g
 }) => {
   const { agency, citizen, id } = await filedCase(server);
   const rival = await server.citizen(agency);
+  await openApp(page, { agency, citizen, path: `/case/${id}/book` });
+  await expect(text(page, 'No times are free')).toBeVisible();
+  await checkScreen(page, 'booking-none');
   await publishSlot(agency, { startsAt: inDays(3) });
   await publishSlot(agency, { startsAt: inDays(5, '15:00'), office: 'Market annex' });
   const phones = [page, await browser.newPage()];
-  await openApp(phones[0], { agency, citizen, path: `/case/${id}/book` });
+  await page.reload();
   await openApp(phones[1], {
     agency,
     citizen: rival,

@@ -6,6 +6,7 @@ import {
   field,
   heading,
   openApp,
+  tab,
   test,
   text,
 } from './support';
@@ -223,6 +224,12 @@ test('acceptance 4: a guest reads "Sign in required" where a signature is needed
   await expect(button(page, 'Sign in required')).toBeVisible();
 
   await button(page, 'Back').click();
+  for (const name of ['My cases', 'Profile']) {
+    await tab(page, name).click();
+    await expect(button(page, 'Sign in')).toBeVisible();
+    await checkScreen(page, `guest-${name.replace('My ', '').toLowerCase()}`);
+  }
+  await tab(page, 'Catalog').click();
   await row(page, STATEMENT.name).click();
   await expect(button(page, 'Start')).toBeHidden();
   await button(page, 'This procedure needs an account.').click();
