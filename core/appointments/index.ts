@@ -1,3 +1,2 @@
-export * from './calendar';
 export * from './rules';
 export * from './slot';

@@ -1,5 +1,7 @@
 import { isOpen, type CaseStatus } from '../cases/rules';
 
+export * from './calendar';
+
 const HOUR = 3_600_000;
 
 /** Booking and cancelling close two hours ahead, so that the office can plan its day. */

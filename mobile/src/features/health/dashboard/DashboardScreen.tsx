@@ -80,7 +80,7 @@ export function DashboardScreen() {
         )
       }
       bottom={studyCount > 0 && bottom}
-      list={{ initialNumToRender: 3, maxToRenderPerBatch: 3 }}
+      list={{ initialNumToRender: 2, maxToRenderPerBatch: 3 }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { Series } from '@govproc/core/studies';
 import { View } from 'react-native';
+import { useGradual } from '@/components/layout';
 import { Card, Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useLargeText } from '@/theme';
@@ -10,6 +11,8 @@ import { FlaggedAmount } from '../Result';
 import { useText } from '../text';
 import { useWording } from '../wording';
 import type { ValueGroup } from './groups';
+
+const FIRST_ROWS = 4;
 
 function ValueRow({ series: { key, names, unit, points } }: { series: Series }) {
   const say = useWording();
@@ -37,12 +40,13 @@ function ValueRow({ series: { key, names, unit, points } }: { series: Series }) 
 export function ValueCard({ group: { panel, series } }: { group: ValueGroup }) {
   const t = useText();
   const panelName = usePanelText();
+  const drawn = useGradual(series, FIRST_ROWS);
   return (
     <Card
       title={panel ? panelName(panel) : t('outOfRange')}
       icon={panel ? PANEL_ICONS[panel] : 'flag'}
     >
-      {series.map((one) => (
+      {drawn.map((one) => (
         <ValueRow key={one.key} series={one} />
       ))}
     </Card>
