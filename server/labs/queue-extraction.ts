@@ -1,7 +1,6 @@
 import type { ExtractionInput } from '@govproc/core/extraction';
 import { ownFiles } from '../files';
-import { ApiError, type Context, lock, timestamp, wakeJob } from '../platform';
-import { encrypt } from '../signing/keys/vault';
+import { ApiError, type Context, encrypt, lock, timestamp, wakeJob } from '../platform';
 import { ownExtraction } from './find-extraction';
 import { READING_JOB } from './work-queue';
 

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileBytes } from '../files';
-import { type Context, type Job, SECOND, timestamp } from '../platform';
+import { type Context, decrypt, type Job, SECOND, timestamp } from '../platform';
 import { errorCode } from '../platform/errors';
-import { decrypt } from '../signing/keys/vault';
-import { readReport } from './read-report';
 import { type ExtractionRow, fileKeysOf } from './tables';
 import { failureOf, unreadable } from './unreadable';
 import { stepsInWorkers } from './workers';
@@ -62,6 +60,7 @@ async function readClaimed(ctx: Context, row: ExtractionRow, stopping: AbortSign
       stopping.throwIfAborted();
       return readFileBytes(ctx, fileKey);
     });
+    const { readReport } = await import('./read-report');
     return readReport(files, stepsInWorkers, {
       password: row.password === null ? undefined : decrypt(ctx, row.password, row.id),
       withStrips: true,

@@ -34,6 +34,7 @@ const settingsSchema = z.object({
   DATABASE_POOL: z.coerce.number().int().min(2).max(500).default(10),
   ADMIN_KEY: z.string().optional(),
   KEYS_SECRET: z.string().optional(),
+  KEYS_SECRET_PREVIOUS: z.string().optional(),
   SESSION_DAYS: z.coerce.number().positive().max(365).default(30),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),

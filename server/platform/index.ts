@@ -6,6 +6,7 @@ export { lock, serialKey, type Migration } from './db/migrate';
 export type { CaseFiling, DemoScene, Domain, StatusMove, StatusRequest } from './domain';
 export { eraseCase, erasePerson } from './erase';
 export { accountRequired, ApiError, invalid, notFound, OperatorError, OutageError } from './errors';
+export { runHooks } from './hooks';
 export type { Api } from './http/api';
 export {
   ACCOUNT,
@@ -28,3 +29,4 @@ export { randomCode, randomToken, sha256 } from './secrets';
 export { primaryKey, required } from './tables';
 export { DAY, HOUR, MINUTE, SECOND, timestamp } from './time';
 export { takingTurns } from './turns';
+export { decrypt, encrypt } from './vault';

@@ -7,6 +7,11 @@ export const primaryKey = (column: ColumnDefinitionBuilder) => column.notNull().
 export interface PlatformTables {
   schema_versions: { domain: string; version: number };
   rate_limits: { key: string; count: number; resetsAt: string };
+  /**
+   * One row: the key behind `encrypt`, itself encrypted under `KEYS_SECRET`. The signing domain's
+   * first migration creates it.
+   */
+  signing_vault: { salt: string; encryptedKey: string };
   mail_outbox: {
     id: string;
     recipient: string;

@@ -4,7 +4,6 @@ import { forgetExpiredChallenges } from './challenges';
 import { anonymizeCodes } from './codes';
 import { revokeAllDevices } from './devices';
 import { adoptOperatorAuthority } from './keys/authorities';
-import { openVault } from './keys/vault';
 import { withdrawOffer } from './offers';
 import { prepareDocuments } from './prepare-documents';
 import { deviceRoutes } from './routes/devices';
@@ -20,10 +19,7 @@ export const signing: Domain = {
     for (const add of [signatureRoutes, deviceRoutes, pageRoutes, trustRoutes]) add(api, ctx);
   },
   jobs: [{ name: 'expired-challenges', everyMs: HOUR, run: forgetExpiredChallenges }],
-  async start(ctx) {
-    await openVault(ctx);
-    await adoptOperatorAuthority(ctx);
-  },
+  start: adoptOperatorAuthority,
   seedDemo: async (ctx, scene) => (await import('./demo/seed-request')).seedRequest(ctx, scene),
   draftChanged: voidApplication,
   checkSubmission: requireSignature,

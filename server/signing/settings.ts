@@ -8,7 +8,6 @@ const folder = z.string().refine((path) => statOf(path)?.isDirectory(), 'There i
 
 const settingsSchema = z
   .object({
-    KEYS_SECRET_PREVIOUS: z.string().optional(),
     SIGNING_CERT_FILE: file.optional(),
     SIGNING_KEY_FILE: file.optional(),
     SIGNING_KEY_PASSPHRASE: z.string().optional(),

@@ -22,8 +22,6 @@ export interface DeviceRow extends SigningDevice {
 
 declare module '../platform/db' {
   interface Tables {
-    /** One row: the key that encrypts the authorities, itself encrypted under `KEYS_SECRET`. */
-    signing_vault: { salt: string; encryptedKey: string };
     signing_authorities: {
       fingerprint: string;
       /** Null for the operator's own authority, which serves every agency. */

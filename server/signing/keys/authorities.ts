@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import {
   ApiError,
+  decrypt,
+  encrypt,
   lock,
   OperatorError,
   perServer,
@@ -11,7 +13,6 @@ import {
 import type { Authority, SigningAgency } from '../pki/types';
 import { settingsOf } from '../settings';
 import { signingWorkers } from '../workers';
-import { decrypt, encrypt } from './vault';
 
 const operators = perServer((): { authority?: Authority } => ({}));
 

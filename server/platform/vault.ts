@@ -1,13 +1,15 @@
 import { createCipheriv, createDecipheriv, randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { lock, OperatorError, perServer, randomToken, type Context } from '../../platform';
-import { settingsOf } from '../settings';
+import { perServer, type Context } from './context';
+import { lock } from './db/migrate';
+import { OperatorError } from './errors';
+import { randomToken } from './secrets';
 
 const CIPHER = 'aes-256-gcm';
 const KEY_BYTES = 32;
 const FORMAT = 'v1';
 
-const vaults = perServer(() => ({ key: Buffer.alloc(0) }));
+const vaults = perServer((): { key: Buffer } => ({ key: Buffer.alloc(0) }));
 
 /** The secret may be a phrase that someone chose, so guessing it is made slow. */
 const stretch = (secret: string, salt: string) =>
@@ -46,36 +48,42 @@ async function unwrap({ salt, encryptedKey }: Awaited<ReturnType<typeof wrap>>, 
 const findVault = (ctx: Context) =>
   ctx.db.selectFrom('signing_vault').selectAll().executeTakeFirst();
 
-/** Made at the first start, so that two processes with different secrets cannot both run. */
+/**
+ * Made at the first start, so that two processes with different secrets cannot both run. Returns
+ * its key, unless another process came first.
+ */
 async function createVault(ctx: Context) {
-  const fresh = await wrap(randomBytes(KEY_BYTES), ctx.keysSecret);
+  const key = randomBytes(KEY_BYTES);
+  const wrapped = await wrap(key, ctx.keysSecret);
   return ctx.transaction(async (tx) => {
     await lock(tx, 'signing vault');
-    const stored = await findVault(tx);
-    if (!stored) await tx.insert('signing_vault', fresh);
-    return stored ?? fresh;
+    if (await findVault(tx)) return undefined;
+    await tx.insert('signing_vault', wrapped);
+    return key;
   });
 }
 
-/** Throws unless the server's secret, or the previous one, opens the vault. */
-export async function openVault(ctx: Context): Promise<void> {
-  const previous = settingsOf(ctx).KEYS_SECRET_PREVIOUS;
-  const stored = (await findVault(ctx)) ?? (await createVault(ctx));
-  let key = await unwrap(stored, ctx.keysSecret);
-  if (!key && previous) {
-    key = await unwrap(stored, previous);
-    if (key)
-      await ctx.db
-        .updateTable('signing_vault')
-        .set(await wrap(key, ctx.keysSecret))
-        .execute();
-  }
+async function readKey(ctx: Context): Promise<Buffer> {
+  const stored = await findVault(ctx);
+  if (!stored) return (await createVault(ctx)) ?? readKey(ctx);
+  const current = await unwrap(stored, ctx.keysSecret);
+  if (current) return current;
+
+  const { KEYS_SECRET_PREVIOUS } = ctx.config;
+  const key = KEYS_SECRET_PREVIOUS && (await unwrap(stored, KEYS_SECRET_PREVIOUS));
   if (!key) {
     throw new OperatorError(
       'KEYS_SECRET: It does not open the signing keys in this database. Use the secret that the server first started with (if none was set, the file keys-secret in DATA_DIR).',
     );
   }
-  vaults(ctx).key = key;
+  const rewrapped = await wrap(key, ctx.keysSecret);
+  await ctx.db.updateTable('signing_vault').set(rewrapped).execute();
+  return key;
+}
+
+/** Throws unless the server's secret, or the previous one, opens the vault. */
+export async function openVault(ctx: Context): Promise<void> {
+  vaults(ctx).key = await readKey(ctx);
 }
 
 /** The text opens only under the same `label`, so it cannot be moved to another row. */
