@@ -228,3 +228,26 @@ test('a long calendar is paged in order, with no slot missing or repeated', asyn
   const rest = await citizen.get(`/slots?procedureId=permit&cursor=${first.nextCursor}`);
   expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual(items.map(({ id }) => id));
 });
+
+test('appointments are paged by start and then by booking, under every filter', async () => {
+  const [early, late] = [inTime(2 * DAY), inTime(3 * DAY)];
+  const slots = await Promise.all(
+    [late, early, early].map((startsAt) => publishSlot(agency, { startsAt, capacity: 3 })),
+  );
+  const booked = [];
+  for (const slot of [0, 1, 2, 1, 0, 2, 1]) booked.push(await book(slots[slot]));
+  await citizen.delete(`/appointments/${booked[3].id}`);
+  async function paged(filter: string, cursor = '') {
+    const page = await agency.get(`/office/appointments?limit=2&cursor=${cursor}&${filter}`);
+    const places = page.items.map((item) => booked.findIndex(({ id }) => id === item.id));
+    return page.nextCursor ? [...places, ...(await paged(filter, page.nextCursor))] : places;
+  }
+
+  expect(await paged('')).toEqual([1, 2, 3, 5, 6, 0, 4]);
+  expect(await paged('status=booked')).toEqual([1, 2, 5, 6, 0, 4]);
+  expect(await paged(`slotId=${slots[1].id}`)).toEqual([1, 3, 6]);
+  expect(await paged(`caseId=${booked[5].caseId}`)).toEqual([5]);
+  expect(await paged(`caseId=${booked[5].caseId}&slotId=${slots[1].id}`)).toEqual([]);
+  const stranger = await server.agency();
+  expect((await stranger.get(`/office/appointments?caseId=${booked[5].caseId}`)).items).toEqual([]);
+});

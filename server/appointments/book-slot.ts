@@ -12,7 +12,7 @@ import {
   type Context,
 } from '../platform';
 import { findBooking, getAppointment } from './find-appointments';
-import { isBookable } from './find-slots';
+import { firstBookableTime, hasFreeSeat } from './find-slots';
 
 /** Checking and counting in one statement is what keeps two people from sharing the last seat. */
 async function takeSeat(tx: Context, agencyId: string, id: string) {
@@ -20,7 +20,8 @@ async function takeSeat(tx: Context, agencyId: string, id: string) {
     .updateTable('slots')
     .set((eb) => ({ booked: eb('booked', '+', 1) }))
     .where(({ and }) => and({ agencyId, id }))
-    .where(isBookable(tx))
+    .where(hasFreeSeat)
+    .where('startsAt', '>=', firstBookableTime(tx))
     .executeTakeFirst();
   if (!numUpdatedRows) throw new ApiError(409, 'slot_unavailable', 'Slot no longer available');
 }
@@ -59,6 +60,7 @@ export async function bookSlot(
       agencyId,
       caseId,
       slotId,
+      startsAt: slot.startsAt,
       status: 'booked',
       cancelReason: null,
       reminderAt,

@@ -21,7 +21,7 @@ export function appointmentsWhere(ctx: Context, { id, agencyId, status, ...other
     .innerJoin('cases', 'cases.id', 'appointments.caseId')
     .innerJoin('agencies', 'agencies.id', 'appointments.agencyId')
     .selectAll('appointments')
-    .select(['startsAt', 'office', 'timeZone', 'cases.userId'])
+    .select(['office', 'timeZone', 'cases.userId'])
     .select(['cases.number as caseNumber', 'agencies.name as agencyName'])
     .where(({ and }) =>
       and({
@@ -46,12 +46,12 @@ export function caseAppointments(ctx: Context, caseId: string): Promise<Appointm
   return appointmentsWhere(ctx, { caseId }).orderBy('seq', 'desc').execute();
 }
 
-/** Found first, or SQLite reads all of an agency's appointments to sort one person's. */
-async function idsOfPerson(ctx: Context, { personId, agencyId }: Filter) {
+/** Found first, or SQLite reads all of an agency's appointments in order, to pick out these few. */
+async function idsOfCases(ctx: Context, { personId, caseId, agencyId }: Filter) {
   const cases = ctx.db
     .selectFrom('cases')
     .select('id')
-    .where(({ and }) => and({ personId, agencyId }));
+    .where(({ and }) => and({ id: caseId, personId, agencyId }));
   const rows = await ctx.db
     .selectFrom('appointments')
     .select('id')
@@ -60,7 +60,7 @@ async function idsOfPerson(ctx: Context, { personId, agencyId }: Filter) {
   return rows.map(({ id }) => id);
 }
 
-/** One page in the order that they start, from the time `from`. */
+/** One page in the order that they start, and then were booked, from the time `from`. */
 export async function listAppointments(
   ctx: Context,
   {
@@ -70,17 +70,22 @@ export async function listAppointments(
     ...filter
   }: Filter & { from?: string; cursor?: string; limit: number },
 ) {
-  const [startsAt, seq] = readCursor(cursor, positionSchema) ?? [from, 0];
-  const ids = filter.personId ? await idsOfPerson(ctx, filter) : undefined;
+  const [startsAt, seq] = readCursor(cursor, positionSchema) ?? [from];
+  const { personId, caseId, slotId, status } = filter;
+  const ids = personId || caseId ? await idsOfCases(ctx, filter) : undefined;
   if (ids?.length === 0) return { items: [] };
   const candidates = ids
-    ? appointmentsWhere(ctx, { status: filter.status }).where('appointments.id', 'in', ids)
+    ? appointmentsWhere(ctx, { slotId, status }).where('appointments.id', 'in', ids)
     : appointmentsWhere(ctx, filter);
-  const rows = await candidates
-    .where((eb) => eb(eb.refTuple('startsAt', 'seq'), '>', eb.tuple(startsAt, seq)))
-    .orderBy('startsAt')
-    .orderBy('seq')
-    .limit(limit + 1)
-    .execute();
-  return pageOf(rows, limit, (row) => [row.startsAt, row.seq]);
+  const starting = (comparison: '=' | '>' | '>=') =>
+    candidates
+      .where('appointments.startsAt', comparison, startsAt)
+      .orderBy('appointments.startsAt')
+      .orderBy('seq')
+      .limit(limit + 1);
+  // Asked for a pair that ends in a serial key, SQLite would read through all that start together.
+  const parts =
+    seq === undefined ? [starting('>=')] : [starting('=').where('seq', '>', seq), starting('>')];
+  const rows = await Promise.all(parts.map((part) => part.execute()));
+  return pageOf(rows.flat(), limit, (row) => [row.startsAt, row.seq]);
 }

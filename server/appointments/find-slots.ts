@@ -12,13 +12,10 @@ interface SlotSearch {
 
 const positionSchema = z.tuple([z.string(), z.string()]);
 
-/** The one condition for both listing a slot to citizens and giving out its seats. */
-export const isBookable = (ctx: Context) => (eb: ExpressionBuilder<Tables, 'slots'>) =>
-  eb.and([
-    eb('cancelledAt', 'is', null),
-    eb('booked', '<', eb.ref('capacity')),
-    eb('startsAt', '>', timestamp(ctx, CLOSES_BEFORE_MS)),
-  ]);
+// These two decide both which slots citizens see and whether a seat is given out.
+export const firstBookableTime = (ctx: Context) => timestamp(ctx, CLOSES_BEFORE_MS + 1);
+export const hasFreeSeat = (eb: ExpressionBuilder<Tables, 'slots'>) =>
+  eb('cancelledAt', 'is', null).and('booked', '<', eb.ref('capacity'));
 
 /** One page of the slots to come, the soonest first. */
 export async function listSlots(
@@ -27,13 +24,16 @@ export async function listSlots(
   which: 'bookable' | 'all',
   { procedureId, cursor, limit }: SlotSearch,
 ) {
-  const [startsAt, id] = readCursor(cursor, positionSchema) ?? [timestamp(ctx), ''];
+  const earliest = which === 'all' ? timestamp(ctx) : firstBookableTime(ctx);
+  const after = readCursor(cursor, positionSchema);
+  // Only the later bound: given both, SQLite may start reading at the earlier.
+  const [startsAt, id] = after && after[0] >= earliest ? after : [earliest, ''];
   const rows = await ctx.db
     .selectFrom('slots')
     .selectAll()
     .where(({ and }) => and({ agencyId, procedureId }))
-    .where((eb) => (which === 'all' ? eb('cancelledAt', 'is', null) : isBookable(ctx)(eb)))
     .where((eb) => eb(eb.refTuple('startsAt', 'id'), '>', eb.tuple(startsAt, id)))
+    .where((eb) => (which === 'all' ? eb('cancelledAt', 'is', null) : hasFreeSeat(eb)))
     .orderBy('startsAt')
     .orderBy('id')
     .limit(limit + 1)

@@ -6,9 +6,17 @@ declare module '../platform/db' {
   interface Tables {
     /** `booked` counts the appointments that are booked or attended. */
     slots: Omit<Slot, 'timeZone'> & { cancelledAt: string | null };
+    /** `startsAt` repeats the slot's, which never changes, so that one index orders a list. */
     appointments: Pick<
       Appointment,
-      'id' | 'agencyId' | 'caseId' | 'slotId' | 'status' | 'cancelReason' | 'reminderAt'
+      | 'id'
+      | 'agencyId'
+      | 'caseId'
+      | 'slotId'
+      | 'startsAt'
+      | 'status'
+      | 'cancelReason'
+      | 'reminderAt'
     > & { seq: Generated<number> };
   }
 }
@@ -62,6 +70,35 @@ export const migrations: Migration[] = [
       .column('caseId')
       .unique()
       .where(sql.ref('status'), '=', 'booked')
+      .execute();
+  },
+  async (db) => {
+    const { schema } = db;
+    await schema
+      .alterTable('appointments')
+      .addColumn('startsAt', 'text', (column) => column.notNull().defaultTo(''))
+      .execute();
+    await db
+      .updateTable('appointments')
+      .from('slots')
+      .set(({ ref }) => ({ startsAt: ref('slots.startsAt') }))
+      .whereRef('slots.agencyId', '=', 'appointments.agencyId')
+      .whereRef('slots.id', '=', 'appointments.slotId')
+      .execute();
+    await schema.dropIndex('appointments_slot').execute();
+    const lists = { agency: [], status: ['status'], slot: ['slotId'] };
+    for (const [name, columns] of Object.entries(lists)) {
+      await schema
+        .createIndex(`appointments_by_${name}`)
+        .on('appointments')
+        .columns(['agencyId', ...columns, 'startsAt', 'seq'])
+        .execute();
+    }
+    await schema
+      .createIndex('slots_free')
+      .on('slots')
+      .columns(['agencyId', 'procedureId', 'startsAt', 'id'])
+      .where(sql<boolean>`"cancelledAt" is null and booked < capacity`)
       .execute();
   },
 ];
