@@ -10,6 +10,7 @@ import {
   networkOf,
   queueMail,
   randomCode,
+  runHooks,
   sha256,
   timestamp,
   type Context,
@@ -59,7 +60,7 @@ async function redeem(tx: Context, email: string, code: string, passwordHash: st
   if (!user || !numDeletedRows) return undefined;
   await tx.db.deleteFrom('reset_codes').where('userId', '=', user.id).execute();
   await endSessionsOf(tx, user.id);
-  for (const domain of tx.domains) await domain.passwordReset?.(tx, user.id);
+  await runHooks(tx, 'passwordReset', user.id);
   return updateUser(tx, user.id, { passwordHash });
 }
 

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import type { Context } from '../platform';
+import type { Database } from '../platform/db';
 
-type Database = Pick<Context, 'db' | 'dialect'>;
 export type Row = Record<string, string | number | null>;
 
 const ROWS_AT_ONCE = 500;

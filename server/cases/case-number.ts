@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { AgencyRow } from '../agencies';
 import type { Context } from '../platform';
-import type { Dialect } from '../platform/db';
 import { batched } from '../platform/db/batch';
+import { prepared } from '../platform/db/prepared';
 
 const yearFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -13,40 +13,41 @@ function yearIn(timeZone: string, time: Date) {
   return format.format(time);
 }
 
-// Outside the case's transaction, or an agency's submissions would queue on its counter's row.
-const drawing = (dialect: Dialect) =>
-  batched<string, number>(async (db, wanted) => {
-    const counts = new Map<string, number>();
-    // Sorted, so that two processes lock the counters in the same order.
-    for (const series of wanted.toSorted()) counts.set(series, (counts.get(series) ?? 0) + 1);
-    const counters = await db
-      .insertInto('case_numbers')
-      .values([...counts].map(([series, last]) => ({ series, last })))
-      .onConflict((conflict) =>
-        conflict
-          .column('series')
-          .doUpdateSet((eb) => ({ last: eb('case_numbers.last', '+', eb.ref('excluded.last')) })),
-      )
-      .returning(['series', 'last'])
-      // PostgreSQL syncs its log in order, so the case's own commit makes its number durable too.
-      .$if(dialect === 'postgres', (query) =>
-        query.returning(sql`set_config('synchronous_commit', 'off', true)`.as('unsynced')),
-      )
-      .execute();
-    const given = new Map(
-      counters.map(({ series, last }) => [series, last - (counts.get(series) ?? 0)]),
-    );
-    return (series) => {
-      const next = (given.get(series) ?? 0) + 1;
-      given.set(series, next);
-      return next;
-    };
-  });
+const advance = prepared(({ db, dialect }, { series, by }: { series: string; by: number }) =>
+  db
+    .insertInto('case_numbers')
+    .values({ series, last: by })
+    .onConflict((conflict) =>
+      conflict
+        .column('series')
+        .doUpdateSet((eb) => ({ last: eb('case_numbers.last', '+', eb.ref('excluded.last')) })),
+    )
+    .returning('last')
+    // PostgreSQL syncs its log in order, so the case's own commit makes its number durable too.
+    .$if(dialect === 'postgres', (query) =>
+      query.returning(sql`set_config('synchronous_commit', 'off', true)`.as('unsynced')),
+    ),
+);
 
-const draw = { sqlite: drawing('sqlite'), postgres: drawing('postgres') };
+// Outside the case's transaction, or an agency's submissions would queue on its counter's row.
+const draw = batched<string, number>(async (database, wanted) => {
+  const counts = new Map<string, number>();
+  for (const series of wanted) counts.set(series, (counts.get(series) ?? 0) + 1);
+  const given = new Map<string, number>();
+  await Promise.all(
+    Array.from(counts, async ([series, by]) => {
+      for (const { last } of await advance(database, { series, by })) given.set(series, last - by);
+    }),
+  );
+  return (series) => {
+    const next = (given.get(series) ?? 0) + 1;
+    given.set(series, next);
+    return next;
+  };
+});
 
 /** The agency's next number in its own calendar year, such as `2027-000042`. */
 export async function nextCaseNumber(ctx: Context, { id, timeZone }: AgencyRow): Promise<string> {
   const year = yearIn(timeZone, ctx.now());
-  return `${year}-${String(await draw[ctx.dialect](ctx.db, `${id} ${year}`)).padStart(6, '0')}`;
+  return `${year}-${String(await draw(ctx, `${id} ${year}`)).padStart(6, '0')}`;
 }

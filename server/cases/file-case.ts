@@ -5,6 +5,7 @@ import {
   ApiError,
   perServer,
   randomCode,
+  runHooks,
   takingTurns,
   timestamp,
   type CaseFiling,
@@ -33,7 +34,7 @@ function stateOf(ctx: Context, { draft }: Filing) {
 }
 
 async function submit(tx: Context, filing: CaseFiling) {
-  for (const domain of tx.domains) await domain.checkSubmission?.(tx, filing);
+  await runHooks(tx, 'checkSubmission', filing);
   const { agency, row } = filing;
   await recordMove(tx, 'draft', { agency, row, by: 'citizen', change: { to: 'submitted' } });
 }
@@ -74,7 +75,7 @@ async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, check
   if (row.contentHash !== draft.contentHash) {
     await detachFiles(tx, row.id, 'filed');
     await attachFiles(tx, row, 'filed', checked.attachments);
-    for (const domain of tx.domains) await domain.draftChanged?.(tx, saved);
+    await runHooks(tx, 'draftChanged', saved);
   }
   if (!filing.draft) {
     await shareFiles(tx, caseHolder(row.id));

@@ -1,3 +1,4 @@
+import { caseSchema } from '@govproc/core/cases';
 import type { AgencyRow } from '../agencies';
 import { notFound, type Caller, type Context } from '../platform';
 import { batchedById } from '../platform/db/batch';
@@ -6,13 +7,16 @@ import type { CaseRow } from './tables';
 type AgencyRef = Pick<AgencyRow, 'id'>;
 type Person = Pick<Caller, 'personId'>;
 
-const caseById = batchedById((db, ids) =>
-  db.selectFrom('cases').selectAll().where('id', 'in', ids).execute(),
+const caseById = batchedById((db) =>
+  db
+    .selectFrom('cases')
+    .select(caseSchema.keyof().options)
+    .select(['personId', 'procedureVersion', 'request', 'erasedApplicant', 'contentHash']),
 );
 
 /** A case, with no check of who asks. */
 export function findCase(ctx: Context, id: string): Promise<CaseRow | undefined> {
-  return caseById(ctx.db, id);
+  return caseById(ctx, id);
 }
 
 export function asOwnCase(row: CaseRow | undefined, agency: AgencyRef, caller: Person): CaseRow {

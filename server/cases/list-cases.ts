@@ -1,33 +1,51 @@
 import { caseSchema, type CaseStatus } from '@govproc/core/cases';
 import { z } from 'zod';
-import { pageOf, readCursor, type Context } from '../platform';
+import { pageOf, readCursor, type Context, type pageQuery } from '../platform';
+import type { Database } from '../platform/db';
+import { prepared } from '../platform/db/prepared';
 import { presentCase } from './present-case';
 
-interface CaseSearch {
+interface Filter {
   agencyId: string;
   personId?: string;
   status?: CaseStatus;
   number?: string;
-  cursor?: string;
-  limit: number;
+}
+
+interface Page extends Filter {
+  /** With `id`, the last case of the page before. */
+  updatedAt?: string;
+  id?: string;
+  rows: number;
 }
 
 const COLUMNS = caseSchema.keyof().options;
 const positionSchema = z.tuple([z.string(), z.string()]);
 
-/** One page of submitted cases, the latest update first. */
-export async function listCases(ctx: Context, { cursor, limit, ...filter }: CaseSearch) {
-  const after = readCursor(cursor, positionSchema);
-  let query = ctx.db
+function selectPage({ db }: Database, { updatedAt, id, rows, ...filter }: Page) {
+  const query = db
     .selectFrom('cases')
     .select(COLUMNS)
     .where(({ and }) => and(filter))
     .where('status', '!=', 'draft')
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (after)
-    query = query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), '<', eb.tuple(...after)));
-  const cases = (await query.execute()).map(presentCase);
-  return pageOf(cases, limit, ({ updatedAt, id }) => [updatedAt, id]);
+    .limit(rows);
+  if (updatedAt === undefined || id === undefined) return query;
+  return query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), '<', eb.tuple(updatedAt, id)));
+}
+
+// An agency's list is planned anew each time, since the best index depends on the status.
+const pageOfPerson = prepared(selectPage);
+
+/** One page of submitted cases, the latest update first. */
+export async function listCases(
+  ctx: Context,
+  filter: Filter,
+  { cursor, limit }: z.output<typeof pageQuery>,
+) {
+  const [updatedAt, id] = readCursor(cursor, positionSchema) ?? [];
+  const page = { updatedAt, id, rows: limit + 1, ...filter };
+  const rows = await (filter.personId ? pageOfPerson(ctx, page) : selectPage(ctx, page).execute());
+  return pageOf(rows.map(presentCase), limit, (last) => [last.updatedAt, last.id]);
 }

@@ -55,11 +55,11 @@ function citizenRoutes(api: Api, ctx: Context) {
     '/cases',
     { schema: { summary: 'List my cases', querystring: pageQuery, response: caseList } },
     (request) =>
-      listCases(ctx, {
-        ...request.query,
-        agencyId: agencyOf(request).id,
-        personId: callerOf(request).personId,
-      }),
+      listCases(
+        ctx,
+        { agencyId: agencyOf(request).id, personId: callerOf(request).personId },
+        request.query,
+      ),
   );
 
   api.get('/cases/:id', { schema: { ...oneCase, summary: 'Get my case' } }, async (request) =>
@@ -112,7 +112,10 @@ function officeRoutes(api: Api, ctx: Context) {
   api.get(
     '/office/cases',
     { schema: { summary: 'List the agency’s cases', querystring, response: caseList } },
-    (request) => listCases(ctx, { ...request.query, agencyId: agencyOf(request).id }),
+    (request) => {
+      const { status, number } = request.query;
+      return listCases(ctx, { agencyId: agencyOf(request).id, status, number }, request.query);
+    },
   );
 
   api.get(

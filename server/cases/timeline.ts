@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AgencyRequest, CaseStatus, StatusEvent } from '@govproc/core/cases';
-import { recordOfficeEvent, timestamp, type Context, type StatusMove } from '../platform';
+import { recordOfficeEvent, runHooks, timestamp, type Context, type StatusMove } from '../platform';
 import type { CaseRow } from './tables';
 
 export const requestOf = ({ request }: CaseRow) =>
@@ -31,7 +31,7 @@ export async function recordMove(tx: Context, from: CaseStatus, move: Omit<Statu
   await tx.insert('case_events', event);
   const type = by === 'citizen' ? `case.${to}` : 'case.status_changed';
   await recordOfficeEvent(tx, { agencyId, type, caseId, data: { from, to } });
-  for (const domain of tx.domains) await domain.statusChanged?.(tx, { ...move, event });
+  await runHooks(tx, 'statusChanged', { event, ...move });
 }
 
 interface CitizenAct {

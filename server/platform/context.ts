@@ -40,7 +40,18 @@ export interface Context extends Services {
 
 type Effect = Parameters<Context['afterCommit']>[0];
 
+/** A class, since an object with a getter of its own stays in memory until a full collection. */
+class LazyHandle {
+  constructor(private readonly open: LazyTransaction) {}
+
+  get db(): Db {
+    return this.open.db;
+  }
+}
+
 export function createContext(services: Services): Context {
+  const { db, ...others } = services;
+
   // What is committed stays committed, so a failing effect must not fail the request.
   async function runEffect(effect: Effect) {
     try {
@@ -56,16 +67,12 @@ export function createContext(services: Services): Context {
     afterCommit: (effect) => void runEffect(effect),
     async transaction(work) {
       const effects: Effect[] = [];
-      const open = new LazyTransaction(services.db, services.dialect);
-      const tx: Context = {
-        ...services,
-        get db() {
-          return open.db;
-        },
+      const open = new LazyTransaction(services);
+      const tx: Context = Object.assign(new LazyHandle(open), others, {
         insert: async (table, row) => open.insert({ table, row }),
         afterCommit: (effect) => void effects.push(effect),
         transaction: (inner) => inner(tx),
-      };
+      } satisfies Omit<Context, keyof Services>);
       const result = await open.run(() => work(tx));
       for (const effect of effects) await runEffect(effect);
       return result;

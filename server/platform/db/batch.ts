@@ -1,5 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Db } from '.';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Db, Tables } from '.';
+import { prepared } from './prepared';
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -15,18 +17,19 @@ const MAX_BATCH = 200;
  * the last one ran. Nothing is cached, so every result is as fresh as a query of its own.
  */
 export function batched<Item, Result>(
-  run: (db: Db, items: Item[]) => Promise<(item: Item) => Result | Promise<Result>>,
-): (db: Db, item: Item) => Promise<Result> {
+  run: (database: Database, items: Item[]) => Promise<(item: Item) => Result | Promise<Result>>,
+): (database: Database, item: Item) => Promise<Result> {
   const queues = new WeakMap<Db, Waiting<Item, Result>[]>();
 
-  async function drain(db: Db, queue: Waiting<Item, Result>[]) {
+  async function drain(database: Database, queue: Waiting<Item, Result>[]) {
+    const { db } = database;
     queues.set(db, queue);
     while (queue.length > 0) {
       await nextTurn();
       const batch = queue.splice(0, MAX_BATCH);
       const items = batch.map(({ item }) => item);
       try {
-        const resultOf = await run(db, items);
+        const resultOf = await run(database, items);
         for (const { item, resolve } of batch) resolve(resultOf(item));
       } catch (error) {
         for (const { reject } of batch) reject(error);
@@ -35,24 +38,32 @@ export function batched<Item, Result>(
     queues.delete(db);
   }
 
-  return (db, item) =>
+  return (database, item) =>
     new Promise((resolve, reject) => {
-      const queue = queues.get(db);
+      const queue = queues.get(database.db);
       if (queue) queue.push({ item, resolve, reject });
-      else void drain(db, [{ item, resolve, reject }]);
+      else void drain(database, [{ item, resolve, reject }]);
     });
 }
 
-/** A batched lookup by id. */
-export function batchedById<Row extends { id: string }>(
-  read: (db: Db, ids: string[]) => Promise<Row[]>,
+/** A batched lookup by id. `select` names its columns, as any prepared query does. */
+export function batchedById<Table extends keyof Tables, Row extends { id: string }>(
+  select: (db: Db) => SelectQueryBuilder<Tables, Table, Row>,
 ) {
-  return batched<string, Row | undefined>(async (db, ids) => {
+  // The ids are one parameter, so that a batch of any size runs the same statement.
+  const read = prepared(({ db, dialect }, { ids }: { ids: string[] | string }) =>
+    select(db).where(
+      dialect === 'postgres'
+        ? sql<boolean>`id = any(${ids})`
+        : sql<boolean>`id in (select value from json_each(${ids}))`,
+    ),
+  );
+  return batched<string, Row | undefined>(async (database, wanted) => {
     // PostgreSQL refuses a NUL, and one caller's bad id must not fail the others.
-    const rows = await read(
-      db,
-      [...new Set(ids)].map((id) => id.replaceAll('\0', '')),
-    );
+    const ids = [...new Set(wanted)].filter((id) => !id.includes('\0'));
+    const rows = await read(database, {
+      ids: database.dialect === 'postgres' ? ids : JSON.stringify(ids),
+    });
     const byId = new Map(rows.map((row) => [row.id, row]));
     return (id) => byId.get(id);
   });

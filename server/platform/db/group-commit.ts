@@ -1,7 +1,8 @@
 import { CompiledQuery } from 'kysely';
-import type { Db, Dialect, Tables } from '.';
+import type { Db, Tables } from '.';
 import { errorCode } from '../errors';
 import { batched } from './batch';
+import { keepPlanned } from './prepared';
 
 export interface Insert {
   table: keyof Tables;
@@ -18,37 +19,51 @@ export async function insertEach(db: Db, inserts: Insert[]): Promise<void> {
 const inTransaction = (db: Db, inserts: Insert[]) =>
   db.transaction().execute((tx) => insertEach(tx, inserts));
 
-/** One statement is atomic without BEGIN and COMMIT, so it costs one round trip and one sync. */
-async function inOneStatement(db: Db, inserts: Insert[]) {
-  const shapes = new Map<string, object[]>();
-  for (const { table, row } of inserts) {
-    const names = Object.entries(row).filter(([, value]) => value !== undefined);
-    const columns = names.map(([name]) => `"${name}"`).join();
-    const shape = `insert into "${table}" (${columns}) select ${columns} from json_populate_recordset(null::"${table}"`;
-    if (!shapes.get(shape)?.push(row)) shapes.set(shape, [row]);
-  }
-  const steps = [...shapes.keys()].map((shape, at) => `step${at} as (${shape}, $${at + 1}))`);
-  const parameters = [...shapes.values()].map((rows) => JSON.stringify(rows));
-  await db.executeQuery(CompiledQuery.raw(`with ${steps.join()} select`, parameters));
+/** Rows for the same columns of one table. */
+interface Group {
+  table: string;
+  columns: string[];
+  rows: object[];
 }
 
-function grouped(write: typeof inTransaction) {
-  return batched<Insert[], void>(async (db, transactions) => {
-    try {
-      await write(db, transactions.flat());
-      return () => {};
-    } catch (error) {
-      if (!REFUSED_ROW.test(errorCode(error) ?? '')) throw error;
-      return (inserts) => inTransaction(db, inserts);
-    }
+function groupByColumns(inserts: Insert[]): Group[] {
+  const groups: Group[] = [];
+  for (const { table, row } of inserts) {
+    const columns = Object.keys(row).filter((name) => Reflect.get(row, name) !== undefined);
+    const group = groups.find(
+      (each) =>
+        each.table === table &&
+        each.columns.length === columns.length &&
+        each.columns.every((name, at) => name === columns[at]),
+    );
+    if (group) group.rows.push(row);
+    else groups.push({ table, columns, rows: [row] });
+  }
+  return groups;
+}
+
+/** One statement is atomic without BEGIN and COMMIT, so it costs one round trip and one sync. */
+async function inOneStatement(db: Db, inserts: Insert[]) {
+  const groups = groupByColumns(inserts);
+  const steps = groups.map(({ table, columns }, at) => {
+    const names = `"${columns.join('","')}"`;
+    const rows = `json_populate_recordset(null::"${table}", $${at + 1})`;
+    return `step${at} as (insert into "${table}" (${names}) select ${names} from ${rows})`;
   });
+  const parameters = groups.map(({ rows }) => JSON.stringify(rows));
+  await db.executeQuery(keepPlanned(CompiledQuery.raw(`with ${steps.join()} select`, parameters)));
 }
 
 /**
  * Commits a transaction that only inserts, together with any others that are waiting. Each is
  * still all or nothing and durable before it resolves, and one's refusal does not fail the rest.
  */
-export const commitInserts: Record<Dialect, (db: Db, inserts: Insert[]) => Promise<void>> = {
-  sqlite: grouped(inTransaction),
-  postgres: grouped(inOneStatement),
-};
+export const commitInserts = batched<Insert[], void>(async ({ db, dialect }, transactions) => {
+  try {
+    await (dialect === 'postgres' ? inOneStatement : inTransaction)(db, transactions.flat());
+    return () => {};
+  } catch (error) {
+    if (!REFUSED_ROW.test(errorCode(error) ?? '')) throw error;
+    return (inserts) => inTransaction(db, inserts);
+  }
+});

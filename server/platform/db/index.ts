@@ -14,7 +14,12 @@ export interface Tables extends PlatformTables {}
 export type Db = Kysely<Tables>;
 export type Dialect = 'sqlite' | 'postgres';
 
-export async function openDatabase(config: Config): Promise<{ db: Db; dialect: Dialect }> {
+export interface Database {
+  db: Db;
+  dialect: Dialect;
+}
+
+export async function openDatabase(config: Config): Promise<Database> {
   if (config.DATABASE_URL && !config.memory) {
     const { openPostgres } = await import('./postgres');
     return { db: await openPostgres(config), dialect: 'postgres' };

@@ -8,11 +8,11 @@ import {
   type CompiledQuery,
   type ControlledTransaction,
 } from 'kysely';
-import type { Db, Dialect, Tables } from '.';
+import type { Database, Db, Tables } from '.';
 import { commitInserts, insertEach, type Insert } from './group-commit';
 
 /** A handle that builds queries as `db` does, and runs them on the handle that `ready` gives. */
-function redirected(db: Db, dialect: Dialect, ready: () => Promise<Db>): Db {
+function redirected({ db, dialect }: Database, ready: () => Promise<Db>): Db {
   const postgres = dialect === 'postgres';
   const connection = {
     executeQuery: async <Row>(query: CompiledQuery) =>
@@ -43,13 +43,10 @@ export class LazyTransaction {
   private caughtUp?: Promise<ControlledTransaction<Tables>>;
   private handle?: Db;
 
-  constructor(
-    private readonly root: Db,
-    private readonly dialect: Dialect,
-  ) {}
+  constructor(private readonly root: Database) {}
 
   get db(): Db {
-    return (this.handle ??= redirected(this.root, this.dialect, () => this.catchUp()));
+    return (this.handle ??= redirected(this.root, () => this.catchUp()));
   }
 
   insert(insert: Insert): void {
@@ -60,7 +57,7 @@ export class LazyTransaction {
     try {
       const result = await work();
       if (this.begun) await (await this.catchUp()).commit().execute();
-      else if (this.inserts.length > 0) await commitInserts[this.dialect](this.root, this.inserts);
+      else if (this.inserts.length > 0) await commitInserts(this.root, this.inserts);
       return result;
     } catch (error) {
       // A rollback fails only when the database has ended the transaction itself.
@@ -71,7 +68,7 @@ export class LazyTransaction {
 
   private catchUp() {
     const waiting = this.inserts.splice(0);
-    this.begun ??= this.root.startTransaction().execute();
+    this.begun ??= this.root.db.startTransaction().execute();
     this.caughtUp = (this.caughtUp ?? this.begun).then(async (tx) => {
       await insertEach(tx, waiting);
       return tx;

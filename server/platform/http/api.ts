@@ -4,13 +4,13 @@ import type {
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
+  RouteOptions,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
 import type { Context } from '../context';
-import { accessOf, identify, type Access } from './callers';
-import { describeApi } from './openapi';
-import { compileValidator } from './validate';
+import { accessOf, identify, PUBLIC, type Access } from './callers';
+
+const PREFIX = '/api';
 
 /** Fastify under `/api`, typed by each route's zod schemas. */
 export type Api = FastifyInstance<
@@ -25,26 +25,25 @@ export type Api = FastifyInstance<
 export type RouteList = Map<string, Access>;
 
 export async function serveApi(app: FastifyInstance, ctx: Context): Promise<RouteList> {
-  const routes: RouteList = new Map();
+  const routes: RouteOptions[] = [];
+  let reference: Promise<unknown> | undefined;
 
   async function plugin(api: FastifyInstance) {
-    api.setValidatorCompiler(compileValidator);
-    // Parsing drops what the schema does not name, so a row's private columns cannot slip out.
-    api.setSerializerCompiler<z.ZodType>(
-      ({ schema }) =>
-        (data) =>
-          JSON.stringify(schema.parse(data)),
-    );
     api.decorateRequest('caller').decorateRequest('agency');
     api.addHook('onRequest', (request) => identify(ctx, request));
-    api.addHook('onRoute', ({ method, url, config }) => {
-      if (method !== 'HEAD')
-        routes.set(`${method} ${url.slice(api.prefix.length)}`, accessOf(url, config));
+    api.addHook('onRoute', (route) => void (route.method !== 'HEAD' && routes.push(route)));
+    api.get('/openapi.json', { config: PUBLIC, schema: { hide: true } }, () => {
+      reference ??= import('./openapi').then(({ describeApi }) => describeApi(routes));
+      return reference;
     });
-    await describeApi(api);
     for (const domain of ctx.domains) domain.routes?.(api.withTypeProvider<ZodTypeProvider>(), ctx);
   }
 
-  await app.register(plugin, { prefix: '/api' });
-  return routes;
+  await app.register(plugin, { prefix: PREFIX });
+  return new Map(
+    routes.map(({ method, url, config }) => [
+      `${method} ${url.slice(PREFIX.length)}`,
+      accessOf(url, config),
+    ]),
+  );
 }

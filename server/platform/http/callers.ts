@@ -47,22 +47,25 @@ export function accessOf(url: string, config?: FastifyContextConfig): Access {
 const unauthorized = () =>
   new ApiError(401, 'unauthorized', 'The token or key is missing, expired or revoked');
 
-const sessionById = batchedById((db, ids) =>
-  db.selectFrom('sessions').selectAll().where('id', 'in', ids).execute(),
+const sessionById = batchedById((db) =>
+  db.selectFrom('sessions').select(['id', 'personId', 'userId', 'demo', 'expiresAt']),
 );
-const agencyById = batchedById((db, ids) =>
-  db.selectFrom('agencies').selectAll().where('id', 'in', ids).execute(),
+const agencyById = batchedById((db) =>
+  db
+    .selectFrom('agencies')
+    .select(['id', 'name', 'region', 'primaryColor', 'locale', 'timeZone', 'apiBase'])
+    .select(['active', 'demo', 'logoVersion', 'catalogVersion']),
 );
 
 export async function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
-  const session = await sessionById(ctx.db, sha256(token));
+  const session = await sessionById(ctx, sha256(token));
   if (!session || session.expiresAt <= timestamp(ctx)) return undefined;
   const { id: sessionId, personId, userId, expiresAt, demo } = session;
   return demo && !ctx.config.demo ? undefined : { sessionId, personId, userId, expiresAt };
 }
 
 export function findAgency(ctx: Context, id: string): Promise<AgencyRow | undefined> {
-  return agencyById(ctx.db, id);
+  return agencyById(ctx, id);
 }
 
 function findAgencyByKey(ctx: Context, key: string) {

@@ -1,10 +1,11 @@
 import swagger from '@fastify/swagger';
-import type { FastifyInstance } from 'fastify';
+import Fastify, { type RouteOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../package-root';
-import { accessOf, PUBLIC, type Access } from './callers';
+import { accessOf, type Access } from './callers';
 import { errorSchema } from './error-replies';
+import { schemaController } from './schemas';
 
 const SECURITY: Record<Access, Record<string, string[]>[]> = {
   public: [{}, { agencyId: [] }],
@@ -18,8 +19,12 @@ const uploadForm = z.object({ file: z.file() });
 
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
-/** Describes the routes added after it, from their schemas. */
-export async function describeApi(api: FastifyInstance): Promise<void> {
+/**
+ * The reference for these routes, from their schemas. It is drawn up on a Fastify of its own that
+ * never listens, so that a server loads these libraries only when someone asks for it.
+ */
+export async function describeApi(routes: RouteOptions[]) {
+  const api = Fastify({ schemaController });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -44,5 +49,9 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...document, schema });
     },
   });
-  api.get('/openapi.json', { config: PUBLIC, schema: { hide: true } }, () => api.swagger());
+  for (const { method, url, schema, config, handler } of routes) {
+    api.route({ method, url, schema, config, handler });
+  }
+  await api.ready();
+  return api.swagger();
 }

@@ -12,6 +12,7 @@ import { replyWithError } from './error-replies';
 import { readCertificate } from './exposure';
 import { addCommonHeaders } from './headers';
 import { parseJsonBodies } from './json-body';
+import { schemaController } from './schemas';
 import { serveWebApp } from './web-app';
 
 const SOCKET_FRAME_BYTES = 64 * 1024;
@@ -29,6 +30,7 @@ export async function buildHttpServer(ctx: Context) {
     routerOptions: { maxParamLength: 2000 },
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    schemaController,
   });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound('Route')));
