@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Slot, SlotInput } from '@govproc/core/appointments';
 import type { AgencyRow } from '../agencies';
 import { findProcedure } from '../catalog';
-import { ApiError, type Context, type Tables } from '../platform';
+import { ApiError, inBatches, type Context, type Tables } from '../platform';
 import { invalidFields } from '../platform/errors';
 
 type SlotRow = Tables['slots'];
 
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
-const ROWS_A_STATEMENT = 1000;
+const SLOTS_AT_ONCE = 250;
 const MOST_PROBLEMS = 20;
 
 /** Reads times as instants. One that the zone's clocks skip or pass twice gives undefined. */
@@ -31,8 +31,8 @@ async function checkSlots(ctx: Context, agency: AgencyRow, items: SlotInput[]) {
   const instantOf = await clockOf(agency.timeZone);
   const rows = new Map<string, SlotRow>();
   const problems: [string, string][] = [];
-  for (const [index, { id = randomUUID(), ...item }] of items.entries()) {
-    if (problems.length === MOST_PROBLEMS) break;
+
+  async function check(index: number, { id = randomUUID(), ...item }: SlotInput) {
     const refuse = (field: string, why: string) => problems.push([`items.${index}.${field}`, why]);
     const startsAt = instantOf(item.startsAt);
     if (!(await findProcedure(ctx, agency, item.procedureId))) {
@@ -45,16 +45,20 @@ async function checkSlots(ctx: Context, agency: AgencyRow, items: SlotInput[]) {
     } else if (rows.has(id)) {
       refuse('id', 'This slot is listed twice');
     } else {
-      rows.set(id, { ...item, id, agencyId: agency.id, startsAt, booked: 0, cancelledAt: null });
+      rows.set(id, { id, ...item, agencyId: agency.id, startsAt, booked: 0, cancelledAt: null });
     }
+  }
+
+  for await (const batch of inBatches([...items.entries()], SLOTS_AT_ONCE)) {
+    for (const entry of batch) if (problems.length < MOST_PROBLEMS) await check(...entry);
   }
   if (problems.length > 0) throw invalidFields(problems);
   return [...rows.values()];
 }
 
-/** Returns the rows it saved. People have planned around a slot, so only its capacity may change. */
-function saveSlots(tx: Context, rows: SlotRow[]) {
-  return tx.db
+/** Returns the slots it saves. People have planned around one, so only its capacity may change. */
+function statementToSave({ db }: Context, rows: SlotRow[]) {
+  return db
     .insertInto('slots')
     .values(rows)
     .onConflict((conflict) =>
@@ -66,8 +70,8 @@ function saveSlots(tx: Context, rows: SlotRow[]) {
         .whereRef('slots.office', '=', 'excluded.office')
         .whereRef('slots.booked', '<=', 'excluded.capacity'),
     )
-    .returningAll()
-    .execute();
+    .returning(['id', 'booked'])
+    .compile();
 }
 
 /** Publishes all of the slots or none, and returns them in the order given. */
@@ -77,19 +81,25 @@ export async function publishSlots(
   items: SlotInput[],
 ): Promise<Slot[]> {
   const rows = await checkSlots(ctx, agency, items);
-  return ctx.transaction(async (tx) => {
-    const saved = new Map<string, SlotRow>();
-    for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-      const batch = await saveSlots(tx, rows.slice(start, start + ROWS_A_STATEMENT));
-      for (const slot of batch) saved.set(slot.id, slot);
+  // Built beforehand, since on SQLite every other request waits for the transaction.
+  const statements: ReturnType<typeof statementToSave>[] = [];
+  for await (const batch of inBatches(rows, SLOTS_AT_ONCE)) {
+    statements.push(statementToSave(ctx, batch));
+  }
+  return ctx.transaction(async ({ db }) => {
+    const seatsTaken = new Map<string, number>();
+    for (const statement of statements) {
+      for (const { id, booked } of (await db.executeQuery(statement)).rows) {
+        seatsTaken.set(id, booked);
+      }
     }
-    return rows.map(({ id }) => {
-      const slot = saved.get(id);
-      if (slot) return { ...slot, timeZone: agency.timeZone };
+    return rows.map((row) => {
+      const booked = seatsTaken.get(row.id);
+      if (booked !== undefined) return { timeZone: agency.timeZone, ...row, booked };
       throw new ApiError(
         409,
         'slot_conflict',
-        `Slot ${id} exists. Only its capacity can change, and not to less than is booked.`,
+        `Slot ${row.id} exists. Only its capacity can change, and not to less than is booked.`,
       );
     });
   });

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { matchesPassword } from '../accounts';
 import { discardFiles } from '../files';
@@ -73,7 +72,7 @@ export async function restore(ctx: Context, folder: string, progress: Progress):
   const absent = new Set(manifest.absentFiles);
   await backup.forEachFile(manifest.rowCounts.files, progress, async (file) => {
     if (absent.has(file.fileKey)) return;
-    const bytes = await backup.files.open(file.fileKey).then(buffer, (error: unknown) => {
+    const bytes = await backup.files.read(file.fileKey).catch((error: unknown) => {
       if (!(error instanceof ApiError)) throw error;
     });
     if (!bytes || sha256(bytes) !== file.sha256) throw damaged(`the file ${file.fileKey}`);

@@ -1,6 +1,9 @@
 import type { AgencyRow } from '../agencies';
 import { perServer, type Context } from '../platform';
 
+/** How many to write or read before other requests get a turn, since SQLite never yields. */
+export const PROCEDURES_AT_ONCE = 100;
+
 export interface Listing {
   /** The version of each procedure by its id, in the agency's order. */
   versions: Map<string, string>;

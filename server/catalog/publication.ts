@@ -3,6 +3,7 @@ import { LIMITS } from '@govproc/core/limits';
 import { z } from 'zod';
 import { dropUnsetFields } from '../platform/http/nulls';
 import { sha256 } from '../platform/secrets';
+import { handOver } from '../platform/workers';
 import { parseJson } from './files/json-text';
 import { CatalogFileError, quote } from './files/problem';
 
@@ -33,21 +34,37 @@ export const catalogStatusSchema = z.object({
 });
 export type CatalogStatus = z.infer<typeof catalogStatusSchema>;
 
-/** A publication with each procedure as the JSON that will be served. */
+/** A publication in a few large parts, which pass between threads far faster than many small. */
 export interface VersionedPublication extends Omit<Publication, 'items'> {
-  procedures: { id: string; version: string; content: string }[];
+  /** A JSON list of `[id, version]`. */
+  listing: string;
+  /** The JSON that will be served for each procedure, one after another. */
+  contents: Uint8Array;
+  /** Where each starts in `contents`. */
+  starts: number[];
 }
 
 export function withVersions(
   agencyId: string,
   { items, ...rest }: Publication,
 ): VersionedPublication {
+  let end = 0;
   const procedures = items.map((procedure) => {
     const unclosed = JSON.stringify({ ...procedure, agencyId }).slice(0, -1);
     const version = sha256(unclosed).slice(0, 24);
-    return { id: procedure.id, version, content: `${unclosed},"version":"${version}"}` };
+    const content = `${unclosed},"version":"${version}"}`;
+    const start = end;
+    end += Buffer.byteLength(content);
+    return { id: procedure.id, version, content, start };
   });
-  return { ...rest, procedures };
+  const contents = Buffer.alloc(end);
+  for (const { content, start } of procedures) contents.write(content, start);
+  return {
+    ...rest,
+    listing: JSON.stringify(procedures.map(({ id, version }) => [id, version])),
+    contents: handOver(contents),
+    starts: procedures.map(({ start }) => start),
+  };
 }
 
 type Problems = [path: string, message: string][];

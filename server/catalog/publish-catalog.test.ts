@@ -1,3 +1,4 @@
+import { MB } from '@govproc/core/limits';
 import { afterAll, expect, test } from 'vitest';
 import { PERMIT, startTestServer } from '../testing';
 
@@ -5,7 +6,7 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 
 const many = (length) =>
-  Array.from({ length }, (_, at) => ({ id: `p${at}`, name: `Permit ${at}`, mode: 'online' }));
+  Array.from({ length }, (_, at) => ({ id: `p${at}`, name: `Cédula ${at} 🙂`, mode: 'online' }));
 const twice = (list) => [{ ...PERMIT, [list]: [...PERMIT[list], ...PERMIT[list]] }];
 
 test.each([
@@ -29,7 +30,27 @@ test('a request without a body is refused', async () => {
 test('the largest catalog is served whole and in order', async () => {
   const procedures = many(20_000);
   const { items } = await (await server.agency({ procedures })).get('/office/procedures');
-  expect(items.map(({ id }) => id).join()).toBe(procedures.map(({ id }) => id).join());
+  const names = (list) => list.map(({ id, name }) => id + name).join();
+  expect(names(items)).toBe(names(procedures));
+});
+
+test.each([
+  [50 * MB, 'streamed', 200],
+  [50 * MB + 1, 'streamed', 413],
+  [50 * MB + 1, 'with its length', 413],
+])('a body of %i bytes, %s, is answered %i', async (size, how, status) => {
+  const { headers } = await server.agency();
+  const body = new Blob(['{"items":[]}'.padEnd(size)]);
+  const reply = await fetch(`${server.url}/api/office/procedures`, {
+    method: 'PUT',
+    headers: { ...headers, 'content-type': 'application/json' },
+    body: how === 'streamed' ? body.stream() : body,
+    duplex: 'half',
+  });
+  expect([reply.status, await reply.json()]).toMatchObject([
+    status,
+    status === 200 ? { count: 0 } : { error: { message: 'The request is larger than 50 MB' } },
+  ]);
 });
 
 test('versions and the ETag change only with the content, and synonyms stay', async () => {

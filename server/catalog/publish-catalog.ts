@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MB } from '@govproc/core/limits';
-import { ApiError, type Context } from '../platform';
+import { ApiError, inBatches, type Context } from '../platform';
 import { invalidFields } from '../platform/errors';
-import { createWorkerPool } from '../platform/workers';
-import { inBatches } from './batches';
-import { readListing } from './listing';
+import { createWorkerPool, handOver } from '../platform/workers';
+import { PROCEDURES_AT_ONCE, readListing } from './listing';
 import {
   readPublication,
   withVersions,
@@ -22,31 +21,36 @@ const workers = createWorkerPool<typeof tasks>({
   size: 1,
 });
 
-async function publish(
+/** Nobody sees a version until it is listed, so these writes need not hold a transaction open. */
+async function storeVersions(
   ctx: Context,
   agencyId: string,
-  { procedures, synonyms, basedOn }: VersionedPublication,
+  { listing, contents, starts }: VersionedPublication,
 ) {
-  // Nobody sees a version until it is listed, so these writes need not hold a transaction open.
   const { versions } = await readListing(ctx, agencyId);
-  const fresh = procedures.filter(({ id, version }) => versions.get(id) !== version);
-  for await (const batch of inBatches(fresh)) {
+  const fresh = (JSON.parse(listing) as [string, string][]).flatMap(([id, version], at) =>
+    versions.get(id) === version ? [] : { version, at },
+  );
+  const text = new TextDecoder();
+  for await (const batch of inBatches(fresh, PROCEDURES_AT_ONCE)) {
+    const rows = batch.map(({ version, at }) => ({
+      version,
+      agencyId,
+      content: text.decode(contents.subarray(starts[at], starts[at + 1])),
+    }));
     await ctx.db
       .insertInto('procedure_versions')
-      .values(
-        batch
-          .map(({ version, content }) => ({ version, agencyId, content }))
-          // In one order, so that two publications cannot deadlock on PostgreSQL.
-          .sort((a, b) => (a.version < b.version ? -1 : 1)),
-      )
+      // In one order, so that two publications cannot deadlock on PostgreSQL.
+      .values(rows.sort((a, b) => (a.version < b.version ? -1 : 1)))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
+}
 
-  const change = {
-    listing: JSON.stringify(procedures.map(({ id, version }) => [id, version])),
-    ...(synonyms && { synonyms: JSON.stringify(synonyms) }),
-  };
+async function publish(ctx: Context, agencyId: string, publication: VersionedPublication) {
+  await storeVersions(ctx, agencyId, publication);
+  const { listing, synonyms, basedOn } = publication;
+  const change = { listing, ...(synonyms && { synonyms: JSON.stringify(synonyms) }) };
   await ctx.transaction(async ({ db }) => {
     const agency = db
       .updateTable('agencies')
@@ -82,8 +86,8 @@ export async function publishBody(
   const publication =
     body.length < WORKER_FROM_BYTES
       ? readPublication({ agencyId, body })
-      : await workers.run('read', { agencyId, body });
+      : await workers.run('read', { agencyId, body: handOver(body) });
   if ('problems' in publication) throw invalidFields(publication.problems);
   await publish(ctx, agencyId, publication);
-  return publication.procedures.length;
+  return publication.starts.length;
 }

@@ -3,6 +3,7 @@ import { LIMITS, MB } from '@govproc/core/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { agencyOf, PUBLIC, type Api, type Context } from '../platform';
+import { readLargeBody } from '../platform/http/large-body';
 import { catalogStatusSchema, publicationSchema } from './publication';
 import { publishBody } from './publish-catalog';
 import { readCatalog } from './read-catalog';
@@ -32,9 +33,7 @@ export function routes(api: Api, ctx: Context): void {
   // In its own scope the body stays bytes: parsing 50 MB here would stall every other request.
   void api.register(async (scope) => {
     scope.removeContentTypeParser('application/json');
-    scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_, body, done) =>
-      done(null, body),
-    );
+    scope.addContentTypeParser('application/json', readLargeBody);
     scope.put<{ Body?: Buffer }>(
       '/office/procedures',
       {

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { ApiError, notFound, type Caller, type Context } from '../platform';
 import type { FileRow } from './tables';
 
@@ -14,8 +13,8 @@ export function getFile(ctx: Context, fileKey: string): Promise<FileRow> {
 }
 
 /** A file's bytes, with no check of who asks: take the key from a record, never from a request. */
-export async function readFileBytes(ctx: Context, fileKey: string): Promise<Buffer> {
-  return buffer(await ctx.store.open(fileKey));
+export function readFileBytes(ctx: Context, fileKey: string): Promise<Buffer> {
+  return ctx.store.read(fileKey);
 }
 
 const holdsOn = (ctx: Context, fileKey: string) =>

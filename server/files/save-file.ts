@@ -9,7 +9,14 @@ import type { Upload } from './receive-upload';
 import type { FileRow } from './tables';
 
 type Owner = { ownerId: string; agencyId: string | null } | { ownerId: null; agencyId: string };
-type NewFile = Owner & { name: string; mime: string; bytes: Uint8Array; signed?: boolean };
+type NewFile = Owner & {
+  name: string;
+  mime: string;
+  bytes: Uint8Array;
+  /** Given by a caller that has it already. */
+  sha256?: string;
+  signed?: boolean;
+};
 
 /** A megabyte at a time, so that other requests get their turn. */
 async function digest(bytes: Uint8Array) {
@@ -30,7 +37,7 @@ async function describe(
     fileKey: randomUUID(),
     sizeBytes: bytes.length,
     receivedBytes: bytes.length,
-    sha256: await digest(bytes),
+    sha256: file.sha256 ?? (await digest(bytes)),
     signed: Number(signed),
     createdAt: timestamp(ctx),
     looseSince: timestamp(ctx),

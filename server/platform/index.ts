@@ -24,6 +24,7 @@ export { idParams, listOf, noContent, pageOf, pageQuery, readCursor } from './ht
 export { wakeJob, type Job } from './jobs';
 export { allowRequestedMail, queueMail } from './mail/outbox';
 export { recordOfficeEvent } from './office-events';
+export { fillFrom, inBatches } from './piecemeal';
 export { limitFailures, networkOf, spend, type RateLimit } from './rate-limits';
 export { randomCode, randomToken, sha256 } from './secrets';
 export { primaryKey, required } from './tables';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MB } from '@govproc/core/limits';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { publish, timestamp, DAY, type Context } from '.';
+import { findAgency, publish, timestamp, DAY, type Context } from '.';
 import { startTestServer, type TestServer } from '../testing';
 import { isDuplicate, loggable } from './errors';
 
@@ -78,6 +78,8 @@ test.each([
   ['just under 1 MB', `{"code":"A","more":"${'['.repeat(MB - 30)}"}`, 404],
   ['of 30 MB', `{"code":"${'A'.repeat(30 * MB)}"}`, 413],
   ['nested 400,000 deep', `{"code":"A","more":${'['.repeat(400_000)}${']'.repeat(400_000)}}`, 422],
+  ['of 20,000 values', `{"code":"A","more":[${Array(19_999).fill(0)}]}`, 404],
+  ['of 20,001 values', `{"code":"A","more":[${Array(20_000).fill(0)}]}`, 422],
   ['cut short', '{"code":', 422],
   ['aimed at the prototype', '{"code":"A","__proto__":{}}', 422],
 ])('a JSON body %s gets a clear answer', async (_name, body, status) => {
@@ -97,6 +99,19 @@ test('a logged error keeps its code and place, and loses what it quoted', () => 
   const logged = JSON.stringify(loggable(new Error('ana@example.org', { cause })));
   expect(logged).toMatch(/platform\.test\.ts.*23505/);
   expect(logged).not.toMatch(/ana@|at home/);
+});
+
+test('lookups that share a query each get their own row, also once a column is added', async () => {
+  const { id } = await server.agency();
+  const awkward = ['nul\0', '"quoted"', 'a,b}', 'back\\', 'NULL', '\ud800', ''];
+  const lookUp = async () =>
+    (await Promise.all([...awkward, id].map((each) => findAgency(server.ctx, each)))).map(
+      (row) => row?.id,
+    );
+  const found = [...awkward.map(() => undefined), id];
+  expect(await lookUp()).toEqual(found);
+  await server.ctx.db.schema.alterTable('agencies').addColumn('later', 'text').execute();
+  expect(await lookUp()).toEqual(found);
 });
 
 describe('transactions', () => {

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createWorkerPool } from './workers';
+import { createWorkerPool, handOver } from './workers';
 
 const file = new URL('./testing/sample.worker', import.meta.url);
 
@@ -50,4 +50,18 @@ describe.each(['thread', 'process'])('a %s pool', (runtime) => {
     const { stdout } = await promisify(execFile)(process.execPath, args, { timeout: 50_000 });
     expect(stdout).toBe('a b\n');
   });
+});
+
+test('bytes that are handed over move to a thread and back, unless they share their memory', async () => {
+  const pool = createWorkerPool({ file, size: 1, timeLimitMs: 50_000 });
+  onTestFinished(() => pool.stop());
+  for (const [text, left] of [
+    ['large'.repeat(10_000), 0],
+    ['small', 5],
+  ]) {
+    const sent = Buffer.from(text);
+    const { bytes } = await pool.run('giveBack', { bytes: handOver(sent) });
+    expect(Buffer.from(bytes).toString()).toBe(text);
+    expect([sent.length, await pool.run('lengthLeft')]).toEqual([left, left]);
+  }
 });

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Tinypool } from 'tinypool';
+import { kTransferable, kValue, Tinypool } from 'tinypool';
 
 type Tasks = Record<string, (input: never) => unknown>;
 type Outcome = { value: unknown } | { thrown: Record<string, unknown> };
@@ -46,11 +46,32 @@ export class WorkerError extends Error {
   }
 }
 
+const handedOver = new WeakSet<object>();
+
+/**
+ * Has bytes move between threads, where they would be copied while other requests wait. The sender
+ * is left with none. They must be a thread's input or result, or a member of it.
+ */
+export function handOver<Bytes extends Uint8Array>(bytes: Bytes): Bytes {
+  // Small buffers share their memory with others.
+  if (bytes.length > Buffer.poolSize) handedOver.add(bytes);
+  return bytes;
+}
+
+function transfersIn(value: unknown) {
+  if (typeof value !== 'object' || value === null) return [];
+  const members = value instanceof Uint8Array ? [value] : Object.values(value);
+  return members.filter((member) => handedOver.has(member)).map(({ buffer }) => buffer);
+}
+
 /** The default export of a `*.worker.ts` file. */
 export function defineTasks<T extends Tasks>(tasks: T): TaskHandler<T> {
   async function handle({ name, input }: Call): Promise<Outcome> {
     try {
-      return { value: await tasks[name]?.(input as never) };
+      const outcome = { value: await tasks[name]?.(input as never) };
+      const transfers = transfersIn(outcome.value);
+      if (transfers.length === 0) return outcome;
+      return Tinypool.move({ [kTransferable]: transfers, [kValue]: outcome }) as never;
     } catch (error) {
       // Cloning an Error would drop its own fields, such as `code`.
       const failure = error instanceof Error ? error : new Error(String(error));
@@ -119,7 +140,8 @@ export function createWorkerPool<Handler extends TaskHandler<Tasks>>({
     const signal = AbortSignal.timeout(timeLimitMs);
     try {
       pool ??= start();
-      return await pool.run(call, { filename: file.href + EXTENSION, signal });
+      const transferList = transfersIn(call.input);
+      return await pool.run(call, { filename: file.href + EXTENSION, signal, transferList });
     } catch (cause) {
       throw new WorkerError(signal.aborted ? 'worker_timeout' : 'worker_crashed', { cause });
     } finally {

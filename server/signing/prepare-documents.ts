@@ -1,13 +1,15 @@
 import type { StatusChange } from '@govproc/core/cases';
 import { getFile, readFileBytes } from '../files';
 import type { Context, StatusRequest } from '../platform';
+import { handOver } from '../platform/workers';
 import { signFile, unsignable } from './sign-file';
 import { signingWorkers } from './workers';
 
 async function checkSignable(ctx: Context, { row }: StatusRequest, fileKey: string) {
   if (!row.userId)
     throw unsignable({ message: 'This case has no account, and guests cannot sign.' });
-  const inspected = await signingWorkers.run('inspectPdf', await readFileBytes(ctx, fileKey));
+  const pdf = await readFileBytes(ctx, fileKey);
+  const inspected = await signingWorkers.run('inspectPdf', handOver(pdf));
   if (!inspected.ok) throw unsignable(inspected);
 }
 

@@ -4,6 +4,7 @@ import type { AgencyRow } from '../agencies';
 import type { CaseRow } from '../cases';
 import { getFile, readFileBytes, saveFile, type FileRow } from '../files';
 import { ApiError, OutageError, type Context } from '../platform';
+import { handOver } from '../platform/workers';
 import { initialsOf, newVerificationCode } from './codes';
 import { currentAuthority } from './keys/authorities';
 import type { Refusal } from './pdf/types';
@@ -47,7 +48,7 @@ export async function signFile(
   ]);
   const signed = await signingWorkers
     .run('signPdf', {
-      pdf,
+      pdf: handOver(pdf),
       authority,
       timestampService: TIMESTAMP_URL ? { url: TIMESTAMP_URL } : undefined,
       agency,
@@ -68,6 +69,7 @@ export async function signFile(
     agencyId: agency.id,
     mime: 'application/pdf',
     bytes: signed.pdf,
+    sha256: signed.sha256,
     signed: true,
   });
   return {

@@ -1,7 +1,8 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { FileStore } from '.';
-import { errorCode, notFound, OutageError } from '../errors';
+import { errorCode, notFound } from '../errors';
+import { outage } from './outage';
 
 async function syncFolder(path: string) {
   // Windows cannot open a folder, and journals its entries anyway.
@@ -18,21 +19,17 @@ export async function writeDurably(path: string, content: Uint8Array | string): 
   if (created) await syncFolder(dirname(created));
 }
 
-function outage(cause: unknown): never {
-  throw new OutageError('The file store is unavailable', { cause });
+function missingOrOutage(error: unknown): never {
+  if (errorCode(error) === 'ENOENT') throw notFound('File');
+  outage(error);
 }
 
 export function folderStore(root: string): FileStore {
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);
   return {
     put: (key, bytes) => writeDurably(pathOf(key), bytes).catch(outage),
-    async open(key) {
-      const file = await open(pathOf(key)).catch((error: unknown) => {
-        if (errorCode(error) === 'ENOENT') throw notFound('File');
-        return outage(error);
-      });
-      return file.createReadStream();
-    },
+    open: async (key) => (await open(pathOf(key)).catch(missingOrOutage)).createReadStream(),
+    read: (key) => readFile(pathOf(key)).catch(missingOrOutage),
     delete: (key) => rm(pathOf(key), { force: true }).catch(outage),
   };
 }

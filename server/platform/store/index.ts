@@ -9,6 +9,8 @@ export interface FileStore {
   /** Resolves once the bytes are durable. */
   put(key: string, bytes: Uint8Array): Promise<void>;
   open(key: string): Promise<Readable>;
+  /** The whole file, in memory that is the caller's own. */
+  read(key: string): Promise<Buffer>;
   /** Succeeds also when the key is gone already. */
   delete(key: string): Promise<void>;
 }

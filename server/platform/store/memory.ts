@@ -4,13 +4,15 @@ import { notFound } from '../errors';
 
 export function memoryStore(): FileStore {
   const files = new Map<string, Buffer>();
+  function find(key: string) {
+    const bytes = files.get(key);
+    if (!bytes) throw notFound('File');
+    return bytes;
+  }
   return {
     put: async (key, bytes) => void files.set(key, Buffer.from(bytes)),
-    async open(key) {
-      const bytes = files.get(key);
-      if (!bytes) throw notFound('File');
-      return Readable.from(bytes, { objectMode: false });
-    },
+    open: async (key) => Readable.from(find(key), { objectMode: false }),
+    read: async (key) => Buffer.from(find(key)),
     delete: async (key) => void files.delete(key),
   };
 }

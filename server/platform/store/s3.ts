@@ -1,10 +1,13 @@
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { ReadableStream } from 'node:stream/web';
 import { AwsClient } from 'aws4fetch';
 import type { FileStore } from '.';
 import type { Config } from '../config';
 import { notFound, OperatorError, OutageError } from '../errors';
+import { fillFrom } from '../piecemeal';
 import { SECOND } from '../time';
+import { outage } from './outage';
 
 const ANSWER_WITHIN_MS = 60 * SECOND;
 
@@ -26,16 +29,13 @@ export async function s3Store(config: Config): Promise<FileStore> {
   const bucket = `${config.S3_ENDPOINT}/${config.S3_BUCKET}`;
 
   /** The time limit ends with the reply's head, so a slow download is not cut off. */
-  async function send(url: string, init: RequestInit) {
+  function send(url: string, init: RequestInit) {
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), ANSWER_WITHIN_MS);
-    try {
-      return await client.fetch(url, { ...init, redirect: 'manual', signal: abort.signal });
-    } catch (cause) {
-      throw new OutageError('The file store is unavailable', { cause });
-    } finally {
-      clearTimeout(timer);
-    }
+    return client
+      .fetch(url, { ...init, redirect: 'manual', signal: abort.signal })
+      .catch(outage)
+      .finally(() => clearTimeout(timer));
   }
 
   async function confirm(response: Response, alsoFine?: number) {
@@ -52,15 +52,28 @@ export async function s3Store(config: Config): Promise<FileStore> {
       WRONG_SETTING[status] ?? `S3_ENDPOINT, S3_REGION: The store answered ${status}`,
     );
 
+  async function download(key: string) {
+    const response = await send(`${bucket}/${key}`, { method: 'GET' });
+    if (!response.ok) {
+      await confirm(response, 404);
+      throw notFound('File');
+    }
+    const { body, headers } = response;
+    return {
+      content: Readable.fromWeb(body as ReadableStream),
+      /** 0 where the reply does not tell. */
+      size: headers.has('content-encoding') ? 0 : Number(headers.get('content-length')),
+    };
+  }
+
   return {
     async put(key, bytes) {
       await confirm(await send(`${bucket}/${key}`, { method: 'PUT', body: bytes as BodyInit }));
     },
-    async open(key) {
-      const response = await send(`${bucket}/${key}`, { method: 'GET' });
-      if (response.ok) return Readable.fromWeb(response.body as ReadableStream);
-      await confirm(response, 404);
-      throw notFound('File');
+    open: async (key) => (await download(key)).content,
+    async read(key) {
+      const { content, size } = await download(key);
+      return (size ? fillFrom(content, Buffer.alloc(size)) : buffer(content)).catch(outage);
     },
     async delete(key) {
       await confirm(await send(`${bucket}/${key}`, { method: 'DELETE' }), 404);

@@ -2,7 +2,7 @@ import { MB } from '@govproc/core/limits';
 import type { DocumentOutline, PageText } from '@govproc/core/signing';
 import { LRUCache } from 'lru-cache';
 import { downloadName, type FileRow } from '../../files';
-import { ApiError, MINUTE, notFound, SECOND, type Context } from '../../platform';
+import { ApiError, fillFrom, MINUTE, notFound, SECOND, type Context } from '../../platform';
 import { createWorkerPool, WorkerError } from '../../platform/workers';
 import type tasks from './pages.worker';
 
@@ -19,15 +19,8 @@ const openFiles = new LRUCache<string, Uint8Array, { ctx: Context; size: number 
   ttl: MINUTE,
   ttlAutopurge: true,
   ignoreFetchAbort: true,
-  async fetchMethod(fileKey, _stale, { context: { ctx, size } }) {
-    const bytes = new Uint8Array(new SharedArrayBuffer(size));
-    let filled = 0;
-    for await (const chunk of await ctx.store.open(fileKey)) {
-      bytes.set(chunk, filled);
-      filled += chunk.length;
-    }
-    return bytes;
-  },
+  fetchMethod: async (fileKey, _stale, { context: { ctx, size } }) =>
+    fillFrom(await ctx.store.open(fileKey), new Uint8Array(new SharedArrayBuffer(size))),
 });
 
 const unreadable = () =>

@@ -2,6 +2,7 @@ import { codeRecordSchema, verificationSchema } from '@govproc/core/signing';
 import { z } from 'zod';
 import { MULTIPART, withUpload } from '../../files';
 import { findAgency, idParams, notFound, PUBLIC, type Api, type Context } from '../../platform';
+import { handOver } from '../../platform/workers';
 import { lookUpVerificationCode } from '../codes';
 import { listRoots, rotateAuthority } from '../keys/authorities';
 import { verifyingWorkers } from '../workers';
@@ -25,7 +26,7 @@ export function trustRoutes(api: Api, ctx: Context): void {
     },
     (request) =>
       withUpload(request, async ({ bytes }) =>
-        verifyingWorkers.run('verifyPdf', { pdf: bytes, roots: await listRoots(ctx) }),
+        verifyingWorkers.run('verifyPdf', { pdf: handOver(bytes), roots: await listRoots(ctx) }),
       ),
   );
 
