@@ -75,6 +75,6 @@ export async function backUp(ctx: Context, folder: string, progress: Progress) {
 
   // A secret that the operator set is theirs to keep apart from the keys that it opens.
   if (!ctx.config.KEYS_SECRET) await writeDurably(backup.keysSecretFile, `${ctx.keysSecret}\n`);
-  await writeDurably(backup.manifestFile, JSON.stringify(manifest, null, 2));
+  await writeDurably(backup.manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);
   return { manifest, lostFiles };
 }

@@ -13,6 +13,9 @@ export async function expectHistory(url: string, history: History) {
       reply,
     );
   }
+  const [, booked] = Object.entries(history.replies).find(([path]) => /appointments$/.test(path));
+  expect(await citizen.get('/appointments')).toMatchObject(booked);
+  expect(await agency.get('/office/appointments')).toMatchObject(booked);
   for (const [key, hash] of Object.entries(history.fileHashes))
     expect(sha256(await citizen.download(key))).toBe(hash);
 
