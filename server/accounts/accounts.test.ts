@@ -1,6 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../platform';
 import { asCitizen, PASSWORD, startTestServer, type TestAgency, type TestServer } from '../testing';
+import { checkSignIn } from './passwords';
+import { startSession } from './sessions';
 
 let server: TestServer;
 let agency: TestAgency;
@@ -100,6 +102,16 @@ test('a reset code works once, for its own account, and signs every phone out', 
   expect(await citizen.outcome('GET', '/users/me')).toBe('401 unauthorized');
   expect(await signIn(citizen.email, PASSWORD)).toBe('401 wrong_credentials');
   expect(await signIn(citizen.email, 'a new password')).toBe('200');
+});
+
+test('a sign-in that a reset overtakes gets no session', async () => {
+  const { email } = await server.citizen(agency);
+  const checked = await checkSignIn(server.ctx, { email, password: PASSWORD }, '192.0.2.9');
+  await reset(email, await resetCodeFor(email));
+  await expect(startSession(server.ctx, checked)).rejects.toMatchObject({
+    status: 401,
+    code: 'wrong_credentials',
+  });
 });
 
 test('a reset code expires', async () => {

@@ -7,7 +7,7 @@ import {
   type Context,
 } from '../platform';
 import { hashPassword, matchesPassword } from './password-hash';
-import { endSessionsOf } from './sessions';
+import { endSessionsOf, wrongCredentials } from './sessions';
 import type { UserRow } from './tables';
 import { findUserByEmail, getUser, updateUser } from './users';
 
@@ -31,7 +31,7 @@ export async function checkSignIn(
 ): Promise<UserRow> {
   const user = await findUserByEmail(ctx, email);
   const right = await tryPassword(ctx, user ?? { email }, password, address);
-  if (!user || !right) throw new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password');
+  if (!user || !right) throw wrongCredentials();
   return user;
 }
 

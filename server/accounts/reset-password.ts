@@ -59,9 +59,10 @@ async function redeem(tx: Context, email: string, code: string, passwordHash: st
     .executeTakeFirst();
   if (!user || !numDeletedRows) return undefined;
   await tx.db.deleteFrom('reset_codes').where('userId', '=', user.id).execute();
+  const updated = await updateUser(tx, user.id, { passwordHash });
   await endSessionsOf(tx, user.id);
   await runHooks(tx, 'passwordReset', user.id);
-  return updateUser(tx, user.id, { passwordHash });
+  return updated;
 }
 
 export async function resetPassword(

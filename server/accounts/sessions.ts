@@ -1,19 +1,44 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, publish, randomToken, sha256, timestamp, type Context } from '../platform';
+import {
+  ApiError,
+  DAY,
+  lockingRows,
+  publish,
+  randomToken,
+  sha256,
+  timestamp,
+  type Context,
+} from '../platform';
 import type { UserRow } from './tables';
 
 /** A guest cannot sign in again, so their token has to outlast their cases. */
 const GUEST_DAYS = 730;
 
+export const wrongCredentials = () =>
+  new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password');
+
+/** A new password ends every session, also one whose sign-in was still being checked. */
+function holdPassword(tx: Context, { id, passwordHash }: UserRow) {
+  return tx.db
+    .selectFrom('users')
+    .select('id')
+    .where(({ and }) => and({ id, passwordHash }))
+    .$call(lockingRows(tx))
+    .executeTakeFirstOrThrow(wrongCredentials);
+}
+
 /** Starts a session for an account, or for a new guest, and returns its token. */
 export async function startSession(ctx: Context, user?: UserRow): Promise<string> {
   const token = randomToken();
-  await ctx.insert('sessions', {
-    id: sha256(token),
-    personId: user?.id ?? randomUUID(),
-    userId: user?.id ?? null,
-    demo: user?.demo ?? 0,
-    expiresAt: timestamp(ctx, (user ? ctx.config.SESSION_DAYS : GUEST_DAYS) * DAY),
+  await ctx.transaction(async (tx) => {
+    if (user) await holdPassword(tx, user);
+    await tx.insert('sessions', {
+      id: sha256(token),
+      personId: user?.id ?? randomUUID(),
+      userId: user?.id ?? null,
+      demo: user?.demo ?? 0,
+      expiresAt: timestamp(ctx, (user ? ctx.config.SESSION_DAYS : GUEST_DAYS) * DAY),
+    });
   });
   return token;
 }
@@ -23,6 +48,7 @@ export async function endSession(ctx: Context, id: string): Promise<void> {
   publish(ctx, 'sessions.ended', { sessionIds: [id] });
 }
 
+/** With a new password, call it after that is written. */
 export async function endSessionsOf(ctx: Context, userId: string, exceptId = ''): Promise<void> {
   const ended = await ctx.db
     .deleteFrom('sessions')

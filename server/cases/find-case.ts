@@ -1,6 +1,6 @@
 import { caseSchema } from '@govproc/core/cases';
 import type { AgencyRow } from '../agencies';
-import { notFound, type Caller, type Context } from '../platform';
+import { lockingRows, notFound, type Caller, type Context } from '../platform';
 import { batchedById } from '../platform/db/batch';
 import type { CaseRow } from './tables';
 
@@ -42,6 +42,6 @@ export function lockCase(tx: Context, id: string): Promise<CaseRow> {
     .selectFrom('cases')
     .selectAll()
     .where('id', '=', id)
-    .$if(tx.dialect === 'postgres', (query) => query.forNoKeyUpdate())
+    .$call(lockingRows(tx))
     .executeTakeFirstOrThrow(() => notFound('Case'));
 }

@@ -4,6 +4,7 @@ import { MB } from '@govproc/core/limits';
 import { parse } from 'content-disposition';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { eraseFiles, holdFiles } from '.';
 import { DAY } from '../platform';
 import {
   fileForm,
@@ -172,6 +173,21 @@ test('a file may be 50 MB, and a person’s unattached files 200 MB', async () =
   expect(lastTwo.sort()).toEqual(['200', '413 too_large']);
   await hoarder.fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
   expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
+});
+
+test('a file is erased when its two holders let go at the same moment', async () => {
+  const { ctx } = server;
+  for (let round = 0; round < 5; round++) {
+    const { fileKey } = await guest.upload();
+    const holders = ['one', 'other'].map((name) => `${name}:${fileKey}`);
+    for (const holder of holders) {
+      await holdFiles(ctx, { holder, personId: 'someone', agencyId: null, shared: false }, [
+        fileKey,
+      ]);
+    }
+    await Promise.all(holders.map((holder) => ctx.transaction((tx) => eraseFiles(tx, holder))));
+    await expect(ctx.store.read(fileKey)).rejects.toThrow('not found');
+  }
 });
 
 test('an unattached upload is removed after 30 days, and an attached one stays', async () => {

@@ -1,4 +1,4 @@
-import { timestamp, type Context } from '../platform';
+import { lockingRows, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
 
 /** A record's claim on files: it keeps them from the sweep and says who may read them. */
@@ -42,6 +42,14 @@ export async function releaseFiles(tx: Context, holder: string, only?: string[])
     .execute();
   if (released.length === 0) return [];
   const fileKeys = released.map(({ fileKey }) => fileKey);
+  // Two holders that let go at once would each see the other's hold, and the file would stay.
+  await tx.db
+    .selectFrom('files')
+    .select('fileKey')
+    .where('fileKey', 'in', fileKeys)
+    .orderBy('fileKey')
+    .$call(lockingRows(tx))
+    .execute();
   const stillHeld = tx.db
     .selectFrom('file_holds')
     .select('fileKey')

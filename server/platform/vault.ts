@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { perServer, type Context } from './context';
-import { lock } from './db/migrate';
+import { lock } from './db/locks';
 import { OperatorError } from './errors';
 import { randomToken } from './secrets';
 

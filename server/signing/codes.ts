@@ -3,7 +3,7 @@ import {
   VERIFICATION_CODE_LENGTH,
   type CodeRecord,
 } from '@govproc/core/signing';
-import { limitFailures, MINUTE, notFound, randomCode, type Context } from '../platform';
+import { limitFailures, MINUTE, networkOf, notFound, randomCode, type Context } from '../platform';
 
 const FAILED_LOOKUPS = { name: 'failed-verification-code', max: 60, windowMs: MINUTE };
 const MAX_INITIALS = 4;
@@ -25,7 +25,7 @@ export async function lookUpVerificationCode(
   typed: string,
   address: string,
 ): Promise<CodeRecord> {
-  const found = await limitFailures(ctx, FAILED_LOOKUPS, address, () =>
+  const found = await limitFailures(ctx, FAILED_LOOKUPS, networkOf(address), () =>
     ctx.db
       .selectFrom('verification_codes')
       .selectAll()

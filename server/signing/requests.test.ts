@@ -8,7 +8,7 @@ import { consentTo, offerOf, requestSignature, signCase } from './testing/scenes
 
 let server, agency, citizen;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ env: { TRUSTED_PROXIES: '127.0.0.1' } });
   agency = await server.agency();
   citizen = await server.citizen(agency);
 });
@@ -145,8 +145,12 @@ test('results are sealed where they can be, and a citizen never passes for the a
   expect(shown).toMatchObject({ kind: 'agency', initials: null, sha256: seal.sha256 });
 });
 
-test('guessing verification codes is cut short', async () => {
-  const guess = () => server.anonymous.outcome('POST', '/verify/code', { code: 'AAAA-AAAA-AAAA' });
+test('guessing verification codes is cut short, from any address of one subscriber', async () => {
+  let host = 0;
+  const guess = () =>
+    server.anonymous
+      .with({ 'x-forwarded-for': `2001:db8::${++host}` })
+      .outcome('POST', '/verify/code', { code: 'AAAA-AAAA-AAAA' });
   expect(new Set(await Promise.all(Array.from({ length: 60 }, guess)))).toEqual(
     new Set(['404 not_found']),
   );

@@ -1,7 +1,8 @@
-import { sql, type CreateTableBuilder } from 'kysely';
+import type { CreateTableBuilder } from 'kysely';
 import type { Db, Dialect } from '.';
 import type { Context } from '../context';
 import { OperatorError } from '../errors';
+import { lock } from './locks';
 
 export type Migration = (db: Db, dialect: Dialect) => Promise<void>;
 
@@ -11,13 +12,6 @@ export const serialKey =
     dialect === 'postgres'
       ? table.addColumn(name, 'bigserial', (column) => column.primaryKey())
       : table.addColumn(name, 'integer', (column) => column.primaryKey().autoIncrement());
-
-/** Makes transactions that lock the same name take turns. On SQLite they all do already. */
-export async function lock(tx: Context, name: string): Promise<void> {
-  if (tx.dialect === 'sqlite') return;
-  const key = sql`hashtextextended(current_schema() || ${name}, 0)`;
-  await sql`select pg_advisory_xact_lock(${key})`.execute(tx.db);
-}
 
 type Versions = Record<string, number>;
 
