@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
 import type { AgencyRow } from '../agencies';
-import type { Context } from '../platform';
+import { DAY, type Context } from '../platform';
 import { batched } from '../platform/db/batch';
 import { prepared } from '../platform/db/prepared';
 
 const yearFormats = new Map<string, Intl.DateTimeFormat>();
 
 function yearIn(timeZone: string, time: Date) {
+  // Except around New Year it is the same everywhere, and asking the zone is slow.
+  const yearAfter = (ms: number) => new Date(time.getTime() + ms).getUTCFullYear();
+  if (yearAfter(-DAY) === yearAfter(DAY)) return yearAfter(0);
   const format =
     yearFormats.get(timeZone) ?? new Intl.DateTimeFormat('en', { timeZone, year: 'numeric' });
   yearFormats.set(timeZone, format);
-  return format.format(time);
+  return Number(format.format(time));
 }
 
 const advance = prepared(({ db, dialect }, { series, by }: { series: string; by: number }) =>

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database, Db, Tables } from '.';
-import { prepared } from './prepared';
+import { sql } from 'kysely';
+import type { Database, Db } from '.';
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -46,25 +45,16 @@ export function batched<Item, Result>(
     });
 }
 
-/** A batched lookup by id. `select` names its columns, as any prepared query does. */
-export function batchedById<Table extends keyof Tables, Row extends { id: string }>(
-  select: (db: Db) => SelectQueryBuilder<Tables, Table, Row>,
-) {
-  // The ids are one parameter, so that a batch of any size runs the same statement.
-  const read = prepared(({ db, dialect }, { ids }: { ids: string[] | string }) =>
-    select(db).where(
-      dialect === 'postgres'
-        ? sql<boolean>`id = any(${ids})`
-        : sql<boolean>`id in (select value from json_each(${ids}))`,
-    ),
-  );
-  return batched<string, Row | undefined>(async (database, wanted) => {
-    // PostgreSQL refuses a NUL, and one caller's bad id must not fail the others.
-    const ids = [...new Set(wanted)].filter((id) => !id.includes('\0'));
-    const rows = await read(database, {
-      ids: database.dialect === 'postgres' ? ids : JSON.stringify(ids),
-    });
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    return (id) => byId.get(id);
-  });
+/** A batch's ids as one parameter, so that a batch of any size runs the same prepared query. */
+export type IdList = ReturnType<typeof idList>;
+
+export function idList({ dialect }: Database, wanted: (string | undefined)[]) {
+  // PostgreSQL refuses a NUL, and one caller's bad id must not fail the others.
+  const ids = [...new Set(wanted)].filter((id) => id !== undefined && !id.includes('\0'));
+  return dialect === 'postgres' ? ids : JSON.stringify(ids);
 }
+
+export const idIsIn = ({ dialect }: Database, ids: IdList) =>
+  dialect === 'postgres'
+    ? sql<boolean>`id = any(${ids})`
+    : sql<boolean>`id in (select value from json_each(${ids}))`;

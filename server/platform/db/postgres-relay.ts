@@ -9,7 +9,7 @@ const CHANNEL = "'govproc_' || md5(current_schema())";
 /** NOTIFY carries under 8,000 bytes. */
 const BATCH_BYTES = 7500;
 /** Under load, one NOTIFY carries all that this long has gathered. */
-const GATHER_MS = 10;
+const GATHER_MS = 25;
 const RECONNECT_MS = 500;
 
 /** Links the processes that share a database through LISTEN and NOTIFY. */

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Db } from '.';
 import type { Config } from '../config';
 import { OperatorError } from '../errors';
+import { MINUTE } from '../time';
 import { statementNames } from './prepared';
 
 // Counts, sums and serial keys are numbers in SQLite too.
@@ -29,6 +30,8 @@ export async function openPostgres(config: Config): Promise<Db> {
   const pool = new pg.Pool({
     ...connectionOptions(config),
     max: config.DATABASE_POOL,
+    // A new connection starts with no plans and cold caches.
+    idleTimeoutMillis: 5 * MINUTE,
     Client: StatementNamingClient,
   });
   // A lost connection fails its query and is replaced; unheard, its event would end the process.

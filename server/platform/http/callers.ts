@@ -2,10 +2,10 @@ import { languageOf, type Language } from '@govproc/core/language';
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { AgencyRow } from '../../agencies/tables';
 import type { Context } from '../context';
-import { batchedById } from '../db/batch';
 import { accountRequired, ApiError, invalid, notFound } from '../errors';
 import { sha256 } from '../secrets';
 import { timestamp } from '../time';
+import { findIdentity, type Session } from './identities';
 
 /** A citizen. Records belong to `personId`, which for an account is also its `userId`. */
 export interface Caller {
@@ -47,25 +47,18 @@ export function accessOf(url: string, config?: FastifyContextConfig): Access {
 const unauthorized = () =>
   new ApiError(401, 'unauthorized', 'The token or key is missing, expired or revoked');
 
-const sessionById = batchedById((db) =>
-  db.selectFrom('sessions').select(['id', 'personId', 'userId', 'demo', 'expiresAt']),
-);
-const agencyById = batchedById((db) =>
-  db
-    .selectFrom('agencies')
-    .select(['id', 'name', 'region', 'primaryColor', 'locale', 'timeZone', 'apiBase'])
-    .select(['active', 'demo', 'logoVersion', 'catalogVersion']),
-);
-
-export async function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
-  const session = await sessionById(ctx, sha256(token));
+function callerWith(ctx: Context, session?: Session): Caller | undefined {
   if (!session || session.expiresAt <= timestamp(ctx)) return undefined;
-  const { id: sessionId, personId, userId, expiresAt, demo } = session;
-  return demo && !ctx.config.demo ? undefined : { sessionId, personId, userId, expiresAt };
+  const { sessionId, personId, userId, expiresAt, demoSession } = session;
+  return demoSession && !ctx.config.demo ? undefined : { sessionId, personId, userId, expiresAt };
 }
 
-export function findAgency(ctx: Context, id: string): Promise<AgencyRow | undefined> {
-  return agencyById(ctx, id);
+export async function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
+  return callerWith(ctx, (await findIdentity(ctx, { sessionId: sha256(token) })).session);
+}
+
+export async function findAgency(ctx: Context, agencyId: string): Promise<AgencyRow | undefined> {
+  return (await findIdentity(ctx, { agencyId })).agency;
 }
 
 function findAgencyByKey(ctx: Context, key: string) {
@@ -95,10 +88,11 @@ export async function identify(ctx: Context, request: FastifyRequest): Promise<v
     request.agency = token ? await findAgencyByKey(ctx, token) : undefined;
     if (!request.agency) throw unauthorized();
   } else {
-    [request.caller, request.agency] = await Promise.all([
-      token ? findCaller(ctx, token) : undefined,
-      agencyId ? findAgency(ctx, agencyId) : undefined,
-    ]);
+    if (token || agencyId) {
+      const found = await findIdentity(ctx, { sessionId: token && sha256(token), agencyId });
+      request.caller = callerWith(ctx, found.session);
+      request.agency = found.agency;
+    }
     if (access === 'citizen') callerOf(request);
     if (access === 'account') accountOf(request);
   }
