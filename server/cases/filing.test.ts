@@ -162,6 +162,17 @@ test('a double tap or a retry gives one case; other content under its id is a co
   );
 });
 
+test('retries and drafts among new cases use up no number', async () => {
+  const guest = await server.guest(await server.agency());
+  const [filed, draft] = [await guest.fileCase(), await guest.fileCase({ draft: true })];
+  const serialOf = async (filing) => Number((await guest.fileCase(filing)).number.slice(5));
+  const [retried, first, submitted, second] = await Promise.all(
+    [{ id: filed.id }, {}, { id: draft.id }, {}].map(serialOf),
+  );
+  expect([retried, submitted, ...[first, second].sort()]).toEqual([1, 2, 3, 4]);
+  expect([await serialOf({ id: filed.id }), await serialOf({})]).toEqual([1, 5]);
+});
+
 test('cases filed at once get consecutive numbers, in the agency’s own year', async () => {
   const own = await server.agency({ timeZone: 'Pacific/Auckland' });
   const today = server.clock.now();
