@@ -1,4 +1,5 @@
 import { caseSchema, type CaseStatus } from '@govproc/core/cases';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { pageOf, readCursor, type Context, type pageQuery } from '../platform';
 import type { Database } from '../platform/db';
@@ -27,7 +28,8 @@ function selectPage({ db }: Database, { updatedAt, id, rows, ...filter }: Page) 
     .selectFrom('cases')
     .select(COLUMNS)
     .where(({ and }) => and(filter))
-    .where('status', '!=', 'draft')
+    // As a parameter it might exclude every row, and PostgreSQL would not keep its plan.
+    .where('status', '!=', sql.lit<CaseStatus>('draft'))
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(rows);
