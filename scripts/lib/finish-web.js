@@ -44,6 +44,11 @@ export function finishWebBuild(folder, id) {
   const files = readdirSync(folder, { recursive: true })
     .map((path) => `/${path.replaceAll('\\', '/')}`)
     .filter((path) => /^\/(_expo|assets)\/.*\.(js|css|ttf|png)$/.test(path));
+
+  // The first formatter loads the browser's locale data. The page is idle while the parts compile.
+  const runtime = files.find((path) => path.includes('/__expo-metro-runtime-'));
+  edit(join(folder, runtime), /$/, () => '\nnew Intl.NumberFormat();\n');
+
   const line = `const BUILD = ${JSON.stringify({ id, files })};`;
   edit(join(folder, 'sw.js'), /^const BUILD = .*$/m, () => line);
 }
