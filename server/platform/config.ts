@@ -31,11 +31,11 @@ const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address')
     .optional(),
-  DATABASE_POOL: z.coerce.number().int().min(2).max(500).default(10),
+  DATABASE_POOL: z.coerce.number('Use a number').int().min(2).max(500).default(10),
   ADMIN_KEY: z.string().optional(),
   KEYS_SECRET: z.string().optional(),
   KEYS_SECRET_PREVIOUS: z.string().optional(),
-  SESSION_DAYS: z.coerce.number().positive().max(365).default(30),
+  SESSION_DAYS: z.coerce.number('Use a number').positive().max(365).default(30),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXIES: z
