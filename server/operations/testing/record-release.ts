@@ -1,6 +1,5 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { format, resolveConfig } from 'prettier';
 import { startServer } from '../../app';
 import { backUp } from '../../backup/back-up';
 import { readConfig } from '../../platform/config';
@@ -21,9 +20,5 @@ await backUp(server.ctx, join(folder, 'backup'), () => {});
 await server.stop();
 await rm(join(DATA_DIR, 'server.lock'));
 
-const filepath = join(folder, 'history.json');
-await writeFile(
-  filepath,
-  await format(JSON.stringify(history), { ...(await resolveConfig(filepath)), filepath }),
-);
+await writeFile(join(folder, 'history.json'), `${JSON.stringify(history, null, 2)}\n`);
 console.log(`Recorded ${folder}`);
