@@ -108,9 +108,15 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await expect.poll(zoom).toBeCloseTo(3, 1);
   expect(fetched.size).toBeLessThan(12);
 
-  await showAs(page, 'Text');
+  // Text is chosen while the pages are still scrolling.
+  const textChoice = await page.getByRole('radio', { name: 'Text' }).elementHandle();
+  await picture(page, 2).evaluate((shown, choice) => {
+    for (let box = shown; box; box = box.parentElement) box.dispatchEvent(new Event('scroll'));
+    choice.click();
+  }, textChoice);
   await expect(text(page, /^Clause 2$/)).toBeInViewport();
   await checkScreen(page, 'signing-reader-text');
+  await expect(button(page, 'Read from page 1')).toBeVisible();
   await button(page, 'Back').click();
 
   await page.route('**/api/cases/*/sign', (route) => route.fetch().then(() => route.abort()), {

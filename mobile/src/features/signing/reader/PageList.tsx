@@ -87,6 +87,8 @@ export function PageList({ file, pages, page, onPage, zoom, onZoom }: Props) {
             scrollEnabled={!pinching}
             scrollEventThrottle={50}
             onScroll={({ nativeEvent: { contentOffset } }) => {
+              // A browser reports a scroll's end late, and as 0 if the list has gone by then.
+              if (!down.current) return;
               view.current.y = contentOffset.y;
               onPage(pageAt(rows, contentOffset.y, window.height));
             }}
