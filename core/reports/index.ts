@@ -8,6 +8,11 @@ export const writingRequestSchema = z.object({
     .optional(),
 });
 
+export const reportRequestSchema = writingRequestSchema.extend({
+  /** With false, the text comes without waiting for a PDF to be drawn. */
+  pdf: z.boolean().default(true),
+});
+
 const writingSchema = z.object({
   studyId: z.string(),
   /** Markdown: headings, paragraphs, lists and emphasis. */
@@ -27,7 +32,7 @@ export const reportSchema = writingSchema.extend({
   id: z.string(),
   userId: z.string(),
   sources: z.array(z.object({ title: z.string(), url: z.string() })).min(1),
-  pdfKey: z.string(),
+  pdfKey: z.string().optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 export type ReportSource = Report['sources'][number];

@@ -91,6 +91,23 @@ test('a report is made once, and a correction outdates it and the reading', asyn
   expect(await ana.outcome('GET', `/files/${report.pdfKey}`)).toBe('404 not_found');
 });
 
+test('a report’s text can come first and its PDF later, and an outdated PDF is erased', async () => {
+  const { ana } = scene;
+  const { later } = await twoStudies();
+  const textOnly = await ana.post(`${later}/report`, { pdf: false });
+  expect(textOnly).not.toHaveProperty('pdfKey');
+  expect(await ana.get(`${later}/report`)).toEqual(textOnly);
+
+  const whole = await ana.post(`${later}/report`);
+  expect(whole.text).toBe(textOnly.text);
+  expect(await ana.outcome('GET', `/files/${whole.pdfKey}`)).toBe('200');
+  expect(await ana.post(`${later}/report`, { pdf: false })).toEqual(whole);
+
+  await ana.put(later, newStudy({ date: '2025-01-20', values: [glucose(99)] }));
+  expect(await ana.post(`${later}/report`, { pdf: false })).not.toHaveProperty('pdfKey');
+  expect(await ana.outcome('GET', `/files/${whole.pdfKey}`)).toBe('404 not_found');
+});
+
 test('correcting an earlier study outdates what quotes it, and deleting it erases that', async () => {
   const { ana } = scene;
   const { earlier, later } = await twoStudies();

@@ -1,4 +1,9 @@
-import { readingSchema, reportSchema, writingRequestSchema } from '@govproc/core/reports';
+import {
+  readingSchema,
+  reportRequestSchema,
+  reportSchema,
+  writingRequestSchema,
+} from '@govproc/core/reports';
 import type { FastifyRequest } from 'fastify';
 import {
   ACCOUNT as config,
@@ -12,33 +17,45 @@ import { writeReading } from './write-reading';
 import { writeReport } from './write-report';
 import { type Asker, storedWriting } from './writings';
 
-const KINDS = [
-  { kind: 'reading', schema: readingSchema, write: writeReading },
-  { kind: 'report', schema: reportSchema, write: writeReport },
-] as const;
+const SCHEMAS = { reading: readingSchema, report: reportSchema };
 
 function askerOf(request: FastifyRequest, studyId: string, locale?: string): Asker {
   return { userId: accountOf(request).userId, studyId, locale: locale ?? requestLanguage(request) };
 }
 
 export function routes(api: Api, ctx: Context) {
-  for (const { kind, schema, write } of KINDS) {
-    const response = { 200: schema };
-
-    api.post(
-      `/studies/:id/${kind}`,
-      {
-        config,
-        schema: {
-          summary: `Write a study’s educational ${kind}, unless a current one exists`,
-          params,
-          body: writingRequestSchema,
-          response,
-        },
+  api.post(
+    '/studies/:id/reading',
+    {
+      config,
+      schema: {
+        summary: 'Write a study’s educational reading, unless a current one exists',
+        params,
+        body: writingRequestSchema,
+        response: { 200: readingSchema },
       },
-      (request) => write(ctx, askerOf(request, request.params.id, request.body.locale)),
-    );
+    },
+    (request) => writeReading(ctx, askerOf(request, request.params.id, request.body.locale)),
+  );
 
+  api.post(
+    '/studies/:id/report',
+    {
+      config,
+      schema: {
+        summary: 'Write a study’s educational report and its PDF, unless current ones exist',
+        params,
+        body: reportRequestSchema,
+        response: { 200: reportSchema },
+      },
+    },
+    (request) => {
+      const { locale, pdf } = request.body;
+      return writeReport(ctx, askerOf(request, request.params.id, locale), pdf);
+    },
+  );
+
+  for (const kind of ['reading', 'report'] as const) {
     api.get(
       `/studies/:id/${kind}`,
       {
@@ -47,7 +64,7 @@ export function routes(api: Api, ctx: Context) {
           summary: `Get the last ${kind} written for a study, which may be outdated`,
           params,
           querystring: writingRequestSchema,
-          response,
+          response: { 200: SCHEMAS[kind] },
         },
       },
       (request) =>

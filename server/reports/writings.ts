@@ -66,8 +66,9 @@ async function keep(tx: Context, key: string, found: Findings, writing: Reading 
     .values({ key, userId, ...content })
     .onConflict((conflict) => conflict.column('key').doUpdateSet(content))
     .execute();
-  if (!('pdfKey' in writing)) return;
+  if (!('sources' in writing)) return;
   await eraseFiles(tx, key);
+  if (!writing.pdfKey) return;
   await holdFiles(tx, { holder: key, personId: userId, agencyId: null, shared: false }, [
     writing.pdfKey,
   ]);

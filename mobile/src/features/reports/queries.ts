@@ -18,6 +18,9 @@ interface Kinds {
 /** The server gives up on a slow model first, and says so. */
 const PATIENT = { silenceMs: (LIMITS.readingSeconds + 15) * 1000 };
 
+const pathOf = (studyId: string, kind: keyof Kinds) =>
+  `/studies/${encodeURIComponent(studyId)}/${kind}`;
+
 /** The route's study with its reading or report, which is written when first asked for. */
 export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
   const t = useText();
@@ -25,8 +28,9 @@ export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
   const { locale, calendarDate } = useFormat();
   const { id } = useParams<{ id: string }>();
   const study = useStudy(id);
-  const path = `/studies/${encodeURIComponent(id)}/${kind}`;
-  const write = () => api.post<Kinds[Kind]>(path, { locale }, PATIENT);
+  const path = pathOf(id, kind);
+  const wanted = kind === 'report' ? { locale, pdf: false } : { locale };
+  const write = () => api.post<Kinds[Kind]>(path, wanted, PATIENT);
 
   const query = useQuery<Kinds[Kind]>({
     // Under the health area's key, so that any change to a study asks again whether it is outdated.
@@ -45,16 +49,18 @@ export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
   return { id, study, query, update, subtitle };
 }
 
-/** Fetches a report's PDF and hands it to the share sheet or the printer. */
+/** Has a report's PDF drawn, and hands it to the share sheet or the printer. */
 export function usePdf(send: (file: OutgoingFile) => Promise<void>, date: string | undefined) {
   const t = useText();
   const api = useDirectoryApi();
   return useMutation({
-    mutationFn: async ({ pdfKey }: Report) =>
-      send({
+    async mutationFn({ studyId, locale }: Report) {
+      const { pdfKey } = await api.post<Report>(pathOf(studyId, 'report'), { locale }, PATIENT);
+      await send({
         name: `${[t('fileName'), date].filter(Boolean).join('-')}.pdf`,
         mime: 'application/pdf',
         content: await api.download(`/files/${pdfKey}`),
-      }),
+      });
+    },
   });
 }
