@@ -5,6 +5,7 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { useGradual } from '@/components/layout';
 import { Divider, Text } from '@/components/ui';
 
 // Only these marks are read. A link, an image or HTML stays plain text, so nothing is ever fetched.
@@ -87,10 +88,18 @@ const RULES: RenderRules = {
   hardbreak: lineBreak,
 };
 
+const BEFORE_HEADING = /\n(?=#{1,6} )/;
+const FIRST_SECTIONS = 3;
+
 export function Prose({ text }: { text: string }) {
+  const sections = useGradual(text.split(BEFORE_HEADING), FIRST_SECTIONS);
   return (
-    <Markdown markdownit={PARSER} rules={RULES}>
-      {text}
-    </Markdown>
+    <View className="gap-2">
+      {sections.map((section, index) => (
+        <Markdown key={index} markdownit={PARSER} rules={RULES}>
+          {section}
+        </Markdown>
+      ))}
+    </View>
   );
 }

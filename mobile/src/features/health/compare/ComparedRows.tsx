@@ -1,11 +1,12 @@
 import type { Comparison, ComparisonRow } from '@govproc/core/studies';
 import { isOutOfRange } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
-import { Card, Text, Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useLargeText } from '@/theme';
 import { openSeries } from '../links';
 import { Amount, FlaggedAmount } from '../Result';
+import { ResultsCard } from '../ResultsCard';
 import { useWording } from '../wording';
 import { useCompareText } from './text';
 
@@ -63,11 +64,11 @@ export function ComparedRows({ comparison }: { comparison: Comparison }) {
     );
     return (
       rows.length > 0 && (
-        <Card key={group} title={t(group)}>
+        <ResultsCard key={group} title={t(group)}>
           {rows.map((row, index) => (
             <ComparedRow key={index} row={row} />
           ))}
-        </Card>
+        </ResultsCard>
       )
     );
   });

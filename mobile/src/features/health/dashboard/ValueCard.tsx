@@ -1,18 +1,16 @@
 import type { Series } from '@govproc/core/studies';
 import { View } from 'react-native';
-import { useGradual } from '@/components/layout';
-import { Card, Text, Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useLargeText } from '@/theme';
 import { Sparkline } from '../chart/Sparkline';
 import { openSeries } from '../links';
 import { PANEL_ICONS, usePanelText } from '../panels';
 import { FlaggedAmount } from '../Result';
+import { ResultsCard } from '../ResultsCard';
 import { useText } from '../text';
 import { useWording } from '../wording';
 import type { ValueGroup } from './groups';
-
-const FIRST_ROWS = 4;
 
 function ValueRow({ series: { key, names, unit, points } }: { series: Series }) {
   const say = useWording();
@@ -40,15 +38,14 @@ function ValueRow({ series: { key, names, unit, points } }: { series: Series }) 
 export function ValueCard({ group: { panel, series } }: { group: ValueGroup }) {
   const t = useText();
   const panelName = usePanelText();
-  const drawn = useGradual(series, FIRST_ROWS);
   return (
-    <Card
+    <ResultsCard
       title={panel ? panelName(panel) : t('outOfRange')}
       icon={panel ? PANEL_ICONS[panel] : 'flag'}
     >
-      {drawn.map((one) => (
+      {series.map((one) => (
         <ValueRow key={one.key} series={one} />
       ))}
-    </Card>
+    </ResultsCard>
   );
 }

@@ -1,8 +1,9 @@
 import type { Study, StudyValue } from '@govproc/core/studies';
 import { flagOf, isOutOfRange } from '@govproc/core/studies/rules';
 import { View } from 'react-native';
-import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { openSeries } from '../links';
+import { ResultsCard } from '../ResultsCard';
 import { useText } from '../text';
 import { PrintedResult } from './PrintedResult';
 
@@ -42,14 +43,14 @@ export function StudyValues({ study }: { study: Study }) {
   return (
     <>
       {outside.length > 0 && (
-        <Card title={t('outOfRange')} icon="flag">
+        <ResultsCard title={t('outOfRange')} icon="flag">
           {outside}
-        </Card>
+        </ResultsCard>
       )}
       {others.length > 0 && (
-        <Card title={t('values')} icon="science">
+        <ResultsCard title={t('values')} icon="science">
           {others}
-        </Card>
+        </ResultsCard>
       )}
     </>
   );
