@@ -63,6 +63,8 @@ export function asCitizen(url: string, agencyId: string, token: string) {
   };
 }
 
+export type Actors = ReturnType<typeof actorsAt>;
+
 /** Sets people up through the API of any server that was started with `ADMIN_KEY`. */
 export function actorsAt(url: string) {
   const anonymous = createClient(url);
