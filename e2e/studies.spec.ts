@@ -63,7 +63,11 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
   });
   await expect(button(page, 'Read the report')).toBeEnabled();
   await checkScreen(page, 'study-pages');
+  // A reply that never comes keeps the progress on screen.
+  await page.route('**/api/extractions/*', () => {}, { times: 1 });
   await button(page, 'Read the report').click();
+  await page.waitForRequest('**/api/extractions/*');
+  await checkScreen(page, 'study-progress');
   await expect(page.getByRole('progressbar', { name: 'Reading your report' })).toBeVisible();
   await page.reload();
   await expect(card(page, 'Glucemia')).toContainText('6.1 mmol/L', READING);
