@@ -51,3 +51,14 @@ test('in a change of profile, null removes the phone number and keeps the name',
   const { body } = await citizen.send('PATCH', '/users/me', { fullName: null, phone: null });
   expect(body).toEqual({ ...citizen.user, phone: null });
 });
+
+test('a request with no body is read as one with no fields', async () => {
+  const citizen = await server.citizen(await server.agency());
+  const headers = { authorization: `Bearer ${citizen.token}` };
+  const post = (path) => fetch(`${server.url}/api${path}`, { method: 'POST', headers });
+  const id = randomUUID();
+  const values = [{ name: 'Glucose', value: 90, unit: 'mg/dL' }];
+  await citizen.post('/studies', { id, date: '2024-03-01', values });
+  expect((await post(`/studies/${id}/reading`)).status).toBe(200);
+  expect((await (await post('/studies')).json()).error.fields).toHaveProperty('date');
+});

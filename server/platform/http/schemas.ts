@@ -13,7 +13,9 @@ const FIRST_PROBLEM: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarl
 
 const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'body' }) =>
-  (data: unknown) => {
+  (given: unknown) => {
+    // Fastify gives null for a request that has no body.
+    const data = given ?? {};
     dropUnsetFields(schema, data);
     const { data: value, error } = schema.safeParse(data, FIRST_PROBLEM);
     if (!error) return { value };
