@@ -79,4 +79,6 @@ test('PUBLIC_URL sets the address, and without ADMIN_KEY there are no admin rout
   await server.restart({ env: { ADMIN_KEY: '', PUBLIC_URL: 'https://procedures.example/' } });
   expect((await listed(id)).apiBase).toBe('https://procedures.example/api');
   expect(await server.admin.outcome('GET', '/admin/agencies')).toBe('404 not_found');
+  const { body } = await server.admin.send('GET', '/admin/agencies');
+  expect(body.error.message).toContain('ADMIN_KEY');
 });

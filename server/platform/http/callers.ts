@@ -81,7 +81,7 @@ export async function identify(ctx: Context, request: FastifyRequest): Promise<v
 
   if (access === 'admin') {
     const { ADMIN_KEY } = ctx.config;
-    if (!ADMIN_KEY) throw notFound('Route');
+    if (!ADMIN_KEY) throw new ApiError(404, 'not_found', 'This server runs without ADMIN_KEY');
     // Comparing hashes takes a time that says nothing about the key.
     if (!token || sha256(token) !== sha256(ADMIN_KEY)) throw unauthorized();
   } else if (access === 'office') {
