@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { publishSlot } from '../appointments/testing/slots';
 import { backUp } from '../backup/back-up';
@@ -8,6 +9,7 @@ import { restore } from '../backup/restore';
 import { withInstallation } from '../cli/installation';
 import type { Context } from '../platform';
 import { readConfig } from '../platform/config';
+import { migrate } from '../platform/db/migrate';
 import { requestSignature, signCase } from '../signing/testing/scenes';
 import { joinSocket } from '../sockets/testing/open-socket';
 import {
@@ -131,6 +133,12 @@ describe.skipIf(!available)('two processes on PostgreSQL and S3', { timeout }, (
     await expect(inside({ S3_SECRET_ACCESS_KEY: 'wrong' }, async () => {})).rejects.toThrow(
       'S3_SECRET_ACCESS_KEY',
     );
+  });
+
+  test('a database user who may not create tables is named', async () => {
+    await inside({}, ({ db }) => sql`create role visitor login`.execute(db));
+    const DATABASE_URL = postgres.url.replace('postgres@', 'visitor@');
+    await expect(inside({ DATABASE_URL }, (ctx) => migrate(ctx))).rejects.toThrow(/^DATABASE_URL/);
   });
 
   test('a backup moves an installation here from SQLite and local files, and back', async () => {

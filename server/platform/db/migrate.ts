@@ -1,7 +1,7 @@
 import type { CreateTableBuilder } from 'kysely';
 import type { Db, Dialect } from '.';
 import type { Context } from '../context';
-import { OperatorError } from '../errors';
+import { errorCode, OperatorError } from '../errors';
 import { lock } from './locks';
 
 export type Migration = (db: Db, dialect: Dialect) => Promise<void>;
@@ -22,6 +22,14 @@ export function checkVersions({ domains }: Context, versions: Versions): void {
   }
 }
 
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+/** Since PostgreSQL 15, a user who can connect may not create tables by default. */
+function explainRefusal(error: Error): never {
+  if (errorCode(error) !== INSUFFICIENT_PRIVILEGE) throw error;
+  throw new OperatorError(`DATABASE_URL: Make its user the database’s owner (${error.message})`);
+}
+
 /** Brings every domain's tables up to date, or up to the `target` versions, all or nothing. */
 export function migrate(ctx: Context, target?: Versions): Promise<void> {
   return ctx.transaction(async (tx) => {
@@ -32,7 +40,8 @@ export function migrate(ctx: Context, target?: Versions): Promise<void> {
       .ifNotExists()
       .addColumn('domain', 'text', (column) => column.primaryKey())
       .addColumn('version', 'integer', (column) => column.notNull())
-      .execute();
+      .execute()
+      .catch(explainRefusal);
     const rows = await db.selectFrom('schema_versions').selectAll().execute();
     const applied = Object.fromEntries(rows.map(({ domain, version }) => [domain, version]));
     checkVersions(tx, applied);
