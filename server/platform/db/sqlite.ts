@@ -1,17 +1,24 @@
 import { chmodSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '.';
 import type { Config } from '../config';
 import { errorCode, OperatorError } from '../errors';
 
+// Version 12 needs an install script, which npm 12 does not run. Version 13 needs none, but it
+// crashes without Node-API 10, which Node 20 lacks and every Node that runs npm 12 has.
+const Database: typeof Sqlite = createRequire(import.meta.url)(
+  Number(process.versions.napi) >= 10 ? 'better-sqlite3-13' : 'better-sqlite3',
+);
+
 export const sqliteFile = ({ DATA_DIR }: Config) => join(DATA_DIR, 'govproc.sqlite');
 
 /** Kysely compiles a statement for every query, which costs more than running most of them. */
 class StatementKeepingDatabase extends Database {
-  private readonly statements = new LRUCache<string, Database.Statement>({
+  private readonly statements = new LRUCache<string, Sqlite.Statement>({
     max: 300,
     memoMethod: (source) => super.prepare(source),
   });
