@@ -34,3 +34,16 @@ Sodium               mmol/L   136 - 145`;
     ],
   });
 });
+
+test('a unit that is no known unit is doubtful, whatever the test and the heading', () => {
+  const page = `
+CHEMISTRY, SERUM
+Calcium       9.4    rng/dL   8.6 - 10.2
+Zonulin       31     ng/mk    10 - 48
+Sodium        140    mmol/L   136 - 145`;
+  expect(readByOcr(page).values).toMatchObject([
+    { name: 'Calcium', doubts: ['hard_to_read'] },
+    { name: 'Zonulin', doubts: ['hard_to_read'] },
+    { name: 'Sodium', doubts: [] },
+  ]);
+});

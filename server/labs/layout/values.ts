@@ -95,7 +95,7 @@ function testOf({ name, unit, value, row: { specimen } }: Finding): Test {
 
 function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: Token): boolean {
   if (!isFromOcr(value)) return false;
-  if (fold(name) !== fold(test.name)) return true;
+  if (fold(name) !== fold(test.name) || (test.unit && !recogniseUnit(test.unit))) return true;
   const isNameClear = () =>
     row.name.flat().every((token) => confidenceIn(token, /[a-z\d]/) >= SURE);
   return (
