@@ -1,6 +1,7 @@
 // Keeps the web build's own files, so that it opens offline as the installed app does.
-// It never sees API traffic. The build fills in the next line.
-const BUILD = { id: 'development', files: [] };
+// It never sees API traffic.
+self.importScripts('/sw-files.js');
+const { BUILD } = self;
 
 const CACHE = `app-${BUILD.id}`;
 

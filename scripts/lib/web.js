@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { finishWebBuild } from './finish-web.js';
 import { FOR_BABEL, quietly, root, run } from './run.js';
 
 const NOT_BUNDLED = /^(node_modules|\.expo|android|ios|testing|expo-env\.d\.ts)$|\.test\.tsx?$/;
@@ -17,11 +16,19 @@ function filesUnder(folder) {
 
 function sourceHash() {
   const hash = createHash('sha256');
-  const tooling = ['package-lock.json', 'scripts/lib/finish-web.js'];
+  const tooling = ['package-lock.json', 'scripts/lib/web.js'];
   for (const path of [...tooling, ...filesUnder('core'), ...filesUnder('mobile')].sort()) {
     hash.update(path).update(readFileSync(join(root, path)));
   }
   return hash.digest('hex');
+}
+
+/** Tells the service worker which files make up this build. */
+function listForOfflineUse(folder, id) {
+  const files = readdirSync(folder, { recursive: true })
+    .map((path) => `/${path.replaceAll('\\', '/')}`)
+    .filter((path) => /^\/(_expo|assets)\/.*\.(js|css|ttf|png)$/.test(path));
+  writeFileSync(join(folder, 'sw-files.js'), `self.BUILD = ${JSON.stringify({ id, files })};\n`);
 }
 
 /** Builds the web app into dist/web unless it was built from these same sources. */
@@ -37,7 +44,7 @@ export function buildWeb() {
     env: { ...FOR_BABEL, EXPO_NO_DOTENV: '1' },
     ...quietly,
   });
-  finishWebBuild(join(root, 'dist/web'), hash);
+  listForOfflineUse(join(root, 'dist/web'), hash);
   mkdirSync(join(root, '.cache'), { recursive: true });
   writeFileSync(stamp, hash);
 }

@@ -1,3 +1,5 @@
+import { p256 } from '@noble/curves/nist.js';
+import { bytesToHex, hexToBytes } from '@noble/curves/utils.js';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import * as LocalAuthentication from 'expo-local-authentication';
@@ -20,13 +22,6 @@ const guarded = (authenticationPrompt?: string): SecureStore.SecureStoreOptions 
 });
 
 const keyName = (owner: StorageKey) => secretName(['signing-key', ...owner]);
-
-/** Only the few who sign with biometrics pay for loading the curve. */
-async function loadCurve() {
-  const { p256 } = await import('@noble/curves/nist.js');
-  const { bytesToHex, hexToBytes } = await import('@noble/curves/utils.js');
-  return { p256, bytesToHex, hexToBytes };
-}
 
 function notConfirmed(): never {
   throw new AppError('biometrics_not_confirmed');
@@ -55,7 +50,6 @@ export async function createDeviceKey(owner: StorageKey, prompt: string): Promis
     const options = { promptMessage: prompt, disableDeviceFallback: true, fallbackLabel: '' };
     if (!(await LocalAuthentication.authenticateAsync(options)).success) notConfirmed();
   }
-  const { p256, bytesToHex } = await loadCurve();
   const key = p256.utils.randomSecretKey(getRandomValues(new Uint8Array(SEED_BYTES)));
   await deleteDeviceKey(owner);
   await SecureStore.setItemAsync(keyName(owner), bytesToHex(key), guarded(prompt)).catch(
@@ -72,6 +66,5 @@ export async function signWithDeviceKey(
 ): Promise<string> {
   const key = await SecureStore.getItemAsync(keyName(owner), guarded(prompt)).catch(notConfirmed);
   if (!key) throw new AppError('biometrics_changed');
-  const { p256, bytesToHex, hexToBytes } = await loadCurve();
   return bytesToHex(p256.sign(new TextEncoder().encode(statement), hexToBytes(key)));
 }

@@ -1,4 +1,4 @@
-import { acceptsType } from '@govproc/core/cases/rules';
+import { acceptsType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { randomUUID } from 'expo-crypto';

@@ -1,4 +1,4 @@
-import { acceptsType } from '@govproc/core/cases/rules';
+import { acceptsType } from '@govproc/core/cases';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const LONG_EDGE = 2000;

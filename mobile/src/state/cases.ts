@@ -1,12 +1,31 @@
-import type { CaseDetail } from '@govproc/core/cases';
+import type { Case, CaseDetail } from '@govproc/core/cases';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { Api } from '@/services/api';
+import type { Api, Page } from '@/services/api';
 import { useApi } from './api';
 import { keepOffline } from './queries';
 
 /** Starts the key of the list and of every case: invalidate it when a case changes. */
 export const casesKey = (api: Api) => [...api.scope, 'cases'];
+
+/** Every page, since the groups are right only with all cases: an old one may need action. */
+async function fetchCases(api: Api, cursor?: string): Promise<Case[]> {
+  const { items, nextCursor } = await api.get<Page<Case>>('/cases', {
+    query: { cursor, limit: 200 },
+  });
+  return nextCursor ? [...items, ...(await fetchCases(api, nextCursor))] : items;
+}
+
+export function useCases() {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...casesKey(api), 'list'],
+    queryFn: () => fetchCases(api),
+    persister: keepOffline(api),
+    // Coming back to the screen then fetches it afresh.
+    subscribed: useIsFocused(),
+  });
+}
 
 /** One case, shared by the features that act on it. */
 export function useCase(id: string) {

@@ -1,3 +1,3 @@
-// Apart from `ui`, so that start-up does without the form and validation libraries.
+export { useAccountFields } from './account-fields';
 export { DateField } from './DateField';
 export { FormField } from './FormField';

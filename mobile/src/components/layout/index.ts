@@ -1,6 +1,5 @@
 export { COLUMN, Frame } from './Frame';
 export { KeyboardProvider } from './keyboard';
-export { lazyPart, lazyScreen } from './lazy';
 export { Pending, type Loadable } from './Pending';
 export { ListScreen, Screen } from './Screen';
 export { useGradual } from './use-gradual';

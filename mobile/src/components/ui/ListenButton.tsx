@@ -26,10 +26,7 @@ interface Props {
   className?: string;
 }
 
-/**
- * Plays and stops a text, and stops when its screen is left. It is not in this folder's index,
- * which would put the table of units in the start-up bundle.
- */
+/** Plays and stops a text, and stops when its screen is left. */
 export function ListenButton({ text, locale, className }: Props) {
   const t = useText();
   const format = useFormat();

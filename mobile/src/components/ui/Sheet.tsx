@@ -1,24 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useCommonText } from '@/i18n';
 import type { Tone } from '@/theme';
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { ErrorNotice } from './Notice';
-import { onDemand } from './on-demand';
+import { SheetPanel } from './SheetPanel';
 import { Statement } from './Statement';
-
-// The gesture and animation libraries load when the first sheet opens.
-const SheetPanel = onDemand(
-  async () => (await import('./animated')).SheetPanel,
-  // Without them it still works, as a plain page.
-  ({ error }, { children }) =>
-    error && (
-      <ScrollView className="bg-card" contentContainerClassName="gap-3 p-4">
-        {children}
-      </ScrollView>
-    ),
-);
 
 interface SheetProps {
   open: boolean;

@@ -20,13 +20,7 @@ function Handle() {
   return <View className="my-3 h-1 w-10 self-center rounded-full bg-line" />;
 }
 
-export default function SheetPanel({
-  onClose,
-  children,
-}: {
-  onClose: () => void;
-  children: ReactNode;
-}) {
+export function SheetPanel({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const top = insets.top + 24;
   const position = useSharedValue(0);

@@ -2,11 +2,10 @@ import { passwordChangeSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { ConfirmSheet, Notice, Row } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { splitError } from '@/services/errors';
-import { useAccountFields } from './fields';
 import { useChangePassword } from './queries';
 import { useText } from './text';
 

@@ -2,10 +2,9 @@ import { profileSchema, type User } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { Button, Card, ConfirmSheet, Fact } from '@/components/ui';
 import { useCommonText } from '@/i18n';
-import { useAccountFields } from './fields';
 import { useSaveProfile } from './queries';
 import { useText } from './text';
 
@@ -27,9 +26,9 @@ export function PersonalData({ user }: { user: User }) {
 
   return (
     <Card title={t('personalData')} icon="person">
-      <Fact icon="mail" label={t('email')} value={user.email} />
-      <Fact icon="badge" label={t('nationalId')} value={user.nationalId} />
-      {!!user.phone && <Fact icon="phone" label={t('phone')} value={user.phone} />}
+      <Fact icon="mail" label={fields.email.label} value={user.email} />
+      <Fact icon="badge" label={fields.nationalId.label} value={user.nationalId} />
+      {!!user.phone && <Fact icon="phone" label={fields.phone.label} value={user.phone} />}
       <Button small variant="soft" icon="edit" label={t('edit')} onPress={() => setEditing(true)} />
       <ConfirmSheet
         open={editing}

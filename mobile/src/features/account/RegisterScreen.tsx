@@ -1,11 +1,10 @@
 import { registrationSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Button, ErrorNotice } from '@/components/ui';
 import { splitError } from '@/services/errors';
-import { useAccountFields } from './fields';
 import { useEnter } from './queries';
 import { useText } from './text';
 
@@ -26,7 +25,7 @@ export function RegisterScreen() {
         control={control}
         name="password"
         {...fields.newPassword}
-        label={t('password')}
+        label={fields.password.label}
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />

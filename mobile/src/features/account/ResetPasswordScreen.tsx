@@ -1,11 +1,10 @@
 import { resetRequestSchema, resetSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Button, ErrorNotice, Notice } from '@/components/ui';
 import { splitError } from '@/services/errors';
-import { useAccountFields } from './fields';
 import { useEnter, useRequestReset } from './queries';
 import { useText } from './text';
 

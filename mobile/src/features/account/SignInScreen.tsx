@@ -3,13 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Welcome } from '@/components/navigation';
 import { Button, ErrorNotice, Notice, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { continueAsGuest, useSession } from '@/state/session';
-import { useAccountFields } from './fields';
 import { useEnter, useEntry } from './queries';
 import { useText } from './text';
 

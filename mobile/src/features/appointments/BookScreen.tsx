@@ -1,4 +1,4 @@
-import { mayBook } from '@govproc/core/appointments/rules';
+import { mayBook } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';

@@ -1,13 +1,11 @@
 import type { Appointment } from '@govproc/core/appointments';
-import { mayBook, mayCancel } from '@govproc/core/appointments/rules';
+import { mayBook, mayCancel } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button, Card, ConfirmSheet, ErrorNotice, Notice, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { afterFrame, whenIdle } from '@/services/idle';
 import { Booked } from './Booked';
-import { BookScreen } from './lazy-screen';
 import { useAppointment, useCancelAppointment } from './queries';
 import { useText } from './text';
 import { agencyTime } from './when';
@@ -72,7 +70,6 @@ export function CaseAppointment({ detail: { id, status, procedure } }: { detail:
   const { data: latest, dataUpdatedAt, error, refetch } = useAppointment(id);
   const bookable = mayBook(status);
   const wanted = procedure.needsAppointment && bookable;
-  useEffect(() => (wanted ? whenIdle([afterFrame, BookScreen.preload]) : undefined), [wanted]);
   if (!latest && !wanted) return null;
   return (
     <Card title={t('appointment')} icon="event">

@@ -1,4 +1,4 @@
-import { weeksOf } from '@govproc/core/appointments/rules';
+import { weeksOf } from '@govproc/core/appointments';
 import { getCalendars } from 'expo-localization';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Chip, IconButton, Text, Touchable } from '@/components/ui';

@@ -1,5 +1,5 @@
 import type { Slot } from '@govproc/core/appointments';
-import { slotsByDay } from '@govproc/core/appointments/rules';
+import { slotsByDay } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
 export { ReminderKeeper } from './ReminderKeeper';
 export { syncAllReminders } from './reminders';
 export { CaseAppointment } from './CaseAppointment';
-export { BookScreen } from './lazy-screen';
+export { BookScreen } from './BookScreen';

@@ -1,5 +1,5 @@
 import type { Case } from '@govproc/core/cases';
-import { mayMove } from '@govproc/core/cases/rules';
+import { mayMove } from '@govproc/core/cases';
 import { useState } from 'react';
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useCaseAction } from './queries';

@@ -5,8 +5,8 @@ import { goToSignIn } from '@/components/navigation';
 import { Button, EmptyState, Text } from '@/components/ui';
 import { useCommonText, useStatusText } from '@/i18n';
 import { useUser } from '@/state/session';
+import { useCases } from '@/state/cases';
 import { CaseCard } from './CaseCard';
-import { useCases } from './queries';
 import { useText } from './text';
 
 // What needs the citizen comes first, and what is over comes last.

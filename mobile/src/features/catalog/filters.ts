@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 
 export interface Filters {
   mode?: 'online' | 'in_person';

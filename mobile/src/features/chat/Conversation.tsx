@@ -1,5 +1,5 @@
 import type { CaseDetail } from '@govproc/core/cases';
-import { takesMessages } from '@govproc/core/chat/rules';
+import { takesMessages } from '@govproc/core/chat';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';

@@ -1,9 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { Platform, View } from 'react-native';
-import type { GiftedChat, IMessage } from 'react-native-gifted-chat';
-import { COLUMN, Pending } from '@/components/layout';
-import { Button, onDemand, Text } from '@/components/ui';
+import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { COLUMN } from '@/components/layout';
+import { Button, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { Bubble, senderOf, timeOf, type Entry } from './Bubble';
 import type { Chat } from './outbox';
@@ -12,17 +12,7 @@ import { useText } from './text';
 interface Line extends IMessage {
   entry: Entry;
 }
-type ListProps = ComponentProps<typeof GiftedChat<Line>> & { renderLoading: () => ReactNode };
-export type ListRef = NonNullable<ListProps['messagesContainerRef']>;
-
-/** About as many as fill a phone. */
-const LATEST = 8;
-
-const List = onDemand<ListProps>(
-  async () => (await import('@/components/ui/animated')).GiftedChat<Line>,
-  (code, { renderLoading }) =>
-    code.error || code.isPaused ? <Pending query={code} /> : renderLoading(),
-);
+export type ListRef = NonNullable<ComponentProps<typeof GiftedChat<Line>>['messagesContainerRef']>;
 
 const toLine = (entry: Entry): Line => ({
   _id: entry.id,
@@ -41,28 +31,20 @@ interface Props {
   listRef: ListRef;
 }
 
-/** The latest messages can be read while the list that scrolls them all is still loading. */
 export function Messages({ chat, entries, history, listRef }: Props) {
   const t = useText();
   const format = useFormat();
-  const bubble = (entry: Entry) => (
-    <View key={entry.id} className={COLUMN}>
-      <Bubble chat={chat} entry={entry} />
-    </View>
-  );
-  const latest = () => (
-    <View aria-busy className="absolute inset-x-0 bottom-0">
-      {entries.slice(0, LATEST).reverse().map(bubble)}
-    </View>
-  );
   return (
     <View className="flex-1 overflow-hidden">
-      <List
+      <GiftedChat<Line>
         messages={entries.map(toLine)}
         user={{ _id: 'citizen' }}
         messagesContainerRef={listRef}
-        renderMessage={({ currentMessage }) => bubble(currentMessage.entry)}
-        renderLoading={latest}
+        renderMessage={({ currentMessage }) => (
+          <View className={COLUMN}>
+            <Bubble chat={chat} entry={currentMessage.entry} />
+          </View>
+        )}
         isDayAnimationEnabled={false}
         renderDay={({ createdAt }) => (
           <Text variant="caption" weight="semibold" tone="muted" className="py-2 text-center">

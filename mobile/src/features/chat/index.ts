@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/layout';
-
 export { ChatAction } from './ChatAction';
 export { ChatOutbox } from './ChatOutbox';
-export const ChatScreen = lazyScreen(async () => (await import('./ChatScreen')).ChatScreen);
+export { ChatScreen } from './ChatScreen';

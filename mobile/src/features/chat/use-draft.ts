@@ -1,4 +1,4 @@
-import { DEFAULT_MIME_TYPES } from '@govproc/core/catalog/rules';
+import { DEFAULT_MIME_TYPES } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';

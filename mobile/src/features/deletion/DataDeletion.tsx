@@ -1,13 +1,11 @@
-import { lazyPart } from '@/components/layout';
 import { Notice, Row } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useAccountApis } from '@/state/accounts';
 import { useSession } from '@/state/session';
 import { Answers } from './Answers';
 import { setUnasked, useDeletions, useUnasked } from './queries';
+import { RequestSheet } from './RequestSheet';
 import { useText } from './text';
-
-const RequestSheet = lazyPart(async () => (await import('./RequestSheet')).RequestSheet);
 
 export function DataDeletion() {
   const t = useText();

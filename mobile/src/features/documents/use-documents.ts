@@ -1,6 +1,6 @@
-import { acceptsType } from '@govproc/core/cases/rules';
+import { acceptsType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
-import { SUPPORTING_DOC_KEY } from '@govproc/core/catalog/rules';
+import { SUPPORTING_DOC_KEY } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Api } from '@/services/api';

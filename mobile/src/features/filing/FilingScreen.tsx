@@ -1,4 +1,4 @@
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 import { useState } from 'react';
 import { Screen } from '@/components/layout';
 import { useParams } from '@/components/navigation';

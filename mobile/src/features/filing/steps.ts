@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { documentSlots } from '@govproc/core/catalog/rules';
+import { documentSlots } from '@govproc/core/catalog';
 import { formPages, type FieldDef } from '@govproc/core/forms';
 
 export interface Step {

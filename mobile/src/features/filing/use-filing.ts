@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { documentSlots } from '@govproc/core/catalog/rules';
+import { documentSlots } from '@govproc/core/catalog';
 import { checkAnswers } from '@govproc/core/forms';
 import { randomUUID } from 'expo-crypto';
 import { useDocuments, type Need } from '@/features/documents';

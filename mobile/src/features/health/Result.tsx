@@ -1,5 +1,5 @@
 import type { StudySummary } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies/rules';
+import { isOutOfRange } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useText } from './text';

@@ -1,22 +1,15 @@
-import { lazyPart } from '@/components/layout';
+import { CompareScreen as Compare } from './compare/CompareScreen';
+import { DashboardScreen as Dashboard } from './dashboard/DashboardScreen';
+import { SeriesScreen as Series } from './series/SeriesScreen';
+import { StudyScreen as Study } from './study/StudyScreen';
 import { healthScreen } from './health-screen';
 
 export { healthScreen };
 export { useCorrectStudy, useCreateStudy, useFindDuplicates, useStudy } from './queries';
+export { PrintedResult } from './study/PrintedResult';
+export { StudyValues } from './study/StudyValues';
 
-export const DashboardScreen = healthScreen(
-  async () => (await import('./dashboard/DashboardScreen')).DashboardScreen,
-);
-export const SeriesScreen = healthScreen(
-  async () => (await import('./series/SeriesScreen')).SeriesScreen,
-);
-export const StudyScreen = healthScreen(
-  async () => (await import('./study/StudyScreen')).StudyScreen,
-);
-export const CompareScreen = healthScreen(
-  async () => (await import('./compare/CompareScreen')).CompareScreen,
-);
-export const PrintedResult = lazyPart(
-  async () => (await import('./study/PrintedResult')).PrintedResult,
-);
-export const StudyValues = lazyPart(async () => (await import('./study/StudyValues')).StudyValues);
+export const CompareScreen = healthScreen(Compare);
+export const DashboardScreen = healthScreen(Dashboard);
+export const SeriesScreen = healthScreen(Series);
+export const StudyScreen = healthScreen(Study);

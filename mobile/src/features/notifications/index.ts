@@ -1,11 +1,7 @@
-import { lazyScreen } from '@/components/layout';
-
 export { catchUp, forgetNotifications, noticeId } from './announce';
 export { NotificationBell } from './NotificationBell';
 export { NotificationListener } from './NotificationListener';
 export { NotificationSettings } from './NotificationSettings';
 export { askPermissionOnce, pushSettings, usePermission, usePushSettings } from './preferences';
 export { useUnreadAt } from './queries';
-export const NotificationsScreen = lazyScreen(
-  async () => (await import('./NotificationsScreen')).NotificationsScreen,
-);
+export { NotificationsScreen } from './NotificationsScreen';

@@ -1,8 +1,7 @@
 import type { Reading, Report } from '@govproc/core/reports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Card } from '@/components/ui';
-import { ListenButton } from '@/components/ui/ListenButton';
+import { Badge, Card, ListenButton } from '@/components/ui';
 import { Prose } from './Prose';
 import { useText } from './text';
 

@@ -1,4 +1,6 @@
 import { healthScreen } from '@/features/health';
+import { ReadingScreen as Reading } from './ReadingScreen';
+import { ReportScreen as Report } from './ReportScreen';
 
-export const ReadingScreen = healthScreen(async () => (await import('./screens')).ReadingScreen);
-export const ReportScreen = healthScreen(async () => (await import('./screens')).ReportScreen);
+export const ReadingScreen = healthScreen(Reading);
+export const ReportScreen = healthScreen(Report);

@@ -2,9 +2,8 @@ import { passwordSchema } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormField } from '@/components/forms';
+import { FormField, useAccountFields } from '@/components/forms';
 import { ErrorNotice } from '@/components/ui';
-import { useAccountFields } from '@/features/account';
 import { splitError } from '@/services/errors';
 
 const schema = z.object({ password: passwordSchema });

@@ -1,6 +1,6 @@
 import { healthScreen } from '@/features/health';
+import { AddStudyScreen as AddStudy } from './AddStudyScreen';
+import { CorrectStudyScreen as CorrectStudy } from './CorrectStudyScreen';
 
-export const AddStudyScreen = healthScreen(async () => (await import('./screens')).AddStudyScreen);
-export const CorrectStudyScreen = healthScreen(
-  async () => (await import('./screens')).CorrectStudyScreen,
-);
+export const AddStudyScreen = healthScreen(AddStudy);
+export const CorrectStudyScreen = healthScreen(CorrectStudy);

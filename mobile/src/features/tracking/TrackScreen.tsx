@@ -1,4 +1,4 @@
-import { isTrackingCode, normalizeCode } from '@govproc/core/cases/rules';
+import { isTrackingCode, normalizeCode } from '@govproc/core/cases';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';

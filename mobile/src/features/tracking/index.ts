@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/layout';
-
-export const TrackScreen = lazyScreen(async () => (await import('./TrackScreen')).TrackScreen);
+export { TrackScreen } from './TrackScreen';

@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 import { View } from 'react-native';
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';

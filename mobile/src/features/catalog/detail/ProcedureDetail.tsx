@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 import { useMutation } from '@tanstack/react-query';
 import { Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';

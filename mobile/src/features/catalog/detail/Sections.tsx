@@ -1,5 +1,5 @@
 import type { Catalog, Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 import { useDeferredValue } from 'react';
 import { Card, Row, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';

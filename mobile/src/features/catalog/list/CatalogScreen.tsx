@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog/rules';
+import { guestMayFile } from '@govproc/core/catalog';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { Platform, type FlatList } from 'react-native';

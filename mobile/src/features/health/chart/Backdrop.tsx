@@ -1,6 +1,6 @@
 import { bandPaths, type ChartLayout, type Frame, type Mark } from '@govproc/core/charts';
 import type { Point } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies/rules';
+import { isOutOfRange } from '@govproc/core/studies';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useColors } from '@/theme';
 

@@ -1,6 +1,6 @@
 import type { ChartLayout, Frame, Mark } from '@govproc/core/charts';
 import type { Point } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies/rules';
+import { isOutOfRange } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { type Format, useFormat } from '@/i18n';

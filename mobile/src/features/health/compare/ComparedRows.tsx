@@ -1,5 +1,5 @@
 import type { Comparison, ComparisonRow } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies/rules';
+import { isOutOfRange } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';

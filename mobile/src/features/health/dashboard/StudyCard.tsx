@@ -1,5 +1,5 @@
 import type { Study } from '@govproc/core/studies';
-import { summarise } from '@govproc/core/studies/rules';
+import { summarise } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';

@@ -1,5 +1,5 @@
 import type { ExportFormat } from '@govproc/core/studies';
-import { EXPORT_FORMATS, EXPORTS } from '@govproc/core/studies/rules';
+import { EXPORT_FORMATS, EXPORTS } from '@govproc/core/studies';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button, ErrorNotice, Row, Sheet } from '@/components/ui';

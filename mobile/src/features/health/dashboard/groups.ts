@@ -1,5 +1,5 @@
 import type { Panel, Series } from '@govproc/core/studies';
-import { isOutOfRange, PANELS } from '@govproc/core/studies/rules';
+import { isOutOfRange, PANELS } from '@govproc/core/studies';
 
 export interface ValueGroup {
   id: string;

@@ -1,5 +1,5 @@
 import type { Point } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies/rules';
+import { isOutOfRange } from '@govproc/core/studies';
 import { useText } from '../text';
 import { useWording, withUnit } from '../wording';
 import { useSeriesText } from './text';

@@ -1,5 +1,5 @@
 import type { StudyValue } from '@govproc/core/studies';
-import { flagOf } from '@govproc/core/studies/rules';
+import { flagOf } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { FlaggedAmount } from '../Result';

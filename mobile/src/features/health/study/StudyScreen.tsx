@@ -1,4 +1,4 @@
-import { summarise } from '@govproc/core/studies/rules';
+import { summarise } from '@govproc/core/studies';
 import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
 import { useStudy } from '../queries';

@@ -1,5 +1,5 @@
 import type { Study, StudyValue } from '@govproc/core/studies';
-import { flagOf, isOutOfRange } from '@govproc/core/studies/rules';
+import { flagOf, isOutOfRange } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { openSeries } from '../links';

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { lazyPart } from '@/components/layout';
 import { Row, Sheet } from '@/components/ui';
+import { DeviceList } from './DeviceList';
 import { useText } from './text';
-
-const DeviceList = lazyPart(async () => (await import('../parts')).DeviceList);
 
 /** Profile's row for the devices that can sign with biometrics. */
 export function SigningDevices() {

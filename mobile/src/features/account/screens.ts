@@ -1,4 +1,0 @@
-export { ProfileScreen } from './ProfileScreen';
-export { RegisterScreen } from './RegisterScreen';
-export { ResetPasswordScreen } from './ResetPasswordScreen';
-export { SignInScreen } from './SignInScreen';
