@@ -31,7 +31,7 @@ export async function startServer(config: Config, now = () => new Date()) {
       closers.push(() => domain.stop?.(ctx));
     }
     if (config.demo) await (await import('./demo')).seedDemo(ctx);
-    const { app, routes } = await buildHttpServer(ctx);
+    const app = await buildHttpServer(ctx);
     const jobs = startJobs(ctx);
     closers.push(jobs.stop, () => app.close());
     await app.ready();
@@ -46,7 +46,7 @@ export async function startServer(config: Config, now = () => new Date()) {
       if (app.server instanceof TlsServer)
         app.server.setSecureContext({ ...readCertificate(config) });
     }
-    return { url, ctx, routes, runJobs: jobs.run, renewCertificate, stop };
+    return { url, ctx, runJobs: jobs.run, renewCertificate, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -1,3 +1,4 @@
+import { access } from './access';
 import { accounts } from './accounts';
 import { agencies } from './agencies';
 import { appointments } from './appointments';
@@ -9,6 +10,8 @@ import { feed } from './feed';
 import { files } from './files';
 import { health } from './health';
 import { labs } from './labs';
+import { logos } from './logos';
+import { mail } from './mail';
 import { notifications } from './notifications';
 import type { Domain } from './platform';
 import { platform } from './platform/housekeeping';
@@ -16,14 +19,20 @@ import { reports } from './reports';
 import { signing } from './signing';
 import { sockets } from './sockets';
 import { tracking } from './tracking';
+import { vault } from './vault';
 
 /** Migrations and hooks run in this order, so a domain's tables may refer to those above it. */
 export const domains: Domain[] = [
   platform,
+  access,
+  vault,
+  mail,
   agencies,
+  feed,
   catalog,
   accounts,
   files,
+  logos,
   cases,
   tracking,
   signing,
@@ -35,5 +44,4 @@ export const domains: Domain[] = [
   appointments,
   notifications,
   deletion,
-  feed,
 ];

@@ -1,4 +1,4 @@
-import { isOpen, type CaseStatus } from '../cases/rules';
+import { isOpen, type CaseStatus } from '../cases';
 
 export * from './calendar';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { studyValueSchema } from '../studies/study';
+import { studyValueSchema } from '../studies';
 
 /** Why the user should look at a value before saving it. */
 export const DOUBTS = [

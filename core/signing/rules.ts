@@ -1,4 +1,4 @@
-import { CODE_ALPHABET, normalizeCode } from '../cases/tracking-code';
+import { CODE_ALPHABET, normalizeCode } from '../cases';
 import type { Language } from '../language';
 
 /** The app shows this sentence, and the audit record keeps it. */

@@ -1,4 +1,4 @@
-import { recogniseUnit } from '../analytes/units';
+import { recogniseUnit } from '../analytes';
 import type { Language } from '../language';
 
 type Words = [english: string, spanish: string];

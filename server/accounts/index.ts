@@ -1,10 +1,12 @@
 import { HOUR, type Domain } from '../platform';
 import { routes } from './routes';
-import { endSessionsOf, forgetExpired } from './sessions';
+import { forgetExpired, identifyCaller } from './sessions';
 import { migrations } from './tables';
 
+export { erasePerson } from './erase-person';
 export { hashPassword, matchesPassword } from './password-hash';
 export { confirmPassword } from './passwords';
+export { findCaller } from './sessions';
 export type { UserRow } from './tables';
 export { createUser, findUserByEmail, getUser, updateUser } from './users';
 
@@ -13,8 +15,5 @@ export const accounts: Domain = {
   migrations,
   routes,
   jobs: [{ name: 'expired-sessions', everyMs: HOUR, run: forgetExpired }],
-  async erasePerson(tx, personId) {
-    await endSessionsOf(tx, personId);
-    await tx.db.deleteFrom('users').where('id', '=', personId).execute();
-  },
+  hooks: { identify: identifyCaller },
 };

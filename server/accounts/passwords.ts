@@ -1,11 +1,5 @@
-import {
-  ApiError,
-  limitFailures,
-  MINUTE,
-  networkOf,
-  type Account,
-  type Context,
-} from '../platform';
+import type { Account } from '../access';
+import { ApiError, limitFailures, MINUTE, networkOf, type Context } from '../platform';
 import { hashPassword, matchesPassword } from './password-hash';
 import { endSessionsOf, wrongCredentials } from './sessions';
 import type { UserRow } from './tables';

@@ -2,13 +2,12 @@ import type { resetSchema } from '@govproc/core/accounts';
 import { normalizeCode } from '@govproc/core/cases';
 import type { Language } from '@govproc/core/language';
 import type { z } from 'zod';
+import { allowRequestedMail, queueMail } from '../mail';
 import {
-  allowRequestedMail,
   ApiError,
   limitFailures,
   MINUTE,
   networkOf,
-  queueMail,
   randomCode,
   runHooks,
   sha256,
@@ -18,6 +17,13 @@ import {
 import { hashPassword } from './password-hash';
 import { endSessionsOf } from './sessions';
 import { findUserByEmail, updateUser } from './users';
+
+declare module '../platform/hooks' {
+  interface Hooks {
+    /** A reset code was used. Given the account's id. */
+    passwordReset: string;
+  }
+}
 
 const CODE_LENGTH = 10;
 const CODE_MINUTES = 30;
@@ -45,7 +51,10 @@ export async function requestReset(ctx: Context, email: string, language: Langua
   const lifetimeMs = CODE_MINUTES * MINUTE;
   await ctx.transaction(async (tx) => {
     const expiresAt = timestamp(tx, lifetimeMs);
-    await tx.insert('reset_codes', { hash: hashOf(email, code), userId: user.id, expiresAt });
+    await tx.db
+      .insertInto('reset_codes')
+      .values({ hash: hashOf(email, code), userId: user.id, expiresAt })
+      .execute();
     await queueMail(tx, { ...MAIL[language](code), to: email, personId: user.id, lifetimeMs });
   });
 }

@@ -10,19 +10,9 @@ import {
 } from '@govproc/core/accounts';
 import { LANGUAGES } from '@govproc/core/language';
 import { z } from 'zod';
-import {
-  ACCOUNT,
-  accountOf,
-  callerOf,
-  MINUTE,
-  networkOf,
-  noContent,
-  PUBLIC,
-  requestLanguage,
-  spend,
-  type Api,
-  type Context,
-} from '../platform';
+import { ACCOUNT, accountOf, callerOf, PUBLIC } from '../access';
+import { requestLanguage } from '../agencies';
+import { MINUTE, networkOf, noContent, spend, type Api, type Context } from '../platform';
 import { changePassword, checkSignIn, confirmPassword } from './passwords';
 import { requestReset, resetPassword } from './reset-password';
 import { endSession, startSession } from './sessions';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Caller, Credentials } from '../access';
 import {
   ApiError,
   DAY,
@@ -10,6 +11,12 @@ import {
   type Context,
 } from '../platform';
 import type { UserRow } from './tables';
+
+declare module '../platform/bus' {
+  interface Topics {
+    'sessions.ended': { sessionIds: string[] };
+  }
+}
 
 /** A guest cannot sign in again, so their token has to outlast their cases. */
 const GUEST_DAYS = 730;
@@ -32,15 +39,33 @@ export async function startSession(ctx: Context, user?: UserRow): Promise<string
   const token = randomToken();
   await ctx.transaction(async (tx) => {
     if (user) await holdPassword(tx, user);
-    await tx.insert('sessions', {
-      id: sha256(token),
-      personId: user?.id ?? randomUUID(),
-      userId: user?.id ?? null,
-      demo: user?.demo ?? 0,
-      expiresAt: timestamp(ctx, (user ? ctx.config.SESSION_DAYS : GUEST_DAYS) * DAY),
-    });
+    await tx.db
+      .insertInto('sessions')
+      .values({
+        id: sha256(token),
+        personId: user?.id ?? randomUUID(),
+        userId: user?.id ?? null,
+        demo: user?.demo ?? 0,
+        expiresAt: timestamp(ctx, (user ? ctx.config.SESSION_DAYS : GUEST_DAYS) * DAY),
+      })
+      .execute();
   });
   return token;
+}
+
+/** Read afresh for every request, so that a sign-out holds at once in every process. */
+export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
+  return ctx.db
+    .selectFrom('sessions')
+    .select(['id as sessionId', 'personId', 'userId', 'expiresAt'])
+    .where('id', '=', sha256(token))
+    .where('expiresAt', '>', timestamp(ctx))
+    .$if(!ctx.config.demo, (query) => query.where('demo', '=', 0))
+    .executeTakeFirst();
+}
+
+export async function identifyCaller(ctx: Context, { request, access, token }: Credentials) {
+  if (token && access !== 'office') request.caller = await findCaller(ctx, token);
 }
 
 export async function endSession(ctx: Context, id: string): Promise<void> {

@@ -1,15 +1,26 @@
 import type { Agency, AgencyInput } from '@govproc/core/agencies';
-import type { Context } from '../platform';
+import type { FastifyRequest } from 'fastify';
+import { notFound, type Context } from '../platform';
 import type { AgencyRow } from './tables';
 
-export function presentAgency(row: AgencyRow, origin: string): Agency {
-  const ownBase = `${origin}/api`;
+export function presentAgency(ctx: Context, request: FastifyRequest, row: AgencyRow): Agency {
+  // Unless it is set, the server's address is whichever one this caller reached it by.
+  const ownBase = `${ctx.config.PUBLIC_URL ?? `${request.protocol}://${request.host}`}/api`;
   return {
     ...row,
     apiBase: row.apiBase ?? ownBase,
     logoUrl: row.logoVersion && `${ownBase}/agencies/${row.id}/logo?v=${row.logoVersion}`,
     active: row.active === 1,
   };
+}
+
+export const findAgency = (ctx: Context, id: string): Promise<AgencyRow | undefined> =>
+  ctx.db.selectFrom('agencies').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function getAgency(ctx: Context, id: string): Promise<AgencyRow> {
+  const row = await findAgency(ctx, id);
+  if (!row) throw notFound('Agency');
+  return row;
 }
 
 export async function listAgencies(ctx: Context): Promise<AgencyRow[]> {

@@ -12,6 +12,17 @@ export async function issueKey(ctx: Context, agencyId: string, label: string, de
   return { ...issued, key };
 }
 
+export function findAgencyByKey(ctx: Context, key: string) {
+  return ctx.db
+    .selectFrom('agency_keys')
+    .innerJoin('agencies', 'agencies.id', 'agency_keys.agencyId')
+    .selectAll('agencies')
+    .where('agency_keys.hash', '=', sha256(key))
+    .where('agency_keys.revokedAt', 'is', null)
+    .$if(!ctx.config.demo, (query) => query.where('agency_keys.demo', '=', 0))
+    .executeTakeFirst();
+}
+
 export function listKeys(ctx: Context, agencyId: string) {
   return ctx.db
     .selectFrom('agency_keys')

@@ -1,21 +1,10 @@
 import { agencyIdSchema, agencyInputSchema, agencySchema } from '@govproc/core/agencies';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { MULTIPART, withUpload } from '../files';
-import {
-  findAgency,
-  idParams,
-  listOf,
-  noContent,
-  notFound,
-  PUBLIC,
-  type Api,
-  type Context,
-} from '../platform';
-import { IMMUTABLE } from '../platform/http/cached-body';
-import { listAgencies, presentAgency, saveAgency } from './directory';
+import { PUBLIC } from '../access';
+import { idParams, listOf, noContent, type Api, type Context } from '../platform';
+import { getAgency, listAgencies, presentAgency, saveAgency } from './directory';
 import { issueKey, listKeys, revokeKey } from './keys';
-import { readLogo, saveLogo } from './logos';
 import type { AgencyRow } from './tables';
 
 const keySchema = z.object({
@@ -27,16 +16,9 @@ const keySchema = z.object({
 export type AgencyKey = z.infer<typeof keySchema>;
 
 export function routes(api: Api, ctx: Context): void {
-  // Unless it is set, the server's address is whichever one this caller reached it by.
-  const presentTo =
-    ({ protocol, host }: FastifyRequest) =>
-    (row: AgencyRow) =>
-      presentAgency(row, ctx.config.PUBLIC_URL ?? `${protocol}://${host}`);
-
-  async function knownId(id: string) {
-    if (!(await findAgency(ctx, id))) throw notFound('Agency');
-    return id;
-  }
+  const presentTo = (request: FastifyRequest) => (row: AgencyRow) =>
+    presentAgency(ctx, request, row);
+  const knownId = async (id: string) => (await getAgency(ctx, id)).id;
 
   api.get(
     '/agencies',
@@ -47,15 +29,6 @@ export function routes(api: Api, ctx: Context): void {
     async (request) => ({
       items: (await listAgencies(ctx)).filter(({ active }) => active).map(presentTo(request)),
     }),
-  );
-
-  api.get(
-    '/agencies/:id/logo',
-    { config: PUBLIC, schema: { summary: 'Get an agency’s logo as a PNG', params: idParams } },
-    async ({ params }, reply) => {
-      const png = await readLogo(ctx, params.id);
-      return reply.type('image/png').header('cache-control', IMMUTABLE).send(png);
-    },
   );
 
   api.get(
@@ -75,22 +48,6 @@ export function routes(api: Api, ctx: Context): void {
       },
     },
     async (request) => presentTo(request)(await saveAgency(ctx, request.params.id, request.body)),
-  );
-
-  api.put(
-    '/admin/agencies/:id/logo',
-    {
-      schema: {
-        ...MULTIPART,
-        summary: 'Set an agency’s logo',
-        params: idParams,
-        response: { 200: agencySchema },
-      },
-    },
-    async (request) => {
-      const id = await knownId(request.params.id);
-      return presentTo(request)(await withUpload(request, ({ bytes }) => saveLogo(ctx, id, bytes)));
-    },
   );
 
   api.post(

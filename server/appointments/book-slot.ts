@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mayBook, reminderTime, type Appointment, type Booking } from '@govproc/core/appointments';
+import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { lockCase, ownCase } from '../cases';
+import { recordOfficeEvent } from '../feed';
 import { nudge } from '../notifications';
-import {
-  ApiError,
-  invalid,
-  notFound,
-  recordOfficeEvent,
-  type Caller,
-  type Context,
-} from '../platform';
+import { ApiError, invalid, notFound, type Context } from '../platform';
 import { findBooking, getAppointment } from './find-appointments';
 import { firstBookableTime, hasFreeSeat } from './find-slots';
 
@@ -55,16 +50,19 @@ export async function bookSlot(
     await takeSeat(tx, agencyId, slotId);
     const id = randomUUID();
     const reminderAt = reminderTime(slot.startsAt, tx.now().getTime());
-    await tx.insert('appointments', {
-      id,
-      agencyId,
-      caseId,
-      slotId,
-      startsAt: slot.startsAt,
-      status: 'booked',
-      cancelReason: null,
-      reminderAt,
-    });
+    await tx.db
+      .insertInto('appointments')
+      .values({
+        id,
+        agencyId,
+        caseId,
+        slotId,
+        startsAt: slot.startsAt,
+        status: 'booked',
+        cancelReason: null,
+        reminderAt,
+      })
+      .execute();
     await recordOfficeEvent(tx, {
       agencyId,
       type: 'appointment.booked',

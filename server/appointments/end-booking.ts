@@ -1,17 +1,10 @@
 import { mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
+import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
-import { agencyCase } from '../cases';
+import { agencyCase, type StatusMove } from '../cases';
+import { recordOfficeEvent } from '../feed';
 import { mailNews, notify, nudge } from '../notifications';
-import {
-  ApiError,
-  lock,
-  notFound,
-  recordOfficeEvent,
-  timestamp,
-  type Caller,
-  type Context,
-  type StatusMove,
-} from '../platform';
+import { ApiError, lock, notFound, timestamp, type Context } from '../platform';
 import { appointmentsWhere, findBooking, getAppointment } from './find-appointments';
 
 type Ending = NonNullable<Appointment['cancelReason']> | 'attended';

@@ -8,7 +8,9 @@ export const appointments: Domain = {
   name: 'appointments',
   migrations,
   routes,
-  seedDemo: seedSlots,
-  statusChanged: releaseWhenCaseEnds,
-  eraseCase: freeSeatOf,
+  hooks: {
+    seedDemo: seedSlots,
+    statusChanged: releaseWhenCaseEnds,
+    eraseCase: freeSeatOf,
+  },
 };

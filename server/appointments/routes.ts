@@ -5,17 +5,10 @@ import {
   slotSchema,
 } from '@govproc/core/appointments';
 import { z } from 'zod';
+import { callerOf } from '../access';
+import { agencyOf } from '../agencies';
 import { ownCase } from '../cases';
-import {
-  agencyOf,
-  callerOf,
-  idParams,
-  listOf,
-  pageQuery,
-  timestamp,
-  type Api,
-  type Context,
-} from '../platform';
+import { idParams, listOf, pageQuery, timestamp, type Api, type Context } from '../platform';
 import { bookSlot } from './book-slot';
 import { cancelBooking, cancelSlot, markAttendance } from './end-booking';
 import { caseAppointments, listAppointments } from './find-appointments';

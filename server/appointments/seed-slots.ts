@@ -1,7 +1,8 @@
 import type { SlotInput } from '@govproc/core/appointments';
 import type { Procedure } from '@govproc/core/catalog';
 import { findProcedure } from '../catalog';
-import { DAY, timestamp, type Context, type DemoScene } from '../platform';
+import type { DemoScene } from '../demo';
+import { DAY, timestamp, type Context } from '../platform';
 import { listSlots } from './find-slots';
 import { publishSlots } from './publish-slots';
 
@@ -25,7 +26,7 @@ function weekdaySlots(ctx: Context, { id, offices }: Procedure, agencyName: stri
 
 /** Gives five weeks of slots to each demo procedure that needs a visit and has none left. */
 export async function seedSlots(ctx: Context, { agencies }: DemoScene): Promise<void> {
-  const { demoAgencies } = await import('../demo/agencies');
+  const { demoAgencies } = await import('../demo');
   for (const agency of agencies) {
     const procedures = demoAgencies.find(({ id }) => id === agency.id)?.procedures ?? [];
     for (const { id } of procedures.filter(({ needsAppointment }) => needsAppointment)) {

@@ -20,14 +20,17 @@ export async function attachFiles(
   attachments: NewAttachment[],
 ) {
   for (const { docKey, fileKey, label = null } of attachments) {
-    await tx.insert('case_attachments', {
-      id: randomUUID(),
-      caseId: row.id,
-      docKey,
-      label,
-      role,
-      fileKey,
-    });
+    await tx.db
+      .insertInto('case_attachments')
+      .values({
+        id: randomUUID(),
+        caseId: row.id,
+        docKey,
+        label,
+        role,
+        fileKey,
+      })
+      .execute();
   }
   const fileKeys = attachments.map(({ fileKey }) => fileKey);
   await holdFiles(tx, caseHold(row), fileKeys);

@@ -2,8 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { CASE_STATUSES } from '@govproc/core/cases';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { eraseCase, erasePerson, SECOND } from '../platform';
+import { erasePerson } from '../accounts';
+import { SECOND } from '../platform';
 import { startTestServer, type TestAgency, type TestGuest, type TestServer } from '../testing';
+import { eraseCase } from '.';
 
 let server: TestServer;
 let agency: TestAgency;

@@ -7,9 +7,10 @@ import {
   type Party,
   type StatusChange,
 } from '@govproc/core/cases';
+import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { agencyFiles, holdFiles } from '../files';
-import { ApiError, invalid, timestamp, type Caller, type Context } from '../platform';
+import { ApiError, invalid, runHooks, timestamp, type Context } from '../platform';
 import { attachFiles, caseHold } from './attachments';
 import { agencyCase, lockCase, ownCase } from './find-case';
 import type { CaseRow } from './tables';
@@ -79,12 +80,10 @@ export async function changeStatus(
   checkMove('agency', row.status, to);
   checkRequest(asked);
   await agencyFiles(ctx, agency.id, resultFileKeys.concat(signFileKey || []));
-  let change = asked;
-  for (const domain of ctx.domains) {
-    change = (await domain.prepareStatusChange?.(ctx, { agency, row, change })) ?? change;
-  }
+  const request = { agency, row, change: asked };
+  await runHooks(ctx, 'prepareStatusChange', request);
   return ctx.transaction(async (tx) => {
-    const moved = await move(tx, agency, await lockCase(tx, id), 'agency', change);
+    const moved = await move(tx, agency, await lockCase(tx, id), 'agency', request.change);
     // A result may have been swapped for its sealed copy; the original must go with the case too.
     await holdFiles(tx, caseHold(moved), resultFileKeys);
     return moved;

@@ -2,9 +2,10 @@ import { acceptsType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
 import { LIMITS, MB } from '@govproc/core/limits';
+import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { fileMissing, findUploads, type FileRow } from '../files';
-import type { Caller, Context } from '../platform';
+import type { Context } from '../platform';
 import type { NewAttachment } from './attachments';
 import { TEXT } from './text';
 

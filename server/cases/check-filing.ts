@@ -2,8 +2,9 @@ import type { caseInputSchema } from '@govproc/core/cases';
 import { documentSlots, guestMayFile, type Procedure } from '@govproc/core/catalog';
 import { checkAnswers } from '@govproc/core/forms';
 import type { z } from 'zod';
+import { accountRequired } from '../access';
 import { findProcedure } from '../catalog';
-import { accountRequired, ApiError, invalid, sha256, type Context } from '../platform';
+import { ApiError, invalid, sha256, type Context } from '../platform';
 import { checkDocuments, type Citizen } from './check-documents';
 import { TEXT } from './text';
 

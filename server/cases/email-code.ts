@@ -1,4 +1,5 @@
-import { allowRequestedMail, notFound, queueMail, type Context } from '../platform';
+import { allowRequestedMail, queueMail } from '../mail';
+import { notFound, type Context } from '../platform';
 import type { Citizen } from './check-documents';
 import { ownCase } from './find-case';
 import { TEXT } from './text';

@@ -1,13 +1,22 @@
 import { LIMITS } from '@govproc/core/limits';
+import { dropOfficeEvents } from '../feed';
 import { eraseFiles } from '../files';
-import { DAY, eraseCase, timestamp, type Context } from '../platform';
+import { dropMail } from '../mail';
+import { DAY, runHooks, scrubSoon, timestamp, type Context } from '../platform';
 import { caseHolder } from './attachments';
 import { lockCase } from './find-case';
 import { applicantSchema } from './present-case';
 
-export async function eraseCaseRecord(tx: Context, caseId: string): Promise<void> {
-  await tx.db.deleteFrom('cases').where('id', '=', caseId).execute();
-  await eraseFiles(tx, caseHolder(caseId));
+/** Erases a case's rows and files in every domain. */
+export function eraseCase(ctx: Context, caseId: string): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    await runHooks(tx, 'eraseCase', caseId);
+    await tx.db.deleteFrom('cases').where('id', '=', caseId).execute();
+    await eraseFiles(tx, caseHolder(caseId));
+    await dropMail(tx, { caseId });
+    await dropOfficeEvents(tx, caseId);
+    scrubSoon(tx);
+  });
 }
 
 /** Drafts go with the person. A case that an agency keeps must still say who filed it. */

@@ -8,7 +8,6 @@ import {
   runHooks,
   takingTurns,
   timestamp,
-  type CaseFiling,
   type Context,
 } from '../platform';
 import { isDuplicate } from '../platform/errors';
@@ -17,6 +16,7 @@ import { nextCaseNumber } from './case-number';
 import type { Citizen } from './check-documents';
 import { checkFiling, readFiling, type CheckedFiling, type Filing } from './check-filing';
 import { asOwnCase, findCase, lockCase } from './find-case';
+import type { CaseFiling } from './hooks';
 import type { CaseRow } from './tables';
 import { recordMove } from './timeline';
 
@@ -58,7 +58,7 @@ async function create(
     ...stateOf(ctx, filing),
   };
   await ctx.transaction(async (tx) => {
-    await tx.insert('cases', row);
+    await tx.db.insertInto('cases').values(row).execute();
     await attachFiles(tx, row, 'filed', checked.attachments);
     if (!filing.draft) await submit(tx, { agency, row, procedure: checked.procedure });
   });

@@ -1,27 +1,14 @@
-import { caseSchema } from '@govproc/core/cases';
+import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
-import { lockingRows, notFound, type Caller, type Context } from '../platform';
-import { batched, idIsIn, idList, type IdList } from '../platform/db/batch';
-import { prepared } from '../platform/db/prepared';
+import { lockingRows, notFound, type Context } from '../platform';
 import type { CaseRow } from './tables';
 
 type AgencyRef = Pick<AgencyRow, 'id'>;
 type Person = Pick<Caller, 'personId'>;
 
-const readCases = prepared((database, { ids }: { ids: IdList }) =>
-  database.db
-    .selectFrom('cases')
-    .select(caseSchema.keyof().options)
-    .select(['personId', 'procedureVersion', 'request', 'erasedApplicant', 'contentHash'])
-    .where(idIsIn(database, ids)),
-);
-
 /** A case by its id, with no check of who asks. */
-export const findCase = batched<string, CaseRow | undefined>(async (database, ids) => {
-  const rows = await readCases(database, { ids: idList(database, ids) });
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return (id) => byId.get(id);
-});
+export const findCase = (ctx: Context, id: string): Promise<CaseRow | undefined> =>
+  ctx.db.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst();
 
 export function asOwnCase(row: CaseRow | undefined, agency: AgencyRef, caller: Person): CaseRow {
   if (row?.agencyId !== agency.id || row.personId !== caller.personId) throw notFound('Case');

@@ -1,6 +1,7 @@
 import type { caseResponseSchema } from '@govproc/core/cases';
 import type { z } from 'zod';
-import { ApiError, invalid, recordOfficeEvent, timestamp, type Context } from '../platform';
+import { recordOfficeEvent } from '../feed';
+import { ApiError, invalid, timestamp, type Context } from '../platform';
 import { attachFiles } from './attachments';
 import { checkDocuments, type Citizen } from './check-documents';
 import { asOwnCase, lockCase } from './find-case';

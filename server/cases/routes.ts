@@ -10,17 +10,9 @@ import {
 import { LANGUAGES } from '@govproc/core/language';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import {
-  agencyOf,
-  callerOf,
-  idParams,
-  listOf,
-  noContent,
-  pageQuery,
-  requestLanguage,
-  type Api,
-  type Context,
-} from '../platform';
+import { callerOf } from '../access';
+import { agencyOf, requestLanguage } from '../agencies';
+import { idParams, listOf, noContent, pageQuery, type Api, type Context } from '../platform';
 import { cancelCase, changeStatus } from './change-status';
 import type { Citizen } from './check-documents';
 import { emailCode } from './email-code';

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AgencyRequest, CaseStatus, StatusEvent } from '@govproc/core/cases';
-import { recordOfficeEvent, runHooks, timestamp, type Context, type StatusMove } from '../platform';
+import { recordOfficeEvent } from '../feed';
+import { runHooks, timestamp, type Context } from '../platform';
+import type { StatusMove } from './hooks';
 import type { CaseRow } from './tables';
 
 export const requestOf = ({ request }: CaseRow) =>
@@ -28,7 +30,7 @@ export async function recordMove(tx: Context, from: CaseStatus, move: Omit<Statu
     note: change.note || null,
     at,
   };
-  await tx.insert('case_events', event);
+  await tx.db.insertInto('case_events').values(event).execute();
   const type = by === 'citizen' ? `case.${to}` : 'case.status_changed';
   await recordOfficeEvent(tx, { agencyId, type, caseId, data: { from, to } });
   await runHooks(tx, 'statusChanged', { event, ...move });
@@ -52,13 +54,16 @@ export async function recordCitizenAct(tx: Context, row: CaseRow, act: CitizenAc
     .set({ updatedAt: at, request: open && JSON.stringify({ ...open, ...act.request }) })
     .where('id', '=', row.id)
     .execute();
-  await tx.insert('case_events', {
-    id,
-    caseId: row.id,
-    kind,
-    from: row.status,
-    to: row.status,
-    note: note || null,
-    at,
-  });
+  await tx.db
+    .insertInto('case_events')
+    .values({
+      id,
+      caseId: row.id,
+      kind,
+      from: row.status,
+      to: row.status,
+      note: note || null,
+      at,
+    })
+    .execute();
 }

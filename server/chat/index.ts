@@ -9,5 +9,5 @@ export const chat: Domain = {
   migrations,
   routes,
   start: relayMessages,
-  seedDemo: seedMessages,
+  hooks: { seedDemo: seedMessages },
 };

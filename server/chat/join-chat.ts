@@ -1,8 +1,9 @@
 import { messageInputSchema, type ChatFrame } from '@govproc/core/chat';
 import { z } from 'zod';
+import type { Account } from '../access';
 import type { AgencyRow } from '../agencies';
 import { ownCase } from '../cases';
-import { ApiError, invalid, perServer, takingTurns, type Account, type Context } from '../platform';
+import { ApiError, invalid, perServer, takingTurns, type Context } from '../platform';
 import { broadcast, isOccupied } from '../sockets';
 import { findMessage } from './find-messages';
 import { sendMessage } from './send-message';

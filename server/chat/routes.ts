@@ -1,18 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { messageInputSchema, messageSchema } from '@govproc/core/chat';
 import { z } from 'zod';
+import { ACCOUNT, accountOf, PUBLIC } from '../access';
+import { agencyOf } from '../agencies';
 import { agencyCase, ownCase } from '../cases';
-import {
-  ACCOUNT,
-  accountOf,
-  agencyOf,
-  idParams,
-  listOf,
-  pageQuery,
-  PUBLIC,
-  type Api,
-  type Context,
-} from '../platform';
+import { idParams, listOf, pageQuery, type Api, type Context } from '../platform';
 import { serveSocket } from '../sockets';
 import { listMessages } from './find-messages';
 import { joinChat } from './join-chat';

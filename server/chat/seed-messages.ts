@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Party } from '@govproc/core/cases';
-import { DAY, HOUR, timestamp, type Context, type DemoScene } from '../platform';
+import type { DemoScene } from '../demo';
+import { DAY, HOUR, timestamp, type Context } from '../platform';
 import { createContext } from '../platform/context';
 import { listMessages } from './find-messages';
 import { sendMessage } from './send-message';

@@ -1,16 +1,10 @@
 import { storedFileSchema, type Party } from '@govproc/core/cases';
 import { takesMessages, type Message, type MessageInput } from '@govproc/core/chat';
 import { caseHold, lockCase, type CaseRow } from '../cases';
+import { recordOfficeEvent } from '../feed';
 import { agencyFiles, holdFiles, ownFiles } from '../files';
 import { notify } from '../notifications';
-import {
-  ApiError,
-  invalid,
-  publish,
-  recordOfficeEvent,
-  timestamp,
-  type Context,
-} from '../platform';
+import { ApiError, invalid, publish, timestamp, type Context } from '../platform';
 import { findMessage, presentMessage } from './find-messages';
 
 declare module '../platform/bus' {
@@ -62,7 +56,7 @@ export async function sendMessage(
     checkOpen(row);
     const attachment = attachmentKey && (await attach(tx, row, sender, attachmentKey));
     const message = { id, caseId, sender, text, attachment, sentAt: timestamp(tx) };
-    await tx.insert('chat_messages', message);
+    await tx.db.insertInto('chat_messages').values(message).execute();
     if (sender === 'agency') await notify(tx, 'message', row);
     else
       await recordOfficeEvent(tx, {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
-import { backUp } from '../backup/back-up';
+import { backUp } from '../backup';
 import { OperatorError } from '../platform';
 import { readConfig } from '../platform/config';
 import { sqliteFile } from '../platform/db/sqlite';

@@ -9,7 +9,7 @@ import {
   type CatalogFile,
   type Problem,
   type ReadOptions,
-} from '../catalog/files';
+} from '../catalog/cli';
 import { OperatorError } from '../platform/errors';
 import { plain, type OutputOptions } from './output';
 

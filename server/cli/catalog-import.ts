@@ -1,7 +1,12 @@
 import type { Catalog } from '@govproc/core/catalog';
-import { isError } from '../catalog/files';
-import { planImport, withdrawsMost, type ImportPlan } from '../catalog/plan-import';
-import type { CatalogStatus, Publication } from '../catalog/publication';
+import {
+  isError,
+  planImport,
+  withdrawsMost,
+  type CatalogStatus,
+  type ImportPlan,
+  type Publication,
+} from '../catalog/cli';
 import { OperatorError } from '../platform/errors';
 import { printProblems, readFile, refuseErrors, type FileOptions } from './catalog-file';
 import { connect, type ServerOptions } from './client';

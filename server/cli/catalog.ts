@@ -9,9 +9,9 @@ import {
   templateCatalog,
   writeCatalog,
   type CatalogContent,
+  type CatalogStatus,
   type Format,
-} from '../catalog/files';
-import type { CatalogStatus } from '../catalog/publication';
+} from '../catalog/cli';
 import { errorCode, OperatorError } from '../platform/errors';
 import {
   localeOption,

@@ -1,4 +1,4 @@
-import type { Manifest, Progress } from '../backup/layout';
+import type { Manifest, Progress } from '../backup';
 import { domains } from '../domains';
 import { SECOND, type Config, type Context } from '../platform';
 import { ownUrl } from '../platform/http/exposure';

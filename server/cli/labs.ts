@@ -2,11 +2,9 @@ import { readFile, stat } from 'node:fs/promises';
 import type { ExtractedReport, ExtractedValue } from '@govproc/core/extraction';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { type Command, Option } from 'commander';
-import { readReport } from '../labs/read-report';
-import { steps } from '../labs/steps';
-import { failureOf } from '../labs/unreadable';
+import { failureOf, readReport, steps } from '../labs/cli';
 import { ApiError, errorCode } from '../platform/errors';
-import { type OutputOptions, plain, printJson, printRows } from './output';
+import { plain, printJson, printRows, type OutputOptions } from './output';
 
 interface Options extends OutputOptions {
   password?: string;

@@ -1,5 +1,4 @@
-#!/usr/bin/env -S node --max-semi-space-size=4
-// The flag above saves a busy server about 30 MB, and V8 reads it only as it starts.
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { ApiError, errorCode, OperatorError, OutageError } from '../platform/errors';
 import { version } from '../platform/package-root';

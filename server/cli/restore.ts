@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { restore } from '../backup/restore';
+import { restore } from '../backup';
 import { readConfig } from '../platform/config';
 import { printBackup, withInstallation } from './installation';
 import type { OutputOptions } from './output';

@@ -1,10 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import { OperatorError } from '../platform/errors';
-import { readCertificate, readCertificates } from '../signing/pki/certificate';
-import { unlessInvalid } from '../signing/pki/unless-invalid';
-import type { Verification, VerifiedSignature } from '../signing/verify/types';
-import { verifyPdf } from '../signing/verify/verify-pdf';
+import {
+  readCertificate,
+  readCertificates,
+  unlessInvalid,
+  verifyPdf,
+  type Verification,
+  type VerifiedSignature,
+} from '../signing/cli';
 import { printJson, printRecord, type OutputOptions } from './output';
 
 const VERDICTS: Record<Verification['verdict'], string> = {

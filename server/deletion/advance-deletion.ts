@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Deletion } from '@govproc/core/deletion';
-import { getUser } from '../accounts';
+import { erasePerson, getUser } from '../accounts';
 import { lockCase } from '../cases';
-import {
-  erasePerson,
-  lock,
-  queueMail,
-  recordOfficeEvent,
-  timestamp,
-  type Context,
-} from '../platform';
+import { recordOfficeEvent } from '../feed';
+import { queueMail } from '../mail';
+import { lock, timestamp, type Context } from '../platform';
 import { filedCases, getDeletion } from './find-deletions';
 import { farewellMail } from './text';
 
@@ -18,15 +13,18 @@ export const lockDeletion = (tx: Context, userId: string) => lock(tx, `deletion:
 
 async function askAgency(tx: Context, receipt: string, agencyId: string) {
   const id = randomUUID();
-  await tx.insert('agency_deletions', {
-    id,
-    receipt,
-    agencyId,
-    outcome: 'pending',
-    reason: null,
-    requestedAt: timestamp(tx),
-    answeredAt: null,
-  });
+  await tx.db
+    .insertInto('agency_deletions')
+    .values({
+      id,
+      receipt,
+      agencyId,
+      outcome: 'pending',
+      reason: null,
+      requestedAt: timestamp(tx),
+      answeredAt: null,
+    })
+    .execute();
   await recordOfficeEvent(tx, { agencyId, type: 'deletion.requested', data: { deletionId: id } });
 }
 

@@ -6,10 +6,9 @@ import {
 } from '@govproc/core/deletion';
 import { z } from 'zod';
 import { getUser } from '../accounts';
-import { lockCase } from '../cases';
-import { applicantSchema } from '../cases/present-case';
+import { applicantSchema, eraseCase, lockCase } from '../cases';
 import { notify } from '../notifications';
-import { ApiError, eraseCase, pageOf, readCursor, timestamp, type Context } from '../platform';
+import { ApiError, pageOf, readCursor, timestamp, type Context } from '../platform';
 import { advanceDeletion, lockDeletion } from './advance-deletion';
 import { agencyDeletions, filedCases, noSuchRequest } from './find-deletions';
 

@@ -1,14 +1,8 @@
 import type { Deletion } from '@govproc/core/deletion';
+import type { Account } from '../access';
 import { getUser, updateUser } from '../accounts';
-import { files } from '../files';
-import { health } from '../health';
-import { labs } from '../labs';
-import { randomToken, timestamp, type Account, type Context } from '../platform';
-import { reports } from '../reports';
+import { randomToken, runHooks, timestamp, type Context } from '../platform';
 import { advanceDeletion, lockDeletion } from './advance-deletion';
-
-/** Health data and unattached uploads are the person's alone, so no agency has a say in them. */
-const ERASED_AT_ONCE = [reports, labs, health, files];
 
 /** Asking again adds no second request, and erases any health data that was added since. */
 export function requestDeletion(ctx: Context, { userId }: Account): Promise<Deletion> {
@@ -17,14 +11,17 @@ export function requestDeletion(ctx: Context, { userId }: Account): Promise<Dele
     if (!(await getUser(tx, userId)).deletionRequestedAt) {
       const deletionRequestedAt = timestamp(tx);
       await updateUser(tx, userId, { deletionRequestedAt });
-      await tx.insert('deletions', {
-        receipt: randomToken(),
-        userId,
-        deletionRequestedAt,
-        accountErasedAt: null,
-      });
+      await tx.db
+        .insertInto('deletions')
+        .values({
+          receipt: randomToken(),
+          userId,
+          deletionRequestedAt,
+          accountErasedAt: null,
+        })
+        .execute();
     }
-    for (const domain of ERASED_AT_ONCE) await domain.erasePerson?.(tx, userId);
+    await runHooks(tx, 'erasePrivateData', userId);
     return advanceDeletion(tx, userId);
   });
 }

@@ -1,18 +1,10 @@
 import { passwordSchema } from '@govproc/core/accounts';
 import { deletionAnswerSchema, deletionSchema } from '@govproc/core/deletion';
 import { z } from 'zod';
+import { ACCOUNT, accountOf, PUBLIC } from '../access';
 import { confirmPassword } from '../accounts';
-import {
-  ACCOUNT,
-  accountOf,
-  agencyOf,
-  idParams,
-  listOf,
-  pageQuery,
-  PUBLIC,
-  type Api,
-  type Context,
-} from '../platform';
+import { agencyOf } from '../agencies';
+import { idParams, listOf, pageQuery, type Api, type Context } from '../platform';
 import { getDeletion } from './find-deletions';
 import { answerDeletion, listDeletions, officeDeletionSchema } from './office-deletions';
 import { requestDeletion } from './request-deletion';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { recordOfficeEvent } from '../platform';
 import { startTestServer, type TestAgency, type TestServer } from '../testing';
+import { recordOfficeEvent } from '.';
 
 let server: TestServer;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { agencyOf, listOf, pageQuery, type Api, type Context } from '../platform';
+import { agencyOf } from '../agencies';
+import { listOf, pageQuery, type Api, type Context } from '../platform';
 import { acknowledge, feedEventSchema, listFeed } from './events';
 
 export function routes(api: Api, ctx: Context): void {

@@ -1,4 +1,5 @@
-import { ApiError, notFound, type Caller, type Context } from '../platform';
+import type { Caller } from '../access';
+import { ApiError, notFound, type Context } from '../platform';
 import type { FileRow } from './tables';
 
 type Person = Pick<Caller, 'personId'>;

@@ -25,5 +25,5 @@ export const files: Domain = {
   migrations,
   routes,
   jobs: [{ name: 'file-sweep', everyMs: 5 * MINUTE, run: sweepFiles }],
-  erasePerson: discardUploadsOf,
+  hooks: { erasePrivateData: discardUploadsOf },
 };

@@ -1,7 +1,9 @@
 import { storedFileSchema } from '@govproc/core/cases';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { agencyOf, callerOf, type Api, type Context } from '../platform';
+import { callerOf } from '../access';
+import { agencyOf } from '../agencies';
+import type { Api, Context } from '../platform';
 import { fileForAgency, fileForCitizen } from './find-files';
 import { MULTIPART, withUpload } from './receive-upload';
 import { saveUpload } from './save-file';

@@ -61,7 +61,7 @@ async function storeBytes(ctx: Context, row: FileRow, bytes: Uint8Array) {
  */
 export async function saveFile(ctx: Context, file: NewFile): Promise<FileRow> {
   const row = await describe(ctx, file);
-  await ctx.insert('files', row);
+  await ctx.db.insertInto('files').values(row).execute();
   return storeBytes(ctx, row, file.bytes);
 }
 
@@ -85,7 +85,7 @@ export async function saveUpload(ctx: Context, owner: Owner, upload: Upload): Pr
   const row = { ...described, receivedBytes: upload.bytes.length };
   await ctx.transaction(async (tx) => {
     if (row.ownerId) await checkRoom(tx, row.ownerId, row.sizeBytes);
-    await tx.insert('files', row);
+    await tx.db.insertInto('files').values(row).execute();
   });
   return storeBytes(ctx, row, bytes);
 }

@@ -47,7 +47,7 @@ async function insertOnce(
     createdAt: now,
     updatedAt: now,
   };
-  await tx.insert('studies', row);
+  await tx.db.insertInto('studies').values(row).execute();
   await replaceStudyFiles(tx, row, [], fileKeys);
   return row;
 }

@@ -1,18 +1,18 @@
-import type { Context } from '../platform';
+import { runHooks, type Context } from '../platform';
 import { fileKeysOf, ownStudyRow, studiesOf } from './find-studies';
 import { changeProfile, lockProfile } from './profile';
 import { replaceStudyFiles } from './study-files';
 import type { StudyRow } from './tables';
 
-declare module '../platform/domain' {
-  interface Domain {
-    /** Deletes what the domain made from a study, just before the study itself goes. */
-    eraseStudy?(tx: Context, studyId: string): Promise<void>;
+declare module '../platform/hooks' {
+  interface Hooks {
+    /** Deletes what the domain made from a study, just before the study goes. Given its id. */
+    eraseStudy: string;
   }
 }
 
 async function eraseStudy(tx: Context, row: StudyRow): Promise<void> {
-  for (const domain of tx.domains) await domain.eraseStudy?.(tx, row.id);
+  await runHooks(tx, 'eraseStudy', row.id);
   await tx.db.deleteFrom('studies').where('id', '=', row.id).execute();
   await replaceStudyFiles(tx, row, fileKeysOf(row), []);
 }

@@ -11,6 +11,8 @@ export const health: Domain = {
   name: 'health',
   migrations,
   routes,
-  seedDemo: seedStudies,
-  erasePerson: eraseHealthData,
+  hooks: {
+    seedDemo: seedStudies,
+    erasePrivateData: eraseHealthData,
+  },
 };

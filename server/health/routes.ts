@@ -14,17 +14,9 @@ import {
 } from '@govproc/core/studies';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { ACCOUNT as config, accountOf } from '../access';
 import { ownFiles } from '../files';
-import {
-  ACCOUNT as config,
-  accountOf,
-  type Api,
-  type Context,
-  idParams,
-  listOf,
-  noContent,
-  pageQuery,
-} from '../platform';
+import { idParams, listOf, noContent, pageQuery, type Api, type Context } from '../platform';
 import { chooseUnit, editSeries, undoEdit } from './arrange-series';
 import { compareOwnStudies } from './compare-studies';
 import { correctStudy } from './correct-study';

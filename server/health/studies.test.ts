@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { erasePerson } from '../platform';
+import { erasePerson } from '../accounts';
 import { ADMIN_KEY, SMALL_PDF, startTestServer } from '../testing';
 import { MOST_RESULTS } from './check-room';
 import { withAccounts } from './testing/account';

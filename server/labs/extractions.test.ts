@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { DAY, erasePerson, timestamp } from '../platform';
+import { erasePerson } from '../accounts';
+import { DAY, timestamp } from '../platform';
 import { startTestServer } from '../testing';
 import { WAITING } from './queue-extraction';
 import { slip } from './testing/slips';

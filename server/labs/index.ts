@@ -11,5 +11,5 @@ export const labs: Domain = {
   routes,
   jobs: readingJobs,
   stop: stopWorkers,
-  erasePerson: eraseExtractionsOf,
+  hooks: { erasePrivateData: eraseExtractionsOf },
 };

@@ -1,6 +1,7 @@
 import type { ExtractionInput } from '@govproc/core/extraction';
 import { ownFiles } from '../files';
-import { ApiError, type Context, encrypt, lock, timestamp, wakeJob } from '../platform';
+import { ApiError, lock, timestamp, wakeJob, type Context } from '../platform';
+import { encrypt } from '../vault';
 import { ownExtraction } from './find-extraction';
 import { READING_JOB } from './work-queue';
 

@@ -3,14 +3,8 @@ import {
   extractionRetrySchema,
   extractionSchema,
 } from '@govproc/core/extraction';
-import {
-  ACCOUNT as config,
-  accountOf,
-  type Api,
-  type Context,
-  idParams as params,
-  noContent,
-} from '../platform';
+import { ACCOUNT as config, accountOf } from '../access';
+import { noContent, idParams as params, type Api, type Context } from '../platform';
 import { deleteExtraction } from './erase-extractions';
 import { ownExtraction } from './find-extraction';
 import { retryExtraction, startExtraction } from './queue-extraction';

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileBytes } from '../files';
-import { type Context, decrypt, type Job, SECOND, timestamp } from '../platform';
+import { SECOND, timestamp, type Context, type Job } from '../platform';
 import { errorCode } from '../platform/errors';
-import { type ExtractionRow, fileKeysOf } from './tables';
+import { decrypt } from '../vault';
+import { fileKeysOf, type ExtractionRow } from './tables';
 import { failureOf, unreadable } from './unreadable';
 import { stepsInWorkers } from './workers';
 

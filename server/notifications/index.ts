@@ -14,8 +14,10 @@ export const notifications: Domain = {
   migrations,
   routes,
   start: relayNudges,
-  seedDemo: seedInbox,
-  statusChanged: notifyOfMove,
-  eraseCase: eraseCaseNotifications,
-  erasePerson: eraseInbox,
+  hooks: {
+    seedDemo: seedInbox,
+    statusChanged: notifyOfMove,
+    eraseCase: eraseCaseNotifications,
+    erasePerson: eraseInbox,
+  },
 };

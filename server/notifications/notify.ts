@@ -3,8 +3,9 @@ import { languageOf } from '@govproc/core/language';
 import type { Notification } from '@govproc/core/notifications';
 import { getUser } from '../accounts';
 import type { AgencyRow } from '../agencies';
-import type { CaseRow } from '../cases';
-import { queueMail, timestamp, type Context, type StatusMove } from '../platform';
+import type { CaseRow, StatusMove } from '../cases';
+import { queueMail } from '../mail';
+import { timestamp, type Context } from '../platform';
 import { readMailSettings } from './mail-settings';
 import { nudge } from './nudge';
 import { writeMail, type MailedKind } from './text';
@@ -16,17 +17,20 @@ type Subject = Pick<CaseRow, 'userId' | 'agencyId'> &
 export async function notify(tx: Context, kind: Notification['kind'], about: Subject) {
   const { userId, agencyId, id: caseId = null, number: caseNumber = null, status = null } = about;
   if (!userId) return;
-  await tx.insert('notifications', {
-    id: randomUUID(),
-    userId,
-    kind,
-    agencyId,
-    caseId,
-    caseNumber,
-    status,
-    at: timestamp(tx),
-    readAt: null,
-  });
+  await tx.db
+    .insertInto('notifications')
+    .values({
+      id: randomUUID(),
+      userId,
+      kind,
+      agencyId,
+      caseId,
+      caseNumber,
+      status,
+      at: timestamp(tx),
+      readAt: null,
+    })
+    .execute();
   nudge(tx, userId);
 }
 

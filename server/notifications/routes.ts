@@ -1,16 +1,9 @@
 import { inboxSchema, mailSettingsSchema } from '@govproc/core/notifications';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import {
-  ACCOUNT,
-  accountOf,
-  agencyOf,
-  noContent,
-  pageQuery,
-  PUBLIC,
-  type Api,
-  type Context,
-} from '../platform';
+import { ACCOUNT, accountOf, PUBLIC } from '../access';
+import { agencyOf } from '../agencies';
+import { noContent, pageQuery, type Api, type Context } from '../platform';
 import { serveSocket } from '../sockets';
 import { markRead, readInbox, type Reader } from './inbox';
 import { readMailSettings, saveMailSettings } from './mail-settings';

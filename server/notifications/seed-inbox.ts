@@ -1,4 +1,5 @@
-import { DAY, timestamp, type Context, type DemoScene } from '../platform';
+import type { DemoScene } from '../demo';
+import { DAY, timestamp, type Context } from '../platform';
 
 /** The demo's backdated cases fill the inbox. Their old news is neither unread nor e-mailed. */
 export async function seedInbox(ctx: Context, { account }: DemoScene): Promise<void> {

@@ -4,7 +4,6 @@ import type { Context } from './context';
 /** Each topic's message. A domain adds its own with `declare module '../platform/bus'`. */
 export interface Topics {
   'job.wake': { name: string };
-  'sessions.ended': { sessionIds: string[] };
   /** The link between processes was down, so messages may have been missed. */
   'bus.resumed': Record<string, never>;
 }

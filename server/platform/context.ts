@@ -1,9 +1,7 @@
-import type { Insertable } from 'kysely';
 import type { Logger } from 'pino';
 import type { Bus } from './bus';
 import type { Config } from './config';
-import type { Db, Dialect, Tables } from './db';
-import { LazyTransaction } from './db/transaction';
+import type { Db, Dialect } from './db';
 import type { Domain } from './domain';
 import type { FileStore } from './store';
 
@@ -15,7 +13,7 @@ export interface Services {
   bus: Bus;
   log: Logger;
   domains: Domain[];
-  /** Encrypts the signing keys: `KEYS_SECRET`, or the one generated under `DATA_DIR`. */
+  /** Opens the stored secrets: `KEYS_SECRET`, or the one generated under `DATA_DIR`. */
   keysSecret: string;
   now(): Date;
   /** Where citizens reach this server, with no trailing slash. */
@@ -29,29 +27,13 @@ export interface Context extends Services {
    * do nothing slow in `work` and use only `tx` there: the outer `db` would wait forever.
    */
   transaction<Result>(work: (tx: Context) => Promise<Result>): Promise<Result>;
-  /**
-   * The fast way to add a row. In a transaction it is sent with the next query or the commit,
-   * and that is where a failure surfaces.
-   */
-  insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): Promise<void>;
   /** Runs `effect` once the transaction has committed, or at once outside one. */
   afterCommit(effect: (ctx: Context) => unknown): void;
 }
 
 type Effect = Parameters<Context['afterCommit']>[0];
 
-/** A class, since an object with a getter of its own stays in memory until a full collection. */
-class LazyHandle {
-  constructor(private readonly open: LazyTransaction) {}
-
-  get db(): Db {
-    return this.open.db;
-  }
-}
-
 export function createContext(services: Services): Context {
-  const { db, ...others } = services;
-
   // What is committed stays committed, so a failing effect must not fail the request.
   async function runEffect(effect: Effect) {
     try {
@@ -63,17 +45,18 @@ export function createContext(services: Services): Context {
 
   const ctx: Context = {
     ...services,
-    insert: (table, row) => ctx.transaction((tx) => tx.insert(table, row)),
     afterCommit: (effect) => void runEffect(effect),
     async transaction(work) {
       const effects: Effect[] = [];
-      const open = new LazyTransaction(services);
-      const tx: Context = Object.assign(new LazyHandle(open), others, {
-        insert: async (table, row) => open.insert({ table, row }),
-        afterCommit: (effect) => void effects.push(effect),
-        transaction: (inner) => inner(tx),
-      } satisfies Omit<Context, keyof Services>);
-      const result = await open.run(() => work(tx));
+      const result = await services.db.transaction().execute((db) => {
+        const tx: Context = {
+          ...services,
+          db,
+          afterCommit: (effect) => void effects.push(effect),
+          transaction: (inner) => inner(tx),
+        };
+        return work(tx);
+      });
       for (const effect of effects) await runEffect(effect);
       return result;
     },

@@ -36,8 +36,6 @@ export function invalidFields(problems: [path: string, message: string][]): ApiE
   return invalid(summary.join('; '), Object.fromEntries(problems.slice(0, MAX_FIELDS)));
 }
 
-export const accountRequired = () => new ApiError(403, 'account_required', 'Sign in required');
-
 export function errorCode(error: unknown): string | undefined {
   return error instanceof Error && 'code' in error ? String(error.code) : undefined;
 }

@@ -1,16 +1,25 @@
 import type { Context } from './context';
-import type { Domain } from './domain';
 
-type HookName = 'draftChanged' | 'checkSubmission' | 'statusChanged' | 'passwordReset';
-type Subjects = { [Name in HookName]: Parameters<Required<Domain>[Name]>[1] };
-type Hooks = { [Name in HookName]?: (tx: Context, subject: Subjects[Name]) => Promise<void> };
+/**
+ * What each hook is given, by its name. The domain that runs a hook declares it, with
+ * `declare module '../platform/hooks'`, and so need not import the domains that handle it.
+ */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Hooks {}
 
-/** Runs one hook of every domain that has it, in the domains' order. */
-export async function runHooks<Name extends HookName>(
-  tx: Context,
+export type Handlers = {
+  [Name in keyof Hooks]?: (ctx: Context, subject: Hooks[Name]) => Promise<void>;
+};
+
+/**
+ * Runs every domain's handler of a hook, one after another in the domains' order. A hook named
+ * `erase…` runs in reverse, since a domain's rows may refer to those of the domains before it.
+ */
+export async function runHooks<Name extends keyof Hooks>(
+  ctx: Context,
   name: Name,
-  subject: Subjects[Name],
+  subject: Hooks[Name],
 ): Promise<void> {
-  const domains: Hooks[] = tx.domains;
-  for (const { [name]: hook } of domains) if (hook) await hook(tx, subject);
+  const domains = name.startsWith('erase') ? ctx.domains.toReversed() : ctx.domains;
+  for (const { hooks } of domains) await hooks?.[name]?.(ctx, subject);
 }

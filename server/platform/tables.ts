@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Generated } from 'kysely';
+import type { ColumnDefinitionBuilder } from 'kysely';
 import { serialKey, type Migration } from './db/migrate';
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
@@ -7,34 +7,9 @@ export const primaryKey = (column: ColumnDefinitionBuilder) => column.notNull().
 export interface PlatformTables {
   schema_versions: { domain: string; version: number };
   rate_limits: { key: string; count: number; resetsAt: string };
-  /**
-   * One row: the key behind `encrypt`, itself encrypted under `KEYS_SECRET`. The signing domain's
-   * first migration creates it.
-   */
-  signing_vault: { salt: string; encryptedKey: string };
-  mail_outbox: {
-    id: string;
-    recipient: string;
-    subject: string;
-    text: string;
-    personId: string | null;
-    caseId: string | null;
-    attempts: number;
-    dueAt: string;
-    expiresAt: string;
-  };
-  office_events: {
-    seq: Generated<number>;
-    id: string;
-    agencyId: string;
-    type: string;
-    caseId: string | null;
-    /** A JSON object. */
-    data: string;
-    at: string;
-  };
 }
 
+/** The first was released with two tables that are now `mail`'s and `feed`'s, so it keeps them. */
 export const migrations: Migration[] = [
   async ({ schema }, dialect) => {
     await schema

@@ -5,17 +5,12 @@ import {
   writingRequestSchema,
 } from '@govproc/core/reports';
 import type { FastifyRequest } from 'fastify';
-import {
-  ACCOUNT as config,
-  accountOf,
-  type Api,
-  type Context,
-  idParams as params,
-  requestLanguage,
-} from '../platform';
+import { ACCOUNT as config, accountOf } from '../access';
+import { requestLanguage } from '../agencies';
+import { idParams as params, type Api, type Context } from '../platform';
 import { writeReading } from './write-reading';
 import { writeReport } from './write-report';
-import { type Asker, storedWriting } from './writings';
+import { storedWriting, type Asker } from './writings';
 
 const SCHEMAS = { reading: readingSchema, report: reportSchema };
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { CONSENT } from '@govproc/core/signing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { eraseCase, erasePerson, sha256 } from '../platform';
+import { erasePerson } from '../accounts';
+import { eraseCase } from '../cases';
+import { sha256 } from '../platform';
 import { fileForm, SMALL_PDF, startTestServer } from '../testing';
 import { consentTo, enrolPhone, LICENCE, offerOf, signCase } from './testing/scenes';
 

@@ -6,7 +6,10 @@ const LIFETIME_MS = 5 * MINUTE;
 export async function issueChallenge(ctx: Context, { caseId, basis }: OfferRow): Promise<string> {
   const challenge = randomToken();
   const expiresAt = timestamp(ctx, LIFETIME_MS);
-  await ctx.insert('signing_challenges', { challenge, caseId, basis, expiresAt });
+  await ctx.db
+    .insertInto('signing_challenges')
+    .values({ challenge, caseId, basis, expiresAt })
+    .execute();
   return challenge;
 }
 

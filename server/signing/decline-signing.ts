@@ -1,6 +1,7 @@
 import type { Decline } from '@govproc/core/signing';
 import { listEvents, lockCase, recordCitizenAct, requestOf, type CaseRow } from '../cases';
-import { recordOfficeEvent, type Context } from '../platform';
+import { recordOfficeEvent } from '../feed';
+import type { Context } from '../platform';
 import { nothingToSign, settledRequest } from './awaited';
 
 /** The timeline's event takes the request's id, so a retry is recorded once. */

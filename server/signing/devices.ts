@@ -66,7 +66,7 @@ export function enrolDevice(
         `An account has ${MAX_DEVICES} signing devices at most`,
       );
     }
-    await tx.insert('signing_devices', device);
+    await tx.db.insertInto('signing_devices').values(device).execute();
     return device;
   });
 }

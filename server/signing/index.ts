@@ -20,15 +20,19 @@ export const signing: Domain = {
   },
   jobs: [{ name: 'expired-challenges', everyMs: HOUR, run: forgetExpiredChallenges }],
   start: adoptOperatorAuthority,
-  seedDemo: async (ctx, scene) => (await import('./demo/seed-request')).seedRequest(ctx, scene),
-  draftChanged: voidApplication,
-  checkSubmission: requireSignature,
-  prepareStatusChange: prepareDocuments,
-  passwordReset: revokeAllDevices,
-  erasePerson: revokeAllDevices,
-  // Audit records and challenges go with the case's own row.
-  async eraseCase(tx, caseId) {
-    await withdrawOffer(tx, caseId);
-    await anonymizeCodes(tx, caseId);
+  hooks: {
+    seedDemo: async (ctx, scene) => (await import('./demo/seed-request')).seedRequest(ctx, scene),
+    draftChanged: voidApplication,
+    checkSubmission: requireSignature,
+    async prepareStatusChange(ctx, request) {
+      request.change = await prepareDocuments(ctx, request);
+    },
+    passwordReset: revokeAllDevices,
+    erasePerson: revokeAllDevices,
+    // Audit records and challenges go with the case's own row.
+    async eraseCase(tx, caseId) {
+      await withdrawOffer(tx, caseId);
+      await anonymizeCodes(tx, caseId);
+    },
   },
 };

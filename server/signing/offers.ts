@@ -1,9 +1,10 @@
 import type { SigningOffer } from '@govproc/core/signing';
+import type { Account } from '../access';
 import { getUser, type UserRow } from '../accounts';
 import type { AgencyRow } from '../agencies';
 import { caseHold, lockCase, ownCase, type CaseRow } from '../cases';
 import { discardFiles, eraseFiles, getFile, holdFiles } from '../files';
-import { timestamp, type Account, type Context } from '../platform';
+import { timestamp, type Context } from '../platform';
 import { saveApplication } from './application/save-application';
 import { awaitedOf, documentChanged, nothingToSign, type Awaited } from './awaited';
 import { issueChallenge } from './challenges';
@@ -49,7 +50,7 @@ export async function currentOffer(
         shownAt: timestamp(tx),
       };
       await withdrawOffer(tx, row.id);
-      await tx.insert('signing_offers', offer);
+      await tx.db.insertInto('signing_offers').values(offer).execute();
       await holdFiles(tx, { ...caseHold(row), holder: offerHolder(row.id) }, [file.fileKey]);
       return offer;
     });

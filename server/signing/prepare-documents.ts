@@ -1,6 +1,7 @@
 import type { StatusChange } from '@govproc/core/cases';
+import type { StatusRequest } from '../cases';
 import { getFile, readFileBytes } from '../files';
-import type { Context, StatusRequest } from '../platform';
+import type { Context } from '../platform';
 import { handOver } from '../platform/workers';
 import { signFile, unsignable } from './sign-file';
 import { signingWorkers } from './workers';
@@ -19,7 +20,7 @@ async function seal(ctx: Context, request: StatusRequest, fileKey: string): Prom
   if (mime !== 'application/pdf' || signed) return fileKey;
   const copy = await signFile(ctx, request, fileKey, { kind: 'agency' });
   if (!copy.ok) return fileKey;
-  await ctx.insert('verification_codes', copy.code);
+  await ctx.db.insertInto('verification_codes').values(copy.code).execute();
   return copy.file.fileKey;
 }
 

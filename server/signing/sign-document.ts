@@ -1,17 +1,12 @@
 import type { Language } from '@govproc/core/language';
 import { CONSENT, type SignatureRecord, type SignInput } from '@govproc/core/signing';
+import type { Account } from '../access';
 import { confirmPassword, getUser, type UserRow } from '../accounts';
 import type { AgencyRow } from '../agencies';
 import { attachFiles, lockCase, ownCase, recordCitizenAct, type CaseRow } from '../cases';
+import { recordOfficeEvent } from '../feed';
 import { discardFiles } from '../files';
-import {
-  perServer,
-  recordOfficeEvent,
-  takingTurns,
-  timestamp,
-  type Account,
-  type Context,
-} from '../platform';
+import { perServer, takingTurns, timestamp, type Context } from '../platform';
 import { APPLICATION, awaitedOf, documentChanged, nothingToSign, settledRequest } from './awaited';
 import { spendChallenge } from './challenges';
 import { confirmDevice, recordDeviceUse } from './devices';
@@ -60,7 +55,10 @@ async function findRepeated(ctx: Context, row: CaseRow, user: UserRow, sha256: s
 
 async function attachSignature(tx: Context, row: CaseRow, record: SignatureRecord) {
   const { caseId, requestId, fileKey, verificationCode } = record;
-  await tx.insert('signatures', { ...record, subject: requestId ?? APPLICATION });
+  await tx.db
+    .insertInto('signatures')
+    .values({ ...record, subject: requestId ?? APPLICATION })
+    .execute();
   await attachFiles(tx, row, 'signed', [{ docKey: 'signed', fileKey }]);
   // The agency hears of an application's signature only when the case is submitted.
   if (!requestId) return;
@@ -117,7 +115,7 @@ async function sign(ctx: Context, attempt: Attempt, { user, ...how }: Identity) 
         await spendChallenge(tx, offer, device.challenge);
         await recordDeviceUse(tx, device.keyId);
       }
-      await tx.insert('verification_codes', copy.code);
+      await tx.db.insertInto('verification_codes').values(copy.code).execute();
       await attachSignature(tx, locked, record);
       return record;
     });

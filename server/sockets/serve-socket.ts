@@ -3,18 +3,10 @@ import { agencyIdSchema } from '@govproc/core/agencies';
 import { REFUSED } from '@govproc/core/sockets';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import {
-  accountOf,
-  ApiError,
-  findAgency,
-  findCaller,
-  invalid,
-  SECOND,
-  sha256,
-  timestamp,
-  type Account,
-  type Context,
-} from '../platform';
+import { accountOf, type Account } from '../access';
+import { findCaller } from '../accounts';
+import { findAgency } from '../agencies';
+import { ApiError, invalid, SECOND, sha256, timestamp, type Context } from '../platform';
 import { enter, EVERYONE, isLive, send, sessionRoom, type Link } from './links';
 
 interface Seat {

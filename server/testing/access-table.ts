@@ -39,7 +39,7 @@ export type AccessTable = Record<
 >;
 
 export async function loadAccessTable(): Promise<AccessTable> {
-  const table: AccessTable = { 'GET /openapi.json': 'The reference is public.' };
+  const table: AccessTable = {};
   for (const { name } of domains.filter(({ routes }) => routes)) {
     Object.assign(table, (await import(`../${name}/testing/access.ts`)).access);
   }

@@ -1,6 +1,7 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { listRoutes } from '../access';
 import { startServer } from '../app';
 import { readConfig, type Environment, type Modes } from '../platform/config';
 import { actorsAt, ADMIN_KEY } from './actors';
@@ -53,7 +54,7 @@ export async function startTestServer(options: Options = {}) {
   return {
     ...actorsAt(running.url),
     dataDir,
-    routes: running.routes,
+    routes: listRoutes(running.ctx),
     get ctx() {
       return running.ctx;
     },

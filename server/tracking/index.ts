@@ -1,6 +1,7 @@
 import { trackingSchema } from '@govproc/core/cases';
 import { z } from 'zod';
-import { networkOf, PUBLIC, type Domain } from '../platform';
+import { PUBLIC } from '../access';
+import { networkOf, type Domain } from '../platform';
 import { lookUpCode } from './look-up-code';
 
 const schema = {

@@ -1,6 +1,7 @@
 import { normalizeCode, type Tracking } from '@govproc/core/cases';
+import type { Caller } from '../access';
 import { listEvents } from '../cases';
-import { limitFailures, MINUTE, notFound, spend, type Caller, type Context } from '../platform';
+import { limitFailures, MINUTE, notFound, spend, type Context } from '../platform';
 
 const LOOKUPS = { name: 'lookup', max: 5, windowMs: MINUTE };
 /** A device id costs nothing to change, so guessing is also limited by address. */

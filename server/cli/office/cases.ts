@@ -72,7 +72,7 @@ async function download(reference: string, options: Options & { to?: string }) {
   const path = await casePath(options, reference);
   const { number, attachments } = await client.get<OfficeCase>(path);
   const inChat = (await readChat(options, path)).flatMap(({ attachment }) => attachment ?? []);
-  const { downloadName } = await import('../../files/send-file');
+  const { downloadName } = await import('../../files');
   const folder = options.to ?? number;
   await mkdir(folder, { recursive: true, mode: 0o700 });
 

@@ -4,7 +4,6 @@ import type { Db } from '.';
 import type { Config } from '../config';
 import { OperatorError } from '../errors';
 import { MINUTE } from '../time';
-import { statementNames } from './prepared';
 
 // Counts, sums and serial keys are numbers in SQLite too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -18,21 +17,12 @@ export const connectionOptions = (config: Config): pg.ClientConfig => ({
   keepAliveInitialDelayMillis: 10_000,
 });
 
-/** node-postgres prepares a statement that has a name, and Kysely gives it none. */
-class StatementNamingClient extends pg.Client {
-  override query(text: unknown, ...rest: unknown[]) {
-    const name = typeof text === 'string' && statementNames.get(text);
-    return Reflect.apply(super.query, this, [name ? { name, text } : text, ...rest]) as never;
-  }
-}
-
 export async function openPostgres(config: Config): Promise<Db> {
   const pool = new pg.Pool({
     ...connectionOptions(config),
     max: config.DATABASE_POOL,
-    // A new connection starts with no plans and cold caches.
+    // A new connection starts with cold caches.
     idleTimeoutMillis: 5 * MINUTE,
-    Client: StatementNamingClient,
   });
   // A lost connection fails its query and is replaced; unheard, its event would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));

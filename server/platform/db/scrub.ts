@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import type { Job } from '../jobs';
+import type { Context } from '../context';
+import { wakeJob, type Job } from '../jobs';
 import { MINUTE } from '../time';
 
 /** Empties SQLite's write-ahead log, where an erased row's old pages would otherwise stay. */
@@ -10,3 +11,6 @@ export const scrubJob: Job = {
     if (dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db);
   },
 };
+
+/** Call it with an erasure, so that the database's own files soon keep no trace of the rows. */
+export const scrubSoon = (tx: Context) => wakeJob(tx, scrubJob.name);

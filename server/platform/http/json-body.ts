@@ -1,12 +1,15 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { invalid } from '../errors';
-import { accessOf } from './callers';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Lifts the limit on the values in a JSON body. */
+    manyValues?: boolean;
+  }
+}
 
 export const MAX_DEPTH = 32;
-/**
- * A megabyte of tiny values stalls the server for a fifth of a second. The largest study has a
- * quarter of this many; only a back-office, publishing its slots, has a use for more.
- */
+/** A megabyte of tiny values stalls the server for a fifth of a second. */
 const MAX_VALUES = 20_000;
 const [QUOTE, BACKSLASH, COMMA, OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT] =
   Buffer.from('"\\,[]{}');
@@ -31,7 +34,7 @@ export const nestsTooDeep = (json: Buffer) => measure(json).deepest > MAX_DEPTH;
 function refusalOf(request: FastifyRequest, json: Buffer) {
   const { deepest, values } = measure(json);
   if (deepest > MAX_DEPTH) return invalid(`JSON may nest ${MAX_DEPTH} levels at most`);
-  if (values > MAX_VALUES && accessOf(request.routeOptions.url ?? '') !== 'office') {
+  if (values > MAX_VALUES && !request.routeOptions.config.manyValues) {
     return invalid(`JSON may hold ${MAX_VALUES} values at most`);
   }
   return undefined;

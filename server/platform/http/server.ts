@@ -1,12 +1,19 @@
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { LIMITS, MB } from '@govproc/core/limits';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { errorCode, notFound } from '../errors';
 import { MINUTE } from '../time';
-import { serveApi } from './api';
 import { manageConnections } from './connections';
 import { replyWithError } from './error-replies';
 import { readCertificate } from './exposure';
@@ -14,6 +21,15 @@ import { addCommonHeaders } from './headers';
 import { parseJsonBodies } from './json-body';
 import { schemaController } from './schemas';
 import { serveWebApp } from './web-app';
+
+/** Fastify under `/api`, typed by each route's zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
 
 const SOCKET_FRAME_BYTES = 64 * 1024;
 
@@ -57,7 +73,12 @@ export async function buildHttpServer(ctx: Context) {
     await sql`select 1`.execute(ctx.db);
     return { status: 'ok' };
   });
-  const routes = await serveApi(app, ctx);
+  await app.register(
+    async (api) => {
+      for (const { routes } of ctx.domains) routes?.(api.withTypeProvider<ZodTypeProvider>(), ctx);
+    },
+    { prefix: '/api' },
+  );
   serveWebApp(app, ctx.config);
-  return { app, routes };
+  return app;
 }

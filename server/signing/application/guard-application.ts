@@ -1,6 +1,6 @@
-import { detachFiles } from '../../cases';
+import { detachFiles, type CaseFiling } from '../../cases';
 import { discardFiles } from '../../files';
-import { ApiError, type CaseFiling, type Context } from '../../platform';
+import { ApiError, type Context } from '../../platform';
 import { APPLICATION } from '../awaited';
 import { findSignature } from '../find-signatures';
 import { withdrawOffer } from '../offers';

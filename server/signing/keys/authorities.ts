@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
   ApiError,
-  decrypt,
-  encrypt,
   lock,
   OperatorError,
   perServer,
@@ -10,6 +8,7 @@ import {
   timestamp,
   type Context,
 } from '../../platform';
+import { decrypt, encrypt } from '../../vault';
 import type { Authority, SigningAgency } from '../pki/types';
 import { settingsOf } from '../settings';
 import { signingWorkers } from '../workers';
@@ -63,11 +62,14 @@ async function makeAuthority(ctx: Context, { id, name }: SigningAgency, { replac
       .set({ encryptedKeys: null })
       .where('agencyId', '=', id)
       .execute();
-    await tx.insert('signing_authorities', {
-      ...rootRow(tx, authority),
-      agencyId: id,
-      encryptedKeys: encrypt(tx, JSON.stringify(authority), id),
-    });
+    await tx.db
+      .insertInto('signing_authorities')
+      .values({
+        ...rootRow(tx, authority),
+        agencyId: id,
+        encryptedKeys: encrypt(tx, JSON.stringify(authority), id),
+      })
+      .execute();
     return authority;
   });
 }

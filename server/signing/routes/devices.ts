@@ -1,15 +1,7 @@
 import { enrolmentSchema, signingDeviceSchema } from '@govproc/core/signing';
+import { ACCOUNT, accountOf } from '../../access';
 import { confirmPassword } from '../../accounts';
-import {
-  ACCOUNT,
-  accountOf,
-  idParams,
-  listOf,
-  noContent,
-  sha256,
-  type Api,
-  type Context,
-} from '../../platform';
+import { idParams, listOf, noContent, sha256, type Api, type Context } from '../../platform';
 import { enrolDevice, listDevices, revokeDevice } from '../devices';
 
 export function deviceRoutes(api: Api, ctx: Context): void {

@@ -1,8 +1,10 @@
 import { documentOutlineSchema, MAX_PAGE_WIDTH, pageTextSchema } from '@govproc/core/signing';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { callerOf } from '../../access';
+import { agencyOf } from '../../agencies';
 import { fileForCitizen } from '../../files';
-import { agencyOf, callerOf, type Api, type Context } from '../../platform';
+import type { Api, Context } from '../../platform';
 import { outlineOf, pictureOfPage, textOfPage } from '../pages/read-pages';
 
 const fileParams = z.object({ fileKey: z.string().max(100) });

@@ -4,19 +4,10 @@ import {
   signingOfferSchema,
   signInputSchema,
 } from '@govproc/core/signing';
+import { ACCOUNT, accountOf, callerOf } from '../../access';
+import { agencyOf, requestLanguage } from '../../agencies';
 import { agencyCase, ownCase } from '../../cases';
-import {
-  ACCOUNT,
-  accountOf,
-  agencyOf,
-  callerOf,
-  idParams,
-  listOf,
-  noContent,
-  requestLanguage,
-  type Api,
-  type Context,
-} from '../../platform';
+import { idParams, listOf, noContent, type Api, type Context } from '../../platform';
 import { declineSigning } from '../decline-signing';
 import { listSignatures } from '../find-signatures';
 import { offerDocument } from '../offers';

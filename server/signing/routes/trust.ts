@@ -1,7 +1,9 @@
 import { codeRecordSchema, verificationSchema } from '@govproc/core/signing';
 import { z } from 'zod';
+import { PUBLIC } from '../../access';
+import { findAgency } from '../../agencies';
 import { MULTIPART, withUpload } from '../../files';
-import { findAgency, idParams, notFound, PUBLIC, type Api, type Context } from '../../platform';
+import { idParams, notFound, type Api, type Context } from '../../platform';
 import { handOver } from '../../platform/workers';
 import { lookUpVerificationCode } from '../codes';
 import { listRoots, rotateAuthority } from '../keys/authorities';

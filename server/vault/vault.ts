@@ -1,9 +1,16 @@
 import { createCipheriv, createDecipheriv, randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { perServer, type Context } from './context';
-import { lock } from './db/locks';
-import { OperatorError } from './errors';
-import { randomToken } from './secrets';
+import { lock, OperatorError, perServer, randomToken, type Context } from '../platform';
+
+declare module '../platform/db' {
+  interface Tables {
+    /**
+     * One row: the key behind `encrypt`, itself encrypted under `KEYS_SECRET`. The signing
+     * domain's first migration creates it.
+     */
+    signing_vault: { salt: string; encryptedKey: string };
+  }
+}
 
 const CIPHER = 'aes-256-gcm';
 const KEY_BYTES = 32;
@@ -58,7 +65,7 @@ async function createVault(ctx: Context) {
   return ctx.transaction(async (tx) => {
     await lock(tx, 'signing vault');
     if (await findVault(tx)) return undefined;
-    await tx.insert('signing_vault', wrapped);
+    await tx.db.insertInto('signing_vault').values(wrapped).execute();
     return key;
   });
 }

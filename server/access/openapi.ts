@@ -2,10 +2,10 @@ import swagger from '@fastify/swagger';
 import Fastify, { type RouteOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../package-root';
-import { accessOf, type Access } from './callers';
-import { errorSchema } from './error-replies';
-import { schemaController } from './schemas';
+import { errorSchema } from '../platform/http/error-replies';
+import { schemaController } from '../platform/http/schemas';
+import { version } from '../platform/package-root';
+import { accessOf, type Access } from './rules';
 
 const SECURITY: Record<Access, Record<string, string[]>[]> = {
   public: [{}, { agencyId: [] }],

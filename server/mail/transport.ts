@@ -1,7 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Config } from '../config';
-import { SECOND } from '../time';
+import { SECOND, type Config } from '../platform';
 
 export interface Mail {
   to: string;

@@ -1,11 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../context';
-import type { Tables } from '../db';
-import { ApiError } from '../errors';
-import { wakeJob, type Job } from '../jobs';
-import { spend } from '../rate-limits';
-import { DAY, HOUR, MINUTE, SECOND, timestamp } from '../time';
+import {
+  ApiError,
+  DAY,
+  HOUR,
+  MINUTE,
+  SECOND,
+  spend,
+  timestamp,
+  wakeJob,
+  type Context,
+  type Job,
+  type Tables,
+} from '../platform';
 import { deliver, isUnknownRecipient, type Mail } from './transport';
+
+declare module '../platform/db' {
+  interface Tables {
+    mail_outbox: {
+      id: string;
+      recipient: string;
+      subject: string;
+      text: string;
+      personId: string | null;
+      caseId: string | null;
+      attempts: number;
+      dueAt: string;
+      expiresAt: string;
+    };
+  }
+}
 
 interface QueuedMail extends Mail {
   /** Erasing this person or case takes the unsent message along. */
@@ -31,18 +54,29 @@ export async function allowRequestedMail(ctx: Context, subject: string): Promise
 export async function queueMail(ctx: Context, mail: QueuedMail): Promise<void> {
   if (!canMail(ctx)) return;
   const { to, subject, text, personId = null, caseId = null, lifetimeMs = 7 * DAY } = mail;
-  await ctx.insert('mail_outbox', {
-    id: randomUUID(),
-    recipient: to,
-    subject,
-    text,
-    personId,
-    caseId,
-    attempts: 0,
-    dueAt: timestamp(ctx),
-    expiresAt: timestamp(ctx, lifetimeMs),
-  });
+  await ctx.db
+    .insertInto('mail_outbox')
+    .values({
+      id: randomUUID(),
+      recipient: to,
+      subject,
+      text,
+      personId,
+      caseId,
+      attempts: 0,
+      dueAt: timestamp(ctx),
+      expiresAt: timestamp(ctx, lifetimeMs),
+    })
+    .execute();
   wakeJob(ctx, mailJob.name);
+}
+
+/** Takes back what is not yet sent about a person or a case. */
+export async function dropMail(tx: Context, about: { personId: string } | { caseId: string }) {
+  await tx.db
+    .deleteFrom('mail_outbox')
+    .where(({ and }) => and(about))
+    .execute();
 }
 
 async function attempt(ctx: Context, row: Tables['mail_outbox']) {

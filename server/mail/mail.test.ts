@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { startTestServer } from '../../testing';
-import { freePorts } from '../../testing/processes';
-import { HOUR } from '../time';
+import { startTestServer } from '../testing';
+import { freePorts } from '../testing/processes';
+import { HOUR } from '../platform';
 
 test('mail waits out a mail server’s outage and a restart, and arrives once', async () => {
   const [port] = await freePorts(1);
