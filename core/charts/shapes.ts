@@ -8,6 +8,7 @@ const CIRCLE = 'M-3.5 0a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0Z';
 const SHAPES = {
   high: 'M0 -4.5L5 4.5H-5Z',
   low: 'M0 4.5L5 -4.5H-5Z',
+  abnormal: 'M0 -5L5 0L0 5L-5 0Z',
   within: CIRCLE,
   unknown: CIRCLE,
 };

@@ -1,3 +1,10 @@
-export * from './rules';
+export * from './exports';
+export * from './flag';
+export * from './mark';
+export * from './panels';
+export * from './range';
+export * from './rounding';
 export * from './series';
 export * from './study';
+export * from './summary';
+export { sameWords } from './words';

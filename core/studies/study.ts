@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { readRange, wordsHoldLimits } from './range';
 
 export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 export type Comparator = (typeof COMPARATORS)[number];
@@ -23,18 +24,48 @@ const comparator = z
   .enum([...COMPARATORS, '≤', '≥'])
   .transform((sign) => (sign === '≤' ? '<=' : sign === '≥' ? '>=' : sign));
 
+const words = (max: number) =>
+  line(max)
+    .nullish()
+    .transform((text) => text || null);
+const strict = z.boolean().nullable().default(false);
+
+/**
+ * The numbers decide. Printed forms that a correction left behind go, and a range that was sent
+ * only in words gets its numbers.
+ */
+function inAgreement(printed: StudyValue): StudyValue {
+  const { value, digits, refText, refLow, refHigh, category } = printed;
+  const wantsLimits = refText && !category && (refLow ?? refHigh) === null;
+  // Spanish leaves a number such as 1,250 open, so nothing is guessed.
+  const [range, other] = wantsLimits ? readRange(refText, 'es') : [];
+  return {
+    ...printed,
+    ...(!other && range),
+    digits: digits && /^-?\d+(\.\d+)?$/.test(digits) && Number(digits) === value ? digits : null,
+    refText: refText && wordsHoldLimits(refText, printed) ? refText : null,
+  };
+}
+
 /** One result as printed: a number in `value`, or words such as "Negative" in `text`. */
 export const studyValueInputSchema = z
   .object({
     name: line(200).min(1),
     value: orNull(result),
+    digits: words(40),
     text: orNull(line(200)),
     comparator: orNull(comparator),
     unit: optionalLine(40),
     refLow: orNull(result),
     refHigh: orNull(result),
+    refLowStrict: strict,
+    refHighStrict: strict,
+    refText: words(200),
+    mark: words(40),
+    category: words(200),
     specimen: orNull(z.enum(SPECIMENS)),
   })
+  .overwrite(inAgreement)
   .refine(({ value, text }) => value !== null || Boolean(text), {
     path: ['value'],
     message: 'Give a number in value, or the result in words in text.',
@@ -70,14 +101,35 @@ export type StudyCorrection = z.input<typeof studyCorrectionSchema>;
 export const studyValueSchema = z.object({
   name: z.string(),
   value: z.number().nullable(),
+  /** `value` with every printed decimal, a decimal point and no grouping: "1.020". */
+  digits: z.string().nullable(),
   text: z.string().nullable(),
   comparator: z.enum(COMPARATORS).nullable(),
   unit: z.string(),
   refLow: z.number().nullable(),
   refHigh: z.number().nullable(),
+  /** True for `>50`, false for `>=50` or 50-80, and null where that was not recorded. */
+  refLowStrict: z.boolean().nullable(),
+  refHighStrict: z.boolean().nullable(),
+  /** The range or reference in the lab's words, without the unit: "<5.7", "Non-reactive". */
+  refText: z.string().nullable(),
+  /** The lab's own mark, as printed: "H", "ABNORMAL", "*". */
+  mark: z.string().nullable(),
+  /** The tier that the result falls in, where tiers are neither good nor bad: "Immune". */
+  category: z.string().nullable(),
   specimen: z.enum(SPECIMENS).nullable(),
 });
 export type StudyValue = z.infer<typeof studyValueSchema>;
+
+/** What releases up to 0.2.0 did not keep of a result. */
+export const UNRECORDED = {
+  digits: null,
+  refLowStrict: null,
+  refHighStrict: null,
+  refText: null,
+  mark: null,
+  category: null,
+} satisfies Partial<StudyValue>;
 
 export const studySchema = z.object({
   id: z.string(),

@@ -1,5 +1,5 @@
 import { buildSeries, createPlacer, type Placer, type StudyResults } from '@govproc/core/series';
-import type { Series, Study, StudyValue } from '@govproc/core/studies';
+import { type Series, type Study, type StudyValue, UNRECORDED } from '@govproc/core/studies';
 import { z } from 'zod';
 import { type Context, notFound, pageOf, type pageQuery, readCursor } from '../platform';
 import { readProfile } from './profile';
@@ -11,7 +11,11 @@ export const studiesOf = (ctx: Context, userId: string) =>
 export const fileKeysOf = (row: StudyRow) => JSON.parse(row.fileKeys) as string[];
 
 export function resultsOf({ id, date, lab, results }: StudyRow): StudyResults {
-  return { id, date, lab, values: JSON.parse(results) as StudyValue[] };
+  const stored = JSON.parse(results) as StudyValue[];
+  const values = stored.map((value) =>
+    value.mark === undefined ? { ...value, ...UNRECORDED } : value,
+  );
+  return { id, date, lab, values };
 }
 
 export function presentStudy(row: StudyRow, placeOf: Placer): Study {

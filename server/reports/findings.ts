@@ -58,7 +58,7 @@ function previousIn(history: Point[]): Finding['previous'] {
 }
 
 function findingOf(study: Study, printed: StudyValue, series: Series | undefined): Finding {
-  const { name, value, text, comparator, refLow, refHigh } = printed;
+  const { name, specimen, ...result } = printed;
   // The series carries the person's own merges and splits, which outrank our reading of a name.
   const analyte = series ? analyteByKey(series.analyteKey) : identify(printed);
   const history = series
@@ -68,11 +68,7 @@ function findingOf(study: Study, printed: StudyValue, series: Series | undefined
   const { label } = measureOf(analyte, printed.unit);
   const isAmbiguous = (recogniseUnit(printed.unit)?.label ?? label) !== label;
   return {
-    value,
-    text,
-    comparator,
-    refLow,
-    refHigh,
+    ...result,
     history,
     unit: isAmbiguous ? label : printed.unit,
     names: analyte?.names ?? { en: name, es: name },

@@ -10,6 +10,7 @@ const en = {
   result: (result: string) => `The result is ${result}`,
   high: 'above the lab’s range',
   low: 'below the lab’s range',
+  abnormal: 'marked as abnormal by the lab',
   within: 'within the lab’s range',
   unknown: 'a limit that cannot be placed against the lab’s range',
   noRange: 'with no range given',
@@ -44,6 +45,7 @@ const en = {
   flags: {
     high: 'High',
     low: 'Low',
+    abnormal: 'Abnormal',
     within: 'In range',
     unknown: 'Unclear',
     none: 'No range given',
@@ -66,6 +68,7 @@ const es: typeof en = {
   result: (result) => `El resultado es ${result}`,
   high: 'por encima del rango del laboratorio',
   low: 'por debajo del rango del laboratorio',
+  abnormal: 'marcado como anormal por el laboratorio',
   within: 'dentro del rango del laboratorio',
   unknown: 'un límite que no se puede situar respecto al rango del laboratorio',
   noRange: 'sin rango indicado',
@@ -99,6 +102,7 @@ const es: typeof en = {
   flags: {
     high: 'Alto',
     low: 'Bajo',
+    abnormal: 'Anormal',
     within: 'En rango',
     unknown: 'Indeterminado',
     none: 'Sin rango indicado',

@@ -1,7 +1,7 @@
 import { identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
 import type { DoubtReason, ExtractedValue } from '@govproc/core/extraction';
 import { fold } from '@govproc/core/language';
-import type { Comparator, StudyValue } from '@govproc/core/studies';
+import { type Comparator, type StudyValue, UNRECORDED } from '@govproc/core/studies';
 import type { Word } from '../pages/word';
 import { CONVINCING, type Finding } from './evidence';
 import { confidenceIn, textIn, wordsIn } from './lines';
@@ -113,6 +113,7 @@ export function valueOf(finding: Finding, { patient, mark: usual }: Habits): Rea
   const { asDecimal, isSettled } = decimalsIn(test, [printed, ...numbersIn(chosen?.range)], usual);
   const { refLow, refHigh } = endsOf(chosen?.range, asDecimal);
   const value: StudyValue = {
+    ...UNRECORDED,
     name: test.name,
     unit: test.unit,
     specimen: test.specimen,

@@ -1,5 +1,5 @@
 import { fold, type Language } from '@govproc/core/language';
-import { isOutOfRange } from '@govproc/core/studies';
+import { isOutOfRange, UNRECORDED } from '@govproc/core/studies';
 import type { Finding } from '../findings';
 import { claimsAgree, statesStanding } from './claims';
 import { forbiddenIn } from './forbidden';
@@ -24,6 +24,7 @@ const SOME_RESULTS = phrases(
 
 /** Stands for a test that the model was not given: no number or standing is true of it. */
 const NOT_GIVEN: Finding = {
+  ...UNRECORDED,
   names: { en: '', es: '' },
   analyteKey: null,
   value: null,

@@ -9,6 +9,7 @@ import { type Flagged, type Result, typeset, useWording } from './wording';
 const LOOKS = {
   high: { tone: 'warning', icon: 'arrow-upward' },
   low: { tone: 'warning', icon: 'arrow-downward' },
+  abnormal: { tone: 'warning', icon: 'priority-high' },
   within: { tone: 'success' },
   unknown: { tone: 'neutral' },
 } as const;

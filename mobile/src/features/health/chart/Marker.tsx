@@ -5,7 +5,13 @@ import { useColors } from '@/theme';
 
 type Marked = Pick<Point, 'flag' | 'comparator'>;
 
-const COLORS = { high: 'warning', low: 'warning', within: 'info', unknown: 'muted' } as const;
+const COLORS = {
+  high: 'warning',
+  low: 'warning',
+  abnormal: 'warning',
+  within: 'info',
+  unknown: 'muted',
+} as const;
 
 /** For use inside a drawing. */
 export function MarkerShape({ point, transform }: { point: Marked; transform: string }) {

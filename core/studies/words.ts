@@ -1,0 +1,75 @@
+import { fold } from '../language';
+import type { Range } from './range';
+
+const word = (pattern: string) => new RegExp(`(?<![a-z])(?:${pattern})(?![a-z])`, 'g');
+
+const FOUND =
+  'reactiv[eoa]s?|detect(?:ed|ad[oa]s?|able)|present(?:es?)?|seen|observed|found|contiene|hay|se (?:observa|detecta|aprecia)n?|growth|desarrollo';
+const NEGATIVE = word(
+  `(?:no[nt]?|none|sin)[ -]?(?:${FOUND})|neg(?:ativ[eoa]s?)?|absent|ausen(?:tes?|cia)|nil|none|ningun[oa]|(?:un|in)detect(?:able|ed)`,
+);
+const POSITIVE = word(`pos(?:itiv[eoa]s?)?|${FOUND}`);
+/** Says why there is no result, or where to find the reference. */
+const NO_FINDING = word(
+  'pend(?:ing|iente)|h(?:a?e)moli[sz](?:ed|ad[oa])|h(?:a?e)moly[sz]ed|cancel[a-z]*|insuf+icient[e]?|qns|tnp|n/a|na|not (?:applicable|done|performed|available|estab[a-z]*)|no (?:aplica[a-z]*|realizad[oa]|disponible)|see|ver|vease|en proceso|to follow',
+);
+const ALTERNATIVES = /[/,;:()-]| (?:or|o|to|a) /;
+const TITRE = /^\D*?1 ?[:/] ?(\d+)$/;
+const SPAN = /^(\d+) ?(?:-|a|to) ?(\d+)(?![\d.,:+])/;
+
+/** The same for words that say the same: "Non-reactive", "NEG" and "No se observan". */
+function plain(text: string): string {
+  return fold(text)
+    .replace(/[‐-―−]/g, '-')
+    .replace(/\s+/g, ' ')
+    .replace(NEGATIVE, 'NEGATIVE')
+    .replace(POSITIVE, 'POSITIVE')
+    .replace(/(?<=[a-z]{3})[aeo]?s?\b/g, '')
+    .replace(/[.*]+$/, '')
+    .trim();
+}
+
+/** Whether two results in words say the same. */
+export const sameWords = (a: string, b: string) => plain(a) === plain(b);
+
+function titreAgrees(text: string, reference: string): boolean | null {
+  const [dilution, limit] = [text, reference].map((titre) => Number(TITRE.exec(titre)?.[1]));
+  if (!limit) return null;
+  if (text.includes('NEGATIVE')) return true;
+  if (!dilution) return null;
+  if (text.includes('<')) return dilution <= limit || null;
+  const isStrict = /<(?! ?(?:=|or?\b))|less|menor|inferior/.test(reference);
+  return isStrict || text.includes('>') ? dilution < limit : dilution <= limit;
+}
+
+function countAgrees(text: string, { refLow, refHigh, refHighStrict }: Range): boolean | null {
+  if (refHigh === null) return null;
+  if (text.includes('NEGATIVE')) return !refLow || null;
+  const [, from, to] = (SPAN.exec(text) ?? []).map(Number);
+  if (from === undefined || to === undefined) return null;
+  return from >= (refLow ?? 0) && (refHighStrict ? to < refHigh : to <= refHigh);
+}
+
+function phraseAgrees(text: string, reference: string): boolean | null {
+  const allowed = reference.split(ALTERNATIVES).map((phrase) => phrase.trim());
+  const says = (phrase: string) => allowed.includes(phrase);
+  // A reference that lists both explains the test, and does not say which one is expected.
+  if (says('NEGATIVE') && says('POSITIVE')) return text === 'NEGATIVE' || null;
+  if (text === reference || says(text.replace(/ ?\(.*\)$/, ''))) return true;
+  if (text === 'normal' || reference === 'normal') return text.includes('POSITIVE') ? false : null;
+  if (!/[a-z+]/i.test(reference)) return null;
+  if (text.includes('NEGATIVE')) return says('NEGATIVE') || (says('POSITIVE') ? false : null);
+  // "Pale yellow" is a shade of "Yellow", and may or may not be what the lab expects.
+  const words = text.split(' ');
+  return allowed.some((phrase) => phrase.split(' ').some((one) => words.includes(one))) && null;
+}
+
+/** Whether a result in words is what its reference expects. Null when that cannot be told. */
+export function wordsAgree(result: string, reference: string, range: Range): boolean | null {
+  if ([result, reference].some((words) => fold(words).search(NO_FINDING) >= 0)) return null;
+  const [text, expected] = [plain(result), plain(reference)];
+  if (TITRE.test(expected)) return titreAgrees(text, expected);
+  const count = countAgrees(text, range);
+  if (count !== null || expected === '') return count;
+  return phraseAgrees(text, expected);
+}
