@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { docRequirementSchema, publishedProcedureSchema } from '../catalog';
+import { answersSchema } from '../forms';
 import { LIMITS } from '../limits';
 import { CASE_STATUSES } from './status';
 
@@ -100,7 +101,7 @@ export const caseSchema = z.object({
   trackingCode: z.string().nullable(),
   guestEmail: z.string().nullable(),
   status,
-  answers: z.record(z.string(), z.union([z.string(), z.number()])),
+  answers: answersSchema,
   location: locationSchema.nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),

@@ -1,13 +1,19 @@
 import { z } from 'zod';
-import { fieldDefSchema } from '../forms';
+import { fieldDefSchema, groupSchema, keySchema, ruleSchema, type FieldDef } from '../forms';
+import { LANGUAGES } from '../language';
 import { LIMITS } from '../limits';
+import { checkRules } from './check-rules';
 import { DEFAULT_MIME_TYPES } from './rules';
+import { boxNameSchema, templateSchema } from './template';
+
+export const STARTS = ['app', 'link', 'none'] as const;
 export const MODES = ['online', 'in_person', 'both'] as const;
 export type Mode = (typeof MODES)[number];
 
 const id = z.string().trim().min(1).max(200);
 const line = z.string().trim().min(1).max(20_000);
 const prose = z.string().trim().max(100_000);
+const webAddress = z.url({ protocol: /^https?$/ });
 const flag = z.boolean().default(false);
 
 /** Answers and files are stored by key, so a repeated key would mix two of them up. */
@@ -33,8 +39,19 @@ export const docRequirementSchema = z.object({
   hint: prose.optional(),
   /** The id of the procedure that issues this document. */
   issuedBy: id.optional(),
+  /** How many files it takes, such as two payslips. */
+  minFiles: z.int().min(1).max(LIMITS.filesPerDocument).optional(),
+  maxFiles: z.int().min(1).max(LIMITS.filesPerDocument).optional(),
 });
-export type DocRequirement = z.infer<typeof docRequirementSchema>;
+
+/** A procedure's document. An unknown key is refused, since it may be a misspelt `when`. */
+const procedureDocSchema = z
+  .strictObject({ ...docRequirementSchema.shape, when: ruleSchema.optional() })
+  .refine(({ minFiles = 0, maxFiles = Infinity }) => minFiles <= maxFiles, {
+    path: ['minFiles'],
+    message: 'minFiles is above maxFiles',
+  });
+export type DocRequirement = z.infer<typeof procedureDocSchema>;
 
 /** An amount of 0 is free. `text` keeps the agency's words where no one amount says it all. */
 export const feeSchema = z.object({
@@ -52,7 +69,36 @@ export const officeSchema = z.object({
 });
 export type Office = z.infer<typeof officeSchema>;
 
-export const procedureSchema = z.object({
+const noticeSchema = z.strictObject({
+  text: line,
+  when: ruleSchema.optional(),
+  stops: z.boolean().optional(),
+  /** The id of the procedure that suits this person. */
+  useInstead: id.optional(),
+  /** The key of the field or group that it follows; by default the last that its rule names. */
+  after: keySchema.optional(),
+});
+export type ProcedureNotice = z.infer<typeof noticeSchema>;
+
+/** Someone who signs the application besides the applicant. */
+const signerSchema = z.strictObject({
+  key: keySchema,
+  label: z.string().trim().min(1).max(200),
+  when: ruleSchema.optional(),
+  signField: boxNameSchema.optional(),
+});
+export type ProcedureSigner = z.infer<typeof signerSchema>;
+
+const blankFormSchema = z
+  .strictObject({
+    label: line,
+    fileKey: z.string().max(100).optional(),
+    url: webAddress.optional(),
+  })
+  .refine(({ fileKey, url }) => !fileKey !== !url, 'Give either a fileKey or a url');
+export type BlankForm = z.infer<typeof blankFormSchema>;
+
+const contentSchema = z.object({
   id,
   name: z.string().trim().min(1).max(1000),
   description: prose.default(''),
@@ -71,12 +117,12 @@ export const procedureSchema = z.object({
   needsLocation: flag,
   needsChat: flag,
   requiredDocs: z
-    .array(docRequirementSchema)
+    .array(procedureDocSchema)
     .max(LIMITS.procedureDocuments)
     .superRefine(refuseRepeatedKeys)
     .default([]),
   fields: z
-    .array(fieldDefSchema)
+    .array(fieldDefSchema as z.ZodType<FieldDef, z.input<typeof fieldDefSchema>>)
     .max(LIMITS.procedureFields)
     .superRefine(refuseRepeatedKeys)
     .default([]),
@@ -90,15 +136,49 @@ export const procedureSchema = z.object({
   outcome: prose.optional(),
   offices: z.array(officeSchema).max(500).optional(),
   legalBasis: prose.optional(),
-  url: z.url({ protocol: /^https?$/ }).optional(),
+  url: webAddress.optional(),
   updatedOn: z.iso.date().optional(),
   relatedIds: z.array(id).max(50).optional(),
+  // What follows has no defaults, so that a procedure stored by 0.2.0 keeps its version.
+  groups: z.array(groupSchema).max(100).superRefine(refuseRepeatedKeys).optional(),
+  notices: z.array(noticeSchema).max(300).optional(),
+  /** The first whose rule holds replaces `fee`. */
+  fees: z
+    .array(z.strictObject({ when: ruleSchema, fee: feeSchema }))
+    .max(300)
+    .optional(),
+  /** Where it is started: in the app (the default), at `url`, or nowhere, as it only informs. */
+  start: z.enum(STARTS).optional(),
+  opensOn: z.iso.date().optional(),
+  closesOn: z.iso.date().optional(),
+  /** What to do after filing, such as how to pay. */
+  nextSteps: prose.optional(),
+  blankForms: z.array(blankFormSchema).max(20).optional(),
+  declaration: prose.optional(),
+  template: templateSchema.optional(),
+  signers: z.array(signerSchema).max(10).superRefine(refuseRepeatedKeys).optional(),
+  needsIdentity: z.boolean().optional(),
+  /** For each language, a published text and its translation. */
+  translations: z
+    .partialRecord(z.enum(LANGUAGES), z.record(z.string().trim(), prose.min(1)))
+    .optional(),
 });
+
+export const procedureSchema = contentSchema
+  .superRefine((procedure, context) => {
+    // A malformed rule cannot be followed.
+    if (context.issues.length > 0) return;
+    checkRules(procedure, (path, message) => context.addIssue({ code: 'custom', path, message }));
+  })
+  // Others sign only what the applicant has signed.
+  .overwrite((procedure) =>
+    procedure.signers?.length ? { ...procedure, needsSignature: true } : procedure,
+  );
 export type ProcedureInput = z.input<typeof procedureSchema>;
 /** A procedure as its agency wrote it, with the defaults filled in. */
-export type ProcedureContent = z.infer<typeof procedureSchema>;
+export type ProcedureContent = z.infer<typeof contentSchema>;
 
-export const publishedProcedureSchema = procedureSchema.extend({
+export const publishedProcedureSchema = contentSchema.extend({
   agencyId: z.string(),
   /** Changes whenever the content does. */
   version: z.string(),

@@ -3,11 +3,15 @@ import type { DocRequirement, ProcedureContent } from './procedure';
 
 export const DEFAULT_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
-/** Guests can neither sign nor chat, so needing either overrides `guestAllowed`. */
+/** Guests cannot sign, chat or prove who they are, so needing that overrides `guestAllowed`. */
 export function guestMayFile(
-  procedure: Pick<ProcedureContent, 'guestAllowed' | 'needsSignature' | 'needsChat'>,
+  procedure: Pick<
+    ProcedureContent,
+    'guestAllowed' | 'needsSignature' | 'needsChat' | 'needsIdentity'
+  >,
 ): boolean {
-  return procedure.guestAllowed && !procedure.needsSignature && !procedure.needsChat;
+  const { guestAllowed, needsSignature, needsChat, needsIdentity } = procedure;
+  return guestAllowed && !needsSignature && !needsChat && !needsIdentity;
 }
 
 export const SUPPORTING_DOC_KEY = 'supporting';

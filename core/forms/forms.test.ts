@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { checkAnswer, checkAnswers, FIELD_TYPES, fieldDefSchema, formPages } from '.';
+import { checkAnswer, checkForm, FIELD_TYPES, fieldDefSchema, formPages } from '.';
 
+const today = '2027-01-11';
+const checkAll = (fields, input, locale = 'en') => checkForm({ fields }, input, { locale, today });
 const field = (type, rest = {}) =>
   fieldDefSchema.parse({ key: 'k', label: 'Label', type, options: ['Sí', 'No'], ...rest });
 const check = (type, given, locale = 'en', rest = {}) => {
-  const result = checkAnswer(field(type, rest), given, locale);
+  const result = checkAnswer(field(type, rest), given, { locale, today });
   return result?.code ?? result;
 };
 const seeded = { seed: 7, numRuns: 300 };
@@ -33,6 +35,9 @@ describe('numbers', () => {
     [0, 'en', 0],
     ['1.250', 'es', 'ambiguous_number'],
     ['1,250', 'es-MX', 'ambiguous_number'],
+    ['1.250', 'pt-BR', 'ambiguous_number'],
+    ['1.250', 'de-DE', 'ambiguous_number'],
+    ['1,250', 'en-ZA', 'ambiguous_number'],
     ['1,2,3', 'en', 'not_number'],
     ['12 kg', 'en', 'not_number'],
     ['1e3', 'en', 'not_number'],
@@ -116,7 +121,61 @@ describe('ID numbers', () => {
   });
 });
 
+describe('formats', () => {
+  test.each([
+    ['number', 'integer', '2.5', 'en', 'not_integer'],
+    ['number', 'integer', 2.5, 'en', 'not_integer'],
+    ['number', 'integer', '2.000', 'es', 2000],
+    ['number', 'money', '$1,200.50', 'en', 1200.5],
+    ['number', 'money', 'BDS $ 1,200', 'es', 1200],
+    ['number', 'money', '1.200,50\u00a0€', 'es', 1200.5],
+    ['number', 'money', 'Q.75.00', 'es', 75],
+    ['number', 'money', 'S/. 75', 'es', 75],
+    ['number', 'money', '$.50', 'en', 0.5],
+    ['number', 'money', '-$5', 'en', -5],
+    ['number', 'money', '12 USD', 'en', 12],
+    ['number', 'money', '1.005', 'en', 'not_money'],
+    ['number', 'money', '5k', 'en', 'not_money'],
+    ['number', 'money', '5 mil', 'es', 'not_money'],
+    ['number', 'money', '50¢', 'en', 'not_money'],
+    ['text', 'email', ' ana+1@correo.gob.gt ', 'en', 'ana+1@correo.gob.gt'],
+    ['text', 'email', 'ana@correo', 'en', 'not_email'],
+    ['text', 'email', 'a@b.org, c@d.org', 'en', 'not_email'],
+    ['text', 'phone', '\u202d+1 (246)\u00a0555‑0100\u202c', 'en', '+1 (246) 555-0100'],
+    ['text', 'phone', '(+502) 2222 3333 ext. 4', 'en', '(+502) 2222 3333 ext. 4'],
+    ['text', 'phone', '12', 'en', 'not_phone'],
+    ['text', 'phone', 'call me', 'en', 'not_phone'],
+  ])('%s as %s: %j in %s is %j', (type, format, given, locale, expected) => {
+    expect(check(type, given, locale, { format })).toBe(expected);
+  });
+
+  test.each([
+    [{ latest: 'today' }, '2027-01-11', '2099-01-01', 'too_late'],
+    [{ latest: 'today-18y' }, '2009-01-11', '2009-01-12', 'too_late'],
+    [{ earliest: 'today+21d' }, '2027-02-01', '2027-01-31', 'too_early'],
+    [{ earliest: '2020-02-29' }, '2020-02-29', '2020-02-28', 'too_early'],
+  ])('%j takes %s and not %s', (bound, last, beyond, code) => {
+    expect([last, beyond].map((day) => check('date', day, 'en', bound))).toEqual([last, code]);
+  });
+
+  test('a multiple choice is a list in the agency’s order', () => {
+    const several = { multiple: true, options: ['A', 'B', 'C'], max: 2 };
+    const given = [['C', 'a', 'C'], [], ['A', 'B', 'C'], ['D'], 'A'];
+    expect(given.map((each) => check('choice', each, 'en', several))).toEqual([
+      ['A', 'C'],
+      undefined,
+      'too_many_options',
+      'not_option',
+      'not_list',
+    ]);
+  });
+});
+
 describe('patterns', () => {
+  test('a phone’s curly apostrophe and no-break space count as plain ones', () => {
+    expect(check('text', 'Ana\u00a0O’Neil', 'en', { pattern: "[A-Za-z' ]+" })).toBe("Ana O'Neil");
+  });
+
   test('the whole answer must match', () => {
     expect(check('text', 'ab12x', 'en', { pattern: '[a-z]+\\d+' })).toBe('pattern');
   });
@@ -141,13 +200,9 @@ describe('a form', () => {
       field('choice', { key: 'pick' }),
       field('text', { key: 'optional' }),
     ];
-    const { answers, problems } = checkAnswers(
-      fields,
-      { blank: ' \t', pick: 'si', extra: 1 },
-      'es',
-    );
+    const { answers, problems } = checkAll(fields, { blank: ' \t', pick: 'si', extra: 1 }, 'es');
     expect(answers).toEqual({ pick: 'Sí' });
-    expect(Object.values(problems).map(({ message }) => message)).toEqual([
+    expect([...problems.values()]).toEqual([
       'Nombre: esta respuesta es obligatoria.',
       'Apellido: esta respuesta es obligatoria.',
     ]);
@@ -157,7 +212,7 @@ describe('a form', () => {
     ['Which records?', 'Which records? An answer is required.'],
     ['Surname:', 'Surname: an answer is required.'],
   ])('the label %j keeps its own punctuation', (label, message) => {
-    expect(checkAnswers([field('text', { label, required: true })], {}).problems.k.message).toBe(
+    expect(checkAll([field('text', { label, required: true })], {}).problems.get('k')).toBe(
       message,
     );
   });
@@ -166,8 +221,11 @@ describe('a form', () => {
     const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d.,/ -]{1,11}$/));
     fc.assert(
       fc.property(fc.constantFrom(...FIELD_TYPES), typed, (type, given) => {
-        const first = checkAnswers([field(type)], { k: given }, 'en').answers;
-        expect(checkAnswers([field(type)], first, 'es')).toEqual({ answers: first, problems: {} });
+        const first = checkAll([field(type)], { k: given }, 'en').answers;
+        expect(checkAll([field(type)], first, 'es')).toMatchObject({
+          answers: first,
+          problems: new Map(),
+        });
       }),
       { ...seeded, numRuns: 2000 },
     );

@@ -1,26 +1,5 @@
 import { fold, languageOf } from '../language';
-
-const MONTH_NAMES = [
-  ['january', 'enero'],
-  ['february', 'febrero'],
-  ['march', 'marzo'],
-  ['april', 'abril'],
-  ['may', 'mayo'],
-  ['june', 'junio'],
-  ['july', 'julio'],
-  ['august', 'agosto'],
-  ['september', 'septiembre', 'setiembre'],
-  ['october', 'octubre'],
-  ['november', 'noviembre'],
-  ['december', 'diciembre'],
-];
-
-/** 1 to 12 for an English or Spanish month's name or abbreviation, otherwise null. */
-export function monthNumber(word: string): number | null {
-  const start = fold(word);
-  const index = MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(start)));
-  return start.length >= 3 && index >= 0 ? index + 1 : null;
-}
+import { monthNumber } from './months';
 
 /** `YYYY-MM-DD` if the day exists. Calendar dates have no time zone. */
 export function calendarDate(year: number, month: number, day: number): string | null {

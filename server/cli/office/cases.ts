@@ -1,4 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
+import { listAnswers } from '@govproc/core/forms';
 import { join } from 'node:path';
 import type { Case, StoredFile } from '@govproc/core/cases';
 import type { SignatureRecord } from '@govproc/core/signing';
@@ -40,8 +41,11 @@ async function showCase(reference: string, options: Options) {
     'Asked for': request?.requestedDocs.map(({ label }) => label).join('; '),
   });
   if (options.json) return;
+  const reading = { locale: 'en', today: detail.createdAt.slice(0, 10) };
   const sections = {
-    Answers: procedure.fields.map(({ key, label }) => [label, answers[key]]),
+    Answers: listAnswers(procedure, answers, reading).flatMap(({ entry, rows }) =>
+      rows.map(({ label, text }) => [entry ? `${entry}, ${label}` : label, text]),
+    ),
     Files: attachments.map(({ role, label, name }) => [role, label, name]),
     Timeline: events.map(({ at, kind, to, note }) => [
       clockTime(at),

@@ -1,4 +1,4 @@
-import type { Answers, FieldDef } from '@govproc/core/forms';
+import { dayIn, listAnswers, type Answers, type Form } from '@govproc/core/forms';
 import { languageOf } from '@govproc/core/language';
 import {
   createDocument,
@@ -13,24 +13,12 @@ import { TEXT } from './text';
 
 export interface Application {
   agency: { name: string; primaryColor: string; locale: string };
-  procedure: { name: string; fields: FieldDef[] };
+  procedure: Form & { name: string };
   number: string;
   signer: { fullName: string; nationalId: string };
   answers: Answers;
   attachments: { docKey: string; label: string | null; name: string; sha256: string }[];
   date: Date;
-}
-
-function showAnswer({ type }: FieldDef, answer: string | number, locale: string): string {
-  if (typeof answer === 'number') {
-    return answer.toLocaleString(locale, { useGrouping: false, maximumSignificantDigits: 21 });
-  }
-  if (type !== 'date') return answer;
-  const inWords = new Date(answer).toLocaleDateString(locale, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
-  return `${inWords} (${answer})`;
 }
 
 function writeFact(
@@ -64,15 +52,13 @@ export function writeApplication(application: Application): Promise<Uint8Array> 
   writeFact(doc, text.name, signer.fullName);
   writeFact(doc, text.nationalId, signer.nationalId);
 
-  const answers = new Map(Object.entries(application.answers));
-  let heading: string | undefined;
-  for (const field of procedure.fields) {
-    const section = field.section || text.answers;
-    if (section !== heading) writeHeading(doc, section);
-    heading = section;
-    const answer = answers.get(field.key);
-    if (answer === undefined) writeFact(doc, field.label, text.unanswered, { color: INK.muted });
-    else writeFact(doc, field.label, showAnswer(field, answer, agency.locale));
+  const reading = { locale: agency.locale, today: dayIn('UTC', date) };
+  for (const { section, entry, rows } of listAnswers(procedure, application.answers, reading)) {
+    writeHeading(doc, entry ?? section ?? text.answers);
+    for (const { field, label, answer, text: shown } of rows) {
+      if (shown === undefined) writeFact(doc, label, text.unanswered, { color: INK.muted });
+      else writeFact(doc, label, field?.type === 'date' ? `${shown} (${answer})` : shown);
+    }
   }
 
   if (attachments.length > 0) {

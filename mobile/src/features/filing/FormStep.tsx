@@ -1,4 +1,4 @@
-import { checkAnswer, describeFault, type FieldDef } from '@govproc/core/forms';
+import { checkAnswers, type FieldDef } from '@govproc/core/forms';
 import type { Language } from '@govproc/core/language';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { memo } from 'react';
@@ -15,13 +15,10 @@ function pageSchema(fields: FieldDef[], locale: string, language: Language) {
   return z.object({
     typed: z.array(z.string()).superRefine((typed, context) => {
       fields.forEach((field, index) => {
-        const checked = checkAnswer(field, typed[index], locale);
-        if (typeof checked !== 'object') return;
-        context.addIssue({
-          code: 'custom',
-          path: [index],
-          message: describeFault(field.label, checked, language),
-        });
+        const { problems } = checkAnswers([field], { [field.key]: typed[index] }, locale, language);
+        for (const { message } of Object.values(problems)) {
+          context.addIssue({ code: 'custom', path: [index], message });
+        }
       });
     }),
   });
