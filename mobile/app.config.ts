@@ -108,7 +108,7 @@ export default {
   // Plugins change the native projects from last to first, so ours have the last word.
   plugins: [
     './native/with-privacy',
-    './native/with-library-fixes',
+    './native/with-room-for-catalogs',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

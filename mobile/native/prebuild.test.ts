@@ -59,6 +59,13 @@ async function prebuild(name, extraFiles = {}) {
   };
 }
 
+test('the installed date picker names no module provider, which would stop iOS at launch', () => {
+  const manifest = join(mobile, '../node_modules/react-native-date-picker/package.json');
+  expect(JSON.parse(readFileSync(manifest, 'utf8')).codegenConfig.ios).toEqual({
+    componentProvider: { RNDatePicker: 'RNDatePicker' },
+  });
+});
+
 describe('the native projects', () => {
   let project, manifest, plist;
   beforeAll(async () => {
@@ -114,6 +121,7 @@ describe('the native projects', () => {
         'NSCameraUsageDescription',
         'NSLocationWhenInUseUsageDescription',
         'NSFaceIDUsageDescription',
+        'NSPhotoLibraryAddUsageDescription',
       ]),
     );
     expect(plist).not.toMatch(/Microphone|LocationAlways|UserTracking|<string>location<|Allow \$/);

@@ -4,6 +4,8 @@ import { speak, stop } from 'expo-speech';
 
 /** Android refuses about 4,000 characters, and some browser voices fall silent far sooner. */
 const LONGEST_PIECE = 200;
+/** If Android's engine fails to start, the library queues the text and reports nothing. */
+const START_WITHIN_MS = 10_000;
 
 let stopCurrent: (() => void) | undefined;
 
@@ -15,11 +17,19 @@ export function readAloud(text: string, locale: string, onEnd: (failed: boolean)
   stopCurrent?.();
   const pieces = splitForSpeech(spokenText(text, languageOf(locale)), LONGEST_PIECE);
   let ended = false;
+  const silence = setTimeout(() => cutShort(true), START_WITHIN_MS);
 
   function end(failed: boolean) {
     if (ended) return;
     ended = true;
+    clearTimeout(silence);
     onEnd(failed);
+  }
+
+  function cutShort(failed: boolean) {
+    if (ended) return;
+    end(failed);
+    void stop();
   }
 
   function sayNext() {
@@ -29,6 +39,7 @@ export function readAloud(text: string, locale: string, onEnd: (failed: boolean)
       language: locale,
       // In the app’s own audio session, an iPhone set to silent would say nothing.
       useApplicationAudioSession: false,
+      onStart: () => (clearTimeout(silence)),
       onDone: sayNext,
       onStopped: () => end(false),
       onError: () => end(true),
@@ -36,10 +47,6 @@ export function readAloud(text: string, locale: string, onEnd: (failed: boolean)
   }
 
   sayNext();
-  stopCurrent = () => {
-    if (ended) return;
-    end(false);
-    void stop();
-  };
+  stopCurrent = () => cutShort(false);
   return stopCurrent;
 }

@@ -15,6 +15,7 @@ function newDevice() {
     diskFull: false,
     secrets: new Map(),
     permissions: { camera: GRANTED, location: GRANTED, notifications: GRANTED, calendar: GRANTED },
+    location: { gps: true, network: true, playServices: true },
     /** `guarded` holds the secrets that need biometrics; changing the biometrics clears it. */
     biometrics: { enrolled: true, accepts: true, prompts: 0, guarded: new Map() },
     /** What the next file picker or the camera returns: files from `cachedFile`, or a promise of them. */

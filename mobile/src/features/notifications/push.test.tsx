@@ -16,8 +16,6 @@ import {
   shownNotifications,
   tapNotification,
 } from '@/testing';
-// After the mocks above. On a cold cache, compiling it takes longer than a test waits for a screen.
-import '@/components/ui/animated';
 
 const VISIT = {
   id: 'permit',
