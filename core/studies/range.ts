@@ -1,4 +1,4 @@
-import { readNumber } from '../forms/typed-number';
+import { readNumber } from '../forms';
 import { fold } from '../language';
 import type { StudyValue } from './study';
 

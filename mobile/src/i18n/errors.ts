@@ -44,9 +44,9 @@ defineErrorText(
     location_denied:
       'Location permission was denied. This procedure must record where it is filed, so it cannot be submitted without it.',
     location_off: 'Location is off on this phone. Turn it on, then try again.',
-    location_unsupported: 'The app needs Google Play services to read your location, and this phone lacks them. File this procedure in the browser or on another phone.',
-    location_unavailable:
-      'Your location could not be found. Try again outdoors or near a window.',
+    location_unsupported:
+      'The app needs Google Play services to read your location, and this phone lacks them. File this procedure in the browser or on another phone.',
+    location_unavailable: 'Your location could not be found. Try again outdoors or near a window.',
   },
   {
     unknown: 'Algo salió mal. Inténtelo de nuevo.',
@@ -80,7 +80,8 @@ defineErrorText(
     location_denied:
       'Se denegó el permiso de ubicación. Este trámite debe registrar dónde se presenta, así que no puede enviarse sin ella.',
     location_off: 'La ubicación está desactivada en este teléfono. Actívela e inténtelo de nuevo.',
-    location_unsupported: 'La aplicación necesita los servicios de Google Play para leer su ubicación, y este teléfono no los tiene. Presente el trámite en el navegador o en otro teléfono.',
+    location_unsupported:
+      'La aplicación necesita los servicios de Google Play para leer su ubicación, y este teléfono no los tiene. Presente el trámite en el navegador o en otro teléfono.',
     location_unavailable:
       'No se pudo obtener su ubicación. Inténtelo de nuevo al aire libre o junto a una ventana.',
   },

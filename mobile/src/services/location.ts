@@ -12,7 +12,10 @@ async function readPosition(): Promise<Location.LocationObject | null> {
   return new Promise((resolve, reject) => {
     // Indoors, a phone can wait for a fix for ever.
     const timer = setTimeout(() => resolve(null), GIVE_UP_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog })
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog,
+    })
       .then(resolve, ({ code }: { code?: unknown }) =>
         code === NO_PLAY_SERVICES ? reject(new AppError('location_unsupported')) : resolve(null),
       )

@@ -39,7 +39,7 @@ export function readAloud(text: string, locale: string, onEnd: (failed: boolean)
       language: locale,
       // In the app’s own audio session, an iPhone set to silent would say nothing.
       useApplicationAudioSession: false,
-      onStart: () => (clearTimeout(silence)),
+      onStart: () => clearTimeout(silence),
       onDone: sayNext,
       onStopped: () => end(false),
       onError: () => end(true),

@@ -12,5 +12,8 @@ export async function getCurrentPositionAsync({ mayShowUserSettingsDialog = true
   if (!network && mayShowUserSettingsDialog) throw failure('ERR_LOCATION_SETTINGS_UNSATISFIED');
   if (!playServices) throw failure('ERR_LOCATION_REQUEST_REJECTED');
   if (!gps && !network) throw failure('ERR_CURRENT_LOCATION_IS_UNAVAILABLE');
-  return { coords: { latitude: 14.6349, longitude: -90.5069, accuracy: 12 }, timestamp: Date.now() };
+  return {
+    coords: { latitude: 14.6349, longitude: -90.5069, accuracy: 12 },
+    timestamp: Date.now(),
+  };
 }
