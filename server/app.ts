@@ -30,8 +30,10 @@ export async function startServer(config: Config, now = () => new Date()) {
       await domain.start?.(ctx);
       closers.push(() => domain.stop?.(ctx));
     }
-    if (config.demo) await (await import('./demo')).seedDemo(ctx);
+    const demo = config.demo ? await import('./demo') : undefined;
+    await demo?.seedDemo(ctx);
     const app = await buildHttpServer(ctx);
+    demo?.serveStandIn(app, ctx);
     const jobs = startJobs(ctx);
     closers.push(jobs.stop, () => app.close());
     await app.ready();
@@ -41,6 +43,7 @@ export async function startServer(config: Config, now = () => new Date()) {
       throw new OperatorError(`HOST, PORT: Cannot listen on ${host}:${port} (${errorCode(error)})`);
     });
     url = ownUrl(config, (app.server.address() as AddressInfo).port);
+    await demo?.offerStandIn(ctx);
 
     function renewCertificate() {
       if (app.server instanceof TlsServer)

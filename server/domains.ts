@@ -9,6 +9,7 @@ import { deletion } from './deletion';
 import { feed } from './feed';
 import { files } from './files';
 import { health } from './health';
+import { identity } from './identity';
 import { labs } from './labs';
 import { logos } from './logos';
 import { mail } from './mail';
@@ -31,6 +32,7 @@ export const domains: Domain[] = [
   feed,
   catalog,
   accounts,
+  identity,
   files,
   logos,
   cases,

@@ -3,6 +3,8 @@ import { MIN_PASSWORD_LENGTH } from './rules';
 
 export * from './rules';
 
+export * from './id-number';
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
 export const passwordSchema = z.string().min(1).max(200);

@@ -8,7 +8,7 @@ export { hashPassword, matchesPassword } from './password-hash';
 export { confirmPassword } from './passwords';
 export { findCaller } from './sessions';
 export type { UserRow } from './tables';
-export { createUser, findUserByEmail, getUser, updateUser } from './users';
+export { createUser, findUserByEmail, getUser, lockUser, updateUser } from './users';
 
 export const accounts: Domain = {
   name: 'accounts',

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { ACCOUNT, accountOf, callerOf, PUBLIC } from '../access';
 import { requestLanguage } from '../agencies';
 import { MINUTE, networkOf, noContent, spend, type Api, type Context } from '../platform';
+import { editProfile } from './edit-profile';
 import { changePassword, checkSignIn, confirmPassword } from './passwords';
 import { requestReset, resetPassword } from './reset-password';
 import { endSession, startSession } from './sessions';
@@ -119,7 +120,7 @@ export function routes(api: Api, ctx: Context): void {
     (request) => {
       const { phone, language = requestLanguage(request), ...names } = request.body;
       const changes = { ...names, language, phone: phone === '' ? null : phone };
-      return updateUser(ctx, accountOf(request).userId, changes);
+      return editProfile(ctx, accountOf(request).userId, changes);
     },
   );
 

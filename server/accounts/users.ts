@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { registrationSchema } from '@govproc/core/accounts';
 import type { Language } from '@govproc/core/language';
 import type { z } from 'zod';
-import { ApiError, notFound, timestamp, type Context } from '../platform';
+import { ApiError, lockingRows, notFound, timestamp, type Context } from '../platform';
 import { hashPassword } from './password-hash';
 import type { UserRow } from './tables';
 
@@ -11,6 +11,16 @@ export function getUser(ctx: Context, id: string): Promise<UserRow> {
     .selectFrom('users')
     .selectAll()
     .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('Account'));
+}
+
+/** The account as it is now, kept from other writers until the transaction ends. */
+export function lockUser(tx: Context, id: string): Promise<UserRow> {
+  return tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(lockingRows(tx))
     .executeTakeFirstOrThrow(() => notFound('Account'));
 }
 

@@ -9,13 +9,17 @@ import type { AgencyRow } from './tables';
 declare module 'fastify' {
   interface FastifyRequest {
     agency: AgencyRow | undefined;
+    /** Which of the agency's keys made an `/office` request. */
+    keyId: string | undefined;
   }
 }
 
 export async function identifyAgency(ctx: Context, { request, access, token }: Credentials) {
   if (access === 'office') {
-    request.agency = token ? await findAgencyByKey(ctx, token) : undefined;
-    if (!request.agency) throw unauthorized();
+    const found = token && (await findAgencyByKey(ctx, token));
+    if (!found) throw unauthorized();
+    request.agency = found;
+    request.keyId = found.keyId;
   } else {
     const id = request.headers['x-agency-id']?.toString();
     if (id) request.agency = await findAgency(ctx, id);

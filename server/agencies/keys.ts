@@ -17,6 +17,7 @@ export function findAgencyByKey(ctx: Context, key: string) {
     .selectFrom('agency_keys')
     .innerJoin('agencies', 'agencies.id', 'agency_keys.agencyId')
     .selectAll('agencies')
+    .select('agency_keys.id as keyId')
     .where('agency_keys.hash', '=', sha256(key))
     .where('agency_keys.revokedAt', 'is', null)
     .$if(!ctx.config.demo, (query) => query.where('agency_keys.demo', '=', 0))

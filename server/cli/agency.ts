@@ -2,6 +2,7 @@ import type { Agency, AgencyInput } from '@govproc/core/agencies';
 import type { Command } from 'commander';
 import type { AgencyKey } from '../agencies';
 import { OperatorError } from '../platform/errors';
+import { defineSignIn } from './agency-sign-in';
 import { connect, withServerOptions, type ServerOptions } from './client';
 import { printList, printRecord, type OutputOptions } from './output';
 
@@ -87,6 +88,8 @@ export function define(program: Command): void {
       REVOKED: ({ revokedAt }) => revokedAt,
     });
   }
+
+  defineSignIn(command);
 
   command('keys <id>', 'List an agency’s keys').action(printKeys);
 

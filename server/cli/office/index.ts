@@ -5,6 +5,7 @@ import { defineCases } from './cases';
 import { defineChat } from './chat';
 import { defineDeletions } from './deletions';
 import { defineEvents } from './events';
+import { defineIdentities } from './identities';
 import { defineMoves } from './moves';
 import type { NewCommand } from './shared';
 
@@ -15,6 +16,7 @@ export function define(program: Command): void {
   defineMoves(command);
   defineChat(command);
   defineAppointments(command);
+  defineIdentities(command);
   defineDeletions(command);
   defineEvents(command);
   program.addHelpText('after', '\n<case> is a case’s number, such as 2031-000042, or its id.');
