@@ -1,5 +1,5 @@
-import type { FastifyRequest } from 'fastify';
-import { ApiError, runHooks, sha256, type Context } from '../platform';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError, networkOf, runHooks, sha256, type Context } from '../platform';
 import { accessOf, type Access } from './rules';
 
 /** A citizen. Records belong to `personId`, which for an account is also its `userId`. */
@@ -67,4 +67,19 @@ export async function admit(ctx: Context, request: FastifyRequest): Promise<void
   await runHooks(ctx, 'identify', { request, access, token });
   if (access === 'citizen') callerOf(request);
   if (access === 'account') accountOf(request);
+}
+
+/** An account or a key has turns of its own. Everyone else at one address shares theirs. */
+function turnOf({ caller, headers, ip, routeOptions }: FastifyRequest): string {
+  const access = accessOf(routeOptions.url ?? '');
+  if (access === 'office' || access === 'admin') return sha256(headers.authorization ?? '');
+  return caller?.userId ?? networkOf(ip);
+}
+
+/** Whose heavy work an admitted request is, and when they have hung up on it. */
+export function requesterOf(request: FastifyRequest, { raw: response }: FastifyReply) {
+  const hangUp = new AbortController();
+  if (response.destroyed) hangUp.abort();
+  else response.once('close', () => response.writableEnded || hangUp.abort());
+  return { id: turnOf(request), gone: hangUp.signal };
 }

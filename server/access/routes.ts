@@ -1,6 +1,6 @@
 import type { RouteOptions } from 'fastify';
-import { perServer, type Api, type Context } from '../platform';
-import { admit } from './callers';
+import { onBehalfOf, perServer, type Api, type Context } from '../platform';
+import { admit, requesterOf } from './callers';
 import { accessOf, PUBLIC, type Access } from './rules';
 
 const routesOf = perServer((): RouteOptions[] => []);
@@ -17,6 +17,9 @@ export const listRoutes = (ctx: Context): Map<string, Access> =>
 /** Guards the routes of every domain, and serves their reference. */
 export function routes(api: Api, ctx: Context): void {
   api.addHook('onRequest', (request) => admit(ctx, request));
+  api.addHook('preHandler', (request, reply, done) =>
+    onBehalfOf(requesterOf(request, reply), done),
+  );
   api.addHook('onRoute', (route) => {
     // A back-office publishes thousands of slots in one request.
     if (accessOf(route.url) === 'office') route.config = { ...route.config, manyValues: true };

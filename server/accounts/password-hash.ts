@@ -1,8 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
+import { fairShare } from '../platform';
 
 // Hashing shares four threads with file access, and a burst of sign-ins must not take them all.
-const hashing = pLimit(2);
+const hashing = fairShare(3);
 
 // Keyboards differ in whether "ñ" is one character or two.
 const asTyped = (password: string) => password.normalize('NFKC');

@@ -3,7 +3,6 @@ import { LIMITS } from '@govproc/core/limits';
 import { z } from 'zod';
 import { dropUnsetFields } from '../platform/http/nulls';
 import { sha256 } from '../platform/secrets';
-import { handOver } from '../platform/workers';
 import { parseJson } from './files/json-text';
 import { CatalogFileError, quote } from './files/problem';
 
@@ -62,7 +61,7 @@ export function withVersions(
   return {
     ...rest,
     listing: JSON.stringify(procedures.map(({ id, version }) => [id, version])),
-    contents: handOver(contents),
+    contents,
     starts: procedures.map(({ start }) => start),
   };
 }

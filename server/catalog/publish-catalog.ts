@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MB } from '@govproc/core/limits';
 import { ApiError, inBatches, type Context } from '../platform';
 import { invalidFields } from '../platform/errors';
-import { createWorkerPool, handOver } from '../platform/workers';
+import { createWorkerPool } from '../platform/workers';
 import { PROCEDURES_AT_ONCE, readListing } from './listing';
 import {
   readPublication,
@@ -18,7 +18,8 @@ const WORKER_FROM_BYTES = MB / 2;
 const workers = createWorkerPool<typeof tasks>({
   file: new URL('./publication.worker', import.meta.url),
   timeLimitMs: 120_000,
-  size: 1,
+  memoryMB: 2048,
+  size: 2,
 });
 
 /** Nobody sees a version until it is listed, so these writes need not hold a transaction open. */
@@ -86,7 +87,7 @@ export async function publishBody(
   const publication =
     body.length < WORKER_FROM_BYTES
       ? readPublication({ agencyId, body })
-      : await workers.run('read', { agencyId, body: handOver(body) });
+      : await workers.run('read', { agencyId, body });
   if ('problems' in publication) throw invalidFields(publication.problems);
   await publish(ctx, agencyId, publication);
   return publication.starts.length;

@@ -19,8 +19,8 @@ const STORED_AS: Record<string, PhotoFormat> = {
 const workers = createWorkerPool<typeof tasks>({
   file: new URL('./images.worker', import.meta.url),
   timeLimitMs: MINUTE,
-  size: 2,
-  runtime: 'process',
+  // A HEIC photo is decoded whole.
+  memoryMB: 2048,
 });
 
 function refuse(error: unknown): never {

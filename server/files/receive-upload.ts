@@ -5,8 +5,7 @@ import { join } from 'node:path';
 import { unescape } from 'node:querystring';
 import { LIMITS, MB } from '@govproc/core/limits';
 import type { FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
-import { ApiError, invalid } from '../platform';
+import { ApiError, fairShare, invalid } from '../platform';
 
 export interface Upload {
   name: string;
@@ -24,8 +23,8 @@ const PERCENT_ENCODED = /^([\w.!~*'()-]|%[0-9A-F]{2})+$/;
 
 // Apart, so that large uploads never keep small ones waiting.
 const SMALL_BYTES = 2 * MB;
-const smallInMemory = pLimit(16);
-const largeInMemory = pLimit(2);
+const smallInMemory = fairShare(16);
+const largeInMemory = fairShare(3);
 
 const tooLarge = () =>
   new ApiError(413, 'too_large', `A file may be ${LIMITS.uploadMB} MB at most`);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileBytes } from '../files';
-import { SECOND, timestamp, type Context, type Job } from '../platform';
+import { onBehalfOf, SECOND, timestamp, type Context, type Job } from '../platform';
 import { errorCode } from '../platform/errors';
 import { decrypt } from '../vault';
 import { fileKeysOf, type ExtractionRow } from './tables';
@@ -10,7 +10,8 @@ import { stepsInWorkers } from './workers';
 
 export const READING_JOB = 'read-lab-reports';
 export const CLAIM_MS = 20 * SECOND;
-const AT_ONCE = 3;
+/** Several times what one person may have waiting. */
+const AT_ONCE = 12;
 const MOST_ATTEMPTS = 3;
 
 /** Takes the oldest report that waits, or whose reader has died. */
@@ -81,7 +82,8 @@ async function readClaimed(ctx: Context, row: ExtractionRow, stopping: AbortSign
     if (stopping.aborted) await putBack(row.attempts - 1);
     else await end({ status: 'done', report: JSON.stringify(report) });
   } catch (err) {
-    const failure = errorCode(err) === 'worker_timeout' ? 'interrupted' : failureOf(err);
+    const isTooHeavy = /^worker_(timeout|memory)$/.test(errorCode(err) ?? '');
+    const failure = isTooHeavy ? 'interrupted' : failureOf(err);
     if (!failure && !stopping.aborted) ctx.log.error({ err }, 'reading a lab report failed');
     await (failure ? end({ status: 'failed', failure }) : putBack(row.attempts));
   } finally {
@@ -94,7 +96,7 @@ async function workQueue(ctx: Context, stopping: AbortSignal) {
   while (!stopping.aborted) {
     const row = await claimNext(ctx);
     if (!row) return;
-    await readClaimed(ctx, row, stopping);
+    await onBehalfOf({ id: row.userId }, () => readClaimed(ctx, row, stopping));
   }
 }
 

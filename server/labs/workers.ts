@@ -4,12 +4,15 @@ import type { Steps } from './steps';
 import type tasks from './steps.worker';
 
 const file = new URL('./steps.worker', import.meta.url);
-const oneProcess = (timeLimitMs: number) =>
-  createWorkerPool<typeof tasks>({ file, timeLimitMs, size: 1, runtime: 'process' });
 
-// OCR has a process to itself, so that a text PDF does not wait behind someone's photos.
-const quick = oneProcess(MINUTE);
-const ocr = oneProcess(5 * MINUTE);
+// OCR has workers of its own, so that a text PDF does not wait behind photos.
+const quick = createWorkerPool<typeof tasks>({ file, timeLimitMs: MINUTE, size: 3 });
+const ocr = createWorkerPool<typeof tasks>({
+  file,
+  timeLimitMs: 5 * MINUTE,
+  memoryMB: 3072,
+  size: 2,
+});
 
 export const stepsInWorkers: Steps = {
   readText: (input) => quick.run('readText', input),
@@ -20,6 +23,7 @@ export const stepsInWorkers: Steps = {
   drawStrips: (input) => quick.run('drawStrips', input),
 };
 
-export async function stopWorkers(): Promise<void> {
-  await Promise.all([quick.stop(), ocr.stop()]);
+export function stopWorkers(): void {
+  quick.stop();
+  ocr.stop();
 }

@@ -21,6 +21,7 @@ export type { Api } from './http/server';
 export { wakeJob, type Job } from './jobs';
 export { fillFrom, inBatches } from './piecemeal';
 export { limitFailures, networkOf, spend, type RateLimit } from './rate-limits';
+export { fairShare, onBehalfOf, WorkerError } from './scheduler';
 export { randomCode, randomToken, sha256 } from './secrets';
 export { primaryKey, required } from './tables';
 export { DAY, HOUR, MINUTE, SECOND, timestamp } from './time';

@@ -1,5 +1,7 @@
 import { publish } from './bus';
 import type { Context } from './context';
+import { onBehalfOf } from './scheduler';
+import { takingTurns } from './turns';
 
 /**
  * Background work. It runs at start, then every `everyMs` and when woken, one run at a time in
@@ -16,23 +18,21 @@ export interface Job {
 export const wakeJob = (ctx: Context, name: string) => publish(ctx, 'job.wake', { name });
 
 function schedule(ctx: Context, job: Job, stopping: AbortSignal) {
-  let latest = Promise.resolve();
-  let waiting = false;
+  const inTurn = takingTurns();
+  /** The run that has not begun, which answers every call until it does. */
+  let next: Promise<void> | undefined;
 
   async function attempt() {
-    waiting = false;
+    next = undefined;
     try {
-      if (!stopping.aborted) await job.run(ctx, stopping);
+      // Not on behalf of the request that happened to wake it.
+      if (!stopping.aborted) await onBehalfOf({ id: job.name }, () => job.run(ctx, stopping));
     } catch (err) {
       ctx.log.error({ err, job: job.name }, 'job failed');
     }
   }
 
-  function run() {
-    if (!waiting) latest = latest.then(attempt);
-    waiting = true;
-    return latest;
-  }
+  const run = () => (next ??= inTurn(job.name, attempt));
 
   const timer = setInterval(run, job.everyMs);
   stopping.addEventListener('abort', () => clearInterval(timer));

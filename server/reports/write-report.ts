@@ -12,7 +12,6 @@ import { type Asker, currentWriting } from './writings';
 const workers = createWorkerPool<typeof tasks>({
   file: new URL('./pdf/report.worker', import.meta.url),
   timeLimitMs: 2 * MINUTE,
-  size: 2,
 });
 
 async function savePdf(ctx: Context, found: Findings, content: ReportContent, say: Wording) {

@@ -2,7 +2,6 @@ import type { StatusChange } from '@govproc/core/cases';
 import type { StatusRequest } from '../cases';
 import { getFile, readFileBytes } from '../files';
 import type { Context } from '../platform';
-import { handOver } from '../platform/workers';
 import { signFile, unsignable } from './sign-file';
 import { signingWorkers } from './workers';
 
@@ -10,7 +9,7 @@ async function checkSignable(ctx: Context, { row }: StatusRequest, fileKey: stri
   if (!row.userId)
     throw unsignable({ message: 'This case has no account, and guests cannot sign.' });
   const pdf = await readFileBytes(ctx, fileKey);
-  const inspected = await signingWorkers.run('inspectPdf', handOver(pdf));
+  const inspected = await signingWorkers.run('inspectPdf', pdf);
   if (!inspected.ok) throw unsignable(inspected);
 }
 

@@ -4,7 +4,6 @@ import type { AgencyRow } from '../agencies';
 import type { CaseRow } from '../cases';
 import { getFile, readFileBytes, saveFile, type FileRow } from '../files';
 import { ApiError, OutageError, type Context } from '../platform';
-import { handOver } from '../platform/workers';
 import { initialsOf, newVerificationCode } from './codes';
 import { currentAuthority } from './keys/authorities';
 import type { Refusal } from './pdf/types';
@@ -48,7 +47,7 @@ export async function signFile(
   ]);
   const signed = await signingWorkers
     .run('signPdf', {
-      pdf: handOver(pdf),
+      pdf,
       authority,
       timestampService: TIMESTAMP_URL ? { url: TIMESTAMP_URL } : undefined,
       agency,

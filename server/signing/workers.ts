@@ -14,5 +14,4 @@ export const signingWorkers = createWorkerPool<typeof signingTasks>({
 export const verifyingWorkers = createWorkerPool<typeof verifyingTasks>({
   file: new URL('./verifying.worker', import.meta.url),
   timeLimitMs: MINUTE,
-  size: 2,
 });

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import { agencyIdSchema } from '@govproc/core/agencies';
 import { REFUSED } from '@govproc/core/sockets';
@@ -6,7 +7,15 @@ import { z } from 'zod';
 import { accountOf, type Account } from '../access';
 import { findCaller } from '../accounts';
 import { findAgency } from '../agencies';
-import { ApiError, invalid, SECOND, sha256, timestamp, type Context } from '../platform';
+import {
+  ApiError,
+  invalid,
+  SECOND,
+  sha256,
+  takingTurns,
+  timestamp,
+  type Context,
+} from '../platform';
 import { enter, EVERYONE, isLive, send, sessionRoom, type Link } from './links';
 
 interface Seat {
@@ -45,7 +54,8 @@ export function serveSocket(
 ): void {
   const link: Link = { socket, expiresAt: timestamp(ctx, TIME_TO_SIGN_IN), answeredPing: true };
   let seat: Seat | undefined;
-  let turns = Promise.resolve();
+  const turns = takingTurns();
+  let waiting = 0;
 
   async function signIn(token = '', agencyId?: string | null) {
     // Entered first, so that a sign-out during the look-up is not missed.
@@ -72,15 +82,16 @@ export function serveSocket(
   }
 
   /** Nothing more is read while work waits, so a fast sender cannot fill the memory. */
-  function inTurn(work: () => Promise<void>) {
+  async function inTurn(work: () => Promise<void>) {
     socket.pause();
-    const turn = turns
-      .then(() => (isLive(ctx, link) ? work() : undefined))
-      .catch(fail)
-      .then(() => {
-        if (turns === turn) socket.resume();
-      });
-    turns = turn;
+    waiting += 1;
+    await turns('frames', async () => {
+      // On SQLite no query leaves this thread, so a burst of frames would keep it from all others.
+      if (waiting > 1) await nextTurn();
+      if (isLive(ctx, link)) await work();
+    }).catch(fail);
+    waiting -= 1;
+    if (waiting === 0) socket.resume();
   }
 
   enter(ctx, EVERYONE, link);

@@ -2,7 +2,7 @@ import { MB } from '@govproc/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError, errorCode, invalid, OutageError } from '../errors';
-import { WorkerError } from '../workers';
+import { WorkerError } from '../scheduler';
 
 export const errorSchema = z.object({
   error: z.object({
@@ -24,6 +24,25 @@ const POSTGRES_NUL_IN_TEXT = '22021';
 const unavailable = (cause: string) =>
   new ApiError(503, 'unavailable', `${cause}. Try again in a moment.`);
 
+const tooHeavy = (what: string) =>
+  new ApiError(
+    422,
+    'too_heavy',
+    `This needs more ${what} than one request may take. Try a smaller or simpler file.`,
+  );
+
+const UNFINISHED: Record<WorkerError['code'], () => ApiError> = {
+  worker_busy: () =>
+    new ApiError(429, 'rate_limited', 'Your earlier requests are still waiting for their turn', {
+      retryAfterSeconds: 5,
+    }),
+  // Nobody hears this one. The status is what nginx logs for it.
+  worker_dropped: () => new ApiError(499, 'caller_gone', 'The connection was closed'),
+  worker_timeout: () => tooHeavy('time'),
+  worker_memory: () => tooHeavy('memory'),
+  worker_crashed: () => unavailable('The server could not finish the work'),
+};
+
 function explain(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code = '', message, cause } = error;
@@ -38,7 +57,7 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   if (OUTAGE.test(code) || LOST_CONNECTION.test(message)) {
     return unavailable('The service is unavailable');
   }
-  if (error instanceof WorkerError) return unavailable('The server could not finish the work');
+  if (error instanceof WorkerError) return UNFINISHED[error.code]();
   if (error instanceof OutageError) return unavailable(message);
   return new ApiError(500, 'internal', 'Something went wrong on the server');
 }

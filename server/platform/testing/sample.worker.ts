@@ -1,20 +1,22 @@
-import { threadId } from 'node:worker_threads';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MB } from '@govproc/core/limits';
 import { fold } from '@govproc/core/language';
-import { defineTasks, handOver } from '../workers';
-
-let lastGiven: Uint8Array;
+import { defineTasks } from '../workers';
 
 export default defineTasks({
   fold,
   reverse: (bytes: Uint8Array) => bytes.reverse(),
-  giveBack: ({ bytes }: { bytes: Uint8Array }) => ({ bytes: (lastGiven = handOver(bytes)) }),
-  lengthLeft: () => lastGiven.length,
-  identify: () => `${process.pid}/${threadId}`,
   refuse: (code: string) => {
     throw Object.assign(new Error('Refused'), { code });
   },
   spin: () => {
     for (;;);
+  },
+  /** Outside the JavaScript heap, as an inflated stream or a bitmap is. */
+  async hoard(megabytes: number) {
+    const bytes = Buffer.alloc(megabytes * MB, 1);
+    await sleep(30_000);
+    return bytes.length;
   },
   crash: () =>
     new Promise(() =>

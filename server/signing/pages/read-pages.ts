@@ -12,7 +12,7 @@ const workers = createWorkerPool<typeof tasks>({
   idleMs: 5 * MINUTE,
 });
 
-/** A reader asks for page after page. In shared memory, a file reaches a worker without a copy. */
+/** A reader asks for page after page. */
 const openFiles = new LRUCache<string, Uint8Array, { ctx: Context; size: number }>({
   maxSize: 128 * MB,
   sizeCalculation: (bytes) => bytes.length,
@@ -20,7 +20,7 @@ const openFiles = new LRUCache<string, Uint8Array, { ctx: Context; size: number 
   ttlAutopurge: true,
   ignoreFetchAbort: true,
   fetchMethod: async (fileKey, _stale, { context: { ctx, size } }) =>
-    fillFrom(await ctx.store.open(fileKey), new Uint8Array(new SharedArrayBuffer(size))),
+    fillFrom(await ctx.store.open(fileKey), new Uint8Array(size)),
 });
 
 const unreadable = () =>
@@ -32,8 +32,6 @@ async function withPdf<Result>(
   work: (pdf: Uint8Array) => Promise<Result | null>,
 ): Promise<Result> {
   if (file.mime !== 'application/pdf') throw unreadable();
-  // sharp's libraries must be held by the main thread, or a worker's end would unload them.
-  await import('sharp');
   const pdf = await openFiles.forceFetch(file.fileKey, { context: { ctx, size: file.sizeBytes } });
   const result = await work(pdf).catch((error: unknown) => {
     throw error instanceof WorkerError ? error : unreadable();

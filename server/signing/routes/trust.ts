@@ -4,7 +4,6 @@ import { PUBLIC } from '../../access';
 import { findAgency } from '../../agencies';
 import { MULTIPART, withUpload } from '../../files';
 import { idParams, notFound, type Api, type Context } from '../../platform';
-import { handOver } from '../../platform/workers';
 import { lookUpVerificationCode } from '../codes';
 import { listRoots, rotateAuthority } from '../keys/authorities';
 import { verifyingWorkers } from '../workers';
@@ -28,7 +27,7 @@ export function trustRoutes(api: Api, ctx: Context): void {
     },
     (request) =>
       withUpload(request, async ({ bytes }) =>
-        verifyingWorkers.run('verifyPdf', { pdf: handOver(bytes), roots: await listRoots(ctx) }),
+        verifyingWorkers.run('verifyPdf', { pdf: bytes, roots: await listRoots(ctx) }),
       ),
   );
 
