@@ -1,5 +1,5 @@
 import type { Mode } from '@govproc/core/catalog';
-import { plainWords } from './text';
+import { plainWords } from '../../platform/spreadsheets';
 
 const YES =
   /^(?:y|yes|true|t|1(?:\.0)?|x|✓|✔|s|si|verdadero|required|requerid[oa]|obligatori[oa])$/;

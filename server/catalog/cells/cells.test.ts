@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { cleanText, dateLocale, readDay } from '../../platform/spreadsheets';
 import { readMode, readUrl, readYesNo } from './answers';
-import { dateLocale, readDay } from './date';
 import { readFields, readUploads } from './declarations';
 import { readFee, thousandsMark } from './fee';
 import { readList } from './list';
 import { slug } from './slug';
-import { cleanText } from './text';
 
 describe('fees', () => {
   test.each([

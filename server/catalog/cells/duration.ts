@@ -1,7 +1,7 @@
 import type { ProcedureContent } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
+import { plainWords } from '../../platform/spreadsheets';
 import { withFigures } from './number-words';
-import { plainWords } from './text';
 
 export type Duration = Pick<
   ProcedureContent,

@@ -1,7 +1,7 @@
 import type { Fee } from '@govproc/core/catalog';
 import { readNumber } from '@govproc/core/forms';
 import { languageOf } from '@govproc/core/language';
-import { plainWords } from './text';
+import { plainWords } from '../../platform/spreadsheets';
 
 const FREE =
   /^(?:free(?: of (?:charge|cost))?|no(?:ne)?|nil|no (?:fees?|charges?|cost|payment)(?: required)?|(?:(?:el |este )?(?:tramite|servicio) )?(?:es )?(?:gratis|gratuit[oa]|(?:sin|no tiene)(?: ningun)? (?:costo|coste|cargo|cobro)(?: alguno)?)|ningun[oa]|no tiene)$/;

@@ -1,4 +1,4 @@
-import { isPlaceholder, plainWords } from './text';
+import { isPlaceholder, plainWords } from '../../platform/spreadsheets';
 
 // "?" is what Windows encoding leaves of a bullet that it lacks.
 const BULLET = /^(?:(?:[-–—−─.](?!\d)|[•·●○◦▪■□►▸➢➤✓✔*?])+ ?)/;

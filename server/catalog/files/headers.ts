@@ -1,6 +1,7 @@
 import { fold, languageOf, LANGUAGES, type Language } from '@govproc/core/language';
+import { isBlank, type Cell } from '../../platform/spreadsheets';
 import { COLUMN_NAMES, COLUMNS, type ColumnName } from './column-names';
-import { isBlank, type Cell, type Table } from './table';
+import type { Table } from './table';
 
 export interface HeaderOptions {
   locale: string;
@@ -11,7 +12,7 @@ export interface HeaderOptions {
 /** The positions that each column is read from. */
 export type Mapping = Map<ColumnName, number[]>;
 
-export const HEADER_SEARCH_ROWS = 30;
+const HEADER_SEARCH_ROWS = 30;
 /** Official forms put a sentence of guidance in each header. */
 const LONGEST_HEADER = 300;
 /** Lists that agencies spread over several columns, which are read one after another. */

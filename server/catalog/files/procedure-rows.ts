@@ -1,8 +1,8 @@
-import { plainWords } from '../cells/text';
+import { isBlank, plainWords } from '../../platform/spreadsheets';
 import type { ColumnName } from './column-names';
 import type { Mapping } from './headers';
 import { errorAt, quote, warningAt, type Problem } from './problem';
-import { isBlank, type Row, type Table } from './table';
+import type { Row, Table } from './table';
 
 const LISTS: ColumnName[] = ['requirements', 'steps', 'requiredDocs', 'fields', 'legalBasis'];
 const WORDS = /\s|^\p{Lu}\p{L}{3,}$/u;

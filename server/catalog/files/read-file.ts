@@ -1,12 +1,11 @@
-import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { ProcedureContent } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
+import { decodeText, isWorkbook, readSheets, SheetError } from '../../platform/spreadsheets';
 import { assignIds } from './assign-ids';
 import { chooseSheets, type SheetOptions } from './choose-sheets';
 import type { ColumnName } from './column-names';
-import { readCsv } from './csv';
+import { headerScore, tableOf } from './headers';
 import { TOO_LARGE, TOO_MANY_PROCEDURES } from './limits';
 import { CatalogFileError, errorAt, quote, warningAt, type Problem } from './problem';
 import { readJson } from './read-json';
@@ -34,7 +33,6 @@ interface Source {
   synonyms?: string[][];
 }
 
-const OTHER_FORMAT = /^[^]{0,16}\0|^\s*(?:%PDF|<[!?a-z])/i;
 const CODE_FENCE = /^\s*```/;
 /** A CSV file may open with a bracketed title or header, such as "[Draft] Services". */
 const JSON_START = /^\s*(?:\{|\[(?!\p{Lu}|\w+\].)|\/[/*])/u;
@@ -43,21 +41,16 @@ export const isError = ({ severity }: Problem) => severity === 'error';
 
 async function open(bytes: Buffer, options: ReadOptions, problems: Problem[]): Promise<Source> {
   if (bytes.length > LIMITS.catalogMB * MB) throw new CatalogFileError(TOO_LARGE);
-  if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') {
-    const { readXlsx } = await import('./read-xlsx');
-    return { tables: chooseSheets(await readXlsx(bytes, options), options, problems) };
-  }
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const text = isWorkbook(bytes) ? '' : decodeText(bytes);
   if (CODE_FENCE.test(text))
     throw new CatalogFileError('The file is a Markdown code block. Remove its two ``` lines');
-  if (OTHER_FORMAT.test(text)) {
-    throw new CatalogFileError(
-      'The file is not JSON, CSV or XLSX. If it is an XLS workbook or has a password, save it as plain XLSX',
-    );
+  if (JSON_START.test(text)) {
+    const { table, ...rest } = readJson(text, options);
+    return { tables: [table], ...rest };
   }
-  if (!JSON_START.test(text)) return { tables: [readCsv(text, options)] };
-  const { table, ...rest } = readJson(text, options);
-  return { tables: [table], ...rest };
+  const sheets = await readSheets(bytes, (cells) => headerScore(cells, options));
+  const tables = sheets.map(({ name, grid }) => ({ sheet: name, ...tableOf(grid, options) }));
+  return { tables: isWorkbook(bytes) ? chooseSheets(tables, options, problems) : tables };
 }
 
 function checkWhole(entries: Entry[], problems: Problem[]) {
@@ -127,6 +120,7 @@ export async function readCatalogBytes(bytes: Buffer, options: ReadOptions): Pro
       columns: new Map(read.flatMap((table) => table.columns)),
     };
   } catch (error) {
+    if (error instanceof SheetError) return unreadable(errorAt({ row: error.row }, error.message));
     if (!(error instanceof CatalogFileError)) throw error;
     return unreadable(errorAt(error.place, error.message));
   }

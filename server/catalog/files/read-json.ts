@@ -1,11 +1,10 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
 import { dropUnsetFields } from '../../platform/http/nulls';
-import { hasMarkup } from '../cells/html';
+import { hasMarkup, SHEET_LIMITS, TOO_MANY_COLUMNS, type Cell } from '../../platform/spreadsheets';
 import { mapHeaders, type HeaderOptions } from './headers';
 import { flatten, isRecord, parseJson } from './json-text';
-import { FILE_LIMITS, TOO_MANY_COLUMNS } from './limits';
 import { CatalogFileError } from './problem';
-import { PROPERTIES, type Cell, type Property, type Table, type Values } from './table';
+import { PROPERTIES, type Property, type Table, type Values } from './table';
 
 /** Marks an export, which holds the whole catalog: what it leaves out is meant to be absent. */
 export const EXPORT_FORMAT = 'govproc-catalog-1';
@@ -85,7 +84,7 @@ export function readJson(text: string, options: HeaderOptions): JsonCatalog {
         continue;
       }
       const at = positions.get(key) ?? positions.size;
-      if (at >= FILE_LIMITS.columns) throw new CatalogFileError(TOO_MANY_COLUMNS);
+      if (at >= SHEET_LIMITS.columns) throw new CatalogFileError(TOO_MANY_COLUMNS);
       positions.set(key, at);
       cells[at] = typeof value === 'number' ? value : flatten(value);
     }

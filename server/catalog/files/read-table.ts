@@ -1,9 +1,8 @@
 import { procedureSchema, type Mode, type ProcedureContent } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
-import { dateLocale } from '../cells/date';
+import { dateLocale, isBlank, isFormulaError } from '../../platform/spreadsheets';
 import { unitIn } from '../cells/duration';
 import { priceUnitIn, thousandsMark } from '../cells/fee';
-import { isFormulaError } from '../cells/text';
 import { COLUMN_NAMES, type ColumnName } from './column-names';
 import { headerWords, mapHeaders, type HeaderOptions, type Mapping } from './headers';
 import { isRecord } from './json-text';
@@ -11,7 +10,7 @@ import { TOO_MANY_PROCEDURES } from './limits';
 import { CatalogFileError, errorAt, quote, warningAt, type Place, type Problem } from './problem';
 import { procedureRows } from './procedure-rows';
 import { jsonIn, RowReader, type Layout } from './row-reader';
-import { isBlank, type Row, type Table, type Values } from './table';
+import type { Row, Table, Values } from './table';
 import { TOPICS, type Topic } from './topics';
 
 export interface TableOptions extends HeaderOptions {

@@ -1,8 +1,7 @@
-import { cleanText, isPlaceholder, oneLine } from '../cells/text';
+import { cleanText, isPlaceholder, oneLine, type Cell } from '../../platform/spreadsheets';
 import type { ColumnName } from './column-names';
 import type { Mapping } from './headers';
 import { flatten, parseJson } from './json-text';
-import type { Cell } from './table';
 
 /** How one table is laid out, and what its cells as a whole show about its writer's habits. */
 export interface Layout {

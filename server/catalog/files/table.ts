@@ -1,7 +1,6 @@
 import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
+import type { Cell } from '../../platform/spreadsheets';
 
-/** A number stays one, since as text its decimal point could be taken for a thousands mark. */
-export type Cell = string | number;
 export type Property = keyof ProcedureContent;
 export const PROPERTIES = Object.keys(procedureSchema.shape) as Property[];
 /** What a row says of a procedure, before the schema has checked it. */
@@ -20,8 +19,6 @@ export interface Table {
   headers: string[];
   rows: Row[];
 }
-
-export const isBlank = (cell: Cell | undefined) => String(cell ?? '').trim() === '';
 
 /** For values that came out of the schema, which puts keys in one order. */
 export const sameValue = (a: unknown, b: unknown) =>

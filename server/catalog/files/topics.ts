@@ -1,7 +1,7 @@
 import type { ProcedureContent } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
+import { readDay } from '../../platform/spreadsheets';
 import { readMode, readUrl, readYesNo } from '../cells/answers';
-import { readDay } from '../cells/date';
 import { readFields, readUploads, writeFields, writeUploads } from '../cells/declarations';
 import { readDuration, writeDuration } from '../cells/duration';
 import { readCurrency, readFee } from '../cells/fee';

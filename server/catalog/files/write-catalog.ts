@@ -1,6 +1,6 @@
 import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
-import { writeCsv } from '../../platform/csv';
+import { writeSheet } from '../../platform/spreadsheets';
 import { titleOf } from './headers';
 import { EXPORT_FORMAT } from './read-json';
 import { readTopic } from './read-table';
@@ -84,7 +84,5 @@ export async function writeCatalog(
     TOPICS.flatMap(columnsOf).map((column) => titleOf(column, language)),
     ...catalog.items.map((procedure) => writers.flatMap((write) => write(procedure))),
   ];
-  if (format === 'csv') return Buffer.from(writeCsv(grid));
-  const { writeXlsx } = await import('./write-xlsx');
-  return writeXlsx(grid);
+  return writeSheet(grid, format);
 }

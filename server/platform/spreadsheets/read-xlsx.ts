@@ -1,11 +1,8 @@
 import { MB } from '@govproc/core/limits';
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
-import { tableOf, type HeaderOptions } from './headers';
-import { FILE_LIMITS, TOO_MANY_CELLS } from './limits';
 import { joinLongCells } from './long-cells';
-import { CatalogFileError } from './problem';
-import type { Cell, Table } from './table';
+import { SHEET_LIMITS, SheetError, TOO_MANY_CELLS, type Cell, type Sheet } from './sheet';
 
 const isXml = ({ name }: UnzipFileInfo) => /\.(?:xml|rels)$/.test(name);
 
@@ -20,8 +17,11 @@ function checkUnpackedSize(bytes: Uint8Array) {
       return false;
     },
   });
-  if (total > FILE_LIMITS.unpackedMB * MB) {
-    throw new CatalogFileError(`The workbook unpacks to more than ${FILE_LIMITS.unpackedMB} MB`);
+  if (total > SHEET_LIMITS.unpackedMB * MB) {
+    throw new SheetError(
+      'too_large',
+      `The workbook unpacks to more than ${SHEET_LIMITS.unpackedMB} MB`,
+    );
   }
 }
 
@@ -39,7 +39,7 @@ function cellsSpanned(part: Uint8Array): number {
     const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
     columns = Math.max(columns, column);
   }
-  return rows <= FILE_LIMITS.rows && columns <= FILE_LIMITS.columns ? rows * columns : Infinity;
+  return rows <= SHEET_LIMITS.rows && columns <= SHEET_LIMITS.columns ? rows * columns : Infinity;
 }
 
 /** The reader takes a formula's error, such as `#REF!`, for an empty cell. */
@@ -54,24 +54,24 @@ function cellOf(value: unknown): Cell {
   return typeof value === 'number' ? value : String(value ?? '');
 }
 
-/** One table for each sheet. */
-export async function readXlsx(bytes: Uint8Array, options: HeaderOptions): Promise<Table[]> {
+export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     checkUnpackedSize(bytes);
     const parts = unzipSync(bytes, { filter: isXml });
     if (!parts['xl/workbook.xml']) throw new Error('it holds no Excel workbook');
     const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
-    if (cells > FILE_LIMITS.cells) throw new CatalogFileError(TOO_MANY_CELLS);
+    if (cells > SHEET_LIMITS.cells) throw new SheetError('too_large', TOO_MANY_CELLS);
     for (const [name, part] of Object.entries(parts)) parts[name] = withErrorsAsText(part);
     // Packed again without compression, so that it is inflated only once.
     const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]), { trim: false });
     return sheets.map(({ sheet, data }) => ({
-      sheet,
-      ...tableOf(joinLongCells(data.map((cells) => cells.map(cellOf))), options),
+      name: sheet,
+      grid: joinLongCells(data.map((cells) => cells.map(cellOf))),
     }));
   } catch (error) {
-    if (error instanceof CatalogFileError) throw error;
-    throw new CatalogFileError(
+    if (error instanceof SheetError) throw error;
+    throw new SheetError(
+      'damaged',
       `The file cannot be read as XLSX (${(error as Error).message}). Save it again as XLSX or CSV`,
     );
   }
