@@ -16,18 +16,25 @@ export function definedAcronyms(text: string, stopWords: ReadonlySet<string>): s
   return groups;
 }
 
-/** A name's initials twice: without its stop words, and with theirs in capitals. */
-export function initialsOf(name: string[], stopWords: ReadonlySet<string>): string {
-  const marked = name.map((word) => (stopWords.has(word) ? word.toUpperCase() : word));
-  return `${initials(name.filter((word) => !stopWords.has(word)))} ${initials(marked)}`;
-}
+/** Two capitalised words in the middle of a sentence, as in "Check your Social Security record". */
+const PROPER_PAIR = /(?<=(?:^| )\p{Ll}+ )\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+(?! \p{Lu})/gu;
 
-/** The positions of the names in which some words in a row have these three to six initials. */
-export function spelledBy(acronym: string, names: string[]): number[] {
-  if (!/^[a-z]{3,6}$/.test(acronym)) return [];
-  // A stop word may lend a letter to the middle of an acronym, never to an end.
-  const pattern = new RegExp(acronym.replace(/\B.\B/g, (it) => `[${it}${it.toUpperCase()}]`));
-  const positions: number[] = [];
-  names.forEach((name, position) => pattern.test(name) && positions.push(position));
-  return positions;
+/**
+ * Every run of initials that may stand for part of a name: three to six words in a row, with or
+ * without its stop words. Two letters fit too many names, unless they are those of a proper name.
+ */
+export function acronymsOf(name: string, stopWords: ReadonlySet<string>): Set<string> {
+  const words = wordsOf(name);
+  const found = new Set(name.match(PROPER_PAIR)?.map((pair) => initials(wordsOf(pair))));
+  for (const run of [words, words.filter((word) => !stopWords.has(word))]) {
+    const letters = initials(run);
+    // A stop word may lend a letter to the middle of an acronym, never to an end.
+    const mayEnd = run.map((word) => !stopWords.has(word));
+    for (let first = 0; first < run.length; first++) {
+      for (let last = first + 2; last < first + 6 && mayEnd[first]; last++) {
+        if (mayEnd[last]) found.add(letters.slice(first, last + 1));
+      }
+    }
+  }
+  return found;
 }

@@ -1,6 +1,6 @@
 import type { ProcedureContent } from '../catalog';
-import { definedAcronyms, initialsOf } from './acronyms';
-import { Dictionary, type Family, type Term } from './dictionary';
+import { acronymsOf, definedAcronyms } from './acronyms';
+import { append, Dictionary, type Family, type Term } from './dictionary';
 import type { Grammar } from './grammar';
 import { Thesaurus } from './thesaurus';
 import { codesOf, hasDigit, piecesOf, wordsOf } from './tokens';
@@ -11,6 +11,8 @@ export const TITLE_STRENGTH = 0.75;
 /** The subject of a long text is settled well before this many characters. */
 const INDEXED_CHARACTERS = 30_000;
 const LONGEST_WORD = 40;
+/** What saying a word again adds, as a share of saying it once. */
+const REPEATED = 0.2;
 
 interface Field {
   text: (procedure: ProcedureContent) => (string | undefined)[];
@@ -41,15 +43,22 @@ const FIELDS: Field[] = [
   },
 ];
 
+/** A short name is the general case, and agencies give other names to what is asked for most. */
+const prominenceOf = (titles: Family[][]) =>
+  (1 + 0.4 / (2 + titles[0]!.length)) * (1.25 - 0.25 / Math.sqrt(titles.length));
+
 /** Everything that a query is looked up in. Procedures are known by their position. */
 export class CatalogIndex {
   readonly dictionary: Dictionary;
   readonly thesaurus: Thesaurus;
   /** For each procedure, its name and then each keyword, as word families in order. */
   readonly titles: Family[][][] = [];
+  /** For each procedure, a little above 1. It settles the order of near equals. */
+  readonly prominence: number[] = [];
   /** The word families that stand next to each other in some title. */
   readonly neighbours = new Map<Family, Set<Family>>();
-  readonly initials: string[] = [];
+  /** The procedures whose names have these initials. */
+  readonly initials = new Map<string, number[]>();
   private readonly fields: Field[];
 
   constructor(
@@ -70,6 +79,13 @@ export class CatalogIndex {
     return Math.log(1.5 + (this.size + 1) / (Math.max(procedures, 1) + 1));
   }
 
+  /** How much a word says about a title. It is kept, so it may be asked only of a whole index. */
+  weightOf(family: Family) {
+    return (family.weight ||=
+      this.rarity(family.procedures) *
+      (this.grammar.lightWords.has(family.terms[0]!.word) ? 0.3 : 1));
+  }
+
   /** Returns the acronyms that the procedure explains, as groups of synonyms. */
   add(procedure: ProcedureContent) {
     const position = this.size;
@@ -82,8 +98,10 @@ export class CatalogIndex {
       if (term.family.lastProcedure !== position) term.family.procedures++;
       term.family.lastProcedure = position;
     });
-    this.titles.push([name, ...keywords].map((title) => this.addTitle(title)));
-    this.initials.push(initialsOf(wordsOf(name), stopWords));
+    const titles = [name, ...keywords].map((title) => this.addTitle(title));
+    this.titles.push(titles);
+    this.prominence.push(prominenceOf(titles));
+    for (const acronym of acronymsOf(name, stopWords)) append(this.initials, acronym, position);
     return definedAcronyms(`${name}. ${description.slice(0, INDEXED_CHARACTERS)}`, stopWords);
   }
 
@@ -105,23 +123,27 @@ export class CatalogIndex {
 
   private strengthsOf(procedure: ProcedureContent) {
     const strengths = new Map<Term, number>();
-    for (const { text, strength, usualWords } of FIELDS) {
+    for (const { text, strength, usualWords } of this.fields) {
       const terms = this.termsOf(text(procedure).join('\n').slice(0, INDEXED_CHARACTERS));
       const dilution = usualWords ? Math.max(1, terms.size / usualWords) ** 0.35 : 1;
       const here = strength / dilution;
-      for (const term of terms) {
-        // Fields come strongest first; a further mention adds only a little.
+      terms.forEach((mentions, term) => {
+        // Fields come strongest first; each further mention adds less than the one before.
         const earlier = strengths.get(term);
-        strengths.set(term, earlier ? earlier + here * 0.1 : here);
-      }
+        const repeated = here * REPEATED * (1 - 1 / mentions);
+        strengths.set(term, (earlier ? earlier + here * REPEATED : here) + repeated);
+      });
     }
     return strengths;
   }
 
+  /** With how many times the text uses each. */
   private termsOf(text: string) {
-    const terms = new Set<Term>();
+    const terms = new Map<Term, number>();
     const add = (word: string) => {
-      if (this.isIndexed(word)) terms.add(this.dictionary.add(word));
+      if (!this.isIndexed(word)) return;
+      const term = this.dictionary.add(word);
+      terms.set(term, (terms.get(term) ?? 0) + 1);
     };
     let previous = '';
     for (const word of wordsOf(text)) {

@@ -9,7 +9,17 @@ export interface Family {
   /** How many procedures use any of them. */
   procedures: number;
   lastProcedure: number;
+  /** 0 until `CatalogIndex.weightOf` has worked it out. */
+  weight: number;
 }
+
+export const emptyFamily = (stem: string): Family => ({
+  stem,
+  terms: [],
+  procedures: 0,
+  lastProcedure: -1,
+  weight: 0,
+});
 
 /** A word, singular or plural, with the procedures that use it and how prominently (0 to 1). */
 export interface Term {
@@ -42,7 +52,7 @@ export class Dictionary {
 
   private createTerm(word: string): Term {
     const stem = this.stem(word);
-    const family = this.families.get(stem) ?? { stem, terms: [], procedures: 0, lastProcedure: -1 };
+    const family = this.families.get(stem) ?? emptyFamily(stem);
     const term: Term = { word, family, procedures: [], strengths: [] };
     family.terms.push(term);
     this.families.set(stem, family);
@@ -78,12 +88,11 @@ export class Dictionary {
     return this.sounds.get(this.grammar.sound(word)) ?? [];
   }
 
-  /** The spellings at most `edits` insertions, deletions or changes away. */
-  near(word: string, edits: number): { spelling: string; term: Term }[] {
-    return Array.from(this.tree.fuzzyGet(word, edits), ([spelling, [term]]) => ({
-      spelling,
-      term,
-    }));
+  /** The spellings at most `edits` insertions, deletions or changes away, past the `kept` letters. */
+  near(word: string, edits: number, kept = 0): { spelling: string; term: Term }[] {
+    const start = word.slice(0, kept);
+    const found = this.tree.atPrefix(start).fuzzyGet(word.slice(kept), edits);
+    return Array.from(found, ([rest, [term]]) => ({ spelling: start + rest, term }));
   }
 }
 

@@ -12,6 +12,8 @@ export interface Grammar {
   lightWords: ReadonlySet<string>;
   /** Verbs and kinds of paper: `renew` or `certificate` matter less than what they are about. */
   actionWords: ReadonlySet<string>;
+  /** How a question opens, and the word for a procedure that answers one: `when…` is a `check`. */
+  question: { opening: RegExp; answeredBy: string };
   /** Lines of `a, b, c` (all mean the same) or `a, b > c, d` (a and b may be filed under c or d). */
   everydayWords: string;
 }

@@ -1,6 +1,5 @@
-import { spelledBy } from './acronyms';
 import { TITLE_STRENGTH, type CatalogIndex } from './catalog-index';
-import type { Family, Term } from './dictionary';
+import { emptyFamily, type Term } from './dictionary';
 import {
   completionsOf,
   correctionsOf,
@@ -19,16 +18,18 @@ export const scaled = (guesses: Guess[], factor: number) =>
   guesses.map(({ term, trust }) => ({ term, trust: trust * factor }));
 
 function asInitials(index: CatalogIndex, word: string, trust: number): Guess[] {
-  const procedures = spelledBy(word, index.initials);
-  if (procedures.length === 0) return [];
-  const family: Family = { stem: word, terms: [], procedures: procedures.length, lastProcedure: 0 };
+  const procedures = index.initials.get(word);
+  if (!procedures) return [];
+  const family = emptyFamily(word);
+  family.procedures = procedures.length;
   return [{ term: { word, family, procedures, strengths: procedures.map(() => 1) }, trust }];
 }
 
 type Complete = (trust: number) => Guess[];
 
 function guessKnown(index: CatalogIndex, word: string, own: Term, complete: Complete): Guess[] {
-  if (own.strengths.some((strength) => strength >= TITLE_STRENGTH)) return complete(0.45);
+  if (own.strengths.some((strength) => strength >= TITLE_STRENGTH))
+    return [...complete(0.45), ...asInitials(index, word, 0.55)];
   if (own.procedures.length === 0) return [...complete(0.45), ...asInitials(index, word, 0.3)];
 
   // An abbreviation or a slip in some list of documents does not make a word.
@@ -37,7 +38,7 @@ function guessKnown(index: CatalogIndex, word: string, own: Term, complete: Comp
   return [
     ...repairs.filter(({ trust }) => trust > SURE),
     ...complete(isStray ? 0.8 : 0.6),
-    ...asInitials(index, word, 0.7),
+    ...asInitials(index, word, 0.88),
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { CatalogIndex } from './catalog-index';
 import type { Family } from './dictionary';
+import { SURE } from './guess-word';
 import type { Concept } from './read-query';
 import type { Guess } from './spelling';
 
@@ -9,10 +10,13 @@ export interface Match {
   fits: Float32Array;
   /** How much the concept counts: rare, telling words count most. */
   weight: number;
-  importance: number;
+  concept: Concept;
   /** The word families that satisfy it, each with its trust. */
   families: Map<Family, number>;
 }
+
+/** The strength of a word in a description of ordinary length. */
+const STATED = 0.4;
 
 function raise(fits: Float32Array, guesses: Guess[], factor: number) {
   for (const { term, trust } of guesses) {
@@ -24,7 +28,8 @@ function raise(fits: Float32Array, guesses: Guess[], factor: number) {
   }
 }
 
-function fitAt(guesses: Guess[], position: number): number {
+/** A word stronger than `most` counts as if it were that strong. */
+function fitAt(guesses: Guess[], position: number, most = Infinity): number {
   let best = 0;
   for (const { term, trust } of guesses) {
     let [low, high] = [0, term.procedures.length];
@@ -33,9 +38,20 @@ function fitAt(guesses: Guess[], position: number): number {
       if (term.procedures[middle]! < position) low = middle + 1;
       else high = middle;
     }
-    if (term.procedures[low] === position) best = Math.max(best, term.strengths[low]! * trust);
+    if (term.procedures[low] !== position) continue;
+    best = Math.max(best, Math.min(most, term.strengths[low]!) * trust);
   }
   return best;
+}
+
+/** From 0 to 1: how surely a procedure speaks of a concept, in its name or its description alike. */
+export function mentionOf({ readings }: Concept, position: number): number {
+  const mentions = readings.map(
+    ({ parts, trust }) => trust * Math.min(...parts.map((part) => fitAt(part, position, STATED))),
+  );
+  const best = Math.max(...mentions) / STATED;
+  // A wider word is weak evidence: most of what speaks of roads has nothing to do with potholes.
+  return best < SURE ? best * 0.75 : best;
 }
 
 const uses = (guesses: Guess[]) => guesses[0]?.term.family.procedures ?? 0;
@@ -85,5 +101,5 @@ export function matchConcept(index: CatalogIndex, concept: Concept): Match {
       }
     }
   }
-  return { fits, families, weight: rarity * concept.importance, importance: concept.importance };
+  return { fits, families, weight: rarity * concept.importance, concept };
 }

@@ -27,6 +27,10 @@ function codeLength(dictionary: Dictionary, words: string[]): number {
   return 1;
 }
 
+/** `log in` must not lose its small word, and become a `log`. */
+const isSplitVerb = ({ grammar }: Dictionary, [verb = '', particle = '']: string[]) =>
+  grammar.stopWords.has(particle) && grammar.actionWords.has(verb + particle);
+
 /** `birthcertificate` → `birth`, `certificate`; also around a small word: `actadenacimiento`. */
 function splitJoined(dictionary: Dictionary, word: string, cuts = 3): string[] | undefined {
   const isWord = (part: string) => (part.length > 2 || part === 'id') && dictionary.has(part);
@@ -45,18 +49,23 @@ function separate(dictionary: Dictionary, word: string): string[] {
   const pieces = piecesOf(word);
   if (pieces.length > 0) return pieces;
   const parts = splitJoined(dictionary, word);
-  // One slip of the finger is likelier than a missing space.
-  return parts && dictionary.near(word, 1).length === 0 ? parts : [word];
+  if (!parts) return [word];
+  // Each missing space is as unlikely as a slip of the finger.
+  return dictionary.near(word, parts.length - 1).length === 0 ? parts : [word];
 }
+
+export const typedWords = (query: string) =>
+  wordsOf(query.slice(0, MOST_CHARACTERS).replace(WEB_SITE, ' '))
+    .slice(0, MOST_WORDS)
+    .map((word) => word.slice(0, LONGEST_WORD));
 
 /** The words of a query, with form numbers put together and run-on words taken apart. */
 export function queryWords(dictionary: Dictionary, query: string): string[] {
-  const typed = wordsOf(query.slice(0, MOST_CHARACTERS).replace(WEB_SITE, ' '))
-    .slice(0, MOST_WORDS)
-    .map((word) => word.slice(0, LONGEST_WORD));
+  const typed = typedWords(query);
   const words: string[] = [];
   for (let at = 0; at < typed.length;) {
-    const length = codeLength(dictionary, typed.slice(at, at + LONGEST_CODE_IN_WORDS));
+    const ahead = typed.slice(at, at + LONGEST_CODE_IN_WORDS);
+    const length = isSplitVerb(dictionary, ahead) ? 2 : codeLength(dictionary, ahead);
     words.push(...separate(dictionary, typed.slice(at, at + length).join('')));
     at += length;
   }

@@ -1,6 +1,6 @@
 import type { CatalogIndex } from './catalog-index';
 import type { Family } from './dictionary';
-import type { Match } from './match';
+import { mentionOf, type Match } from './match';
 
 /** Results scoring under this share of the best one are noise. */
 const NOISE = 0.22;
@@ -8,15 +8,9 @@ const NOISE = 0.22;
 const FINALISTS = 40;
 /** A fit this good counts as a full mention: a sure word in a short description reaches it. */
 const MENTION = 0.36;
-/** Stricter than `MENTION`: a synonym in the name reaches it, a word in the description does not. */
-const FULL_ANSWER = 0.58;
 
-interface Scored {
-  position: number;
-  score: number;
-}
-
-function scoreAll(size: number, matches: Match[]): Scored[] {
+/** Each procedure's score, by its position. */
+function scoreAll({ size, prominence }: CatalogIndex, matches: Match[]): Float32Array {
   const total = matches.reduce((sum, { weight }) => sum + weight, 0);
   const scores = new Float32Array(size);
   const mentioned = new Float32Array(size);
@@ -29,17 +23,28 @@ function scoreAll(size: number, matches: Match[]): Scored[] {
       mentioned[position]! += fit < MENTION ? (share * fit) / MENTION : share;
     }
   }
-  let best = 0;
   for (let position = 0; position < size; position++) {
     // Mentioning every word beats having some of them in the name.
-    const score = (scores[position]! *= 0.4 + 0.6 * mentioned[position]!);
-    if (score > best) best = score;
+    scores[position]! *= (0.4 + 0.6 * mentioned[position]!) * prominence[position]!;
   }
-  const scored: Scored[] = [];
-  for (let position = 0; position < size; position++) {
-    if (scores[position]! > best * NOISE) scored.push({ position, score: scores[position]! });
+  return scores;
+}
+
+/** The positions that are not noise, best first. */
+function bestFirst(scores: Float32Array): number[] {
+  const { length } = scores;
+  let best = 0;
+  for (let position = 0; position < length; position++) best = Math.max(best, scores[position]!);
+  // Score and position share a number, since numbers sort far faster than with a comparison.
+  const keys: number[] = [];
+  for (let position = 0; position < length; position++) {
+    const score = scores[position]!;
+    if (score > best * NOISE) keys.push(Math.round((best - score) * 1e6) * length + position);
   }
-  return scored;
+  Float64Array.from(keys)
+    .sort()
+    .forEach((key, at) => (keys[at] = key % length));
+  return keys;
 }
 
 interface Asked {
@@ -63,8 +68,7 @@ function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked
   let [whole, covered, inOrder] = [0, 0, 0];
   let previous: Asked | undefined;
   for (const family of title) {
-    const isLight = index.grammar.lightWords.has(family.terms[0]!.word);
-    const weight = index.rarity(family.procedures) * (isLight ? 0.3 : 1);
+    const weight = index.weightOf(family);
     const here = asked.get(family);
     whole += weight;
     covered += weight * (here?.trust ?? 0);
@@ -75,51 +79,46 @@ function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked
 }
 
 /**
- * Whether a procedure answers the query or only touches it. It must mention most of what was
- * asked; less will do in a long sentence, or when the query spells out most of its name.
+ * Whether a procedure answers the query or only touches it. It must speak of nearly all that was
+ * asked; the more of its name the query spells out, the less of the rest it needs.
  */
 function answers(matches: Match[], position: number, titleLikeness: number): boolean {
-  let [total, mentioned, subjects] = [0, 0, 0];
-  for (const { fits, weight, importance } of matches) {
-    total += weight * importance;
-    mentioned += weight * importance * Math.min(1, fits[position]! / FULL_ANSWER);
-    if (importance === 1) subjects++;
+  let [total, mentioned, weakestSubject] = [0, 0, 1];
+  for (const { concept, weight } of matches) {
+    const mention = mentionOf(concept, position);
+    total += weight * concept.importance;
+    mentioned += weight * concept.importance * mention;
+    if (concept.importance === 1) weakestSubject = Math.min(weakestSubject, mention);
   }
-  const needed = (subjects > 2 ? 0.54 : 0.66) - 0.6 * Math.max(0, titleLikeness - 0.3);
-  return mentioned >= total * Math.max(0.44, needed);
+  return mentioned / total + 0.15 * weakestSubject + 0.9 * titleLikeness >= 1;
 }
 
 /** Beside a real answer to "parking permit", other permits are noise. */
 function onTheSubject(matches: Match[], positions: number[]): number[] {
-  const subjects = matches.filter(({ importance }) => importance === 1);
+  const subjects = matches.filter(({ concept }) => concept.importance === 1);
   const kept = positions.filter((position) => subjects.some(({ fits }) => fits[position]! > 0));
   return kept.length > 0 ? kept : positions;
 }
 
-/** The positions of the matching procedures, best first. */
+/** The positions of the matching procedures, best first, and the score at each position. */
 export function rank(index: CatalogIndex, matches: Match[]) {
-  const nameLength = ({ position }: Scored) => index.titles[position]![0]!.length;
-  const byScore = (a: Scored, b: Scored) => b.score - a.score;
-  const scored = scoreAll(index.size, matches);
-  // Among near equals the shortest names go to the final, since they are the likeliest to win it.
-  for (const entry of scored) entry.score *= 1 + 0.4 / (2 + nameLength(entry));
-  scored.sort(byScore);
-
+  const scores = scoreAll(index, matches);
+  const positions = bestFirst(scores);
   const asked = askedFamilies(matches);
-  const finalists = scored
-    .splice(0, FINALISTS)
-    .map(({ position, score }) => {
+  const finalists = positions
+    .slice(0, FINALISTS)
+    .map((position) => {
       const alike = index.titles[position]!.reduce(
         (best, title, at) =>
-          Math.max(best, likeness(index, title, asked, matches.length - 1) * (at === 0 ? 1 : 0.8)),
+          Math.max(best, likeness(index, title, asked, matches.length - 1) * (at === 0 ? 1 : 0.9)),
         0,
       );
-      return { position, alike, score: score * (1 + 0.6 * alike) };
+      return { position, alike, score: (scores[position]! *= 1 + 0.6 * alike) };
     })
-    .sort(byScore);
-  const positions = [...finalists, ...scored].map(({ position }) => position);
+    .sort((a, b) => b.score - a.score);
+  finalists.forEach(({ position }, at) => (positions[at] = position));
   const partial = !finalists
     .slice(0, 3)
     .some(({ position, alike }) => answers(matches, position, alike));
-  return { positions: partial ? positions : onTheSubject(matches, positions), partial };
+  return { positions: partial ? positions : onTheSubject(matches, positions), scores, partial };
 }

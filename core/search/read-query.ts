@@ -21,7 +21,7 @@ export interface Concept {
   readings: Reading[];
 }
 
-const IMPORTANCE = { subject: 1, action: 0.7, light: 0.25, unfinished: 0.15 };
+const IMPORTANCE = { subject: 1, action: 0.7, light: 0.25, unfinished: 0.15, implied: 0.3 };
 
 /** How surely the concept stands for this term, or 0. */
 function trustIn(concept: Concept | undefined, wanted: Term): number {
@@ -89,7 +89,8 @@ function addSlipsSeenInContext(
     if (own && expected.some((families) => families.has(own))) return;
     const spellings = [word, grammar.singular(word)];
     for (const families of expected) {
-      for (const { terms } of families) {
+      for (const { stem, terms } of families) {
+        if (stem[0] !== word[0]) continue;
         const meant = terms.find((term) => spellings.some((it) => isOneSlipApart(it, term.word)));
         if (meant) guesses.push(...scaled(formsOf(dictionary, meant.word), own ? 0.6 : 0.9));
       }
@@ -123,6 +124,11 @@ export function readQuery(index: CatalogIndex, query: string): Concept[] {
     return [{ word, importance: importanceOf(index, word, guesses), guesses, readings: [] }];
   });
   addSlipsSeenInContext(index, concepts);
+  const { opening, answeredBy } = grammar.question;
+  if (words.length > 2 && opening.test(words.join(' '))) {
+    const guesses = formsOf(dictionary, answeredBy);
+    concepts.push({ word: answeredBy, importance: IMPORTANCE.implied, guesses, readings: [] });
+  }
   addJoinedWords(index, words, concepts);
   for (const concept of concepts) concept.readings.push({ parts: [concept.guesses], trust: 1 });
   addSynonyms(index, concepts);

@@ -133,3 +133,50 @@ test('finds a name by its initials, with or without its small words', () => {
   expect(names(search('rpa'))).toEqual(['Register a Power of Attorney']);
   expect(names(search('rapoa'))).toEqual(['Register a Power of Attorney']);
 });
+
+test('a long word is found with three slips', () => {
+  const search = inEnglish([{ name: 'Find an apprenticeship' }, { name: 'App to rent a ship' }]);
+  expect(search('apprentaship')).toMatchObject({
+    procedures: [{ name: 'Find an apprenticeship' }],
+    partial: false,
+  });
+});
+
+test('something on a related subject is not an answer', () => {
+  const search = inEnglish([
+    { name: 'Road traffic statistics', description: 'Read the yearly report on traffic.' },
+    { name: 'Report a lost passport' },
+    { name: 'Resident card' },
+  ]);
+  for (const query of ['Report a pothole', 'pothole', 'parking card']) {
+    expect(search(query).partial, query).toBe(true);
+  }
+  expect(inEnglish([{ name: 'Road repair' }])('pothole').partial).toBe(false);
+});
+
+test('a question prefers the procedure that looks something up', () => {
+  const search = inEnglish([{ name: 'Water bill' }, { name: 'Check a water bill' }]);
+  expect(names(search('water bill'))[0]).toBe('Water bill');
+  expect(names(search('how much is my water bill'))[0]).toBe('Check a water bill');
+});
+
+test.each([
+  [ENGLISH, 'acta de nacimiento', /Copy of Birth Certificate/],
+  [ENGLISH, 'quiero renovar mi licencia de conducir', /Driver’s License Renewal/],
+  [ENGLISH, 'partida de nasimiento', /Birth Certificate/],
+  [ENGLISH, 'guardería', /Childcare/],
+  [SPANISH, 'birth certificate', /de nacimiento/],
+  [SPANISH, 'I need a building permit', /construcción/],
+])('a query in the other language finds its procedure: %#', (fixed, query, name) => {
+  const { procedures, partial } = createSearch(fixed.procedures, fixed)(query);
+  expect([procedures[0].name, partial]).toEqual([expect.stringMatching(name), false]);
+});
+
+test('a translated procedure is found in either language, beside those that are not', () => {
+  const translations = { es: { 'Kite flying area': 'Zona para volar papalotes' } };
+  const search = inEnglish([{ name: 'Kite flying area', translations }, { name: 'Dog licence' }]);
+  expect(names(search('kites'))).toEqual(['Kite flying area']);
+  expect(names(search('papalote'))).toEqual(['Kite flying area']);
+  expect(marked(search('papalote'), 'Volar papalotes')).toBe('Volar [papalotes]');
+  expect(names(search('licencia para perro'))).toEqual(['Dog licence']);
+});

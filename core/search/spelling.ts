@@ -8,6 +8,7 @@ export interface Guess {
 }
 
 const MOST_COMPLETIONS = 24;
+const THREE_SLIPS_FROM = 10;
 const byUse = (a: Term, b: Term) => b.procedures.length - a.procedures.length;
 const guesses = (terms: Term[], trust: number) => terms.map((term) => ({ term, trust }));
 
@@ -61,8 +62,10 @@ export function correctionsOf(dictionary: Dictionary, word: string): Guess[] {
   }
   if (word.length < 6 || found.some(({ trust }) => trust > 0.5)) return found;
 
-  for (const { spelling, term } of dictionary.near(word, 2)) {
-    if (spelling[0] === word[0]) found.push({ term, trust: word.length > 7 ? 0.7 : 0.5 });
+  const close = dictionary.near(word, 2, 1);
+  const long = close.length === 0 && word.length >= THREE_SLIPS_FROM;
+  for (const { term } of long ? dictionary.near(word, 3, 2) : close) {
+    found.push({ term, trust: word.length > 7 ? 0.72 : 0.5 });
   }
   const swappedSounds = swaps.flatMap((swap) => dictionary.soundingLike(swap));
   return [...found, ...guesses(swappedSounds, 0.6)];

@@ -38,7 +38,7 @@ export const english: Grammar = {
       ),
   stopWords: wordSet(`
     a about after again all also am an and any anyone anything are as at be because been before
-    being but by can cannot cant could did didnt do does doesnt doing dont for from had has have
+    being but by can cannot cant could did didnt do does doesnt doing dont else elses for from had has have
     havent having he her here hers him his how i if im in into is isnt it its ive just me might
     mine must my myself of on onto or our ours please she should so some somebody someone something
     than that the their them then there these they this those to too until us very was wasnt we
@@ -55,9 +55,13 @@ export const english: Grammar = {
     service services set since someones soon start submit take tell thing things time today try two
     under up urgent use used using via way week without year years yesterday yet`),
   actionWords: wordSet(`
-    approval authorisation authorization book cancel card certificate certification change check
-    claim clearance cost expired expiring fee file filing licence license lost manage open order pay
+    approval authorisation authorization book calculate calculator cancel card certificate certification change check
+    claim clearance contact cost expired expiring fee file filing letter licence license login logon lost manage notice open order pay
     paying permit proof register registering registration renew renewal renewing replace replacement
-    report stolen update view`),
+    report signin statement stolen update view`),
+  question: {
+    opening: /^(?:when|what|whats|which|is|are|am|has|have|do i|does|how (?:much|many|long))\b/,
+    answeredBy: 'check',
+  },
   everydayWords: [PAPERWORK_WORDS, LIFE_WORDS, PLACE_AND_TRADE_WORDS].join('\n'),
 };

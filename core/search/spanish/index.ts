@@ -56,5 +56,9 @@ export const spanish: Grammar = {
     abrir actualizar autorizacion cambiar cambio cancelar carne carnet certificacion certificado
     constancia consulta consultar inscribir inscripcion licencia pagar pago perdi perdio permiso
     registrar registro renovacion renovar reponer reposicion robaron tarjeta vencida vencido vencio`),
+  question: {
+    opening: /^(?:cuando|cuant[oa]s?|cual(?:es)?|como (?:va|se si)|saber)\b/,
+    answeredBy: 'consulta',
+  },
   everydayWords: [PAPERWORK_WORDS, LIFE_WORDS, PLACE_AND_TRADE_WORDS].join('\n'),
 };

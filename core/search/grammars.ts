@@ -1,0 +1,4 @@
+import { english } from './english';
+import { spanish } from './spanish';
+
+export const GRAMMARS = { en: english, es: spanish };
