@@ -3,7 +3,7 @@ import type { Specimen } from '../studies';
 import type { Analyte } from './analyte';
 import { unitFor } from './convert';
 import { buildLexicon, type Lexicon, readingsOf } from './lexicon';
-import { remembered } from './remembered';
+import { remembered } from '../remembered';
 import { ANALYTES } from './table';
 import { recogniseUnit } from './units';
 import { NEUTRAL_WORDS } from './words';
@@ -90,7 +90,9 @@ function spellsRatio(pattern: Pattern, words: string[]): boolean {
   });
 }
 
-const readings = remembered((name) => readingsOf(name, (index ??= buildIndex()).lexicon));
+const readings = remembered(5000, (name: string) =>
+  readingsOf(name, (index ??= buildIndex()).lexicon),
+);
 
 function findTests(name: string, heading: Specimen): Analyte[] {
   const { byWord } = (index ??= buildIndex());
@@ -115,7 +117,7 @@ function findPrefixedTests(name: string, heading: Specimen): Analyte[] {
   return findTests(name.slice(prefix.length), urine ? 'urine' : 'blood');
 }
 
-const foundBySpecimen = remembered((): Partial<Record<Specimen, Analyte[]>> => ({}));
+const foundBySpecimen = remembered(5000, (): Partial<Record<Specimen, Analyte[]>> => ({}));
 
 function testsNamed(name: string, specimen: Specimen): Analyte[] {
   return (foundBySpecimen(name)[specimen] ??= findPrefixedTests(name, specimen));

@@ -1,5 +1,5 @@
 import { fold } from '../language';
-import { remembered } from './remembered';
+import { remembered } from '../remembered';
 
 export interface Unit {
   /** The usual spelling, such as `µg/dL` for "mcg/100 ml". */
@@ -152,7 +152,7 @@ function readUnit(text: string): Unit[] {
 }
 
 /** Every way to read a printed unit, the most usual first. */
-export const unitReadings = remembered(readUnit);
+export const unitReadings = remembered(5000, readUnit);
 
 /** The unit that a piece of text spells, or null if it spells none. */
 export function recogniseUnit(text: string): Unit | null {
