@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
+import 'expo-router/testing-library';
 import { WebSocket } from 'ws';
 import { queryClient } from '@/state/queries';
 import { device, resetDevice } from './device';
