@@ -92,7 +92,7 @@ export type ProcedureSigner = z.infer<typeof signerSchema>;
 const blankFormSchema = z
   .strictObject({
     label: line,
-    fileKey: z.string().max(100).optional(),
+    fileKey: z.string().max(1000).optional(),
     url: webAddress.optional(),
   })
   .refine(({ fileKey, url }) => !fileKey !== !url, 'Give either a fileKey or a url');

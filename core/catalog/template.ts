@@ -41,7 +41,7 @@ export type Fill = z.infer<typeof fillSchema>;
 
 /** An agency's own PDF form, and what goes into each of its boxes. */
 export const templateSchema = z.strictObject({
-  fileKey: z.string().min(1).max(100),
+  fileKey: z.string().min(1).max(1000),
   signField: boxNameSchema.optional(),
   sealField: boxNameSchema.optional(),
   fills: z.array(fillSchema).max(MAX_BOXES).default([]),

@@ -1,10 +1,12 @@
-import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
+import { procedureSchema, synonymsSchema, type ProcedureContent } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
 import { z } from 'zod';
 import { dropUnsetFields } from '../platform/http/nulls';
 import { sha256 } from '../platform/secrets';
+import { explainIssue } from './explain-issue';
 import { parseJson } from './files/json-text';
 import { CatalogFileError, quote } from './files/problem';
+import { filesOf } from './procedure-files';
 
 function refuseRepeatedIds(items: { id: string }[], context: z.RefinementCtx) {
   const positions = new Map<string, number>();
@@ -30,6 +32,9 @@ export const catalogStatusSchema = z.object({
   agencyName: z.string(),
   locale: z.string(),
   revision: z.string(),
+  files: z
+    .array(z.object({ fileKey: z.string(), name: z.string(), sha256: z.string() }))
+    .describe('The templates and blank forms that it has published'),
 });
 export type CatalogStatus = z.infer<typeof catalogStatusSchema>;
 
@@ -41,6 +46,8 @@ export interface VersionedPublication extends Omit<Publication, 'items'> {
   contents: Uint8Array;
   /** Where each starts in `contents`. */
   starts: number[];
+  /** The procedures that name files, by their position. */
+  withFiles: Map<number, ProcedureContent>;
 }
 
 export function withVersions(
@@ -63,6 +70,7 @@ export function withVersions(
     listing: JSON.stringify(procedures.map(({ id, version }) => [id, version])),
     contents,
     starts: procedures.map(({ start }) => start),
+    withFiles: new Map([...items.entries()].filter(([, item]) => filesOf(item).length > 0)),
   };
 }
 
@@ -82,7 +90,9 @@ export function readPublication({
     const result = publicationSchema.safeParse(data);
     if (result.success) return withVersions(agencyId, result.data);
     const issues = result.error.issues.slice(0, 100);
-    return { problems: issues.map(({ path, message }) => [path.join('.') || 'body', message]) };
+    return {
+      problems: issues.map((issue) => [issue.path.join('.') || 'body', explainIssue(data, issue)]),
+    };
   } catch (error) {
     if (error instanceof CatalogFileError) return { problems: [['body', error.message]] };
     throw error;

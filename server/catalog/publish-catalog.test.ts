@@ -93,3 +93,38 @@ test('a withdrawn procedure takes no new cases, but its cases still open', async
   expect(await guest.get(`/cases/${filed.id}`)).toMatchObject({ procedureName: PERMIT.name });
   await expect(guest.fileCase()).rejects.toThrow(/answered 4\d\d/);
 });
+
+test('a fault in a rule names its procedure and field', async () => {
+  const agency = await server.agency();
+  const fields = [{ key: 'died', label: 'Died?', type: 'text', showIf: { field: 'own' } }];
+  const { body } = await agency.send('PUT', '/office/procedures', {
+    items: [{ ...PERMIT, fields }],
+  });
+  expect(body.error.fields).toEqual({
+    'items.0.fields.0':
+      'Procedure "permit", field "died": Unknown key "showIf". A rule goes under "when"',
+  });
+});
+
+test('a blank form is public while it is offered, and only the agency’s own file can be one', async () => {
+  const [agency, other] = [await server.agency(), await server.agency()];
+  const offer = (fileKey) => [{ ...PERMIT, blankForms: [{ label: 'Form A', fileKey }] }];
+  const [own, unlisted] = [await agency.upload(), await agency.upload()];
+  const download = ({ fileKey }, { id } = agency) =>
+    server.anonymous
+      .with({ 'x-agency-id': id })
+      .outcome('GET', `/blank-forms/${fileKey}?procedureId=permit`);
+
+  for (const { fileKey } of [await other.upload(), await (await server.guest(agency)).upload()]) {
+    const { body } = await agency.send('PUT', '/office/procedures', { items: offer(fileKey) });
+    expect(body.error.fields['items.0.blankForms.0.fileKey']).toContain('not a file that this');
+  }
+  await agency.publish(offer(own.fileKey));
+  expect(await download(own)).toBe('200');
+  expect(await download(unlisted)).toBe('404 not_found');
+  expect(await download(own, other)).toBe('404 not_found');
+
+  await agency.publish([PERMIT]);
+  expect(await download(own)).toBe('404 not_found');
+  expect((await agency.get('/office/catalog')).files).toMatchObject([{ fileKey: own.fileKey }]);
+});

@@ -3,6 +3,7 @@ import { MB } from '@govproc/core/limits';
 import { ApiError, inBatches, type Context } from '../platform';
 import { invalidFields } from '../platform/errors';
 import { createWorkerPool } from '../platform/workers';
+import { checkFiles, keepFiles } from './keep-files';
 import { PROCEDURES_AT_ONCE, readListing } from './listing';
 import {
   readPublication,
@@ -22,16 +23,23 @@ const workers = createWorkerPool<typeof tasks>({
   size: 2,
 });
 
+type Fresh = { version: string; at: number }[];
+
+/** The procedures that differ from what is published. */
+async function freshVersions(ctx: Context, agencyId: string, listing: string): Promise<Fresh> {
+  const { versions } = await readListing(ctx, agencyId);
+  return (JSON.parse(listing) as [string, string][]).flatMap(([id, version], at) =>
+    versions.get(id) === version ? [] : { version, at },
+  );
+}
+
 /** Nobody sees a version until it is listed, so these writes need not hold a transaction open. */
 async function storeVersions(
   ctx: Context,
   agencyId: string,
-  { listing, contents, starts }: VersionedPublication,
+  fresh: Fresh,
+  { contents, starts }: VersionedPublication,
 ) {
-  const { versions } = await readListing(ctx, agencyId);
-  const fresh = (JSON.parse(listing) as [string, string][]).flatMap(([id, version], at) =>
-    versions.get(id) === version ? [] : { version, at },
-  );
   const text = new TextDecoder();
   for await (const batch of inBatches(fresh, PROCEDURES_AT_ONCE)) {
     const rows = batch.map(({ version, at }) => ({
@@ -49,10 +57,17 @@ async function storeVersions(
 }
 
 async function publish(ctx: Context, agencyId: string, publication: VersionedPublication) {
-  await storeVersions(ctx, agencyId, publication);
-  const { listing, synonyms, basedOn } = publication;
+  const { listing, synonyms, basedOn, withFiles } = publication;
+  const fresh = await freshVersions(ctx, agencyId, listing);
+  const fileKeys: string[] = [];
+  for (const { at } of fresh) {
+    const procedure = withFiles.get(at);
+    if (procedure) fileKeys.push(...(await checkFiles(ctx, agencyId, procedure, at)));
+  }
+  await storeVersions(ctx, agencyId, fresh, publication);
   const change = { listing, ...(synonyms && { synonyms: JSON.stringify(synonyms) }) };
-  await ctx.transaction(async ({ db }) => {
+  await ctx.transaction(async (tx) => {
+    const { db } = tx;
     const agency = db
       .updateTable('agencies')
       .set({ catalogVersion: randomUUID() })
@@ -71,6 +86,7 @@ async function publish(ctx: Context, agencyId: string, publication: VersionedPub
       .values({ agencyId, synonyms: '[]', ...change })
       .onConflict((conflict) => conflict.column('agencyId').doUpdateSet(change))
       .execute();
+    await keepFiles(tx, agencyId, fileKeys);
   });
 }
 

@@ -4,8 +4,11 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { PUBLIC } from '../access';
 import { agencyOf } from '../agencies';
-import type { Api, Context } from '../platform';
+import { getFile, sendFile } from '../files';
+import { notFound, type Api, type Context } from '../platform';
 import { readLargeBody } from '../platform/http/large-body';
+import { findProcedure } from './find-procedure';
+import { keptFiles } from './keep-files';
 import { catalogStatusSchema, publicationSchema } from './publication';
 import { publishBody } from './publish-catalog';
 import { readCatalog } from './read-catalog';
@@ -19,16 +22,39 @@ export function routes(api: Api, ctx: Context): void {
   api.get('/office/procedures', { schema }, sendCatalog);
 
   api.get(
+    '/blank-forms/:fileKey',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Download one of a procedure’s blank forms',
+        params: z.object({ fileKey: z.string() }),
+        querystring: z.object({ procedureId: z.string() }),
+      },
+    },
+    async (request, reply) => {
+      const { fileKey } = request.params;
+      const procedure = await findProcedure(ctx, agencyOf(request), request.query.procedureId);
+      if (!procedure?.blankForms?.some((form) => form.fileKey === fileKey)) throw notFound('File');
+      return sendFile(ctx, reply, await getFile(ctx, fileKey));
+    },
+  );
+
+  api.get(
     '/office/catalog',
     {
       schema: {
-        summary: 'Get the catalog’s language and revision',
+        summary: 'Get the catalog’s language, revision and files',
         response: { 200: catalogStatusSchema },
       },
     },
     async (request) => {
-      const { name, locale, catalogVersion } = agencyOf(request);
-      return { agencyName: name, locale, revision: catalogVersion };
+      const { id, name, locale, catalogVersion } = agencyOf(request);
+      return {
+        agencyName: name,
+        locale,
+        revision: catalogVersion,
+        files: await keptFiles(ctx, id),
+      };
     },
   );
 

@@ -17,7 +17,7 @@ export { eraseFiles, holdFiles, releaseFiles, shareFiles, type Hold } from './ho
 export { drawLogo } from './images';
 export { MULTIPART, withUpload, type Upload } from './receive-upload';
 export { saveFile } from './save-file';
-export { downloadName } from './send-file';
+export { downloadName, sendFile } from './send-file';
 export type { FileRow } from './tables';
 
 export const files: Domain = {

@@ -3,6 +3,7 @@ import { PERMIT, type AccessTable } from '../../testing';
 
 export const access: AccessTable = {
   'GET /procedures': 'Catalogs are public.',
+  'GET /blank-forms/:fileKey': 'It serves only what a public catalog offers for download.',
   'GET /office/procedures': ({ agency }) => ({ reveals: [agency.id] }),
   'GET /office/catalog': async ({ agency }) => ({
     reveals: [(await agency.get('/office/catalog')).revision],
