@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { docRequirementSchema, publishedProcedureSchema } from '../catalog';
+import { docRequirementSchema, feeSchema, publishedProcedureSchema } from '../catalog';
 import { answersSchema } from '../forms';
 import { LIMITS } from '../limits';
 import { CASE_STATUSES } from './status';
@@ -102,6 +102,8 @@ export const caseSchema = z.object({
   guestEmail: z.string().nullable(),
   status,
   answers: answersSchema,
+  /** The one that applied to these answers. */
+  fee: feeSchema.nullable(),
   location: locationSchema.nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),

@@ -38,3 +38,5 @@ export function documentSlots({
     },
   ];
 }
+
+export const mostFiles = ({ maxFiles }: DocRequirement) => maxFiles ?? LIMITS.filesPerDocument;

@@ -19,13 +19,17 @@ function reword(value: unknown, say: (text: string) => string, member = ''): unk
   );
 }
 
+/** One of a procedure's published texts, in a reader's language if the agency gave it. */
+export const inLanguage = ({ translations }: ProcedureContent, language: Language, text: string) =>
+  own(translations?.[language], text) ?? text;
+
 /**
  * The procedure in a reader's language, as far as its agency translated it. A choice keeps its
  * published `options`, which rules and answers use, and gains `optionLabels`.
  */
 export function translate<Whole extends ProcedureContent>(procedure: Whole, language: Language) {
-  const texts = procedure.translations?.[language];
-  return texts ? (reword(procedure, (text) => own(texts, text) ?? text) as Whole) : procedure;
+  if (!procedure.translations?.[language]) return procedure;
+  return reword(procedure, (text) => inLanguage(procedure, language, text)) as Whole;
 }
 
 /** Every text that a translation can be given for. */

@@ -1,7 +1,7 @@
 import { acceptsType } from '@govproc/core/cases';
-import type { DocRequirement } from '@govproc/core/catalog';
+import { mostFiles, type DocRequirement } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
-import { LIMITS, MB } from '@govproc/core/limits';
+import { MB } from '@govproc/core/limits';
 import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { fileMissing, findUploads, type FileRow } from '../files';
@@ -19,7 +19,8 @@ export interface Citizen {
 function slotProblem(slot: DocRequirement, files: FileRow[], language: Language) {
   const text = TEXT[language];
   if (files.length === 0) return slot.required ? text.documentRequired(slot) : undefined;
-  if (files.length > LIMITS.filesPerDocument) return text.tooManyFiles(slot);
+  if (files.length < (slot.minFiles ?? 0)) return text.tooFewFiles(slot);
+  if (files.length > mostFiles(slot)) return text.tooManyFiles(slot);
   if (!files.every(({ mime }) => acceptsType(slot.mimeTypes, mime))) return text.wrongType(slot);
   const tooLarge = files.some(({ receivedBytes }) => receivedBytes > slot.maxMB * MB);
   return tooLarge ? text.tooLarge(slot) : undefined;

@@ -1,6 +1,14 @@
 import type { caseInputSchema } from '@govproc/core/cases';
-import { documentSlots, guestMayFile, type Procedure } from '@govproc/core/catalog';
-import { checkAnswers } from '@govproc/core/forms';
+import {
+  documentSlots,
+  guestMayFile,
+  inLanguage,
+  translate,
+  whatApplies,
+  whyNotOpen,
+  type Procedure,
+} from '@govproc/core/catalog';
+import { checkForm, dayIn, isSettled } from '@govproc/core/forms';
 import type { z } from 'zod';
 import { accountRequired } from '../access';
 import { findProcedure } from '../catalog';
@@ -8,56 +16,69 @@ import { ApiError, invalid, sha256, type Context } from '../platform';
 import { checkDocuments, type Citizen } from './check-documents';
 import { TEXT } from './text';
 
+/** A form has no more fields than this, but its groups can multiply them. */
+const MOST_PROBLEMS = 1000;
+
 export type Filing = z.output<typeof caseInputSchema>;
 export type CheckedFiling = Awaited<ReturnType<typeof checkFiling>>;
 
-/** The columns that hold what was sent, and the problems of its answers. */
-export function readFiling({ agency, language }: Citizen, procedure: Procedure, filing: Filing) {
-  const { answers, problems } = checkAnswers(
-    procedure.fields,
-    filing.answers,
-    agency.locale,
+/** What was sent at a moment, without the answers and files that the procedure's rules hide. */
+export function readFiling(
+  { agency, language }: Citizen,
+  procedure: Procedure,
+  filing: Filing,
+  at: Date,
+) {
+  const today = dayIn(agency.timeZone, at);
+  const { answers, problems } = checkForm(translate(procedure, language), filing.answers, {
+    locale: agency.locale,
     language,
-  );
+    today,
+  });
+  const applies = whatApplies(procedure, answers, today);
+  const hidden = new Set(documentSlots(procedure).map(({ key }) => key));
+  for (const { key } of applies.documents) hidden.delete(key);
+  const sent = filing.attachments.filter(({ docKey }) => !hidden.has(docKey));
   // The order of a document's pages matters; the order of the documents does not.
-  const pages = filing.attachments.toSorted(
-    (a, b) => Number(a.docKey > b.docKey) - Number(a.docKey < b.docKey),
-  );
+  const pages = sent.toSorted((a, b) => Number(a.docKey > b.docKey) - Number(a.docKey < b.docKey));
   const content = {
     procedureId: procedure.id,
     procedureVersion: procedure.version,
     procedureName: procedure.name,
     answers: JSON.stringify(answers),
+    fee: applies.fee ? JSON.stringify(applies.fee) : null,
     // A location is kept only where the procedure must record one.
     location: procedure.needsLocation && filing.location ? JSON.stringify(filing.location) : null,
     contentHash: sha256(JSON.stringify([procedure.id, answers, pages])),
   };
-  return { content, problems };
+  return { content, problems, applies, sent };
+}
+
+async function openProcedure(ctx: Context, { agency, caller, language }: Citizen, id: string) {
+  const procedure = agency.active ? await findProcedure(ctx, agency, id) : undefined;
+  if (!procedure) {
+    throw new ApiError(404, 'procedure_withdrawn', 'The agency does not offer this procedure');
+  }
+  const why = whyNotOpen(procedure, dayIn(agency.timeZone, ctx.now()));
+  if (why) throw new ApiError(422, 'procedure_not_open', TEXT[language].notOpen[why](procedure));
+  if (!caller.userId && !guestMayFile(procedure)) throw accountRequired();
+  return procedure;
 }
 
 /** Refuses what the procedure does not allow. A draft may still lack its location. */
 export async function checkFiling(ctx: Context, citizen: Citizen, filing: Filing) {
-  const { agency, caller, language } = citizen;
-  const procedure = agency.active
-    ? await findProcedure(ctx, agency, filing.procedureId)
-    : undefined;
-  if (!procedure) {
-    throw new ApiError(404, 'procedure_withdrawn', 'The agency does not offer this procedure');
+  const procedure = await openProcedure(ctx, citizen, filing.procedureId);
+  const { content, problems, applies, sent } = readFiling(citizen, procedure, filing, ctx.now());
+  const { stop, documents } = applies;
+  if (stop && isSettled(stop.when, problems)) {
+    throw new ApiError(422, 'not_eligible', inLanguage(procedure, citizen.language, stop.text));
   }
-  if (!caller.userId && !guestMayFile(procedure)) throw accountRequired();
 
-  const { content, problems: wrongAnswers } = readFiling(citizen, procedure, filing);
-  const { attachments, problems } = await checkDocuments(
-    ctx,
-    citizen,
-    documentSlots(procedure),
-    filing.attachments,
-  );
-  for (const [key, { message }] of Object.entries(wrongAnswers)) problems[key] = message;
+  const { attachments, problems: lacks } = await checkDocuments(ctx, citizen, documents, sent);
+  const all = [...Object.entries(lacks), ...problems].slice(0, MOST_PROBLEMS);
   if (procedure.needsLocation && !filing.location && !filing.draft) {
-    problems.location = TEXT[language].locationRequired;
+    all.push(['location', TEXT[citizen.language].locationRequired]);
   }
-  const [first] = Object.values(problems);
-  if (first) throw invalid(first, problems);
+  if (all[0]) throw invalid(all[0][1], Object.fromEntries(all));
   return { procedure, content, attachments };
 }

@@ -90,12 +90,13 @@ async function replay(ctx: Context, citizen: Citizen, filing: Filing, row: CaseR
     citizen,
     await procedureVersion(ctx, row.procedureVersion),
     filing,
+    new Date(row.createdAt),
   );
   const same =
     filing.procedureId === row.procedureId &&
     content.contentHash === row.contentHash &&
     (filing.draft || content.location === row.location) &&
-    Object.keys(problems).length === 0;
+    problems.size === 0;
   if (same) return row;
   throw new ApiError(409, 'case_conflict', 'This case was already submitted with other content');
 }

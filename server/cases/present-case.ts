@@ -23,6 +23,7 @@ export function presentCase(row: Pick<CaseRow, keyof Case>): Case {
   return {
     ...row,
     answers: JSON.parse(row.answers) as Case['answers'],
+    fee: JSON.parse(row.fee ?? 'null') as Case['fee'],
     location: JSON.parse(row.location ?? 'null') as Case['location'],
   };
 }
@@ -33,7 +34,10 @@ export async function caseDetail(ctx: Context, row: CaseRow): Promise<CaseDetail
     listEvents(ctx, row.id),
     listAttachments(ctx, row.id),
   ]);
-  return { ...presentCase(row), procedure, events, attachments, request: requestOf(row) };
+  const filed = presentCase(row);
+  // A case from before 0.3.0 has no fee of its own, and its procedure has only one.
+  const fee = filed.fee ?? procedure.fee ?? null;
+  return { ...filed, fee, procedure, events, attachments, request: requestOf(row) };
 }
 
 export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase> {

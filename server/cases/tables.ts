@@ -15,8 +15,9 @@ export interface CaseRow {
   status: CaseStatus;
   trackingCode: string | null;
   guestEmail: string | null;
-  /** JSON, as are `location`, `request` and `erasedApplicant`. */
+  /** JSON, as are `fee`, `location`, `request` and `erasedApplicant`. */
   answers: string;
+  fee: string | null;
   location: string | null;
   request: string | null;
   /** Who filed it, copied here when their account is erased and the agency keeps the case. */
@@ -111,4 +112,5 @@ export const migrations: Migration[] = [
       .column('caseId')
       .execute();
   },
+  ({ schema }) => schema.alterTable('cases').addColumn('fee', 'text').execute(),
 ];

@@ -1,15 +1,20 @@
-import type { DocRequirement as Slot } from '@govproc/core/catalog';
+import { mostFiles, type DocRequirement as Slot, type Procedure } from '@govproc/core/catalog';
 import type { Language } from '@govproc/core/language';
-import { LIMITS } from '@govproc/core/limits';
 import type { CaseRow } from './tables';
 
 const en = {
   documentRequired: ({ label }: Slot) => `${label} is required`,
-  tooManyFiles: ({ label }: Slot) => `${label} takes ${LIMITS.filesPerDocument} files at most`,
+  tooManyFiles: (slot: Slot) => `${slot.label} takes ${mostFiles(slot)} files at most`,
+  tooFewFiles: ({ label, minFiles }: Slot) => `${label} needs ${minFiles} files at least`,
   wrongType: ({ label, mimeTypes }: Slot) => `${label} must be of type ${mimeTypes.join(', ')}`,
   tooLarge: ({ label, maxMB }: Slot) => `${label} may be ${maxMB} MB at most`,
   notAskedFor: 'The agency does not ask for this document',
   uploadAgain: 'Upload this file again',
+  notOpen: {
+    not_yet: ({ opensOn }: Procedure) => `This procedure opens on ${opensOn}`,
+    closed: ({ closesOn }: Procedure) => `This procedure closed on ${closesOn}`,
+    elsewhere: () => 'This procedure is not filed in the app',
+  },
   locationRequired: 'This procedure must record your location',
   emptyResponse: 'Write an answer or attach a document',
   codeMail: (agencyName: string, { procedureName, number, trackingCode }: CaseRow) => ({
@@ -20,11 +25,17 @@ const en = {
 
 const es: typeof en = {
   documentRequired: ({ label }) => `Falta adjuntar: ${label}`,
-  tooManyFiles: ({ label }) => `${label} admite ${LIMITS.filesPerDocument} archivos como máximo`,
+  tooManyFiles: (slot) => `${slot.label} admite ${mostFiles(slot)} archivos como máximo`,
+  tooFewFiles: ({ label, minFiles }) => `${label} necesita ${minFiles} archivos como mínimo`,
   wrongType: ({ label, mimeTypes }) => `${label} debe ser de tipo ${mimeTypes.join(', ')}`,
   tooLarge: ({ label, maxMB }) => `${label} puede ocupar ${maxMB} MB como máximo`,
   notAskedFor: 'El organismo no pide este documento',
   uploadAgain: 'Vuelva a subir este archivo',
+  notOpen: {
+    not_yet: ({ opensOn }) => `Este trámite abre el ${opensOn}`,
+    closed: ({ closesOn }) => `Este trámite cerró el ${closesOn}`,
+    elsewhere: () => 'Este trámite no se presenta en la aplicación',
+  },
   locationRequired: 'Este trámite debe registrar su ubicación',
   emptyResponse: 'Escriba una respuesta o adjunte un documento',
   codeMail: (agencyName, { procedureName, number, trackingCode }) => ({
