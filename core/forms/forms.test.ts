@@ -233,9 +233,9 @@ describe('a form', () => {
 
   test('pages follow sections and split long ones evenly', () => {
     const many = (count, section) =>
-      Array.from({ length: count }, () => field('text', { section }));
-    const pages = formPages([...many(6), ...many(7, 'Home')]);
-    expect(pages.map(({ title, fields }) => [title, fields.length])).toEqual([
+      Array.from({ length: count }, (_, at) => field('text', { key: `${section}${at}`, section }));
+    const pages = formPages({ fields: [...many(6), ...many(7, 'Home')] });
+    expect(pages.map(({ title, parts }) => [title, parts.length])).toEqual([
       [undefined, 3],
       [undefined, 3],
       ['Home', 7],

@@ -1,5 +1,4 @@
 export * from './check-answer';
-export * from './check-answers';
 export * from './check-form';
 export * from './days';
 export * from './decimal-marks';
@@ -10,5 +9,6 @@ export * from './pages';
 export * from './parts';
 export * from './problems';
 export * from './rule';
+export * from './typed-answers';
 export * from './typed-date';
 export * from './typed-number';

@@ -1,27 +1,38 @@
-import type { FieldDef } from './field';
+import type { Form } from './field';
+import { formParts, type Part } from './parts';
 
 const FIELDS_PER_PAGE = 5;
 const FIELDS_PER_SECTION_PAGE = 10;
 
 export interface FormPage {
   title: string | undefined;
-  fields: FieldDef[];
+  parts: Part[];
 }
 
-/** Splits a form into pages that fit a phone: one for each section, and long ones evenly. */
-export function formPages(fields: FieldDef[]): FormPage[] {
+/**
+ * Splits a form into pages that fit a phone: one for each group, one for each section, and long
+ * sections evenly. Hidden fields count, so that a question never moves to another page.
+ */
+export function formPages(form: Form): FormPage[] {
   const sections: FormPage[] = [];
-  for (const field of fields) {
-    const last = sections.at(-1);
-    if (last && last.title === field.section) last.fields.push(field);
-    else sections.push({ title: field.section, fields: [field] });
+  let open: FormPage | undefined;
+  for (const part of formParts(form)) {
+    if ('group' in part) {
+      sections.push({ title: part.fields[0]?.section || part.group.label, parts: [part] });
+      open = undefined;
+    } else if (open && open.title === part.field.section) {
+      open.parts.push(part);
+    } else {
+      open = { title: part.field.section, parts: [part] };
+      sections.push(open);
+    }
   }
-  return sections.flatMap(({ title, fields }) => {
-    const count = Math.ceil(fields.length / (title ? FIELDS_PER_SECTION_PAGE : FIELDS_PER_PAGE));
-    const edge = (page: number) => Math.ceil((page * fields.length) / count);
+  return sections.flatMap(({ title, parts }) => {
+    const count = Math.ceil(parts.length / (title ? FIELDS_PER_SECTION_PAGE : FIELDS_PER_PAGE));
+    const edge = (page: number) => Math.ceil((page * parts.length) / count);
     return Array.from({ length: count }, (_, page) => ({
       title,
-      fields: fields.slice(edge(page), edge(page + 1)),
+      parts: parts.slice(edge(page), edge(page + 1)),
     }));
   });
 }

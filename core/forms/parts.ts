@@ -30,3 +30,12 @@ export const entryPath = (group: string, index: number, field: string) =>
 
 /** "Child 2" */
 export const entryLabel = ({ label }: Group, index: number) => `${label} ${index + 1}`;
+
+/** The path of every answer that a part can have, in the order they are asked. */
+export function pathsOf(part: Part, entries: number): string[] {
+  if ('field' in part) return [part.key];
+  const ofEntries = Array.from({ length: entries }, (_, index) =>
+    part.fields.map(({ key }) => entryPath(part.key, index, key)),
+  );
+  return [...ofEntries.flat(), part.key];
+}

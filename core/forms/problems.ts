@@ -9,8 +9,7 @@ const en = {
     'the separator could mark thousands or decimals. Leave it out for thousands (1250), or add a zero for decimals (1.2500).',
   too_many_digits: 'this number has too many digits.',
   not_date: 'enter a date that exists, with a four-digit year.',
-  ambiguous_date:
-    'the day and month could be either way round. Spell the month, as in 3 April 1990.',
+  ambiguous_date: 'the day and month could be either way round. Write the month in letters.',
   not_option: 'choose one of the options.',
   not_id: 'use only letters and digits, with any dots, dashes or spaces.',
   pattern: 'this is not in the format that the agency asks for.',
@@ -42,7 +41,7 @@ const es: typeof en = {
     'el separador puede indicar miles o decimales. Quítelo si son miles (1250) o añada un cero si son decimales (1,2500).',
   too_many_digits: 'este número tiene demasiadas cifras.',
   not_date: 'escriba una fecha que exista, con el año de cuatro cifras.',
-  ambiguous_date: 'no se distingue el día del mes. Escriba el mes con letras, como 3 abril 1990.',
+  ambiguous_date: 'no se distingue el día del mes. Escriba el mes con letras.',
   not_option: 'elija una de las opciones.',
   not_id: 'use solo letras y cifras, con los puntos, guiones o espacios que lleve.',
   pattern: 'no tiene el formato que pide el organismo.',

@@ -38,3 +38,17 @@ export function readDate(typed: string, locale: string): string[] {
   if (!order) return readings;
   return order === 'day-first' ? readings.slice(0, 1) : readings.slice(-1);
 }
+
+const EXAMPLE = /\b(\d\d?|dd|mm)[-/. ]+(\d\d?|dd|mm)[-/. ]+(?:\d{4}|yy|aa)/i;
+
+/** Whether an agency's wording shows how to write a date, as in "DD/MM/YYYY" or "27 3 2007". */
+export const showsDateExample = (wording: string) =>
+  EXAMPLE.test(wording) ||
+  /\b(?:\d{4}-\d\d-\d\d|[ya]{4}-mm-dd|\d\d? \p{L}[\p{L} ]+ \d{4})\b/iu.test(wording);
+
+/** A locale that reads dates in the order of the example in an agency's wording, if it has one. */
+export function localeOfExample(wording: string): string | undefined {
+  const [, first = '', second = ''] = EXAMPLE.exec(wording) ?? [];
+  const isDay = (part: string) => /dd/i.test(part) || Number(part) > 12;
+  return isDay(first) ? 'en-GB' : isDay(second) ? 'en-US' : undefined;
+}

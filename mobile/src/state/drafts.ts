@@ -1,5 +1,6 @@
 import type { CaseLocation } from '@govproc/core/cases';
-import { useState } from 'react';
+import type { TypedAnswers } from '@govproc/core/forms';
+import { useCallback, useState } from 'react';
 import type { Api } from '@/services/api';
 import { removeFile, type LocalFile } from '@/services/file-store';
 import {
@@ -33,8 +34,8 @@ export interface Draft extends WithFiles {
   procedureName: string;
   /** What the procedure asked for when the citizen last saw it. */
   asked: string[];
-  /** As typed. */
-  answers: Record<string, string>;
+  /** As typed, with those that other answers now hide. */
+  answers: TypedAnswers;
   location?: CaseLocation;
   /** The content of the case at the moment it was signed. */
   signedContent?: string;
@@ -61,11 +62,32 @@ export type Update<Record> = (change: (current: Record) => Partial<Record>) => v
 export function useSavedRecord<Record extends object>(key: StorageKey, blank: () => Record) {
   const [fresh] = useState(blank);
   const stored = useStored<Record>(key);
-  const update: Update<Record> = (change) => {
-    const current = readStored<Record>(key) ?? fresh;
-    void store(key, { ...current, ...change(current), savedAt: new Date().toISOString() });
-  };
+  const update: Update<Record> = useCallback(
+    (change) => {
+      const current = readStored<Record>(key) ?? fresh;
+      void store(key, { ...current, ...change(current), savedAt: new Date().toISOString() });
+    },
+    [key, fresh],
+  );
   return [stored ?? fresh, update] as const;
+}
+
+let carried: { to: string; answers: TypedAnswers } | undefined;
+const formAt = ({ server, agencyId }: Api, procedureId: string) =>
+  JSON.stringify([server, agencyId, procedureId]);
+
+/**
+ * Hands answers that were just given to the wizard that opens next, also after a sign-in. They
+ * replace the draft's answers to the same questions.
+ */
+export function carryAnswers(api: Api, procedureId: string, answers: TypedAnswers): void {
+  carried = { to: formAt(api, procedureId), answers };
+}
+
+export function takeCarriedAnswers(api: Api, procedureId: string): TypedAnswers | undefined {
+  const answers = carried?.to === formAt(api, procedureId) ? carried.answers : undefined;
+  carried = undefined;
+  return answers;
 }
 
 /** Removes a record along with its files. */

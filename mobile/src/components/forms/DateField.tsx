@@ -1,4 +1,4 @@
-import { dateOrder, readDate } from '@govproc/core/forms';
+import { dateOrder, readDate, showsDateExample } from '@govproc/core/forms';
 import { View } from 'react-native';
 import { useCommonText, useFormat } from '@/i18n';
 import { Text, TextField, type TextFieldProps } from '../ui';
@@ -20,18 +20,19 @@ export function DateField({ locale, value, onChange, hint, ...field }: Props) {
   const format = useFormat();
   const [date, other] = readDate(value, locale);
   const example = t('dateExample', { example: EXAMPLES[dateOrder(locale) ?? 'unknown'] });
+  const hasExample = showsDateExample(`${field.label} ${hint}`);
   return (
     <View className="gap-1.5">
       <TextField
         {...field}
-        hint={hint ? `${hint}\n${example}` : example}
+        hint={hasExample ? hint : [hint, example].filter(Boolean).join('\n')}
         value={value}
         onChangeText={onChange}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         after={<DatePickerButton label={field.label} value={date} onPick={onChange} />}
       />
-      {!!date && !other && (
+      {!!date && !other && !field.error && (
         <Text variant="small" tone="muted">
           {format.calendarDate(date)}
         </Text>

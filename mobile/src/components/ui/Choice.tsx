@@ -12,7 +12,8 @@ export interface Focusable {
 
 interface ChoiceProps<Value extends string> extends FieldText {
   options: { value: Value; label: string }[];
-  value: Value | undefined;
+  /** With a list, the options are boxes to tick. */
+  value: Value | Value[] | undefined;
   onChange: (value: Value) => void;
   /** Moves focus to the first option. */
   ref?: Ref<Focusable>;
@@ -20,7 +21,20 @@ interface ChoiceProps<Value extends string> extends FieldText {
   children?: ReactNode;
 }
 
-/** Pick one of a few. */
+const ONE = {
+  group: 'radiogroup',
+  role: 'radio',
+  on: 'radio-button-checked',
+  off: 'radio-button-unchecked',
+} as const;
+const SEVERAL = {
+  group: 'group',
+  role: 'checkbox',
+  on: 'check-box',
+  off: 'check-box-outline-blank',
+} as const;
+
+/** Pick one of a few, or several. `onChange` gets the option that was tapped. */
 export function Choice<Value extends string>({
   options,
   value,
@@ -29,6 +43,7 @@ export function Choice<Value extends string>({
   children,
   ...text
 }: ChoiceProps<Value>) {
+  const kind = Array.isArray(value) ? SEVERAL : ONE;
   const group = useRef<View>(null);
   const first = useRef<View>(null);
   useImperativeHandle(
@@ -44,23 +59,20 @@ export function Choice<Value extends string>({
   return (
     <FieldFrame {...text}>
       {children}
-      <View ref={group} role="radiogroup" aria-label={text.label} className="gap-2">
+      <View ref={group} role={kind.group} aria-label={text.label} className="gap-2">
         {options.map((option, index) => {
-          const checked = option.value === value;
+          const checked = [value].flat().some((chosen) => chosen === option.value);
           const look = checked ? 'border-brand bg-brand-soft' : 'border-line bg-card';
           return (
             <Touchable
               key={option.value}
               ref={index === 0 ? first : undefined}
-              role="radio"
+              role={kind.role}
               aria-checked={checked}
               onPress={() => onChange(option.value)}
               className={`flex-row items-center gap-3 rounded-field border px-3 py-2.5 ${look}`}
             >
-              <Icon
-                name={checked ? 'radio-button-checked' : 'radio-button-unchecked'}
-                color={checked ? 'brand' : 'outline'}
-              />
+              <Icon name={checked ? kind.on : kind.off} color={checked ? 'brand' : 'outline'} />
               <Text className="flex-1">{option.label}</Text>
             </Touchable>
           );

@@ -1,16 +1,18 @@
 import type { CaseDetail } from '@govproc/core/cases';
+import { translate } from '@govproc/core/catalog';
 import { useLocalSearchParams } from 'expo-router';
+import { AnswerList } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Card, Fact, Text, useAnnouncement } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
 import { CaseSignatures } from '@/features/signing';
-import { useFormat, useStatusText } from '@/i18n';
+import { useFormat, useLanguage, useStatusText } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
 import { CaseBadges } from './CaseCard';
 import { CaseFiles } from './CaseFiles';
-import { AnswerFacts, LocationFacts } from './Facts';
+import { LocationFacts } from './Facts';
 import { RequestCard } from './RequestCard';
 import { useText } from './text';
 import { Timeline } from './Timeline';
@@ -18,6 +20,7 @@ import { Timeline } from './Timeline';
 function Detail({ detail }: { detail: CaseDetail }) {
   const t = useText();
   const format = useFormat();
+  const language = useLanguage();
   const { id, status, procedure, attachments, location } = detail;
   useAnnouncement(useStatusText()(status));
   return (
@@ -46,7 +49,11 @@ function Detail({ detail }: { detail: CaseDetail }) {
       <Timeline events={detail.events} />
       {(procedure.fields.length > 0 || location) && (
         <Card title={t('submittedData')} icon="list-alt">
-          <AnswerFacts fields={procedure.fields} answers={detail.answers} />
+          <AnswerList
+            form={translate(procedure, language)}
+            answers={detail.answers}
+            filedAt={detail.createdAt}
+          />
           {location && <LocationFacts location={location} />}
         </Card>
       )}

@@ -1,5 +1,5 @@
 export { CasesScreen } from './CasesScreen';
-export { AnswerFacts, LocationFacts } from './Facts';
+export { LocationFacts } from './Facts';
 export { StatusBadge } from './StatusBadge';
 export { Timeline } from './Timeline';
 export { CaseScreen } from './CaseScreen';

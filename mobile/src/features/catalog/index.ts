@@ -1,3 +1,4 @@
+export { AgencyNotice } from './detail/AgencyNotice';
 export { ProcedureScreen } from './detail/ProcedureScreen';
 export { Withdrawn } from './detail/Withdrawn';
 export { CatalogScreen } from './list/CatalogScreen';

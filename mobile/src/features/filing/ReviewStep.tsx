@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import { AnswerList } from '@/components/forms';
 import { useGradual } from '@/components/layout';
 import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
-import { AnswerFacts, LocationFacts } from '@/features/cases';
+import { LocationFacts } from '@/features/cases';
 import { StillNeeded } from '@/features/documents';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
@@ -13,15 +14,17 @@ import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
 import type { Filing } from './use-filing';
+import { useNeeds } from './use-needs';
 
 const FIRST_STEPS = 4;
 
-function Summary({ filing, step }: { filing: Filing; step: Step }) {
+function Summary({ filing, step, signed }: { filing: Filing; step: Step; signed: boolean }) {
   const t = useText();
   const { answers, location } = filing.body;
   const name = step.title ?? t(step.kind);
+  const fields = step.parts.flatMap((part) => ('field' in part ? part.field : part.fields));
   const content = {
-    form: <AnswerFacts fields={step.fields} answers={answers} />,
+    form: <AnswerList oneSection form={{ ...filing.procedure, fields }} answers={answers} />,
     documents: filing.documents.slots.map(({ rules, label, entries }) => (
       <Fact
         key={rules.key}
@@ -30,7 +33,7 @@ function Summary({ filing, step }: { filing: Filing; step: Step }) {
       />
     )),
     location: location && <LocationFacts location={location} />,
-    signature: filing.signed && <Badge tone="success" icon="verified" label={t('signed')} />,
+    signature: signed && <Badge tone="success" icon="verified" label={t('signed')} />,
     review: null,
   }[step.kind];
   if (!content) return null;
@@ -60,6 +63,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
   const agency = useAgency();
   const user = useUser();
   const submit = useSubmit(filing);
+  const needs = useNeeds(filing);
   const steps = useGradual(filing.steps, FIRST_STEPS);
   const { id } = filing.procedure;
   return (
@@ -83,17 +87,17 @@ export function ReviewStep({ filing }: { filing: Filing }) {
           )}
           <Button
             label={t('submit')}
-            disabled={!online || filing.needs.length > 0}
+            disabled={!online || needs.beforeSubmitting.length > 0}
             busy={submit.isPending}
             onPress={() => submit.mutate()}
           />
         </>
       }
     >
-      <StillNeeded needs={filing.needs} />
+      <StillNeeded needs={needs.beforeSubmitting} />
       <Text>{t('reviewHint', { agency: agency.name })}</Text>
       {steps.map((step) => (
-        <Summary key={step.id} filing={filing} step={step} />
+        <Summary key={step.id} filing={filing} step={step} signed={needs.signed} />
       ))}
       {!user && (
         <Button variant="soft" label={t('signInToKeep')} onPress={() => signInWithDraft(id)} />

@@ -7,15 +7,16 @@ import { useServerDraft } from './queries';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
 import type { Filing } from './use-filing';
+import { useNeeds, type Needs } from './use-needs';
 
-function Application({ filing }: { filing: Filing }) {
-  const saved = useServerDraft(filing);
+function Application({ filing, needs }: { filing: Filing; needs: Needs }) {
+  const saved = useServerDraft(filing, needs);
   if (!saved.data) return <Pending query={saved} />;
   return (
     <SignatureStep
-      key={filing.content}
+      key={needs.content}
       caseId={saved.data.id}
-      onSigned={() => filing.update(() => ({ signedContent: filing.content }))}
+      onSigned={() => filing.update(() => ({ signedContent: needs.content }))}
     />
   );
 }
@@ -23,17 +24,18 @@ function Application({ filing }: { filing: Filing }) {
 export function SigningStep({ filing }: { filing: Filing }) {
   const t = useText();
   const online = useOnline();
+  const needs = useNeeds(filing);
   // Sign is below the document. A Next button in view would be pressed instead.
-  const awaitsSignature = online && !filing.signed && filing.contentNeeds.length === 0;
+  const awaitsSignature = online && !needs.signed && needs.beforeSigning.length === 0;
   return (
     <StepScreen filing={filing} footer={awaitsSignature ? false : undefined}>
-      {filing.contentNeeds.length > 0 ? (
+      {needs.beforeSigning.length > 0 ? (
         <>
           <Notice text={t('signLater')} />
-          <StillNeeded needs={filing.contentNeeds} />
+          <StillNeeded needs={needs.beforeSigning} />
         </>
       ) : (
-        <Application filing={filing} />
+        <Application filing={filing} needs={needs} />
       )}
     </StepScreen>
   );

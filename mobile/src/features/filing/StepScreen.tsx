@@ -5,8 +5,10 @@ import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation';
 import { Button, Notice, ProgressBar, Text } from '@/components/ui';
 import { useHasUnsaved } from '@/services/storage';
+import { StepNotices } from './StepNotices';
 import { useText } from './text';
 import type { Filing } from './use-filing';
+import { useNeeds } from './use-needs';
 
 interface Props {
   filing: Filing;
@@ -15,6 +17,11 @@ interface Props {
   /** Replaces the Next button. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+function VoidSignature({ filing }: { filing: Filing }) {
+  const t = useText();
+  return useNeeds(filing).signatureVoid && <Notice tone="warning" text={t('signatureVoid')} />;
 }
 
 /** What every step of the wizard has: progress, its title, Back and Next. */
@@ -47,6 +54,7 @@ export function StepScreen({ filing, beforeNext = (next) => next, footer, childr
         footer ?? (
           <Button
             label={t('next')}
+            disabled={filing.notices.some((placed) => placed.step === step && placed.notice.stops)}
             onPress={beforeNext(() => goTo(steps[index + 1]?.id ?? step.id))}
           />
         )
@@ -78,9 +86,10 @@ export function StepScreen({ filing, beforeNext = (next) => next, footer, childr
           <Button small variant="outlined" label={t('understood')} onPress={filing.acceptNews} />
         </Notice>
       )}
-      {filing.signatureVoid && step.kind !== 'review' && (
-        <Notice tone="warning" text={t('signatureVoid')} />
+      {draft.signedContent !== undefined && step.kind !== 'review' && (
+        <VoidSignature filing={filing} />
       )}
+      <StepNotices filing={filing} />
       {children}
     </Screen>
   );

@@ -9,7 +9,8 @@ import { useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { discardDraft } from '@/state/drafts';
 import { receiptKey, type Receipt } from './receipt';
-import type { Filing } from './use-filing';
+import { submitKey, type Filing } from './use-filing';
+import type { Needs } from './use-needs';
 
 /** Sends the case, and brings the draft back in step with the server if that refuses it. */
 function useSend({ body, documents, update }: Filing) {
@@ -26,14 +27,14 @@ function useSend({ body, documents, update }: Filing) {
 }
 
 /** Puts the hidden draft case on the server, where it can be signed. */
-export function useServerDraft(filing: Filing) {
+export function useServerDraft(filing: Filing, { content, signatureVoid }: Needs) {
   const api = useApi();
   const send = useSend(filing);
   return useQuery({
-    queryKey: [...api.scope, 'draft-case', filing.body.id, filing.content],
+    queryKey: [...api.scope, 'draft-case', content],
     queryFn: () => {
       // Saving other content ends the old signature for good, even if the change is then undone.
-      if (filing.signatureVoid) filing.update(() => ({ signedContent: '' }));
+      if (signatureVoid) filing.update(() => ({ signedContent: '' }));
       return send(true);
     },
     staleTime: 'static',
@@ -46,6 +47,7 @@ export function useSubmit(filing: Filing) {
   const queries = useQueryClient();
   const send = useSend(filing);
   return useMutation({
+    mutationKey: submitKey(filing.body.id),
     mutationFn: () =>
       send(false).then(
         (filed) => ({ ...filed, filedEarlier: false }),

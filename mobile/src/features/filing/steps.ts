@@ -1,48 +1,61 @@
-import type { Procedure } from '@govproc/core/catalog';
-import { documentSlots } from '@govproc/core/catalog';
-import { formPages, type FieldDef } from '@govproc/core/forms';
+import type { Applies, Procedure, ProcedureNotice } from '@govproc/core/catalog';
+import { fieldsNamed, formPages, isSettled } from '@govproc/core/forms';
+import type { CheckedForm, Part } from '@govproc/core/forms';
 
 export interface Step {
   /** Stays the same when other steps come or go, so a draft reopens where it was left. */
   id: string;
   kind: 'form' | 'documents' | 'location' | 'signature' | 'review';
   title?: string;
-  fields: FieldDef[];
+  parts: Part[];
 }
 
-const plain = (kind: Step['kind']): Step => ({ id: kind, kind, fields: [] });
+const plain = (kind: Step['kind']): Step => ({ id: kind, kind, parts: [] });
 
-export function stepsOf(procedure: Procedure): Step[] {
+/** Every step that a procedure can have, whatever the answers. */
+export function allSteps(procedure: Procedure): Step[] {
   return [
-    ...formPages(procedure.fields).map((page): Step => ({
-      id: `form:${page.fields[0]?.key}`,
+    ...formPages(procedure).map((page): Step => ({
+      id: `form:${page.parts[0]?.key}`,
       kind: 'form',
       ...page,
     })),
-    ...(documentSlots(procedure).length > 0 ? [plain('documents')] : []),
+    plain('documents'),
     ...(procedure.needsLocation ? [plain('location')] : []),
     ...(procedure.needsSignature ? [plain('signature')] : []),
     plain('review'),
   ];
 }
 
-/** Each thing that a procedure asks for, with a `rule` that changes when the demand does. */
-export function demandsOf(
-  procedure: Procedure,
-): { rule: string; label?: string; kind: Step['kind'] }[] {
-  const { fields, requiredDocs, needsLocation, needsSignature } = procedure;
-  return [
-    ...fields.map(({ hint, section, ...field }) => ({
-      kind: 'form' as const,
-      label: field.label,
-      rule: JSON.stringify(field),
-    })),
-    ...requiredDocs.map(({ key, label, required, mimeTypes, maxMB }) => ({
-      kind: 'documents' as const,
-      label,
-      rule: JSON.stringify([key, required, mimeTypes, maxMB]),
-    })),
-    ...(needsLocation ? [{ kind: 'location' as const, rule: 'location' }] : []),
-    ...(needsSignature ? [{ kind: 'signature' as const, rule: 'signature' }] : []),
-  ];
+export function isNeeded({ kind, parts }: Step, { shown }: CheckedForm, { documents }: Applies) {
+  if (kind === 'form') return parts.some(({ key }) => shown.has(key));
+  return kind !== 'documents' || documents.length > 0;
+}
+
+export interface PlacedNotice {
+  notice: ProcedureNotice;
+  step: Step;
+  /** The key of the part that it follows; without one, it leads the step. */
+  under?: string;
+}
+
+/** Puts each notice under the last question that it waits for, or the nearest one that shows. */
+export function placeNotices(all: Step[], first: Step, checked: CheckedForm, { notices }: Applies) {
+  const settled = notices.filter(({ when }) => isSettled(when, checked.problems));
+  if (settled.length === 0) return [];
+  const places = new Map<string | undefined, Omit<PlacedNotice, 'notice'> & { order: number }>();
+  let nearest: Omit<PlacedNotice, 'notice'> = { step: first };
+  for (const step of all) {
+    for (const part of step.parts) {
+      if (checked.shown.has(part.key)) nearest = { step, under: part.key };
+      const place = { ...nearest, order: places.size };
+      for (const { key } of [part, ...('group' in part ? part.fields : [])]) places.set(key, place);
+    }
+  }
+  return settled.map((notice): PlacedNotice => {
+    const named = [notice.after, ...fieldsNamed(notice.when)].flatMap(
+      (key) => places.get(key) ?? [],
+    );
+    return { notice, step: first, ...named.sort((a, b) => b.order - a.order)[0] };
+  });
 }

@@ -14,12 +14,6 @@ export const [useText] = defineText(
     edit: 'Edit',
     editNamed: 'Edit {{name}}',
     draftSaved: 'Draft saved',
-    noChoice: 'No answer',
-    searchOptions: 'Search the options of {{label}}',
-    search: 'Search',
-    moreOptions_one: '{{count}} more option. Search to find it.',
-    moreOptions_other: '{{count}} more options. Search to find them.',
-    noOptions: 'No option matches.',
     locationWhy: 'Why we ask',
     locationReason:
       '{{agency}} must record where this procedure is filed. Your location is read once, now, and goes only to them.',
@@ -29,6 +23,7 @@ export const [useText] = defineText(
     locationNeeded:
       'Location: this procedure must record where it is filed, so it needs your permission.',
     signatureNeeded: 'Signature: sign the application.',
+    stopped: 'With these answers the application cannot be made. See why.',
     signed: 'Signed',
     signatureVoid:
       'The application changed after you signed it, so that signature no longer counts. Sign it again.',
@@ -74,12 +69,6 @@ export const [useText] = defineText(
     edit: 'Editar',
     editNamed: 'Editar {{name}}',
     draftSaved: 'Borrador guardado',
-    noChoice: 'Sin respuesta',
-    searchOptions: 'Buscar en las opciones de {{label}}',
-    search: 'Buscar',
-    moreOptions_one: '{{count}} opción más. Búsquela.',
-    moreOptions_other: '{{count}} opciones más. Búsquelas.',
-    noOptions: 'Ninguna opción coincide.',
     locationWhy: 'Por qué la pedimos',
     locationReason:
       '{{agency}} debe registrar dónde se presenta este trámite. Su ubicación se lee una vez, ahora, y no llega a nadie más.',
@@ -89,6 +78,7 @@ export const [useText] = defineText(
     locationNeeded:
       'Ubicación: este trámite debe registrar dónde se presenta, y necesita su permiso.',
     signatureNeeded: 'Firma: firme la solicitud.',
+    stopped: 'Con estas respuestas no se puede presentar la solicitud. Vea por qué.',
     signed: 'Firmada',
     signatureVoid:
       'La solicitud cambió después de firmarla, así que esa firma ya no vale. Fírmela de nuevo.',

@@ -1,90 +1,74 @@
-import type { Procedure } from '@govproc/core/catalog';
-import { documentSlots } from '@govproc/core/catalog';
-import { checkAnswers } from '@govproc/core/forms';
+import { translate, whatApplies, type Procedure } from '@govproc/core/catalog';
+import { useIsMutating } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useDocuments, type Need } from '@/features/documents';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useAnswers, type ChangeAnswers } from '@/components/forms';
+import { useDocuments } from '@/features/documents';
 import { useLanguage } from '@/i18n';
 import { useApi } from '@/state/api';
-import { draftKey, useSavedRecord, type Draft } from '@/state/drafts';
-import { useAgency } from '@/state/session';
-import { demandsOf, stepsOf, type Step } from './steps';
-import { useText } from './text';
+import { draftKey, takeCarriedAnswers, useSavedRecord, type Draft } from '@/state/drafts';
+import { allSteps, isNeeded, placeNotices, type Step } from './steps';
+import { askedBy, useNews } from './use-news';
 
 export type Filing = ReturnType<typeof useFiling>;
 
-/** All that the wizard knows: the draft, where it stands, and what it still lacks. */
-export function useFiling(procedure: Procedure) {
-  const t = useText();
-  const api = useApi();
-  const agency = useAgency();
-  const language = useLanguage();
-  // Whoever reads the app in Spanish writes numbers and dates the Spanish way, at any agency.
-  const locale = language === 'es' ? 'es' : agency.locale;
-  const key = draftKey(api, procedure.id);
-  const demands = demandsOf(procedure);
-  const asked = demands.map(({ rule }) => rule);
+export const submitKey = (caseId: string) => ['submit', caseId];
 
+/** The draft, the steps that its answers call for, and where the citizen is among them. */
+export function useFiling(published: Procedure) {
+  const api = useApi();
+  const language = useLanguage();
+  const procedure = useMemo(() => translate(published, language), [published, language]);
+  const key = useMemo(() => draftKey(api, published.id), [api, published.id]);
   const [draft, update] = useSavedRecord<Draft>(key, () => ({
     caseId: randomUUID(),
     procedureId: procedure.id,
     procedureName: procedure.name,
-    asked,
+    asked: askedBy(published),
     answers: {},
     files: [],
     savedAt: '',
   }));
-  const documents = useDocuments(api, documentSlots(procedure), draft, update);
-  const { answers, problems } = checkAnswers(procedure.fields, draft.answers, locale, language);
-  const faults = new Map(Object.entries(problems));
+  const saveAnswers: ChangeAnswers = useCallback(
+    (change) => update(({ answers }) => ({ answers: change(answers) })),
+    [update],
+  );
+  useEffect(() => {
+    const carried = takeCarriedAnswers(api, published.id);
+    if (carried) saveAnswers((answers) => ({ ...answers, ...carried }));
+  }, [api, published.id, saveAnswers]);
 
-  const steps = stepsOf(procedure);
-  const step = (steps.find(({ id }) => id === draft.stepId) ?? steps[0]) as Step;
-  const goTo = (stepId: string) => update(() => ({ stepId }));
-  const need = (stepId: string, text: string): Need => ({ text, onPress: () => goTo(stepId) });
+  const form = useAnswers(procedure, draft.answers, saveAnswers);
+  const applies = whatApplies(procedure, form.answers, form.today);
+  const documents = useDocuments(api, applies.documents, draft, update);
+  const submitting = useIsMutating({ mutationKey: submitKey(draft.caseId) }) > 0;
 
-  const content = JSON.stringify([answers, documents.attachments]);
-  const signed = draft.signedContent === content;
-  const contentNeeds = [
-    ...steps.flatMap(({ id, fields }) =>
-      fields
-        .flatMap((field) => faults.get(field.key) ?? [])
-        .map(({ message }) => need(id, message)),
-    ),
-    ...documents.lacks.map((lack) => need('documents', lack)),
-  ];
-  const signatureVoid = draft.signedContent !== undefined && !signed;
-  const needs = [
-    ...contentNeeds,
-    ...(procedure.needsLocation && !draft.location ? [need('location', t('locationNeeded'))] : []),
-    ...(procedure.needsSignature && !signed
-      ? [need('signature', t(signatureVoid ? 'signatureVoid' : 'signatureNeeded'))]
-      : []),
-  ];
+  const all = useMemo(() => allSteps(procedure), [procedure]);
+  const steps = all.filter((each) => isNeeded(each, form, applies));
+  const left = all.findIndex(({ id }) => id === draft.stepId);
+  const step = all.find((each, at) => at >= left && steps.includes(each)) as Step;
+  const notices = placeNotices(all, steps[0] as Step, form, applies);
 
   return {
     procedure,
-    locale,
     key,
     draft,
     update,
+    form,
+    applies,
     documents,
     steps,
     step,
-    goTo,
-    /** What a signature covers, and what must be mended before it can be signed. */
-    content,
-    contentNeeds,
-    signed,
-    signatureVoid,
-    needs,
-    news: demands
-      .filter(({ rule }) => !draft.asked.includes(rule))
-      .map(({ label, kind }) => label ?? t(kind)),
-    acceptNews: () => update(() => ({ asked })),
+    notices,
+    /** While the case is on its way, nothing may change. */
+    submitting,
+    goTo: (stepId: string) => submitting || update(() => ({ stepId })),
+    news: useNews(published, draft.asked, (part) => form.shown.has(part)),
+    acceptNews: () => update(() => ({ asked: askedBy(published) })),
     body: {
       id: draft.caseId,
       procedureId: procedure.id,
-      answers,
+      answers: form.answers,
       attachments: documents.attachments,
       location: procedure.needsLocation ? draft.location : undefined,
     },

@@ -1,0 +1,45 @@
+import { dayIn, listAnswers, type Answers, type Form } from '@govproc/core/forms';
+import { Fragment } from 'react';
+import { useFormat } from '@/i18n';
+import { useAgency } from '@/state/session';
+import { useGradual } from '../layout';
+import { Fact, Text } from '../ui';
+import { useText } from './text';
+
+const FIRST_BLOCKS = 3;
+
+interface Props {
+  form: Form;
+  answers: Answers;
+  /** When a case was filed, since a rule may count from that day. */
+  filedAt?: string;
+  /** Leaves out the names of sections, where the card is named after one. */
+  oneSection?: boolean;
+}
+
+/** Answers to read, by section and entry. It goes inside a card. */
+export function AnswerList({ form, answers, filedAt, oneSection }: Props) {
+  const t = useText();
+  const format = useFormat();
+  const today = dayIn(useAgency().timeZone, filedAt ? new Date(filedAt) : undefined);
+  const blocks = listAnswers(form, answers, { locale: format.locale, today });
+  return useGradual(blocks, FIRST_BLOCKS).map(({ section, entry, rows }, index) => {
+    const heading = entry ?? (oneSection ? undefined : section);
+    return (
+      <Fragment key={index}>
+        {!!heading && (
+          <Text variant="small" weight="bold" tone="brand" level={3}>
+            {heading}
+          </Text>
+        )}
+        {rows.map(({ path, label, field, answer, text = t('notAnswered') }) => (
+          <Fact
+            key={path}
+            label={label}
+            value={field?.type === 'date' && answer ? format.calendarDate(String(answer)) : text}
+          />
+        ))}
+      </Fragment>
+    );
+  });
+}

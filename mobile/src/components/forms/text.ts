@@ -1,0 +1,35 @@
+import { defineText } from '@/i18n';
+
+export const [useText] = defineText(
+  'questions',
+  {
+    noChoice: 'No answer',
+    searchOptions: 'Search the options of {{label}}',
+    search: 'Search',
+    moreOptions_one: '{{count}} more option. Search to find it.',
+    moreOptions_other: '{{count}} more options. Search to find them.',
+    noOptions: 'No option matches.',
+    add: 'Add',
+    addAnother: 'Add another',
+    addNamed: '{{action}}: {{label}}',
+    noEntries: 'None added. Go on if there is none.',
+    removeNamed: 'Remove {{name}}',
+    removeWarning: 'Its answers will be deleted.',
+    notAnswered: 'Not answered',
+  },
+  {
+    noChoice: 'Sin respuesta',
+    searchOptions: 'Buscar en las opciones de {{label}}',
+    search: 'Buscar',
+    moreOptions_one: '{{count}} opción más. Búsquela.',
+    moreOptions_other: '{{count}} opciones más. Búsquelas.',
+    noOptions: 'Ninguna opción coincide.',
+    add: 'Añadir',
+    addAnother: 'Añadir más',
+    addNamed: '{{action}}: {{label}}',
+    noEntries: 'No añadió nada. Continúe si no corresponde.',
+    removeNamed: 'Quitar {{name}}',
+    removeWarning: 'Se borrarán sus respuestas.',
+    notAnswered: 'Sin respuesta',
+  },
+);
