@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { FOR_BABEL, quietly, root, run } from './run.js';
 
 const NOT_BUNDLED = /^(node_modules|\.expo|android|ios|testing|expo-env\.d\.ts)$|\.test\.tsx?$/;
@@ -31,6 +32,18 @@ function listForOfflineUse(folder, id) {
   writeFileSync(join(folder, 'sw-files.js'), `self.BUILD = ${JSON.stringify({ id, files })};\n`);
 }
 
+/** The server sends these copies to the browsers that take them. */
+function compress(folder) {
+  const names = readdirSync(folder, { recursive: true });
+  for (const name of names.filter((each) => /\.(js|css|ttf)$/.test(each))) {
+    const path = join(folder, name);
+    const bytes = readFileSync(path);
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
+    writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }));
+    writeFileSync(`${path}.gz`, gzipSync(bytes));
+  }
+}
+
 /** Builds the web app into dist/web unless it was built from these same sources. */
 export function buildWeb() {
   const stamp = join(root, '.cache', 'web-build');
@@ -45,6 +58,7 @@ export function buildWeb() {
     ...quietly,
   });
   listForOfflineUse(join(root, 'dist/web'), hash);
+  compress(join(root, 'dist/web'));
   mkdirSync(join(root, '.cache'), { recursive: true });
   writeFileSync(stamp, hash);
 }

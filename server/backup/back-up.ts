@@ -10,6 +10,8 @@ import { writeDurably } from '../platform/store/folder';
 import { backupAt, type Manifest, type Progress } from './layout';
 import { listTables, readRows } from './tables';
 
+const MOST_PASSES = 10;
+
 /** JSON leaves these two as they are, and some line readers break at them. */
 const asLine = (rows: unknown) =>
   `${JSON.stringify(rows).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
@@ -47,32 +49,70 @@ function copyTables({ db, dialect }: Context, folder: string, progress: Progress
   });
 }
 
+/** Copies the files that the copied tables list, except those in `copied`, which it keeps current. */
+async function copyFiles(
+  ctx: Context,
+  folder: string,
+  total: number | undefined,
+  copied: Set<string>,
+  progress: Progress,
+) {
+  const backup = backupAt(folder);
+  const unlisted = new Set(copied);
+  const missing = { absentFiles: [] as string[], lostFiles: [] as string[], wasErased: false };
+  await backup.forEachFile(total, progress, async ({ fileKey, looseSince }) => {
+    if (unlisted.delete(fileKey)) return;
+    try {
+      await backup.files.put(fileKey, await readFileBytes(ctx, fileKey));
+      copied.add(fileKey);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      missing.absentFiles.push(fileKey);
+      if (looseSince) return;
+      const now = ctx.db.selectFrom('files').select('fileKey').where('fileKey', '=', fileKey);
+      if (await now.executeTakeFirst()) missing.lostFiles.push(fileKey);
+      else missing.wasErased = true;
+    }
+  });
+  for (const fileKey of unlisted) {
+    await backup.files.delete(fileKey);
+    copied.delete(fileKey);
+  }
+  return missing;
+}
+
+/**
+ * A record that is erased between the two steps would be restored without its files. So the tables
+ * are then copied again, which leaves only the files that arrived meanwhile to copy.
+ */
+async function copyAll(ctx: Context, folder: string, progress: Progress) {
+  const copied = new Set<string>();
+  for (let pass = 0; pass < MOST_PASSES; pass++) {
+    const createdAt = timestamp(ctx);
+    const tables = await copyTables(ctx, folder, progress);
+    const { wasErased, ...files } = await copyFiles(
+      ctx,
+      folder,
+      tables.rowCounts.files,
+      copied,
+      progress,
+    );
+    if (!wasErased) return { createdAt, ...tables, ...files };
+  }
+  throw new OperatorError(
+    'Records kept being erased while they were copied. Empty the folder and try again.',
+  );
+}
+
 /** Copies records, files and signing keys. `lostFiles` are held by a record but not in the store. */
 export async function backUp(ctx: Context, folder: string, progress: Progress) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty`);
+  const { lostFiles, ...contents } = await copyAll(ctx, folder, progress);
+  const keysSecretHash = await hashPassword(ctx.keysSecret);
+  const manifest: Manifest = { format: 1, release: version, ...contents, keysSecretHash };
+
   const backup = backupAt(folder);
-  const manifest: Manifest = {
-    format: 1,
-    release: version,
-    createdAt: timestamp(ctx),
-    ...(await copyTables(ctx, folder, progress)),
-    keysSecretHash: await hashPassword(ctx.keysSecret),
-    absentFiles: [],
-  };
-
-  const lostFiles: string[] = [];
-  await backup.forEachFile(manifest.rowCounts.files, progress, async ({ fileKey, looseSince }) => {
-    try {
-      await backup.files.put(fileKey, await readFileBytes(ctx, fileKey));
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      manifest.absentFiles.push(fileKey);
-      const now = ctx.db.selectFrom('files').select('fileKey').where('fileKey', '=', fileKey);
-      if (!looseSince && (await now.executeTakeFirst())) lostFiles.push(fileKey);
-    }
-  });
-
   // A secret that the operator set is theirs to keep apart from the keys that it opens.
   if (!ctx.config.KEYS_SECRET) await writeDurably(backup.keysSecretFile, `${ctx.keysSecret}\n`);
   await writeDurably(backup.manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);

@@ -20,7 +20,7 @@ export const manifestSchema = z.object({
   rowCounts: z.record(z.string(), z.number()),
   /** Tells the right `KEYS_SECRET` from a wrong one. */
   keysSecretHash: z.string(),
-  /** Files that had a row but no bytes: erased, still arriving or lost as the backup ran. */
+  /** Files that had a row but no bytes: lost, or attached to nothing and arriving or being removed. */
   absentFiles: z.array(z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -13,7 +13,7 @@ export async function emailCode(
 ) {
   const row = await ownCase(ctx, agency, caller, id);
   if (!row.trackingCode) throw notFound('Case');
-  await allowRequestedMail(ctx, id);
+  await allowRequestedMail(ctx, email, id);
   await ctx.transaction(async (tx) => {
     if (!row.userId)
       await tx.db.updateTable('cases').set({ guestEmail: email }).where('id', '=', id).execute();

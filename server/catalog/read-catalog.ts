@@ -1,5 +1,5 @@
 import { inBatches, sha256, type Context } from '../platform';
-import { CachedBody } from '../platform/http/cached-body';
+import { CachedBody } from './cached-body';
 import { perPublication, PROCEDURES_AT_ONCE, readListing } from './listing';
 
 async function join(pieces: Buffer[]) {

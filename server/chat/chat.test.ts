@@ -131,3 +131,17 @@ test('only the account that filed the case can join, under its agency', async ()
     await agency.outcome('POST', `/office/cases/${guestCase.id}/messages`, { text: 'Hello' }),
   ).toBe('409 no_account');
 });
+
+test('a burst of frames lets other requests in, and is refused past 1,000 a minute', async () => {
+  server.clock.advance(60_000);
+  const chat = await openChat();
+  await chat.say({ text: 'First' });
+  await server.ctx.db.updateTable('rate_limits').set({ count: 800 }).execute();
+  for (let at = 0; at <= 200; at++)
+    chat.send({ type: 'message.send', id: randomUUID(), text: 'a' });
+  await chat.next('message.ack');
+  expect((await chat.received()).length).toBeLessThan(200);
+  for (let at = 1; at < 200; at++) await chat.next('message.ack');
+  expect((await chat.next('message.ack')).error.code).toBe('rate_limited');
+  server.clock.advance(60_000);
+});

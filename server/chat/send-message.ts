@@ -4,7 +4,7 @@ import { caseHold, lockCase, type CaseRow } from '../cases';
 import { recordOfficeEvent } from '../feed';
 import { agencyFiles, holdFiles, ownFiles } from '../files';
 import { notify } from '../notifications';
-import { ApiError, invalid, publish, timestamp, type Context } from '../platform';
+import { ApiError, invalid, MINUTE, publish, spend, timestamp, type Context } from '../platform';
 import { findMessage, presentMessage } from './find-messages';
 
 declare module '../platform/bus' {
@@ -12,6 +12,8 @@ declare module '../platform/bus' {
     'chat.message': { caseId: string; id: string };
   }
 }
+
+const MESSAGES = { name: 'messages', max: 1000, windowMs: MINUTE };
 
 function checkOpen({ status, userId }: CaseRow) {
   if (!takesMessages(status))
@@ -54,6 +56,7 @@ export async function sendMessage(
     if (first) throw new ApiError(409, 'message_conflict', 'Another message has this id');
 
     checkOpen(row);
+    if (sender === 'citizen') await spend(tx, MESSAGES, row.personId);
     const attachment = attachmentKey && (await attach(tx, row, sender, attachmentKey));
     const message = { id, caseId, sender, text, attachment, sentAt: timestamp(tx) };
     await tx.db.insertInto('chat_messages').values(message).execute();

@@ -4,11 +4,17 @@ export interface OutputOptions {
 
 type Cell = string | number | boolean | null | undefined;
 
-/** Citizens' text must not move the cursor or recolour the terminal. */
-export const plain = (cell: Cell) => String(cell ?? '').replace(/\p{Cc}+/gu, ' ');
+/** With these, citizens' text could move the cursor, recolour a terminal or reorder a line. */
+const CONTROLS = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+/gu;
 
+export const plain = (cell: Cell) => String(cell ?? '').replace(CONTROLS, ' ');
+
+const escaped = (text: string) =>
+  Array.from(text, (each) => `\\u${each.charCodeAt(0).toString(16).padStart(4, '0')}`).join('');
+
+/** JSON's own escapes cover only the first 32 controls. A program reads the same text from these. */
 export function printJson(value: unknown): void {
-  console.log(JSON.stringify(value));
+  console.log(JSON.stringify(value).replace(CONTROLS, escaped));
 }
 
 /** Prints rows in aligned columns. */

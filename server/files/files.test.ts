@@ -5,7 +5,7 @@ import { parse } from 'content-disposition';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { eraseFiles, holdFiles } from '.';
-import { DAY } from '../platform';
+import { DAY, HOUR, MINUTE } from '../platform';
 import {
   fileForm,
   PATIENTLY,
@@ -157,10 +157,12 @@ test.runIf(process.platform === 'linux')(
   },
 );
 
-test('a file may be 50 MB, and a person’s unattached files 200 MB', async () => {
+test('a file may be 50 MB, and a person’s unsubmitted files 200 MB', async () => {
   const hoarder = await server.guest(agency);
   const tooLarge = Buffer.concat([SMALL_PDF], 50 * MB + 1);
   expect(await tryUpload(tooLarge, hoarder)).toBe('413 too_large');
+  // Signing makes the largest upload larger still.
+  expect(await server.anonymous.outcome('POST', '/verify', fileForm(tooLarge))).toBe('200');
   const { fileKey, sizeBytes } = await hoarder.upload(tooLarge.subarray(0, -1));
   expect(sizeBytes).toBe(50 * MB);
 
@@ -171,8 +173,25 @@ test('a file may be 50 MB, and a person’s unattached files 200 MB', async () =
     .execute();
   const lastTwo = await Promise.all([tryUpload(SMALL_PDF, hoarder), tryUpload(SMALL_PDF, hoarder)]);
   expect(lastTwo.sort()).toEqual(['200', '413 too_large']);
-  await hoarder.fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
+  const attachments = [{ docKey: 'proof', fileKey }];
+  const { id } = await hoarder.fileCase({ attachments, draft: true });
+  expect(await tryUpload(SMALL_PDF, hoarder)).toBe('413 too_large');
+  await hoarder.fileCase({ id, attachments });
   expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
+});
+
+test('the guests at one address share 2 GB of uploads an hour, which an account does not', async () => {
+  await guest.upload();
+  await server.ctx.db
+    .updateTable('rate_limits')
+    .set({ count: 2 * MB })
+    .execute();
+  expect(await tryUpload(SMALL_PDF, guest)).toBe('429 rate_limited');
+  server.clock.advance(MINUTE);
+  expect(await tryUpload(SMALL_PDF, await server.guest(agency))).toBe('429 rate_limited');
+  expect(await tryUpload(SMALL_PDF, await server.citizen(agency))).toBe('200');
+  server.clock.advance(HOUR);
+  expect(await tryUpload(SMALL_PDF, guest)).toBe('200');
 });
 
 test('a file is erased when its two holders let go at the same moment', async () => {

@@ -15,7 +15,6 @@ export interface Upload {
 /** Spread into the `schema` of a route that calls `withUpload`. */
 export const MULTIPART = { consumes: ['multipart/form-data'] };
 
-const MAX_BYTES = LIMITS.uploadMB * MB;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const MAX_NAME_LENGTH = 255;
 /** React Native percent-encodes the whole of a name; browsers send it as it is. */
@@ -26,8 +25,8 @@ const SMALL_BYTES = 2 * MB;
 const smallInMemory = fairShare(16);
 const largeInMemory = fairShare(3);
 
-const tooLarge = () =>
-  new ApiError(413, 'too_large', `A file may be ${LIMITS.uploadMB} MB at most`);
+const tooLarge = (maxMB: number) =>
+  new ApiError(413, 'too_large', `A file may be ${maxMB} MB at most`);
 const notAnUpload = () => invalid('Send the whole file in the multipart field "file"');
 
 function cleanName(sent = '') {
@@ -38,15 +37,15 @@ function cleanName(sent = '') {
   return [...name].slice(-MAX_NAME_LENGTH).join('') || 'file';
 }
 
-async function spoolTo(spool: FileHandle, request: FastifyRequest) {
+async function spoolTo(spool: FileHandle, request: FastifyRequest, maxMB: number) {
   try {
     const part = await request.file({
-      limits: { fileSize: MAX_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+      limits: { fileSize: maxMB * MB, files: 1, fields: 10, fieldSize: 1024 },
     });
     if (!part) throw notAnUpload();
-    part.file.once('limit', () => part.file.destroy(tooLarge()));
+    part.file.once('limit', () => part.file.destroy(tooLarge(maxMB)));
     await writeFile(spool, part.file);
-    if (part.file.truncated) throw tooLarge();
+    if (part.file.truncated) throw tooLarge(maxMB);
     return cleanName(part.filename);
   } catch (error) {
     const ours = error instanceof ApiError || (error instanceof Error && 'syscall' in error);
@@ -61,14 +60,16 @@ async function spoolTo(spool: FileHandle, request: FastifyRequest) {
 export async function withUpload<Result>(
   request: FastifyRequest,
   use: (upload: Upload) => Promise<Result>,
+  maxMB: number = LIMITS.uploadMB,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > MAX_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
+  if (Number(request.headers['content-length']) > maxMB * MB + FORM_OVERHEAD_BYTES)
+    throw tooLarge(maxMB);
   const path = join(tmpdir(), `govproc-${randomUUID()}`);
   const spool = await open(path, 'wx+', 0o600);
   try {
     // Without a name, the file goes with its handle, even in a crash.
     await unlink(path);
-    const name = await spoolTo(spool, request);
+    const name = await spoolTo(spool, request, maxMB);
     const { size } = await spool.stat();
     if (size === 0) throw new ApiError(422, 'empty_file', 'The file is empty');
     return await (size > SMALL_BYTES ? largeInMemory : smallInMemory)(async () => {

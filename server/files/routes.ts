@@ -3,11 +3,14 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { callerOf } from '../access';
 import { agencyOf } from '../agencies';
-import type { Api, Context } from '../platform';
+import { HOUR, networkOf, spend, type Api, type Context } from '../platform';
 import { fileForAgency, fileForCitizen } from './find-files';
 import { MULTIPART, withUpload } from './receive-upload';
 import { saveUpload } from './save-file';
 import { sendFile } from './send-file';
+
+/** In kilobytes. A new guest costs nothing and has a new allowance, so an address has one too. */
+const GUEST_UPLOADS = { name: 'guest-uploads', max: 2 * 1024 * 1024, windowMs: HOUR };
 
 const upload = { ...MULTIPART, summary: 'Upload a file', response: { 200: storedFileSchema } };
 const download = { summary: 'Download a file', params: z.object({ fileKey: z.string() }) };
@@ -18,8 +21,13 @@ const agencyIdOf = (request: FastifyRequest) =>
 
 export function routes(api: Api, ctx: Context): void {
   api.post('/files', { schema: upload }, (request) => {
-    const owner = { ownerId: callerOf(request).personId, agencyId: agencyIdOf(request) };
-    return withUpload(request, (file) => saveUpload(ctx, owner, file));
+    const { personId, userId } = callerOf(request);
+    const owner = { ownerId: personId, agencyId: agencyIdOf(request) };
+    return withUpload(request, async (file) => {
+      const kilobytes = Math.ceil(file.bytes.length / 1024);
+      if (!userId) await spend(ctx, GUEST_UPLOADS, networkOf(request.ip), kilobytes);
+      return saveUpload(ctx, owner, file);
+    });
   });
 
   api.get('/files/:fileKey', { schema: download }, async (request, reply) => {

@@ -6,7 +6,7 @@ import { discardFiles } from './discard-files';
 import { cleanPhoto } from './images';
 import { judgeType } from './judge-type';
 import type { Upload } from './receive-upload';
-import type { FileRow } from './tables';
+import { isDraftHold, type FileRow } from './tables';
 
 type Owner = { ownerId: string; agencyId: string | null } | { ownerId: null; agencyId: string };
 type NewFile = Owner & {
@@ -65,16 +65,25 @@ export async function saveFile(ctx: Context, file: NewFile): Promise<FileRow> {
   return storeBytes(ctx, row, file.bytes);
 }
 
+/** What an agency has not yet been sent counts: files attached to nothing, and those of drafts. */
 async function checkRoom(tx: Context, ownerId: string, sizeBytes: number) {
   await lock(tx, `uploads ${ownerId}`);
-  const { used } = await tx.db
-    .selectFrom('files')
-    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('used'))
+  const inDrafts = tx.db
+    .selectFrom('file_holds')
+    .select('fileKey')
+    .where('personId', '=', ownerId)
+    .where(isDraftHold);
+  const sizes = tx.db.selectFrom('files').select('sizeBytes');
+  const unsent = sizes
     .where('ownerId', '=', ownerId)
     .where('looseSince', 'is not', null)
+    .unionAll(sizes.where('fileKey', 'in', inDrafts));
+  const { used } = await tx.db
+    .selectFrom(unsent.as('unsent'))
+    .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('used'))
     .executeTakeFirstOrThrow();
   if ((used ?? 0) + sizeBytes <= LIMITS.looseUploadsMB * MB) return;
-  const message = `Files not yet attached to anything may take ${LIMITS.looseUploadsMB} MB at most`;
+  const message = `Files not yet submitted may take ${LIMITS.looseUploadsMB} MB at most`;
   throw new ApiError(413, 'too_large', message);
 }
 

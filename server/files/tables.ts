@@ -1,4 +1,5 @@
 import type { StoredFile } from '@govproc/core/cases';
+import { sql } from 'kysely';
 import { primaryKey, required, type Migration } from '../platform';
 
 export interface FileRow extends StoredFile {
@@ -30,6 +31,9 @@ declare module '../platform/db' {
     file_trash: { fileKey: string };
   }
 }
+
+/** Held for an agency that may not read it yet. Written out, so that it matches its index. */
+export const isDraftHold = sql<boolean>`shared = 0 and "agencyId" is not null`;
 
 export const migrations: Migration[] = [
   async ({ schema }) => {
@@ -70,4 +74,11 @@ export const migrations: Migration[] = [
     await schema.createIndex('file_holds_holder').on('file_holds').column('holder').execute();
     await schema.createTable('file_trash').addColumn('fileKey', 'text', primaryKey).execute();
   },
+  ({ schema }) =>
+    schema
+      .createIndex('file_holds_drafts')
+      .on('file_holds')
+      .column('personId')
+      .where(isDraftHold)
+      .execute(),
 ];

@@ -3,7 +3,7 @@ import { PUBLIC } from '../access';
 import { getAgency, presentAgency } from '../agencies';
 import { MULTIPART, withUpload } from '../files';
 import { idParams, type Api, type Context } from '../platform';
-import { IMMUTABLE } from '../platform/http/cached-body';
+import { IMMUTABLE } from '../platform/http/headers';
 import { readLogo, saveLogo } from './logos';
 
 export function routes(api: Api, ctx: Context): void {

@@ -39,15 +39,23 @@ interface QueuedMail extends Mail {
 }
 
 const REQUESTED_MAIL = { name: 'mail', max: 3, windowMs: HOUR };
+const MAIL_TO_ONE = { name: 'mail-to', max: 10, windowMs: HOUR };
 const LEASE_MS = 2 * MINUTE;
 const AT_ONCE = 5;
 
 const canMail = ({ config }: Context) => Boolean(config.SMTP_URL ?? config.MAIL_DIR);
 
-/** Refuses mail that someone asks for if none can be sent, or too much was asked for `subject`. */
-export async function allowRequestedMail(ctx: Context, subject: string): Promise<void> {
+/** `Ana+1@example.org` reaches the same person as `ana@example.org`. */
+const mailboxOf = (address: string) => address.toLowerCase().replace(/\+[^@]*@/, '@');
+
+/**
+ * Call it before mailing a code that someone asked for. It refuses if no mail can be sent, if the
+ * recipient has had too many of any kind, or if too many were asked for `about` one thing.
+ */
+export async function allowRequestedMail(ctx: Context, to: string, about = to): Promise<void> {
   if (!canMail(ctx)) throw new ApiError(503, 'mail_unavailable', 'This server cannot send e-mail');
-  await spend(ctx, REQUESTED_MAIL, subject);
+  await spend(ctx, REQUESTED_MAIL, about);
+  await spend(ctx, MAIL_TO_ONE, mailboxOf(to));
 }
 
 /** Stores a plain-text message with the transaction. Does nothing on a server without mail. */

@@ -1,11 +1,23 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, type Config } from '../platform';
+import { LOOPBACK } from '../platform/http/exposure';
 
 export interface Mail {
   to: string;
   subject: string;
   text: string;
+}
+
+/** Left optional, STARTTLS can be stripped by anyone on the way, who then reads the password. */
+function guardPassword(address = '') {
+  const url = new URL(address);
+  if (url.password && !LOOPBACK.test(url.hostname)) {
+    url.searchParams.set('requireTLS', 'true');
+    url.searchParams.delete('ignoreTLS');
+    url.searchParams.delete('opportunisticTLS');
+  }
+  return url.href;
 }
 
 /** `id` stays the same across retries, so that a mailbox can drop a second copy. */
@@ -20,7 +32,7 @@ export async function deliver(config: Config, id: string, mail: Mail): Promise<v
   const { createTransport } = await import('nodemailer');
   const domain = config.MAIL_FROM?.match(/@([\w.-]+)/)?.[1];
   await createTransport({
-    url: config.SMTP_URL,
+    url: guardPassword(config.SMTP_URL),
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 20 * SECOND,

@@ -1,9 +1,11 @@
-import { cp, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
+import { eraseCase } from '../cases';
 import { withInstallation } from '../cli/installation';
 import { readConfig } from '../platform/config';
 import { PATIENTLY, runCli, startTestServer, type TestServer } from '../testing';
@@ -80,6 +82,27 @@ test('a wrong secret, or a damaged, unfinished or newer backup, is refused and l
     await expect(restoreInto({}, 'harmed'), file).rejects.toThrow(message);
   }
   expect((await restoreInto({})).rowCounts.cases).toBe(2);
+});
+
+test('a case that is erased during a backup is in it whole, or not at all', async () => {
+  const guest = await server.guest(await server.agency());
+  const keys = [(await guest.upload()).fileKey, (await guest.upload()).fileKey];
+  const { id } = await guest.fileCase({
+    attachments: keys.map((fileKey) => ({ docKey: 'proof', fileKey })),
+  });
+  // The erasure comes after the records and one of the case's files were copied.
+  const { store } = server.ctx;
+  const copiedFirst = await store.read(keys[0]);
+  async function read(key: string) {
+    if (key === keys[1]) await eraseCase(server.ctx, id);
+    return key === keys[0] ? copiedFirst : store.read(key);
+  }
+  const folder = join(scratch, 'erasing');
+  const { manifest } = await backUp({ ...server.ctx, store: { ...store, read } }, folder, () => {});
+
+  expect(manifest.absentFiles).toEqual([]);
+  expect((await readdir(folder, { recursive: true })).join()).not.toContain(keys[0]);
+  expect(String(gunzipSync(await readFile(join(folder, 'cases.jsonl.gz'))))).not.toContain(id);
 });
 
 test('a backup says so when the store has lost a file', async () => {

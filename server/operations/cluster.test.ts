@@ -7,6 +7,7 @@ import { publishSlot } from '../appointments/testing/slots';
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
 import { withInstallation } from '../cli/installation';
+import { discardFiles } from '../files';
 import type { Context } from '../platform';
 import { readConfig } from '../platform/config';
 import { migrate } from '../platform/db/migrate';
@@ -126,6 +127,19 @@ describe.skipIf(!available)('two processes on PostgreSQL and S3', { timeout }, (
       const queue = () => db.selectFrom('extractions').select(['status', 'attempts']).execute();
       await expect.poll(queue, PATIENTLY).toEqual(Array(6).fill({ status: 'failed', attempts: 1 }));
     });
+  });
+
+  test('an erased file leaves no version in a bucket that keeps versions', async () => {
+    const before = await atA.upload();
+    const body = '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>';
+    expect((await seaweed.call('?versioning', { method: 'PUT', body })).status).toBe(200);
+    const [erased, kept] = [await atA.upload(), await atA.upload()];
+    // As when a write is retried.
+    await seaweed.call(`/${erased.fileKey}`, { method: 'PUT', body: SMALL_PDF });
+    await inside({}, (ctx) => discardFiles(ctx, [before, erased]));
+    const versions = await (await seaweed.call('?versions')).text();
+    const listed = [before, erased, kept].map(({ fileKey }) => versions.includes(fileKey));
+    expect(listed).toEqual([false, false, true]);
   });
 
   test('a wrong S3 setting is named', async () => {

@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { MB } from '@govproc/core/limits';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { publish, timestamp, DAY, type Context } from '.';
@@ -17,6 +18,9 @@ beforeAll(async () => {
   await mkdir(join(folder, 'web/_expo'), { recursive: true });
   await writeFile(join(folder, 'web/index.html'), '<title>App</title>');
   await writeFile(join(folder, 'web', BUNDLE), 'start();');
+  await writeFile(join(folder, 'web', `${BUNDLE}.br`), brotliCompressSync('start();'));
+  await mkdir(join(folder, 'web/.well-known'));
+  await writeFile(join(folder, 'web/.well-known/apple-app-site-association'), '{}');
   await writeFile(join(folder, 'private.txt'), 'private');
   server = await startTestServer({ env: { WEB_DIR: join(folder, 'web') } });
 });
@@ -32,7 +36,10 @@ describe('the web app', () => {
       'no-cache',
     ]);
     expect(page.headers.get('content-security-policy')).toContain("default-src 'self'");
-    expect((await get('/', { 'if-none-match': page.headers.get('etag') })).status).toBe(304);
+    expect(
+      (await get('/', { 'if-none-match': page.headers.get('etag'), 'cache-control': 'max-age=0' }))
+        .status,
+    ).toBe(304);
 
     const bundle = await get(`/${BUNDLE}`, { 'accept-encoding': 'gzip, br' });
     expect([await bundle.text(), bundle.headers.get('content-encoding')]).toEqual([
@@ -53,8 +60,21 @@ describe('the web app', () => {
     }
   });
 
+  test('the file that lets links open the iPhone app is JSON, and a missing one is no page', async () => {
+    const { headers } = await get('/.well-known/apple-app-site-association');
+    expect(headers.get('content-type')).toMatch(/^application\/json/);
+    expect((await get('/.well-known/assetlinks.json')).status).toBe(404);
+  });
+
   test('another server’s web app may call the API', async () => {
-    const { status, headers } = await fetch(`${server.url}/api/cases`, { method: 'OPTIONS' });
+    const { status, headers } = await fetch(`${server.url}/api/cases`, {
+      method: 'OPTIONS',
+      headers: {
+        origin: 'https://other.example',
+        'access-control-request-method': 'POST',
+        'access-control-request-headers': 'X-Agency-Id',
+      },
+    });
     expect([status, headers.get('access-control-allow-origin')]).toEqual([204, '*']);
     expect(headers.get('access-control-allow-headers')).toContain('X-Agency-Id');
   });

@@ -29,15 +29,15 @@ function refusal(ctx: Context, resetsAt: string) {
   });
 }
 
-function count(ctx: Context, limit: RateLimit, key: string) {
+function count(ctx: Context, limit: RateLimit, key: string, amount = 1) {
   const resetsAt = timestamp(ctx, limit.windowMs);
   const running = sql`rate_limits."resetsAt" > ${timestamp(ctx)}`;
   return ctx.db
     .insertInto('rate_limits')
-    .values({ key, count: 1, resetsAt })
+    .values({ key, count: amount, resetsAt })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        count: sql`case when ${running} then rate_limits.count + 1 else 1 end`,
+        count: sql`case when ${running} then rate_limits.count + ${amount} else ${amount} end`,
         resetsAt: sql`case when ${running} then rate_limits."resetsAt" else ${resetsAt} end`,
       }),
     )
@@ -45,9 +45,14 @@ function count(ctx: Context, limit: RateLimit, key: string) {
     .executeTakeFirstOrThrow();
 }
 
-/** Counts one use, and throws a 429 past the limit. Call it outside a transaction. */
-export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
-  const used = await count(ctx, limit, keyOf(limit, subject));
+/** Counts a use, and throws a 429 past the limit. In a transaction, a rollback takes the count back. */
+export async function spend(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+  amount = 1,
+): Promise<void> {
+  const used = await count(ctx, limit, keyOf(limit, subject), amount);
   if (used.count > limit.max) throw refusal(ctx, used.resetsAt);
 }
 

@@ -88,6 +88,8 @@ export async function startSeaweed() {
   let running = await start();
   return {
     env,
+    /** Calls the bucket itself, as its owner would. */
+    call: (path: string, init?: RequestInit) => client.fetch(bucket + path, init),
     crash: () => running.stop('SIGKILL'),
     start: async () => void (running = await start()),
     async stop() {

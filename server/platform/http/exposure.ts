@@ -5,7 +5,7 @@ import { createSecureContext } from 'node:tls';
 import type { Config } from '../config';
 import { errorCode, OperatorError } from '../errors';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/;
+export const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
 const EVERY_INTERFACE = /^(0\.0\.0\.0|::)$/;
 const MIN_SECRET_LENGTH = 16;
 

@@ -1,28 +1,32 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
+/** The `Cache-Control` of a reply whose address changes with its content. */
+export const IMMUTABLE = 'public, max-age=31536000, immutable';
+
 /** Nothing runs as a page, or is kept by a cache, unless its route says otherwise. */
-const HEADERS = {
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'; sandbox",
-  'x-content-type-options': 'nosniff',
-  'referrer-policy': 'no-referrer',
-  'cache-control': 'no-store',
-  // Another server's web app may call this one. No cookie is used, so an origin gains nothing.
-  'access-control-allow-origin': '*',
-  'access-control-expose-headers': 'ETag, Retry-After, Content-Disposition',
-};
-
-const PREFLIGHT_HEADERS = {
-  'access-control-allow-methods': 'GET, POST, PUT, PATCH, DELETE',
-  'access-control-allow-headers':
-    'Authorization, Content-Type, If-Match, If-None-Match, X-Agency-Id, X-Device-Id',
-  'access-control-max-age': '86400',
-};
-
-export function addCommonHeaders(app: FastifyInstance): void {
+export async function addCommonHeaders(app: FastifyInstance): Promise<void> {
   app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(HEADERS);
+    reply.header('cache-control', 'no-store');
     if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000');
-    if (request.method === 'OPTIONS') void reply.code(204).headers(PREFLIGHT_HEADERS).send();
-    else done();
+    done();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"], sandbox: [] },
+    },
+    // Helmet would send it over plain HTTP too, which RFC 6797 forbids.
+    strictTransportSecurity: false,
+    // The web app opens windows that answer it, and shows pictures from other servers.
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: false,
+  });
+  // Another server's web app may call this one. No cookie is used, so an origin gains nothing.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After', 'Content-Disposition'],
+    maxAge: 86_400,
   });
 }

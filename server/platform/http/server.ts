@@ -12,7 +12,7 @@ import Fastify, {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { errorCode, notFound } from '../errors';
+import { errorCode } from '../errors';
 import { MINUTE } from '../time';
 import { manageConnections } from './connections';
 import { replyWithError } from './error-replies';
@@ -49,14 +49,13 @@ export async function buildHttpServer(ctx: Context) {
     schemaController,
   });
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => Promise.reject(notFound('Route')));
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const ms = Math.round(elapsedTime);
     ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms }, 'request');
     done();
   });
   manageConnections(app);
-  addCommonHeaders(app);
+  await addCommonHeaders(app);
   parseJsonBodies(app);
   await app.register(multipart);
   await app.register(websocket, {
@@ -79,6 +78,6 @@ export async function buildHttpServer(ctx: Context) {
     },
     { prefix: '/api' },
   );
-  serveWebApp(app, ctx.config);
+  await serveWebApp(app, ctx.config);
   return app;
 }

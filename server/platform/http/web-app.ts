@@ -1,17 +1,17 @@
-import { readFile, stat } from 'node:fs/promises';
-import { extname, join, posix } from 'node:path';
+import { existsSync } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
+import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { contentType } from 'mime-types';
 import type { Config } from '../config';
 import { notFound } from '../errors';
 import { packageRoot } from '../package-root';
-import { CachedBody, IMMUTABLE } from './cached-body';
+import { IMMUTABLE } from './headers';
 
 /** Expo puts a hash of the content in the name of every bundle and asset. */
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
-const NOT_A_SCREEN = /^\/(api|_expo|assets)(\/|$)/;
+const NOT_A_SCREEN = /^\/(api|_expo|assets|\.well-known)([/?]|$)/;
 
-// An agency's apiBase, and so its logo and sockets, may be on any other server.
+// The app may fetch from, and open sockets to, any other server that the directory names.
 const PAGE_POLICY = [
   "default-src 'self'",
   "style-src 'self' 'unsafe-inline'",
@@ -25,33 +25,24 @@ const PAGE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-/** Serves the web build from memory. Any path that is not a file is one of the app's screens. */
-export function serveWebApp(app: FastifyInstance, config: Config): void {
-  const root = config.WEB_DIR ?? join(packageRoot, 'dist', 'web');
-  const cache = new Map<string, { modifiedMs: number; body: CachedBody }>();
-
-  async function load(path: string) {
-    const file = join(root, path);
-    const found = await stat(file).catch(() => undefined);
-    if (!found?.isFile()) return undefined;
-    if (cache.get(file)?.modifiedMs !== found.mtimeMs) {
-      const type = contentType(extname(file)) || 'application/octet-stream';
-      cache.set(file, {
-        modifiedMs: found.mtimeMs,
-        body: new CachedBody(await readFile(file), type),
-      });
-    }
-    return cache.get(file)?.body;
-  }
-
-  app.get<{ Params: { '*': string } }>('/*', async (request, reply) => {
-    // Normalising from the root leaves no `..` to climb out with.
-    const path = posix.normalize(`/${request.params['*'].replaceAll('\\', '/')}`);
-    const file = await load(path);
-    if (!file && NOT_A_SCREEN.test(path)) throw notFound('Route');
-    const body = file ?? (await load('index.html'));
-    if (!body) throw notFound('Web build');
-    reply.header('content-security-policy', PAGE_POLICY);
-    return body.send(reply, file && HASHED.test(path) ? IMMUTABLE : 'no-cache');
+/** Serves the web build. Any path that is not a file is one of the app's screens. */
+export async function serveWebApp(app: FastifyInstance, { WEB_DIR }: Config): Promise<void> {
+  const root = resolve(WEB_DIR ?? join(packageRoot, 'dist', 'web'));
+  await app.register(serveFiles, {
+    root,
+    preCompressed: true,
+    dotfiles: 'allow',
+    suppressWarning: true,
+    setHeaders(reply, path) {
+      reply.header('content-security-policy', PAGE_POLICY);
+      reply.header('cache-control', HASHED.test(basename(path)) ? IMMUTABLE : 'no-cache');
+      // Apple asks for this name, with no ending, and this type.
+      if (path.endsWith('apple-app-site-association')) reply.type('application/json');
+    },
+  });
+  app.setNotFoundHandler(({ method, url }, reply) => {
+    if (!['GET', 'HEAD'].includes(method) || NOT_A_SCREEN.test(url)) throw notFound('Route');
+    if (!existsSync(join(root, 'index.html'))) throw notFound('Web build');
+    return reply.sendFile('index.html');
   });
 }

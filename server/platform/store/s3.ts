@@ -66,6 +66,20 @@ export async function s3Store(config: Config): Promise<FileStore> {
     };
   }
 
+  /** With the delete markers. No key begins with another, so the prefix matches only this one. */
+  async function versionsOf(key: string) {
+    const response = await send(`${bucket}?versions&prefix=${key}`, { method: 'GET' });
+    if (!response.ok) await confirm(response);
+    const listing = await response.text().catch(outage);
+    return Array.from(listing.matchAll(/<VersionId>([^<]+)</g), ([, id = '']) => id);
+  }
+
+  async function remove(key: string, query = '') {
+    const response = await send(`${bucket}/${key}${query}`, { method: 'DELETE' });
+    await confirm(response, 404);
+    return response.headers;
+  }
+
   return {
     async put(key, bytes) {
       await confirm(await send(`${bucket}/${key}`, { method: 'PUT', body: bytes as BodyInit }));
@@ -76,7 +90,10 @@ export async function s3Store(config: Config): Promise<FileStore> {
       return (size ? fillFrom(content, Buffer.alloc(size)) : buffer(content)).catch(outage);
     },
     async delete(key) {
-      await confirm(await send(`${bucket}/${key}`, { method: 'DELETE' }), 404);
+      // A bucket that keeps versions only hides the file, behind a marker.
+      if (!(await remove(key)).has('x-amz-delete-marker')) return;
+      for (const id of await versionsOf(key))
+        await remove(key, `?versionId=${encodeURIComponent(id)}`);
     },
   };
 }

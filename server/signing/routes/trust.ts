@@ -1,3 +1,4 @@
+import { LIMITS } from '@govproc/core/limits';
 import { codeRecordSchema, verificationSchema } from '@govproc/core/signing';
 import { z } from 'zod';
 import { PUBLIC } from '../../access';
@@ -7,6 +8,9 @@ import { idParams, notFound, type Api, type Context } from '../../platform';
 import { lookUpVerificationCode } from '../codes';
 import { listRoots, rotateAuthority } from '../keys/authorities';
 import { verifyingWorkers } from '../workers';
+
+/** The largest upload can be signed, and each signature and seal adds to it. */
+const VERIFIED_MB = LIMITS.uploadMB + 10;
 
 export function trustRoutes(api: Api, ctx: Context): void {
   async function agencyNamed(id: string) {
@@ -26,8 +30,11 @@ export function trustRoutes(api: Api, ctx: Context): void {
       },
     },
     (request) =>
-      withUpload(request, async ({ bytes }) =>
-        verifyingWorkers.run('verifyPdf', { pdf: bytes, roots: await listRoots(ctx) }),
+      withUpload(
+        request,
+        async ({ bytes }) =>
+          verifyingWorkers.run('verifyPdf', { pdf: bytes, roots: await listRoots(ctx) }),
+        VERIFIED_MB,
       ),
   );
 

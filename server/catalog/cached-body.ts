@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
-import { sha256 } from '../secrets';
+import { sha256 } from '../platform';
 
 const COMPRESSORS: Record<string, (bytes: Buffer) => Promise<Buffer>> = {
   br: (bytes) =>
@@ -10,7 +10,6 @@ const COMPRESSORS: Record<string, (bytes: Buffer) => Promise<Buffer>> = {
   gzip: promisify(gzip),
 };
 const ENCODINGS = Object.keys(COMPRESSORS);
-const ALREADY_COMPRESSED = /^(image\/(png|jpeg|webp|gif)|font\/woff)/;
 
 /** A reply that many callers get: hashed once, and compressed once for each encoding. */
 export class CachedBody {
@@ -22,20 +21,18 @@ export class CachedBody {
     readonly version = sha256(bytes).slice(0, 32),
   ) {}
 
-  async send(reply: FastifyReply, cacheControl = 'no-cache'): Promise<FastifyReply> {
+  async send(reply: FastifyReply): Promise<FastifyReply> {
     const etag = `"${this.version}"`;
-    reply.headers({ etag, 'cache-control': cacheControl, vary: 'Accept-Encoding, X-Agency-Id' });
+    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding, X-Agency-Id' });
     if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
     const accepted = new Negotiator(reply.request).encodings(ENCODINGS);
     const encoding = ENCODINGS.find((name) => accepted.includes(name));
     reply.type(this.type);
-    if (!encoding || ALREADY_COMPRESSED.test(this.type)) return reply.send(this.bytes);
+    if (!encoding) return reply.send(this.bytes);
     if (!this.compressed.has(encoding)) {
       this.compressed.set(encoding, COMPRESSORS[encoding]?.(this.bytes));
     }
     return reply.header('content-encoding', encoding).send(await this.compressed.get(encoding));
   }
 }
-
-export const IMMUTABLE = 'public, max-age=31536000, immutable';
