@@ -1,5 +1,7 @@
 import type { AgencyRow } from '../agencies';
 import { DAY, type Context } from '../platform';
+import { lockCase } from './find-case';
+import type { CaseRow } from './tables';
 
 function yearIn(timeZone: string, time: Date) {
   // Except around New Year it is the same everywhere, and asking the zone is slow.
@@ -20,4 +22,19 @@ export async function nextCaseNumber(ctx: Context, { id, timeZone }: AgencyRow):
     .returning('last')
     .executeTakeFirstOrThrow();
   return `${year}-${String(last).padStart(6, '0')}`;
+}
+
+/** What a draft has in place of a number. Most are never submitted, and would leave gaps. */
+export const draftNumber = (caseId: string) => `draft-${caseId}`;
+
+/** The case with its number. A draft gets one as it is submitted, or written out for signing. */
+export function numberCase(ctx: Context, agency: AgencyRow, row: CaseRow): Promise<CaseRow> {
+  return ctx.transaction(async (tx) => {
+    let { number } = await lockCase(tx, row.id);
+    if (number === draftNumber(row.id)) {
+      number = await nextCaseNumber(tx, agency);
+      await tx.db.updateTable('cases').set({ number }).where('id', '=', row.id).execute();
+    }
+    return { ...row, number };
+  });
 }

@@ -4,6 +4,7 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { attachFiles, caseHold, detachFiles, listAttachments } from './attachments';
+export { numberCase } from './case-number';
 export { changeStatus } from './change-status';
 export { eraseCase } from './erase-cases';
 export { fileCase } from './file-case';
