@@ -49,7 +49,7 @@ for (const [route, row] of Object.entries(table)) {
     const body = request.body ?? (method === 'POST' ? {} : undefined);
     const holding = (token: string) => owner.with({ authorization: `Bearer ${token}` });
     const callers = {
-      citizen: owner,
+      citizen: request.caller ?? owner,
       office: holding(agency.key),
       admin: holding(ADMIN_KEY),
       nobody: server.anonymous.with({ 'x-agency-id': agency.id }),

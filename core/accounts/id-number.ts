@@ -7,5 +7,5 @@ export const plainIdNumber = (idNumber: string) =>
 
 export function isSameIdNumber(one: string, other: string): boolean {
   const plain = plainIdNumber(one);
-  return plain !== '' && plain === plainIdNumber(other);
+  return one === other || (plain !== '' && plain === plainIdNumber(other));
 }

@@ -17,7 +17,7 @@ export const agencyDeletionSchema = z.object({
   id: z.string(),
   agencyId: z.string(),
   agencyName: z.string(),
-  outcome: z.enum(['pending', 'erased', 'kept']),
+  outcome: z.enum(['pending', 'erased', 'kept', 'withdrawn']),
   reason: z.string().nullable(),
   requestedAt: z.string(),
   answeredAt: z.string().nullable(),

@@ -1,8 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../platform';
+import { DAY, HOUR, MINUTE, spend } from '../platform';
 import { asCitizen, PASSWORD, startTestServer, type TestAgency, type TestServer } from '../testing';
-import { checkSignIn } from './passwords';
+import { changePassword, checkSignIn } from './passwords';
 import { startSession } from './sessions';
+import { resetCodeFor } from './testing/codes';
 
 let server: TestServer;
 let agency: TestAgency;
@@ -17,12 +18,13 @@ const from = (address: string) => server.anonymous.with({ 'x-forwarded-for': add
 const signIn = (email: string, password: string, client = server.anonymous) =>
   client.outcome('POST', '/auth/sign-in', { email, password });
 
-async function resetCodeFor(email: string) {
-  await server.anonymous.post('/auth/reset-request', { email });
-  return (await server.sentMail(email)).at(-1).text.match(/^[A-Z2-9]{10}$/m)[0];
-}
 const reset = (email: string, code: string) =>
-  server.anonymous.outcome('POST', '/auth/reset', { email, code, password: 'a new password' });
+  server.anonymous.outcome('POST', '/auth/reset', {
+    email,
+    code,
+    password: 'a new password',
+    nationalId: '0123456789',
+  });
 
 test('an account signs in however its e-mail and accents are typed, at any agency', async () => {
   const { user } = await server.citizen(agency, {
@@ -34,7 +36,7 @@ test('an account signs in however its e-mail and accents are typed, at any agenc
     password: 'contraseña'.normalize('NFD'),
   });
   expect(Object.keys(credentials.user).sort().join()).toBe(
-    'createdAt,deletionRequestedAt,email,fullName,id,nationalId,phone',
+    'createdAt,deletionRequestedAt,email,emailStatus,fullName,id,nationalId,phone',
   );
   const elsewhere = asCitizen(server.url, (await server.agency()).id, credentials.token);
   expect((await elsewhere.fileCase()).userId).toBe(user.id);
@@ -66,6 +68,18 @@ test('ten wrong passwords lock one account at one address for 15 minutes', async
   expect(await signIn(email, PASSWORD)).toBe('200');
 });
 
+test('an address gets a hundred failed sign-ins and reset requests, whatever the e-mails', async () => {
+  const { email } = await server.citizen(agency);
+  const [ip, limit] = ['203.0.113.9', { max: 100, windowMs: MINUTE }];
+  for (const name of ['sign-in', 'reset-requests'])
+    for (let used = 0; used < 99; used++) await spend(server.ctx, { ...limit, name }, ip);
+  expect(await signIn(email, PASSWORD, from(ip))).toBe('200');
+  expect(await signIn('nobody@example.org', PASSWORD, from(ip))).toBe('401 wrong_credentials');
+  expect(await signIn(email, PASSWORD, from(ip))).toBe('429 rate_limited');
+  const ask = (email) => from(ip).outcome('POST', '/auth/reset-request', { email });
+  expect([await ask('a@example.org'), await ask(email)]).toEqual(['204', '429 rate_limited']);
+});
+
 test('one IPv6 subscriber gets 120 new guests a minute', async () => {
   const outcomes = await Promise.all(
     Array.from({ length: 121 }, (_, n) =>
@@ -93,7 +107,7 @@ test('a token ends at sign-out or after 30 days, but a guest’s outlasts their 
 
 test('a reset code works once, for its own account, and signs every phone out', async () => {
   const [citizen, other] = [await server.citizen(agency), await server.citizen(agency)];
-  const code = await resetCodeFor(citizen.email);
+  const code = await resetCodeFor(server, citizen.email);
   expect(await reset(other.email, code)).toBe('422 wrong_code');
   expect(await reset(citizen.email, `${code.slice(0, 5)}-${code.slice(5).toLowerCase()}`)).toBe(
     '200',
@@ -104,19 +118,21 @@ test('a reset code works once, for its own account, and signs every phone out', 
   expect(await signIn(citizen.email, 'a new password')).toBe('200');
 });
 
-test('a sign-in that a reset overtakes gets no session', async () => {
+test('a sign-in or a password change that a reset overtakes comes to nothing', async () => {
   const { email } = await server.citizen(agency);
   const checked = await checkSignIn(server.ctx, { email, password: PASSWORD }, '192.0.2.9');
-  await reset(email, await resetCodeFor(email));
+  await reset(email, await resetCodeFor(server, email));
   await expect(startSession(server.ctx, checked)).rejects.toMatchObject({
     status: 401,
     code: 'wrong_credentials',
   });
+  await expect(changePassword(server.ctx, checked, 'the thief’s own', '')).rejects.toThrow();
+  expect(await signIn(email, 'a new password')).toBe('200');
 });
 
 test('a reset code expires', async () => {
   const { email } = await server.citizen(agency);
-  const code = await resetCodeFor(email);
+  const code = await resetCodeFor(server, email);
   server.clock.advance(30 * MINUTE);
   expect(await reset(email, code)).toBe('422 wrong_code');
 });
@@ -136,7 +152,7 @@ test('asking for a reset answers alike with or without an account, three times a
     server.clock.advance(HOUR);
     expect(await ask()).toBe('204');
   }
-  expect((await server.sentMail(known))[0].subject).toContain('contraseña');
+  expect((await server.sentMail(known)).at(-1).subject).toContain('contraseña');
 });
 
 test('a profile changes only in the fields that are the person’s to change', async () => {

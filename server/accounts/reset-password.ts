@@ -1,21 +1,12 @@
-import type { resetSchema } from '@govproc/core/accounts';
-import { normalizeCode } from '@govproc/core/cases';
+import { isSameIdNumber, type resetSchema } from '@govproc/core/accounts';
 import type { Language } from '@govproc/core/language';
 import type { z } from 'zod';
-import { allowRequestedMail, queueMail } from '../mail';
-import {
-  ApiError,
-  limitFailures,
-  MINUTE,
-  networkOf,
-  randomCode,
-  runHooks,
-  sha256,
-  timestamp,
-  type Context,
-} from '../platform';
+import { allowRequestedMail } from '../mail';
+import { ApiError, DAY, limitFailures, runHooks, type Context } from '../platform';
+import { checkCode, sendCode, spendCode } from './email-codes';
 import { hashPassword } from './password-hash';
 import { endSessionsOf } from './sessions';
+import type { UserRow } from './tables';
 import { findUserByEmail, updateUser } from './users';
 
 declare module '../platform/hooks' {
@@ -25,65 +16,44 @@ declare module '../platform/hooks' {
   }
 }
 
-const CODE_LENGTH = 10;
-const CODE_MINUTES = 30;
-const WRONG_CODES = { name: 'reset-code', max: 10, windowMs: 15 * MINUTE };
-
-const MAIL: Record<Language, (code: string) => { subject: string; text: string }> = {
-  en: (code) => ({
-    subject: 'Your password reset code',
-    text: `Type this code in the app to choose a new password:\n\n${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
-  }),
-  es: (code) => ({
-    subject: 'Su código para restablecer la contraseña',
-    text: `Escriba este código en la aplicación para elegir una contraseña nueva:\n\n${code}\n\nSirve una sola vez, durante ${CODE_MINUTES} minutos. Si no lo pidió, ignore este mensaje.\n`,
-  }),
-};
-
-const hashOf = (email: string, code: string) => sha256(`${email} ${normalizeCode(code)}`);
+// Counted for the account, from anywhere: only someone who holds a code can use the tries up.
+const WRONG_ID_NUMBERS = { name: 'reset-id-number', max: 5, windowMs: DAY };
 
 /** Answers alike whether or not the address has an account. */
 export async function requestReset(ctx: Context, email: string, language: Language) {
   await allowRequestedMail(ctx, email);
   const user = await findUserByEmail(ctx, email);
-  if (!user) return;
-  const code = randomCode(CODE_LENGTH);
-  const lifetimeMs = CODE_MINUTES * MINUTE;
-  await ctx.transaction(async (tx) => {
-    const expiresAt = timestamp(tx, lifetimeMs);
-    await tx.db
-      .insertInto('reset_codes')
-      .values({ hash: hashOf(email, code), userId: user.id, expiresAt })
-      .execute();
-    await queueMail(tx, { ...MAIL[language](code), to: email, personId: user.id, lifetimeMs });
-  });
+  if (user) await sendCode(ctx, { ...user, language }, 'reset');
 }
 
-async function redeem(tx: Context, email: string, code: string, passwordHash: string) {
-  const user = await findUserByEmail(tx, email);
-  const { numDeletedRows } = await tx.db
-    .deleteFrom('reset_codes')
-    .where('hash', '=', hashOf(email, code))
-    .where('expiresAt', '>', timestamp(tx))
-    .executeTakeFirst();
-  if (!user || !numDeletedRows) return undefined;
-  await tx.db.deleteFrom('reset_codes').where('userId', '=', user.id).execute();
-  const updated = await updateUser(tx, user.id, { passwordHash });
-  await endSessionsOf(tx, user.id);
-  await runHooks(tx, 'passwordReset', user.id);
-  return updated;
+const refuseId = (code: string, message: string) =>
+  new ApiError(422, code, message, { fields: { nationalId: message } });
+
+/** The address may have been mistyped, and then whoever reads its mail is a stranger. */
+async function checkIdNumber(ctx: Context, user: UserRow, nationalId?: string) {
+  if (!nationalId) {
+    const message = 'This address was never confirmed, so give the account’s ID number too';
+    throw refuseId('id_number_required', message);
+  }
+  const same = await limitFailures(ctx, WRONG_ID_NUMBERS, user.id, async () =>
+    isSameIdNumber(user.nationalId, nationalId),
+  );
+  if (!same) throw refuseId('id_mismatch', 'This ID number is not the account’s');
 }
 
 export async function resetPassword(
   ctx: Context,
-  { email, code, password }: z.infer<typeof resetSchema>,
-  address: string,
-) {
-  const user = await limitFailures(ctx, WRONG_CODES, `${email} ${networkOf(address)}`, async () => {
-    const passwordHash = await hashPassword(password);
-    return ctx.transaction((tx) => redeem(tx, email, code, passwordHash));
+  { password, nationalId, ...proof }: z.infer<typeof resetSchema>,
+  ip: string,
+): Promise<UserRow> {
+  const user = await checkCode(ctx, proof, ip);
+  if (user.emailStatus !== 'confirmed') await checkIdNumber(ctx, user, nationalId);
+  const passwordHash = await hashPassword(password);
+  return ctx.transaction(async (tx) => {
+    await spendCode(tx, user.id, proof);
+    const updated = await updateUser(tx, user.id, { passwordHash, emailStatus: 'confirmed' });
+    await endSessionsOf(tx, user.id);
+    await runHooks(tx, 'passwordReset', user.id);
+    return updated;
   });
-  if (user) return user;
-  const message = 'The code is wrong, used or expired';
-  throw new ApiError(422, 'wrong_code', message, { fields: { code: message } });
 }

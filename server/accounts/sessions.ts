@@ -24,8 +24,8 @@ const GUEST_DAYS = 730;
 export const wrongCredentials = () =>
   new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password');
 
-/** A new password ends every session, also one whose sign-in was still being checked. */
-function holdPassword(tx: Context, { id, passwordHash }: UserRow) {
+/** Refuses what a password allowed if that password was replaced while it was being checked. */
+export function holdPassword(tx: Context, { id, passwordHash }: UserRow) {
   return tx.db
     .selectFrom('users')
     .select('id')
@@ -85,7 +85,7 @@ export async function endSessionsOf(ctx: Context, userId: string, exceptId = '')
 }
 
 export async function forgetExpired(ctx: Context): Promise<void> {
-  for (const table of ['sessions', 'reset_codes'] as const) {
+  for (const table of ['sessions', 'email_codes'] as const) {
     await ctx.db.deleteFrom(table).where('expiresAt', '<=', timestamp(ctx)).execute();
   }
 }

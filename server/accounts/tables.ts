@@ -3,6 +3,8 @@ import type { Language } from '@govproc/core/language';
 import { primaryKey, required, type Migration } from '../platform';
 
 export interface UserRow extends User {
+  /** Unique: the address, or the account's id once someone else has proved that address. */
+  heldEmail: string;
   passwordHash: string;
   /** For e-mail: the language of the app at the last sign-in or profile change. */
   language: Language;
@@ -20,7 +22,7 @@ declare module '../platform/db' {
       demo: number;
       expiresAt: string;
     };
-    reset_codes: { hash: string; userId: string; expiresAt: string };
+    email_codes: { hash: string; userId: string; expiresAt: string };
   }
 }
 
@@ -57,5 +59,21 @@ export const migrations: Migration[] = [
       )
       .addColumn('expiresAt', 'text', required)
       .execute();
+  },
+  async (db) => {
+    // SQLite cannot drop a unique constraint, so it moves along with its column.
+    const users = db.schema.alterTable('users');
+    await users.renameColumn('email', 'heldEmail').execute();
+    await users.addColumn('email', 'text', (column) => required(column).defaultTo('')).execute();
+    await users
+      .addColumn('emailStatus', 'text', (column) => required(column).defaultTo('unconfirmed'))
+      .execute();
+    await db
+      .updateTable('users')
+      .set(({ ref }) => ({ email: ref('heldEmail') }))
+      .execute();
+    await db.schema.createIndex('users_by_email').on('users').column('email').execute();
+    await db.schema.alterTable('reset_codes').renameTo('email_codes').execute();
+    await db.schema.createIndex('email_codes_user').on('email_codes').column('userId').execute();
   },
 ];

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { registrationSchema } from '@govproc/core/accounts';
-import type { Language } from '@govproc/core/language';
+import type { profileSchema } from '@govproc/core/accounts';
 import type { z } from 'zod';
+import { unauthorized } from '../access';
 import { ApiError, lockingRows, notFound, timestamp, type Context } from '../platform';
-import { hashPassword } from './password-hash';
 import type { UserRow } from './tables';
 
 export function getUser(ctx: Context, id: string): Promise<UserRow> {
@@ -24,39 +23,55 @@ export function lockUser(tx: Context, id: string): Promise<UserRow> {
     .executeTakeFirstOrThrow(() => notFound('Account'));
 }
 
-export function findUserByEmail(ctx: Context, email: string): Promise<UserRow | undefined> {
+/**
+ * Call it first in a transaction that adds a person's data, so that none outlives their account.
+ * Any number of transactions may hold one account at once.
+ */
+export function holdAccount(tx: Context, id: string): Promise<UserRow> {
+  return tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .$if(tx.dialect === 'postgres', (query) => query.forShare())
+    .executeTakeFirstOrThrow(unauthorized);
+}
+
+/** The accounts that sign in with an address: the one that holds it, then any that lost it. */
+export function usersAt(ctx: Context, email: string): Promise<UserRow[]> {
   return ctx.db
     .selectFrom('users')
     .selectAll()
     .where('email', '=', email)
     .$if(!ctx.config.demo, (query) => query.where('demo', '=', 0))
-    .executeTakeFirst();
+    .orderBy(({ eb }) => eb('emailStatus', '=', 'lost'))
+    .execute();
 }
 
-export async function createUser(
-  ctx: Context,
-  { password, phone, ...profile }: z.infer<typeof registrationSchema>,
-  language: Language,
-  demo = false,
-): Promise<UserRow> {
-  const passwordHash = await hashPassword(password);
+export const findUserByEmail = async (ctx: Context, email: string) =>
+  (await usersAt(ctx, email)).find(({ heldEmail }) => heldEmail === email);
+
+export function emailTaken() {
+  const message = 'An account with this e-mail exists already';
+  return new ApiError(409, 'email_taken', message, { fields: { email: message } });
+}
+
+type NewUser = z.infer<typeof profileSchema> &
+  Pick<UserRow, 'email' | 'emailStatus' | 'passwordHash' | 'language'>;
+
+export function createUser(ctx: Context, user: NewUser, demo = false): Promise<UserRow> {
   return ctx.db
     .insertInto('users')
     .values({
-      ...profile,
+      ...user,
       id: randomUUID(),
-      phone: phone || null,
-      passwordHash,
-      language,
+      heldEmail: user.email,
+      phone: user.phone || null,
       demo: Number(demo),
       createdAt: timestamp(ctx),
     })
-    .onConflict((conflict) => conflict.column('email').doNothing())
+    .onConflict((conflict) => conflict.column('heldEmail').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(() => {
-      const message = 'An account with this e-mail exists already';
-      return new ApiError(409, 'email_taken', message, { fields: { email: message } });
-    });
+    .executeTakeFirstOrThrow(emailTaken);
 }
 
 export function updateUser(ctx: Context, id: string, changes: Partial<UserRow>): Promise<UserRow> {

@@ -4,6 +4,8 @@ import { routes } from './routes';
 import { seedSlots } from './seed-slots';
 import { migrations } from './tables';
 
+export { freeSeatOf };
+
 export const appointments: Domain = {
   name: 'appointments',
   migrations,

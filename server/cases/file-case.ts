@@ -1,4 +1,5 @@
 import { TRACKING_CODE_LENGTH } from '@govproc/core/cases';
+import { holdAccount } from '../accounts';
 import { procedureVersion } from '../catalog';
 import { shareFiles } from '../files';
 import {
@@ -58,6 +59,7 @@ async function create(
     ...stateOf(ctx, filing),
   };
   await ctx.transaction(async (tx) => {
+    if (row.userId) await holdAccount(tx, row.userId);
     await tx.db.insertInto('cases').values(row).execute();
     await attachFiles(tx, row, 'filed', checked.attachments);
     if (!filing.draft) await submit(tx, { agency, row, procedure: checked.procedure });

@@ -1,8 +1,10 @@
 import { userSchema } from '@govproc/core/accounts';
 import { caseDetailSchema, type Case, type CaseDetail } from '@govproc/core/cases';
+import { officeConfirmationSchema } from '@govproc/core/identity';
 import type { z } from 'zod';
 import { getUser } from '../accounts';
 import { procedureVersion } from '../catalog';
+import { applicantIdentity } from '../identity';
 import type { Context } from '../platform';
 import { listAttachments } from './attachments';
 import type { CaseRow } from './tables';
@@ -16,7 +18,10 @@ export const applicantSchema = userSchema.pick({
 });
 
 /** A case as its agency sees it. A guest's has no applicant. */
-export const officeCaseSchema = caseDetailSchema.extend({ applicant: applicantSchema.nullable() });
+export const officeCaseSchema = caseDetailSchema.extend({
+  applicant: applicantSchema.nullable(),
+  identity: officeConfirmationSchema.nullable(),
+});
 export type OfficeCase = z.infer<typeof officeCaseSchema>;
 
 export function presentCase(row: Pick<CaseRow, keyof Case>): Case {
@@ -44,5 +49,9 @@ export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase
   const applicant = row.userId
     ? applicantSchema.parse(await getUser(ctx, row.userId))
     : (JSON.parse(row.erasedApplicant ?? 'null') as OfficeCase['applicant']);
-  return { ...(await caseDetail(ctx, row)), applicant };
+  return {
+    ...(await caseDetail(ctx, row)),
+    applicant,
+    identity: await applicantIdentity(ctx, row),
+  };
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { publishSlot } from '../appointments/testing/slots';
-import { DAY, MINUTE } from '../platform';
+import { confirmAtDesk } from '../identity/testing/desk';
+import { DAY } from '../platform';
 import {
   asCitizen,
+  fileForm,
   SMALL_PDF,
   startTestServer,
   type TestAgency,
@@ -24,6 +28,18 @@ const ask = (citizen: TestCitizen) =>
   citizen.post('/users/deletion', { password: citizen.password });
 const lookUp = (receipt: string) => server.anonymous.post('/deletions/lookup', { receipt });
 const at = (agency: TestAgency, { token }: TestCitizen) => asCitizen(server.url, agency.id, token);
+
+/** Sends a request's headers at once, and its body when the result is called. */
+async function sendLater({ headers }: TestCitizen, path: string, content: Response) {
+  const body = Buffer.from(await content.arrayBuffer());
+  const sending = request(`${server.url}/api${path}`, {
+    method: 'POST',
+    headers: { ...headers, ...Object.fromEntries(content.headers), expect: '100-continue' },
+  });
+  const replied = once(sending, 'response');
+  await once(sending, 'continue');
+  return async () => (sending.end(body), (await replied)[0].resume().statusCode);
+}
 
 async function answer(agency: TestAgency, body: object = { outcome: 'erased' }) {
   const { id } = (await agency.get('/office/deletions')).items.at(-1);
@@ -79,6 +95,7 @@ test('health data goes at once, and every other row and file with the last answe
     answers: { reason: 'her reason' },
     attachments: [{ docKey: 'proof', fileKey: filedFile }],
   });
+  await confirmAtDesk(town, citizen);
   const draft = await citizen.fileCase({ draft: true });
   await citizen.put('/notifications/settings', { email: true });
   await citizen.post('/appointments', { caseId: id, slotId: (await publishSlot(town)).id });
@@ -127,9 +144,16 @@ test('an agency may keep its cases if it says why, and the person can read that 
   await citizen.fileCase();
   const { fileKey } = await at(tax, citizen).upload();
   const kept = await at(tax, citizen).fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
+  await at(tax, citizen).post('/appointments', {
+    caseId: kept.id,
+    slotId: (await publishSlot(tax)).id,
+  });
   const { receipt } = await ask(citizen);
+  const askIfGone = () =>
+    server.anonymous.send('POST', '/deletions/account', { userId: citizen.user.id });
 
   await answer(town);
+  expect((await askIfGone()).status).toBe(404);
   expect((await citizen.get('/notifications')).items).toMatchObject([
     { kind: 'deletion_answered' },
   ]);
@@ -155,6 +179,8 @@ test('an agency may keep its cases if it says why, and the person can read that 
   expect(await tax.move(kept.id, 'in_review')).toMatchObject({
     applicant: { email: citizen.email },
   });
+  expect((await askIfGone()).body).toEqual({ accountErasedAt: expect.any(String) });
+  expect((await tax.get('/office/slots')).items).toMatchObject([{ booked: 0 }]);
   expect(await tax.download(fileKey)).toEqual(SMALL_PDF);
 });
 
@@ -167,19 +193,63 @@ test('the account goes when agencies answer at the same moment', async () => {
   expect(await stillStored([citizen.user.id])).toEqual([]);
 });
 
-test('a case filed after an agency’s answer is put to it too', async () => {
+test('nothing is filed while a request waits, and withdrawing it saves what is not yet erased', async () => {
   const [town, tax] = [await server.agency(), await server.agency()];
   const citizen = await server.citizen(town);
   await citizen.fileCase();
-  await at(tax, citizen).fileCase();
-  const { receipt } = await ask(citizen);
+  const spared = await at(tax, citizen).fileCase();
+  await ask(citizen);
   await answer(town);
-  server.clock.advance(MINUTE);
-  const late = await citizen.fileCase();
+  await expect(at(tax, citizen).fileCase()).rejects.toThrow(/409.*deletion_pending/);
+
+  expect((await citizen.delete('/users/deletion')).deletionRequestedAt).toBeNull();
+  expect(await answer(tax)).toBe('409 already_answered');
+  expect((await tax.get('/office/events')).items.at(-1).type).toBe('deletion.withdrawn');
+  const later = await at(tax, citizen).fileCase();
+  expect((await at(tax, citizen).get('/cases')).items).toHaveLength(2);
+
+  await ask(citizen);
   await answer(tax);
-  expect((await lookUp(receipt)).accountErasedAt).toBeNull();
+  expect(await stillStored([spared.id, later.id, citizen.user.id])).toEqual([]);
+});
+
+test('a submission or an upload in flight does not outlive the account', async () => {
+  const town = await server.agency();
+  const citizen = await server.citizen(town);
+  const id = randomUUID();
+  const upload = new Response(fileForm(SMALL_PDF, 'her-results.pdf'));
+  const inFlight = await Promise.all([
+    sendLater(citizen, '/cases', Response.json({ id, procedureId: 'permit' })),
+    sendLater(citizen, '/files', upload),
+  ]);
+  await citizen.get('/users/me');
+  await ask(citizen);
+  expect(await Promise.all(inFlight.map((finish) => finish()))).toEqual([401, 401]);
+  expect(await stillStored([id, 'her-results', citizen.user.id])).toEqual([]);
+});
+
+test('a guest asks for one case, and reads the answer by its receipt or by e-mail', async () => {
+  const town = await server.agency();
+  const guest = await server.guest(town);
+  const [erased, kept] = [await guest.fileCase(), await guest.fileCase()];
+  await guest.post(`/cases/${erased.id}/email-code`, { email: 'a-guest@example.org' });
+  const askFor = ({ id }) => guest.post(`/cases/${id}/deletion`);
+  const [{ receipt }, again] = await Promise.all([askFor(erased), askFor(erased)]);
+  expect(again.receipt).toBe(receipt);
+  expect((await town.get('/office/deletions')).items).toMatchObject([
+    { applicant: null, cases: [{ number: erased.number }] },
+  ]);
+
+  server.clock.advance(400 * DAY);
+  await server.runJobs();
   await answer(town);
-  expect(await stillStored([late.id, citizen.user.id])).toEqual([]);
+  expect((await lookUp(receipt)).agencies).toMatchObject([{ outcome: 'erased' }]);
+  expect((await server.sentMail('a-guest@example.org')).at(-1).text).toContain('erased your data');
+  expect(await stillStored([erased.id, 'a-guest@', kept.id])).toEqual([kept.id]);
+
+  await askFor(kept);
+  await answer(town, { outcome: 'kept', reason: 'It is under appeal.' });
+  expect((await askFor(kept)).agencies).toMatchObject([{ reason: 'It is under appeal.' }]);
 });
 
 test('an account that no agency knows goes at once, and its receipt after a year', async () => {

@@ -1,5 +1,7 @@
 import { DAY, type Domain } from '../platform';
 import { forgetOldReceipts } from './find-deletions';
+import { unlinkCase } from './guest-deletion';
+import { refuseWhileDeleting } from './request-deletion';
 import { routes } from './routes';
 import { migrations } from './tables';
 
@@ -10,4 +12,5 @@ export const deletion: Domain = {
   migrations,
   routes,
   jobs: [{ name: 'deletion-receipts', everyMs: DAY, run: forgetOldReceipts }],
+  hooks: { checkSubmission: refuseWhileDeleting, eraseCase: unlinkCase },
 };

@@ -4,13 +4,18 @@ import {
   type AgencyDeletion,
   type DeletionAnswer,
 } from '@govproc/core/deletion';
+import { languageOf } from '@govproc/core/language';
 import { z } from 'zod';
 import { getUser } from '../accounts';
+import type { AgencyRow } from '../agencies';
 import { applicantSchema, eraseCase, lockCase } from '../cases';
+import { queueMail } from '../mail';
 import { notify } from '../notifications';
 import { ApiError, pageOf, readCursor, timestamp, type Context } from '../platform';
-import { advanceDeletion, lockDeletion } from './advance-deletion';
+import { advanceDeletion } from './advance-deletion';
 import { agencyDeletions, filedCases, noSuchRequest } from './find-deletions';
+import { lockDeletion } from './requests';
+import { farewellMail } from './text';
 
 /** A request as its agency sees it. It names the person and their cases only until it is answered. */
 export const officeDeletionSchema = agencyDeletionSchema.extend({
@@ -26,8 +31,12 @@ interface DeletionSearch {
   limit: number;
 }
 
-const casesAt = (ctx: Context, agencyId: string, userId: string) =>
-  filedCases(ctx, userId).where('agencyId', '=', agencyId).execute();
+type Request = AgencyDeletion & { userId: string | null; caseId: string | null };
+
+async function casesIn(ctx: Context, { agencyId, userId, caseId }: Request) {
+  const subject = userId ? { userId } : caseId && { caseId };
+  return subject ? filedCases(ctx, subject).where('agencyId', '=', agencyId).execute() : [];
+}
 
 const getRequest = (ctx: Context, agencyId: string, id: string) =>
   agencyDeletions(ctx)
@@ -35,16 +44,12 @@ const getRequest = (ctx: Context, agencyId: string, id: string) =>
     .where('agency_deletions.id', '=', id)
     .executeTakeFirstOrThrow(noSuchRequest);
 
-async function present(
-  ctx: Context,
-  row: AgencyDeletion & { userId: string | null },
-): Promise<OfficeDeletion> {
-  const { userId, agencyId, answeredAt } = row;
-  if (!userId || answeredAt) return { ...row, applicant: null, cases: [] };
+async function present(ctx: Context, request: Request): Promise<OfficeDeletion> {
+  if (request.answeredAt) return { ...request, applicant: null, cases: [] };
   return {
-    ...row,
-    applicant: await getUser(ctx, userId),
-    cases: await casesAt(ctx, agencyId, userId),
+    ...request,
+    applicant: request.userId ? await getUser(ctx, request.userId) : null,
+    cases: await casesIn(ctx, request),
   };
 }
 
@@ -61,33 +66,31 @@ export async function listDeletions(ctx: Context, { cursor, limit, ...filter }: 
 /** `erased` removes the person's cases at the agency, rows and files. An answer is final. */
 export async function answerDeletion(
   ctx: Context,
-  agencyId: string,
+  agency: AgencyRow,
   id: string,
   { outcome, reason }: DeletionAnswer,
 ) {
-  const { userId } = await getRequest(ctx, agencyId, id);
+  const { userId, caseId } = await getRequest(ctx, agency.id, id);
   return ctx.transaction(async (tx) => {
-    if (userId) await lockDeletion(tx, userId);
-    const request = await getRequest(tx, agencyId, id);
+    await lockDeletion(tx, userId ?? caseId ?? id);
+    const request = await getRequest(tx, agency.id, id);
     if (request.outcome === outcome) return present(tx, request);
-    if (!userId || request.answeredAt) {
-      throw new ApiError(
-        409,
-        'already_answered',
-        `The answer was already given: ${request.outcome}`,
-      );
-    }
+    if (request.answeredAt)
+      throw new ApiError(409, 'already_answered', `The request is settled: ${request.outcome}`);
 
     const answer = { outcome, reason: reason || null, answeredAt: timestamp(tx) };
+    const answered = { ...request, ...answer };
     await tx.db.updateTable('agency_deletions').set(answer).where('id', '=', id).execute();
-    if (outcome === 'erased') {
-      for (const filed of await casesAt(tx, agencyId, userId)) {
-        await lockCase(tx, filed.id);
-        await eraseCase(tx, filed.id);
-      }
+    for (const { id, guestEmail: to } of await casesIn(tx, request)) {
+      await lockCase(tx, id);
+      if (outcome === 'erased') await eraseCase(tx, id);
+      if (to && !userId)
+        await queueMail(tx, { to, ...farewellMail(languageOf(agency.locale), 'case', [answered]) });
     }
-    await notify(tx, 'deletion_answered', { userId, agencyId });
-    await advanceDeletion(tx, userId);
-    return present(tx, { ...request, ...answer });
+    if (userId) {
+      await notify(tx, 'deletion_answered', { userId, agencyId: agency.id });
+      await advanceDeletion(tx, userId);
+    }
+    return present(tx, answered);
   });
 }

@@ -1,13 +1,14 @@
-import { passwordSchema } from '@govproc/core/accounts';
+import { passwordSchema, userSchema } from '@govproc/core/accounts';
 import { deletionAnswerSchema, deletionSchema } from '@govproc/core/deletion';
 import { z } from 'zod';
-import { ACCOUNT, accountOf, PUBLIC } from '../access';
+import { ACCOUNT, accountOf, callerOf, PUBLIC } from '../access';
 import { confirmPassword } from '../accounts';
 import { agencyOf } from '../agencies';
 import { idParams, listOf, pageQuery, type Api, type Context } from '../platform';
-import { getDeletion } from './find-deletions';
+import { getDeletion, getErasure } from './find-deletions';
+import { requestCaseDeletion } from './guest-deletion';
 import { answerDeletion, listDeletions, officeDeletionSchema } from './office-deletions';
-import { requestDeletion } from './request-deletion';
+import { requestDeletion, withdrawDeletion } from './request-deletion';
 
 export function routes(api: Api, ctx: Context): void {
   const response = { 200: deletionSchema };
@@ -33,6 +34,40 @@ export function routes(api: Api, ctx: Context): void {
     '/users/deletion',
     { config: ACCOUNT, schema: { summary: 'Get the answers to my deletion request', response } },
     (request) => getDeletion(ctx, { userId: accountOf(request).userId }),
+  );
+
+  api.delete(
+    '/users/deletion',
+    {
+      config: ACCOUNT,
+      schema: { summary: 'Withdraw my deletion request', response: { 200: userSchema } },
+    },
+    (request) => withdrawDeletion(ctx, accountOf(request)),
+  );
+
+  api.post(
+    '/cases/:id/deletion',
+    {
+      schema: {
+        summary: 'Ask the agency to erase a case that I filed as a guest',
+        params: idParams,
+        response,
+      },
+    },
+    (request) => requestCaseDeletion(ctx, agencyOf(request), callerOf(request), request.params.id),
+  );
+
+  api.post(
+    '/deletions/account',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Learn whether an account was deleted, which a refused token does not say',
+        body: z.object({ userId: z.string().max(200) }),
+        response: { 200: deletionSchema.pick({ accountErasedAt: true }) },
+      },
+    },
+    (request) => getErasure(ctx, request.body.userId),
   );
 
   api.post(
@@ -70,6 +105,6 @@ export function routes(api: Api, ctx: Context): void {
         response: { 200: officeDeletionSchema },
       },
     },
-    (request) => answerDeletion(ctx, agencyOf(request).id, request.params.id, request.body),
+    (request) => answerDeletion(ctx, agencyOf(request), request.params.id, request.body),
   );
 }

@@ -4,8 +4,13 @@ import { primaryKey, required, serialKey, type Migration } from '../platform';
 
 declare module '../platform/db' {
   interface Tables {
-    /** `userId` is null once the account has gone, which leaves nothing that names the person. */
-    deletions: Omit<Deletion, 'agencies'> & { userId: string | null };
+    /** About an account or a guest's case. Once that has gone, nothing here names the person. */
+    deletions: Omit<Deletion, 'agencies'> & {
+      userId: string | null;
+      caseId: string | null;
+      /** The hash of an erased account's id, by which its other phones learn of it. */
+      accountHash: string | null;
+    };
     agency_deletions: Omit<AgencyDeletion, 'agencyName'> & {
       seq: Generated<number>;
       receipt: string;
@@ -40,6 +45,17 @@ export const migrations: Migration[] = [
         .createIndex(`agency_deletions_by_${column}`)
         .on('agency_deletions')
         .columns([column, 'seq'])
+        .execute();
+    }
+  },
+  async ({ schema }) => {
+    for (const column of ['caseId', 'accountHash']) {
+      await schema.alterTable('deletions').addColumn(column, 'text').execute();
+      await schema
+        .createIndex(`deletions_by_${column}`)
+        .unique()
+        .on('deletions')
+        .column(column)
         .execute();
     }
   },

@@ -26,7 +26,7 @@ export function routes(api: Api, ctx: Context): void {
     return withUpload(request, async (file) => {
       const kilobytes = Math.ceil(file.bytes.length / 1024);
       if (!userId) await spend(ctx, GUEST_UPLOADS, networkOf(request.ip), kilobytes);
-      return saveUpload(ctx, owner, file);
+      return saveUpload(ctx, owner, file, userId);
     });
   });
 

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS, MB } from '@govproc/core/limits';
+import { holdAccount } from '../accounts';
 import { ApiError, lock, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
 import { cleanPhoto } from './images';
@@ -88,11 +89,17 @@ async function checkRoom(tx: Context, ownerId: string, sizeBytes: number) {
 }
 
 /** Stores what someone sent, judged by its content and, if a photo, cleaned. */
-export async function saveUpload(ctx: Context, owner: Owner, upload: Upload): Promise<FileRow> {
+export async function saveUpload(
+  ctx: Context,
+  owner: Owner,
+  upload: Upload,
+  userId?: string | null,
+): Promise<FileRow> {
   const { mime, bytes } = await cleanPhoto(await judgeType(upload), upload.bytes);
   const described = await describe(ctx, { ...owner, name: upload.name, mime, bytes });
   const row = { ...described, receivedBytes: upload.bytes.length };
   await ctx.transaction(async (tx) => {
+    if (userId) await holdAccount(tx, userId);
     if (row.ownerId) await checkRoom(tx, row.ownerId, row.sizeBytes);
     await tx.db.insertInto('files').values(row).execute();
   });

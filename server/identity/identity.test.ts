@@ -53,7 +53,7 @@ test('a procedure that needs it is filed only where the person is confirmed', as
   });
   const filed = await citizen.fileCase();
   const [key] = (await server.admin.get(`/admin/agencies/${agency.id}/keys`)).items;
-  const identityOn = () => agency.get(`/office/identities/${id}`);
+  const identityOn = async (filed) => (await agency.get(`/office/cases/${filed.id}`)).identity;
   expect(await identityOn(filed)).toMatchObject({
     id,
     fullName,

@@ -191,7 +191,11 @@ describe('a device', () => {
     for (const name of ['Phone', 'Tablet']) await enrolPhone(citizen, name);
     await server.anonymous.post('/auth/reset-request', { email });
     const [{ text }] = await server.sentMail(email);
-    const reset = { email, code: text.split('\n\n')[1], password: 'a brand new password' };
+    const reset = {
+      ...citizen.user,
+      code: text.split('\n\n')[1],
+      password: 'a brand new password',
+    };
     const { token } = await server.anonymous.post('/auth/reset', reset);
     const signedIn = citizen.with({ authorization: `Bearer ${token}` });
     expect((await signedIn.get('/signing-devices')).items).toEqual([]);

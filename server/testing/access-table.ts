@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Case } from '@govproc/core/cases';
 import { domains } from '../domains';
 import type { TestAgency, TestCitizen } from './actors';
+import type { Client } from './client';
 import type { TestServer } from './test-server';
 
 /** Made afresh for each route: `owner` has submitted `filed`, a `PERMIT` with one PDF, to `agency`. */
@@ -18,6 +19,8 @@ export interface RightfulRequest {
   /** Needed when the route has parameters. */
   path?: string;
   body?: unknown;
+  /** The rightful citizen, if not `owner`. */
+  caller?: Client;
   /**
    * For a route that answers every caller with their own records, such as a list: what the
    * rightful caller's reply holds and nobody else's may. Without it, all others must be refused.

@@ -66,10 +66,11 @@ export async function startTestServer(options: Options = {}) {
     },
     /** Runs one background job, or all, to its end. */
     runJobs: (name?: string) => running.runJobs(name),
-    /** Delivers what is queued, then reads all that was sent. */
+    /** Delivers what is queued, then reads all that was sent but the code that each sign-up brings. */
     async sentMail(to?: string) {
       await running.runJobs('mail');
-      return readMail(defaults.MAIL_DIR, to);
+      const mail = await readMail(defaults.MAIL_DIR, to);
+      return mail.filter(({ subject }) => !subject.startsWith('Confirm'));
     },
     /** Starts again on the same port and data, with these options changed. */
     async restart(changes: Options = {}) {

@@ -7,6 +7,7 @@ import type { OfficeCase } from '../../cases';
 import { connect } from '../client';
 import { printList, printRecord, printRows } from '../output';
 import { readChat } from './chat';
+import { confirmationLines } from './identities';
 import { casePath, clockTime, count, readList, type NewCommand, type Options } from './shared';
 
 /** Short enough that 4-byte characters still fit a file system's 255 bytes. */
@@ -35,6 +36,7 @@ async function showCase(reference: string, options: Options) {
     Status: detail.status,
     Applicant: applicant?.fullName ?? 'A guest',
     'ID number': applicant?.nationalId,
+    ...(detail.identity && confirmationLines(detail.identity)),
     'E-mail': applicant?.email ?? detail.guestEmail,
     Phone: applicant?.phone,
     Location: location && `${location.lat}, ${location.lng} (within ${location.accuracyM} m)`,

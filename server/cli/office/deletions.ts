@@ -10,7 +10,8 @@ async function listDeletions(options: Options & { outcome: string }) {
     ID: ({ id }) => id,
     REQUESTED: ({ requestedAt }) => clockTime(requestedAt),
     OUTCOME: ({ outcome }) => outcome,
-    PERSON: ({ applicant }) => applicant && `${applicant.fullName} (${applicant.nationalId})`,
+    PERSON: ({ applicant, answeredAt }) =>
+      applicant ? `${applicant.fullName} (${applicant.nationalId})` : answeredAt ? '' : 'A guest',
     CASES: ({ cases }) => cases.map(({ number }) => number).join(' '),
   });
 }
@@ -25,7 +26,7 @@ async function answer(id: string, outcome: string, options: Options & { reason?:
 
 export function defineDeletions(command: NewCommand): void {
   command('deletions', 'List requests to delete a person’s data')
-    .option('--outcome <outcome>', 'pending, erased or kept', 'pending')
+    .option('--outcome <outcome>', 'pending, erased, kept or withdrawn', 'pending')
     .action(listDeletions);
 
   command('answer-deletion <id>', 'Erase a person’s cases and files for good, or keep them')

@@ -3,7 +3,12 @@ import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useText } from './text';
 
-const TONES = { pending: 'info', erased: 'success', kept: 'warning' } as const;
+const TONES = {
+  pending: 'info',
+  erased: 'success',
+  kept: 'warning',
+  withdrawn: 'neutral',
+} as const;
 
 export function Answers({ agencies }: { agencies: AgencyDeletion[] }) {
   const t = useText();

@@ -1,30 +1,28 @@
 import {
   credentialsSchema,
-  passwordChangeSchema,
-  profileSchema,
   registrationSchema,
   resetRequestSchema,
   resetSchema,
   signInSchema,
-  userSchema,
 } from '@govproc/core/accounts';
 import { LANGUAGES } from '@govproc/core/language';
 import { z } from 'zod';
-import { ACCOUNT, accountOf, callerOf, PUBLIC } from '../access';
+import { callerOf, PUBLIC } from '../access';
 import { requestLanguage } from '../agencies';
-import { MINUTE, networkOf, noContent, spend, type Api, type Context } from '../platform';
-import { editProfile } from './edit-profile';
-import { changePassword, checkSignIn, confirmPassword } from './passwords';
+import { HOUR, MINUTE, networkOf, noContent, spend, type Api, type Context } from '../platform';
+import { register } from './addresses';
+import { checkSignIn } from './passwords';
 import { requestReset, resetPassword } from './reset-password';
 import { endSession, startSession } from './sessions';
 import type { UserRow } from './tables';
-import { createUser, getUser, updateUser } from './users';
+import { updateUser } from './users';
 
 const NEW_PEOPLE = { name: 'new-person', max: 120, windowMs: MINUTE };
+const RESET_REQUESTS = { name: 'reset-requests', max: 100, windowMs: HOUR };
 
 const language = z.enum(LANGUAGES).optional();
 
-export function routes(api: Api, ctx: Context): void {
+export function entryRoutes(api: Api, ctx: Context): void {
   const credentials = { 200: credentialsSchema };
   const signedIn = async (user: UserRow) => ({ token: await startSession(ctx, user), user });
 
@@ -36,7 +34,7 @@ export function routes(api: Api, ctx: Context): void {
     },
     async (request) => {
       await spend(ctx, NEW_PEOPLE, networkOf(request.ip));
-      return signedIn(await createUser(ctx, request.body, requestLanguage(request)));
+      return signedIn(await register(ctx, request.body, requestLanguage(request), request.ip));
     },
   );
 
@@ -72,6 +70,7 @@ export function routes(api: Api, ctx: Context): void {
     },
     async (request, reply) => {
       const { email, language = requestLanguage(request) } = request.body;
+      await spend(ctx, RESET_REQUESTS, networkOf(request.ip));
       await requestReset(ctx, email, language);
       return reply.code(204).send();
     },
@@ -95,45 +94,6 @@ export function routes(api: Api, ctx: Context): void {
     { schema: { summary: 'End this session', response: noContent } },
     async (request, reply) => {
       await endSession(ctx, callerOf(request).sessionId);
-      return reply.code(204).send();
-    },
-  );
-
-  api.get(
-    '/users/me',
-    { config: ACCOUNT, schema: { summary: 'Get my profile', response: { 200: userSchema } } },
-    (request) => getUser(ctx, accountOf(request).userId),
-  );
-
-  api.patch(
-    '/users/me',
-    {
-      config: ACCOUNT,
-      schema: {
-        summary: 'Change my profile',
-        body: profileSchema
-          .partial()
-          .extend({ language, phone: profileSchema.shape.phone.nullable() }),
-        response: { 200: userSchema },
-      },
-    },
-    (request) => {
-      const { phone, language = requestLanguage(request), ...names } = request.body;
-      const changes = { ...names, language, phone: phone === '' ? null : phone };
-      return editProfile(ctx, accountOf(request).userId, changes);
-    },
-  );
-
-  api.post(
-    '/users/password',
-    {
-      config: ACCOUNT,
-      schema: { summary: 'Change my password', body: passwordChangeSchema, response: noContent },
-    },
-    async (request, reply) => {
-      const account = accountOf(request);
-      await confirmPassword(ctx, account, request.body.password, request.ip);
-      await changePassword(ctx, account, request.body.newPassword);
       return reply.code(204).send();
     },
   );
