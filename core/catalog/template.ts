@@ -30,6 +30,8 @@ const fillSchema = z
     value: z.enum(TEMPLATE_VALUES).optional(),
     /** Makes `value` that of one of the procedure's signers, filled in when they sign. */
     signer: key.optional(),
+    /** A number over several boxes is right-aligned, with this many digits after its point. */
+    decimals: z.int().min(0).max(6).optional(),
     dateFormat: z
       .string()
       .regex(/^(?:(?:YYYY|YY|MM|DD)[-/. ]?){1,3}$/, 'Use a format such as DD/MM/YYYY')

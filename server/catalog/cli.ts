@@ -2,3 +2,4 @@
 export * from './files';
 export { planImport, withdrawsMost, type ImportPlan } from './plan-import';
 export type { CatalogStatus, Publication } from './publication';
+export { slug } from './cells/slug';

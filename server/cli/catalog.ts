@@ -23,6 +23,7 @@ import {
 } from './catalog-file';
 import { importCatalog } from './catalog-import';
 import { connect, withServerOptions, type ServerOptions } from './client';
+import { defineFromPdf } from './from-pdf';
 import { plain, printJson, printRows, type OutputOptions } from './output';
 
 const BEST_RESULTS = 10;
@@ -125,6 +126,8 @@ export function define(catalog: Command): void {
     .description('Search a catalog file as the app does')
     .argument('<query...>', 'what a citizen would type')
     .action(search);
+
+  defineFromPdf(catalog.command('from-pdf'));
 
   withSaveOptions(catalog.command('template'))
     .description('Write a file with every column and one example')

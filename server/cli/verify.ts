@@ -16,7 +16,7 @@ const VERDICTS: Record<Verification['verdict'], string> = {
   changed: 'Not valid: the document was changed after it was signed.',
   unknown_signer: 'Not valid: no signature is from an authority given with --ca.',
   unsigned: 'Not valid: the document has no signature.',
-  unreadable: 'Not valid: the file is not a PDF, is damaged, or needs a password.',
+  unreadable: 'Not valid: the file is not a PDF that can be read, or needs a password.',
 };
 
 const KINDS: Record<VerifiedSignature['kind'], string> = {

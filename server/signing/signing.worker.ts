@@ -6,9 +6,15 @@ import { createAuthority } from './pki/create-authority';
 
 export default defineTasks({
   createAuthority,
-  inspectPdf,
+  inspectPdf: (pdf: Uint8Array) => inspectPdf({ pdf, locale: 'en', roots: [] }),
   signPdf,
   // pdfkit is slow to load, and only applications need it.
-  writeApplication: async (application: Application) =>
-    (await import('./application/write-application')).writeApplication(application),
+  async writeApplication(
+    input: Omit<Application, 'applicant'> & { signer: Application['applicant'] },
+  ) {
+    const { writeApplication } = await import('./application/write-application');
+    const written = await writeApplication({ ...input, applicant: input.signer });
+    if (!written.ok) throw new Error(written.message);
+    return written.pdf;
+  },
 });

@@ -3,6 +3,7 @@ import PDFDocument from 'pdfkit';
 import type { Weight } from './fonts';
 import {
   directionOf,
+  paragraphsOf,
   shapesByWord,
   splitIntoRuns,
   widthOfRuns,
@@ -25,17 +26,21 @@ export interface TextStyle {
 }
 
 export const INK = { text: '#0F172A', muted: '#475569', rule: '#CBD5E1' };
-const MARGIN = 56;
+const A4 = { size: 'A4', margin: 56 };
 const BODY_SIZE = 11;
 const LINE_HEIGHT = 1.45;
 /** Indic scripts draw some letters out of order, so copied or spoken text needs the original. */
 const REORDERING_SCRIPTS = /[\u0900-\u0dff]/;
 
-/** An A4 document. Draw shapes with pdfkit, but all text with `writeText`, which picks fonts. */
-export function createDocument(about: { title: string; language: string; date?: Date }): Document {
+/** Draw shapes with pdfkit, but all text with `writeText`, which picks fonts. */
+export function createDocument(about: {
+  title: string;
+  language: string;
+  date?: Date;
+  paper?: typeof A4;
+}): Document {
   return new PDFDocument({
-    size: 'A4',
-    margin: MARGIN,
+    ...(about.paper ?? A4),
     pdfVersion: '1.7',
     bufferPages: true,
     displayTitle: true,
@@ -46,14 +51,23 @@ export function createDocument(about: { title: string; language: string; date?: 
   });
 }
 
+const marginOf = (doc: Document) => doc.page.margins.left;
+
 function complete(doc: Document, style: TextStyle) {
-  const { size = BODY_SIZE, weight = 'regular', color = INK.text, x = MARGIN } = style;
-  return { ...style, size, weight, color, x, width: style.width ?? doc.page.width - MARGIN - x };
+  const { size = BODY_SIZE, weight = 'regular', color = INK.text, x = marginOf(doc) } = style;
+  return {
+    ...style,
+    size,
+    weight,
+    color,
+    x,
+    width: style.width ?? doc.page.width - marginOf(doc) - x,
+  };
 }
 type FullStyle = ReturnType<typeof complete>;
 
 function linesOf(text: string, { weight, width, size }: FullStyle) {
-  return text.split(/\r\n|[\n\r\u2028\u2029]/).flatMap((paragraph) => {
+  return paragraphsOf(text).flatMap((paragraph) => {
     const direction = directionOf(paragraph);
     return wrap(paragraph, weight, width / size).map((line) => ({ line, direction }));
   });
@@ -80,13 +94,13 @@ function drawLine(doc: Document, line: string, direction: Direction, style: Full
     if (reordered) doc.endMarkedContent();
     x += widths[index] ?? 0;
   });
-  doc.x = MARGIN;
+  doc.x = marginOf(doc);
   doc.y = top + size * LINE_HEIGHT;
 }
 
 /** Starts a new page unless `height` still fits on this one. */
 export function keepRoom(doc: Document, height: number): void {
-  if (doc.y + height > doc.page.maxY() && doc.y > MARGIN) doc.addPage();
+  if (doc.y + height > doc.page.maxY() && doc.y > marginOf(doc)) doc.addPage();
 }
 
 export function heightOfText(doc: Document, text: string, style: TextStyle = {}): number {
@@ -106,7 +120,7 @@ export function writeText(doc: Document, text: string, style: TextStyle = {}): v
 /** A hairline between the margins, with `gap` above and below it. */
 export function drawRule(doc: Document, gap = 6): void {
   const y = doc.y + gap;
-  doc.moveTo(MARGIN, y).lineTo(doc.page.width - MARGIN, y);
+  doc.moveTo(marginOf(doc), y).lineTo(doc.page.width - marginOf(doc), y);
   doc.lineWidth(0.5).stroke(INK.rule);
   doc.y = y + gap;
 }
@@ -119,7 +133,7 @@ export function finishDocument(
   const { count } = doc.bufferedPageRange();
   for (let index = 0; footer && index < count; index++) {
     doc.switchToPage(index);
-    doc.y = doc.page.height - MARGIN + 18;
+    doc.y = doc.page.height - marginOf(doc) * 0.7;
     const line = footer(index + 1, count);
     const style = complete(doc, { size: 8, color: INK.muted, align: 'center' });
     drawLine(doc, line, directionOf(line), style);

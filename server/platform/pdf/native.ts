@@ -4,6 +4,13 @@ import type { PDFiumDocument } from '@hyzyla/pdfium';
 export type Native = Record<
   | '_FPDF_ClosePage'
   | '_FPDF_GetPageSizeByIndexF'
+  | '_FPDF_LoadPage'
+  | '_FPDFText_LoadPage'
+  | '_FPDFText_ClosePage'
+  | '_FPDFText_CountChars'
+  | '_FPDFText_GetUnicode'
+  | '_FPDFText_GetLooseCharBox'
+  | '_FPDFText_GetFontWeight'
   | '_FORM_OnAfterLoadPage'
   | '_FORM_OnBeforeClosePage'
   | '_FPDFPage_Flatten'

@@ -18,11 +18,14 @@ const LATIN = /^[\x20-\x7e\xa0-\xac\xae-\u017f]*$/;
 const SEGMENTER_WINDOW = /[^]{1,500}[\p{M}\u200d]{0,30}/gu;
 
 /** In windows, because the segmenter's time grows with the square of a string's length. */
-function graphemesOf(text: string): string[] {
+export function graphemesOf(text: string): string[] {
+  if (LATIN.test(text)) return [...text];
   return (text.match(SEGMENTER_WINDOW) ?? []).flatMap((window) =>
     Array.from(segmenter.segment(window), ({ segment }) => segment),
   );
 }
+
+export const paragraphsOf = (text: string) => text.split(/\r\n|[\n\r\u2028\u2029]/);
 
 function standIn(character: string): string {
   return `[U+${character.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`;

@@ -2,7 +2,22 @@ import type { Language } from '@govproc/core/language';
 
 const en = {
   application: 'Application',
+  annex: 'Annex to application',
+  procedure: 'Applying for',
+  notIssued: 'This is a request to the agency. It grants and certifies nothing.',
   applicant: 'Applicant',
+  confirmedName: 'Name, confirmed by the agency',
+  confirmedId: 'ID number, confirmed by the agency',
+  continued: 'Answers that did not fit their boxes',
+  onPage: (page: number) => `page ${page}`,
+  location: 'Location',
+  coordinates: 'Latitude and longitude',
+  locatedAt: 'Taken on',
+  supporting: 'Supporting documents',
+  declaration: 'Declaration',
+  applicantSignature: 'Signature of the applicant',
+  seal: 'For the agency’s seal',
+  coversForm: 'The signature covers the form and this annex. It is void if any of it changes.',
   name: 'Name, as declared',
   nationalId: 'ID number, as declared',
   answers: 'Answers',
@@ -14,11 +29,29 @@ const en = {
   page: (page: number, count: number) => `Page ${page} of ${count}`,
 };
 
-export const TEXT: Record<Language, typeof en> = {
+export type Text = typeof en;
+
+export const TEXT: Record<Language, Text> = {
   en,
   es: {
     application: 'Solicitud',
+    annex: 'Anexo a la solicitud',
+    procedure: 'Trámite solicitado',
+    notIssued: 'Esta es una solicitud al organismo. No concede ni certifica nada.',
     applicant: 'Solicitante',
+    confirmedName: 'Nombre confirmado por el organismo',
+    confirmedId: 'Número de identificación confirmado por el organismo',
+    continued: 'Respuestas que no cupieron en su casilla',
+    onPage: (page) => `página ${page}`,
+    location: 'Ubicación',
+    coordinates: 'Latitud y longitud',
+    locatedAt: 'Tomada el',
+    supporting: 'Documentos de respaldo',
+    declaration: 'Declaración',
+    applicantSignature: 'Firma de quien solicita',
+    seal: 'Para el sello del organismo',
+    coversForm:
+      'La firma cubre el formulario y este anexo. Queda sin efecto si algo de ello cambia.',
     name: 'Nombre declarado',
     nationalId: 'Número de identificación declarado',
     answers: 'Respuestas',

@@ -1,5 +1,5 @@
 import type { PdfFile } from './syntax/pdf-file';
-import { MalformedPdf, readText, type Dict, type Value } from './syntax/values';
+import { MalformedPdf, readText, Stream, type Dict, type Value } from './syntax/values';
 
 /** A dictionary, and the reference or value by which its parent lists it. */
 interface Listed {
@@ -10,6 +10,8 @@ interface Listed {
 export interface Field extends Listed {
   /** With its ancestors' names, joined by dots. */
   name: string;
+  /** `Tx`, `Btn`, `Ch` or `Sig`. */
+  type: Value;
   isSignature: boolean;
   /** The signature dictionary, once signed. */
   signature?: Dict;
@@ -50,7 +52,8 @@ export function readFields(file: PdfFile): Field[] {
     const value = type === 'Sig' ? file.dict(node.dict, 'V') : undefined;
     fields.push({
       ...node,
-      name: names.join('.'),
+      name: names.filter(Boolean).join('.'),
+      type,
       isSignature: type === 'Sig',
       signature: value?.has('Contents') ? value : undefined,
       widgets: kids.length > 0 ? kids : [node],
@@ -58,4 +61,17 @@ export function readFields(file: PdfFile): Field[] {
   };
   for (const node of listed(file.array(file.catalog, 'AcroForm', 'Fields'))) visit(node, [], null);
   return fields;
+}
+
+/** What a field holds: its text, its chosen options or its button's state. None if it is blank. */
+export function valuesOf(file: PdfFile, { dict, type }: Field): string[] {
+  const read = (entry: Value) => {
+    const value = file.get(entry);
+    if (value instanceof Stream) return readText(file.decode(value));
+    return typeof value === 'string' ? value : readText(value);
+  };
+  return [inherited(file, dict, 'V')]
+    .flat()
+    .map(read)
+    .filter((value) => value.trim() && !(type === 'Btn' && value === 'Off'));
 }

@@ -1,45 +1,22 @@
 import { LIMITS } from '@govproc/core/limits';
+import { readBoxes, type FormBox } from './boxes';
 import { readFields, type Field } from './fields';
 import { readPages, type Page } from './pages';
+import { refusal, refusalFor } from './refusals';
 import { readRestrictions, type Restrictions } from './restrictions';
-import { LockedPdf } from './syntax/encryption';
-import { NotAPdf, openPdf } from './syntax/open-pdf';
+import { isCutShort, openPdf } from './syntax/open-pdf';
 import type { PdfFile } from './syntax/pdf-file';
-import { MalformedPdf, Ref } from './syntax/values';
-import type { Refusal, RefusalCause } from './types';
+import { Ref } from './syntax/values';
+import type { Refusal } from './types';
 
 export interface SignableDocument {
   file: PdfFile;
   pages: Page[];
   lastPage: Page;
   fields: Field[];
+  boxes: FormBox[];
   signatures: number;
   restrictions: Restrictions;
-}
-
-const MESSAGES: Record<RefusalCause, string> = {
-  not_a_pdf: 'The file is not a PDF.',
-  damaged: 'The PDF is damaged or incomplete. Export it again from its source.',
-  password_required: 'The PDF needs a password to open. Send a copy without one.',
-  permissions_forbid_signing:
-    "The PDF's permissions do not allow signing. Send a copy that allows it.",
-  certified_no_changes:
-    'The PDF is certified or locked against changes, so another signature would invalidate it.',
-  dynamic_form:
-    'The PDF is a dynamic XFA form, which the signer could not be shown. Print it to an ordinary PDF.',
-  too_many_pages: `The PDF has more than ${LIMITS.signedPdfPages} pages.`,
-};
-
-export const refusal = (cause: RefusalCause): Refusal => ({
-  ok: false,
-  cause,
-  message: MESSAGES[cause],
-});
-
-/** A file that was cut short may open and yet lack pages or its latest changes. */
-function isCutShort({ bytes }: PdfFile): boolean {
-  const end = Math.max(bytes.lastIndexOf('startxref'), bytes.lastIndexOf('%%EOF'));
-  return end < 0 || /\d\s\d+\sobj/.test(bytes.toString('latin1', end, end + 1024));
 }
 
 function lacksContent(file: PdfFile, { dict }: Page): boolean {
@@ -56,7 +33,7 @@ async function openSignable(pdf: Uint8Array): Promise<SignableDocument | Refusal
   const pages = readPages(file, LIMITS.signedPdfPages);
   const lastPage = pages.at(-1);
   if (pages.length > LIMITS.signedPdfPages) return refusal('too_many_pages');
-  if (!lastPage || isCutShort(file) || pages.some((page) => lacksContent(file, page))) {
+  if (!lastPage || isCutShort(file.bytes) || pages.some((page) => lacksContent(file, page))) {
     return refusal('damaged');
   }
   const fields = readFields(file);
@@ -70,7 +47,10 @@ async function openSignable(pdf: Uint8Array): Promise<SignableDocument | Refusal
     return refusal('dynamic_form');
   }
   const signatures = fields.filter((field) => field.signature).length;
-  return { file, pages, lastPage, fields, signatures, restrictions };
+  const boxes = readBoxes(file, pages, fields);
+  // The verifier has to read all this again, and what signing adds.
+  if (file.budget.isHalfSpent) return refusal('too_complex');
+  return { file, pages, lastPage, fields, boxes, signatures, restrictions };
 }
 
 /** Runs `work` on a PDF that can take a signature, or says why it cannot. */
@@ -82,9 +62,6 @@ export async function withSignable<Result>(
     const opened = await openSignable(pdf);
     return 'file' in opened ? await work(opened) : opened;
   } catch (error) {
-    if (error instanceof NotAPdf) return refusal('not_a_pdf');
-    if (error instanceof MalformedPdf) return refusal('damaged');
-    if (error instanceof LockedPdf) return refusal('password_required');
-    throw error;
+    return refusalFor(error);
   }
 }

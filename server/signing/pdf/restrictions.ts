@@ -19,6 +19,18 @@ export function transformsOf(file: PdfFile, signature: Value | undefined, method
     .map((reference) => file.dict(reference, 'TransformParams') ?? new Map());
 }
 
+/** A lock lists fields by name, and a name stands for its descendants too. */
+function lockTest(file: PdfFile, lock: Value) {
+  const action = file.get(lock, 'Action');
+  const listed = new Set(file.array(lock, 'Fields').map((name) => readText(file.get(name))));
+  return (name: string) => {
+    const isListed = name
+      .split('.')
+      .some((_, at, parts) => listed.has(parts.slice(0, at + 1).join('.')));
+    return action === 'All' || action === (isListed ? 'Include' : 'Exclude');
+  };
+}
+
 export function readRestrictions(file: PdfFile, fields: Field[]): Restrictions {
   const signed = fields.filter((field) => field.signature);
   const certifications = [
@@ -30,18 +42,12 @@ export function readRestrictions(file: PdfFile, fields: Field[]): Restrictions {
     file.get(dict, 'Lock'),
   ]);
 
-  const covers = (lock: Value, name: string) => {
-    const action = file.get(lock, 'Action');
-    const isListed = file
-      .array(lock, 'Fields')
-      .some((listed) => `${name}.`.startsWith(`${readText(file.get(listed))}.`));
-    return action === 'All' || action === (isListed ? 'Include' : 'Exclude');
-  };
+  const tests = locks.map((lock) => lockTest(file, lock));
   return {
     forbidsChanges: [...certifications, ...locks].some(
       (rule) => file.get(rule, 'P') === NO_CHANGES,
     ),
     isCertified: certifications.length > 0,
-    locks: (name) => locks.some((lock) => covers(lock, name)),
+    locks: (name) => tests.some((covers) => covers(name)),
   };
 }

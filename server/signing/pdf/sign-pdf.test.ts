@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { inspectPdf } from './inspect-pdf';
 import { signPdf } from './sign-pdf';
 import { openPdf } from './syntax/open-pdf';
 import { AWKWARD_PDFS } from './testing/awkward-pdfs';
@@ -14,7 +13,7 @@ import {
   replaced,
   stream,
 } from './testing/make-pdf';
-import { certified, requestFor, sign, verify } from './testing/sign';
+import { certified, inspect, requestFor, sign, verify } from './testing/sign';
 
 const FIELD = '/FT /Sig /Rect [72 100 300 160]';
 const OTHER_FIELD = '/FT /Sig /Rect [72 300 300 360]';
@@ -34,6 +33,7 @@ describe('signing', () => {
           kind: 'citizen',
           signerName: 'María Ñáñez',
           nameDeclared: true,
+          confirmedBy: null,
           agencyId: 'coban',
           agencyName: 'Municipalidad de Cobán',
           issuerName: 'Municipalidad de Cobán signing authority',
@@ -49,7 +49,7 @@ describe('signing', () => {
   });
 
   it.each(Object.entries(AWKWARD_PDFS))('signs and then seals a file with %s', async (_, pdf) => {
-    expect(await inspectPdf(pdf)).toMatchObject({ ok: true, signatures: 0 });
+    expect(await inspect(pdf)).toMatchObject({ ok: true, signatures: 0 });
     const first = await sign(pdf);
     const second = await sign(first.pdf, { signer: { kind: 'agency' } });
     expect(first.pdf.subarray(0, pdf.length).equals(pdf)).toBe(true);
@@ -82,7 +82,7 @@ describe('signing', () => {
 
   it('leaves alone an empty field that an earlier signature locked', async () => {
     const lock = '/Lock <</Action /Include /Fields [(field1)]>>';
-    const first = await sign(makeForm([`${FIELD} ${lock}`, OTHER_FIELD]));
+    const first = await sign(makeForm([`${FIELD} ${lock}`, OTHER_FIELD]), { signField: 'field0' });
     const second = await sign(first.pdf);
     expect(first.pdf.includes('/FieldMDP')).toBe(true);
     expect(difference(await picture(first.pdf), await picture(second.pdf)).left).toBeGreaterThan(
@@ -116,7 +116,7 @@ describe('refusals', async () => {
     ['a dynamic form', 'dynamic_form', makeForm([], xfa)],
     ['501 pages', 'too_many_pages', pages(501)],
   ])('refuses %s as %s', async (_, cause, pdf) => {
-    expect(await inspectPdf(pdf)).toMatchObject({ ok: false, cause });
+    expect(await inspect(pdf)).toMatchObject({ ok: false, cause });
     expect(await signPdf(requestFor(pdf))).toMatchObject({ ok: false, cause });
   });
 

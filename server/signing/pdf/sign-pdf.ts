@@ -1,3 +1,5 @@
+import { chooseBox } from '../forms/choose-box';
+import { templateValues } from '../forms/template-values';
 import { openAuthority } from '../pki/authority';
 import { issueRevocationList } from '../pki/issue';
 import { digest } from '../pki/keys';
@@ -6,12 +8,16 @@ import { MAX_TOKEN_BYTES, requestTimestamp } from '../pki/request-timestamp';
 import { issueSigner, plainName, type SignerClaims } from '../pki/signer-certificate';
 import { issueTimestamp } from '../pki/timestamp';
 import { signDigest, writeMessage } from '../pki/write-cms';
+import { checkVerifies } from './check-verifies';
 import { embedSignature, reserveSignature } from './embed-signature';
+import { fillForm } from './fill/fill-form';
+import { lockFor, lockReferences } from './locks';
 import { drawMark } from './mark/draw-mark';
 import { markText } from './mark/mark-text';
-import { placeMark } from './mark/place-mark';
-import { withSignable } from './open-signable';
-import { fillSignatureField, lockReferences } from './signature-field';
+import { placeInBlankSpace } from './mark/place-mark';
+import { withSignable, type SignableDocument } from './open-signable';
+import { NO_BOX, SEAL_BOX } from './roles';
+import { fillSignatureField } from './signature-field';
 import { Revision } from './syntax/revision';
 import { dateString, dict, Stream, textString } from './syntax/values';
 import type { Refusal, Signed, SignRequest } from './types';
@@ -22,7 +28,20 @@ const MESSAGE_OVERHEAD = 1200;
 function claimsOf({ agency, signer, code }: SignRequest): SignerClaims {
   const agencyName = plainName(agency.name);
   const name = signer.kind === 'citizen' ? plainName(signer.name) : agencyName;
-  return { kind: signer.kind, agencyId: agency.id, agencyName, code, name };
+  const confirmedBy = (signer.kind === 'citizen' && signer.confirmedBy) || undefined;
+  return { kind: signer.kind, agencyId: agency.id, agencyName, code, name, confirmedBy };
+}
+
+/** An empty box is somebody's, so a seal takes none but its own unless it is told to. */
+function usualBox({ boxes }: SignableDocument, { signer }: SignRequest) {
+  if (signer.kind === 'citizen') return undefined;
+  return boxes.some(({ role, field }) => role === SEAL_BOX && !field.signature) ? SEAL_BOX : NO_BOX;
+}
+
+function valuesOf({ boxes }: SignableDocument, { values, signerFills }: SignRequest) {
+  if (!signerFills) return values ?? {};
+  const source = { ...signerFills, form: { fields: [] }, answers: {} };
+  return { ...templateValues(signerFills.fills, boxes, source).values, ...values };
 }
 
 /** Known before signing, so it goes under the signature and the file ends with no unsigned part. */
@@ -48,7 +67,10 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
     const { issuer, timestamping, chain, revocationLists } = openAuthority(request.authority);
     const isFirstSignature = document.signatures === 0;
     const revision = new Revision(document.file, { isFirstSignature });
-    const placement = await placeMark(document, revision);
+    const { filled } = fillForm(revision, document, valuesOf(document, request));
+    const chosen = await chooseBox(document, request.signField ?? usualBox(document, request));
+    const placement = chosen.placement ?? (await placeInBlankSpace(document, revision));
+    const lock = lockFor(document, placement.over, [...filled.keys()]);
 
     // Certificates, timestamps and PDF dates all count whole seconds.
     const now = new Date(Math.floor(Date.now() / 1000) * 1000);
@@ -65,13 +87,14 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
     const signature = reserveSignature(revision, size, {
       M: dateString(now),
       Reason: reason ? textString(reason) : undefined,
-      Reference: lockReferences(document, placement.existing?.field),
+      Reference: lock && lockReferences(document, lock),
     });
     const text = markText(claims, now, request);
     fillSignatureField(revision, document, placement, {
       signature,
       appearance: drawMark(revision, placement, text, request.verifyUrl),
       description: text.join('. '),
+      lock,
     });
     addValidationData(revision, {
       Certs: certificates,
@@ -86,6 +109,7 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
         : issueTimestamp(timestamping, digest('sha256', parts.signature), now);
       return writeMessage({ ...parts, chain, timestampToken });
     });
+    if (request.roots) await checkVerifies(document, signed.pdf, request.roots);
     return {
       ok: true,
       ...signed,

@@ -1,48 +1,35 @@
-import type { Field } from './fields';
-import { invert, rounded, transform } from './geometry';
-import type { Placement } from './mark/place-mark';
+import type { FormBox } from './boxes';
+import { makeReadOnly } from './fill/settle-form';
+import { invert, rounded, transform, type Box } from './geometry';
 import type { SignableDocument } from './open-signable';
-import { viewBox, type Page } from './pages';
+import type { Page } from './pages';
 import type { Revision } from './syntax/revision';
-import { dict, Ref, textString } from './syntax/values';
+import { dict, readText, Ref, textString, type Dict, type Entries } from './syntax/values';
 
-interface FieldContent {
-  signature: Ref;
-  /** Absent for a signature without a mark. */
-  appearance?: Ref;
-  /** What a screen reader says for the mark. */
-  description: string;
+export interface Placement {
+  page: Page;
+  /** In the page's view. Absent when the signature can have no mark. */
+  box?: Box;
+  /** The form's own box there: a signature field to fill, or a text box to lie over. */
+  over?: FormBox;
+  /** In blank space, where the mark needs a border of its own. */
+  isFramed?: boolean;
 }
 
 const PRINTED = 4;
 const LOCKED = 128;
 const SIGNED_AND_APPEND_ONLY = 3;
 
-export function unusedFieldName(fields: Field[]): string {
-  const taken = new Set(fields.map(({ name }) => name.split('.')[0]));
+function unusedName(taken: string[]): string {
+  const roots = new Set(taken.map((name) => name.split('.')[0]));
   let number = 1;
-  while (taken.has(`Signature${number}`)) number++;
+  while (roots.has(`Signature${number}`)) number++;
   return `Signature${number}`;
 }
 
-/** Adds an empty, upright page as large as the last one. */
-export function appendPage(revision: Revision, last: Page): Page {
-  const Parent = revision.file.catalog.get('Pages');
-  const box = viewBox(last).map(rounded);
-  const page = dict({
-    Type: 'Page',
-    Parent,
-    MediaBox: box,
-    CropBox: box,
-    Rotate: 0,
-    UserUnit: last.dict.get('UserUnit'),
-    Resources: dict(),
-  });
-  const ref = revision.add(page);
-  const index = last.index + 1;
-  revision.append(revision.edit(Parent).set('Count', index + 1), 'Kids', [ref]);
-  return { ...last, index, ref, dict: page, rotation: 0, toView: [1, 0, 0, 1, 0, 0] };
-}
+/** Strict validators take a new visible field for a breach of a certification or a lock. */
+export const takesNewMarks = ({ restrictions, fields }: SignableDocument) =>
+  !restrictions.isCertified && !restrictions.locks(unusedName(fields.map(({ name }) => name)));
 
 function addAnnotation(revision: Revision, pages: Page[], page: Page, annotation: Ref) {
   const { file } = revision;
@@ -56,51 +43,65 @@ function addAnnotation(revision: Revision, pages: Page[], page: Page, annotation
   revision.append(edited, 'Annots', [annotation]);
 }
 
-/** Puts the signature in the placement's empty field, or else in a new one. */
-export function fillSignatureField(
+/** The form's own signature field at the placement, or else a new one, to be edited in place. */
+export function signatureFieldAt(
   revision: Revision,
   { fields, pages, signatures }: SignableDocument,
-  { page, box, existing }: Placement,
-  { signature, appearance, description }: FieldContent,
-) {
-  const { file } = revision;
-  const AP = appearance && dict({ N: appearance });
+  { page, box, over }: Placement,
+  description: string,
+): Dict {
+  if (over?.kind === 'signature') return revision.edit(over.ref);
+  if (over && signatures === 0) makeReadOnly(revision, over);
   const form = revision.editCatalogEntry('AcroForm');
-  // Validators hold any needless change against the signatures that are already there.
-  if (signatures === 0) form.set('SigFlags', SIGNED_AND_APPEND_ONLY);
-  const Rect = box ? transform(box, invert(page.toView)).map(rounded) : [0, 0, 0, 0];
-  const annotation = { Type: 'Annot', F: PRINTED | LOCKED, P: page.ref, Rect, AP };
-  // Asked to redraw a form's fields, some readers blank the mark; a stamp under it stays.
-  if (AP && signatures === 0 && file.get(form, 'NeedAppearances') === true) {
-    const stamp = dict({ ...annotation, Subtype: 'Stamp', Contents: textString(description) });
-    addAnnotation(revision, pages, page, revision.add(stamp));
-  }
-  if (existing) {
-    revision.edit(existing.field).set('V', signature);
-    const flags = (file.number(existing.widget, 'F') ?? 0) | PRINTED;
-    // Poppler looks for the signature on the widget, also when that is not the field itself.
-    if (AP) revision.edit(existing.widget).set('AP', AP).set('F', flags).set('V', signature);
-    return;
-  }
-  const field = revision.add(
-    dict({
-      ...annotation,
-      Subtype: 'Widget',
-      FT: 'Sig',
-      T: textString(unusedFieldName(fields)),
-      TU: textString(description),
-      V: signature,
-    }),
-  );
-  revision.append(form, 'Fields', [field]);
-  addAnnotation(revision, pages, page, field);
+  const listed = revision.file
+    .array(revision.current(form.get('Fields')))
+    .map((entry) => readText(revision.file.get(revision.current(entry), 'T')));
+  const field = dict({
+    Type: 'Annot',
+    Subtype: 'Widget',
+    FT: 'Sig',
+    F: PRINTED | LOCKED,
+    P: page.ref,
+    Rect: box ? transform(box, invert(page.toView)).map(rounded) : [0, 0, 0, 0],
+    T: textString(unusedName([...listed, ...fields.map(({ name }) => name)])),
+    TU: textString(description),
+  });
+  const ref = revision.add(field);
+  revision.append(form, 'Fields', [ref]);
+  addAnnotation(revision, pages, page, ref);
+  return field;
 }
 
-/** A field can say which others its signature locks; the signature has to repeat that. */
-export function lockReferences({ file }: SignableDocument, field: Ref | undefined) {
-  const lock = file.dict(field, 'Lock');
-  if (!lock) return undefined;
-  const TransformParams = new Map(lock).set('Type', 'TransformParams').set('V', '1.2');
-  const Data = file.trailer.get('Root');
-  return [dict({ Type: 'SigRef', TransformMethod: 'FieldMDP', TransformParams, Data })];
+interface FieldContent {
+  signature: Ref;
+  /** Absent for a signature without a mark. */
+  appearance?: Ref;
+  /** What a screen reader says for the mark. */
+  description: string;
+  lock?: Dict;
+}
+
+export function fillSignatureField(
+  revision: Revision,
+  document: SignableDocument,
+  placement: Placement,
+  { signature, appearance, description, lock }: FieldContent,
+) {
+  const form = revision.editCatalogEntry('AcroForm');
+  const field = signatureFieldAt(revision, document, placement, description).set('V', signature);
+  // Validators hold any needless change against the signatures that are already there.
+  if (document.signatures === 0) {
+    form.set('SigFlags', SIGNED_AND_APPEND_ONLY);
+    if (lock) field.set('Lock', revision.add(lock));
+  }
+  if (!appearance) return;
+  const { over } = placement;
+  const widget = over?.kind === 'signature' ? revision.edit(over.widgets[0].ref) : field;
+  const entries: Entries = {
+    AP: dict({ N: appearance }),
+    F: (revision.file.number(widget, 'F') ?? 0) | PRINTED,
+    // Poppler looks for the signature on the widget, also when that is not the field itself.
+    V: signature,
+  };
+  dict(entries).forEach((value, key) => widget.set(key, value));
 }

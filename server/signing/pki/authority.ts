@@ -4,7 +4,7 @@ import { oid, sequence } from './der';
 import { extension, issueIdentity } from './issue';
 import { privateKeyPem, type CertificateFields, type Identity } from './keys';
 import { OID } from './oids';
-import { remembered } from './remembered';
+import { remembered } from '@govproc/core/remembered';
 import type { Authority } from './types';
 
 interface OpenAuthority {

@@ -3,7 +3,7 @@ import { BitString, OctetString } from 'asn1js';
 import * as pkijs from 'pkijs';
 import { digest, type CertificateFields } from './keys';
 import { OID } from './oids';
-import { remembered } from './remembered';
+import { remembered } from '@govproc/core/remembered';
 import { unlessInvalid } from './unless-invalid';
 
 /** The bits of the key usage extension's first byte. */

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { assembleAuthority } from './authority';
 import { USAGE } from './certificate';
 import { issueIdentity } from './issue';
-import { plainName } from './signer-certificate';
+import { fitName, plainName } from './signer-certificate';
 import type { Authority, SigningAgency } from './types';
 
 const LIFETIME_YEARS = 30;
@@ -16,10 +16,10 @@ export async function createAuthority(agency: SigningAgency): Promise<Authority>
   const root = issueIdentity(
     {
       name: [
-        ['organization', name],
+        ['organization', fitName(name)],
         // Certificate stores go by name, so the roots before and after a rotation must differ.
         ['serialNumber', randomBytes(6).toString('hex')],
-        ['commonName', `${name} signing authority`],
+        ['commonName', fitName(name, ' signing authority')],
       ],
       usage: USAGE.issue | USAGE.revoke,
       isAuthority: true,

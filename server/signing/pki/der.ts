@@ -1,4 +1,4 @@
-import { remembered } from './remembered';
+import { remembered } from '@govproc/core/remembered';
 
 /**
  * Writes ASN.1 DER. A signature needs a certificate, a revocation list and two signed messages,

@@ -26,7 +26,9 @@ function distinguishedName(parts: Profile['name']): Buffer {
   const encode = (part: NamePart, text: string) =>
     part === 'serialNumber' ? tagged(0x13, Buffer.from(text)) : utf8(text);
   return sequence(
-    ...parts.map(([part, text]) => set(sequence(oid(OID[part]), encode(part, text)))),
+    ...parts
+      .filter(([, text]) => text)
+      .map(([part, text]) => set(sequence(oid(OID[part]), encode(part, text)))),
   );
 }
 

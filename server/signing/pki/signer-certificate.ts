@@ -4,7 +4,7 @@ import { sequence, tagged } from './der';
 import { extension, issueIdentity } from './issue';
 import type { Identity } from './keys';
 import { OID } from './oids';
-import type { Signer } from './types';
+import type { Confirmation, Signer } from './types';
 
 /** What the authority states about a signature. Of all this, a citizen chooses only `name`. */
 export interface SignerClaims {
@@ -13,14 +13,31 @@ export interface SignerClaims {
   code: string;
   agencyName: string;
   name: string;
+  confirmedBy?: Confirmation;
 }
 
 const CLAIMS_PREFIX = 'urn:govproc:signer:1:';
 
 /** Part of the common name, because that is all that most PDF readers show of a signer. */
-const ROLES: Record<Language, Record<Signer['kind'], string>> = {
-  en: { citizen: 'self-declared name', agency: 'agency seal' },
-  es: { citizen: 'nombre declarado', agency: 'sello del organismo' },
+const ROLES: Record<Language, Record<Signer['kind'] | Confirmation, string>> = {
+  en: {
+    citizen: 'self-declared name',
+    agency: 'agency seal',
+    desk: 'confirmed in person',
+    oidc: 'confirmed by sign-in',
+  },
+  es: {
+    citizen: 'nombre declarado',
+    agency: 'sello del organismo',
+    desk: 'confirmado en persona',
+    oidc: 'confirmado en línea',
+  },
+};
+const UNITS: Record<Signer['kind'] | Confirmation, string> = {
+  agency: 'Agency seal',
+  citizen: 'Citizen signature: name declared by the signer',
+  desk: 'Citizen signature: name confirmed at the agency desk',
+  oidc: 'Citizen signature: name confirmed by government sign-in',
 };
 
 /** One line with nothing in it that could hide or reorder the words that follow it. */
@@ -32,36 +49,39 @@ export const plainName = (name: string) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-function claimsUri({ kind, agencyId, code, agencyName, name }: SignerClaims): string {
-  return CLAIMS_PREFIX + [kind, agencyId, code, agencyName, name].map(encodeURIComponent).join(':');
+/** X.520 allows 64 characters. The name gives way and its role stays; the claims hold it whole. */
+export function fitName(name: string, role = ''): string {
+  const room = 64 - role.length;
+  const letters = [...name];
+  return (letters.length > room ? `${letters.slice(0, room - 1).join('')}…` : name) + role;
+}
+
+function claimsUri({ kind, agencyId, code, agencyName, name, confirmedBy }: SignerClaims): string {
+  const parts = [kind, agencyId, code, agencyName, name, ...(confirmedBy ? [confirmedBy] : [])];
+  return CLAIMS_PREFIX + parts.map(encodeURIComponent).join(':');
 }
 
 /** Believe these only of a certificate from a trusted authority. */
 export function readClaims({ uris }: Certificate): SignerClaims | undefined {
   const uri = uris.find((candidate) => candidate.startsWith(CLAIMS_PREFIX));
-  const [kind, agencyId = '', code = '', agencyName = '', name = ''] =
+  const [kind, agencyId = '', code = '', agencyName = '', name = '', method] =
     uri?.slice(CLAIMS_PREFIX.length).split(':').map(decodeURIComponent) ?? [];
   if (kind !== 'citizen' && kind !== 'agency') return undefined;
-  return { kind, agencyId, code, agencyName, name };
+  const confirmedBy = method === 'desk' || method === 'oidc' ? method : undefined;
+  return { kind, agencyId, code, agencyName, name, confirmedBy };
 }
 
 /** The key and certificate for one signature. */
 export function issueSigner(issuer: Identity, claims: SignerClaims, language: Language, now: Date) {
-  const commonName = `${claims.name} (${ROLES[language][claims.kind]})`;
+  const role = claims.confirmedBy ?? claims.kind;
   const alternativeNames = sequence(tagged(0x86, Buffer.from(claimsUri(claims))));
   return issueIdentity(
     {
-      name:
-        claims.kind === 'agency'
-          ? [
-              ['organization', claims.agencyName],
-              ['unit', 'Agency seal'],
-              ['commonName', commonName],
-            ]
-          : [
-              ['unit', 'Citizen signature: name declared by the signer'],
-              ['commonName', commonName],
-            ],
+      name: [
+        ['organization', claims.kind === 'agency' ? fitName(claims.agencyName) : ''],
+        ['unit', UNITS[role]],
+        ['commonName', fitName(claims.name, ` (${ROLES[language][role]})`)],
+      ],
       usage: USAGE.sign | USAGE.commit,
       extensions: [extension(OID.subjectAltName, alternativeNames)],
       // Many readers judge a certificate by today's date, so it lasts as long as its issuer.

@@ -24,8 +24,12 @@ export interface TimestampService {
   url: string;
 }
 
-/** A citizen signs under the name that they declared; an agency seals under its own. */
-export type Signer = { kind: 'citizen'; name: string } | { kind: 'agency' };
+/** How the agency confirmed a name: at its desk, or through the government's sign-in. */
+export type Confirmation = 'desk' | 'oidc';
+
+/** A citizen signs under a name that is declared or confirmed; an agency seals under its own. */
+export type Signer =
+  { kind: 'citizen'; name: string; confirmedBy?: Confirmation | null } | { kind: 'agency' };
 
 export interface SigningAgency {
   id: string;

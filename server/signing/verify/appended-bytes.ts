@@ -5,7 +5,7 @@ import type { Location } from '../pdf/syntax/xref';
 
 /** The last definition of each object in the appended bytes, in the order in which they lie. */
 function readAppended(file: PdfFile, from: number): Map<number, Location> {
-  const parser = new Parser(file.bytes, from, true);
+  const parser = new Parser(file.bytes, from, true).within(file.budget);
   const sections = new Set(file.sections.map(({ offset }) => offset));
   const definitions = new Map<number, Location>();
   while (parser.peek()) {

@@ -1,5 +1,6 @@
-import { inherited, readFields, type Field } from '../pdf/fields';
+import { inherited, readFields, valuesOf, type Field } from '../pdf/fields';
 import { isHidden, readPages } from '../pdf/pages';
+import { readRestrictions } from '../pdf/restrictions';
 import type { PdfFile } from '../pdf/syntax/pdf-file';
 import { dict, Ref, type Dict, type Value } from '../pdf/syntax/values';
 import type { CheckedSignature } from './check-signature';
@@ -11,6 +12,7 @@ import { sameObjects, type Allowances } from './same-objects';
 const BOOKKEEPING = ['DSS', 'Extensions', 'Version', 'Metadata', 'ITXT'];
 const TAGGING = ['StructTreeRoot', 'MarkInfo'];
 const SET_BY_SIGNING = ['V', 'AP', 'AS', 'F', 'Ff', 'MK', 'DA', 'DR', 'Lock', 'P', 'Type', 'M'];
+const SET_BY_FILLING = ['V', 'AP', 'AS', 'Ff'];
 const DESCRIPTIVE = ['Title', 'Author', 'Subject', 'Keywords'];
 
 const numberOf = (entry: Value | undefined) => (entry instanceof Ref ? entry.number : undefined);
@@ -30,11 +32,13 @@ export class RevisionComparison {
     private readonly final: PdfFile,
     /** The unaltered signatures that were made afterwards. */
     private readonly later: CheckedSignature[],
+    /** Whether a later trusted signature covers the fields as they are now. */
+    private readonly allowsFills: boolean,
   ) {
     this.unclaimed = new Map(later.map((signature) => [signature.id, signature]));
   }
 
-  /** Whether the two differ in nothing but signatures, their widgets and validation data. */
+  /** Whether the two differ in nothing but signatures, validation data and allowed fills. */
   addsOnlySignatures(): boolean {
     return (
       this.matchCatalog() &&
@@ -125,6 +129,9 @@ export class RevisionComparison {
     const unmatched = new Map(earlier.map((field) => [keyOf(field), field]));
     const answered = new Set(earlier.filter((field) => !field.isSignature).map(({ name }) => name));
     this.matchForm(answered.size > 0);
+    const { locks, forbidsChanges } = readRestrictions(this.signed, earlier);
+    const isOpen = (field: Field) =>
+      !forbidsChanges && !locks(field.name) && valuesOf(this.signed, field).length === 0;
 
     for (const field of readFields(this.final)) {
       const before = unmatched.get(keyOf(field));
@@ -146,6 +153,16 @@ export class RevisionComparison {
           const isUnseen = this.final.numbers(now, 'Rect').every((corner) => corner === 0);
           this.allow(part.dict, now, isUnseen ? [...SET_BY_SIGNING, 'Rect'] : SET_BY_SIGNING);
         });
+      } else if (
+        this.allowsFills &&
+        !before.isSignature &&
+        isOpen(before) &&
+        valuesOf(this.final, field).length > 0
+      ) {
+        const parts = [field, ...field.widgets];
+        [before, ...before.widgets].forEach((part, index) =>
+          this.allow(part.dict, parts[index]?.dict ?? dict(), SET_BY_FILLING),
+        );
       } else {
         this.expectSame(before.entry, field.entry);
       }

@@ -53,7 +53,7 @@ function* signaturesInBytes(file: PdfFile): Generator<Dict> {
   let at = bytes.indexOf('/ByteRange');
   for (let count = 0; at >= 0 && count < MAX_SIGNATURES * 2; count++) {
     const parser = new Parser(bytes, bytes.lastIndexOf(' obj', at) + ' obj'.length);
-    const object = file.dict(unlessMalformed(() => parser.value()));
+    const object = file.dict(unlessMalformed(() => parser.within(file.budget).value()));
     const signature = object?.has('ByteRange') ? object : file.dict(object, 'V');
     // Adobe's usage rights are stored like a signature, but say nothing about the content.
     if (signature && transformsOf(file, signature, /^UR/).length === 0) yield signature;

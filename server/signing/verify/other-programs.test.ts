@@ -79,7 +79,7 @@ describe.skipIf(!requireTool('pyhanko') || !requireTool('openssl'))('pyHanko', (
   }
   const BOTH_VALID = ['judged VALID', 'judged VALID'];
 
-  it.each(['hybrid cross-references', 'two signature fields'])(
+  it.each(['hybrid cross-references', 'a signature field and an answer'])(
     'validates both signatures from the embedded data alone, in a file with %s',
     async (kind) => {
       const pdf = await signTwice(AWKWARD_PDFS[kind]!);

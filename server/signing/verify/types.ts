@@ -1,7 +1,11 @@
+import type { Confirmation } from '../pki/types';
+
 export interface VerifyRequest {
   pdf: Uint8Array;
   /** Trusted root certificates as PEM; an entry may hold several. */
   roots: string[];
+  /** Judges the file as it would be under one more trusted signature, which covers any fills. */
+  trustsNextSignature?: boolean;
 }
 
 export type SignatureStatus = 'intact' | 'changed' | 'unknown_signer';
@@ -15,8 +19,10 @@ export interface VerifiedSignature {
   /** `citizen` and `agency` are given only when a trusted authority says so in the certificate. */
   kind: 'citizen' | 'agency' | 'timestamp' | 'other';
   signerName: string;
-  /** True when the name is only what the signer declared, as every citizen's is. */
+  /** True when the name is only what the signer declared. */
   nameDeclared: boolean;
+  /** How the agency had confirmed a citizen's name, if it had. */
+  confirmedBy: Confirmation | null;
   /** The agency under whose authority it was made; null for an unknown signer. */
   agencyId: string | null;
   agencyName: string | null;

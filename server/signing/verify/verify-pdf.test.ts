@@ -107,7 +107,9 @@ describe('what may follow a signature', () => {
     [IN_BLANK, 'intact: intact unknown_signer'],
     [OVER_TEXT, 'changed: changed unknown_signer'],
   ])('judges a stranger’s mark in the form’s own field at %s', async (place, expected) => {
-    const first = await sign(makeForm(['/FT /Sig /Rect [72 90 290 150]', `/FT /Sig ${place}`]));
+    const first = await sign(makeForm(['/FT /Sig /Rect [72 90 290 150]', `/FT /Sig ${place}`]), {
+      signField: 'field0',
+    });
     const pdf = await signedByStranger(first.pdf, (revision, signature) => {
       const drawing = revision.add(streamOf(WHITE_OUT, '/Subtype /Form /BBox [0 0 1 1]'));
       revision
@@ -119,7 +121,9 @@ describe('what may follow a signature', () => {
   });
 
   it('lets a stranger shrink the field that they sign to nothing, but not move it', async () => {
-    const first = await sign(makeForm(['/FT /Sig /Rect [72 90 290 150]', `/FT /Sig ${IN_BLANK}`]));
+    const first = await sign(makeForm(['/FT /Sig /Rect [72 90 290 150]', `/FT /Sig ${IN_BLANK}`]), {
+      signField: 'field0',
+    });
     const signedAt = (place: number[]) =>
       signedByStranger(first.pdf, (r, V) => r.edit(new Ref(11)).set('V', V).set('Rect', place));
     expect((await verify(await signedAt([0, 0, 0, 0]))).valid).toBe(true);

@@ -1,8 +1,8 @@
 import { LockedPdf } from '../pdf/syntax/encryption';
 import { isSpace } from '../pdf/syntax/lexer';
-import { openPdf } from '../pdf/syntax/open-pdf';
+import { isCutShort, openPdf } from '../pdf/syntax/open-pdf';
 import { PdfFile } from '../pdf/syntax/pdf-file';
-import { asBuffer, MalformedPdf } from '../pdf/syntax/values';
+import { asBuffer, MalformedPdf, TooComplexPdf } from '../pdf/syntax/values';
 import { readCertificates } from '../pki/certificate';
 import { digest } from '../pki/keys';
 import { plainName } from '../pki/signer-certificate';
@@ -26,20 +26,32 @@ function ignoreUnreadable(error: unknown): undefined {
   if (!(error instanceof MalformedPdf || error instanceof LockedPdf)) throw error;
 }
 
-async function laterChange(bytes: Buffer, end: number, later: CheckedSignature[]) {
+async function laterChange(
+  bytes: Buffer,
+  end: number,
+  later: CheckedSignature[],
+  allowsFills: boolean,
+) {
   if (bytes.subarray(end).every(isSpace)) return null;
   const signed = await openPdf(bytes.subarray(0, end));
   const final = await openPdf(bytes, end);
   if (!isCleanlyAppended(signed, final)) return PROBLEMS.malformed;
-  const comparison = new RevisionComparison(signed, final, later);
+  const comparison = new RevisionComparison(signed, final, later, allowsFills);
   if (!comparison.addsOnlySignatures()) return PROBLEMS.edited;
   return (await areOnlyMarks(signed, final, comparison.marks)) ? null : PROBLEMS.covered;
 }
 
-async function changeSince(bytes: Buffer, signature: CheckedSignature, all: CheckedSignature[]) {
+async function changeSince(
+  bytes: Buffer,
+  signature: CheckedSignature,
+  all: CheckedSignature[],
+  allowsFills: boolean,
+) {
   if (!signature.isUnaltered) return signature.signer ? PROBLEMS.altered : PROBLEMS.unreadable;
   const later = all.filter(({ end, isUnaltered }) => isUnaltered && end > signature.end);
-  const change = await laterChange(bytes, signature.end, later).catch(ignoreUnreadable);
+  const change = await laterChange(bytes, signature.end, later, allowsFills).catch(
+    ignoreUnreadable,
+  );
   return change === undefined ? PROBLEMS.malformed : change;
 }
 
@@ -53,7 +65,8 @@ function report(
     status: change ? 'changed' : isTrusted ? 'intact' : 'unknown_signer',
     kind: claims?.kind ?? (checked.isTimestamp ? 'timestamp' : 'other'),
     signerName: claims?.name ?? plainName(signer?.name ?? ''),
-    nameDeclared: claims?.kind === 'citizen',
+    nameDeclared: claims?.kind === 'citizen' && !claims.confirmedBy,
+    confirmedBy: claims?.confirmedBy ?? null,
     agencyId: claims?.agencyId ?? null,
     agencyName: claims?.agencyName ?? null,
     issuerName: plainName(signer?.issuerName ?? ''),
@@ -68,21 +81,30 @@ function report(
   };
 }
 
-/** Says whether a PDF is as it was signed, and by whom. Any bytes at all get an answer. */
-export async function verifyPdf({ pdf, roots }: VerifyRequest): Promise<Verification> {
-  const bytes = asBuffer(pdf);
+const without = (verdict: Verification['verdict']) => ({ valid: false, verdict, signatures: [] });
+
+async function verifyBytes(
+  bytes: Buffer,
+  { roots, trustsNextSignature }: VerifyRequest,
+): Promise<Verification> {
   const file = await openPdf(bytes).catch(ignoreUnreadable);
   const found = findSignatures(file ?? new PdfFile(bytes, 0, Infinity));
-  if (found.length === 0 || found.length > MAX_SIGNATURES) {
-    const isUnsigned = found.length === 0 && file?.dict(file.trailer, 'Root', 'Pages');
-    return { valid: false, verdict: isUnsigned ? 'unsigned' : 'unreadable', signatures: [] };
-  }
+  if (found.length > MAX_SIGNATURES) return without('unreadable');
+  const isWhole = found.some(({ covered }) => covered);
+  if (!isWhole && bytes.subarray(0, 1024).includes('%PDF-') && isCutShort(bytes))
+    return without('unreadable');
+  if (found.length === 0)
+    return without(file?.dict(file.trailer, 'Root', 'Pages') ? 'unsigned' : 'unreadable');
 
   const trusted = roots.flatMap(readCertificates);
   const checked = found.map((signature) => checkSignature(signature, trusted));
   const signatures: VerifiedSignature[] = [];
-  for (const signature of checked) {
-    signatures.push(report(bytes, signature, await changeSince(bytes, signature, checked)));
+  // Newest first: a field may be filled later only under a trusted signature that still holds.
+  let vouchedUpTo = trustsNextSignature ? Infinity : 0;
+  for (const signature of checked.toReversed()) {
+    const change = await changeSince(bytes, signature, checked, vouchedUpTo > signature.end);
+    if (!change && signature.claims) vouchedUpTo = Math.max(vouchedUpTo, signature.end);
+    signatures.unshift(report(bytes, signature, change));
   }
 
   // What happened before the first trusted signature is part of what that signer saw and signed.
@@ -94,4 +116,12 @@ export async function verifyPdf({ pdf, roots }: VerifyRequest): Promise<Verifica
   const isChanged = decisive.some(({ status }) => status === 'changed');
   const verdict = isChanged ? 'changed' : first < 0 ? 'unknown_signer' : 'intact';
   return { valid: verdict === 'intact', verdict, signatures };
+}
+
+/** Says whether a PDF is as it was signed, and by whom. Any bytes at all get an answer. */
+export function verifyPdf(request: VerifyRequest): Promise<Verification> {
+  return verifyBytes(asBuffer(request.pdf), request).catch((error: unknown) => {
+    if (error instanceof TooComplexPdf) return without('unreadable');
+    throw error;
+  });
 }

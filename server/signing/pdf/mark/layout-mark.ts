@@ -1,22 +1,12 @@
-import type { Font, Glyph } from 'fontkit';
 import type { Weight } from '../../../platform/pdf/fonts';
-import { directionOf, splitIntoRuns, wrap, type TextRun } from '../../../platform/pdf/runs';
-import { remembered } from '../../pki/remembered';
+import { directionOf, wrap } from '../../../platform/pdf/runs';
 import { heightOf, widthOf, type Box } from '../geometry';
-import { USUAL_CHARACTERS } from './embed-font';
+import { shapeLine, type PlacedLine, type ShapedRun } from '../text/shape-line';
 import type { MarkText } from './mark-text';
 
 interface Paragraph {
   text: string;
   weight: Weight;
-}
-
-interface ShapedRun {
-  font: Font;
-  glyphs: Glyph[];
-  /** Given when shaping may have split, joined or reordered its characters. */
-  text?: string;
-  positions: { xAdvance: number; xOffset?: number; yOffset?: number }[];
 }
 
 interface ShapedLine {
@@ -26,38 +16,23 @@ interface ShapedLine {
   width: number;
 }
 
-export interface MarkLayout {
+interface MarkLayout {
   qr: Box;
-  lines: { runs: ShapedLine['runs']; size: number; x: number; baseline: number }[];
+  lines: PlacedLine[];
 }
 
 const SIZES: Record<Weight, number> = { regular: 1, bold: 1.3 };
 const LINE_HEIGHT = 1.3;
 const LARGEST_TEXT = 9;
 const LARGEST_QR = 96;
+const SLIM = 34;
 /** Text shrinks this far before it wraps. */
 const SHRINK_BEFORE_WRAPPING = 0.72;
 
-function shapeRun({ font, text }: TextRun): ShapedRun {
-  // Shaping is slow, and all that it would do for the usual characters is kern them.
-  if (![...text].every((character) => USUAL_CHARACTERS.includes(character))) {
-    const { glyphs, positions } = font.layout(text);
-    return { font, glyphs, positions, text };
-  }
-  const glyphs = font.glyphsForString(text);
-  return { font, glyphs, positions: glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth })) };
+function shape({ text, weight }: Paragraph, line = text): ShapedLine {
+  const { runs, width } = shapeLine(line, weight, directionOf(text));
+  return { runs, size: SIZES[weight], width: width * SIZES[weight] };
 }
-
-function shapeLine({ text, weight, line = text }: Paragraph & { line?: string }): ShapedLine {
-  const runs = splitIntoRuns(line, weight, directionOf(text)).map(shapeRun);
-  let ems = 0;
-  for (const { font, positions } of runs) {
-    for (const { xAdvance } of positions) ems += xAdvance / font.unitsPerEm;
-  }
-  return { runs, size: SIZES[weight], width: ems * SIZES[weight] };
-}
-
-const shape = remembered(200, shapeLine);
 
 const heightOfLines = (lines: ShapedLine[]) =>
   lines.reduce((sum, { size }) => sum + size * LINE_HEIGHT, 0);
@@ -76,13 +51,26 @@ function fit(paragraphs: Paragraph[], area: Box, largest: number) {
   for (let size = ceiling * 0.85; size > best.size; size *= 0.85) {
     const lines = paragraphs.flatMap((paragraph) =>
       wrap(paragraph.text, paragraph.weight, widthOf(area) / size / SIZES[paragraph.weight]).map(
-        (line) => shape({ ...paragraph, line }),
+        (line) => shape(paragraph, line),
       ),
     );
     const wrapped = sized(lines);
     if (wrapped.size > best.size) best = wrapped;
   }
   return best;
+}
+
+/** A form's signature box is often one line high, and there fewer lines can be larger. */
+function arrangements([role, name, time, code]: MarkText, isSlim: boolean): Paragraph[][] {
+  const small = (...parts: string[]): Paragraph => ({ text: parts.join(' · '), weight: 'regular' });
+  const signer: Paragraph = { text: name, weight: 'bold' };
+  if (!isSlim) return [[small(role), signer, small(time), small(code)]];
+  const opening = small(`${role}: ${name}`);
+  return [
+    [small(role), signer, small(time, code)],
+    [opening, small(time, code)],
+    [small(opening.text, time, code)],
+  ];
 }
 
 /** Arranges the QR code and the text in a box of any shape. `scale` is the page's `markScale`. */
@@ -92,7 +80,6 @@ export function layoutMark(
   scale: number,
   text: MarkText,
 ): MarkLayout {
-  const [role, name, time, code] = text;
   const isWide = width > height * 1.3;
   const side = Math.min(LARGEST_QR * scale, width, height, isWide ? width * 0.36 : height * 0.46);
   const padding = Math.min(4 * scale, Math.min(width, height) * 0.06);
@@ -103,11 +90,9 @@ export function layoutMark(
     ? [side, padding, width - padding, height - padding]
     : [padding, padding, width - padding, height - side];
 
-  const isSlim = height < 26 * scale && width > height * 6;
-  const paragraphs = [role, name, ...(isSlim ? [`${time} · ${code}`] : [time, code])].map(
-    (line, index): Paragraph => ({ text: line, weight: index === 1 ? 'bold' : 'regular' }),
-  );
-  const { lines, size } = fit(paragraphs, area, LARGEST_TEXT * scale);
+  const { lines, size } = arrangements(text, isWide && height < SLIM * scale)
+    .map((paragraphs) => fit(paragraphs, area, LARGEST_TEXT * scale))
+    .reduce((best, next) => (next.size > best.size ? next : best));
   let top = area[3] - (heightOf(area) - heightOfLines(lines) * size) / 2;
   return {
     qr,

@@ -1,10 +1,12 @@
 import type { Language } from '@govproc/core/language';
-import { remembered } from '../../pki/remembered';
+import { remembered } from '@govproc/core/remembered';
 import type { SignerClaims } from '../../pki/signer-certificate';
 import type { SignRequest } from '../types';
 
 const en = {
   citizen: 'Digitally signed by (self-declared name)',
+  desk: 'Digitally signed by (identity confirmed in person)',
+  oidc: 'Digitally signed by (identity confirmed by government sign-in)',
   agency: 'Electronic seal of the agency',
   code: 'Verification code',
 };
@@ -13,6 +15,8 @@ const WORDS: Record<Language, typeof en> = {
   en,
   es: {
     citizen: 'Firmado digitalmente por (nombre declarado)',
+    desk: 'Firmado digitalmente por (identidad confirmada en persona)',
+    oidc: 'Firmado digitalmente por (identidad confirmada con el acceso del gobierno)',
     agency: 'Sello electrónico del organismo',
     code: 'Código de verificación',
   },
@@ -47,10 +51,10 @@ function localTime(time: Date, timeZone: string): string {
 }
 
 export function markText(
-  { kind, name, code }: SignerClaims,
+  { kind, name, code, confirmedBy }: SignerClaims,
   time: Date,
   { language, timeZone }: Pick<SignRequest, 'language' | 'timeZone'>,
 ): MarkText {
   const words = WORDS[language];
-  return [words[kind], name, localTime(time, timeZone), `${words.code}: ${code}`];
+  return [words[confirmedBy ?? kind], name, localTime(time, timeZone), `${words.code}: ${code}`];
 }

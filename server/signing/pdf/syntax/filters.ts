@@ -3,7 +3,7 @@ import { MB } from '@govproc/core/limits';
 import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
 import { asBuffer, dict, MalformedPdf, Stream, type Dict, type Entries } from './values';
 
-const MAX_INFLATED = 64 * MB;
+const MAX_INFLATED = 32 * MB;
 // Only zlib can stop at a limit, so the other filters are bounded by what goes in.
 const MAX_UNBOUNDED_INPUT = MB / 8;
 const ZLIB_HEADER = 2;

@@ -10,6 +10,12 @@ export class NotAPdf extends MalformedPdf {}
 const HEADER_WINDOW = 1024;
 const ENCRYPTION_DEPTH = 3;
 
+/** A file that was cut short may open and yet lack pages or its latest changes. */
+export function isCutShort(bytes: Buffer): boolean {
+  const end = Math.max(bytes.lastIndexOf('startxref'), bytes.lastIndexOf('%%EOF'));
+  return end < 0 || /\d\s\d+\sobj/.test(bytes.toString('latin1', end, end + 1024));
+}
+
 function inlined(file: PdfFile, from: Value, depth: number): Value {
   const value = file.get(from);
   if (!isDict(value) || depth === 0) return value;
@@ -39,16 +45,17 @@ function correctOffsets(file: PdfFile) {
   if (misplaced.size === 0) return;
   file.repaired = true;
   for (const number of misplaced) file.locations.set(number, null);
-  for (const { ref, offset } of scanObjects(file.bytes).objects) {
+  for (const { ref, offset } of scanObjects(file).objects) {
     if (!misplaced.has(ref.number)) continue;
     file.locations.set(ref.number, { offset, generation: ref.generation });
   }
 }
 
 async function byCrossReferences(file: PdfFile): Promise<PdfFile | undefined> {
-  const { bytes, base, strictFrom } = file;
+  const { bytes, base, strictFrom, budget } = file;
   const decode = file.decode.bind(file);
-  file.sections = unlessMalformed(() => readSections(bytes, { base, strictFrom, decode })) ?? [];
+  file.sections =
+    unlessMalformed(() => readSections(bytes, { base, strictFrom, decode, budget })) ?? [];
   const [newest] = file.sections;
   if (!newest) return undefined;
   file.trailer = newest.trailer;
@@ -61,7 +68,7 @@ async function byCrossReferences(file: PdfFile): Promise<PdfFile | undefined> {
 }
 
 async function byScanning(file: PdfFile): Promise<PdfFile> {
-  const { objects, trailer } = scanObjects(file.bytes);
+  const { objects, trailer } = scanObjects(file);
   const newest = new Map(objects.map((object) => [object.ref.number, object]));
   for (const [number, { ref, offset }] of newest) {
     file.locations.set(number, { offset, generation: ref.generation });

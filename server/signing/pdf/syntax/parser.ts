@@ -1,3 +1,4 @@
+import { COST, type Budget } from './budget';
 import { isSpace, Lexer } from './lexer';
 import { isDict, Ref, Stream, type Dict, type Value } from './values';
 
@@ -8,7 +9,16 @@ export const startsNumber = (next: string) =>
 
 /** Reads PDF objects. */
 export class Parser extends Lexer {
+  private budget?: Budget;
+
+  /** Charges all that it reads from now on. */
+  within(budget: Budget): this {
+    this.budget = budget;
+    return this;
+  }
+
   value(depth = 0): Value {
+    this.budget?.spend(COST.value);
     if (!startsNumber(this.peek())) return this.operand(depth);
     const number = this.number();
     const end = this.position;
@@ -61,6 +71,7 @@ export class Parser extends Lexer {
   }
 
   private dict(depth: number): Dict {
+    this.budget?.spend(COST.dictionary);
     const entries: Dict = new Map();
     while (!this.take('>>')) {
       const key = this.operand(depth + 1);

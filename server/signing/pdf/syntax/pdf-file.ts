@@ -1,4 +1,4 @@
-import { MB } from '@govproc/core/limits';
+import { Budget, COST } from './budget';
 import type { Encryption } from './encryption';
 import { decodeFilter } from './filters';
 import { Parser } from './parser';
@@ -12,12 +12,12 @@ interface Container {
   members: Map<number, { offset: number; index: number }>;
 }
 
-const MAX_DECODED = 256 * MB;
 const MAX_INDIRECTION = 32;
 
 /** A PDF's objects, each read when first asked for. `openPdf` makes one. */
 export class PdfFile {
   readonly locations: Locations = new Map();
+  readonly budget = new Budget();
   sections: Section[] = [];
   trailer: Dict = new Map();
   encryption?: Encryption;
@@ -26,7 +26,6 @@ export class PdfFile {
 
   private readonly objects = new Map<number, Value>();
   private readonly containers = new Map<number, Container>();
-  private decodedBytes = 0;
   private depth = 0;
 
   constructor(
@@ -79,9 +78,8 @@ export class PdfFile {
     const parameters = [this.get(stream, 'DecodeParms')].flat();
     let data = this.decrypt(stream);
     for (const [index, filter] of [this.get(stream, 'Filter') ?? []].flat().entries()) {
-      if (this.decodedBytes > MAX_DECODED) throw new MalformedPdf('Too much compressed data');
       data = decodeFilter(data, String(this.get(filter)), this.dict(parameters[index]));
-      this.decodedBytes += data.length;
+      this.budget.spend(data.length);
     }
     return data;
   }
@@ -100,6 +98,7 @@ export class PdfFile {
     const parser = new Parser(data, 0, strict);
     const first = this.number(stream, 'First') ?? 0;
     const count = this.number(stream, 'N') ?? 0;
+    this.budget.spend(Math.max(count, 0) * COST.entry);
     const members: Container['members'] = new Map();
     for (let index = 0; index < count; index++) {
       const member = parser.integer() ?? parser.fail('A short object stream');
@@ -143,9 +142,9 @@ export class PdfFile {
     if ('container' in location) {
       const { data, members, strict } = this.container(location.container);
       const member = members.get(number);
-      return member ? new Parser(data, member.offset, strict).value() : null;
+      return member ? new Parser(data, member.offset, strict).within(this.budget).value() : null;
     }
-    const parser = new Parser(this.bytes, location.offset);
+    const parser = new Parser(this.bytes, location.offset).within(this.budget);
     const { ref, value } = parser.object((length) => this.get(length));
     const { encryption } = this;
     return encryption ? mapStrings(value, (text) => encryption.decryptString(text, ref)) : value;

@@ -110,7 +110,13 @@ export class Revision {
     return { bytes: Buffer.concat(chunks), starts };
   }
 
-  private current(value: Value | undefined): Value {
+  /** The file with this revision appended. */
+  apply(): Buffer {
+    return Buffer.concat([this.file.bytes, this.write().bytes]);
+  }
+
+  /** A value as this revision leaves it. */
+  current(value: Value | undefined): Value {
     const edited = value instanceof Ref ? this.objects.get(value.number) : undefined;
     return edited ? edited.value : this.file.get(value);
   }

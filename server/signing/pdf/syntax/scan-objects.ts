@@ -1,3 +1,4 @@
+import type { Budget } from './budget';
 import { Parser } from './parser';
 import { isDict, MalformedPdf, Stream, unlessMalformed, type Dict, type Ref } from './values';
 
@@ -11,7 +12,7 @@ export interface ScannedObject {
 const MAX_FAILURES = 50;
 
 /** Finds the objects and the trailer by reading the whole file, as readers do to repair one. */
-export function scanObjects(bytes: Buffer): { objects: ScannedObject[]; trailer: Dict } {
+export function scanObjects({ bytes, budget }: { bytes: Buffer; budget: Budget }) {
   const text = bytes.toString('latin1');
   const opening = /(?<!\d)\d{1,9}\s{1,9}\d{1,5}\s{0,9}obj|trailer(?=\s{0,9}<<)/g;
   const objects: ScannedObject[] = [];
@@ -21,7 +22,7 @@ export function scanObjects(bytes: Buffer): { objects: ScannedObject[]; trailer:
   let failures = 0;
 
   const readAt = (offset: number) => {
-    const parser = new Parser(bytes, offset);
+    const parser = new Parser(bytes, offset).within(budget);
     if (parser.take('trailer')) {
       const entries = parser.value();
       if (isDict(entries)) addToTrailer(entries);

@@ -29,6 +29,9 @@ export type Entries = Record<string, Value | undefined>;
 /** The file breaks the PDF format in a way that cannot be read past. */
 export class MalformedPdf extends Error {}
 
+/** Reading the file would take more memory than any real document does. */
+export class TooComplexPdf extends Error {}
+
 export const isDict = (value: Value | undefined): value is Dict => value instanceof Map;
 
 export function dict(entries: Entries = {}): Dict {
@@ -47,11 +50,17 @@ export const utf16be = (text: string) => Buffer.from(text, 'utf16le').swap16();
 export const textString = (text: string) =>
   /^[ -~]*$/.test(text) ? Buffer.from(text, 'latin1') : utf16be(`\ufeff${text}`);
 
+/** PDFDocEncoding from 0x80 to 0xa0, where it differs from Latin-1. */
+const DOC_ENCODING = '•†‡…—–ƒ⁄‹›−‰„“”‘’‚™ﬁﬂŁŒŠŸŽıłœšž\ufffd€';
+
 export function readText(value: Value): string {
   if (!Buffer.isBuffer(value)) return '';
   const mark = value.toString('hex', 0, 3);
   if (mark.startsWith('feff')) return new TextDecoder('utf-16be').decode(value);
-  return mark === 'efbbbf' ? value.toString('utf8', 3) : value.toString('latin1');
+  if (mark === 'efbbbf') return value.toString('utf8', 3);
+  return value
+    .toString('latin1')
+    .replace(/[\x80-\xa0]/g, (byte) => DOC_ENCODING.charAt(byte.charCodeAt(0) - 0x80));
 }
 
 export const dateString = (time: Date) =>

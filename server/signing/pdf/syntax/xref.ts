@@ -1,3 +1,4 @@
+import { COST, type Budget } from './budget';
 import { Parser } from './parser';
 import { isDict, MalformedPdf, Stream, type Dict, type Value } from './values';
 
@@ -16,7 +17,6 @@ export interface Section {
   isIrregular: boolean;
 }
 
-const MAX_OBJECTS = 2_000_000;
 const LAST_GENERATION = 65535;
 const ENTRY_BYTES = 20;
 
@@ -81,16 +81,17 @@ interface ChainOptions {
   /** Sections from this byte on are read strictly. */
   strictFrom: number;
   decode: (stream: Stream) => Buffer;
+  budget: Budget;
 }
 
 /** The file's cross-reference sections, newest first. */
-export function readSections(bytes: Buffer, { base, strictFrom, decode }: ChainOptions): Section[] {
-  let entries = 0;
+export function readSections(bytes: Buffer, options: ChainOptions): Section[] {
+  const { base, strictFrom, decode, budget } = options;
   const readSection = (offset: number): Section => {
-    const parser = new Parser(bytes, offset, offset >= strictFrom);
+    const parser = new Parser(bytes, offset, offset >= strictFrom).within(budget);
     const locations: Locations = new Map();
     const add: Add = (number, location) => {
-      if (++entries > MAX_OBJECTS) parser.fail('Too many objects');
+      budget.spend(COST.entry);
       if (number > 0 && locations.has(number)) parser.forgive('An object listed twice');
       locations.set(number, location);
     };

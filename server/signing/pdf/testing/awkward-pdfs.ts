@@ -39,8 +39,8 @@ export const AWKWARD_PDFS: Record<string, Buffer> = {
       14: '[11 0 R]',
     },
   }),
-  'two signature fields': makeForm([
+  'a signature field and an answer': makeForm([
     '/FT /Sig /Rect [72 90 290 150]',
-    '/FT /Sig /Rect [320 90 540 150]',
+    '/FT /Tx /V (Ana) /Rect [320 90 540 150]',
   ]),
 };

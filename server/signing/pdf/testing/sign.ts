@@ -5,6 +5,7 @@ import { issueSigner } from '../../pki/signer-certificate';
 import { signDigest, writeMessage } from '../../pki/write-cms';
 import { verifyPdf } from '../../verify/verify-pdf';
 import { embedSignature, reserveSignature } from '../embed-signature';
+import { inspectPdf } from '../inspect-pdf';
 import { readPages } from '../pages';
 import { signPdf } from '../sign-pdf';
 import { openPdf } from '../syntax/open-pdf';
@@ -36,6 +37,9 @@ export async function sign(pdf: Uint8Array, changes: Partial<SignRequest> = {}) 
   return { ...result, pdf: Buffer.from(result.pdf) };
 }
 
+export const inspect = (pdf: Uint8Array, signField?: string) =>
+  inspectPdf({ pdf, signField, locale: 'en', roots: authority.chain });
+
 export const verify = (pdf: Uint8Array, roots = authority.chain) => verifyPdf({ pdf, roots });
 
 export const parsed = (source: string) => new Parser(Buffer.from(source)).value() as Dict;
@@ -46,7 +50,7 @@ export const streamOf = (data: string, entries = '') =>
 export async function appended(pdf: Uint8Array, change: (revision: Revision) => unknown) {
   const revision = new Revision(await openPdf(pdf));
   change(revision);
-  return Buffer.concat([pdf, revision.write().bytes]);
+  return revision.apply();
 }
 
 /** Adds a signature field to the first page. `drawing` fills a unit square, stretched over it. */

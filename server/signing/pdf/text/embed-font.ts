@@ -26,9 +26,9 @@ function unicodeMap(texts: Map<number, string>): string {
   ].join('\n');
 }
 
-/** Nearly every mark needs only these, so one subset of them is made once and serves them all. */
+/** Nearly every mark and form needs only these, so one subset of them is made once for all. */
 export const USUAL_CHARACTERS =
-  " '()+,-.:·0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyzÁÉÍÑÓÚáéíñóúü";
+  " #$%&'()+,-./:;?@_·0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyzÁÉÍÑÓÚáéíñóúü";
 
 const usualSubsets = new WeakMap<Font, FontSubset>();
 

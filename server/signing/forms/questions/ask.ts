@@ -1,0 +1,136 @@
+import type { Fill } from '@govproc/core/catalog';
+import type { FieldDef } from '@govproc/core/forms';
+import { languageOf } from '@govproc/core/language';
+import { hasFlag } from '../../pdf/boxes';
+import type { PdfFile } from '../../pdf/syntax/pdf-file';
+import { labelOf, shortened } from '../reading/describe';
+import { onOneRow } from '../reading/print';
+import type { Blank } from '../reading/read-blanks';
+import { DATE, THIRD_PARTY } from '../reading/words';
+import { seemsAnothers } from '../signature-boxes';
+import { listQuestion, radioQuestion, tickQuestions } from './choices';
+import { distinct, type Question } from './question';
+import { writtenQuestions } from './written';
+
+/** A question as a procedure holds it. */
+export interface Asked extends Pick<Question, 'blanks' | 'doubt'> {
+  field: FieldDef;
+  fills: Fill[];
+  isAnothers: boolean;
+}
+
+const WORDS = {
+  en: {
+    yes: 'Yes',
+    page: 'Page',
+    box: 'Box without a label',
+    another: 'This part seems to be for someone else.',
+  },
+  es: {
+    yes: 'Sí',
+    page: 'Página',
+    box: 'Casilla sin título',
+    another: 'Esta parte parece ser para otra persona.',
+  },
+};
+const PLAIN_KEY = /^[a-z][a-z\d_-]{0,59}$/i;
+
+function keyFor({ blanks }: Question, label: string): string {
+  const { name } = blanks[0].field;
+  if (blanks.length === 1 && PLAIN_KEY.test(name)) return name;
+  const words =
+    label
+      .normalize('NFD')
+      .replace(/[\p{M}'’]/gu, '')
+      .toLowerCase()
+      .match(/[a-z\d]+/g) ?? [];
+  return words
+    .join('_')
+    .slice(0, 50)
+    .replace(/^(?![a-z])/, 'q')
+    .replace(/_$/, '');
+}
+
+/** Reading order, but what the form numbers as one item stays together. */
+function arrange(questions: Question[], blanks: Blank[]): Question[] {
+  const places = new Map(blanks.map((blank, at) => [blank, at]));
+  const placeOf = (question: Question) => places.get(question.blanks[0]) ?? 0;
+  const items = new Map<unknown, Question[]>();
+  for (const question of questions.toSorted((a, b) => placeOf(a) - placeOf(b))) {
+    const [{ page, section }] = question.blanks;
+    const key = question.wording.item
+      ? `${page.index} ${section} ${question.wording.item}`
+      : question;
+    items.set(key, [...(items.get(key) ?? []), question]);
+  }
+  return [...items.values()].flat();
+}
+
+/** Whether a box stands to the right of a signature box, as its date does. */
+export const isBeside = (signature: Blank, { page, box }: Blank) =>
+  page === signature.page && onOneRow(box, signature.box) && box[0] > signature.box[0];
+
+/** The questions for those of a form's boxes that `isOpen` takes, in reading order. */
+export function askFor(
+  file: PdfFile,
+  all: Blank[],
+  locale: string,
+  isOpen: (blank: Blank) => boolean,
+): Asked[] {
+  const words = WORDS[languageOf(locale)];
+  const blanks = all.filter(
+    (blank) => !blank.isForSignature && !hasFlag(blank.field, 'readOnly') && isOpen(blank),
+  );
+  const ofKind = (kind: string) => blanks.filter(({ field }) => field.kind === kind);
+  const isRadio = ({ field: { widgets } }: Blank) =>
+    widgets.some(({ state }) => state !== widgets[0].state);
+  const questions = arrange(
+    [
+      ...writtenQuestions(file, ofKind('text'), locale),
+      ...ofKind('list').map(listQuestion),
+      ...ofKind('button').filter(isRadio).map(radioQuestion),
+      ...tickQuestions(
+        ofKind('button').filter((blank) => !isRadio(blank)),
+        words.yes,
+      ),
+    ],
+    blanks,
+  );
+
+  const othersBoxes = all.filter((blank) => blank.isForSignature && seemsAnothers(blank));
+  const named = questions.map((question) => {
+    const [first] = question.blanks;
+    const { label, hint } =
+      question.wording.sentences.length > 0 ? labelOf(question.wording) : { label: words.box };
+    const section = first.section ?? `${words.page} ${first.page.index + 1}`;
+    return { question, first, label, hint, section };
+  });
+  const labels = distinct(named.map(({ section, label }) => `${section}\n${label}`));
+  const keys = distinct(named.map(({ question, label }) => keyFor(question, label)));
+  return named.map(({ question, first, label, hint, section }, at) => {
+    const key = (keys[at] ?? '').replace(/ \((\d+)\)$/, '--$1');
+    const isAnothers =
+      first.isForOffice ||
+      THIRD_PARTY.test(`${section} ${shortened(label, 45)}`) ||
+      (DATE.test(label) && othersBoxes.some((box) => isBeside(box, first)));
+    const field: FieldDef = {
+      key,
+      label: labels[at]?.split('\n')[1] ?? label,
+      ...question.input,
+      required: !isAnothers && question.blanks.every((blank) => hasFlag(blank.field, 'required')),
+      hint: [isAnothers && words.another, hint].filter(Boolean).join(' ') || undefined,
+      section,
+    };
+    const unlabelled = {
+      name: 'Its label is made from the name of its box.',
+      nothing: 'Nothing says what it asks.',
+    };
+    const doubt =
+      question.doubt ??
+      (first.source in unlabelled && first.field.kind !== 'button'
+        ? unlabelled[first.source as 'name']
+        : undefined);
+    const fills = question.fills.map((fill) => ({ answer: key, ...fill }));
+    return { field, fills, blanks: question.blanks, isAnothers, doubt };
+  });
+}

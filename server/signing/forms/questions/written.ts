@@ -1,0 +1,145 @@
+import { hasFlag } from '../../pdf/boxes';
+import { heightOf, widthOf } from '../../pdf/geometry';
+import type { PdfFile } from '../../pdf/syntax/pdf-file';
+import { labelOf, ownName, readWording, withoutAsides, type Wording } from '../reading/describe';
+import { onOneRow } from '../reading/print';
+import type { Blank } from '../reading/read-blanks';
+import { AMOUNT, CENTS, DATE_PARTS, EMAIL } from '../reading/words';
+import { cellsOf } from '../template-values';
+import { dateFormatOf, splitDateFormat } from './dates';
+import { namesOf, type Question } from './question';
+
+/** In points: the room for a dash or a slash between the parts of a number. */
+const GAP = 26;
+const LONGEST_PART = 6;
+
+const isNextTo = (a: Blank, b: Blank, gap: number) =>
+  a.page === b.page && onOneRow(a.box, b.box) && b.box[0] > a.box[0] && b.box[0] - a.box[2] < gap;
+
+const saysTheSame = (a: Blank, b: Blank) => labelOf(a.wording).label === labelOf(b.wording).label;
+
+function continuesNumber(a: Blank, b: Blank): boolean {
+  const isShort = [a, b].every(({ field }) => (cellsOf(field) ?? Infinity) <= LONGEST_PART);
+  if (!isShort || !isNextTo(a, b, GAP) || a.sheet.hasWordsBetween(a.box, b.box)) return false;
+  const stem = ({ field }: Blank) => ownName(field.name).replace(/[\W\d_]+$/, '');
+  const hasOwnCaption =
+    b.source === 'print' &&
+    b.caption !== a.caption &&
+    Math.abs((b.caption?.box[0] ?? 0) - b.box[0]) < 8;
+  return (
+    saysTheSame(a, b) ||
+    (b.source === 'description'
+      ? a.wording.item !== undefined &&
+        a.wording.item === b.wording.item &&
+        /digit|d[ií]gito/i.test(a.field.description) &&
+        /digit|d[ií]gito/i.test(b.field.description)
+      : !hasOwnCaption && (b.source !== 'name' || stem(a) === stem(b)))
+  );
+}
+
+/** A second row of cells under the same caption, for a text that the first cannot hold. */
+const continuesText = (a: Blank, b: Blank) =>
+  a.page === b.page &&
+  [a, b].every(({ field }) => hasFlag(field, 'comb') && (field.maxLength ?? 0) >= 12) &&
+  Math.abs(a.box[0] - b.box[0]) < 4 &&
+  Math.abs(a.box[1] - b.box[3]) < 6 &&
+  /\b(line|l[ií]nea) [2-9]/i.test(b.field.description) &&
+  saysTheSame(a, b);
+
+/** Follows `continues` from a box for as long as another box carries it on. */
+function chainFrom(first: Blank, nearby: Blank[], continues: (a: Blank, b: Blank) => boolean) {
+  const chain: Question['blanks'] = [first];
+  for (const blank of nearby) if (continues(chain.at(-1) ?? first, blank)) chain.push(blank);
+  return chain;
+}
+
+/** The wording of a date's first box, less the name of its part. */
+function dateWording([first, , last = first]: Question['blanks']): Wording {
+  const isPart = (text: string) =>
+    text.length < 14 && Object.values(DATE_PARTS).some((part) => part.test(text));
+  const whole = [first.box[0], first.box[1], last.box[2], first.box[3] + 9] as const;
+  const printed = readWording(first.sheet.questionOf([...whole])?.text ?? '');
+  const sentences = first.wording.sentences.filter((sentence) => !isPart(sentence));
+  if (sentences.length === 0) return printed.sentences.length > 0 ? printed : first.wording;
+  return {
+    ...first.wording,
+    sentences: sentences.map((text) =>
+      text.replace(/[\s,:-]+\(?(month|day|mes|d[ií]a|mm|dd)\)?$/i, ''),
+    ),
+  };
+}
+
+function splitQuestion(blanks: Question['blanks']): Question {
+  const [{ wording }] = blanks;
+  const into = namesOf(blanks);
+  const digits = blanks.reduce((sum, { field }) => sum + (cellsOf(field) ?? 0), 0);
+  const { field: last } = blanks.at(-1) ?? blanks[0];
+  const decimals =
+    cellsOf(last) === 2 && CENTS.test(`${last.description} ${last.name.replace(/_/g, ' ')}`)
+      ? 2
+      : 0;
+  if (digits > 15 || (!decimals && !AMOUNT.test(wording.sentences[0] ?? ''))) {
+    const format = isEmail(wording) ? 'email' : undefined;
+    return { blanks, wording, input: { type: 'text', max: digits, format }, fills: [{ into }] };
+  }
+  const max = (10 ** digits - 1) / 10 ** decimals;
+  const input = { type: 'number', format: decimals ? 'money' : 'integer', min: 0, max } as const;
+  return { blanks, wording, input, fills: [{ into, decimals }] };
+}
+
+function isEmail({ sentences }: Wording) {
+  const subject = withoutAsides(sentences.at(-1) ?? '');
+  return EMAIL.test(subject) && subject.length < 50 && !/\b(or|and|o|y)\b|[/?]/i.test(subject);
+}
+
+function singleQuestion(file: PdfFile, blank: Blank, locale: string): Question {
+  const { field, wording } = blank;
+  const question = { blanks: [blank] as Question['blanks'], wording };
+  const multiline = hasFlag(field, 'multiline') && heightOf(blank.box) > 20;
+  const isParagraph = multiline && heightOf(blank.box) * widthOf(blank.box) > 8000;
+  const date = !isParagraph && dateFormatOf(file, blank, field.maxLength ?? Infinity, locale);
+  if (date) {
+    const doubt = date.isGuess
+      ? `The form gives no date format, so it is ${date.format}.`
+      : undefined;
+    return {
+      ...question,
+      input: { type: 'date' },
+      fills: [{ into: field.name, dateFormat: date.format }],
+      doubt,
+    };
+  }
+  const kind = isEmail(wording) ? { format: 'email' as const } : multiline ? { multiline } : {};
+  return {
+    ...question,
+    input: { type: 'text', max: field.maxLength, ...kind },
+    fills: [{ into: field.name }],
+  };
+}
+
+/** Questions for text boxes, which come in reading order. */
+export function writtenQuestions(file: PdfFile, blanks: Blank[], locale: string): Question[] {
+  const used = new Set<Blank>();
+  return blanks.flatMap((blank, at) => {
+    if (used.has(blank)) return [];
+    const nearby = blanks.slice(at + 1, at + 40).filter((other) => !used.has(other));
+    const row = chainFrom(blank, nearby, (a, b) => isNextTo(a, b, 2 * GAP));
+    const three: Question['blanks'] = [blank, ...row.slice(1, 3)];
+    const dateFormat = splitDateFormat(three, locale);
+    const parts = [continuesNumber, continuesText]
+      .map((test) => chainFrom(blank, nearby, test))
+      .find((chain) => chain.length > 1);
+    const question: Question = dateFormat
+      ? {
+          blanks: three,
+          wording: dateWording(three),
+          input: { type: 'date' },
+          fills: [{ into: namesOf(three), dateFormat }],
+        }
+      : parts
+        ? splitQuestion(parts)
+        : singleQuestion(file, blank, locale);
+    for (const part of question.blanks) used.add(part);
+    return question;
+  });
+}

@@ -1,0 +1,41 @@
+import type { Box } from '../../pdf/geometry';
+import type { Page } from '../../pdf/pages';
+
+export interface Placed {
+  page: Page;
+  box: Box;
+}
+
+/** In points: boxes whose tops are this close start on one row. */
+const ROW = 7;
+
+function byRows<Item extends Placed>(items: Item[]): Item[] {
+  const rows: Item[][] = [];
+  for (const item of items.toSorted((a, b) => b.box[3] - a.box[3])) {
+    const row = rows.at(-1);
+    const [, bottom = 0, , top = 0] = row?.[0]?.box ?? [];
+    const sharesLine = Math.abs(bottom - item.box[1]) < 3 && top - item.box[3] < 3 * ROW;
+    if (row && (top - item.box[3] < ROW || sharesLine)) row.push(item);
+    else rows.push([item]);
+  }
+  return rows.flatMap((row) => row.sort((a, b) => a.box[0] - b.box[0]));
+}
+
+/** A page is set in two columns if no box crosses its middle and the form takes one side first. */
+export function hasColumns(page: Page, inFormOrder: Placed[]): boolean {
+  const middle = page.width / 2;
+  if (inFormOrder.some(({ box }) => box[0] < middle - 8 && box[2] > middle + 8)) return false;
+  const sides = inFormOrder.map(({ box }) => box[2] > middle + 8);
+  const crossings = sides.filter((side, at) => at > 0 && side !== sides[at - 1]).length;
+  const onRight = sides.filter(Boolean).length;
+  return Math.min(onRight, sides.length - onRight) >= 4 && crossings <= sides.length / 8;
+}
+
+export function inReadingOrder<Item extends Placed>(items: Item[], columned: Set<Page>): Item[] {
+  const columns: Item[][] = [];
+  for (const item of items) {
+    const isRight = columned.has(item.page) && item.box[0] > item.page.width / 2 - 8;
+    (columns[2 * item.page.index + Number(isRight)] ??= []).push(item);
+  }
+  return columns.flatMap(byRows);
+}

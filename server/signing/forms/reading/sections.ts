@@ -1,0 +1,74 @@
+import { heightOf, type Box } from '../../pdf/geometry';
+import type { Page } from '../../pdf/pages';
+import { calmed, shortened } from './describe';
+import { onOneRow, type Caption } from './print';
+import type { Sheet } from './sheet';
+import { HEADING, OFFICE_USE } from './words';
+
+export interface Heading {
+  title: string;
+  page: Page;
+  box: Box;
+}
+
+const MAX_TITLE = 70;
+/** In points: how far under "For office use" its boxes are taken to reach. */
+const OFFICE_DEPTH = 120;
+
+function headingOf({ page, captions }: Sheet, { text, box }: Caption): Heading {
+  // "Part II" often stands in a black square, apart from its title.
+  const rest =
+    text.replace(HEADING, '').length < 3 &&
+    captions.find(
+      (other) => onOneRow(other.box, box) && other.box[0] > box[2] && other.box[0] < box[2] + 60,
+    );
+  const whole = rest ? `${text} ${rest.text}` : text;
+  const title = calmed(whole.replace(/\s*\((continued|continuaci[oó]n)\).*|[.:]$/i, ''));
+  return { title: shortened(title.split(/(?<=\p{L}{5})\. /u)[0] ?? title, MAX_TITLE), page, box };
+}
+
+function standsOut(sheet: Sheet): Caption[] {
+  const sizes = sheet.captions.map(({ lastLine }) => heightOf(lastLine)).sort((a, b) => a - b);
+  const usual = sizes[sizes.length >> 1] ?? 0;
+  const isMostlyBold = sheet.captions.filter(({ isBold }) => isBold).length > sizes.length / 2;
+  return sheet.captions.filter(
+    (caption) =>
+      (heightOf(caption.lastLine) > usual * 1.15 || (caption.isBold && !isMostlyBold)) &&
+      /^[\p{Lu}\d].{3,60}[^.?,]$/u.test(caption.text) &&
+      /\p{L}{4}/u.test(caption.text) &&
+      caption.box[0] < sheet.page.width * 0.55 &&
+      !sheet.hasBoxBeside(caption.box),
+  );
+}
+
+/** The form's numbered parts, or else the short lines that stand out and label no box. */
+export function findHeadings(sheets: Sheet[], labels: Set<Caption | undefined>): Heading[] {
+  const numbered = sheets.flatMap((sheet) =>
+    sheet.captions
+      .filter(
+        ({ text, box }) =>
+          HEADING.test(text) && !/^\S+ \S+,? \p{Ll}/u.test(text) && !sheet.hasBoxBeside(box),
+      )
+      .map((caption) => headingOf(sheet, caption)),
+  );
+  const wordOf = (heading?: Heading) => heading?.title.split(' ')[0]?.toLowerCase();
+  const parts = numbered.filter((heading) => wordOf(heading) === wordOf(numbered[0]));
+  if (parts.length > 1) return parts;
+  return sheets.flatMap((sheet) =>
+    standsOut(sheet)
+      .filter((caption) => !labels.has(caption))
+      .map((caption) => headingOf(sheet, caption)),
+  );
+}
+
+/** Whether a box lies under a note that keeps it for the office. */
+export function isUnderOfficeNote({ captions, page }: Sheet, box: Box): boolean {
+  return captions.some(({ text, box: note }) => {
+    const drop = note[3] - box[3];
+    if (drop < -5 || drop > OFFICE_DEPTH || text.length > 80 || !OFFICE_USE.test(text))
+      return false;
+    // A note at the head of a page is a corner for a stamp, with the citizen's boxes right under it.
+    const isCorner = note[1] > page.height * 0.8 || note[0] > page.width * 0.6;
+    return !isCorner || (drop < 40 && box[0] > note[0] - 20 && box[0] < note[2]);
+  });
+}
