@@ -35,6 +35,8 @@ export function explainIssue(checked: unknown, issue: z.core.$ZodIssue): string 
     const which = typeof name === 'string' && name ? quote(name) : step + 1;
     places.push(NOUNS[list] ? `${NOUNS[list]} ${which}` : `${list} item ${which}`.trim());
   }
+  // A property's own name is said by the column or the path.
+  if (issue.path.length === 1) return causeOf(issue);
   const place = places.join(', ').replace(/^\w+ ["\d]/, (it) => it[0]?.toUpperCase() + it.slice(1));
   return [place, causeOf(issue)].filter(Boolean).join(': ');
 }

@@ -65,3 +65,42 @@ test('withdrawing more than half is withdrawing most', async () => {
   expect(withdrawsMost(await plan('ID,Name\np1,Permit\np2,Permit'))).toBe(false);
   expect(withdrawsMost(await plan('ID,Name\np1,Permit\nx,X\ny,Y\nz,Z'))).toBe(true);
 });
+
+test('a published procedure keeps how it starts, and one that lacked a form opens with it', async () => {
+  const first = await plan('ID,Name\nvisa,Pass\ncard,Card');
+  expect(first.items.map(({ start }) => start)).toEqual([undefined, 'none']);
+  const second = planImport(await read('ID,Name,Form fields\ncard,Card,Plate'), first.items);
+  expect(second.changed[0].properties).toEqual(['fields', 'start']);
+  expect(second.items[0].start).toBeUndefined();
+});
+
+test('a renamed row with no id is flagged, and a new one is not', async () => {
+  const { procedures } = await read(
+    'Name,Description\nDog licence,Tag a dog.\nTree removal permit,',
+  );
+  const file = await read(
+    'Name,Description\nPet tag,Tag a dog.\nPermit to remove a tree,\nBus permit,',
+  );
+  expect(planImport(file, procedures).problems).toMatchObject([
+    { message: expect.stringContaining('sign or book: 3') },
+    {
+      severity: 'warning',
+      row: 2,
+      message: expect.stringMatching(/rename of "Dog.*"dog-licence"/),
+    },
+    { row: 3, message: expect.stringContaining('"tree-removal-permit"') },
+  ]);
+});
+
+test('a row that breaks a published rule is named', async () => {
+  const before = await read('Name,Form fields,Notices\nA,Own [yes/no],Hello [if Own is No]');
+  expect(
+    planImport(await read('Name,Form fields\nA,Plate'), before.procedures).problems,
+  ).toMatchObject([
+    {
+      severity: 'error',
+      row: 2,
+      message: expect.stringContaining('Notice 1, when: The rule names "own"'),
+    },
+  ]);
+});

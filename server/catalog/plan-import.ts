@@ -1,7 +1,12 @@
-import type { ProcedureContent } from '@govproc/core/catalog';
+import { procedureSchema, type ProcedureContent } from '@govproc/core/catalog';
 import { shortHash, slug } from './cells/slug';
+import { defaultStart } from './default-start';
+import { explainIssue } from './explain-issue';
 import type { CatalogFile } from './files';
+import { errorAt, quote, warningAt, type Place, type Problem } from './files/problem';
+import type { Entry } from './files/read-table';
 import { PROPERTIES, sameValue, type Property } from './files/table';
+import { findRenames } from './find-renames';
 
 interface Named {
   id: string;
@@ -17,6 +22,8 @@ export interface ImportPlan {
   changed: Named[];
   withdrawn: Named[];
   unchanged: number;
+  /** What shows only beside the published catalog. */
+  problems: Problem[];
 }
 
 const named = ({ id, name }: ProcedureContent): Named => ({ id, name });
@@ -28,7 +35,7 @@ const named = ({ id, name }: ProcedureContent): Named => ({ id, name });
 function idsFor({ entries, properties }: CatalogFile, published: ProcedureContent[]): string[] {
   const ids = entries.map(({ procedure, hasId }) => (hasId ? procedure.id : undefined));
   const taken = new Set(ids);
-  const compared = [...properties].filter((property) => property !== 'id');
+  const compared = [...properties].filter((property) => property !== 'id' && property !== 'start');
   const likenesses: ((procedure: ProcedureContent) => string)[] = [
     (procedure) => JSON.stringify(compared.map((property) => procedure[property])),
     ({ name, department = '', category }) => slug(`${name} ${department} ${category}`),
@@ -54,34 +61,62 @@ function idsFor({ entries, properties }: CatalogFile, published: ProcedureConten
   });
 }
 
+/** The published procedure with what the row decides. */
+function updated(old: ProcedureContent, entry: Entry, decided: Set<Property>): ProcedureContent {
+  const { procedure: read, hasMode, hasStart } = entry;
+  const stated: Partial<Record<Property, boolean>> = { id: false, mode: hasMode, start: hasStart };
+  const properties = PROPERTIES.filter((property) => stated[property] ?? decided.has(property));
+  const next = { ...old, ...Object.fromEntries(properties.map((it) => [it, read[it]])) };
+  // One that only informed for lack of a form opens once it has one.
+  const waited = !hasStart && old.start && old.start === defaultStart(old);
+  return waited ? { ...next, start: defaultStart(next) } : next;
+}
+
 /** What publishing a file would do. Whatever the file has no column for stays as it is. */
 export function planImport(file: CatalogFile, published: ProcedureContent[]): ImportPlan {
   const remaining = new Map(published.map((procedure) => [procedure.id, procedure]));
-  const plan: ImportPlan = { items: [], added: [], changed: [], withdrawn: [], unchanged: 0 };
+  const plan: ImportPlan = {
+    items: [],
+    added: [],
+    changed: [],
+    withdrawn: [],
+    unchanged: 0,
+    problems: [],
+  };
   const ids = idsFor(file, published);
+  const addedWithoutId = new Map<ProcedureContent, Place>();
+  let formless = 0;
 
-  file.entries.forEach(({ procedure, hasMode }, at) => {
-    const read = { ...procedure, id: ids[at] ?? procedure.id };
-    const old = remaining.get(read.id);
-    remaining.delete(read.id);
+  file.entries.forEach((entry, at) => {
+    const id = ids[at] ?? entry.procedure.id;
+    const old = remaining.get(id);
+    remaining.delete(id);
+    const next = old ? updated(old, entry, file.properties) : { ...entry.procedure, id };
+    plan.items.push(next);
     if (!old) {
-      plan.items.push(read);
-      plan.added.push(named(read));
+      plan.added.push(named(next));
+      if (!entry.hasId) addedWithoutId.set(next, entry.place);
+      if (!entry.hasStart && next.start) formless++;
       return;
     }
-    const properties = PROPERTIES.filter(
-      (property) =>
-        (property === 'mode' ? hasMode : file.properties.has(property)) &&
-        !sameValue(read[property], old[property]),
-    );
-    plan.items.push({
-      ...old,
-      ...Object.fromEntries(properties.map((property) => [property, read[property]])),
-    });
-    if (properties.length > 0) plan.changed.push({ ...named(read), properties });
-    else plan.unchanged += 1;
+    const properties = PROPERTIES.filter((property) => !sameValue(next[property], old[property]));
+    if (properties.length === 0) return void (plan.unchanged += 1);
+    plan.changed.push({ ...named(next), properties });
+    for (const issue of procedureSchema.safeParse(next).error?.issues ?? []) {
+      const message = `This does not fit what stays as published. ${explainIssue(next, issue)}`;
+      plan.problems.push(errorAt({ ...entry.place, column: undefined }, message));
+    }
   });
-  return { ...plan, withdrawn: [...remaining.values()].map(named) };
+  if (formless > 0) {
+    const message = `New procedures with nothing to fill in, attach, sign or book: ${formless}. They only inform, or lead to their link. To let citizens file them, use --start app`;
+    plan.problems.push(warningAt({}, message));
+  }
+  const withdrawn = [...remaining.values()];
+  for (const { procedure, old } of findRenames([...addedWithoutId.keys()], withdrawn)) {
+    const message = `${quote(procedure.name)} is likely a rename of ${quote(old.name)}, which is withdrawn. To keep its form, drafts and links, give this row the id ${JSON.stringify(old.id)}`;
+    plan.problems.push(warningAt(addedWithoutId.get(procedure) ?? {}, message));
+  }
+  return { ...plan, withdrawn: withdrawn.map(named) };
 }
 
 /** More likely the wrong file, or ids that no longer match, than something that was meant. */

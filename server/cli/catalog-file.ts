@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '@govproc/core/catalog';
+import { MODES, STARTS, type Mode } from '@govproc/core/catalog';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import {
   COLUMN_NAMES,
@@ -16,6 +16,7 @@ import { plain, type OutputOptions } from './output';
 export interface FileOptions extends OutputOptions {
   locale: string;
   mode?: Mode;
+  start?: ReadOptions['start'];
   column?: ReadOptions['columns'];
   sheet?: string;
 }
@@ -46,11 +47,14 @@ export const withFileOptions = (command: Command) =>
   command
     .argument('<file>', 'a JSON, CSV or XLSX catalog')
     .addOption(new Option('--mode <mode>', 'for rows that state none').choices(MODES))
+    .addOption(
+      new Option('--start <start>', 'for rows with no form that state none').choices(STARTS),
+    )
     .option('--column <name=header>', 'read a column from this header; may be repeated', addColumn)
     .option('--sheet <name>', 'read only this sheet of a workbook');
 
-export const readFile = (path: string, { locale, mode, column, sheet }: FileOptions) =>
-  readCatalogFile(path, { locale, mode, columns: column, sheet });
+export const readFile = (path: string, { locale, mode, start, column, sheet }: FileOptions) =>
+  readCatalogFile(path, { locale, mode, start, columns: column, sheet });
 
 function lineOf({ severity, sheet, row, column, message }: Problem): string {
   const place = [
@@ -77,7 +81,10 @@ export function printProblems(problems: Problem[], print: (line: string) => void
   }
 }
 
-export function refuseErrors({ problems }: CatalogFile, consequence: string): void {
+export function refuseErrors(
+  { problems }: Pick<CatalogFile, 'problems'>,
+  consequence: string,
+): void {
   if (!problems.some(isError)) return;
   printProblems(problems.filter(isError), console.error);
   throw new OperatorError(consequence);

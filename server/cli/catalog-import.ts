@@ -5,9 +5,11 @@ import {
   withdrawsMost,
   type CatalogStatus,
   type ImportPlan,
+  type Problem,
   type Publication,
 } from '../catalog/cli';
 import { OperatorError } from '../platform/errors';
+import { keyKnownFiles, uploadFiles } from './catalog-attachments';
 import { printProblems, readFile, refuseErrors, type FileOptions } from './catalog-file';
 import { connect, type ServerOptions } from './client';
 import { plain, printJson } from './output';
@@ -34,17 +36,24 @@ function printPlan(plan: ImportPlan, most: number) {
 export async function importCatalog(path: string, options: ImportOptions): Promise<void> {
   const server = connect(options);
   // Read before the catalog, so that a publication in between makes ours fail rather than win.
-  const { agencyName, locale, revision } = await server.get<CatalogStatus>('/office/catalog');
+  const { agencyName, locale, revision, files } =
+    await server.get<CatalogStatus>('/office/catalog');
   const [published, file] = await Promise.all([
     server.get<Catalog>('/office/procedures'),
     readFile(path, { locale, ...options }),
   ]);
-  const { problems, synonyms } = file;
-  if (options.json && problems.some(isError)) printJson({ applied: false, problems });
-  refuseErrors(file, 'Nothing was published');
+  function refuse(problems: Problem[]) {
+    if (options.json && problems.some(isError)) printJson({ applied: false, problems });
+    refuseErrors({ problems }, 'Nothing was published');
+  }
+  refuse(file.problems);
+  const keyed = await keyKnownFiles(file.procedures, published.items, files, path);
+  const entries = file.entries.map((entry, at) => ({ ...entry, procedure: keyed[at]! }));
+  const plan = planImport({ ...file, entries }, published.items);
+  const { items, problems: beside, ...differences } = plan;
+  const problems = [...file.problems, ...beside];
+  refuse(problems);
 
-  const plan = planImport(file, published.items);
-  const { items, ...differences } = plan;
   const refused = withdrawsMost(plan) && !options.withdrawMost;
   const applied = !refused && !options.dryRun;
   if (!options.json) {
@@ -53,8 +62,8 @@ export async function importCatalog(path: string, options: ImportOptions): Promi
   }
   if (applied) {
     await server.put('/office/procedures', {
-      items,
-      synonyms,
+      items: await uploadFiles(server, items, path),
+      synonyms: file.synonyms,
       basedOn: revision,
     } satisfies Publication);
   }

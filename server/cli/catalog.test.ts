@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { PERMIT, runCli, startTestServer } from '../testing';
+import { PERMIT, runCli, SMALL_PDF, startTestServer } from '../testing';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -83,4 +83,23 @@ test('an import keeps the forms, and its export imports back unchanged', async (
     unchanged: 2,
     problems: [],
   });
+});
+
+test('blank forms travel with an export, to the same agency or another', async () => {
+  const [agency, other] = [await server.agency(), await server.agency()];
+  await save('Form A.pdf', SMALL_PDF);
+  await save('forms.csv', 'ID,Name,Blank forms\npermit,Permit,Form A: Form A.pdf\nb,B,../../x.pdf');
+  expect((await catalog('import forms.csv', agency)).stderr).toContain(
+    'row 3, column "blankForms"',
+  );
+  await save('forms.csv', 'ID,Name,Blank forms\npermit,Permit,Form A: Form A.pdf');
+  await catalog('import forms.csv', agency);
+
+  await catalog('export moved.csv', agency);
+  expect((await catalog('import moved.csv', agency)).stdout).toContain('1 unchanged');
+  await catalog('import moved.csv', other);
+  const [{ blankForms }] = (await other.get('/office/procedures')).items;
+  expect((await other.get('/office/catalog')).files).toMatchObject([
+    { fileKey: blankForms[0].fileKey, name: 'Form A.pdf' },
+  ]);
 });

@@ -4,6 +4,7 @@ import type { Catalog } from '@govproc/core/catalog';
 import { languageOf } from '@govproc/core/language';
 import { Option, type Command } from 'commander';
 import {
+  filesOf,
   FORMATS,
   isError,
   templateCatalog,
@@ -13,6 +14,7 @@ import {
   type Format,
 } from '../catalog/cli';
 import { errorCode, OperatorError } from '../platform/errors';
+import { saveFiles } from './catalog-attachments';
 import {
   localeOption,
   printProblems,
@@ -90,10 +92,14 @@ async function save(catalog: CatalogContent, path: string | undefined, options: 
 
 async function exportCatalog(path: string | undefined, options: SaveOptions & ServerOptions) {
   const server = connect(options);
-  const { locale } = await server.get<CatalogStatus>('/office/catalog');
+  const { locale, files } = await server.get<CatalogStatus>('/office/catalog');
   const { items, synonyms } = await server.get<Catalog>('/office/procedures');
   const contents = items.map(({ agencyId, version, ...content }) => content);
-  await save({ items: contents, synonyms }, path, { locale, ...options });
+  if (!path && contents.some((content) => filesOf(content).length > 0)) {
+    console.error('warning: Templates and blank forms are saved only when a file is named');
+  }
+  const portable = path ? await saveFiles(server, contents, files, path) : contents;
+  await save({ items: portable, synonyms }, path, { locale, ...options });
 }
 
 const withSaveOptions = (command: Command) =>

@@ -1,4 +1,4 @@
-import type { Mode } from '@govproc/core/catalog';
+import type { Mode, ProcedureContent } from '@govproc/core/catalog';
 import { plainWords } from '../../platform/spreadsheets';
 
 const YES =
@@ -30,6 +30,16 @@ export function readMode(text: string): Mode | undefined {
   if (BOTH.test(words) || (online && inPerson)) return 'both';
   if (online) return 'online';
   return inPerson ? 'in_person' : undefined;
+}
+
+/** Undefined when the text names no way to start. "In the app" is the default, so it sets nothing. */
+export function readStart(text: string): Pick<ProcedureContent, 'start'> | undefined {
+  const words = plainWords(text);
+  if (/^(?:in the app|en la (?:app|aplicacion))$/.test(words)) return {};
+  if (/^(?:app|aplicacion)$/.test(words)) return { start: 'app' };
+  if (/^(?:link|website|enlace|sitio web)$/.test(words)) return { start: 'link' };
+  const informs = /^(?:none|no|ninguno|information(?: only)?|(?:solo )?informacion|informativo)$/;
+  return informs.test(words) ? { start: 'none' } : undefined;
 }
 
 /** The first web address in the text. One typed without its scheme is taken for HTTPS. */

@@ -9,6 +9,7 @@ export type Duration = Pick<
 >;
 
 const DAY = 24 * 60;
+const MONTH = 30 * DAY;
 const OFFICE_DAY = 8 * 60;
 const LONGEST_DAYS = 3650;
 const UNITS: [names: string, minutes: number][] = [
@@ -17,7 +18,7 @@ const UNITS: [names: string, minutes: number][] = [
   ['hours?|horas?|hrs?|hs?', 60],
   ['(?:work|week)?days?|dias?|d', DAY],
   ['weeks?|wks?|semanas?', 7 * DAY],
-  ['months?|mes(?:es)?', 30 * DAY],
+  ['months?|mes(?:es)?', MONTH],
   ['years?|anos?', 365 * DAY],
 ];
 const UNIT_TESTS = UNITS.map(
@@ -65,7 +66,10 @@ function termsOf(sum: string): Term[] {
 function daysOf(terms: Term[]): number {
   // "2 days, 4 hours" adds up, but "5 days, 10 days" lists two cases.
   if (terms.some(({ unit }, at) => unit >= (terms[at - 1]?.unit ?? Infinity))) return NaN;
-  const minutes = terms.reduce((total, { figure, unit }) => total + figure * unit, 0);
+  const minutesOf = ({ figure, unit }: Term) =>
+    // Twelve months are a year, not 360 days.
+    figure * unit + (unit === MONTH ? Math.floor(figure / 12) * 5 * DAY : 0);
+  const minutes = terms.reduce((total, term) => total + minutesOf(term), 0);
   return minutes <= OFFICE_DAY ? 0 : Math.ceil(minutes / DAY);
 }
 

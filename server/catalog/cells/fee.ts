@@ -1,6 +1,6 @@
 import type { Fee } from '@govproc/core/catalog';
-import { readNumber } from '@govproc/core/forms';
-import { languageOf } from '@govproc/core/language';
+import { DECIMAL_MARKS, localeMark, otherMark, provenMark, readNumber } from '@govproc/core/forms';
+import { languageOf, type Language } from '@govproc/core/language';
 import { plainWords } from '../../platform/spreadsheets';
 
 const FREE =
@@ -60,11 +60,13 @@ export function priceUnitIn(header: string): string | undefined {
  * from the locale's country. Empty when neither settles it.
  */
 export function thousandsMark(prices: string[], locale: string): string {
-  const comma = prices.some((price) => /\d\.\d{1,2}(?![\d.,])|\d,\d{3},\d{3}/.test(price));
-  const point = prices.some((price) => /\d,\d{1,2}(?![\d.,])|\d\.\d{3}\.\d{3}/.test(price));
-  if (comma !== point) return comma ? ',' : '.';
+  const proven = new Set(
+    prices.flatMap((price) => price.match(/\d(?:[\d.,]*\d)?/g) ?? []).map(provenMark),
+  );
+  const [mark, other] = DECIMAL_MARKS.filter((it) => proven.has(it));
+  if (mark) return other ? '' : otherMark(mark);
   const known = languageOf(locale) === 'en' || new Intl.Locale(locale).region;
-  return known && !comma ? (10_000).toLocaleString(locale).replace(/\d/g, '') : '';
+  return known ? otherMark(localeMark(locale)) : '';
 }
 
 export interface PriceHabits {
@@ -113,4 +115,11 @@ function sharedSign(sign: string | undefined, currency: string | undefined) {
     currencyDisplay: 'narrowSymbol',
   });
   return sample.includes(sign) ? currency : sign;
+}
+
+/** The amount, and then any words that go with it. */
+export function writePrice(fee: Fee | undefined, language: Language): (string | undefined)[] {
+  if (fee?.amount === undefined) return [fee?.text];
+  const free = language === 'es' ? 'Gratuito' : 'Free';
+  return [fee.amount ? `${fee.amount} ${fee.currency ?? ''}`.trim() : free, fee.text];
 }

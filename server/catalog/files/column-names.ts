@@ -84,6 +84,23 @@ const NAMES = {
     es: 'Archivos a adjuntar|documentos a adjuntar',
   },
   fields: { en: 'Form fields|fields', es: 'Campos del formulario|campos' },
+  notices: { en: 'Notices|warnings', es: 'Avisos|advertencias' },
+  fees: { en: 'Conditional fees|fees by case', es: 'Costos condicionales|costos según el caso' },
+  signers: { en: 'Other signers|signers|co-signers', es: 'Otros firmantes|firmantes' },
+  blankForms: { en: 'Blank forms', es: 'Formularios en blanco' },
+  template: { en: 'PDF template', es: 'Plantilla PDF' },
+  declaration: { en: 'Declaration to sign|declaration', es: 'Declaración a firmar|declaración' },
+  nextSteps: { en: 'Next steps|after you apply', es: 'Próximos pasos|pasos siguientes' },
+  start: { en: 'How it starts|start', es: 'Cómo se inicia' },
+  opensOn: {
+    en: 'Opens on|opening date|applications open',
+    es: 'Fecha de apertura|abre el|inicio de convocatoria',
+  },
+  closesOn: {
+    en: 'Closes on|closing date|applications close',
+    es: 'Fecha de cierre|cierra el|cierre de convocatoria',
+  },
+  translations: { en: 'Translations', es: 'Traducciones' },
   steps: {
     en: 'Steps|client steps|instructions|how to apply|application process|application steps|process',
     es: 'Pasos|pasos a seguir|paso a paso|instrucciones|proceso|etapas',
@@ -145,6 +162,10 @@ const NAMES = {
   needsLocation: {
     en: 'Needs location|location required|requires location',
     es: 'Requiere ubicación|necesita ubicación',
+  },
+  needsIdentity: {
+    en: 'Needs confirmed identity|needs identity',
+    es: 'Requiere identidad confirmada',
   },
   needsChat: {
     en: 'Needs chat|chat required|requires chat|chat',

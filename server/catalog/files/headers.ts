@@ -19,6 +19,8 @@ const LONGEST_HEADER = 300;
 const JOINED: ColumnName[] = ['requirements', 'keywords'];
 /** Headers that are just as likely to be the cells of an ordinary row. */
 const ALSO_VALUES: ColumnName[] = ['online', 'inPerson', 'free'];
+/** Added to the rank of a header that is marked as being in another language than the file. */
+const FOREIGN = 200;
 const FILLER = /\b(?:the|of|or|and|an?|del?|el|la|los|las|o|y|administrativo|government|public)\b/g;
 const SUBJECT = /tramites?(?!\w)|servicios?|procedimientos?|services?|procedures?/g;
 const LANGUAGE_TAG =
@@ -62,7 +64,7 @@ function readingsOf(header: string, language: Language): Reading[] {
   if (header.trim() === 'requiredDocs') return [{ column: 'requiredDocs', rank: 0 }];
   if (header.length > LONGEST_HEADER) return [];
   const tag = LANGUAGE_TAG.exec(headerWords(header));
-  const foreign = tag && !tag.groups?.[language] ? 200 : 0;
+  const foreign = tag && !tag.groups?.[language] ? FOREIGN : 0;
   const words = headerWords(header.replace(/[([].*[)\]]/, ''))
     .replace(LANGUAGE_TAG, '')
     .replace(/^\d+ | ?\d+$/g, '');
@@ -100,13 +102,38 @@ export function mapHeaders(headers: string[], { locale, columns = {} }: HeaderOp
     )
     // Ties go by spelling, so that the order of the columns decides nothing.
     .sort((a, b) => a.rank - b.rank || byWords(headers[a.at], headers[b.at]));
-  for (const { column, at } of readings) {
+  for (const { column, at, rank } of readings) {
     const filled = mapping.get(column);
-    if (taken.has(at) || column in columns || (filled && !JOINED.includes(column))) continue;
+    const joins = JOINED.includes(column) && rank < FOREIGN;
+    if (taken.has(at) || column in columns || (filled && !joins)) continue;
     mapping.set(column, [...(filled ?? []), at]);
     taken.add(at);
   }
   return mapping;
+}
+
+const TRANSLATABLE: ColumnName[] = [
+  ...(['name', 'category', 'description', 'department', 'eligibility', 'outcome'] as const),
+  ...(['requirements', 'steps', 'nextSteps', 'legalBasis'] as const),
+];
+
+export interface TranslatedColumn {
+  column: ColumnName;
+  language: Language;
+  at: number;
+}
+
+/** The headers such as "Name (Spanish)" that stand beside the same column in another language. */
+export function translatedColumns(headers: string[], mapping: Mapping, locale: string) {
+  return headers.flatMap((header, at): TranslatedColumn[] => {
+    const tagged = LANGUAGE_TAG.exec(headerWords(header))?.groups ?? {};
+    const language = LANGUAGES.find((it) => tagged[it] && it !== languageOf(locale));
+    const column = readingsOf(header, 'en')[0]?.column;
+    if (!language || !column || !TRANSLATABLE.includes(column)) return [];
+    return mapping.has(column) && !mapping.get(column)?.includes(at)
+      ? [{ column, language, at }]
+      : [];
+  });
 }
 
 const byWords = (a = '', b = '') =>

@@ -4,7 +4,15 @@ import type { Mapping } from './headers';
 import { errorAt, quote, warningAt, type Problem } from './problem';
 import type { Row, Table } from './table';
 
-const LISTS: ColumnName[] = ['requirements', 'steps', 'requiredDocs', 'fields', 'legalBasis'];
+const LISTS: ColumnName[] = [
+  'requirements',
+  'steps',
+  'requiredDocs',
+  'fields',
+  'notices',
+  'fees',
+  'legalBasis',
+];
 const WORDS = /\s|^\p{Lu}\p{L}{3,}$/u;
 const TOTAL = /^(?:grand |sub ?)?total(?:e?s| general| de \p{L}+)?:?(?: \d+.{0,20})?$/u;
 const FOOTNOTE =

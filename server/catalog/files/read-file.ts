@@ -7,6 +7,7 @@ import { chooseSheets, type SheetOptions } from './choose-sheets';
 import type { ColumnName } from './column-names';
 import { headerScore, tableOf } from './headers';
 import { TOO_LARGE, TOO_MANY_PROCEDURES } from './limits';
+import { checkLocalFiles } from './local-files';
 import { CatalogFileError, errorAt, quote, warningAt, type Problem } from './problem';
 import { readJson } from './read-json';
 import { readTable, type Entry, type TableOptions } from './read-table';
@@ -137,5 +138,7 @@ export async function readCatalogFile(path: string, options: ReadOptions): Promi
   } catch (error) {
     return unreadable(errorAt({}, `The file cannot be opened (${(error as Error).message})`));
   }
-  return readCatalogBytes(Buffer.concat(chunks), options);
+  const file = await readCatalogBytes(Buffer.concat(chunks), options);
+  file.problems.push(...(await checkLocalFiles(path, file.entries)));
+  return file;
 }

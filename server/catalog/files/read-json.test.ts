@@ -55,7 +55,7 @@ test('mistakes are reported by record and key', async () => {
     { ...base, id: 'c', durationDays: -1 },
   ]);
   expect(errorsOf(file)).toMatchObject([
-    { row: 1, column: 'requiredDocs', message: expect.stringContaining('item 1, maxMB') },
+    { row: 1, column: 'requiredDocs', message: expect.stringContaining('Document "d", maxMB') },
     { row: 2, column: 'name' },
     { row: 3, column: 'durationDays' },
   ]);

@@ -1,6 +1,7 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
 import { dropUnsetFields } from '../../platform/http/nulls';
 import { hasMarkup, SHEET_LIMITS, TOO_MANY_COLUMNS, type Cell } from '../../platform/spreadsheets';
+import { DECLARED } from './form-topics';
 import { mapHeaders, type HeaderOptions } from './headers';
 import { flatten, isRecord, parseJson } from './json-text';
 import { CatalogFileError } from './problem';
@@ -37,8 +38,8 @@ function isExact(property: Property, value: unknown): boolean {
   if (typeof value === 'string' && (hasMarkup(value) || /[\0\x1b]/.test(value))) return false;
   if (property === 'durationDays') return typeof value === 'number';
   // Declarations are never reduced to text: a mistake in one has to be reported.
-  if (property === 'requiredDocs' || property === 'fields')
-    return Array.isArray(value) && !value.some((item) => typeof item === 'string');
+  if (DECLARED.includes(property) && typeof value === 'object')
+    return ![value].flat().some((item) => typeof item === 'string');
   if (property === 'fee' && isRecord(value))
     return typeof value.amount === 'number' || 'text' in value;
   return procedureSchema.shape[property].safeParse(value).success;
@@ -91,7 +92,7 @@ export function readJson(text: string, options: HeaderOptions): JsonCatalog {
     return { number: index + 1, cells, exact };
   });
   return {
-    table: { headers: [...positions.keys()], rows },
+    table: { headers: [...positions.keys()], rows, isExport },
     exactProperties: [...exactProperties],
     synonyms: synonymsIn(json),
   };

@@ -1,21 +1,27 @@
 import { procedureSchema, type Mode, type ProcedureContent } from '@govproc/core/catalog';
 import { LIMITS } from '@govproc/core/limits';
 import { dateLocale, isBlank, isFormulaError } from '../../platform/spreadsheets';
+import { readStart } from '../cells/answers';
 import { unitIn } from '../cells/duration';
 import { priceUnitIn, thousandsMark } from '../cells/fee';
+import { defaultStart } from '../default-start';
+import { explainIssue } from '../explain-issue';
 import { COLUMN_NAMES, type ColumnName } from './column-names';
-import { headerWords, mapHeaders, type HeaderOptions, type Mapping } from './headers';
+import { DECLARED } from './form-topics';
+import { headerWords, mapHeaders, translatedColumns, type HeaderOptions } from './headers';
 import { isRecord } from './json-text';
 import { TOO_MANY_PROCEDURES } from './limits';
 import { CatalogFileError, errorAt, quote, warningAt, type Place, type Problem } from './problem';
 import { procedureRows } from './procedure-rows';
 import { jsonIn, RowReader, type Layout } from './row-reader';
 import type { Row, Table, Values } from './table';
-import { TOPICS, type Topic } from './topics';
+import type { Topic } from './topic';
+import { TOPICS } from './topics';
 
 export interface TableOptions extends HeaderOptions {
   /** For rows that state none. */
   mode?: Mode;
+  start?: ProcedureContent['start'];
 }
 
 export interface Entry {
@@ -25,15 +31,16 @@ export interface Entry {
   /** False where the file gave none and one was filled in. */
   hasId: boolean;
   hasMode: boolean;
+  hasStart: boolean;
 }
 
 /** Promises the least: nobody is told that they need not come to the office. */
 const DEFAULT_MODE: Mode = 'in_person';
 
-const declares = (column: ColumnName) => column === 'requiredDocs' || column === 'fields';
+const declares = (column: ColumnName) => DECLARED.some((property) => property === column);
 
 /** Reads a topic's cells. JSON in the catalog's own shape is taken as it is. */
-export function readTopic(topic: Topic, row: RowReader): Values {
+export function readTopic(topic: Topic, row: RowReader, earlier: Values): Values {
   const [column] = topic.columns;
   const json = jsonIn(row.raw(column));
   if (
@@ -41,12 +48,17 @@ export function readTopic(topic: Topic, row: RowReader): Values {
     Object.keys(json).every((key) => topic.properties.some((own) => own === key))
   )
     return json;
-  return declares(column) && Array.isArray(json) && json.every(isRecord)
+  return declares(column) && json && [json].flat().every(isRecord)
     ? { [column]: json }
-    : topic.read(row);
+    : topic.read(row, earlier);
 }
 
-function checkHeaders(table: Table, mapping: Mapping, options: HeaderOptions, problems: Problem[]) {
+function checkHeaders(
+  table: Table,
+  { mapping, translated }: Layout,
+  options: HeaderOptions,
+  problems: Problem[],
+) {
   const { sheet, headerRow: row, headers, rows } = table;
   const found = `The headers are ${headers.filter(Boolean).slice(0, 40).map(quote).join(', ') || 'missing'}`;
   for (const column of COLUMN_NAMES) {
@@ -61,7 +73,7 @@ function checkHeaders(table: Table, mapping: Mapping, options: HeaderOptions, pr
       { sheet, row },
     );
   }
-  const read = [...mapping.values()].flat();
+  const read = [...mapping.values(), translated.map(({ at }) => at)].flat();
   headers.forEach((header, at) => {
     if (read.includes(at) || rows.every(({ cells }) => isBlank(cells[at]))) return;
     const place = { sheet, row, column: header || `number ${at + 1}` };
@@ -74,15 +86,19 @@ function checkHeaders(table: Table, mapping: Mapping, options: HeaderOptions, pr
   });
 }
 
-function layoutOf(headers: string[], mapping: Mapping, rows: Row[], locale: string): Layout {
+function layoutOf({ headers, rows }: Table, options: HeaderOptions): Layout {
+  const { locale } = options;
+  const mapping = mapHeaders(headers, options);
   const at = (column: ColumnName) => mapping.get(column)?.[0] ?? headers.length;
   const texts = (column: ColumnName) =>
     rows.map(({ cells }) => cells[at(column)]).filter((cell) => typeof cell === 'string');
   return {
     headers,
     mapping,
+    translated: translatedColumns(headers, mapping, locale),
+    locale,
     thousands: thousandsMark(texts('fee'), locale),
-    dateLocale: dateLocale(texts('updatedOn'), locale),
+    dateLocale: dateLocale((['updatedOn', 'opensOn', 'closesOn'] as const).flatMap(texts), locale),
     priceUnit: priceUnitIn(headers[at('fee')] ?? ''),
     durationUnit: unitIn(headerWords(headers[at('duration')] ?? '')),
   };
@@ -90,10 +106,10 @@ function layoutOf(headers: string[], mapping: Mapping, rows: Row[], locale: stri
 
 function readRow(
   row: Row,
-  sheet: string | undefined,
+  { sheet, isExport }: Table,
   layout: Layout,
   topics: Topic[],
-  mode: Mode | undefined,
+  { mode, start }: TableOptions,
   problems: Problem[],
 ): Entry | undefined {
   const placeOf = (column: ColumnName, property: string = column) => ({
@@ -102,10 +118,10 @@ function readRow(
     column: layout.headers[layout.mapping.get(column)?.[0] ?? layout.headers.length] ?? property,
   });
   const reader = new RowReader(row.cells, layout);
-  const values: Values = {};
+  const values: Values = { ...row.exact };
   for (const topic of topics) {
     try {
-      const read = readTopic(topic, reader);
+      const read = readTopic(topic, reader, values);
       for (const property of topic.properties) {
         if (read[property] !== undefined) values[property] = read[property];
       }
@@ -124,45 +140,52 @@ function readRow(
 
   const hasId = values.id !== undefined;
   const hasMode = (values.mode ?? mode) !== undefined;
+  const hasStart = !!(isExport || values.start || readStart(reader.line('start')));
   // The stand-in id is replaced once every row's name is known.
   const result = procedureSchema.safeParse({ id: '-', mode: mode ?? DEFAULT_MODE, ...values });
-  if (result.success)
-    return { procedure: result.data, place: placeOf(hasId ? 'id' : 'name'), hasId, hasMode };
-
-  for (const { path, message } of result.error.issues) {
-    const property = String(path[0]);
+  if (result.success) {
+    const procedure = result.data;
+    const usual = hasStart ? undefined : defaultStart(procedure);
+    if (usual) procedure.start = start ?? usual;
+    return {
+      procedure,
+      place: placeOf(hasId ? 'id' : 'name'),
+      hasId,
+      hasMode,
+      hasStart: hasStart || !!(usual && start),
+    };
+  }
+  for (const issue of result.error.issues) {
+    const property = String(issue.path[0]);
     const topic = TOPICS.find(({ properties }) => properties.some((own) => own === property));
-    const within = path
-      .slice(1)
-      .map((step) => (typeof step === 'number' ? `item ${step + 1}` : String(step)));
     const fault =
       property === 'name' && !values.name
         ? 'The procedure has no name'
-        : [within.join(', '), message].filter(Boolean).join(': ');
+        : explainIssue(values, issue);
     problems.push(errorAt(placeOf(topic?.columns[0] ?? 'name', property), fault));
   }
 }
 
 /** Reads a table's procedures, and tells which of their properties the table decides. */
 export function readTable(table: Table, options: TableOptions, problems: Problem[]) {
-  const { headers, sheet } = table;
-  const mapping = mapHeaders(headers, options);
-  checkHeaders(table, mapping, options, problems);
+  const layout = layoutOf(table, options);
+  const { headers, mapping, translated } = layout;
+  checkHeaders(table, layout, options, problems);
   const rows = table.headerRow ? procedureRows(table, mapping, problems) : table.rows;
   if (rows.length > LIMITS.catalogProcedures) throw new CatalogFileError(TOO_MANY_PROCEDURES);
 
-  const layout = layoutOf(headers, mapping, rows, options.locale);
-  const topics = TOPICS.filter(({ columns }) => columns.some((column) => mapping.has(column)));
+  const isFed = (column: ColumnName) => column === 'translations' && translated.length > 0;
+  const topics = TOPICS.filter(({ columns }) =>
+    columns.some((column) => mapping.has(column) || isFed(column)),
+  );
   // A template's unused column must not wipe the forms that were published some other way.
   const isUnused = (column: ColumnName) =>
-    rows.every(({ cells }) => isBlank(new RowReader(cells, layout).raw(column)));
+    !isFed(column) && rows.every(({ cells }) => isBlank(new RowReader(cells, layout).raw(column)));
   const properties = topics
     .filter(({ columns: [column] }) => !(declares(column) && isUnused(column)))
     .flatMap((topic) => topic.properties);
   return {
-    entries: rows.flatMap(
-      (row) => readRow(row, sheet, layout, topics, options.mode, problems) ?? [],
-    ),
+    entries: rows.flatMap((row) => readRow(row, table, layout, topics, options, problems) ?? []),
     properties,
     columns: headers.flatMap((header, at) =>
       [...mapping].flatMap(([column, positions]) =>

@@ -1,12 +1,15 @@
 import { cleanText, isPlaceholder, oneLine, type Cell } from '../../platform/spreadsheets';
+import { readCurrency, type PriceHabits } from '../cells/fee';
 import type { ColumnName } from './column-names';
-import type { Mapping } from './headers';
+import type { Mapping, TranslatedColumn } from './headers';
 import { flatten, parseJson } from './json-text';
 
 /** How one table is laid out, and what its cells as a whole show about its writer's habits. */
 export interface Layout {
   headers: string[];
   mapping: Mapping;
+  translated: TranslatedColumn[];
+  locale: string;
   /** The marks that group thousands in its prices. */
   thousands: string;
   /** A locale with the order of its dates. */
@@ -28,7 +31,7 @@ export class RowReader {
   readonly warnings: { column: ColumnName; message: string }[] = [];
 
   constructor(
-    private readonly cells: Cell[],
+    readonly cells: Cell[],
     readonly layout: Layout,
   ) {}
 
@@ -52,3 +55,11 @@ export class RowReader {
     this.warnings.push({ column, message });
   }
 }
+
+/** What a row's bare amounts are in, such as `USD` or `UMA`. */
+export const priceUnit = (row: RowReader) => row.line('currency') || row.layout.priceUnit;
+
+export const priceHabits = (row: RowReader): PriceHabits => ({
+  thousands: row.layout.thousands,
+  currency: readCurrency(priceUnit(row) ?? ''),
+});

@@ -18,6 +18,8 @@ export interface Table {
   headerRow?: number;
   headers: string[];
   rows: Row[];
+  /** True for our own JSON, in which what is left out is meant to be absent. */
+  isExport?: boolean;
 }
 
 /** For values that came out of the schema, which puts keys in one order. */

@@ -28,7 +28,13 @@ const EXAMPLES: Record<Language, ProcedureInput> = {
     requirements: ['The dog has a microchip', 'For a guide dog:', 'The trainer’s letter'],
     steps: ['Send the form', 'Collect the tag'],
     outcome: 'A tag, valid for a year.',
-    requiredDocs: [asked('Vaccination record'), asked('Photo of the dog', false)],
+    requiredDocs: [
+      asked('Vaccination record'),
+      asked('Photo of the dog', false),
+      { ...asked('Insurance policy'), when: { field: 'size', is: 'Large' } },
+    ],
+    notices: [{ text: 'A large dog needs a fenced yard.', when: { field: 'size', is: 'Large' } }],
+    fees: [{ when: { field: 'size', is: 'Small' }, fee: { amount: 10, currency: 'USD' } }],
     fields: [
       { ...asked('Name of the dog'), type: 'text' },
       { ...asked('Date of birth', false), type: 'date' },
@@ -56,7 +62,15 @@ const EXAMPLES: Record<Language, ProcedureInput> = {
     requirements: ['El perro lleva microchip', 'Si es un perro guía:', 'Carta del entrenador'],
     steps: ['Envíe el formulario', 'Recoja la placa'],
     outcome: 'Una placa válida por un año.',
-    requiredDocs: [asked('Carné de vacunas'), asked('Foto del perro', false)],
+    requiredDocs: [
+      asked('Carné de vacunas'),
+      asked('Foto del perro', false),
+      { ...asked('Póliza de seguro'), when: { field: 'tamano', is: 'Grande' } },
+    ],
+    notices: [
+      { text: 'Un perro grande necesita patio cercado.', when: { field: 'tamano', is: 'Grande' } },
+    ],
+    fees: [{ when: { field: 'tamano', is: 'Pequeño' }, fee: { amount: 10, currency: 'USD' } }],
     fields: [
       { ...asked('Nombre del perro'), type: 'text' },
       { ...asked('Fecha de nacimiento', false), type: 'date' },

@@ -1,44 +1,13 @@
-import type { ProcedureContent } from '@govproc/core/catalog';
-import type { Language } from '@govproc/core/language';
+import { languageOf } from '@govproc/core/language';
 import { readDay } from '../../platform/spreadsheets';
-import { readMode, readUrl, readYesNo } from '../cells/answers';
-import { readFields, readUploads, writeFields, writeUploads } from '../cells/declarations';
+import { readMode, readStart, readUrl, readYesNo } from '../cells/answers';
 import { readDuration, writeDuration } from '../cells/duration';
-import { readCurrency, readFee } from '../cells/fee';
+import { readFee, writePrice } from '../cells/fee';
 import { readList, readTerms } from '../cells/list';
-import type { ColumnName } from './column-names';
+import { FORM_TOPICS, translations } from './form-topics';
 import { quote } from './problem';
-import type { RowReader } from './row-reader';
-import type { Property, Values } from './table';
-
-/** One thing that a row says of a procedure, with the way to read it and to write it. */
-export interface Topic {
-  /** The first is the main one. A file with any of them decides `properties`. */
-  columns: [ColumnName, ...ColumnName[]];
-  /** How many of the columns an export has, when more than the first. */
-  written?: number;
-  properties: Property[];
-  read(row: RowReader): Values;
-  write(procedure: ProcedureContent, language: Language): (string | undefined)[];
-}
-
-type Shared = ColumnName & Property;
-
-function single<Name extends Shared>(
-  name: Name,
-  read: (text: string, row: RowReader) => unknown,
-  write: (value: NonNullable<ProcedureContent[Name]>, language: Language) => string = String,
-): Topic {
-  return {
-    columns: [name],
-    properties: [name],
-    read(row) {
-      const text = row.text(name);
-      return text ? { [name]: read(text, row) } : {};
-    },
-    write: ({ [name]: value }, language) => [value == null ? '' : write(value, language)],
-  };
-}
+import { priceHabits, priceUnit, type RowReader } from './row-reader';
+import { single, type Shared, type Topic } from './topic';
 
 const line = (name: Shared) => single(name, (_, row) => row.line(name));
 const prose = (name: Shared) => single(name, (text) => text);
@@ -46,9 +15,52 @@ const terms = (name: 'keywords' | 'relatedIds') => single(name, readTerms, (all)
 const list = (name: 'requirements' | 'steps') =>
   single(name, readList, (items) => items.map((item) => `• ${item}`).join('\n'));
 
+const day = (name: 'updatedOn' | 'opensOn' | 'closesOn') =>
+  single(name, (text, row) => {
+    const read = readDay(text, row.layout.dateLocale);
+    const fault = `${quote(text)} is not one clear date. Write it as YYYY-MM-DD`;
+    // Without its dates, a procedure would be open when the agency means it closed.
+    if (!read && name !== 'updatedOn' && /\d/.test(text)) throw new Error(fault);
+    return read ?? row.warn(name, `${fault}. It is left out`);
+  });
+
 const WORDS = {
-  en: { yes: 'Yes', free: 'Free', online: 'Online', in_person: 'In person', both: 'Both' },
-  es: { yes: 'Sí', free: 'Gratuito', online: 'En línea', in_person: 'Presencial', both: 'Ambas' },
+  en: {
+    yes: 'Yes',
+    online: 'Online',
+    in_person: 'In person',
+    both: 'Both',
+    unset: 'In the app',
+    app: 'App',
+    link: 'Link',
+    none: 'Information only',
+    office: 'Office',
+    contact: 'Contact',
+  },
+  es: {
+    yes: 'Sí',
+    online: 'En línea',
+    in_person: 'Presencial',
+    both: 'Ambas',
+    unset: 'En la aplicación',
+    app: 'App',
+    link: 'Enlace',
+    none: 'Solo información',
+    office: 'Oficina',
+    contact: 'Contacto',
+  },
+};
+
+const start: Topic = {
+  columns: ['start'],
+  properties: ['start'],
+  read(row) {
+    const text = row.line('start');
+    const read = readStart(text);
+    if (text && !read) row.warn('start', `${quote(text)} is not App, Link or Information only`);
+    return read ?? {};
+  },
+  write: (procedure, language) => [WORDS[language][procedure.start ?? 'unset']],
 };
 
 function flag(name: Extract<Shared, 'guestAllowed' | `needs${string}`>): Topic {
@@ -104,11 +116,8 @@ const fee: Topic = {
   properties: ['fee'],
   read(row) {
     const cell = row.raw('fee');
-    const named = row.line('currency') || row.layout.priceUnit;
-    const stated = readFee(typeof cell === 'number' ? cell : row.text('fee'), {
-      thousands: row.layout.thousands,
-      currency: readCurrency(named ?? ''),
-    });
+    const named = priceUnit(row);
+    const stated = readFee(typeof cell === 'number' ? cell : row.text('fee'), priceHabits(row));
     if (stated?.text && /\d/.test(stated.text)) {
       row.warn('fee', `${quote(stated.text)} is not one clear amount, so it is shown as written`);
     }
@@ -123,29 +132,27 @@ const fee: Topic = {
     const text = [price?.text, row.text('feeNote')].filter(Boolean).join('\n');
     return { fee: text ? { ...price, text } : price };
   },
-  write({ fee }, language) {
-    if (fee?.amount === undefined) return [fee?.text];
-    return [
-      fee.amount ? `${fee.amount} ${fee.currency ?? ''}`.trim() : WORDS[language].free,
-      fee.text,
-    ];
-  },
+  write: (procedure, language) => writePrice(procedure.fee, language),
 };
+
+const PHONE_ONLY = /^(?:(?:tel[eé]fono|tel|phone|pbx)\.?:? ?)?[+(]{0,2}\d[\d ()./-]{5,}$/i;
 
 const offices: Topic = {
   columns: ['offices', 'address', 'hours', 'phone'],
   written: 4,
   properties: ['offices'],
   read(row) {
-    const details = (['address', 'hours', 'phone'] as const)
-      .map((column) => [column, row.text(column)])
-      .filter(([, text]) => text);
-    if (details.length === 0) {
+    const listed = row.line('offices');
+    const onlyPhone = PHONE_ONLY.test(listed) && !row.text('phone');
+    const [address, hours] = [row.text('address') || undefined, row.text('hours') || undefined];
+    const phone = onlyPhone ? listed : row.text('phone') || undefined;
+    if (!address && !hours && !phone) {
       const names = readList(row.text('offices'));
       return names.length > 0 ? { offices: names.map((name) => ({ name })) } : {};
     }
-    const name = row.line('offices') || row.line('department') || details[0]?.[1];
-    return { offices: [{ name, ...Object.fromEntries(details) }] };
+    const nameless = WORDS[languageOf(row.layout.locale)][address ? 'office' : 'contact'];
+    const name = (!onlyPhone && listed) || row.line('department') || nameless;
+    return { offices: [{ name, address, hours, phone }] };
   },
   write: ({ offices: [office] = [] }) => [
     office?.name,
@@ -169,13 +176,18 @@ export const TOPICS: Topic[] = [
   list('requirements'),
   list('steps'),
   prose('outcome'),
-  single('requiredDocs', readUploads, writeUploads),
-  single('fields', readFields, writeFields),
+  start,
+  day('opensOn'),
+  day('closesOn'),
+  ...FORM_TOPICS,
+  prose('declaration'),
+  prose('nextSteps'),
   flag('guestAllowed'),
   flag('needsSignature'),
   flag('needsAppointment'),
   flag('needsLocation'),
   flag('needsChat'),
+  flag('needsIdentity'),
   line('department'),
   offices,
   prose('legalBasis'),
@@ -185,14 +197,7 @@ export const TOPICS: Topic[] = [
     (text, row) =>
       readUrl(text) ?? row.warn('url', `${quote(text)} is not a web address, so it is left out`),
   ),
-  single(
-    'updatedOn',
-    (text, row) =>
-      readDay(text, row.layout.dateLocale) ??
-      row.warn(
-        'updatedOn',
-        `${quote(text)} is not one clear date, so it is left out. Write it as YYYY-MM-DD`,
-      ),
-  ),
+  day('updatedOn'),
   terms('relatedIds'),
+  translations,
 ];

@@ -6,7 +6,8 @@ import { EXPORT_FORMAT } from './read-json';
 import { readTopic } from './read-table';
 import { RowReader, type Layout } from './row-reader';
 import { sameValue, type Values } from './table';
-import { TOPICS, type Topic } from './topics';
+import type { Topic } from './topic';
+import { TOPICS } from './topics';
 
 export const FORMATS = ['json', 'csv', 'xlsx'] as const;
 export type Format = (typeof FORMATS)[number];
@@ -29,6 +30,8 @@ function cellWriter(topic: Topic, language: Language) {
   const columns = columnsOf(topic);
   const layout: Layout = {
     headers: [],
+    translated: [],
+    locale: language,
     mapping: new Map(columns.map((column, at) => [column, [at]])),
     // With both marks allowed, any amount that a locale could read otherwise fails to read back.
     thousands: '.,',
@@ -38,7 +41,7 @@ function cellWriter(topic: Topic, language: Language) {
   function readsBack(cells: string[], procedure: ProcedureContent): boolean {
     if (cells.some((cell) => cell.search(FRAGILE) >= 0)) return false;
     try {
-      const values = readTopic(topic, new RowReader(cells, layout));
+      const values = readTopic(topic, new RowReader(cells, layout), procedure);
       return topic.properties.every((property) => {
         const { success, data } = procedureSchema.shape[property].safeParse(values[property]);
         return success && sameValue(data, procedure[property]);
@@ -56,7 +59,8 @@ function cellWriter(topic: Topic, language: Language) {
     const values: Values = {};
     for (const property of topic.properties) values[property] = procedure[property];
     const exact = JSON.stringify(values);
-    let cells = written.get(exact);
+    // A condition is written with the labels of its own procedure.
+    let cells = exact.includes('"when"') ? undefined : written.get(exact);
     if (!cells) {
       const plain = padded(topic.write(procedure, language));
       cells = readsBack(plain, procedure) ? plain : padded([exact.replace(FRAGILE, escaped)]);

@@ -1,0 +1,114 @@
+import { ruleInWords } from '@govproc/core/catalog';
+import type { FieldDef, Rule } from '@govproc/core/forms';
+import type { Language } from '@govproc/core/language';
+import { plainWords } from '../../platform/spreadsheets';
+import { quote } from '../files/problem';
+import { readList } from './list';
+import { readRule, type Question } from './rule';
+
+/** What the words of a cell are read and written with. */
+export interface Wording {
+  questions: Question[];
+  locale: string;
+}
+
+/** A line such as `Police report (optional) [if Reason is Theft]`. */
+export interface NotedLine {
+  label: string;
+  optional: boolean;
+  when?: Rule;
+  /** What stands in its other square brackets: a name in plain words, and any text after a colon. */
+  notes: { name: string; value?: string; typed: string }[];
+}
+
+const OPTIONAL = / ?[([](?:optional|opcional)[)\]]/i;
+const CONDITION =
+  /^(?:(?:only |s[oó]lo )?(?:if|when|si|cuando)|(unless|salvo si|excepto si))[ :]+(.+)$/i;
+
+function conditionIn(note: string, { questions, locale }: Wording): Rule | undefined {
+  const [, unless, clause] = CONDITION.exec(note.trim()) ?? [];
+  const rule = clause ? readRule(clause, questions, locale) : undefined;
+  return rule && unless ? { not: rule } : rule;
+}
+
+function readLine(line: string, wording: Wording): NotedLine {
+  const rules: Rule[] = [];
+  const notes: NotedLine['notes'] = [];
+  const label = line
+    .replace(OPTIONAL, '')
+    .replace(/ ?\[([^[\]]+)\](?!\()/g, (typed, note: string) => {
+      const rule = conditionIn(note, wording);
+      const [name = '', value] = note.split(/:(.*)/s);
+      if (rule) rules.push(rule);
+      else notes.push({ name: plainWords(name.trim()), value: value?.trim(), typed });
+      return '';
+    })
+    .replace(/ ?\(([^()]+)\)$/, (typed, remark: string) => {
+      // In round brackets it is a rule only if it reads as one: "(if married)" is just a remark.
+      try {
+        const rule = conditionIn(remark, wording);
+        return rule && rules.push(rule) ? '' : typed;
+      } catch {
+        return typed;
+      }
+    });
+  return { label: label.trim(), optional: OPTIONAL.test(line), when: allOf(rules), notes };
+}
+
+export function allOf(rules: (Rule | undefined)[]): Rule | undefined {
+  const all = rules.filter((rule) => rule !== undefined);
+  return all.length > 1 ? { all } : all[0];
+}
+
+/** Reads each line of a cell in turn. A fault is thrown with its line. */
+export function readLines<Item>(text: string, wording: Wording, read: (line: NotedLine) => Item) {
+  return readList(text).map((line) => {
+    try {
+      return read(readLine(line, wording));
+    } catch (error) {
+      throw new Error(`${quote(line)}: ${(error as Error).message}`);
+    }
+  });
+}
+
+/** Removes the note that has one of these names, and returns it. */
+export function takeNote({ notes }: NotedLine, names: RegExp) {
+  const at = notes.findIndex(({ name }) => names.test(name));
+  return at < 0 ? undefined : notes.splice(at, 1)[0];
+}
+
+export const takeHint = (line: NotedLine) => takeNote(line, /^(?:hint|ayuda)$/)?.value;
+
+/** Brackets that mean nothing to us are the agency's own words. */
+export const withOtherNotes = ({ label, notes }: NotedLine) =>
+  label + notes.map(({ typed }) => typed).join('');
+
+const WORDS = {
+  en: { optional: 'optional', if: 'if', hint: 'hint' },
+  es: { optional: 'opcional', if: 'si', hint: 'ayuda' },
+};
+
+export interface Labelled {
+  label: string;
+  required?: boolean;
+  when?: Rule;
+  hint?: string;
+}
+export type Notes = (string | false | undefined)[];
+
+export function writeLine(
+  item: Labelled,
+  notes: Notes,
+  fields: FieldDef[],
+  language: Language,
+): string {
+  const { label, required, when, hint } = item;
+  const words = WORDS[language];
+  const all = [
+    ...notes,
+    when && `${words.if} ${ruleInWords(when, fields, { language })}`,
+    hint && `${words.hint}: ${hint}`,
+  ];
+  const optional = required === false ? ` (${words.optional})` : '';
+  return label + optional + all.map((note) => (note ? ` [${note}]` : '')).join('');
+}
