@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { PERMIT, SMALL_PDF } from '../server/testing';
 import {
@@ -157,7 +158,7 @@ test('check 5: bad files are refused at their slot, and a failed upload can be r
   await checkScreen(page, 'file-refused');
   await next(page);
   await expect(button(page, 'Submit')).toBeDisabled();
-  await button(page, 'Proof of address: add this document.').click();
+  await page.getByRole('button', { name: 'Proof of address: a file was not added' }).click();
 
   await page.route('**/api/files', (route) => route.abort(), { times: 1 });
   await pickFiles(button(proof, 'Choose file'), {
@@ -183,6 +184,109 @@ test('check 5: bad files are refused at their slot, and a failed upload can be r
       (await agency.get('/office/cases')).items.map(({ trackingCode }) => trackingCode),
     ).toEqual([code]);
   });
+});
+
+test('no picked file goes missing or turns unreadable on its way', async ({ page, server }) => {
+  const requiredDocs = [
+    { key: 'proof', label: 'Proof' },
+    { key: 'face', label: 'Portrait', mimeTypes: ['image/jpeg'], required: false },
+  ];
+  const agency = await server.agency({ procedures: [{ ...PARKING, fields: [], requiredDocs }] });
+  await openApp(page, { agency, citizen: await server.citizen(agency), path: '/file/parking' });
+  const [proof, face] = [slot(page, 'Proof'), slot(page, 'Portrait')];
+  const png = async (name, width, height, background) => ({
+    name,
+    mimeType: 'image/png',
+    buffer: await sharp({ create: { width, height, channels: 4, background } })
+      .png()
+      .toBuffer(),
+  });
+  const heic = await readFile('server/files/testing/located.heic');
+  heic.write('heix', 8);
+
+  const big = pdf('big.pdf', Buffer.concat([SMALL_PDF, Buffer.alloc(11 * 2 ** 20)]));
+  await pickFiles(button(proof, 'Choose file'), await png('chat.png', 1080, 9700, 'teal'), big);
+  await expect(proof.getByRole('alert')).toContainText('big.pdf is too large');
+  await pickFiles(button(face, 'Choose file'), await png('clear.png', 60, 60, 'transparent'), {
+    name: 'IMG_1.HEIC',
+    mimeType: 'image/heic',
+    buffer: heic,
+  });
+  await expect(text(page, 'Uploaded')).toHaveCount(3);
+
+  await test.step('a refusal outlasts other picks and a restart, and blocks Submit', async () => {
+    await page.reload();
+    await next(page);
+    await page.getByRole('button', { name: 'Proof: a file was not added' }).click();
+    await button(proof, 'Dismiss big.pdf').click();
+  });
+  await pickFiles(button(proof, 'Choose file'), pdf('cut.pdf', SMALL_PDF.subarray(0, 30)));
+  await expect(proof.getByRole('alert')).toContainText('cut.pdf is damaged');
+  await button(proof, 'Remove cut.pdf').click();
+
+  await test.step('a double tap on Next does not submit, and nothing changes during Submit', async () => {
+    await button(page, 'Next').dblclick({ delay: 30 });
+    await expect(button(page, 'Submit')).toBeEnabled();
+    expect((await agency.get('/office/cases')).items).toEqual([]);
+    const held = new Promise((hold) => page.route('**/api/cases', hold, { times: 1 }));
+    await button(page, 'Submit').click();
+    await expect(button(page, 'Edit Documents')).toBeDisabled();
+    await expect(button(page, 'Discard draft')).toBeDisabled();
+    await (await held).continue();
+    await expect(heading(page, 'Submitted')).toBeVisible();
+  });
+
+  const [{ id }] = (await agency.get('/office/cases')).items;
+  const { attachments } = await agency.get(`/office/cases/${id}`);
+  expect(attachments.map(({ name, mime }) => `${name} ${mime}`)).toEqual([
+    'chat.png image/png',
+    'clear.jpg image/jpeg',
+    'IMG_1.jpg image/jpeg',
+  ]);
+  const [chat, clear] = await Promise.all(
+    attachments.map(({ fileKey }) => agency.download(fileKey)),
+  );
+  expect((await sharp(chat).metadata()).width).toBe(1080);
+  expect((await sharp(clear).stats()).channels[0].min).toBeGreaterThan(250);
+});
+
+test('a guest’s code survives a lost reply, a sign-in and Back', async ({ page, server }) => {
+  const agency = await server.agency({ procedures: [{ ...PERMIT, requiredDocs: [] }] });
+  const { user, password } = await server.citizen(agency);
+  await openApp(page, { agency, path: '/file/permit' });
+  await field(page, 'Reason').fill('A street party');
+  await next(page);
+  await page.route('**/api/cases', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'Submit').click();
+  await expect(text(page, 'The server did not answer')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toContainText('may already have reached the agency');
+  await button(page, 'Not now').click();
+  await button(page, 'Continue').click();
+  await button(page, 'Sign in and keep this draft').click();
+  await field(page, 'Email').fill(user.email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+  await button(page, 'Submit').click();
+
+  const { items } = await agency.get('/office/cases');
+  await expect(page.getByTestId('tracking-code')).toHaveText(items[0].trackingCode);
+  await expect(text(page, 'as a guest')).toBeVisible();
+  await button(page, 'Open case').click();
+  await expect(text(page, 'A street party')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Have you kept the code?')).toBeVisible();
+  await checkSheet(page, 'keep-code');
+
+  await page.goto('/track');
+  await button(page, 'Show the code').click();
+  await expect(page.getByTestId('tracking-code')).toHaveText(items[0].trackingCode);
+  expect((await agency.get('/office/cases')).items).toHaveLength(1);
 });
 
 test.describe(() => {

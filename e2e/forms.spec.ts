@@ -156,11 +156,17 @@ test('a form asks what the answers call for, and files only that', async ({ page
     for (let step = 0; step < 4; step++) await next(page);
     await expect(text(page, /Mill Lane|family\.pdf|1,200\.50/)).toHaveCount(3);
   });
+  await expect(text(page, '$12.50')).toBeVisible();
   await checkScreen(page, 'wizard-review-groups');
 
   await button(page, 'Submit').click();
   await expect(heading(page, 'Submitted')).toBeVisible();
   const [filed] = (await agency.get('/office/cases')).items;
+  for (const told of ['$12.50', 'post office', `reference: ${filed.number}`, 'Expected by'])
+    await expect(text(page, told)).toBeVisible();
+  await checkScreen(page, 'result-next-steps');
+  await button(page, 'Book appointment').click();
+  await expect(page).toHaveURL(new RegExp(filed.id));
   expect(filed.fee.amount).toBe(12.5);
   expect(filed.answers).toEqual({
     name: citizen.user.fullName,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { docRequirementSchema, feeSchema, publishedProcedureSchema } from '../catalog';
 import { answersSchema } from '../forms';
 import { LIMITS } from '../limits';
+import { PDF_FLAWS } from './documents';
 import { CASE_STATUSES } from './status';
 
 const status = z.enum(CASE_STATUSES);
@@ -55,6 +56,10 @@ export const storedFileSchema = z.object({
   sizeBytes: z.number(),
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
+
+/** A PDF with a `flaw` is kept, since a lab report may still be read, but no case takes it. */
+export const uploadSchema = storedFileSchema.extend({ flaw: z.enum(PDF_FLAWS).nullable() });
+export type Upload = z.infer<typeof uploadSchema>;
 
 export const attachmentSchema = storedFileSchema.extend({
   id: z.string(),

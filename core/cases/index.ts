@@ -1,2 +1,3 @@
 export * from './case';
+export * from './expected-on';
 export * from './rules';

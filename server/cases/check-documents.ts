@@ -22,6 +22,8 @@ function slotProblem(slot: DocRequirement, files: FileRow[], language: Language)
   if (files.length < (slot.minFiles ?? 0)) return text.tooFewFiles(slot);
   if (files.length > mostFiles(slot)) return text.tooManyFiles(slot);
   if (!files.every(({ mime }) => acceptsType(slot.mimeTypes, mime))) return text.wrongType(slot);
+  const flaw = files.find((file) => file.flaw)?.flaw;
+  if (flaw) return text.flawed[flaw](slot);
   const tooLarge = files.some(({ receivedBytes }) => receivedBytes > slot.maxMB * MB);
   return tooLarge ? text.tooLarge(slot) : undefined;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PDF } from '@libpdf/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DAY } from '../platform';
 import { PERMIT, SMALL_PDF, startTestServer } from '../testing';
@@ -91,6 +92,40 @@ test('what shows is required, and the case keeps the fee that applied', async ()
   const { body } = await send({ answers, attachments: [await slip(), await slip()] });
   const listed = await guest.get(`/cases/${body.id}`);
   expect(listed).toMatchObject({ answers, fee: { amount: 90, currency: 'USD' } });
+});
+
+test('no case takes a PDF that is cut short or needs a password, though it can be uploaded', async () => {
+  async function protectedBy(passwords) {
+    const pdf = PDF.create();
+    pdf.addPage();
+    pdf.setProtection({ ownerPassword: 'owner', ...passwords });
+    return pdf.save();
+  }
+  const whole = await protectedBy({});
+  const halfRevised = Buffer.concat([SMALL_PDF, Buffer.from('\n7 0 obj\n<</Len')]);
+  const files = [
+    whole,
+    await protectedBy({ userPassword: 'secret' }),
+    whole.subarray(0, 200),
+    halfRevised,
+  ];
+  const uploads = await Promise.all(files.map((bytes) => guest.upload(bytes)));
+  expect(uploads.map(({ flaw }) => flaw)).toEqual([null, 'locked', 'cut_short', 'cut_short']);
+
+  const answers = { who: 'Business', tax: '7', cars: [{ plate: 'A' }] };
+  const outcomes = [];
+  for (const { fileKey } of uploads.slice(0, 3)) {
+    const { body } = await send({
+      answers,
+      attachments: [await slip(), { docKey: 'slips', fileKey }],
+    });
+    outcomes.push(body.status ?? body.error.fields.slips);
+  }
+  expect(outcomes).toEqual([
+    'submitted',
+    expect.stringMatching(/password/),
+    expect.stringMatching(/damaged/),
+  ]);
 });
 
 test('a notice stops the form with its reason, once its question is answered', async () => {

@@ -8,6 +8,10 @@ const en = {
   tooFewFiles: ({ label, minFiles }: Slot) => `${label} needs ${minFiles} files at least`,
   wrongType: ({ label, mimeTypes }: Slot) => `${label} must be of type ${mimeTypes.join(', ')}`,
   tooLarge: ({ label, maxMB }: Slot) => `${label} may be ${maxMB} MB at most`,
+  flawed: {
+    cut_short: ({ label }: Slot) => `${label}: the PDF is damaged, as its end is missing`,
+    locked: ({ label }: Slot) => `${label}: the PDF needs a password. Send a copy without one`,
+  },
   notAskedFor: 'The agency does not ask for this document',
   uploadAgain: 'Upload this file again',
   notOpen: {
@@ -29,6 +33,10 @@ const es: typeof en = {
   tooFewFiles: ({ label, minFiles }) => `${label} necesita ${minFiles} archivos como mínimo`,
   wrongType: ({ label, mimeTypes }) => `${label} debe ser de tipo ${mimeTypes.join(', ')}`,
   tooLarge: ({ label, maxMB }) => `${label} puede ocupar ${maxMB} MB como máximo`,
+  flawed: {
+    cut_short: ({ label }) => `${label}: el PDF está dañado, pues le falta el final`,
+    locked: ({ label }) => `${label}: el PDF pide contraseña. Envíe una copia sin ella`,
+  },
   notAskedFor: 'El organismo no pide este documento',
   uploadAgain: 'Vuelva a subir este archivo',
   notOpen: {

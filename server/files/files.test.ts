@@ -84,7 +84,7 @@ test.each(['Cédula de Ñandú.pdf', '住民票.pdf', 'شهادة.pdf', '100% fi
 );
 
 test.each([
-  ['jpeg', 2400, { format: 'jpeg', width: 100, height: 2000 }],
+  ['jpeg', 2400, { format: 'jpeg', width: 120, height: 2400 }],
   ['jpeg', 240, { format: 'jpeg', width: 120, height: 240 }],
   ['png', 240, { format: 'png', width: 120, height: 240 }],
   ['webp', 240, { format: 'webp', width: 120, height: 240 }],
@@ -105,6 +105,15 @@ test.each([
     expect(stored.exif).toBeUndefined();
   },
 );
+
+test.each([
+  [3000, 1500, 2000],
+  [1080, 2400, 900],
+  [6000, 300, 2000],
+])('a photo of %i × %i is cut to 2000 px', async (width, height, expected) => {
+  const { fileKey } = await guest.upload(await picture(width, height).jpeg().toBuffer());
+  expect((await sharp(await guest.download(fileKey)).metadata()).width).toBe(expected);
+});
 
 test('a HEIC photo becomes a JPEG without its place', async () => {
   const photo = await readFile(new URL('testing/located.heic', import.meta.url));

@@ -1,8 +1,10 @@
+import type { PictureType } from '@govproc/core/cases';
 import { LIMITS } from '@govproc/core/limits';
-import { ApiError, MINUTE } from '../platform';
+import { ApiError } from '../platform';
 import { errorCode } from '../platform/errors';
-import { createWorkerPool, WorkerError } from '../platform/workers';
-import type { default as tasks, PhotoFormat } from './images.worker';
+import { WorkerError } from '../platform/workers';
+import type { PhotoFormat } from './files.worker';
+import { workers } from './workers';
 
 /** What each kind of photo is stored as. A back-office can seldom open HEIC or AVIF. */
 const STORED_AS: Record<string, PhotoFormat> = {
@@ -16,13 +18,6 @@ const STORED_AS: Record<string, PhotoFormat> = {
   'image/avif': 'jpeg',
 };
 
-const workers = createWorkerPool<typeof tasks>({
-  file: new URL('./images.worker', import.meta.url),
-  timeLimitMs: MINUTE,
-  // A HEIC photo is decoded whole.
-  memoryMB: 2048,
-});
-
 function refuse(error: unknown): never {
   if (error instanceof WorkerError) throw error;
   throw errorCode(error) === 'too_many_pixels'
@@ -34,10 +29,10 @@ function refuse(error: unknown): never {
     : new ApiError(422, 'damaged_file', 'The image is damaged or cannot be read');
 }
 
-/** A photo upright, at most 2000 px and without EXIF data. Any other file passes unchanged. */
-export async function cleanPhoto(mime: string, bytes: Uint8Array) {
-  const format = STORED_AS[mime];
-  if (!format) return { mime, bytes };
+/** A photo upright, cut to size and without EXIF data. Any other file passes unchanged. */
+export async function cleanPhoto(mime: string, bytes: Uint8Array, as?: PictureType) {
+  if (!STORED_AS[mime]) return { mime, bytes };
+  const format = STORED_AS[as ?? mime] as PhotoFormat;
   const cleaned = await workers.run('clean', { bytes, format }).catch(refuse);
   return { mime: `image/${format}`, bytes: cleaned ?? bytes };
 }

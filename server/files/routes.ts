@@ -1,4 +1,4 @@
-import { storedFileSchema } from '@govproc/core/cases';
+import { PICTURE_TYPES, uploadSchema } from '@govproc/core/cases';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { callerOf } from '../access';
@@ -12,7 +12,10 @@ import { sendFile } from './send-file';
 /** In kilobytes. A new guest costs nothing and has a new allowance, so an address has one too. */
 const GUEST_UPLOADS = { name: 'guest-uploads', max: 2 * 1024 * 1024, windowMs: HOUR };
 
-const upload = { ...MULTIPART, summary: 'Upload a file', response: { 200: storedFileSchema } };
+const upload = { ...MULTIPART, summary: 'Upload a file', response: { 200: uploadSchema } };
+const querystring = z.object({
+  as: z.enum(PICTURE_TYPES).optional().describe('The type to store a picture as'),
+});
 const download = { summary: 'Download a file', params: z.object({ fileKey: z.string() }) };
 
 /** A study's files belong to no agency, so the header may be left out. */
@@ -20,13 +23,13 @@ const agencyIdOf = (request: FastifyRequest) =>
   request.headers['x-agency-id'] ? agencyOf(request).id : null;
 
 export function routes(api: Api, ctx: Context): void {
-  api.post('/files', { schema: upload }, (request) => {
+  api.post('/files', { schema: { ...upload, querystring } }, (request) => {
     const { personId, userId } = callerOf(request);
     const owner = { ownerId: personId, agencyId: agencyIdOf(request) };
     return withUpload(request, async (file) => {
       const kilobytes = Math.ceil(file.bytes.length / 1024);
       if (!userId) await spend(ctx, GUEST_UPLOADS, networkOf(request.ip), kilobytes);
-      return saveUpload(ctx, owner, file, userId);
+      return saveUpload(ctx, owner, { ...file, ...request.query }, userId);
     });
   });
 

@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { PictureType } from '@govproc/core/cases';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { holdAccount } from '../accounts';
 import { ApiError, lock, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
+import { findFlaw } from './find-flaw';
 import { cleanPhoto } from './images';
 import { judgeType } from './judge-type';
 import type { Upload } from './receive-upload';
@@ -40,6 +42,7 @@ async function describe(
     receivedBytes: bytes.length,
     sha256: file.sha256 ?? (await digest(bytes)),
     signed: Number(signed),
+    flaw: null,
     createdAt: timestamp(ctx),
     looseSince: timestamp(ctx),
   };
@@ -92,12 +95,17 @@ async function checkRoom(tx: Context, ownerId: string, sizeBytes: number) {
 export async function saveUpload(
   ctx: Context,
   owner: Owner,
-  upload: Upload,
+  upload: Upload & { as?: PictureType },
   userId?: string | null,
 ): Promise<FileRow> {
-  const { mime, bytes } = await cleanPhoto(await judgeType(upload), upload.bytes);
+  const { mime, bytes } = await cleanPhoto(await judgeType(upload), upload.bytes, upload.as);
   const described = await describe(ctx, { ...owner, name: upload.name, mime, bytes });
-  const row = { ...described, receivedBytes: upload.bytes.length };
+  const row = {
+    ...described,
+    // A picture sent for conversion counts as what the phone would have made of it.
+    receivedBytes: (upload.as ? bytes : upload.bytes).length,
+    flaw: await findFlaw(mime, bytes),
+  };
   await ctx.transaction(async (tx) => {
     if (userId) await holdAccount(tx, userId);
     if (row.ownerId) await checkRoom(tx, row.ownerId, row.sizeBytes);

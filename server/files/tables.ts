@@ -1,4 +1,4 @@
-import type { StoredFile } from '@govproc/core/cases';
+import type { PdfFlaw, StoredFile } from '@govproc/core/cases';
 import { sql } from 'kysely';
 import { primaryKey, required, type Migration } from '../platform';
 
@@ -12,6 +12,7 @@ export interface FileRow extends StoredFile {
   receivedBytes: number;
   /** 1 if this server signed or sealed it. */
   signed: number;
+  flaw: PdfFlaw | null;
   createdAt: string;
   /** Null while some record holds the file. */
   looseSince: string | null;
@@ -81,4 +82,5 @@ export const migrations: Migration[] = [
       .column('personId')
       .where(isDraftHold)
       .execute(),
+  ({ schema }) => schema.alterTable('files').addColumn('flaw', 'text').execute(),
 ];

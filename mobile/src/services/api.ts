@@ -104,7 +104,7 @@ export function createApi(connection: Connection) {
     async upload<T = StoredFile>(path: string, file: LocalFile, options?: CallOptions) {
       const form = new FormData();
       await appendFile(form, file);
-      return post<T>(path, form, options);
+      return post<T>(file.convertTo ? `${path}?as=${file.convertTo}` : path, form, options);
     },
     /** A source for `Picture` that carries the caller's token. */
     imageSource: (path: string) => ({ uri: server + path, headers: headersWith(knownToken()) }),

@@ -1,3 +1,4 @@
+import type { PictureType } from '@govproc/core/cases';
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppError } from './errors';
 
@@ -7,6 +8,8 @@ export interface LocalFile {
   name: string;
   mime: string;
   sizeBytes: number;
+  /** For a picture that the phone could not convert: the server does, as it is uploaded. */
+  convertTo?: PictureType;
 }
 
 const folder = () => new Directory(Paths.document, 'files');

@@ -1,4 +1,4 @@
-import { acceptsType } from '@govproc/core/cases';
+import { acceptsType, type PictureType } from '@govproc/core/cases';
 import type { DocRequirement } from '@govproc/core/catalog';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { randomUUID } from 'expo-crypto';
@@ -19,6 +19,7 @@ export interface PickedFile {
 export type FileRules = Pick<DocRequirement, 'mimeTypes' | 'maxMB'>;
 
 const PDF = 'application/pdf';
+const HEIC = 'image/heic';
 
 function pickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'photo.jpg' }));
@@ -65,9 +66,13 @@ export function pickFrom(source: FileSource, { mimeTypes }: FileRules, multiple:
 }
 
 function typeOfContent(head: Uint8Array): string {
+  const start = String.fromCharCode(...head);
+  // The library knows few of the brands that a picture can have in the container of MP4 videos.
+  if (/^ftyp(hei[cxms]|mif1)/.test(start.slice(4))) return HEIC;
+  if (start.startsWith('ftypavif', 4)) return 'image/avif';
   const [mime = 'application/octet-stream'] = filetypemime(head);
   // PDF readers accept a header anywhere in the first kilobyte.
-  return !mime.startsWith('image/') && String.fromCharCode(...head).includes('%PDF-') ? PDF : mime;
+  return !mime.startsWith('image/') && start.includes('%PDF-') ? PDF : mime;
 }
 
 export const tooLarge = (name: string, { maxMB }: FileRules) =>
@@ -75,6 +80,20 @@ export const tooLarge = (name: string, { maxMB }: FileRules) =>
 
 export const wrongType = (name: string, { mimeTypes }: FileRules) =>
   new AppError('file_wrong_type', { name, formats: formatNames(mimeTypes) });
+
+/** A picture as near to the `wanted` type as this phone can bring it. */
+async function preparePhoto(uri: string, found: string, wanted: PictureType) {
+  // Android and browsers would paint whatever is transparent black.
+  const mayBeTransparent = found !== 'image/jpeg' && found !== HEIC;
+  const mime = wanted === 'image/jpeg' && mayBeTransparent ? 'image/png' : wanted;
+  try {
+    return { uri: await compressPhoto(uri, mime), mime };
+  } catch (error) {
+    // Browsers cannot decode HEIC, nor can every phone when it has 10 bits.
+    if (found === HEIC) return { uri, mime: found };
+    throw error;
+  }
+}
 
 /**
  * Judges a picked file by its content, compresses it if it is a photo, and keeps a copy. The copy
@@ -87,28 +106,29 @@ export async function acceptFile(picked: PickedFile, rules: FileRules): Promise<
     if (pickedBytes === 0) throw new AppError('empty_file');
     if (pickedBytes > LIMITS.uploadMB * MB) throw tooLarge(name, rules);
 
-    let mime = typeOfContent(head);
-    const photoType = mime.startsWith('image/') && photoTypeFor(rules.mimeTypes, mime);
+    const found = typeOfContent(head);
+    const photoType = found.startsWith('image/') ? photoTypeFor(rules.mimeTypes, found) : undefined;
+    let mime = found;
     if (photoType) {
-      uri = await compressPhoto(uri, photoType).catch(() => {
+      ({ uri, mime } = await preparePhoto(uri, found, photoType).catch(() => {
         throw pickedBytes > rules.maxMB * MB ? tooLarge(name, rules) : new AppError('damaged_file');
-      });
-      if (photoType !== mime)
+      }));
+      if (photoType !== found)
         name = `${name.replace(/\.\w+$/, '')}.${formatNames([photoType]).toLowerCase()}`;
-      mime = photoType;
     }
+    const convertTo = photoType === mime ? undefined : photoType;
 
     const { sizeBytes } = await peekFile(uri, 1);
-    if (sizeBytes > rules.maxMB * MB) throw tooLarge(name, rules);
+    if (sizeBytes > rules.maxMB * MB && !convertTo) throw tooLarge(name, rules);
     // Other types, such as office documents, cannot be told by their first bytes: the server judges.
     const canJudge = rules.mimeTypes.every((type) => type === PDF || type.startsWith('image/'));
-    if (canJudge && !acceptsType(rules.mimeTypes, mime)) throw wrongType(name, rules);
+    if (canJudge && !acceptsType(rules.mimeTypes, photoType ?? mime)) throw wrongType(name, rules);
 
     const id = randomUUID();
     await keepFile(id, uri).catch(() => {
       throw new AppError('storage_full');
     });
-    return { id, name, mime, sizeBytes };
+    return { id, name, mime, sizeBytes, convertTo };
   } finally {
     for (const temporary of new Set([picked.uri, uri])) releaseFile(temporary);
   }

@@ -1,7 +1,8 @@
-import type { CaseLocation } from '@govproc/core/cases';
+import type { CaseLocation, PdfFlaw } from '@govproc/core/cases';
 import type { TypedAnswers } from '@govproc/core/forms';
 import { useCallback, useState } from 'react';
 import type { Api } from '@/services/api';
+import type { AppError } from '@/services/errors';
 import { removeFile, type LocalFile } from '@/services/file-store';
 import {
   clearStored,
@@ -18,11 +19,23 @@ import { useApi } from './api';
 export interface SlotFile extends LocalFile {
   docKey: string;
   fileKey?: string;
+  flaw?: PdfFlaw | null;
+  /** The server had it already, and the phone has no copy. */
+  remote?: boolean;
+}
+
+/** A picked file that is not in its slot: it is being prepared, or it was refused. */
+export interface PendingPick {
+  id: string;
+  docKey: string;
+  name: string;
+  refusal?: Pick<AppError, 'code'> & Partial<Pick<AppError, 'values'>>;
 }
 
 /** A stored record that document slots can work on. */
 export interface WithFiles {
   files: SlotFile[];
+  picks?: PendingPick[];
   /** Where the photo being taken belongs, in case the system ends the app meanwhile. */
   awaitedPhoto?: { docKey: string; replaces?: string };
 }
@@ -39,6 +52,8 @@ export interface Draft extends WithFiles {
   location?: CaseLocation;
   /** The content of the case at the moment it was signed. */
   signedContent?: string;
+  /** Submit was pressed and no reply came, so the agency may have the case. */
+  unanswered?: boolean;
   stepId?: string;
   savedAt: string;
 }
@@ -56,7 +71,8 @@ export function useDraft(procedureId: string): Draft | undefined {
   return useStored<Draft>(draftKey(useApi(), procedureId));
 }
 
-export type Update<Record> = (change: (current: Record) => Partial<Record>) => void;
+/** A change that returns nothing saves nothing. */
+export type Update<Record> = (change: (current: Record) => Partial<Record> | undefined) => void;
 
 /** A record that is saved after every change, and not before the first one. */
 export function useSavedRecord<Record extends object>(key: StorageKey, blank: () => Record) {
@@ -65,7 +81,8 @@ export function useSavedRecord<Record extends object>(key: StorageKey, blank: ()
   const update: Update<Record> = useCallback(
     (change) => {
       const current = readStored<Record>(key) ?? fresh;
-      void store(key, { ...current, ...change(current), savedAt: new Date().toISOString() });
+      const changes = change(current);
+      if (changes) void store(key, { ...current, ...changes, savedAt: new Date().toISOString() });
     },
     [key, fresh],
   );

@@ -7,6 +7,7 @@ import { useLargeText } from '@/theme';
 import { IconButton, Text } from '../ui';
 import { Logo } from './Logo';
 import { goBack } from './routing';
+import { useSystemBack } from './use-system-back';
 
 /** What the header shows at its end unless a screen has actions of its own: the bell, on tabs. */
 export const HeaderActions = createContext<ReactNode>(null);
@@ -14,6 +15,7 @@ export const HeaderActions = createContext<ReactNode>(null);
 export interface HeaderProps {
   /** By default, every screen but a tab has a Back button. */
   back?: boolean;
+  /** Replaces going back, for the button here and for Android's own. */
   onBack?: () => void;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
@@ -39,7 +41,8 @@ export function AgencyName() {
   );
 }
 
-export function Header({ back, onBack = goBack, actions, plain }: HeaderProps) {
+export function Header({ back, onBack, actions, plain }: HeaderProps) {
+  useSystemBack(onBack);
   const t = useCommonText();
   const { top } = useSafeAreaInsets();
   const agency = useSession((session) => session.agency);
@@ -47,7 +50,12 @@ export function Header({ back, onBack = goBack, actions, plain }: HeaderProps) {
   // Enlarged, a long name would fill half the screen, so it scrolls with the page instead.
   const large = useLargeText();
   const backButton = back && (
-    <IconButton icon="arrow-back" color="ink" label={t('back')} onPress={() => onBack()} />
+    <IconButton
+      icon="arrow-back"
+      color="ink"
+      label={t('back')}
+      onPress={() => (onBack ?? goBack)()}
+    />
   );
   if (plain) {
     return (

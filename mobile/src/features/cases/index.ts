@@ -4,3 +4,4 @@ export { StatusBadge } from './StatusBadge';
 export { Timeline } from './Timeline';
 export { CaseScreen } from './CaseScreen';
 export { RespondScreen } from './RespondScreen';
+export { WhatNext } from './WhatNext';

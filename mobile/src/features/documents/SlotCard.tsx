@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Card, ErrorNotice, Text } from '@/components/ui';
+import { Badge, Button, Card, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { formatNames } from '@/services/file-types';
 import { FileStrip } from './FileStrip';
+import { Refusals } from './Refusals';
 import { SourceButtons, sourcesFor } from './SourceButtons';
 import { useText } from './text';
 import type { Slot } from './use-documents';
@@ -30,6 +31,11 @@ export function SlotCard({ slot }: { slot: Slot }) {
         <Text variant="small" tone="muted">
           {t('rules', { formats: formatNames(rules.mimeTypes), limit: rules.maxMB })}
         </Text>
+        {(rules.minFiles ?? 0) > 1 && (
+          <Text variant="small" tone="muted">
+            {t('atLeast', { limit: rules.minFiles ?? 0 })}
+          </Text>
+        )}
       </View>
       {entries.map((entry) => (
         <FileStrip
@@ -55,9 +61,7 @@ export function SlotCard({ slot }: { slot: Slot }) {
           {replacing ? t('replaceWith', { name: replacing.name }) : t('morePages')}
         </Text>
       )}
-      {slot.refusals.map((error, index) => (
-        <ErrorNotice key={index} error={error} />
-      ))}
+      <Refusals slot={slot} />
       <SourceButtons
         sources={sourcesFor(rules)}
         busy={busy}

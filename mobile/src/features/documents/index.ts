@@ -1,5 +1,6 @@
 export { CaseFile } from './CaseFile';
 export { FileStrip, Thumbnail } from './FileStrip';
+export { Refusals } from './Refusals';
 export { SlotCard } from './SlotCard';
 export { SourceButtons, sourcesFor } from './SourceButtons';
 export { StillNeeded, type Need } from './StillNeeded';

@@ -1,4 +1,4 @@
-import { defineText } from '@/i18n';
+import { defineErrorText, defineText } from '@/i18n';
 
 export const [useText] = defineText(
   'documents',
@@ -21,7 +21,13 @@ export const [useText] = defineText(
     failed: 'Upload failed',
     missing: '{{label}}: add this document.',
     unfinished: '{{label}}: the upload has not finished.',
-    faulty: '{{label}}: retry or remove the file that failed.',
+    faulty: '{{label}}: retry, replace or remove the file that failed.',
+    refused: '{{label}}: a file was not added. Add another, or dismiss it.',
+    tooFew: '{{label}}: add at least {{limit}} files.',
+    tooMany: '{{label}}: keep {{limit}} at most.',
+    atLeast: 'At least {{limit}} files',
+    dismiss: 'Dismiss',
+    dismissNamed: 'Dismiss {{name}}',
     signedFile: 'Signed',
     sealedFile: 'Sealed',
     shareNamed: 'Share {{name}}',
@@ -46,10 +52,33 @@ export const [useText] = defineText(
     failed: 'No se pudo subir',
     missing: '{{label}}: añada este documento.',
     unfinished: '{{label}}: aún no terminó de subirse.',
-    faulty: '{{label}}: reintente o quite el archivo que falló.',
+    faulty: '{{label}}: reintente, cambie o quite el archivo que falló.',
+    refused: '{{label}}: no se añadió un archivo. Añada otro u omítalo.',
+    tooFew: '{{label}}: añada al menos {{limit}} archivos.',
+    tooMany: '{{label}}: deje {{limit}} como máximo.',
+    atLeast: 'Al menos {{limit}} archivos',
+    dismiss: 'Omitir',
+    dismissNamed: 'Omitir {{name}}',
     signedFile: 'Firmado',
     sealedFile: 'Sellado',
     shareNamed: 'Compartir {{name}}',
     stillNeeded: 'Aún falta',
+  },
+);
+
+defineErrorText(
+  {
+    file_interrupted: 'The app closed before this file was added. Add it again.',
+    file_gone: 'This file could not be attached. Choose it again.',
+    pdf_cut_short: '{{name}} is damaged: its end is missing. Download or save it again.',
+    pdf_locked:
+      '{{name}} needs a password, so the agency could not open it. Add a copy without one.',
+  },
+  {
+    file_interrupted: 'La aplicación se cerró antes de añadir este archivo. Añádalo de nuevo.',
+    file_gone: 'No se pudo adjuntar este archivo. Elíjalo de nuevo.',
+    pdf_cut_short: '{{name}} está dañado: le falta el final. Descárguelo o guárdelo de nuevo.',
+    pdf_locked:
+      '{{name}} pide contraseña, y el organismo no podría abrirlo. Añada una copia sin ella.',
   },
 );

@@ -1,3 +1,4 @@
+import type { Upload } from '@govproc/core/cases';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Api } from '@/services/api';
 import { hasCode } from '@/services/errors';
@@ -13,14 +14,18 @@ export function useUploads(api: Api, files: SlotFile[], update: Update<WithFiles
 
   const upload = useEffectEvent((signal: AbortSignal) => {
     if (!current) return;
-    const { id } = current;
+    const { id, convertTo } = current;
     api
-      .upload('/files', current, { signal, onProgress: (share) => setShares({ [id]: share }) })
+      .upload<Upload>('/files', current, {
+        signal,
+        onProgress: (share) => setShares({ [id]: share }),
+      })
       .then(
-        ({ fileKey, mime }) => {
+        ({ fileKey, mime, flaw, sizeBytes }) => {
+          const stored = { fileKey, mime, flaw, ...(convertTo && { sizeBytes }) };
           if (signal.aborted) return;
           update((record) => ({
-            files: record.files.map((file) => (file.id === id ? { ...file, fileKey, mime } : file)),
+            files: record.files.map((file) => (file.id === id ? { ...file, ...stored } : file)),
           }));
         },
         (error) => {

@@ -1,13 +1,14 @@
-import { guestMayFile } from '@govproc/core/catalog';
+import { guestMayFile, inLanguage, whyNotOpen } from '@govproc/core/catalog';
+import { dayIn } from '@govproc/core/forms';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Screen } from '@/components/layout';
 import { useParams } from '@/components/navigation';
-import { Button, EmptyState } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { useProcedure, Withdrawn } from '@/features/catalog';
-import { useCommonText, useFormat } from '@/i18n';
-import { useApi } from '@/state/api';
-import { discardDraft, draftKey, useDraft } from '@/state/drafts';
-import { useUser } from '@/state/session';
+import { useCommonText, useFormat, useLanguage } from '@/i18n';
+import { useDraft } from '@/state/drafts';
+import { useAgency, useUser } from '@/state/session';
 import { DiscardDraft } from './DiscardDraft';
 import { signInWithDraft } from './sign-in';
 import { useText } from './text';
@@ -18,7 +19,8 @@ export function FilingScreen() {
   const t = useText();
   const common = useCommonText();
   const format = useFormat();
-  const api = useApi();
+  const language = useLanguage();
+  const agency = useAgency();
   const user = useUser();
   const { id } = useParams<{ id: string }>();
   const query = useProcedure(id);
@@ -26,12 +28,14 @@ export function FilingScreen() {
   // On a shared phone, a guest's draft may be someone else's.
   const [confirmed, setConfirmed] = useState(!!user || !draft);
   const procedure = query.data;
-  const title = procedure?.name ?? draft?.procedureName ?? t('apply');
+  const title = procedure
+    ? inLanguage(procedure, language, procedure.name)
+    : (draft?.procedureName ?? t('apply'));
 
   if (!procedure) {
     return (
       <Screen title={title} query={query}>
-        <Withdrawn>{draft && <DiscardDraft procedureId={id} />}</Withdrawn>
+        <Withdrawn>{draft && <DiscardDraft draft={draft} />}</Withdrawn>
       </Screen>
     );
   }
@@ -44,14 +48,27 @@ export function FilingScreen() {
           message={t('resumeHint', { date: format.dateTime(draft.savedAt) })}
           action={{ label: t('resume'), onPress: () => setConfirmed(true) }}
         >
-          <Button
-            variant="danger"
-            label={t('discard')}
-            onPress={() => {
-              void discardDraft(draftKey(api, id));
-              setConfirmed(true);
-            }}
-          />
+          <DiscardDraft prominent draft={draft} onDiscarded={() => setConfirmed(true)} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const notOpen = whyNotOpen(procedure, dayIn(agency.timeZone));
+  // A case that arrived before the closing day is found by submitting it again.
+  if (notOpen && !draft?.unanswered) {
+    const day = notOpen === 'closed' ? procedure.closesOn : procedure.opensOn;
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="event-busy"
+          title={t(notOpen, { date: day ? format.calendarDate(day) : '' })}
+          message={t('notOpenHint')}
+          action={{
+            label: t('seeProcedure'),
+            onPress: () => router.dismissTo(`/procedure/${encodeURIComponent(id)}`),
+          }}
+        >
+          {draft && <DiscardDraft draft={draft} />}
         </EmptyState>
       </Screen>
     );

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { AnswerList } from '@/components/forms';
 import { useGradual } from '@/components/layout';
 import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
-import { LocationFacts } from '@/features/cases';
+import { LocationFacts, WhatNext } from '@/features/cases';
+import { Prose } from '@/features/catalog';
 import { StillNeeded } from '@/features/documents';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
@@ -14,6 +15,7 @@ import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
 import type { Filing } from './use-filing';
+import { useJustShown } from './use-just-shown';
 import { useNeeds } from './use-needs';
 
 const FIRST_STEPS = 4;
@@ -48,6 +50,7 @@ function Summary({ filing, step, signed }: { filing: Filing; step: Step; signed:
           variant="quiet"
           label={t('edit')}
           aria-label={t('editNamed', { name })}
+          disabled={filing.submitting}
           onPress={() => filing.goTo(step.id)}
         />
       </View>
@@ -65,7 +68,8 @@ export function ReviewStep({ filing }: { filing: Filing }) {
   const submit = useSubmit(filing);
   const needs = useNeeds(filing);
   const steps = useGradual(filing.steps, FIRST_STEPS);
-  const { id } = filing.procedure;
+  const justShown = useJustShown();
+  const { procedure, applies, submitting } = filing;
   return (
     <StepScreen
       filing={filing}
@@ -87,8 +91,8 @@ export function ReviewStep({ filing }: { filing: Filing }) {
           )}
           <Button
             label={t('submit')}
-            disabled={!online || needs.beforeSubmitting.length > 0}
-            busy={submit.isPending}
+            disabled={justShown || !online || needs.beforeSubmitting.length > 0}
+            busy={filing.submitting}
             onPress={() => submit.mutate()}
           />
         </>
@@ -99,10 +103,29 @@ export function ReviewStep({ filing }: { filing: Filing }) {
       {steps.map((step) => (
         <Summary key={step.id} filing={filing} step={step} signed={needs.signed} />
       ))}
-      {!user && (
-        <Button variant="soft" label={t('signInToKeep')} onPress={() => signInWithDraft(id)} />
+      <WhatNext procedure={procedure} fee={applies.fee}>
+        {procedure.needsAppointment && (
+          <Fact icon="event" label={t('visit')} value={t('visitLater')} />
+        )}
+      </WhatNext>
+      {/* With a signature, it stands above Sign. */}
+      {!!procedure.declaration && !procedure.needsSignature && (
+        <Card title={t('declaration')} icon="gavel">
+          <Prose text={procedure.declaration} />
+          <Text variant="small" tone="muted">
+            {t('declares')}
+          </Text>
+        </Card>
       )}
-      <DiscardDraft procedureId={id} />
+      {!user && (
+        <Button
+          variant="soft"
+          label={t('signInToKeep')}
+          onPress={() => signInWithDraft(procedure.id)}
+          disabled={submitting}
+        />
+      )}
+      <DiscardDraft draft={filing.draft} disabled={submitting} />
     </StepScreen>
   );
 }

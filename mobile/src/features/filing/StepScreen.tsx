@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation';
 import { Button, Notice, ProgressBar, Text } from '@/components/ui';
@@ -35,16 +34,6 @@ export function StepScreen({ filing, beforeNext = (next) => next, footer, childr
   const count = t('stepCount', { number: index + 1, total: steps.length });
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${count}: ${title}`), [count, title]);
-  useFocusEffect(
-    useCallback(() => {
-      if (!previousId || Platform.OS !== 'android') return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        goTo(previousId);
-        return true;
-      });
-      return () => listener.remove();
-    }, [previousId, goTo]),
-  );
 
   return (
     <Screen

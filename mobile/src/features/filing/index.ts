@@ -1,3 +1,4 @@
 export { useReceipt } from './receipt';
 export { FilingScreen } from './FilingScreen';
 export { ResultScreen } from './ResultScreen';
+export { WaitingCode } from './WaitingCode';

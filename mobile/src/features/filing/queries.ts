@@ -1,14 +1,16 @@
 import type { Case } from '@govproc/core/cases';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { currentLanguage } from '@/i18n';
-import { ApiError, hasCode } from '@/services/errors';
+import type { Api } from '@/services/api';
+import { ApiError, AppError, hasCode, isPassing } from '@/services/errors';
 import { feelSuccess } from '@/services/haptics';
-import { store } from '@/services/storage';
-import { useApi } from '@/state/api';
+import { apiFor, useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { discardDraft } from '@/state/drafts';
-import { receiptKey, type Receipt } from './receipt';
+import { GUEST, tokenOf } from '@/state/session';
+import { keepReceipt } from './receipt';
 import { submitKey, type Filing } from './use-filing';
 import type { Needs } from './use-needs';
 
@@ -42,40 +44,58 @@ export function useServerDraft(filing: Filing, { content, signatureVoid }: Needs
   });
 }
 
+/** The case that an earlier Submit filed, if that is why this one was refused. */
+async function filedBefore(api: Api, id: string, refusal: unknown): Promise<Case | undefined> {
+  if (hasCode(refusal, 'case_conflict')) return api.get<Case>(`/cases/${id}`);
+  // Whoever signs in after a lost reply finds the id taken by the guest that they were.
+  const wasGuest = hasCode(refusal, 'not_found') && tokenOf(api.server, GUEST);
+  if (!wasGuest) return undefined;
+  return apiFor(api.server, GUEST, api.agencyId)
+    .get<Case>(`/cases/${id}`)
+    .catch((error: unknown) => {
+      if (isPassing(error)) throw error;
+      return undefined;
+    });
+}
+
 export function useSubmit(filing: Filing) {
   const api = useApi();
   const queries = useQueryClient();
   const send = useSend(filing);
+  const { body, update, key } = filing;
   return useMutation({
-    mutationKey: submitKey(filing.body.id),
-    mutationFn: () =>
-      send(false).then(
-        (filed) => ({ ...filed, filedEarlier: false }),
-        async (error: unknown) => {
-          if (!hasCode(error, 'case_conflict')) throw error;
-          return { ...(await api.get<Case>(`/cases/${filing.body.id}`)), filedEarlier: true };
-        },
-      ),
-    async onSuccess({ id, number, procedureName, trackingCode, filedEarlier }) {
-      await store(receiptKey(api), {
-        id,
-        number,
-        procedureName,
-        trackingCode,
-        filedEarlier,
-      } satisfies Receipt);
+    mutationKey: submitKey(body.id),
+    async mutationFn() {
+      update(() => ({ unanswered: true }));
+      try {
+        return { filed: await send(false), filedEarlier: false };
+      } catch (error) {
+        const filed = await filedBefore(api, body.id, error);
+        if (filed) return { filed, filedEarlier: true };
+        if (!isPassing(error)) update(() => ({ unanswered: false }));
+        if (!hasCode(error, 'not_found')) throw error;
+        // The id belongs to a guest whose token this phone no longer has.
+        update(() => ({ caseId: randomUUID() }));
+        throw new AppError('filed_by_guest');
+      }
+    },
+    async onSuccess({ filed, filedEarlier }) {
+      await keepReceipt(api, filed, filedEarlier);
       feelSuccess();
       router.replace('/filed');
       void queries.invalidateQueries({ queryKey: casesKey(api) });
-      await discardDraft(filing.key);
+      await discardDraft(key);
     },
   });
 }
 
 export function useEmailCode(caseId: string) {
-  const api = useApi();
+  const { server, agencyId } = useApi();
   return useMutation({
     mutationFn: (email: string) =>
-      api.post(`/cases/${caseId}/email-code`, { email, language: currentLanguage() }),
+      apiFor(server, GUEST, agencyId).post(`/cases/${caseId}/email-code`, {
+        email,
+        language: currentLanguage(),
+      }),
   });
 }

@@ -8,6 +8,7 @@ import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
 import { Button, Card, ErrorNotice, Notice, Text, useAnnouncement } from '@/components/ui';
 import { StatusBadge, Timeline } from '@/features/cases';
+import { WaitingCode } from '@/features/filing';
 import { useStatusText } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useLookup, useOpenOwnCase } from './queries';
@@ -29,6 +30,7 @@ export function TrackScreen() {
 
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
+      <WaitingCode />
       <Card>
         <FormField
           control={control}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Screen } from '@/components/layout';
-import { Button, Card, ErrorNotice, Notice } from '@/components/ui';
-import { FileStrip, SourceButtons } from '@/features/documents';
+import { Button, Card, Notice } from '@/components/ui';
+import { FileStrip, SourceButtons, Refusals } from '@/features/documents';
 import { useText } from './text';
 import type { Pages } from './use-pages';
 
@@ -39,9 +39,7 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
             onRemove={() => slot.remove(entry.file.id)}
           />
         ))}
-        {slot.refusals.map((error, index) => (
-          <ErrorNotice key={index} error={error} />
-        ))}
+        <Refusals slot={slot} />
         {!isOnePdf && (
           <SourceButtons sources={['camera', 'photos']} busy={slot.busy} onPick={slot.pick} />
         )}

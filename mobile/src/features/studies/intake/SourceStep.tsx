@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
-import { Card, ErrorNotice, Icon, IconCircle, Notice, Text, type IconName } from '@/components/ui';
+import { Card, Icon, IconCircle, Notice, Text, type IconName } from '@/components/ui';
+import { Refusals } from '@/features/documents';
 import { useLargeText, type Tone } from '@/theme';
 import { useText } from './text';
 import type { Pages } from './use-pages';
@@ -35,9 +36,7 @@ export function SourceStep({ pages, onEnterByHand }: { pages: Pages; onEnterByHa
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
       {slot.busy && <Notice icon="hourglass-top" text={t('preparing')} />}
-      {slot.refusals.map((error, index) => (
-        <ErrorNotice key={index} error={error} />
-      ))}
+      <Refusals slot={slot} />
       <Source source="pdf" icon="picture-as-pdf" tone="brand" onPress={pages.choosePdf} />
       <Source source="camera" icon="photo-camera" tone="info" onPress={() => slot.pick('camera')} />
       <Source

@@ -18,8 +18,10 @@ export function usePages(api: Api, draft: WithFiles, update: Update<WithFiles>) 
     mimeTypes: [PDF, 'image/jpeg', 'image/png'],
     maxMB: LIMITS.uploadMB,
     required: false,
+    maxFiles: LIMITS.studyPages,
+    forReading: true,
   };
-  const documents = useDocuments(api, [rules], draft, update, LIMITS.studyPages);
+  const documents = useDocuments(api, [rules], draft, update);
   const slot = documents.slots[0] as Slot;
   return {
     slot,

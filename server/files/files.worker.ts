@@ -1,10 +1,10 @@
+import { longestSide } from '@govproc/core/cases';
 import { LIMITS } from '@govproc/core/limits';
 import sharp from 'sharp';
 import { defineTasks } from '../platform/workers';
 
 export type PhotoFormat = 'jpeg' | 'png' | 'webp' | 'tiff';
 
-const PHOTO_EDGE = 2000;
 const LOGO_EDGE = 256;
 /** A PNG may keep these after its pixels, where reading the header does not find them. */
 const PNG_METADATA_CHUNKS = ['eXIf', 'iTXt', 'tEXt', 'zTXt'];
@@ -37,16 +37,27 @@ export default defineTasks({
       format === 'tiff' ||
       (facts.exif ?? facts.xmp ?? facts.iptc) !== undefined ||
       (format === 'png' && PNG_METADATA_CHUNKS.some((chunk) => buffer.includes(chunk)));
-    // Scans and long screenshots come as TIFF or PNG, and would become unreadable if shrunk.
-    const oversized =
-      (format === 'jpeg' || format === 'webp') && Math.max(facts.width, facts.height) > PHOTO_EDGE;
+    const { width, height } = facts.autoOrient;
+    const longest = longestSide(width, height, `image/${format}`);
+    // Scans come as TIFF or PNG, and would become unreadable if shrunk.
+    const oversized = (format === 'jpeg' || format === 'webp') && Math.max(width, height) > longest;
 
     if (!described && !oversized && facts.format === format) {
       await image.resize(8, 8, { fit: 'fill' }).raw().toBuffer();
       return null;
     }
-    if (oversized) image.resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside' });
+    if (oversized) image.resize(longest, longest, { fit: 'inside' });
+    if (format === 'jpeg') image.flatten({ background: 'white' });
     return image.toFormat(format, format === 'png' ? {} : { quality: 88 }).toBuffer();
+  },
+
+  /** Whether a PDF opens only with a password or a recipient's key. */
+  async isLocked(bytes: Uint8Array) {
+    const { PDF, SecurityError } = await import('@libpdf/core');
+    return PDF.load(bytes).then(
+      (pdf) => pdf.isEncrypted && !pdf.isAuthenticated,
+      (error: unknown) => error instanceof SecurityError,
+    );
   },
 
   async logo(bytes: Uint8Array) {
