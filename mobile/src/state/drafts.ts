@@ -55,6 +55,8 @@ export interface Draft extends WithFiles {
   /** Submit was pressed and no reply came, so the agency may have the case. */
   unanswered?: boolean;
   stepId?: string;
+  /** Review has been reached, so each step offers the way back there. */
+  reviewed?: boolean;
   savedAt: string;
 }
 

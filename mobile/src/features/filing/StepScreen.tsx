@@ -80,6 +80,9 @@ export function StepScreen({ filing, beforeNext = (next) => next, footer, childr
       )}
       <StepNotices filing={filing} />
       {children}
+      {draft.reviewed && index < steps.length - 2 && (
+        <Button variant="quiet" label={t('toReview')} onPress={beforeNext(() => goTo('review'))} />
+      )}
     </Screen>
   );
 }

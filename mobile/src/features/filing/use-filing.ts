@@ -62,7 +62,8 @@ export function useFiling(published: Procedure) {
     notices,
     /** While the case is on its way, nothing may change. */
     submitting,
-    goTo: (stepId: string) => submitting || update(() => ({ stepId })),
+    goTo: (stepId: string) =>
+      submitting || update(() => ({ stepId, ...(step.kind === 'review' && { reviewed: true }) })),
     news: useNews(published, draft.asked, (part) => form.shown.has(part)),
     acceptNews: () => update(() => ({ asked: askedBy(published) })),
     body: {
