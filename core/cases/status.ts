@@ -17,7 +17,8 @@ const MOVES: Record<Party, Partial<Record<CaseStatus, CaseStatus[]>>> = {
   agency: {
     submitted: ['in_review', 'action_required'],
     in_review: ['action_required', 'approved', 'rejected'],
-    action_required: ['in_review'],
+    // A new request replaces the open one.
+    action_required: ['in_review', 'action_required'],
     approved: ['closed'],
     rejected: ['closed'],
   },

@@ -4,7 +4,13 @@ import { CASE_STATUSES } from '../cases';
 /** It may show on a locked screen, so it names no procedure and holds no answers or notes. */
 export const notificationSchema = z.object({
   id: z.string(),
-  kind: z.enum(['status', 'message', 'appointment_cancelled', 'deletion_answered']),
+  kind: z.enum([
+    'status',
+    'message',
+    'appointment_cancelled',
+    'appointment_missed',
+    'deletion_answered',
+  ]),
   agencyId: z.string(),
   agencyName: z.string(),
   caseId: z.string().nullable(),

@@ -111,7 +111,6 @@ test.each([
     'case_ended',
     ({ caseId }) => agency.move(caseId, 'in_review').then(() => agency.move(caseId, 'rejected')),
   ],
-  ['missed', ({ id }) => agency.post(`/office/appointments/${id}/attendance`, { attended: false })],
 ])(
   'ending %#, for the reason %s, frees the seat and removes the reminder',
   async (cancelReason, end) => {
@@ -130,6 +129,60 @@ test.each([
     ]);
   },
 );
+
+test('a visit that ends with its case is told to citizen and clerk', async () => {
+  const { caseId, caseNumber } = await book(await publishSlot(agency));
+  for (const to of ['in_review', 'approved']) await agency.move(caseId, to);
+  expect((await agency.move(caseId, 'closed')).events.at(-1).kind).toBe('visit_cancelled');
+  expect((await citizen.get('/notifications')).items).toContainEqual(
+    expect.objectContaining({ kind: 'appointment_cancelled', readAt: null }),
+  );
+  expect((await server.sentMail(citizen.email)).map(({ subject }) => subject)).toContain(
+    `The appointment for your case ${caseNumber} was cancelled`,
+  );
+});
+
+test('a past visit leaves the case free to book, and only a past one can be missed', async () => {
+  const { id, caseId } = await book(await publishSlot(agency));
+  const later = await publishSlot(agency, { startsAt: inTime(9 * DAY) });
+  const miss = () =>
+    agency.outcome('POST', `/office/appointments/${id}/attendance`, { attended: false });
+  expect(await miss()).toBe('409 appointment_not_due');
+  server.clock.advance(4 * DAY);
+  expect(await booking(caseId, later)).toBe('200');
+  expect([await miss(), await miss()]).toEqual(['200', '200']);
+  expect((await citizen.get('/notifications')).items.map(({ kind }) => kind)).toEqual([
+    'appointment_missed',
+    'status',
+  ]);
+  expect((await citizen.get(`/cases/${caseId}/appointments`)).items).toMatchObject([
+    { status: 'booked' },
+    { status: 'cancelled', cancelReason: 'missed' },
+  ]);
+});
+
+test('a booking moves in one step: a full slot leaves it as it was, and two people can swap', async () => {
+  const at = (days, capacity) =>
+    publishSlot(agency, { startsAt: inTime(days * DAY), capacity, address: '1 Main St' });
+  const [early, late, full] = [await at(3, 2), await at(4, 2), await at(5, 1)];
+  const [first, second] = [await book(early), await book(late), await book(full)];
+  const move = ({ id, caseId }, slot) =>
+    citizen.outcome('POST', '/appointments', { caseId, slotId: slot.id, replaces: id });
+
+  expect(await move(first, full)).toBe('409 slot_unavailable');
+  expect((await citizen.get(`/cases/${first.caseId}/appointments`)).items).toEqual([first]);
+  expect(await Promise.all([move(first, late), move(first, late), move(second, early)])).toEqual([
+    '200',
+    '200',
+    '200',
+  ]);
+  expect(await move(first, early)).toBe('409 already_booked');
+  expect(await seatsTaken()).toEqual([1, 1, 1]);
+  expect((await citizen.get(`/cases/${first.caseId}/appointments`)).items).toMatchObject([
+    { status: 'booked', slotId: late.id, address: '1 Main St' },
+    { cancelReason: 'moved', reminderAt: null },
+  ]);
+});
 
 test('cancelling a slot tells those who booked it, and they can book another', async () => {
   const slot = await publishSlot(agency, { capacity: 3 });

@@ -6,6 +6,7 @@ import { lockCase, ownCase } from '../cases';
 import { recordOfficeEvent } from '../feed';
 import { nudge } from '../notifications';
 import { ApiError, invalid, notFound, type Context } from '../platform';
+import { leaveForSlot } from './end-booking';
 import { findBooking, getAppointment } from './find-appointments';
 import { firstBookableTime, hasFreeSeat } from './find-slots';
 
@@ -26,7 +27,7 @@ export async function bookSlot(
   ctx: Context,
   agency: AgencyRow,
   caller: Caller,
-  { caseId, slotId }: Booking,
+  { caseId, slotId, replaces }: Booking,
 ): Promise<Appointment> {
   const { agencyId, procedureId } = await ownCase(ctx, agency, caller, caseId);
   const slot = await ctx.db
@@ -42,11 +43,12 @@ export async function bookSlot(
     const { status } = await lockCase(tx, caseId);
     const held = await findBooking(tx, caseId);
     if (held?.slotId === slotId) return held;
-    if (held)
-      throw new ApiError(409, 'already_booked', 'This case has an appointment. Cancel it first.');
+    if (held && held.id !== replaces)
+      throw new ApiError(409, 'already_booked', 'This case has an appointment. Move or cancel it.');
     if (!mayBook(status))
       throw new ApiError(409, 'status_conflict', `A case that is ${status} takes no appointment`);
 
+    if (held) await leaveForSlot(tx, held, slotId);
     await takeSeat(tx, agencyId, slotId);
     const id = randomUUID();
     const reminderAt = reminderTime(slot.startsAt, tx.now().getTime());

@@ -1,19 +1,34 @@
-import { mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
+import { isUpcoming, mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
 import type { Caller } from '../access';
-import type { AgencyRow } from '../agencies';
-import { agencyCase, type StatusMove } from '../cases';
+import { getAgency, type AgencyRow } from '../agencies';
+import { agencyCase, recordEvent, type StatusMove } from '../cases';
 import { recordOfficeEvent } from '../feed';
-import { mailNews, notify, nudge } from '../notifications';
+import { mailNews, notify, nudge, type MailedKind } from '../notifications';
 import { ApiError, lock, notFound, timestamp, type Context } from '../platform';
 import { appointmentsWhere, findBooking, getAppointment } from './find-appointments';
 
 type Ending = NonNullable<Appointment['cancelReason']> | 'attended';
 
+async function tell(tx: Context, kind: MailedKind, { agencyId, caseId }: Appointment) {
+  const agency = await getAgency(tx, agencyId);
+  const row = await agencyCase(tx, agency, caseId);
+  await notify(tx, kind, row);
+  await mailNews(tx, kind, agency, row);
+}
+
 /** Cancelling a slot and cancelling one of its bookings write the same rows in opposite orders. */
 const lockSlot = (tx: Context, agencyId: string, id: string) => lock(tx, `slot:${agencyId}:${id}`);
 
-/** Does nothing to an appointment that is no longer booked. Returns it as it now is. */
-function endBooking(ctx: Context, { id, agencyId, caseId, slotId }: Appointment, ending: Ending) {
+/**
+ * Does nothing to an appointment that is no longer booked. Returns it as it now is. `news` tells
+ * the citizen of an ending that they did not bring about.
+ */
+function endBooking(
+  ctx: Context,
+  { id, agencyId, caseId, slotId }: Appointment,
+  ending: Ending,
+  news?: MailedKind,
+) {
   return ctx.transaction(async (tx) => {
     await lockSlot(tx, agencyId, slotId);
     const current = await getAppointment(tx, { id });
@@ -35,6 +50,7 @@ function endBooking(ctx: Context, { id, agencyId, caseId, slotId }: Appointment,
       const data = { appointmentId: id, slotId, cancelReason };
       await recordOfficeEvent(tx, { agencyId, type: 'appointment.cancelled', caseId, data });
     }
+    if (news) await tell(tx, news, current);
     nudge(tx, current.userId);
     return { ...current, ...changes };
   });
@@ -45,6 +61,20 @@ function expectStatus(appointment: Appointment, status: Appointment['status']) {
   throw new ApiError(409, 'appointment_ended', `The appointment is already ${appointment.status}`);
 }
 
+function checkInTime(ctx: Context, { startsAt }: Appointment) {
+  if (mayCancel(startsAt, ctx.now().getTime())) return;
+  const message = 'An appointment can be moved or cancelled up to 2 hours before it starts';
+  throw new ApiError(409, 'too_late_to_cancel', message);
+}
+
+/** Gives up a seat in the transaction that takes the next one, so a refusal leaves it booked. */
+export async function leaveForSlot(tx: Context, booking: Appointment, nextSlotId: string) {
+  checkInTime(tx, booking);
+  // In a fixed order, since two people may be swapping.
+  for (const id of [booking.slotId, nextSlotId].sort()) await lockSlot(tx, booking.agencyId, id);
+  await endBooking(tx, booking, 'moved');
+}
+
 /** Cancelling twice is the same as once, so that a lost reply can be retried. */
 export async function cancelBooking(
   ctx: Context,
@@ -53,13 +83,7 @@ export async function cancelBooking(
   id: string,
 ) {
   const booking = await getAppointment(ctx, { id, agencyId: agency.id, personId });
-  if (booking.status === 'booked' && !mayCancel(booking.startsAt, ctx.now().getTime())) {
-    throw new ApiError(
-      409,
-      'too_late_to_cancel',
-      'An appointment can be cancelled up to 2 hours before it starts',
-    );
-  }
+  if (booking.status === 'booked') checkInTime(ctx, booking);
   return expectStatus(await endBooking(ctx, booking, 'citizen'), 'cancelled');
 }
 
@@ -71,8 +95,11 @@ export async function markAttendance(
   attended: boolean,
 ) {
   const booking = await getAppointment(ctx, { id, agencyId: agency.id });
-  const ended = await endBooking(ctx, booking, attended ? 'attended' : 'missed');
-  return expectStatus(ended, attended ? 'attended' : 'cancelled');
+  if (attended) return expectStatus(await endBooking(ctx, booking, 'attended'), 'attended');
+  if (isUpcoming(booking, ctx.now().getTime())) {
+    throw new ApiError(409, 'appointment_not_due', 'The appointment is still to come');
+  }
+  return expectStatus(await endBooking(ctx, booking, 'missed', 'appointment_missed'), 'cancelled');
 }
 
 /** Withdraws a slot and tells everyone who had booked it. Returns how many they were. */
@@ -91,12 +118,8 @@ export function cancelSlot(ctx: Context, agency: AgencyRow, id: string): Promise
       slotId: id,
       status: 'booked',
     }).execute();
-    for (const booking of bookings) {
-      await endBooking(tx, booking, 'slot_cancelled');
-      const row = await agencyCase(tx, agency, booking.caseId);
-      await notify(tx, 'appointment_cancelled', row);
-      await mailNews(tx, 'appointment_cancelled', agency, row);
-    }
+    for (const booking of bookings)
+      await endBooking(tx, booking, 'slot_cancelled', 'appointment_cancelled');
     return bookings.length;
   });
 }
@@ -104,9 +127,17 @@ export function cancelSlot(ctx: Context, agency: AgencyRow, id: string): Promise
 /** A booking whose time has passed stays, for the agency to mark its attendance. */
 export async function freeSeatOf(tx: Context, caseId: string): Promise<void> {
   const booking = await findBooking(tx, caseId);
-  if (booking && booking.startsAt > timestamp(tx)) await endBooking(tx, booking, 'case_ended');
+  if (booking) await endBooking(tx, booking, 'case_ended');
 }
 
-export async function releaseWhenCaseEnds(tx: Context, { row }: StatusMove): Promise<void> {
-  if (!mayBook(row.status)) await freeSeatOf(tx, row.id);
+export async function releaseWhenCaseEnds(tx: Context, { row, by }: StatusMove): Promise<void> {
+  const booking = mayBook(row.status) ? undefined : await findBooking(tx, row.id);
+  if (!booking) return;
+  await endBooking(
+    tx,
+    booking,
+    'case_ended',
+    by === 'agency' ? 'appointment_cancelled' : undefined,
+  );
+  await recordEvent(tx, row, { kind: 'visit_cancelled' });
 }

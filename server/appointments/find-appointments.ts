@@ -1,6 +1,6 @@
 import type { Appointment } from '@govproc/core/appointments';
 import { z } from 'zod';
-import { notFound, pageOf, readCursor, type Context } from '../platform';
+import { notFound, pageOf, readCursor, timestamp, type Context } from '../platform';
 
 interface Filter extends Partial<
   Pick<Appointment, 'id' | 'agencyId' | 'caseId' | 'slotId' | 'status'>
@@ -21,7 +21,7 @@ export function appointmentsWhere(ctx: Context, { id, agencyId, status, ...other
     .innerJoin('cases', 'cases.id', 'appointments.caseId')
     .innerJoin('agencies', 'agencies.id', 'appointments.agencyId')
     .selectAll('appointments')
-    .select(['office', 'timeZone', 'cases.userId'])
+    .select(['office', 'slots.address', 'timeZone', 'cases.userId'])
     .select(['cases.number as caseNumber', 'agencies.name as agencyName'])
     .where(({ and }) =>
       and({
@@ -37,8 +37,11 @@ export function getAppointment(ctx: Context, filter: Filter & { id: string }) {
   return appointmentsWhere(ctx, filter).executeTakeFirstOrThrow(() => notFound('Appointment'));
 }
 
+/** The visit that is still to come. */
 export function findBooking(ctx: Context, caseId: string) {
-  return appointmentsWhere(ctx, { caseId, status: 'booked' }).executeTakeFirst();
+  return appointmentsWhere(ctx, { caseId, status: 'booked' })
+    .where('appointments.startsAt', '>', timestamp(ctx))
+    .executeTakeFirst();
 }
 
 /** All that a case has had, the latest booking first. */

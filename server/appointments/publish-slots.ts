@@ -32,7 +32,8 @@ async function checkSlots(ctx: Context, agency: AgencyRow, items: SlotInput[]) {
   const rows = new Map<string, SlotRow>();
   const problems: [string, string][] = [];
 
-  async function check(index: number, { id = randomUUID(), ...item }: SlotInput) {
+  async function check(index: number, { id = randomUUID(), ...given }: SlotInput) {
+    const item = { ...given, address: given.address || null };
     const refuse = (field: string, why: string) => problems.push([`items.${index}.${field}`, why]);
     const startsAt = instantOf(item.startsAt);
     if (!(await findProcedure(ctx, agency, item.procedureId))) {
@@ -56,7 +57,7 @@ async function checkSlots(ctx: Context, agency: AgencyRow, items: SlotInput[]) {
   return [...rows.values()];
 }
 
-/** Returns the slots it saves. People have planned around one, so only its capacity may change. */
+/** Returns the slots it saves. People have planned around one, so its time and office stay. */
 function statementToSave({ db }: Context, rows: SlotRow[]) {
   return db
     .insertInto('slots')
@@ -64,7 +65,11 @@ function statementToSave({ db }: Context, rows: SlotRow[]) {
     .onConflict((conflict) =>
       conflict
         .columns(['agencyId', 'id'])
-        .doUpdateSet(({ ref }) => ({ capacity: ref('excluded.capacity'), cancelledAt: null }))
+        .doUpdateSet(({ ref, fn }) => ({
+          capacity: ref('excluded.capacity'),
+          address: fn.coalesce('excluded.address', 'slots.address'),
+          cancelledAt: null,
+        }))
         .whereRef('slots.procedureId', '=', 'excluded.procedureId')
         .whereRef('slots.startsAt', '=', 'excluded.startsAt')
         .whereRef('slots.office', '=', 'excluded.office')
@@ -99,7 +104,7 @@ export async function publishSlots(
       throw new ApiError(
         409,
         'slot_conflict',
-        `Slot ${row.id} exists. Only its capacity can change, and not to less than is booked.`,
+        `Slot ${row.id} exists. Only its address and its capacity can change, and not to fewer seats than are booked.`,
       );
     });
   });

@@ -101,4 +101,9 @@ export const migrations: Migration[] = [
       .where(sql<boolean>`"cancelledAt" is null and booked < capacity`)
       .execute();
   },
+  async ({ schema }) => {
+    await schema.alterTable('slots').addColumn('address', 'text').execute();
+    // A case may book again while a past visit awaits its attendance. Its lock keeps it to one.
+    await schema.dropIndex('appointments_one_booking').execute();
+  },
 ];

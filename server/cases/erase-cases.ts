@@ -5,7 +5,6 @@ import { dropMail } from '../mail';
 import { DAY, runHooks, scrubSoon, timestamp, type Context } from '../platform';
 import { caseHolder } from './attachments';
 import { lockCase } from './find-case';
-import { applicantSchema } from './present-case';
 
 /** Erases a case's rows and files in every domain. */
 export function eraseCase(ctx: Context, caseId: string): Promise<void> {
@@ -19,7 +18,7 @@ export function eraseCase(ctx: Context, caseId: string): Promise<void> {
   });
 }
 
-/** Drafts go with the person. A case that an agency keeps must still say who filed it. */
+/** Drafts go with the person. A case that an agency keeps still says who filed it. */
 export async function detachPerson(tx: Context, personId: string): Promise<void> {
   const drafts = await tx.db
     .selectFrom('cases')
@@ -28,17 +27,7 @@ export async function detachPerson(tx: Context, personId: string): Promise<void>
     .where('status', '=', 'draft')
     .execute();
   for (const { id } of drafts) await eraseCase(tx, id);
-  const applicant = await tx.db
-    .selectFrom('users')
-    .select(applicantSchema.keyof().options)
-    .where('id', '=', personId)
-    .executeTakeFirst();
-  if (!applicant) return;
-  await tx.db
-    .updateTable('cases')
-    .set({ userId: null, erasedApplicant: JSON.stringify(applicant) })
-    .where('personId', '=', personId)
-    .execute();
+  await tx.db.updateTable('cases').set({ userId: null }).where('personId', '=', personId).execute();
 }
 
 /** A draft is kept no longer than a loose upload. The phone has its own copy to send again. */

@@ -12,6 +12,7 @@ import {
   type Context,
 } from '../platform';
 import { isDuplicate } from '../platform/errors';
+import { applicantColumns } from './applicant';
 import { attachFiles, caseHolder, detachFiles } from './attachments';
 import { nextCaseNumber } from './case-number';
 import type { Citizen } from './check-documents';
@@ -24,11 +25,12 @@ import { recordMove } from './timeline';
 const filings = perServer(takingTurns);
 
 /** A case dates from its submission, not from its first draft. */
-function stateOf(ctx: Context, { draft }: Filing) {
+async function stateOf(ctx: Context, { caller }: Omit<Citizen, 'language'>, { draft }: Filing) {
   const now = timestamp(ctx);
   return {
     status: draft ? 'draft' : 'submitted',
     trackingCode: draft ? null : randomCode(TRACKING_CODE_LENGTH),
+    ...(await applicantColumns(ctx.db, draft ? null : caller.userId)),
     createdAt: now,
     updatedAt: now,
   } as const;
@@ -54,9 +56,9 @@ async function create(
     userId: caller.userId,
     guestEmail: null,
     request: null,
-    erasedApplicant: null,
+    outcome: null,
     ...checked.content,
-    ...stateOf(ctx, filing),
+    ...(await stateOf(ctx, { agency, caller }, filing)),
   };
   await ctx.transaction(async (tx) => {
     if (row.userId) await holdAccount(tx, row.userId);
@@ -70,7 +72,7 @@ async function create(
 async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, checked: CheckedFiling) {
   const draft = await lockCase(tx, filing.id);
   if (draft.status !== 'draft') return replay(tx, citizen, filing, draft);
-  const changes = { ...checked.content, ...stateOf(tx, filing) };
+  const changes = { ...checked.content, ...(await stateOf(tx, citizen, filing)) };
   const row = { ...draft, ...changes };
   const saved = { agency: citizen.agency, row, procedure: checked.procedure };
   await tx.db.updateTable('cases').set(changes).where('id', '=', row.id).execute();

@@ -10,9 +10,12 @@ export { eraseCase } from './erase-cases';
 export { fileCase } from './file-case';
 export { agencyCase, findCase, lockCase, ownCase } from './find-case';
 export type { CaseFiling, StatusMove, StatusRequest } from './hooks';
-export { applicantSchema, presentCase, type OfficeCase } from './present-case';
+export { applicantOf, applicantSchema } from './applicant';
+export { applyCorrection } from './correct-answers';
+export type { ListedCase } from './office-list';
+export { presentCase, type OfficeCase } from './present-case';
 export type { CaseRow } from './tables';
-export { listEvents, recordCitizenAct, requestOf } from './timeline';
+export { listEvents, recordCitizenAct, recordEvent, requestOf } from './timeline';
 
 export const cases: Domain = {
   name: 'cases',

@@ -1,21 +1,13 @@
-import { userSchema } from '@govproc/core/accounts';
-import { caseDetailSchema, type Case, type CaseDetail } from '@govproc/core/cases';
+import { caseDetailSchema, whatIsAwaited, type Case, type CaseDetail } from '@govproc/core/cases';
 import { officeConfirmationSchema } from '@govproc/core/identity';
 import type { z } from 'zod';
-import { getUser } from '../accounts';
 import { procedureVersion } from '../catalog';
 import { applicantIdentity } from '../identity';
 import type { Context } from '../platform';
+import { applicantOf, applicantSchema } from './applicant';
 import { listAttachments } from './attachments';
 import type { CaseRow } from './tables';
 import { listEvents, requestOf } from './timeline';
-
-export const applicantSchema = userSchema.pick({
-  fullName: true,
-  nationalId: true,
-  email: true,
-  phone: true,
-});
 
 /** A case as its agency sees it. A guest's has no applicant. */
 export const officeCaseSchema = caseDetailSchema.extend({
@@ -24,9 +16,13 @@ export const officeCaseSchema = caseDetailSchema.extend({
 });
 export type OfficeCase = z.infer<typeof officeCaseSchema>;
 
-export function presentCase(row: Pick<CaseRow, keyof Case>): Case {
+export function presentCase(row: CaseRow): Case {
+  const request = requestOf(row);
+  const awaits = whatIsAwaited(request);
   return {
     ...row,
+    awaits,
+    dueOn: (awaits && request?.dueOn) ?? null,
     answers: JSON.parse(row.answers) as Case['answers'],
     fee: JSON.parse(row.fee ?? 'null') as Case['fee'],
     location: JSON.parse(row.location ?? 'null') as Case['location'],
@@ -46,12 +42,9 @@ export async function caseDetail(ctx: Context, row: CaseRow): Promise<CaseDetail
 }
 
 export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase> {
-  const applicant = row.userId
-    ? applicantSchema.parse(await getUser(ctx, row.userId))
-    : (JSON.parse(row.erasedApplicant ?? 'null') as OfficeCase['applicant']);
   return {
     ...(await caseDetail(ctx, row)),
-    applicant,
+    applicant: applicantOf(row),
     identity: await applicantIdentity(ctx, row),
   };
 }

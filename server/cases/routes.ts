@@ -1,6 +1,5 @@
 import { emailSchema } from '@govproc/core/accounts';
 import {
-  CASE_STATUSES,
   caseDetailSchema,
   caseInputSchema,
   caseResponseSchema,
@@ -19,6 +18,7 @@ import { emailCode } from './email-code';
 import { fileCase } from './file-case';
 import { agencyCase, ownCase } from './find-case';
 import { listCases } from './list-cases';
+import { listedCaseSchema, listOfficeCases, officeListQuery } from './office-list';
 import { caseDetail, officeCase, officeCaseSchema, presentCase } from './present-case';
 import { respondToRequest } from './respond-to-request';
 
@@ -96,18 +96,17 @@ function citizenRoutes(api: Api, ctx: Context) {
 
 function officeRoutes(api: Api, ctx: Context) {
   const oneCase = { params: idParams, response: { 200: officeCaseSchema } };
-  const querystring = pageQuery.extend({
-    status: z.enum(CASE_STATUSES).exclude(['draft']).optional(),
-    number: z.string().max(40).optional(),
-  });
 
   api.get(
     '/office/cases',
-    { schema: { summary: 'List the agency’s cases', querystring, response: caseList } },
-    (request) => {
-      const { status, number } = request.query;
-      return listCases(ctx, { agencyId: agencyOf(request).id, status, number }, request.query);
+    {
+      schema: {
+        summary: 'List the agency’s cases',
+        querystring: officeListQuery,
+        response: { 200: listOf(listedCaseSchema) },
+      },
     },
+    (request) => listOfficeCases(ctx, agencyOf(request), request.query),
   );
 
   api.get(

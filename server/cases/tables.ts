@@ -1,6 +1,7 @@
-import type { Attachment, CaseStatus, StatusEvent } from '@govproc/core/cases';
+import type { Attachment, Case, CaseStatus, StatusEvent } from '@govproc/core/cases';
 import type { ColumnDefinitionBuilder, Generated } from 'kysely';
 import { primaryKey, required, serialKey, type Migration } from '../platform';
+import { recordApplicants } from './applicant';
 
 export interface CaseRow {
   id: string;
@@ -15,13 +16,16 @@ export interface CaseRow {
   status: CaseStatus;
   trackingCode: string | null;
   guestEmail: string | null;
-  /** JSON, as are `fee`, `location`, `request` and `erasedApplicant`. */
+  /** JSON, as are `fee`, `location`, `request` and `applicant`. */
   answers: string;
   fee: string | null;
   location: string | null;
   request: string | null;
-  /** Who filed it, copied here when their account is erased and the agency keeps the case. */
-  erasedApplicant: string | null;
+  /** The account's details when it was submitted. Null for a guest's case and for a draft. */
+  applicant: string | null;
+  /** The applicant's name and ID number, as a clerk's search compares them. */
+  applicantTerms: string | null;
+  outcome: Case['outcome'];
   /** Covers the procedure's id, the answers and the attachments: what a signature is over. */
   contentHash: string;
   createdAt: string;
@@ -32,7 +36,11 @@ declare module '../platform/db' {
   interface Tables {
     cases: CaseRow;
     case_numbers: { series: string; last: number };
-    case_events: StatusEvent & { seq: Generated<number> };
+    /** `details` is the JSON of what only some kinds of event have. */
+    case_events: Omit<StatusEvent, 'asked' | 'correction'> & {
+      seq: Generated<number>;
+      details: string | null;
+    };
     case_attachments: Pick<
       Attachment,
       'id' | 'caseId' | 'docKey' | 'label' | 'role' | 'fileKey'
@@ -113,4 +121,21 @@ export const migrations: Migration[] = [
       .execute();
   },
   ({ schema }) => schema.alterTable('cases').addColumn('fee', 'text').execute(),
+  async (db) => {
+    const cases = db.schema.alterTable('cases');
+    await cases.renameColumn('erasedApplicant', 'applicant').execute();
+    await cases.addColumn('applicantTerms', 'text').execute();
+    await cases.addColumn('outcome', 'text').execute();
+    await db.schema.alterTable('case_events').addColumn('details', 'text').execute();
+    await db.schema
+      .createIndex('cases_by_procedure')
+      .on('cases')
+      .columns(['agencyId', 'procedureId', 'updatedAt', 'id'])
+      .execute();
+    for (const outcome of ['approved', 'rejected'] as const) {
+      const decided = db.selectFrom('case_events').select('caseId').where('to', '=', outcome);
+      await db.updateTable('cases').set({ outcome }).where('id', 'in', decided).execute();
+    }
+    await recordApplicants(db);
+  },
 ];

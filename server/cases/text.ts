@@ -20,6 +20,8 @@ const en = {
     elsewhere: () => 'This procedure is not filed in the app',
   },
   locationRequired: 'This procedure must record your location',
+  otherDocuments: 'Other documents',
+  notToCorrect: 'The agency did not ask to correct this answer',
   emptyResponse: 'Write an answer or attach a document',
   codeMail: (agencyName: string, { procedureName, number, trackingCode }: CaseRow) => ({
     subject: `Your tracking code for case ${number}`,
@@ -45,6 +47,8 @@ const es: typeof en = {
     elsewhere: () => 'Este trámite no se presenta en la aplicación',
   },
   locationRequired: 'Este trámite debe registrar su ubicación',
+  otherDocuments: 'Otros documentos',
+  notToCorrect: 'El organismo no pidió corregir esta respuesta',
   emptyResponse: 'Escriba una respuesta o adjunte un documento',
   codeMail: (agencyName, { procedureName, number, trackingCode }) => ({
     subject: `Su código de seguimiento del caso ${number}`,

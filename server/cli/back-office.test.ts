@@ -6,8 +6,16 @@ import { promisify } from 'node:util';
 import { Command } from 'commander';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { readSheets } from '../platform/spreadsheets';
 import { joinSocket } from '../sockets/testing/open-socket';
-import { ADMIN_KEY, GOVPROC, SMALL_PDF, startTestServer, type TestServer } from '../testing';
+import {
+  ADMIN_KEY,
+  GOVPROC,
+  PERMIT,
+  SMALL_PDF,
+  startTestServer,
+  type TestServer,
+} from '../testing';
 import * as agencyCommands from './agency';
 import * as officeCommands from './office';
 
@@ -160,6 +168,72 @@ test('a slot is offered once however its time is typed, and a slip is named', as
   const warn = vi.spyOn(console, 'error').mockImplementationOnce(() => {});
   await publish('2013-06-02T09:00');
   expect(warn).toHaveBeenCalledWith(expect.stringContaining('2013-06-02 09:00 is past'));
+});
+
+test('a weekly pattern leaves out holidays, keeps its hour when clocks change, and can be repeated', async () => {
+  const office = commandsOf(officeCommands, (await server.agency()).key);
+  const publish = (...words: string[]) =>
+    office('publish-slots', 'permit', '--office', 'Desk', '--from', '2031-10-27', ...words);
+  const pattern = [
+    '--to',
+    '2031-11-14',
+    '--days',
+    'Mon,thu-Friday',
+    '--except',
+    '2031-10-30, 2031-11-06..2031-11-13',
+  ];
+  await publish('9:00', ...pattern);
+  await publish('09:00', ...pattern);
+  expect(
+    (await office('slots', '--json')).items.map(({ startsAt }) => startsAt.slice(5, 13)),
+  ).toEqual(['10-27T13', '10-31T13', '11-03T14', '11-14T14']);
+  await expect(publish('9:00')).rejects.toThrow('needs --from and --to');
+  await expect(publish('9:00', '--to', '2031-10-26')).rejects.toThrow('No day');
+  await expect(publish('9:00', '--to', '05/11/2031')).rejects.toThrow('not a date');
+  await expect(publish('9:00', '--to', '9999-12-31')).rejects.toThrow('Shorten it');
+});
+
+test('a clerk reads, corrects and exports answers, which stay the citizen’s text', async () => {
+  const fields = [
+    { key: 'why', label: 'Why', type: 'text', multiline: true, section: 'Reasons' },
+    { key: 'size', label: 'Size', type: 'number', section: 'Stall' },
+    { key: 'name', label: 'Name', type: 'text', group: 'helpers', section: 'Stall' },
+  ];
+  const procedure = { ...PERMIT, fields, groups: [{ key: 'helpers', label: 'Helper' }] };
+  const agency = await server.agency({ procedures: [procedure] });
+  const office = commandsOf(officeCommands, agency.key);
+  const citizen = await server.citizen(agency);
+  const answers = { why: '=1+1\nsecond line', size: 2.5, helpers: [{ name: '007' }] };
+  const { id, number } = await citizen.fileCase({ answers });
+  const pdf = join(folder, 'permit.pdf');
+  await expect(office('request', number, '--sign', pdf, '--sign', pdf)).rejects.toThrow(
+    'only once',
+  );
+  await office('request', number, '--correct', 'size');
+  expect(await office('cases', '--applicant', 'nunez')).toMatch(
+    /citizen \(response\).*Ana María Núñez/,
+  );
+  await citizen.post(`/cases/${id}/responses`, { id: randomUUID(), answers: { size: 3.5 } });
+  expect(await office('cases', '--answered')).toContain('agency (answered)');
+  expect(await office('case', number)).toMatch(
+    /\nReasons\n.*Why +=1\+1\n +second line\n\nStall\n.*Stall: Helper 1\n.*To correct: Size.*Size: 2.5 → 3.5/s,
+  );
+
+  await agency.publish([
+    { ...procedure, fields: fields.with(1, { ...fields[1], label: 'Width' }) },
+  ]);
+  await citizen.fileCase({ answers: { size: 4 } });
+  const exported = async (name) => {
+    await office('export', 'permit', '--to', join(folder, name));
+    return readFile(join(folder, name));
+  };
+  const [{ grid }] = await readSheets(await exported('cases.XLSX'), () => 1);
+  expect(grid.map((row) => [row[0], ...row.slice(12)].filter((cell) => cell !== ''))).toEqual([
+    ['Number', 'Why', 'Size', 'Width', 'Helper 1: Name'],
+    [number, answers.why, 3.5, '007'],
+    ['2031-000002', 4],
+  ]);
+  expect(String(await exported('cases.csv'))).toContain(`"'=1+1\nsecond line",3.5`);
 });
 
 test('a case is found by its number or id as people type and paste them', async () => {

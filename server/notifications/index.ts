@@ -7,6 +7,7 @@ import { seedInbox } from './seed-inbox';
 import { migrations } from './tables';
 
 export { mailNews, notify } from './notify';
+export type { MailedKind } from './text';
 export { nudge } from './nudge';
 
 export const notifications: Domain = {

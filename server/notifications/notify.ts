@@ -14,7 +14,12 @@ type Subject = Pick<CaseRow, 'userId' | 'agencyId'> &
   Partial<Pick<CaseRow, 'id' | 'number' | 'status'>>;
 
 /** Adds to the inbox of a case's account holder. A guest has none. */
-export async function notify(tx: Context, kind: Notification['kind'], about: Subject) {
+export async function notify(
+  tx: Context,
+  kind: Notification['kind'],
+  about: Subject,
+  isNews = true,
+) {
   const { userId, agencyId, id: caseId = null, number: caseNumber = null, status = null } = about;
   if (!userId) return;
   await tx.db
@@ -28,7 +33,7 @@ export async function notify(tx: Context, kind: Notification['kind'], about: Sub
       caseNumber,
       status,
       at: timestamp(tx),
-      readAt: null,
+      readAt: isNews ? null : timestamp(tx),
     })
     .execute();
   nudge(tx, userId);
@@ -48,7 +53,8 @@ export async function mailNews(tx: Context, kind: MailedKind, agency: AgencyRow,
 }
 
 export async function notifyOfMove(tx: Context, { agency, row, by }: StatusMove): Promise<void> {
-  await notify(tx, 'status', row);
-  // E-mail is for news that a closed app would miss, which the citizen's own moves are not.
-  if (by === 'agency') await mailNews(tx, 'status', agency, row);
+  // The citizen's own move is on record, but is no news to them.
+  const isNews = by === 'agency';
+  await notify(tx, 'status', row, isNews);
+  if (isNews) await mailNews(tx, 'status', agency, row);
 }

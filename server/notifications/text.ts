@@ -2,12 +2,13 @@ import type { CaseStatus } from '@govproc/core/cases';
 import type { Language } from '@govproc/core/language';
 import type { CaseRow } from '../cases';
 
-export type MailedKind = 'status' | 'appointment_cancelled';
+export type MailedKind = 'status' | 'appointment_cancelled' | 'appointment_missed';
 
 interface Wording {
   moves: Record<CaseStatus, string>;
   status: (number: string, move: string) => string;
   appointment_cancelled: (number: string) => string;
+  appointment_missed: (number: string) => string;
   forAccount: string;
   forGuest: string;
 }
@@ -26,6 +27,7 @@ const TEXT: Record<Language, Wording> = {
     },
     status: (number, move) => `Your case ${number} ${move}`,
     appointment_cancelled: (number) => `The appointment for your case ${number} was cancelled`,
+    appointment_missed: (number) => `You missed the appointment for your case ${number}`,
     forAccount:
       'Open My cases in the app for the details. You can turn these e-mails off in Profile.',
     forGuest:
@@ -44,6 +46,7 @@ const TEXT: Record<Language, Wording> = {
     },
     status: (number, move) => `Su caso ${number} ${move}`,
     appointment_cancelled: (number) => `Se canceló la cita de su caso ${number}`,
+    appointment_missed: (number) => `No acudió a la cita de su caso ${number}`,
     forAccount:
       'Abra Mis casos en la aplicación para ver los detalles. Puede desactivar estos correos en Perfil.',
     forGuest:

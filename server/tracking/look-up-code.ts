@@ -1,6 +1,6 @@
-import { normalizeCode, type Tracking } from '@govproc/core/cases';
+import { normalizeCode, whatIsAwaited, type Tracking } from '@govproc/core/cases';
 import type { Caller } from '../access';
-import { listEvents } from '../cases';
+import { listEvents, requestOf } from '../cases';
 import { limitFailures, MINUTE, notFound, spend, type Context } from '../platform';
 
 const LOOKUPS = { name: 'lookup', max: 5, windowMs: MINUTE };
@@ -30,17 +30,20 @@ export async function lookUpCode(
         'name as agencyName',
         'procedureName',
         'status',
+        'outcome',
+        'request',
       ])
       .where('trackingCode', '=', normalizeCode(code))
       .executeTakeFirst(),
   );
   if (!found) throw notFound('Tracking code');
-  const { caseId, agencyId, personId, ...shown } = found;
+  const { caseId, agencyId, personId, request, ...shown } = found;
   const events = (await listEvents(ctx, caseId))
     .filter(({ kind }) => kind === 'status')
     .map(({ from, to, at }) => ({ from, to, at }));
   return {
     ...shown,
+    awaits: whatIsAwaited(requestOf(found)),
     events,
     own: caller?.personId === personId ? { agencyId, caseId } : undefined,
   };

@@ -26,6 +26,8 @@ test('a code as people type it shows the status and dates, and nothing personal'
   const underAnother = newDevice({ 'x-agency-id': (await server.agency()).id });
   expect(await underAnother.post('/tracking/lookup', { code })).toEqual({
     agencyName: 'Riverside Council',
+    outcome: null,
+    awaits: null,
     procedureName: 'Street permit',
     status: 'action_required',
     events: [

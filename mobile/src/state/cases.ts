@@ -27,6 +27,9 @@ export function useCases() {
   });
 }
 
+/** An open screen asks again now and then, since a guest has no socket and not all is notified. */
+export const useLive = () => ({ subscribed: useIsFocused(), refetchInterval: 10_000 });
+
 /** One case, shared by the features that act on it. */
 export function useCase(id: string) {
   const api = useApi(id);
@@ -34,7 +37,6 @@ export function useCase(id: string) {
     queryKey: [...casesKey(api), id],
     queryFn: () => api.get<CaseDetail>(`/cases/${encodeURIComponent(id)}`),
     persister: keepOffline(api),
-    // Coming back to the screen then fetches it afresh.
-    subscribed: useIsFocused(),
+    ...useLive(),
   });
 }

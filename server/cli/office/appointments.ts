@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import {
   CLOSES_BEFORE_MS,
+  isUpcoming,
   slotInputSchema,
   type Appointment,
   type Slot,
@@ -9,7 +10,17 @@ import { Argument } from 'commander';
 import { OperatorError } from '../../platform/errors';
 import { connect } from '../client';
 import { printList, printRecord } from '../output';
-import { caseId, clockTime, count, readList, type NewCommand, type Options } from './shared';
+import {
+  caseId,
+  clockTime,
+  count,
+  day,
+  once,
+  readList,
+  type NewCommand,
+  type Options,
+} from './shared';
+import { holidays, repeatWeekly, weekdays, type Weekly } from './weekly';
 
 function printSlots(options: Options, slots: Slot[]) {
   printList(options, slots, {
@@ -46,9 +57,9 @@ async function slotIds(options: Options, procedureId: string, office: string) {
 async function publishSlots(
   procedureId: string,
   typed: string[],
-  options: Options & { office: string; capacity: number },
+  options: Options & Weekly & { office: string; address?: string; capacity: number },
 ) {
-  const times = typed.map(slotTime);
+  const times = repeatWeekly(typed, options).map(slotTime);
   const office = options.office.trim();
   const idAt = await slotIds(options, procedureId, office);
   const { items } = await connect(options).post<{ items: Slot[] }>('/office/slots', {
@@ -57,6 +68,7 @@ async function publishSlots(
       procedureId,
       startsAt,
       office,
+      address: options.address,
       capacity: options.capacity,
     })),
   });
@@ -77,12 +89,18 @@ async function cancelSlot(id: string, options: Options) {
   });
 }
 
+function statusOf(appointment: Appointment) {
+  const { status, cancelReason } = appointment;
+  if (status === 'booked' && !isUpcoming(appointment, Date.now())) return 'past: record attendance';
+  return cancelReason ? `${status} (${cancelReason})` : status;
+}
+
 async function listAppointments(options: Options & { status: string; slot?: string }) {
   const filter = { status: options.status, slotId: options.slot };
   printList(options, await readList<Appointment>(options, '/office/appointments', filter), {
     STARTS: ({ startsAt, timeZone }) => clockTime(startsAt, timeZone),
     CASE: ({ caseNumber }) => caseNumber,
-    STATUS: ({ status, cancelReason }) => (cancelReason ? `${status} (${cancelReason})` : status),
+    STATUS: statusOf,
     OFFICE: ({ office }) => office,
   });
 }
@@ -101,9 +119,18 @@ async function markAttendance(reference: string, outcome: string, options: Optio
 export function defineAppointments(command: NewCommand): void {
   command(
     'publish-slots <procedure-id> <times...>',
-    'Offer slots at times on the agency’s clock, such as 2031-05-06T09:30',
+    'Offer slots at times on the agency’s clock, such as 2031-05-06T09:30, or 09:30 with --from and --to',
   )
-    .requiredOption('--office <place>', 'where to go')
+    .requiredOption('--office <place>', 'where to go', once)
+    .option(
+      '--address <text>',
+      'its address (default: that of the procedure’s office of that name)',
+      once,
+    )
+    .option('--from <date>', 'repeat the times weekly, from this day', day)
+    .option('--to <date>', 'to this day', day)
+    .option('--days <days>', 'on these days, such as mon-wed,fri (default: mon-fri)', weekdays)
+    .option('--except <dates>', 'holidays, such as 2031-05-01,2031-12-24..2031-12-31', holidays)
     .option('--capacity <seats>', 'how many people each slot takes', count, 1)
     .action(publishSlots);
 

@@ -1,65 +1,40 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { listAnswers } from '@govproc/core/forms';
 import { join } from 'node:path';
-import type { Case, StoredFile } from '@govproc/core/cases';
+import type { StoredFile } from '@govproc/core/cases';
 import type { SignatureRecord } from '@govproc/core/signing';
-import type { OfficeCase } from '../../cases';
+import type { ListedCase, OfficeCase } from '../../cases';
 import { connect } from '../client';
-import { printList, printRecord, printRows } from '../output';
+import { printList } from '../output';
 import { readChat } from './chat';
-import { confirmationLines } from './identities';
 import { casePath, clockTime, count, readList, type NewCommand, type Options } from './shared';
+import { showCase, statusOf, turnOf } from './show-case';
 
 /** Short enough that 4-byte characters still fit a file system's 255 bytes. */
 const NAME_LENGTH = 60;
 
-async function listCases(options: Options & { status?: string; limit: number }) {
-  const { status, limit } = options;
-  const cases = await readList<Case>(options, '/office/cases', { status }, limit + 1);
+interface ListOptions extends Options {
+  status?: string;
+  procedure?: string;
+  applicant?: string;
+  overdue?: boolean;
+  answered?: boolean;
+  limit: number;
+}
+
+async function listCases(options: ListOptions) {
+  const { status, procedure: procedureId, applicant, overdue, answered, limit } = options;
+  const filter = { status, procedureId, applicant, overdue, answered };
+  const cases = await readList<ListedCase>(options, '/office/cases', filter, limit + 1);
   printList(options, cases.slice(0, limit), {
     NUMBER: ({ number }) => number,
-    STATUS: (filed) => filed.status,
+    STATUS: statusOf,
+    TURN: (filed) => [turnOf(filed), filed.overdue && 'overdue'].filter(Boolean).join(', '),
     UPDATED: ({ updatedAt }) => clockTime(updatedAt),
+    APPLICANT: (filed) => filed.applicant?.fullName ?? 'A guest',
     PROCEDURE: ({ procedureName }) => procedureName,
   });
   if (cases.length > limit)
     console.error(`There are more than ${limit}. Raise --limit to see them.`);
-}
-
-async function showCase(reference: string, options: Options) {
-  const detail = await connect(options).get<OfficeCase>(await casePath(options, reference));
-  const { applicant, location, procedure, answers, attachments, events, request } = detail;
-  printRecord(options, detail, {
-    Number: detail.number,
-    Id: detail.id,
-    Procedure: detail.procedureName,
-    Status: detail.status,
-    Applicant: applicant?.fullName ?? 'A guest',
-    'ID number': applicant?.nationalId,
-    ...(detail.identity && confirmationLines(detail.identity)),
-    'E-mail': applicant?.email ?? detail.guestEmail,
-    Phone: applicant?.phone,
-    Location: location && `${location.lat}, ${location.lng} (within ${location.accuracyM} m)`,
-    'Asked for': request?.requestedDocs.map(({ label }) => label).join('; '),
-  });
-  if (options.json) return;
-  const reading = { locale: 'en', today: detail.createdAt.slice(0, 10) };
-  const sections = {
-    Answers: listAnswers(procedure, answers, reading).flatMap(({ entry, rows }) =>
-      rows.map(({ label, text }) => [entry ? `${entry}, ${label}` : label, text]),
-    ),
-    Files: attachments.map(({ role, label, name }) => [role, label, name]),
-    Timeline: events.map(({ at, kind, to, note }) => [
-      clockTime(at),
-      kind === 'status' ? to : kind,
-      note,
-    ]),
-  };
-  for (const [title, rows] of Object.entries(sections)) {
-    if (rows.length === 0) continue;
-    console.log(`\n${title}`);
-    printRows(rows.map((row) => ['', ...row]));
-  }
 }
 
 async function listSignatures(reference: string, options: Options) {
@@ -105,6 +80,13 @@ async function download(reference: string, options: Options & { to?: string }) {
 export function defineCases(command: NewCommand): void {
   command('cases', 'List cases, the latest update first')
     .option('--status <status>', 'only those with this status')
+    .option('--procedure <id>', 'only those of this procedure')
+    .option(
+      '--applicant <name-or-id>',
+      'only those with these words in the name, or this ID number',
+    )
+    .option('--overdue', 'only open ones past their expected date, or past a request’s due date')
+    .option('--answered', 'only those whose request the citizen has answered')
     .option('--limit <count>', 'how many at most', count, 50)
     .action(listCases);
   command('case <case>', 'Show a case: applicant, answers, files and timeline').action(showCase);

@@ -5,6 +5,7 @@ import { defineCases } from './cases';
 import { defineChat } from './chat';
 import { defineDeletions } from './deletions';
 import { defineEvents } from './events';
+import { defineExport } from './export';
 import { defineIdentities } from './identities';
 import { defineMoves } from './moves';
 import type { NewCommand } from './shared';
@@ -13,6 +14,7 @@ export function define(program: Command): void {
   const command: NewCommand = (usage, description) =>
     withServerOptions(program.command(usage).description(description));
   defineCases(command);
+  defineExport(command);
   defineMoves(command);
   defineChat(command);
   defineAppointments(command);

@@ -1,4 +1,5 @@
 import type { Case, StoredFile } from '@govproc/core/cases';
+import { calendarDate } from '@govproc/core/forms';
 import { InvalidArgumentError, type Command } from 'commander';
 import { OperatorError } from '../../platform/errors';
 import { connect, type ServerOptions } from '../client';
@@ -7,12 +8,27 @@ import type { OutputOptions } from '../output';
 export type Options = ServerOptions & OutputOptions;
 export type NewCommand = (usage: string, description: string) => Command;
 
-type Filter = Record<string, string | undefined>;
+type Filter = Record<string, string | boolean | undefined>;
 
 const PAGE_SIZE = 200;
 
 /** Gathers an option that may be given several times. */
 export const repeated = (value: string, earlier: string[] = []) => [...earlier, value];
+
+/** Refuses a second value for an option, which would otherwise replace the first unseen. */
+export function once(value: string, earlier?: string): string {
+  if (earlier === undefined) return value;
+  throw new InvalidArgumentError('Give this option only once.');
+}
+
+export function day(typed: string): string {
+  const [year = 0, month = 0, date = 0] = /^\d{4}[-/.]\d\d?[-/.]\d\d?$/.test(typed.trim())
+    ? typed.split(/[-/.]/).map(Number)
+    : [];
+  const read = calendarDate(year, month, date);
+  if (read) return read;
+  throw new InvalidArgumentError(`${typed.trim()} is not a date such as 2031-05-06.`);
+}
 
 export function count(text: string): number {
   if (/^[1-9]\d*$/.test(text.trim())) return Number(text);
@@ -28,7 +44,7 @@ export async function readList<Item>(
 ) {
   const query = new URLSearchParams({ limit: String(Math.min(most, PAGE_SIZE)) });
   for (const [name, value] of Object.entries(filter))
-    if (value !== undefined) query.set(name, value);
+    if (value !== undefined) query.set(name, String(value));
   const items: Item[] = [];
   for (;;) {
     const page = await connect(options).get<{ items: Item[]; nextCursor?: string }>(

@@ -21,13 +21,15 @@ export type FormAnswers = ReturnType<typeof useAnswers>;
 export type Asking = ReturnType<typeof useAsking>;
 
 /** Checks what has been typed into a form. The caller keeps `saved`, in a draft or in state. */
-export function useAnswers(form: Form, saved: TypedAnswers, save: ChangeAnswers) {
+export function useAnswers(form: Form, saved: TypedAnswers, save: ChangeAnswers, filedAt?: string) {
   const agency = useAgency();
-  const user = useUser();
+  const account = useUser();
+  // A correction starts from what was filed, blanks included.
+  const user = filedAt ? undefined : account;
   const language = useLanguage();
   // Whoever reads the app in Spanish writes numbers and dates the Spanish way, at any agency.
   const locale = language === 'es' ? 'es' : agency.locale;
-  const today = dayIn(agency.timeZone);
+  const today = dayIn(agency.timeZone, filedAt ? new Date(filedAt) : undefined);
   const typed = useMemo(() => withDefaults(form, saved, user), [form, saved, user]);
   const checked = useMemo(
     () => checkTyped(form, typed, { locale, language, today }),

@@ -1,4 +1,4 @@
-import { mayBook } from '@govproc/core/appointments';
+import { isUpcoming, mayBook } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
@@ -11,9 +11,11 @@ import { useText } from './text';
 
 function Booking({ detail }: { detail: CaseDetail }) {
   const t = useText();
-  const { data: latest } = useAppointment(detail.id);
-  const booked = latest?.status === 'booked';
-  if (!booked && mayBook(detail.status)) return <SlotPicker detail={detail} />;
+  const { move } = useLocalSearchParams<{ move?: string }>();
+  const { data: latest, dataUpdatedAt } = useAppointment(detail.id);
+  const booked = latest && isUpcoming(latest, dataUpdatedAt) ? latest : undefined;
+  if ((!booked || booked.id === move) && mayBook(detail.status))
+    return <SlotPicker detail={detail} moving={booked} />;
   return (
     <Screen
       title={t('appointment')}
@@ -29,7 +31,7 @@ function Booking({ detail }: { detail: CaseDetail }) {
             message={t('cancelRule')}
           />
           <Card>
-            <Booked appointment={latest} />
+            <Booked appointment={booked} offices={detail.procedure.offices} />
           </Card>
         </>
       ) : (

@@ -1,4 +1,5 @@
-import type { Appointment, Slot } from '@govproc/core/appointments';
+import { addressOf, type Appointment, type Slot } from '@govproc/core/appointments';
+import type { Office } from '@govproc/core/catalog';
 import { useMutation } from '@tanstack/react-query';
 import { Button, ErrorNotice, Fact } from '@/components/ui';
 import { usePermission, usePushSettings } from '@/features/notifications';
@@ -7,22 +8,24 @@ import { addToCalendar } from '@/services/calendar';
 import { useApi } from '@/state/api';
 import { reminderId, useScheduledIds } from './reminders';
 import { useText } from './text';
-import { agencyTime } from './when';
+import { agencyTime, usableZone } from './when';
 
 /** A slot has no end, but a calendar needs one. */
 const VISIT_MS = 30 * 60_000;
 
-export function WhenAndWhere({
-  startsAt,
-  timeZone,
-  office,
-}: Pick<Slot, 'startsAt' | 'timeZone' | 'office'>) {
+type Visit = Pick<Slot, 'startsAt' | 'timeZone' | 'office' | 'address'>;
+
+const placeOf = (visit: Visit, offices?: Office[]) =>
+  [visit.office, addressOf(visit, offices)].filter(Boolean);
+
+export function WhenAndWhere({ visit, offices }: { visit: Visit; offices?: Office[] }) {
+  const { startsAt, timeZone } = visit;
   const t = useText();
   const format = useFormat();
   return (
     <>
       <Fact icon="schedule" label={t('when')} value={agencyTime(format, startsAt, timeZone)} />
-      <Fact icon="place" label={t('where')} value={office} />
+      <Fact icon="place" label={t('where')} value={placeOf(visit, offices).join('\n')} />
     </>
   );
 }
@@ -46,9 +49,9 @@ function Reminder({ appointment }: { appointment: Appointment }) {
   );
 }
 
-export function Booked({ appointment }: { appointment: Appointment }) {
+export function Booked({ appointment, offices }: { appointment: Appointment; offices?: Office[] }) {
   const t = useText();
-  const { id, startsAt, timeZone, office, agencyName, caseNumber } = appointment;
+  const { id, startsAt, timeZone, agencyName, caseNumber } = appointment;
   const add = useMutation({
     mutationFn: () =>
       addToCalendar({
@@ -56,14 +59,14 @@ export function Booked({ appointment }: { appointment: Appointment }) {
         title: t('eventTitle', { agency: agencyName }),
         startDate: new Date(startsAt),
         endDate: new Date(Date.parse(startsAt) + VISIT_MS),
-        timeZone,
-        location: office,
+        timeZone: usableZone(timeZone),
+        location: placeOf(appointment, offices).join(', '),
         notes: t('eventNotes', { number: caseNumber }),
       }),
   });
   return (
     <>
-      <WhenAndWhere {...appointment} />
+      <WhenAndWhere visit={appointment} offices={offices} />
       <Reminder appointment={appointment} />
       <ErrorNotice error={add.error} />
       <Button

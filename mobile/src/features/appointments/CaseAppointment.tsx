@@ -1,5 +1,4 @@
-import type { Appointment } from '@govproc/core/appointments';
-import { mayBook, mayCancel } from '@govproc/core/appointments';
+import { isUpcoming, mayBook, mayCancel, type Appointment } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -10,7 +9,7 @@ import { useAppointment, useCancelAppointment } from './queries';
 import { useText } from './text';
 import { agencyTime } from './when';
 
-function CancelAppointment({
+function ChangeAppointment({
   appointment: { id, caseId, startsAt },
   now,
 }: {
@@ -28,6 +27,12 @@ function CancelAppointment({
     );
   return (
     <>
+      <Button
+        variant="outlined"
+        icon="update"
+        label={t('move')}
+        onPress={() => router.push(`/case/${caseId}/book?move=${id}`)}
+      />
       <Button small variant="quiet" label={t('cancel')} onPress={() => setAsking(true)} />
       <ConfirmSheet
         open={asking}
@@ -49,19 +54,21 @@ function CancelAppointment({
 const ENDING_TONES = {
   attended: 'success',
   citizen: 'neutral',
+  moved: 'neutral',
+  past: 'neutral',
   case_ended: 'neutral',
   slot_cancelled: 'warning',
   missed: 'warning',
 } as const;
 
 function Ended({
-  appointment: { cancelReason, startsAt, timeZone },
+  appointment: { status, cancelReason, startsAt, timeZone },
 }: {
   appointment: Appointment;
 }) {
   const t = useText();
   const when = agencyTime(useFormat(), startsAt, timeZone);
-  const ending = cancelReason ?? 'attended';
+  const ending = cancelReason ?? (status === 'booked' ? 'past' : 'attended');
   return <Notice tone={ENDING_TONES[ending]} text={t(ending, { when })} />;
 }
 
@@ -73,10 +80,10 @@ export function CaseAppointment({ detail: { id, status, procedure } }: { detail:
   if (!latest && !wanted) return null;
   return (
     <Card title={t('appointment')} icon="event">
-      {latest?.status === 'booked' ? (
+      {latest && isUpcoming(latest, dataUpdatedAt) ? (
         <>
-          <Booked appointment={latest} />
-          <CancelAppointment appointment={latest} now={dataUpdatedAt} />
+          <Booked appointment={latest} offices={procedure.offices} />
+          <ChangeAppointment appointment={latest} now={dataUpdatedAt} />
         </>
       ) : (
         <>
@@ -85,7 +92,7 @@ export function CaseAppointment({ detail: { id, status, procedure } }: { detail:
           {latest === undefined && <ErrorNotice error={error} onRetry={refetch} />}
           {bookable && (
             <Button
-              variant={latest?.status === 'attended' ? 'soft' : 'filled'}
+              variant={latest && latest.status !== 'cancelled' ? 'soft' : 'filled'}
               label={t('book')}
               disabled={latest === undefined}
               onPress={() => router.push(`/case/${id}/book`)}

@@ -1,33 +1,43 @@
-import type { Slot } from '@govproc/core/appointments';
-import { slotsByDay } from '@govproc/core/appointments';
+import { addressOf, slotsByDay, type Appointment, type Slot } from '@govproc/core/appointments';
 import type { CaseDetail } from '@govproc/core/cases';
+import type { Office } from '@govproc/core/catalog';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
-import { Button, Card, ConfirmSheet, EmptyState, ErrorNotice, Row, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  Row,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { isPassing } from '@/services/errors';
 import { WhenAndWhere } from './Booked';
 import { MonthCalendar, monthOf } from './MonthCalendar';
 import { useBookSlot, useSlots } from './queries';
 import { useText } from './text';
-import { dayText } from './when';
+import { agencyTime, dayText, usableZone } from './when';
 
 interface TimesProps {
   day: string;
   timeZone: string;
   slots: Slot[];
+  offices?: Office[];
   onPick: (slot: Slot) => void;
 }
 
-function Times({ day, timeZone, slots, onPick }: TimesProps) {
+function Times({ day, timeZone, slots, offices, onPick }: TimesProps) {
   const t = useText();
   const format = useFormat();
   return (
     <Card title={dayText(format, day)}>
-      {[...new Set(slots.map(({ office }) => office))].map((office) => (
+      {[...new Map(slots.map((slot) => [slot.office, slot]))].map(([office, place]) => (
         <View key={office} role="group" aria-label={office} className="gap-2">
-          <Row icon="place" title={office} />
+          <Row icon="place" title={office} hint={addressOf(place, offices)} />
           <View className="flex-row flex-wrap gap-2">
             {slots
               .filter((slot) => slot.office === office)
@@ -44,21 +54,27 @@ function Times({ day, timeZone, slots, onPick }: TimesProps) {
         </View>
       ))}
       <Text variant="small" tone="muted">
-        {t('zone', { zone: timeZone.replace(/.*\//, '').replace(/_/g, ' ') })}
+        {t(timeZone === slots[0]?.timeZone ? 'zone' : 'phoneZone', {
+          zone: timeZone.replace(/.*\//, '').replace(/_/g, ' '),
+        })}
       </Text>
     </Card>
   );
 }
 
-export function SlotPicker({ detail }: { detail: CaseDetail }) {
+/** With `moving`, the chosen time replaces that appointment, which is kept until then. */
+export function SlotPicker({ detail, moving }: { detail: CaseDetail; moving?: Appointment }) {
+  const { offices } = detail.procedure;
   const t = useText();
+  const format = useFormat();
   const query = useSlots(detail.id, detail.procedureId);
-  const book = useBookSlot(detail.id);
+  const book = useBookSlot(detail.id, moving);
   const [wantedDay, setWantedDay] = useState('');
   const [picked, setPicked] = useState<Slot>();
 
-  const slots = query.data?.pages.flatMap(({ items }) => items) ?? [];
-  const timeZone = slots[0]?.timeZone ?? 'UTC';
+  const slots =
+    query.data?.pages.flatMap(({ items }) => items).filter(({ id }) => id !== moving?.slotId) ?? [];
+  const timeZone = usableZone(slots[0]?.timeZone ?? 'UTC');
   const byDay = slotsByDay(slots, timeZone);
   const days = [...byDay.keys()];
   const lastDay = days.at(-1) ?? '';
@@ -79,15 +95,26 @@ export function SlotPicker({ detail }: { detail: CaseDetail }) {
   const refused = book.isError && !isPassing(book.error);
   return (
     <Screen
-      title={t('book')}
+      title={t(moving ? 'move' : 'book')}
       subtitle={detail.procedureName}
       query={query}
       footer={refused && <ErrorNotice error={book.error} />}
     >
+      {moving && (
+        <Notice
+          text={t('keptUntilMoved', { when: agencyTime(format, moving.startsAt, moving.timeZone) })}
+        />
+      )}
       {day ? (
         <>
           <MonthCalendar days={days} chosen={day} onChoose={setWantedDay} />
-          <Times day={day} timeZone={timeZone} slots={byDay.get(day) ?? []} onPick={pick} />
+          <Times
+            day={day}
+            timeZone={timeZone}
+            slots={byDay.get(day) ?? []}
+            offices={offices}
+            onPick={pick}
+          />
         </>
       ) : (
         <EmptyState
@@ -109,7 +136,7 @@ export function SlotPicker({ detail }: { detail: CaseDetail }) {
           busy={book.isPending}
           error={book.error}
         >
-          <WhenAndWhere {...picked} />
+          <WhenAndWhere visit={picked} offices={offices} />
         </ConfirmSheet>
       )}
     </Screen>

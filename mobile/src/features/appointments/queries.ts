@@ -1,9 +1,8 @@
 import type { Appointment, Slot } from '@govproc/core/appointments';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api, Page } from '@/services/api';
 import { useApi } from '@/state/api';
-import { casesKey } from '@/state/cases';
+import { casesKey, useLive } from '@/state/cases';
 import { pagedQuery } from '@/state/pages';
 import { keepOffline } from '@/state/queries';
 import { keepReminder } from './reminders';
@@ -24,7 +23,7 @@ export function useAppointment(caseId: string) {
       return latest;
     },
     persister: keepOffline(api),
-    subscribed: useIsFocused(),
+    ...useLive(),
   });
 }
 
@@ -43,6 +42,7 @@ export function useSlots(caseId: string, procedureId: string) {
 function useAppointmentChange(
   caseId: string,
   change: (api: Api, id: string) => Promise<Appointment>,
+  replaced?: Appointment,
 ) {
   const api = useApi(caseId);
   const queries = useQueryClient();
@@ -50,6 +50,7 @@ function useAppointmentChange(
     mutationFn: (id: string) => change(api, id),
     onSuccess(appointment) {
       queries.setQueryData(appointmentKey(api, caseId), appointment);
+      if (replaced) void keepReminder(api, { ...replaced, reminderAt: null });
       void keepReminder(api, appointment);
     },
     onSettled() {
@@ -59,8 +60,12 @@ function useAppointmentChange(
   });
 }
 
-export const useBookSlot = (caseId: string) =>
-  useAppointmentChange(caseId, (api, slotId) => api.post('/appointments', { caseId, slotId }));
+export const useBookSlot = (caseId: string, moving?: Appointment) =>
+  useAppointmentChange(
+    caseId,
+    (api, slotId) => api.post('/appointments', { caseId, slotId, replaces: moving?.id }),
+    moving,
+  );
 
 export const useCancelAppointment = (caseId: string) =>
   useAppointmentChange(caseId, (api, id) => api.delete(`/appointments/${id}`));

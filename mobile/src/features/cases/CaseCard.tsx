@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge, Card, CardFooter, Text } from '@/components/ui';
 import { useFormat, useStatusText } from '@/i18n';
 import { useLargeText } from '@/theme';
-import { StatusBadge } from './StatusBadge';
+import { isAnswered, StatusBadge, useStatusBadges } from './StatusBadge';
 import { useText } from './text';
 
 const STAGE: Partial<Record<CaseStatus, number>> = {
@@ -14,13 +14,13 @@ const STAGE: Partial<Record<CaseStatus, number>> = {
   action_required: 1,
   approved: 3,
   rejected: 2,
-  closed: 2,
 };
 
 /** Three dots that repeat the status at a glance: done, current and ahead. */
-function Rail({ stage }: { stage: number }) {
+function Rail({ stage, rejected }: { stage: number; rejected: boolean }) {
   const t = useText();
   const status = useStatusText();
+  const current = rejected ? 'bg-danger' : 'bg-brand';
   const names = [status('submitted'), status('in_review'), t('decision')];
   return (
     <View aria-hidden className="gap-1.5 rounded-xl bg-inset py-3">
@@ -28,10 +28,12 @@ function Rail({ stage }: { stage: number }) {
         {names.map((name, index) => (
           <Fragment key={name}>
             {index > 0 && (
-              <View className={`h-0.5 flex-1 ${index <= stage ? 'bg-success' : 'bg-line'}`} />
+              <View
+                className={`h-0.5 flex-1 ${index > stage ? 'bg-line' : rejected && index === stage ? current : 'bg-success'}`}
+              />
             )}
             <View
-              className={`h-3 w-3 rounded-full ${index < stage ? 'bg-success' : index === stage ? 'bg-brand' : 'bg-outline'}`}
+              className={`h-3 w-3 rounded-full ${index < stage ? 'bg-success' : index === stage ? current : 'bg-outline'}`}
             />
           </Fragment>
         ))}
@@ -42,7 +44,7 @@ function Rail({ stage }: { stage: number }) {
             key={name}
             variant="caption"
             weight={index === stage ? 'bold' : 'regular'}
-            tone={index === stage ? 'brand' : 'muted'}
+            tone={index !== stage ? 'muted' : rejected ? 'danger' : 'brand'}
             className="flex-1 text-center"
           >
             {name}
@@ -53,30 +55,53 @@ function Rail({ stage }: { stage: number }) {
   );
 }
 
-export function CaseBadges({ number, status }: Pick<Case, 'number' | 'status'>) {
+export function CaseBadges({ item }: { item: Case }) {
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
-      <Badge tone="brand" label={number} />
-      <StatusBadge status={status} />
+      <Badge tone="brand" label={item.number} />
+      <StatusBadge standing={item} />
     </View>
   );
 }
 
-export function CaseCard({
-  item: { id, number, status, procedureName, updatedAt },
-}: {
-  item: Case;
-}) {
+function useTurn(item: Case): string | undefined {
+  const t = useText();
+  const format = useFormat();
+  if (isAnswered(item)) return t('agencyTurn');
+  if (!item.awaits) return undefined;
+  const due = item.dueOn ? ` ${t('due', { date: format.calendarDate(item.dueOn) })}` : '';
+  return t(item.awaits === 'signature' ? 'yourTurnToSign' : 'yourTurn') + due;
+}
+
+export function CaseCard({ item }: { item: Case }) {
   const t = useText();
   const format = useFormat();
   const large = useLargeText();
-  const stage = STAGE[status];
+  const { id, number, status, outcome, procedureName } = item;
+  const stage = STAGE[outcome ?? status];
+  const turn = useTurn(item);
+  const badges = useStatusBadges(item).map(({ label }) => label);
+  const updated = t('updated', { date: format.date(item.updatedAt) });
+  // Left to itself, VoiceOver reads all the text inside a button, the hidden rail's too.
+  const label = [number, ...badges, procedureName, turn, updated, t('details')]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <Card onPress={() => router.push(`/case/${id}`)}>
-      <CaseBadges number={number} status={status} />
+    <Card aria-label={label} onPress={() => router.push(`/case/${id}`)}>
+      <CaseBadges item={item} />
       <Text variant="heading">{procedureName}</Text>
-      {stage !== undefined && !large && <Rail stage={stage} />}
-      <CardFooter note={t('updated', { date: format.date(updatedAt) })} action={t('details')} />
+      {!!turn && (
+        <Text
+          variant="small"
+          weight="semibold"
+          tone={item.awaits ? 'warning' : 'muted'}
+          className="-mt-2"
+        >
+          {turn}
+        </Text>
+      )}
+      {stage !== undefined && !large && <Rail stage={stage} rejected={outcome === 'rejected'} />}
+      <CardFooter note={updated} action={t('details')} />
     </Card>
   );
 }

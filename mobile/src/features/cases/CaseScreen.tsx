@@ -1,4 +1,5 @@
-import type { CaseDetail } from '@govproc/core/cases';
+import { mayBook } from '@govproc/core/appointments';
+import { isOpen, type CaseDetail } from '@govproc/core/cases';
 import { translate } from '@govproc/core/catalog';
 import { useLocalSearchParams } from 'expo-router';
 import { AnswerList } from '@/components/forms';
@@ -16,17 +17,19 @@ import { LocationFacts } from './Facts';
 import { RequestCard } from './RequestCard';
 import { useText } from './text';
 import { Timeline } from './Timeline';
+import { WhatNext } from './WhatNext';
 
 function Detail({ detail }: { detail: CaseDetail }) {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
   const { id, status, procedure, attachments, location } = detail;
+  const form = translate(procedure, language);
   useAnnouncement(useStatusText()(status));
   return (
     <>
       <Card aria-live="polite">
-        <CaseBadges number={detail.number} status={status} />
+        <CaseBadges item={detail} />
         <Text variant="title" level={1}>
           {detail.procedureName}
         </Text>
@@ -37,23 +40,26 @@ function Detail({ detail }: { detail: CaseDetail }) {
           <Fact icon="vpn-key" label={t('trackingCode')} value={detail.trackingCode} />
         )}
       </Card>
-      {detail.request && <RequestCard caseId={id} request={detail.request} />}
+      {detail.request && <RequestCard caseId={id} form={form} request={detail.request} />}
       <CaseFiles
         title={t('results')}
         icon="workspace-premium"
         files={attachments.filter(({ role }) => role === 'result')}
       />
+      {mayBook(status) && (
+        <WhatNext
+          procedure={isOpen(status) ? procedure : { ...procedure, durationDays: null }}
+          fee={detail.fee}
+          filed={detail}
+        />
+      )}
       <CaseSignatures detail={detail} />
       <CaseAppointment detail={detail} />
       <ChatAction detail={detail} />
-      <Timeline events={detail.events} />
+      <Timeline events={detail.events} form={form} />
       {(procedure.fields.length > 0 || location) && (
         <Card title={t('submittedData')} icon="list-alt">
-          <AnswerList
-            form={translate(procedure, language)}
-            answers={detail.answers}
-            filedAt={detail.createdAt}
-          />
+          <AnswerList form={form} answers={detail.answers} filedAt={detail.createdAt} />
           {location && <LocationFacts location={location} />}
         </Card>
       )}

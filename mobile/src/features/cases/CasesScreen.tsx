@@ -7,11 +7,15 @@ import { useCommonText, useStatusText } from '@/i18n';
 import { useUser } from '@/state/session';
 import { useCases } from '@/state/cases';
 import { CaseCard } from './CaseCard';
+import { isAnswered } from './StatusBadge';
 import { useText } from './text';
 
+type Group = CaseStatus | 'answered';
+
 // What needs the citizen comes first, and what is over comes last.
-const GROUPS: CaseStatus[] = [
+const GROUPS: Group[] = [
   'action_required',
+  'answered',
   'submitted',
   'in_review',
   'approved',
@@ -20,9 +24,11 @@ const GROUPS: CaseStatus[] = [
   'cancelled',
 ];
 
-function grouped(cases: Case[]): (CaseStatus | Case)[] {
+function grouped(cases: Case[]): (Group | Case)[] {
   return GROUPS.flatMap((status) => {
-    const members = cases.filter((item) => item.status === status);
+    const members = cases.filter(
+      (item) => (isAnswered(item) ? 'answered' : item.status) === status,
+    );
     return members.length > 0 ? [status, ...members] : [];
   });
 }
@@ -41,7 +47,7 @@ function AccountCases() {
       renderItem={(row) =>
         typeof row === 'string' ? (
           <Text variant="section" level={2}>
-            {status(row)}
+            {row === 'answered' ? t('waiting') : status(row)}
           </Text>
         ) : (
           <CaseCard item={row} />

@@ -1,25 +1,53 @@
-import type { AgencyRequest } from '@govproc/core/cases';
+import {
+  labelOfPart,
+  missingDocuments,
+  partWith,
+  whatIsAwaited,
+  type AgencyRequest,
+} from '@govproc/core/cases';
+import type { Form } from '@govproc/core/forms';
 import { router } from 'expo-router';
 import { Button, Card, Fact, Notice, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useText } from './text';
 
-export function RequestCard({ caseId, request }: { caseId: string; request: AgencyRequest }) {
+interface Props {
+  caseId: string;
+  form: Form;
+  request: AgencyRequest;
+}
+
+function Labels({ title, labels }: { title: string; labels: string[] }) {
+  return labels.length > 0 ? <Fact label={title} value={labels.join('\n')} /> : null;
+}
+
+export function RequestCard({ caseId, form, request }: Props) {
   const t = useText();
   const format = useFormat();
-  const { note, requestedDocs, answeredAt, signFileKey } = request;
+  const { note, requestedDocs, correctFields = [], sentDocs, answeredAt, dueOn } = request;
+  const awaited = whatIsAwaited(request);
+  const replied = Boolean(sentDocs ?? answeredAt);
+  const toCorrect = correctFields.flatMap((key) => partWith(form, key) ?? []);
   return (
-    <Card title={t(answeredAt ? 'answeredRequest' : 'request')} icon="feedback">
+    <Card title={t(awaited ? 'request' : 'answeredRequest')} icon="feedback">
       {!!note && <Text selectable>{note}</Text>}
-      {requestedDocs.length > 0 && (
-        <Fact label={t('requested')} value={requestedDocs.map(({ label }) => label).join('\n')} />
+      <Labels title={t('requested')} labels={requestedDocs.map(({ label }) => label)} />
+      <Labels title={t('toCorrect')} labels={toCorrect.map(labelOfPart)} />
+      {replied && (
+        <Labels title={t('notSent')} labels={missingDocuments(request).map(({ label }) => label)} />
       )}
-      {!!answeredAt && (
+      {awaited && !!dueOn && (
+        <Fact icon="event" label={t('dueOn')} value={format.calendarDate(dueOn)} />
+      )}
+      {awaited === 'signature' && replied && (
+        <Notice tone="warning" text={t(request.correction ? 'signCorrection' : 'stillToSign')} />
+      )}
+      {!awaited && !!answeredAt && (
         <Notice tone="success" text={t('answered', { date: format.dateTime(answeredAt) })} />
       )}
       <Button
-        variant={answeredAt || signFileKey ? 'soft' : 'filled'}
-        label={t(answeredAt ? 'respondAgain' : 'respond')}
+        variant={awaited === 'response' ? 'filled' : 'soft'}
+        label={t(replied ? 'respondAgain' : 'respond')}
         onPress={() => router.push(`/case/${caseId}/respond`)}
       />
     </Card>

@@ -1,58 +1,51 @@
-import type { AgencyRequest, CaseDetail, CaseResponse } from '@govproc/core/cases';
+import type { AgencyRequest, CaseDetail } from '@govproc/core/cases';
 import { LIMITS } from '@govproc/core/limits';
-import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { Questions } from '@/components/forms';
 import { Screen } from '@/components/layout';
-import { Button, Card, EmptyState, ErrorNotice, Text, TextField } from '@/components/ui';
-import { SlotCard, StillNeeded, useDocuments } from '@/features/documents';
-import { hasCode } from '@/services/errors';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  Fact,
+  Notice,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { SlotCard, StillNeeded } from '@/features/documents';
 import { useOnline } from '@/services/network';
-import { UNSENT } from '@/services/storage';
-import { useApi } from '@/state/api';
 import { useCase } from '@/state/cases';
-import { discardDraft, useSavedRecord, type Update, type WithFiles } from '@/state/drafts';
-import { useCaseAction } from './queries';
 import { useText } from './text';
-
-interface ResponseDraft extends WithFiles {
-  id: string;
-  text: string;
-}
+import { useResponse } from './use-response';
 
 function ResponseForm({ detail, request }: { detail: CaseDetail; request: AgencyRequest }) {
   const t = useText();
   const online = useOnline();
-  const api = useApi(detail.id);
-  const key = [...api.scope, UNSENT, 'responses', detail.id];
-  const [draft, save] = useSavedRecord<ResponseDraft>(key, () => ({ id: '', text: '', files: [] }));
-  // A retry keeps its id and counts once. An edit gets a new one, or it could pass for a retry.
-  const update: Update<ResponseDraft> = (change) =>
-    save((current) => ({ ...change(current), id: randomUUID() }));
-  // A second answer adds to the first, which brought all that was required.
-  const wanted = request.requestedDocs.map((doc) => ({
-    ...doc,
-    required: doc.required && !request.answeredAt,
-  }));
-  const documents = useDocuments(api, wanted, draft, update);
-  const respond = useCaseAction<CaseResponse>(detail.id, 'responses');
-
+  const { draft, update, documents, asking, respond, send, isEmpty, missing, earlier } =
+    useResponse(detail, request);
   const limit = LIMITS.messageChars;
   const tooLong = draft.text.length > limit;
-  const empty = !draft.text.trim() && documents.attachments.length === 0;
-  const lacks = documents.lacks.length === 0 && empty ? [t('emptyAnswer')] : documents.lacks;
+  const lacks = documents.lacks.length === 0 && isEmpty ? [t('emptyAnswer')] : documents.lacks;
+  const correcting = asking.parts.length > 0;
 
-  const send = () =>
-    respond.mutate(
-      { id: draft.id, text: draft.text, attachments: documents.attachments },
-      {
-        onSuccess() {
-          router.dismissTo(`/case/${detail.id}`);
-          void discardDraft(key);
-        },
-        onError: (error) => hasCode(error, 'file_missing') && documents.uploadAgain(),
-      },
+  if (earlier) {
+    const files = draft.files.map(({ name }) => name);
+    return (
+      <Screen title={t('respond')} subtitle={detail.procedureName}>
+        <Card title={t('newRequest')} icon="feedback">
+          {!!request.note && <Text>{request.note}</Text>}
+          <Notice tone="warning" text={t('earlierDraft')} />
+          <Fact
+            label={t('earlierAnswer')}
+            value={[draft.text, ...files].filter(Boolean).join('\n')}
+          />
+          <Button label={t('startAgain')} onPress={earlier.discard} />
+          <Button variant="soft" label={t('useEarlier')} onPress={earlier.keep} />
+        </Card>
+      </Screen>
     );
-
+  }
   return (
     <Screen
       title={t('respond')}
@@ -71,18 +64,30 @@ function ResponseForm({ detail, request }: { detail: CaseDetail; request: Agency
     >
       <Card title={t('request')} icon="feedback">
         {!!request.note && <Text>{request.note}</Text>}
+        {correcting && (
+          <Text tone="muted">
+            {t(detail.procedure.needsSignature ? 'correctAndSign' : 'correctBelow')}
+          </Text>
+        )}
         <TextField
           multiline
           label={t('yourAnswer')}
-          optional={wanted.length > 0}
+          optional={request.requestedDocs.length > 0 || correcting}
           value={draft.text}
           error={tooLong ? t('answerTooLong', { limit }) : undefined}
           onChangeText={(text) => update(() => ({ text }))}
         />
       </Card>
+      <Questions asking={asking} />
       {documents.slots.map((slot) => (
         <SlotCard key={slot.rules.key} slot={slot} />
       ))}
+      {!isEmpty && missing.length > 0 && (
+        <Notice
+          tone="warning"
+          text={t('sendingWithout', { labels: missing.map(({ label }) => label).join(', ') })}
+        />
+      )}
       <StillNeeded needs={lacks.map((text) => ({ text }))} />
     </Screen>
   );

@@ -1,29 +1,60 @@
-import type { StatusEvent } from '@govproc/core/cases';
+import { listChanges, type StatusEvent } from '@govproc/core/cases';
+import type { Form } from '@govproc/core/forms';
 import { View } from 'react-native';
-import { Card, IconCircle, Text } from '@/components/ui';
+import { Card, IconCircle, Text, type IconName } from '@/components/ui';
 import { useFormat, useStatusText } from '@/i18n';
+import type { Tone } from '@/theme';
 import { useText } from './text';
 
-type Line = Pick<StatusEvent, 'to' | 'at'> & Partial<Pick<StatusEvent, 'kind' | 'note'>>;
+type Step = Pick<StatusEvent, 'to' | 'at'> & Partial<StatusEvent>;
 
-/** Oldest first; the last line is where the case stands. */
-export function Timeline({ events }: { events: Line[] }) {
+function markOf({ kind = 'status', to }: Step, isLast: boolean): { name: IconName; tone: Tone } {
+  if (kind === 'visit_cancelled') return { name: 'event-busy', tone: 'warning' };
+  if (kind === 'declined' || to === 'cancelled') return { name: 'close', tone: 'neutral' };
+  if (to === 'rejected') return { name: 'close', tone: 'danger' };
+  if (to === 'closed') return { name: 'lock-outline', tone: 'neutral' };
+  return isLast && to !== 'approved'
+    ? { name: 'circle', tone: 'brand' }
+    : { name: 'check', tone: 'success' };
+}
+
+/** What a request asked for, and what a correction changed. */
+function Details({ step: { asked, correction, at }, form }: { step: Step; form?: Form }) {
+  const t = useText();
+  const format = useFormat();
+  const reading = { locale: format.locale, today: at.slice(0, 10) };
+  const changes = form && correction ? listChanges(form, correction, reading) : [];
+  const lines = [
+    ...(asked?.documents ?? []).map((label) => t('askedDocument', { label })),
+    ...(asked?.corrections ?? []).map((label) => t('askedCorrection', { label })),
+    asked?.signature && t('askedSignature', { label: asked.signature }),
+    asked?.dueOn && t('due', { date: format.calendarDate(asked.dueOn) }),
+    ...changes.map(({ label, before = t('blank'), after = t('blank') }) =>
+      t('changed', { label, before, after }),
+    ),
+  ].filter(Boolean);
+  return lines.map((line, index) => (
+    <Text key={index} selectable variant="small" className="pt-1">
+      {line}
+    </Text>
+  ));
+}
+
+/** Oldest first. `form` is needed to show corrections. */
+export function Timeline({ events, form }: { events: Step[]; form?: Form }) {
   const t = useText();
   const status = useStatusText();
   const format = useFormat();
   return (
     <Card title={t('timeline')} icon="history">
       <View role="list" aria-label={t('timeline')}>
-        {events.map(({ kind = 'status', to, at, note }, index) => {
+        {events.map((step, index) => {
+          const { kind = 'status', to, at, note } = step;
           const last = index === events.length - 1;
           return (
             <View key={index} role="listitem" className="flex-row gap-3">
               <View className="items-center">
-                <IconCircle
-                  size={28}
-                  name={last ? 'circle' : 'check'}
-                  tone={last ? 'brand' : 'success'}
-                />
+                <IconCircle size={28} {...markOf(step, last)} />
                 {!last && <View className="w-0.5 flex-1 bg-line" />}
               </View>
               <View className={`flex-1 pt-0.5 ${last ? '' : 'pb-4'}`}>
@@ -36,6 +67,7 @@ export function Timeline({ events }: { events: Line[] }) {
                     {note}
                   </Text>
                 )}
+                <Details step={step} form={form} />
               </View>
             </View>
           );

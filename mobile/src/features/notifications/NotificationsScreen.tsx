@@ -19,6 +19,7 @@ const TONES: Record<Notification['kind'], Tone> = {
   status: 'brand',
   message: 'success',
   appointment_cancelled: 'warning',
+  appointment_missed: 'warning',
   deletion_answered: 'neutral',
 };
 

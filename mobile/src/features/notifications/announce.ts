@@ -34,12 +34,9 @@ function takeNew(account: Api, { items }: Inbox): Notification[] {
   return fresh.reverse();
 }
 
-/** The citizen's own move, or a message in the chat that they are reading. */
-function isInSight(item: Notification, openPath?: string) {
-  if (!openPath || !isInFront()) return false;
-  if (item.kind === 'message') return pathOf(item) === openPath;
-  return item.kind === 'status' && (item.status === 'submitted' || item.status === 'cancelled');
-}
+/** A message in the chat that the citizen is reading. */
+const isInSight = (item: Notification, openPath?: string) =>
+  item.kind === 'message' && pathOf(item) === openPath && isInFront();
 
 /** What has been read, in the app or on another phone, leaves the tray. */
 async function dismissRead(account: Api, { items }: Inbox) {

@@ -54,13 +54,14 @@ export function TrackScreen() {
       {found && (
         <>
           <Card role="status" aria-live="polite">
-            <StatusBadge status={found.status} />
+            <StatusBadge standing={found} />
             <Text variant="section" level={2}>
               {found.procedureName}
             </Text>
             <Text variant="small" tone="muted" className="-mt-2">
               {found.agencyName}
             </Text>
+            {found.awaits && !own && <Notice tone="warning" text={t('actElsewhere')} />}
             <ErrorNotice error={open.error} />
             {own && (
               <Button

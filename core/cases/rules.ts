@@ -1,3 +1,0 @@
-export * from './documents';
-export * from './status';
-export * from './tracking-code';

@@ -1,0 +1,55 @@
+import { userSchema } from '@govproc/core/accounts';
+import { fold } from '@govproc/core/language';
+import type { z } from 'zod';
+import type { Db } from '../platform/db';
+
+export const applicantSchema = userSchema.pick({
+  fullName: true,
+  nationalId: true,
+  email: true,
+  phone: true,
+});
+export type Applicant = z.infer<typeof applicantSchema>;
+
+export const applicantOf = ({ applicant }: { applicant: string | null }) =>
+  JSON.parse(applicant ?? 'null') as Applicant | null;
+
+/** Words without case, accents or punctuation, so that "nunez" finds Núñez and "12-34" finds 1234. */
+export const termsOf = (text: string) =>
+  fold(text)
+    .replace(/[^\p{L}\p{N}\s]/gu, '')
+    .split(/\s+/)
+    .filter(Boolean);
+
+const columnsFor = (applicant: Applicant) => ({
+  applicant: JSON.stringify(applicant),
+  applicantTerms: [...termsOf(applicant.fullName), termsOf(applicant.nationalId).join('')].join(
+    ' ',
+  ),
+});
+
+/** The columns that say who files a case, from their account as it is now. */
+export async function applicantColumns(db: Db, userId: string | null) {
+  const users = db.selectFrom('users').select(applicantSchema.keyof().options);
+  const user = userId && (await users.where('id', '=', userId).executeTakeFirst());
+  return user ? columnsFor(user) : { applicant: null, applicantTerms: null };
+}
+
+/** For cases filed before they kept their applicant, the account is the best record there is. */
+export async function recordApplicants(db: Db): Promise<void> {
+  const filers = await db
+    .selectFrom('cases')
+    .select(['personId', 'userId', 'applicant'])
+    .distinct()
+    .where((eb) => eb('userId', 'is not', null).or('applicant', 'is not', null))
+    .execute();
+  for (const filer of filers) {
+    const erased = applicantOf(filer);
+    await db
+      .updateTable('cases')
+      .set(erased ? columnsFor(erased) : await applicantColumns(db, filer.userId))
+      .where('personId', '=', filer.personId)
+      .where('status', '!=', 'draft')
+      .execute();
+  }
+}
