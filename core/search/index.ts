@@ -1,3 +1,4 @@
 export type { Segment } from './highlight';
+export { matchNames } from './match-names';
 export { buildSearch, createSearch } from './search';
 export type { Search, SearchOptions, SearchResult } from './search';

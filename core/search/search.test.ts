@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { procedureSchema } from '../catalog';
-import { buildSearch, createSearch } from '.';
+import { buildSearch, createSearch, matchNames } from '.';
 import { ENGLISH, SPANISH } from './testing';
 
 const catalog = (...entries) =>
@@ -180,3 +180,13 @@ test('a translated procedure is found in either language, beside those that are 
   expect(marked(search('papalote'), 'Volar papalotes')).toBe('Volar [papalotes]');
   expect(names(search('licencia para perro'))).toEqual(['Dog licence']);
 });
+
+test.each([
+  ['', ['Alder Bay', 'Elder Hill', 'Jacarandá']],
+  ['alder', ['Alder Bay']],
+  ['adler bay', ['Alder Bay']],
+  ['hacaran', ['Jacarandá']],
+  ['jakarnda', []],
+])('names that match %j, forgiving one slip', (query, found) =>
+  expect(matchNames(['Alder Bay', 'Elder Hill', 'Jacarandá'], String, query)).toEqual(found),
+);

@@ -40,7 +40,7 @@ export function completionsOf(dictionary: Dictionary, start: string, trust: numb
   return guesses([...dictionary.startingWith(start)].sort(byUse).slice(0, MOST_COMPLETIONS), trust);
 }
 
-function withNeighboursSwapped(word: string): string[] {
+export function withNeighboursSwapped(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },
     (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),

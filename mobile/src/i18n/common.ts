@@ -5,6 +5,7 @@ export const [useCommonText, commonText] = defineText(
   {
     appName: 'Government Procedures',
     back: 'Back',
+    switchAgency: 'Switch agency',
     cancel: 'Cancel',
     close: 'Close',
     notNow: 'Not now',
@@ -34,6 +35,7 @@ export const [useCommonText, commonText] = defineText(
   {
     appName: 'Trámites Públicos',
     back: 'Atrás',
+    switchAgency: 'Cambiar de organismo',
     cancel: 'Cancelar',
     close: 'Cerrar',
     notNow: 'Ahora no',

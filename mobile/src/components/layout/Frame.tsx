@@ -29,7 +29,7 @@ export function Frame({ footer, children, ...header }: FrameProps & { children: 
   return (
     <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
       <KeyboardRoom>
-        <Header back={!isTab} {...header} />
+        <Header back={!isTab} isTab={isTab} {...header} />
         <View role="main" className="flex-1">
           {children}
           {!!footer && (

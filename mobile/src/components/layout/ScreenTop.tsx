@@ -31,7 +31,7 @@ export function ScreenTop({
   const loaded = !query || query.data !== undefined;
   return (
     <>
-      {large && isTab && <AgencyName />}
+      {large && isTab && <AgencyName switches />}
       {!!title && (
         <View className="gap-1 pb-1">
           <Text variant="title" level={1}>

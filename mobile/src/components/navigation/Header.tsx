@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '@/i18n';
 import { useSession } from '@/state/session';
 import { useLargeText } from '@/theme';
-import { IconButton, Text } from '../ui';
+import { Icon, IconButton, Text, Touchable } from '../ui';
 import { Logo } from './Logo';
 import { goBack } from './routing';
 import { useSystemBack } from './use-system-back';
@@ -23,12 +24,13 @@ export interface HeaderProps {
   plain?: boolean;
 }
 
-export function AgencyName() {
+/** On a tab it leads to the agency picker. Elsewhere, switching would strand the open screen. */
+export function AgencyName({ switches }: { switches?: boolean }) {
   const t = useCommonText();
   const large = useLargeText();
   const agency = useSession((session) => session.agency);
-  return (
-    <View>
+  const name = (
+    <View className="shrink">
       <Text variant={large ? 'caption' : 'heading'} weight="extrabold" tone="brand">
         {agency?.name ?? t('appName')}
       </Text>
@@ -39,9 +41,20 @@ export function AgencyName() {
       )}
     </View>
   );
+  if (!switches) return name;
+  return (
+    <Touchable
+      accessibilityHint={t('switchAgency')}
+      onPress={() => router.push('/agencies')}
+      className="max-w-full flex-row items-center gap-1 self-start"
+    >
+      {name}
+      <Icon name="expand-more" size={20} color="brand" />
+    </Touchable>
+  );
 }
 
-export function Header({ back, onBack, actions, plain }: HeaderProps) {
+export function Header({ back, onBack, actions, plain, isTab }: HeaderProps & { isTab?: boolean }) {
   useSystemBack(onBack);
   const t = useCommonText();
   const { top } = useSafeAreaInsets();
@@ -75,7 +88,7 @@ export function Header({ back, onBack, actions, plain }: HeaderProps) {
       >
         {backButton}
         <Logo agency={agency} size={36} />
-        <View className="flex-1 px-2.5">{!large && <AgencyName />}</View>
+        <View className="flex-1 px-2.5">{!large && <AgencyName switches={isTab} />}</View>
         {actions ?? usualActions}
       </View>
     </View>

@@ -1,11 +1,11 @@
 import type { Agency } from '@govproc/core/agencies';
-import { fold } from '@govproc/core/language';
+import { matchNames } from '@govproc/core/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ListScreen } from '@/components/layout';
 import { Logo, useLeaveEntry, useParams, Welcome } from '@/components/navigation';
-import { Badge, Card, EmptyState, Icon, SearchBox, Text } from '@/components/ui';
+import { Badge, Button, Card, EmptyState, Icon, SearchBox, Text } from '@/components/ui';
 import { chooseAgency, useSession, visitTo } from '@/state/session';
 import { useLargeText } from '@/theme';
 import { useAgencies } from './queries';
@@ -38,10 +38,8 @@ export function AgencyPickerScreen() {
   const [search, setSearch] = useState('');
   const [canGoBack] = useState(router.canGoBack);
 
-  const words = fold(search).split(/\s+/);
-  const matches = agencies.data?.filter(({ name, region }) =>
-    words.every((word) => fold(`${name} ${region}`).includes(word)),
-  );
+  const matches =
+    agencies.data && matchNames(agencies.data, ({ name, region }) => `${name} ${region}`, search);
 
   function choose(agency: Agency) {
     chooseAgency(agency);
@@ -69,6 +67,14 @@ export function AgencyPickerScreen() {
             onChangeText={setSearch}
           />
         </>
+      }
+      bottom={
+        <Button
+          variant="quiet"
+          icon="verified"
+          label={t('verify')}
+          onPress={() => router.push('/verify')}
+        />
       }
       empty={
         search ? (

@@ -10,7 +10,6 @@ export const [useText, text] = defineText(
     searchPrompt: 'What do you need to do?',
     none: 'This agency has no procedures published',
     noneHint: 'Check again later, or choose another agency.',
-    switchAgency: 'Switch agency',
     offlineSince: 'You are offline. This is the catalog as of {{date}}.',
 
     filters: 'Filters',
@@ -79,7 +78,6 @@ export const [useText, text] = defineText(
     searchPrompt: '¿Qué necesita hacer?',
     none: 'Este organismo no tiene trámites publicados',
     noneHint: 'Vuelva más tarde o elija otro organismo.',
-    switchAgency: 'Cambiar de organismo',
     offlineSince: 'No tiene conexión. Este es el catálogo del {{date}}.',
 
     filters: 'Filtros',

@@ -70,8 +70,6 @@ export const [useDetailText] = defineText(
     withdrawnHint:
       '{{agency}} does not list it any more, so it cannot be filed. Cases already filed go on as before.',
     toCatalog: 'Browse the catalog',
-    unknownAgency: 'The agency in this link is not listed',
-    chooseAgency: 'Choose an agency',
   },
   {
     start: 'Comenzar',
@@ -141,7 +139,5 @@ export const [useDetailText] = defineText(
     withdrawnHint:
       '{{agency}} ya no lo publica, así que no se puede presentar. Los casos ya presentados siguen su curso.',
     toCatalog: 'Ver el catálogo',
-    unknownAgency: 'El organismo de este enlace no está en la lista',
-    chooseAgency: 'Elegir un organismo',
   },
 );

@@ -80,7 +80,7 @@ export function NoRows({
       icon="inventory-2"
       title={t('none')}
       message={t('noneHint')}
-      action={{ label: t('switchAgency'), onPress: () => router.push('/agencies') }}
+      action={{ label: common('switchAgency'), onPress: () => router.push('/agencies') }}
     />
   );
 }
