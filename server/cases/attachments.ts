@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Attachment } from '@govproc/core/cases';
 import { holdFiles, releaseFiles, type Hold } from '../files';
-import type { Context } from '../platform';
+import { inBatches, type Context } from '../platform';
 import type { CaseRow } from './tables';
 
 export type NewAttachment = Pick<Attachment, 'docKey' | 'fileKey'> & { label?: string };
@@ -19,18 +19,16 @@ export async function attachFiles(
   role: Attachment['role'],
   attachments: NewAttachment[],
 ) {
-  for (const { docKey, fileKey, label = null } of attachments) {
-    await tx.db
-      .insertInto('case_attachments')
-      .values({
-        id: randomUUID(),
-        caseId: row.id,
-        docKey,
-        label,
-        role,
-        fileKey,
-      })
-      .execute();
+  const rows = attachments.map(({ docKey, fileKey, label = null }) => ({
+    id: randomUUID(),
+    caseId: row.id,
+    docKey,
+    label,
+    role,
+    fileKey,
+  }));
+  for await (const batch of inBatches(rows, 1000)) {
+    await tx.db.insertInto('case_attachments').values(batch).execute();
   }
   const fileKeys = attachments.map(({ fileKey }) => fileKey);
   await holdFiles(tx, caseHold(row), fileKeys);

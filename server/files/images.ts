@@ -4,6 +4,7 @@ import { ApiError } from '../platform';
 import { errorCode } from '../platform/errors';
 import { WorkerError } from '../platform/workers';
 import type { PhotoFormat } from './files.worker';
+import { stripJpeg } from './strip-jpeg';
 import { workers } from './workers';
 
 /** What each kind of photo is stored as. A back-office can seldom open HEIC or AVIF. */
@@ -30,10 +31,11 @@ function refuse(error: unknown): never {
 }
 
 /** A photo upright, cut to size and without EXIF data. Any other file passes unchanged. */
-export async function cleanPhoto(mime: string, bytes: Uint8Array, as?: PictureType) {
+export async function cleanPhoto(mime: string, bytes: Buffer, as?: PictureType) {
   if (!STORED_AS[mime]) return { mime, bytes };
   const format = STORED_AS[as ?? mime] as PhotoFormat;
-  const cleaned = await workers.run('clean', { bytes, format }).catch(refuse);
+  const stripped = mime === 'image/jpeg' && format === 'jpeg' ? stripJpeg(bytes) : undefined;
+  const cleaned = stripped ?? (await workers.run('clean', { bytes, format }).catch(refuse));
   return { mime: `image/${format}`, bytes: cleaned ?? bytes };
 }
 
