@@ -14,7 +14,6 @@ const noApp = ban('(^|/)mobile/|^@/|^react|^expo', 'Only the app may import app 
 const coreByName = ban('^(\\.\\./)+core/', 'Import core as @govproc/core/<topic>.');
 const noRoutes = ban('^(\\.\\./)+app/', 'Nothing imports a route file.');
 const noFeatures = ban('(^@|\\.)/features', 'Shared app code cannot depend on a feature.');
-const featureIndex = ban('^@/features/[^/]+/', 'Reach a feature through its index.ts.');
 const leaving = (depth) =>
   ban(`^(\\.\\./){${depth}}`, 'Leave a feature through the @/ alias, not a relative path.');
 const inApp = [noServer, coreByName, noRoutes];
@@ -60,10 +59,10 @@ export default defineConfig([
     rules: { 'no-restricted-properties': ['error', ...notInHermes] },
   },
   only(['server/**'], noApp, coreByName),
-  only(['mobile/app/**'], ...inApp, featureIndex),
+  only(['mobile/app/**'], ...inApp),
   only(['mobile/src/*/**'], ...inApp, noFeatures),
-  only(['mobile/src/features/*/*'], ...inApp, featureIndex, leaving(1)),
-  only(['mobile/src/features/*/*/**'], ...inApp, featureIndex, leaving(2)),
+  only(['mobile/src/features/*/*'], ...inApp, leaving(1)),
+  only(['mobile/src/features/*/*/**'], ...inApp, leaving(2)),
   {
     files: ['mobile/{app,src}/**'],
     ignores: ['mobile/src/theme/**', '**/*.test.{ts,tsx}'],

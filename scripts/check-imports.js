@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { posix } from 'node:path';
 import ts from 'typescript';
 
-const ROOTS = ['core', 'server', 'mobile/src/features'];
+const ROOTS = ['core', 'server', 'mobile/app', 'mobile/src/features'];
 const ALIASES = { '@govproc/core/': 'core/', '@/': 'mobile/src/' };
 const SOURCE = /(?<!\.test|\.d)\.tsx?$/;
 const PLATFORM = 'server/platform';
