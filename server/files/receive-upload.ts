@@ -24,7 +24,8 @@ const PERCENT_ENCODED = /^([\w.!~*'()-]|%[0-9A-F]{2})+$/;
 // Apart, so that large uploads never keep small ones waiting.
 const SMALL_BYTES = 2 * MB;
 const small = fairShare(16);
-const large = fairShare(3);
+// Those that wait take room on the disk.
+const large = fairShare(3, 100);
 
 const MOST_IN_MEMORY = 32;
 let waitingInMemory = 0;

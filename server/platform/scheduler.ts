@@ -38,14 +38,14 @@ export function onBehalfOf<Result>(requester: Requester, work: () => Result): Re
  * Shares `size` places for one kind of heavy work. Requesters are served in rotation, none holds
  * more than half of the places, and work whose requester has gone is not started.
  */
-export function fairShare(size: number) {
+export function fairShare(size: number, mostPending = MOST_PENDING) {
   const inTurn = createTurns({ size, share: Math.ceil(size / 2) });
   const pending = new Map<string, number>();
 
   return async <Result>(work: () => Promise<Result>): Promise<Result> => {
     const { id, gone } = currentRequester();
     const before = pending.get(id) ?? 0;
-    if (before >= MOST_PENDING) throw new WorkerError('worker_busy');
+    if (before >= mostPending) throw new WorkerError('worker_busy');
     pending.set(id, before + 1);
     try {
       return await inTurn(id, work, gone);
