@@ -85,9 +85,18 @@ test('a reminder is scheduled 24 hours before a booking, and goes when the booki
   ]);
   const event = await readText(await download.createReadStream());
   expect(event).toContain(`DTSTART:${slot.startsAt.replace(/[-:]|\.000/g, '')}\r\n`);
-  expect(event).toContain('LOCATION:Town hall\\, desk 2\r\n');
+  expect(event).toContain('LOCATION:Town hall\\, desk 2\\, 1 Main Street\r\n');
 
   await button(page, 'Back to the case').click();
+  await expect(text(page, '1 Main Street')).toBeVisible();
+  await button(page, 'Change the time').click();
+  await expect(text(page, /You keep your appointment of/)).toBeVisible();
+  await checkScreen(page, 'booking-move');
+  await page.getByRole('button', { name: /^3:00\sPM$/ }).click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Back to the case').click();
+  await expect(text(page, 'Annex 3')).toBeVisible();
+  await expect.poll(() => reminders(page)).toEqual([dayBefore + 14.5 * 3_600_000]);
   await button(page, 'Cancel appointment').click();
   await checkSheet(page, 'booking-cancel');
   await button(page.getByRole('dialog'), 'Cancel appointment').click();
@@ -108,5 +117,12 @@ test('a reminder is scheduled 24 hours before a booking, and goes when the booki
     await page.goto('/cases');
     await page.getByRole('button', { name: /Your appointment is on/ }).click();
     await expect(button(page, 'Cancel appointment')).toBeVisible();
+  });
+
+  await test.step('a visit whose time has passed can be booked again', async () => {
+    await page.clock.setSystemTime(dayBefore + 2 * DAY);
+    await page.reload();
+    await expect(text(page, /Your appointment was on/)).toBeVisible();
+    await expect(button(page, 'Book appointment')).toBeEnabled();
   });
 });

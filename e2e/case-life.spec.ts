@@ -1,6 +1,6 @@
 import { publishSlot } from '../server/appointments/testing/slots';
 import { PERMIT, SMALL_PDF } from '../server/testing';
-import { button, checkScreen, expect, field, openApp, pickFiles, test, text } from './support';
+import { button, checkScreen, expect, expectRefusal, field, openApp, pickFiles, test, text } from './support';
 import { pdf } from './support/town';
 
 async function fileInApp(page, server, signedIn) {
@@ -28,7 +28,7 @@ async function fileInApp(page, server, signedIn) {
 async function respondAndBook(page) {
   await button(page, 'Respond to request').click();
   await field(page, 'Your answer').fill('Numbers 2 to 18');
-  await pickFiles(button(page, 'Choose file'), pdf('plan.pdf'));
+  await pickFiles(button(page, 'Choose file').first(), pdf('plan.pdf'));
   await button(page, 'Send answer').click();
   await expect(text(page, /You answered on/)).toBeVisible();
 
@@ -90,7 +90,8 @@ test('a guest answers, books and cancels by their code, and has no chat', async 
   page,
   server,
 }) => {
-  const { agency, trackingCode } = await fileInApp(page, server, false);
+  await page.clock.install();
+  const { agency, id, trackingCode } = await fileInApp(page, server, false);
   await page.goto('/track');
   await field(page, 'Tracking code').fill(trackingCode);
   await button(page, 'Check status').click();
@@ -103,4 +104,67 @@ test('a guest answers, books and cancels by their code, and has no chat', async 
   await button(page.getByRole('dialog'), 'Cancel appointment').click();
   await expect(button(page, 'Book appointment')).toBeVisible();
   expect((await agency.get('/office/slots')).items).toMatchObject([{ booked: 0 }]);
+
+  // A guest has no socket, yet the open screen follows the agency.
+  await agency.move(id, 'in_review', { note: 'We are on it' });
+  await page.clock.fastForward(10_000);
+  await expect(text(page, 'We are on it')).toBeVisible();
+});
+
+test('requests follow one another: part of an answer, a replaced request, a correction, a decision', async ({ page, server }) => {
+  const stall = {
+    ...PERMIT,
+    durationDays: 5,
+    nextSteps: 'Pay at the town hall.',
+    fee: { amount: 10, currency: 'USD' },
+    fees: [{ when: { field: 'goods', is: 'Food' }, fee: { amount: 25, currency: 'USD' } }],
+    fields: [
+      { key: 'street', label: 'Street', type: 'text' },
+      { key: 'goods', label: 'Goods', type: 'choice', options: ['Flowers', 'Food'], required: true },
+      { key: 'kitchen', label: 'Kitchen', type: 'text', required: true, when: { field: 'goods', is: 'Food' } },
+    ],
+  };
+  const agency = await server.agency({ procedures: [stall] });
+  const citizen = await server.citizen(agency);
+  const { id, trackingCode } = await citizen.fileCase({ answers: { street: 'High St', goods: 'Flowers' } });
+  const requestedDocs = [{ key: 'plan', label: 'Site plan' }, { key: 'deed', label: 'Deed' }];
+  await agency.move(id, 'action_required', { requestedDocs, dueOn: '2099-01-31' });
+  await openApp(page, { agency, path: '/track' });
+  await field(page, 'Tracking code').fill(trackingCode);
+  await button(page, 'Check status').click();
+  await expect(text(page, /on the phone that filed the case/)).toBeVisible();
+
+  await openApp(page, { agency, citizen, path: '/cases' });
+  await text(page, /Your turn.*Due by Jan 31, 2099/).click();
+  await button(page, 'Respond to request').click();
+  await pickFiles(button(page, 'Choose file').first(), pdf('plan.pdf'));
+  await expect(text(page, /Not attached: Deed/)).toBeVisible();
+  await button(page, 'Send answer').click();
+  await expect(text(page, 'Not sent yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await text(page, /It is the agency’s turn/).click();
+
+  await button(page, 'Add to your answer').click();
+  await field(page, 'Your answer').fill('The deed is on its way');
+  await agency.move(id, 'action_required', { note: 'You sell soup.', correctFields: ['goods'] });
+  await expect(text(page, /an answer to an earlier request/)).toBeVisible();
+  await button(page, 'Dismiss notification').click();
+  await checkScreen(page, 'respond-earlier');
+  await button(page, 'Discard it and start again').click();
+  await expect(field(page, 'Your answer')).toHaveValue('');
+  await expect(field(page, 'Street')).toBeHidden();
+  await page.getByRole('radio', { name: 'Food' }).click();
+  await button(page, 'Send answer').click();
+  await expectRefusal(field(page, 'Kitchen'), /required/);
+  await field(page, 'Kitchen').fill('Mill Lane');
+  await checkScreen(page, 'respond-correction');
+  await button(page, 'Send answer').click();
+  for (const words of ['Goods: was “Flowers”, now “Food”', 'Document: Deed', '$25', 'Pay at the town hall.'])
+    await expect(text(page, words)).toBeVisible();
+  await checkScreen(page, 'case-corrected');
+
+  for (const to of ['in_review', 'rejected', 'closed']) await agency.move(id, to);
+  await page.goto('/cases');
+  await expect(page.getByRole('button', { name: /Rejected, Closed, Street permit/ })).toBeVisible();
+  await checkScreen(page, 'cases-closed');
 });

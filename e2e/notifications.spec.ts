@@ -10,11 +10,11 @@ test('a status push arrives once, and tapping it opens the case at its new event
   const { agency, citizen, id, number } = await filedCase(server);
   const push = (words) => page.getByRole('button', { name: words });
   await openApp(page, { agency, citizen, path: '/cases' });
-  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
+  await expect(button(page, 'Notifications')).toBeVisible();
 
   await agency.move(id, 'action_required', { note: 'Send a plan of the street' });
   await expect(push(`Case ${number}: Action required`)).toBeVisible();
-  await expect(button(page, 'Notifications, 2 unread')).toBeVisible();
+  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
   await checkScreen(page, 'push');
   await push(`Case ${number}: Action required`).click();
   await expect(

@@ -1,7 +1,7 @@
 import type { Case, CaseStatus } from '@govproc/core/cases';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Badge, Card, CardFooter, Text } from '@/components/ui';
 import { useFormat, useStatusText } from '@/i18n';
 import { useLargeText } from '@/theme';
@@ -87,7 +87,7 @@ export function CaseCard({ item }: { item: Case }) {
     .filter(Boolean)
     .join(', ');
   return (
-    <Card aria-label={label} onPress={() => router.push(`/case/${id}`)}>
+    <Card aria-label={Platform.OS === 'ios' ? label : undefined} onPress={() => router.push(`/case/${id}`)}>
       <CaseBadges item={item} />
       <Text variant="heading">{procedureName}</Text>
       {!!turn && (

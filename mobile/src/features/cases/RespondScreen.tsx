@@ -22,11 +22,11 @@ import { useResponse } from './use-response';
 function ResponseForm({ detail, request }: { detail: CaseDetail; request: AgencyRequest }) {
   const t = useText();
   const online = useOnline();
-  const { draft, update, documents, asking, respond, send, isEmpty, missing, earlier } =
+  const { draft, update, slots, lacks, asking, respond, send, isEmpty, missing, earlier } =
     useResponse(detail, request);
   const limit = LIMITS.messageChars;
   const tooLong = draft.text.length > limit;
-  const lacks = documents.lacks.length === 0 && isEmpty ? [t('emptyAnswer')] : documents.lacks;
+  const needs = lacks.length === 0 && isEmpty ? [t('emptyAnswer')] : lacks;
   const correcting = asking.parts.length > 0;
 
   if (earlier) {
@@ -55,7 +55,7 @@ function ResponseForm({ detail, request }: { detail: CaseDetail; request: Agency
           <ErrorNotice error={respond.error} />
           <Button
             label={t('send')}
-            disabled={!online || tooLong || lacks.length > 0}
+            disabled={!online || tooLong || needs.length > 0}
             busy={respond.isPending}
             onPress={send}
           />
@@ -79,7 +79,7 @@ function ResponseForm({ detail, request }: { detail: CaseDetail; request: Agency
         />
       </Card>
       <Questions asking={asking} />
-      {documents.slots.map((slot) => (
+      {slots.map((slot) => (
         <SlotCard key={slot.rules.key} slot={slot} />
       ))}
       {!isEmpty && missing.length > 0 && (
@@ -88,7 +88,7 @@ function ResponseForm({ detail, request }: { detail: CaseDetail; request: Agency
           text={t('sendingWithout', { labels: missing.map(({ label }) => label).join(', ') })}
         />
       )}
-      <StillNeeded needs={lacks.map((text) => ({ text }))} />
+      <StillNeeded needs={needs.map((text) => ({ text }))} />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ function Details({ step: { asked, correction, at }, form }: { step: Step; form?:
     ...(asked?.corrections ?? []).map((label) => t('askedCorrection', { label })),
     asked?.signature && t('askedSignature', { label: asked.signature }),
     asked?.dueOn && t('due', { date: format.calendarDate(asked.dueOn) }),
-    ...changes.map(({ label, before = t('blank'), after = t('blank') }) =>
+    ...changes.map(({ label, before = '—', after = '—' }) =>
       t('changed', { label, before, after }),
     ),
   ].filter(Boolean);

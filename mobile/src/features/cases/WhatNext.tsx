@@ -12,14 +12,14 @@ const [useText] = defineText(
   {
     title: 'What happens next',
     expected: 'Expected by',
-    reference: 'Give your case number as the reference: {{number}}',
+    reference: 'Give your case number as the reference:\n{{number}}',
     referenceLater: 'Your case number will be the reference. You get it when you submit.',
     noPayments: 'The app takes no payments.',
   },
   {
     title: 'Qué sigue',
     expected: 'Fecha prevista',
-    reference: 'Indique su número de caso como referencia: {{number}}',
+    reference: 'Indique su número de caso como referencia:\n{{number}}',
     referenceLater: 'La referencia será su número de caso, que recibirá al enviar.',
     noPayments: 'La aplicación no cobra pagos.',
   },

@@ -127,7 +127,12 @@ export function useResponse(detail: CaseDetail, request: AgencyRequest) {
   return {
     draft,
     update,
-    documents,
+    // A requested document does not block the answer, but it must not read as optional.
+    slots: documents.slots.map((slot) => ({
+      ...slot,
+      rules: request.requestedDocs.find(({ key }) => key === slot.rules.key) ?? slot.rules,
+    })),
+    lacks: documents.lacks,
     asking: correction.asking,
     respond,
     send: correction.asking.submit(send),

@@ -15,6 +15,7 @@ import {
   server,
   shownNotifications,
   tapNotification,
+  type,
 } from '@/testing';
 
 const VISIT = {
@@ -23,6 +24,7 @@ const VISIT = {
   mode: 'in_person',
   guestAllowed: true,
   needsAppointment: true,
+  fields: [{ key: 'reason', label: 'Reason', type: 'text' }],
 };
 
 /** The process ends, and its memory with it. */
@@ -52,8 +54,8 @@ async function bookOnScreen() {
   await screen.findByText('Appointment booked');
 }
 
-async function filedCase() {
-  const agency = await server.agency({ procedures: [VISIT] });
+async function filedCase(details = {}) {
+  const agency = await server.agency({ procedures: [VISIT], ...details });
   const citizen = await server.citizen(agency);
   return { agency, citizen, ...(await citizen.fileCase()) };
 }
@@ -62,7 +64,7 @@ test('a push arrives once, live or in the background, and a tap opens its case u
   const { agency, citizen, id, number } = await filedCase();
   const elsewhere = await server.agency({ name: 'Harbour Office' });
   await openApp({ agency: elsewhere, citizen });
-  await screen.findByLabelText('Notifications');
+  await waitFor(() => expect(device.backgroundTasks.size).toBe(1));
   await closeApp();
 
   await agency.move(id, 'action_required', { note: 'Send a plan' });
@@ -158,4 +160,33 @@ test('a guest who denies permissions can still book, and is told what will not w
   await restartApp('/profile');
   await screen.findByText('This phone does not let the app show notifications.');
   expect(screen.getByText('Open Settings')).toBeOnTheScreen();
+});
+
+test('a phone that lacks the agency’s zone books on its own clock, and VoiceOver skips the rail', async () => {
+  const { agency, citizen, id, number } = await filedCase({ timeZone: 'America/Nuuk' });
+  await publishSpringSlot(agency);
+  await agency.move(id, 'action_required', { correctFields: ['reason'] });
+  const { DateTimeFormat } = Intl;
+  const hermes = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'America/Nuuk') throw new RangeError('Invalid timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+  await openApp({ agency, citizen, path: '/cases' });
+  await screen.findByText(/^Your turn/);
+  if (Platform.OS === 'ios') {
+    const spoken = `^${number}, Action required, Street permit, Your turn[^,]*, Updated`;
+    expect(screen.getByLabelText(new RegExp(spoken))).toBeOnTheScreen();
+  }
+  await press(/Your turn/);
+  await press('Respond to request');
+  await type('Reason', 'A fair');
+  await press('Send answer');
+  await screen.findByText(/now “A fair”/);
+
+  await press('Book appointment');
+  await screen.findByText(/Times are this phone’s/);
+  await press(/^\d+:\d\d/);
+  await press('Confirm');
+  await screen.findByText('Appointment booked');
+  hermes.mockRestore();
 });
