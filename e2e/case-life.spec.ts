@@ -1,6 +1,16 @@
 import { publishSlot } from '../server/appointments/testing/slots';
 import { PERMIT, SMALL_PDF } from '../server/testing';
-import { button, checkScreen, expect, expectRefusal, field, openApp, pickFiles, test, text } from './support';
+import {
+  button,
+  checkScreen,
+  expect,
+  expectRefusal,
+  field,
+  openApp,
+  pickFiles,
+  test,
+  text,
+} from './support';
 import { pdf } from './support/town';
 
 async function fileInApp(page, server, signedIn) {
@@ -111,7 +121,10 @@ test('a guest answers, books and cancels by their code, and has no chat', async 
   await expect(text(page, 'We are on it')).toBeVisible();
 });
 
-test('requests follow one another: part of an answer, a replaced request, a correction, a decision', async ({ page, server }) => {
+test('requests follow one another: part of an answer, a replaced request, a correction, a decision', async ({
+  page,
+  server,
+}) => {
   const stall = {
     ...PERMIT,
     durationDays: 5,
@@ -120,14 +133,31 @@ test('requests follow one another: part of an answer, a replaced request, a corr
     fees: [{ when: { field: 'goods', is: 'Food' }, fee: { amount: 25, currency: 'USD' } }],
     fields: [
       { key: 'street', label: 'Street', type: 'text' },
-      { key: 'goods', label: 'Goods', type: 'choice', options: ['Flowers', 'Food'], required: true },
-      { key: 'kitchen', label: 'Kitchen', type: 'text', required: true, when: { field: 'goods', is: 'Food' } },
+      {
+        key: 'goods',
+        label: 'Goods',
+        type: 'choice',
+        options: ['Flowers', 'Food'],
+        required: true,
+      },
+      {
+        key: 'kitchen',
+        label: 'Kitchen',
+        type: 'text',
+        required: true,
+        when: { field: 'goods', is: 'Food' },
+      },
     ],
   };
   const agency = await server.agency({ procedures: [stall] });
   const citizen = await server.citizen(agency);
-  const { id, trackingCode } = await citizen.fileCase({ answers: { street: 'High St', goods: 'Flowers' } });
-  const requestedDocs = [{ key: 'plan', label: 'Site plan' }, { key: 'deed', label: 'Deed' }];
+  const { id, trackingCode } = await citizen.fileCase({
+    answers: { street: 'High St', goods: 'Flowers' },
+  });
+  const requestedDocs = [
+    { key: 'plan', label: 'Site plan' },
+    { key: 'deed', label: 'Deed' },
+  ];
   await agency.move(id, 'action_required', { requestedDocs, dueOn: '2099-01-31' });
   await openApp(page, { agency, path: '/track' });
   await field(page, 'Tracking code').fill(trackingCode);
@@ -159,7 +189,12 @@ test('requests follow one another: part of an answer, a replaced request, a corr
   await field(page, 'Kitchen').fill('Mill Lane');
   await checkScreen(page, 'respond-correction');
   await button(page, 'Send answer').click();
-  for (const words of ['Goods: was “Flowers”, now “Food”', 'Document: Deed', '$25', 'Pay at the town hall.'])
+  for (const words of [
+    'Goods: was “Flowers”, now “Food”',
+    'Document: Deed',
+    '$25',
+    'Pay at the town hall.',
+  ])
     await expect(text(page, words)).toBeVisible();
   await checkScreen(page, 'case-corrected');
 

@@ -25,4 +25,4 @@ export { fairShare, onBehalfOf, WorkerError } from './scheduler';
 export { randomCode, randomToken, sha256 } from './secrets';
 export { primaryKey, required } from './tables';
 export { DAY, HOUR, MINUTE, SECOND, timestamp } from './time';
-export { takingTurns } from './turns';
+export { takingTurns } from '@govproc/core/turns';

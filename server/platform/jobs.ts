@@ -1,7 +1,7 @@
 import { publish } from './bus';
 import type { Context } from './context';
 import { onBehalfOf } from './scheduler';
-import { takingTurns } from './turns';
+import { takingTurns } from '@govproc/core/turns';
 
 /**
  * Background work. It runs at start, then every `everyMs` and when woken, one run at a time in

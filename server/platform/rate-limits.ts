@@ -4,7 +4,7 @@ import { perServer, type Context } from './context';
 import { ApiError } from './errors';
 import { sha256 } from './secrets';
 import { SECOND, timestamp } from './time';
-import { takingTurns } from './turns';
+import { takingTurns } from '@govproc/core/turns';
 
 /** At most `max` in the `windowMs` after the first. Counts are in the database, so shared. */
 export interface RateLimit {

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fairShare, MOST_PENDING, onBehalfOf } from './scheduler';
-import { createTurns } from './turns';
+import { createTurns } from '@govproc/core/turns';
 
 test('whatever the order, all work ends, nobody holds over half, and the last place is kept for a newcomer', () =>
   fc.assert(

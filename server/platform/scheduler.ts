@@ -1,6 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { setMaxListeners } from 'node:events';
-import { createTurns } from './turns';
+import { createTurns } from '@govproc/core/turns';
 
 /** Whose turn a piece of heavy work takes. */
 export interface Requester {

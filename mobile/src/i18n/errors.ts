@@ -43,7 +43,8 @@ defineErrorText(
     camera_denied: 'The camera needs your permission. You can also choose a file.',
     location_denied:
       'Location permission was denied. This procedure must record where it is filed, so it cannot be submitted without it.',
-    too_heavy: 'This takes more time or memory than the server allows. Try a smaller or simpler file.',
+    too_heavy:
+      'This takes more time or memory than the server allows. Try a smaller or simpler file.',
     location_off: 'Location is off on this phone. Turn it on, then try again.',
     location_unsupported:
       'The app needs Google Play services to read your location, and this phone lacks them. File this procedure in the browser or on another phone.',
@@ -80,7 +81,8 @@ defineErrorText(
     camera_denied: 'La cámara necesita su permiso. También puede elegir un archivo.',
     location_denied:
       'Se denegó el permiso de ubicación. Este trámite debe registrar dónde se presenta, así que no puede enviarse sin ella.',
-    too_heavy: 'Esto requiere más tiempo o memoria de lo que permite el servidor. Pruebe con un archivo más pequeño o más sencillo.',
+    too_heavy:
+      'Esto requiere más tiempo o memoria de lo que permite el servidor. Pruebe con un archivo más pequeño o más sencillo.',
     location_off: 'La ubicación está desactivada en este teléfono. Actívela e inténtelo de nuevo.',
     location_unsupported:
       'La aplicación necesita los servicios de Google Play para leer su ubicación, y este teléfono no los tiene. Presente el trámite en el navegador o en otro teléfono.',

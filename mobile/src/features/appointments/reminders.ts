@@ -1,4 +1,5 @@
 import type { Appointment } from '@govproc/core/appointments';
+import { takingTurns } from '@govproc/core/turns';
 import { create } from 'zustand';
 import { askPermissionOnce, noticeId, pushSettings } from '@/features/notifications';
 import { currentLanguage, formatFor } from '@/i18n';
@@ -18,7 +19,7 @@ export const useScheduledIds = create<string[]>(() => []);
 
 export const reminderId = (api: Api, { id }: Appointment) => noticeId(api, 'reminder', id);
 
-const latestChange = new Map<string, Promise<void>>();
+const turns = takingTurns();
 
 async function readScheduledIds() {
   useScheduledIds.setState(await pushChannel.scheduledIds(), true);
@@ -26,13 +27,8 @@ async function readScheduledIds() {
 
 /** One change at a time for a person, or an older list could undo a newer booking. */
 function inTurn(api: Api, change: () => Promise<void>): Promise<void> {
-  const turn = (latestChange.get(noticeId(api)) ?? Promise.resolve())
-    .then(change)
-    .finally(readScheduledIds)
-    // The next start, connection or background check tries again.
-    .catch(() => {});
-  latestChange.set(noticeId(api), turn);
-  return turn;
+  // After a failure, the next start, connection or background check tries again.
+  return turns(noticeId(api), () => change().finally(readScheduledIds)).catch(() => {});
 }
 
 async function apply(api: Api, appointment: Appointment): Promise<void> {

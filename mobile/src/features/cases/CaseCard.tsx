@@ -87,7 +87,10 @@ export function CaseCard({ item }: { item: Case }) {
     .filter(Boolean)
     .join(', ');
   return (
-    <Card aria-label={Platform.OS === 'ios' ? label : undefined} onPress={() => router.push(`/case/${id}`)}>
+    <Card
+      aria-label={Platform.OS === 'ios' ? label : undefined}
+      onPress={() => router.push(`/case/${id}`)}
+    >
       <CaseBadges item={item} />
       <Text variant="heading">{procedureName}</Text>
       {!!turn && (

@@ -1,4 +1,5 @@
 import type { Catalog, Procedure } from '@govproc/core/catalog';
+import { takingTurns } from '@govproc/core/turns';
 import { clearCache, readCache, writeCache } from '@/services/cache';
 import type { StorageKey } from '@/services/storage-key';
 import { countCategories, type CategoryCount } from './filters';
@@ -77,10 +78,9 @@ async function write(folder: StorageKey, whole: CatalogCopy) {
   await clearCache([...folder, kept ? other : shelf]);
 }
 
-let writing = Promise.resolve();
+const inTurn = takingTurns();
 
 /** Writes take turns. One that fails leaves the earlier copy, and the next refresh tries again. */
 export function writeCopy(folder: StorageKey, whole: CatalogCopy): Promise<void> {
-  writing = writing.then(() => write(folder, whole)).catch(() => {});
-  return writing;
+  return inTurn(folder.join('/'), () => write(folder, whole)).catch(() => {});
 }
