@@ -25,6 +25,14 @@ async function download(trigger) {
   return readFile(await file.path());
 }
 
+async function correctValue(page, name, typed) {
+  await button(page, 'Correct study').click();
+  await button(page, `Edit ${name}`).click();
+  await field(page, 'Result').fill(typed);
+  await button(page, 'Done').click();
+  await row(page, /^Save/).click();
+}
+
 async function someone(server) {
   const agency = await server.agency();
   return { agency, citizen: await server.citizen(agency), path: '/health' };
@@ -60,17 +68,13 @@ test('a chart is true to its axis, answers each tap, and follows the user’s ch
   await addYears(person.citizen);
   await openApp(page, person);
 
-  await expect(page.getByTestId('health-tile')).toContainText([
-    '4Studies',
-    '3Values',
-    '1Out of range now',
-  ]);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Out of range',
     'Electrolytes',
     'Other tests',
   ]);
   await expect(page.getByTestId('sparkline')).toHaveCount(3);
+  expect((await row(page, /^Glucose/).boundingBox()).y).toBeLessThan(320);
   await checkScreen(page, 'health');
   await field(page, 'Search values').fill('glucemia');
   await expect(page.getByTestId('sparkline')).toHaveCount(1);
@@ -116,6 +120,13 @@ test('a chart is true to its axis, answers each tap, and follows the user’s ch
   await checkSheet(page, 'health-merge');
   await button(page, 'Merge').click();
   await expect(text(page, /^Glucose: 5 results/)).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(text(page, /^Glucose: 4 results/)).toBeVisible();
+  await button(page, 'Move one result out').click();
+  await choose(page, /^6.5 mmol/);
+  await checkSheet(page, 'health-move');
+  await button(page, 'Move out').click();
+  await expect(text(page, /^Glucose: 3 results/)).toBeVisible();
   await button(page, 'Undo').click();
   await expect(text(page, /^Glucose: 4 results/)).toBeVisible();
   await button(page, 'Split results off').click();
@@ -182,6 +193,11 @@ test.describe('with the app installed', () => {
     await addYears(person.citizen);
     await openApp(page, person);
     await choose(page, 'Studies');
+    await expect(page.getByTestId('health-tile')).toContainText([
+      '4Studies',
+      '4Values',
+      '1Out of range now',
+    ]);
     await checkScreen(page, 'health-studies');
 
     await button(page, 'Compare two studies').click();
@@ -223,6 +239,59 @@ test.describe('with the app installed', () => {
   });
 });
 
+test.describe('with copies on the phone', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('no copy outlives a correction here, or a deletion on another phone', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const person = await someone(server);
+    const studies = [];
+    for (let visit = 0; visit < 15; visit++)
+      studies.push(
+        await addStudy(person.citizen, {
+          date: daysAgo(visit * 30),
+          values: [glucose(visit ? 80 + visit : 950)],
+        }),
+      );
+    const [newest, other] = studies;
+    const offline = async (path, check) => {
+      await context.setOffline(true);
+      await page.goto(new URL(path, page.url()).href);
+      await check();
+      await context.setOffline(false);
+    };
+    await openApp(page, person);
+    await untilInstalled(page);
+    await row(page, /^Glucose 950/).click();
+    await expect(chartPoints(page)).toHaveCount(15);
+    await button(page, 'Open study').click();
+    await row(page, /^Report/).click();
+    await expect(text(page, /950 mg\/dL, above/)).toBeVisible();
+    await button(page, 'Back').click();
+    await correctValue(page, 'Glucose', '95');
+    await expect(row(page, /^Glucose 95 mg/)).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(chartReading(page)).toContainText('95 mg/dL');
+
+    await offline('/series/glucose', () => expect(chartReading(page)).toContainText('95 mg/dL'));
+    await offline(`/study/${newest.id}/report`, () =>
+      expect(heading(page, 'You are offline')).toBeVisible(),
+    );
+
+    await page.goto(new URL(`/study/${other.id}`, page.url()).href);
+    await expect(row(page, /^Glucose 81/)).toBeVisible();
+    await person.citizen.delete(`/studies/${other.id}`);
+    await page.goto(new URL('/health', page.url()).href);
+    await expect(row(page, /^Glucose 95 .* Up 13/)).toBeVisible();
+    await offline(`/study/${other.id}`, () =>
+      expect(heading(page, 'You are offline')).toBeVisible(),
+    );
+  });
+});
+
 test('a long history loads whole, and its older studies on request', async ({ page, server }) => {
   const person = await someone(server);
   for (let visit = 0; visit < 45; visit++)
@@ -231,7 +300,7 @@ test('a long history loads whole, and its older studies on request', async ({ pa
       values: [glucose(80 + ((visit * 7) % 30))],
     });
   await openApp(page, person);
-  await page.route('**/studies/series/glucose', (route) => route.abort());
+  await page.route('**/studies/series/glucose*', (route) => route.abort());
   await row(page, /^Glucose/).click();
   await expect(text(page, 'the latest 12 of 45 results')).toBeVisible();
   await checkScreen(page, 'health-partial');

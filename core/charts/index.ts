@@ -1,4 +1,5 @@
 export * from './layout';
+export * from './notes';
 export * from './shapes';
 export * from './thin';
 export * from './time-scale';

@@ -1,4 +1,4 @@
-import type { Point } from '../studies';
+import type { NumericPoint as Point, Target } from '../studies';
 import { timeScale, type TimeUnit } from './time-scale';
 import { valueScale } from './value-scale';
 
@@ -11,6 +11,15 @@ export interface Frame {
   inset: number;
   valueSteps?: number;
   timeTicks?: number;
+}
+
+/** What a chart shows besides its results. */
+export interface Extras {
+  target?: Target | null;
+  /** The days of notes, oldest first. */
+  noteDates?: string[];
+  /** More days for the time axis to reach, so that several charts can share it. */
+  alsoDates?: string[];
 }
 
 export interface Mark<P> {
@@ -36,6 +45,9 @@ export interface ChartLayout<P> {
   timeUnit: TimeUnit;
   /** The heights at which the axis skips ahead to an extreme result. */
   breaks: number[];
+  /** The heights of the target's ends. */
+  targetYs: number[];
+  noteXs: number[];
 }
 
 /** Each result's range holds until halfway to the next result, where the band steps. */
@@ -60,17 +72,23 @@ function bandsOf(marks: Mark<Plotted>[], frame: Frame, yOf: (value: number) => n
 }
 
 /** Places one or more results, oldest first. Screen, sparkline and PDF all draw from this. */
-export function layoutChart<P extends Plotted>(points: P[], frame: Frame): ChartLayout<P> {
+export function layoutChart<P extends Plotted>(
+  points: P[],
+  frame: Frame,
+  { target, noteDates = [], alsoDates = [] }: Extras = {},
+): ChartLayout<P> {
   const { width, height, inset } = frame;
   const limits = points
     .flatMap(({ refLow, refHigh }) => [refLow, refHigh])
     .filter((limit) => limit !== null);
+  const aims = [target?.low, target?.high].filter((end) => end != null);
+  const dates = [...points.map(({ date }) => date), ...noteDates, ...alsoDates].sort();
   const values = valueScale(
     points.map(({ value }) => value),
-    limits,
+    [...limits, ...aims],
     frame.valueSteps,
   );
-  const time = timeScale(points[0]?.date ?? '', points.at(-1)?.date ?? '', frame.timeTicks);
+  const time = timeScale(dates[0] ?? '', dates.at(-1) ?? '', frame.timeTicks);
   const heightAt = (position: number) => height - inset - position * (height - 2 * inset);
   const yOf = (value: number) => heightAt(values.position(value));
   const xOf = (date: string) => inset + time.position(date) * (width - 2 * inset);
@@ -83,5 +101,7 @@ export function layoutChart<P extends Plotted>(points: P[], frame: Frame): Chart
     timeTicks: time.ticks.map((date) => ({ date, x: xOf(date) })),
     timeUnit: time.unit,
     breaks: values.breaks.map(heightAt),
+    targetYs: aims.map(yOf),
+    noteXs: noteDates.map(xOf),
   };
 }

@@ -12,7 +12,7 @@ const DAY_MS = 86_400_000;
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240, 600];
 
 // A date without a time parses as UTC, so none of this depends on the phone's zone.
-const dayOf = (date: string) => Date.parse(date) / DAY_MS;
+export const dayOf = (date: string) => Date.parse(date) / DAY_MS;
 const dateAt = (ms: number) => new Date(ms).toISOString().slice(0, 10);
 const monthOf = (date: string) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
 const startOf = (month: number) => dateAt(Date.UTC(Math.floor(month / 12), month % 12));
@@ -40,11 +40,4 @@ export function timeScale(first: string, last: string, mostTicks = 4): TimeScale
     position: (date) => (days === 0 ? 0.5 : (dayOf(date) - start) / days),
     ...calendarTicks(first, last, mostTicks),
   };
-}
-
-/** The first day of a period of whole months that ends today. */
-export function monthsBefore(today: string, months: number): string {
-  const month = monthOf(today) - months;
-  const lastDay = dayOf(startOf(month + 1)) - 1;
-  return dateAt(Math.min(dayOf(startOf(month)) + Number(today.slice(8)) - 1, lastDay) * DAY_MS);
 }

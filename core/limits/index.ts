@@ -18,6 +18,12 @@ export const LIMITS = {
   signedPdfPages: 500,
   studyPages: 30,
   studyValues: 500,
+  patients: 20,
+  healthNotes: 500,
+  noteChars: 200,
+  visitTests: 30,
+  visitQuestions: 20,
+  questionChars: 500,
   /** The longest that a server may wait for its model, and so the app for a reading. */
   readingSeconds: 300,
 } as const;

@@ -1,8 +1,16 @@
-import { analyteByKey, ANALYTES, MAIN_FAMILY, measureOf } from '../analytes';
-import { PANELS, type Series } from '../studies';
-import { type Choices, isSplitOff, NO_CHOICES, targetOf } from './choices';
+import {
+  analyteByKey,
+  ANALYTES,
+  MAIN_FAMILY,
+  type Measure,
+  measureOf,
+  specimenOf,
+} from '../analytes';
+import { PANELS, type Series, SPECIMEN_NAMES, type StudyValue, type Target } from '../studies';
+import { type Choices, isSplitOff, NO_CHOICES, targetOf, WORDS } from './choices';
 import { type Group, groupResults } from './group';
-import { pointsOf, type StudyResults, withoutRepeats } from './points';
+import { createPlacer } from './place';
+import { inUnit, pointOf, type StudyResults, withoutRepeats } from './points';
 
 const TABLE_ORDER = new Map<string | null, number>(ANALYTES.map(({ key }, index) => [key, index]));
 
@@ -17,6 +25,19 @@ function unitsOnOffer({ place, results }: Group, current: string): string[] {
   ];
 }
 
+/** "Protein" says little once it is away from its heading. */
+function printedNames({ name, specimen }: StudyValue): Series['names'] {
+  if (!specimen || specimen === 'blood' || specimenOf(name) === specimen)
+    return { en: name, es: name };
+  const { en, es } = SPECIMEN_NAMES[specimen];
+  return { en: `${name} (${en.toLowerCase()})`, es: `${name} (${es.toLowerCase()})` };
+}
+
+function targetIn({ low, high }: Target, from: Measure, to: Measure): Series['target'] {
+  const ends = { low: inUnit(low, from, to), high: inUnit(high, from, to) };
+  return { ...ends, converted: ends.low !== low || ends.high !== high };
+}
+
 function seriesOf(group: Group, choices: Choices, mostPoints = Infinity): Series {
   const { key, analyteKey, family } = group.place;
   const { name, specimen, unit: newestUnit } = group.newest.printed;
@@ -24,34 +45,30 @@ function seriesOf(group: Group, choices: Choices, mostPoints = Infinity): Series
   const chosen = choices.units[key];
   const unit =
     chosen !== undefined && measureOf(analyte, chosen).family === family ? chosen : newestUnit;
-  const measure = measureOf(analyte, unit);
+  const inWords = family === WORDS;
+  const measure = inWords ? group.newest.measure : measureOf(analyte, unit);
   const results = withoutRepeats(group.results, measure);
   // Splitting results off says that they are not the test we took them for.
   const test = isSplitOff(key) ? null : analyte;
-  const names = test?.names ?? { en: name, es: name };
+  const target = choices.targets[key];
   return {
     key,
-    name: names.en,
-    names,
+    name: test?.names.en ?? name,
+    names: test?.names ?? printedNames(group.newest.printed),
     analyteKey: test?.key ?? null,
     panel: analyte?.panel ?? (specimen === 'urine' ? 'urine' : 'other'),
+    specimen,
+    inWords,
+    pinned: choices.pinned.includes(key),
+    target: target ? targetIn(target, measureOf(analyte, target.unit), measure) : null,
     unit,
-    units: unitsOnOffer(group, unit),
+    units: inWords ? [unit] : unitsOnOffer(group, unit),
     edits: choices.edits
-      .filter((edit) => targetOf(edit) === key || (edit.kind === 'split' && edit.from === key))
+      .filter((edit) => targetOf(edit) === key || (edit.kind !== 'merge' && edit.from === key))
       .map((edit) => ({ id: edit.id, kind: edit.kind, from: edit.from, name: edit.name })),
     pointCount: results.length,
-    points: pointsOf(results.slice(-mostPoints), measure),
+    points: results.slice(-mostPoints).map((result) => pointOf(result, measure)),
   };
-}
-
-export function buildOneSeries(
-  studies: StudyResults[],
-  choices: Choices,
-  key: string,
-): Series | undefined {
-  const group = groupResults(studies, choices).get(key);
-  return group && seriesOf(group, choices);
 }
 
 /**
@@ -64,7 +81,7 @@ export function buildSeries(
   mostPoints?: number,
 ): Series[] {
   const rank = ({ analyteKey }: Series) => TABLE_ORDER.get(analyteKey) ?? TABLE_ORDER.size;
-  return [...groupResults(studies, choices).values()]
+  return [...groupResults(studies, createPlacer(choices)).values()]
     .map((group) => seriesOf(group, choices, mostPoints))
     .sort((a, b) => PANELS.indexOf(a.panel) - PANELS.indexOf(b.panel) || rank(a) - rank(b));
 }

@@ -1,76 +1,60 @@
-import {
-  type ComparedResult,
-  type ComparisonRow,
-  isConverted,
-  type Point,
-  type StudyValue,
-} from '../studies';
+import type { ComparedResult, ComparisonRow, Series } from '../studies';
 import { buildSeries } from './build-series';
-import type { Choices } from './choices';
+import { type Choices, isSplitOff } from './choices';
 import { plainName } from './place';
 import type { StudyResults } from './points';
 
-type Sides = Pick<ComparisonRow, 'earlier' | 'later'>;
-
 /** A test printed several times in a study, as in a tolerance curve, pairs up in printed order. */
-function pairUp(earlier: ComparedResult[], later: ComparedResult[]): Sides[] {
+function rowsOf(series: Series, earlierId: string): ComparisonRow[] {
+  const results = series.points.map((point) => ({
+    ...point,
+    unit: series.inWords ? point.printed.unit : series.unit,
+  }));
+  const earlier = results.filter(({ studyId }) => studyId === earlierId);
+  const later = results.slice(earlier.length);
   return Array.from({ length: Math.max(earlier.length, later.length) }, (_, index) => ({
+    seriesKey: series.key,
+    names: series.names,
+    unit: series.unit,
     earlier: earlier[index] ?? null,
     later: later[index] ?? null,
+    comparable: true,
   }));
 }
 
-function numbersOf(study: StudyResults, points: Point[]): ComparedResult[] {
-  return points
-    .filter(({ studyId }) => studyId === study.id)
-    .map((point) => ({
-      value: point.value,
-      text: null,
-      comparator: point.comparator,
-      flag: point.flag,
-      converted: isConverted(point),
-    }));
+/** What a test is known by, whatever its unit. */
+function identitiesOf({ key, analyteKey, specimen }: Series, { printed }: ComparedResult) {
+  if (isSplitOff(key)) return [];
+  return [plainName({ name: printed.name, specimen }), ...(analyteKey ? [`#${analyteKey}`] : [])];
 }
 
-function wordRows(earlier: StudyValue[], later: StudyValue[]): ComparisonRow[] {
-  const tests = new Map<string, { name: string; sides: [ComparedResult[], ComparedResult[]] }>();
-  [earlier, later].forEach((values, side) => {
-    for (const printed of values.filter(({ value }) => value === null)) {
-      const test = tests.get(plainName(printed)) ?? { name: printed.name, sides: [[], []] };
-      test.sides[side]?.push({
-        value: null,
-        text: printed.text,
-        comparator: null,
-        flag: 'unknown',
-        converted: false,
-      });
-      tests.set(plainName(printed), test);
-    }
-  });
-  return [...tests.values()].flatMap(({ name, sides }) =>
-    pairUp(...sides).map((pair) => ({
-      seriesKey: null,
-      names: { en: name, es: name },
-      unit: '',
-      ...pair,
-    })),
-  );
-}
-
-/** Two studies side by side, each test on one row and in one unit. */
+/**
+ * Two studies side by side, each test on one row. The row is in one unit, unless the test was done
+ * in two that do not convert, or once in words.
+ */
 export function compareStudies(
   earlier: StudyResults,
   later: StudyResults,
   choices: Choices,
 ): ComparisonRow[] {
-  const numberRows = buildSeries([earlier, later], choices).flatMap(
-    ({ key, names, unit, points }) =>
-      pairUp(numbersOf(earlier, points), numbersOf(later, points)).map((pair) => ({
-        seriesKey: key,
-        names,
-        unit,
-        ...pair,
-      })),
+  const rows = buildSeries([earlier, later], choices).flatMap((series) =>
+    rowsOf(series, earlier.id).map((row) => ({ row, series })),
   );
-  return [...numberRows, ...wordRows(earlier.values, later.values)];
+  const alone = (side: 'earlier' | 'later') =>
+    rows.flatMap(({ row, series }) => {
+      const result = row.earlier && row.later ? null : row[side];
+      return result ? [{ row, identities: identitiesOf(series, result) }] : [];
+    });
+  const unpaired = alone('earlier');
+  const absorbed = new Set<ComparisonRow>();
+  for (const { row, identities } of alone('later')) {
+    const other = unpaired.find(
+      (one) => !absorbed.has(one.row) && one.identities.some((name) => identities.includes(name)),
+    );
+    if (!other) continue;
+    row.earlier = other.row.earlier;
+    row.comparable = false;
+    absorbed.add(other.row);
+  }
+  return rows.map(({ row }) => row).filter((row) => !absorbed.has(row));
 }

@@ -1,5 +1,5 @@
-import type { Choices, Place } from './choices';
-import { createPlacer } from './place';
+import type { Place } from './choices';
+import type { Placer } from './place';
 import type { Result, StudyResults } from './points';
 
 export interface Group {
@@ -9,15 +9,13 @@ export interface Group {
   newest: Result;
 }
 
-/** Sorts the numeric results of studies, given oldest first, by the key of their series. */
-export function groupResults(studies: StudyResults[], choices: Choices): Map<string, Group> {
-  const placeOf = createPlacer(choices);
+/** Sorts the results of studies, given oldest first, by the key of their series. */
+export function groupResults(studies: StudyResults[], placeOf: Placer): Map<string, Group> {
   const groups = new Map<string, Group>();
   for (const study of studies) {
     for (const printed of study.values) {
-      if (printed.value === null) continue;
-      const { key, analyteKey, family, measure } = placeOf(printed, study.lab);
-      const result = { study, printed, value: printed.value, measure };
+      const { key, analyteKey, family, measure } = placeOf(printed, study.lab, study.id);
+      const result = { study, printed, measure };
       const group = groups.get(key);
       if (!group) {
         groups.set(key, { place: { key, analyteKey, family }, results: [result], newest: result });

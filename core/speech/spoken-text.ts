@@ -59,7 +59,12 @@ export function spokenText(text: string, language: Language): string {
     .split('\n')
     .map((line) =>
       withUnitsInWords(withoutMarkdown(line), language)
-        .replace(/(\d) ?– ?(?=\d)/g, language === 'es' ? '$1 a ' : '$1 to ')
+        .replace(/<=/g, '≤')
+        .replace(/>=/g, '≥')
+        .replace(
+          /(?<![\w.,-])(\d[\d.,]*) ?[–-] ?(?=\d[\d.,]*(?![\d-]))/g,
+          language === 'es' ? '$1 a ' : '$1 to ',
+        )
         .replace(/[<>≤≥%−]/g, (sign) => ` ${SIGNS[language][sign]} `)
         .replace(/\s+/g, ' ')
         .replace(/ (?=[.,;:?])/g, '')

@@ -11,7 +11,7 @@ export type Flag = (typeof FLAGS)[number];
 export const STANDINGS = [...JUDGED, 'at_limit', 'unclear', 'category', 'no_range'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
-type Result = Omit<StudyValue, 'name' | 'unit' | 'specimen' | 'digits'>;
+type Result = Omit<StudyValue, 'name' | 'unit' | 'specimen' | 'digits' | 'code'>;
 
 /** A limit such as `<5` stands for every number below it, and all of them must stand alike. */
 function standingOfNumber(value: number, result: Result): Standing {

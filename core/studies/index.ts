@@ -1,10 +1,13 @@
 export * from './exports';
 export * from './flag';
+export * from './latest';
 export * from './mark';
+export * from './notes';
 export * from './panels';
 export * from './range';
 export * from './rounding';
 export * from './series';
 export * from './study';
-export * from './summary';
+export * from './trend';
+export * from './wording';
 export { sameWords } from './words';

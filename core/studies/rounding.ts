@@ -1,3 +1,5 @@
+import type { Point } from './series';
+
 /**
  * A number fit to show. A printed one keeps every digit. A converted one keeps three, about what
  * the lab measured, and never loses whole units.
@@ -7,6 +9,4 @@ export function shown(value: number, converted: boolean): number {
   return Math.abs(value) >= 100 ? Math.round(value) : Number(value.toPrecision(3));
 }
 
-export function isConverted(point: { value: number; printed: { value: number } }): boolean {
-  return point.value !== point.printed.value;
-}
+export const decimalsOf = (digits: Point['digits']) => digits?.split('.')[1]?.length ?? 0;

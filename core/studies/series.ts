@@ -1,24 +1,56 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
-import { FLAGS } from './flag';
+import { FLAGS, STANDINGS } from './flag';
+import { noteSchema } from './notes';
 import { PANELS } from './panels';
-import { studySummarySchema, studyValueSchema } from './study';
+import { resultSchema, SPECIMENS, studySummarySchema, studyValueSchema } from './study';
 
 const names = z.record(z.enum(LANGUAGES), z.string());
 export const seriesKeySchema = z.string().min(1).max(100);
 
+/** A result in its series' unit. `digits` and `refText` are null once it has been converted. */
 export const pointSchema = studyValueSchema
-  .pick({ comparator: true, refLow: true, refHigh: true })
+  .omit({ name: true, unit: true, specimen: true, code: true })
   .extend({
     studyId: z.string(),
     date: z.string(),
     lab: z.string(),
-    value: z.number(),
-    /** Judged on the printed numbers, so a conversion never moves a result across its range. */
+    converted: z.boolean(),
+    /** Judged on what was printed, so a conversion never moves a result across its range. */
     flag: z.enum(FLAGS),
-    printed: z.object({ name: z.string(), value: z.number(), unit: z.string() }),
+    standing: z.enum(STANDINGS),
+    printed: studyValueSchema.pick({
+      name: true,
+      value: true,
+      digits: true,
+      unit: true,
+      refText: true,
+    }),
   });
 export type Point = z.infer<typeof pointSchema>;
+export type NumericPoint = Point & { value: number };
+
+export const isNumeric = (point: Point): point is NumericPoint => point.value !== null;
+
+/** What a person and their doctor aim for. It never changes a flag. */
+const targetSchema = z.object({ low: z.number().nullable(), high: z.number().nullable() });
+export type Target = z.infer<typeof targetSchema>;
+
+export const targetChoiceSchema = z
+  .object({
+    low: resultSchema.nullable().default(null),
+    high: resultSchema.nullable().default(null),
+    unit: z.string().trim().max(40),
+  })
+  .refine(({ low, high }) => (low ?? high) !== null, {
+    path: ['high'],
+    message: 'Give low, high or both.',
+  })
+  .refine(({ low, high }) => low === null || high === null || low <= high, {
+    path: ['high'],
+    message: 'The target ends below its start.',
+  });
+export type TargetChoice = z.infer<typeof targetChoiceSchema>;
 
 /** One way in which one lab prints a test: the smallest part that can be split from a series. */
 export const sourceSchema = z.object({
@@ -37,14 +69,20 @@ export const seriesSchema = z.object({
   names,
   analyteKey: z.string().nullable(),
   panel: z.enum(PANELS),
+  specimen: z.enum(SPECIMENS).nullable(),
+  /** Its points have `text` in place of `value`. */
+  inWords: z.boolean(),
+  pinned: z.boolean(),
+  /** In `unit`. */
+  target: targetSchema.extend({ converted: z.boolean() }).nullable(),
   unit: z.string(),
   /** The units to choose from, `unit` among them. */
   units: z.array(z.string()),
-  /** The user's merges and splits that shaped this series, each of which can be undone. */
+  /** The user's merges, splits and moves that shaped this series, each of which can be undone. */
   edits: z.array(
     z.object({
       id: z.string(),
-      kind: z.enum(['merge', 'split']),
+      kind: z.enum(['merge', 'split', 'move']),
       from: z.string(),
       name: z.string(),
     }),
@@ -59,8 +97,14 @@ export type Series = z.infer<typeof seriesSchema>;
 export const OVERVIEW_POINTS = 12;
 
 export const overviewSchema = z.object({
+  /** Grows with any change to the account's health data, so a phone can tell stale copies. */
+  version: z.number(),
   studyCount: z.number(),
   series: z.array(seriesSchema),
+  /** The series of results in words. */
+  words: z.array(seriesSchema),
+  /** Oldest first. */
+  notes: z.array(noteSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 
@@ -83,20 +127,28 @@ export const seriesEditSchema = z.discriminatedUnion('kind', [
     from: seriesKeySchema,
     sources: z.array(sourceSchema).min(1).max(50),
   }),
+  z.object({
+    id: z.uuid(),
+    kind: z.literal('move'),
+    from: seriesKeySchema,
+    studyId: z.string().max(100),
+    /** The one result to move out, as printed: its number, or else its words. */
+    result: z.union([z.number(), z.string().max(200)]),
+  }),
 ]);
 export type SeriesEdit = z.infer<typeof seriesEditSchema>;
 
-const comparedSchema = studyValueSchema
-  .pick({ value: true, text: true, comparator: true })
-  .extend({ flag: z.enum(FLAGS), converted: z.boolean() });
+const comparedSchema = pointSchema.extend({ unit: z.string() });
 export type ComparedResult = z.infer<typeof comparedSchema>;
 
 const comparisonRowSchema = z.object({
-  seriesKey: z.string().nullable(),
+  seriesKey: z.string(),
   names,
   unit: z.string(),
   earlier: comparedSchema.nullable(),
   later: comparedSchema.nullable(),
+  /** False when the two are in units that do not convert, or only one is a number. */
+  comparable: z.boolean(),
 });
 export type ComparisonRow = z.infer<typeof comparisonRowSchema>;
 

@@ -1,8 +1,8 @@
-import { compareStudies } from '@govproc/core/series';
-import { type Comparison, summarise } from '@govproc/core/studies';
+import { compareStudies, createPlacer } from '@govproc/core/series';
+import type { Comparison } from '@govproc/core/studies';
 import { type Context, invalid } from '../platform';
-import { ownStudyRow, resultsOf } from './find-studies';
-import { readProfile } from './profile';
+import { ownStudyRow, presentStudy } from './find-studies';
+import { readChoices } from './profile';
 
 export async function compareOwnStudies(
   ctx: Context,
@@ -12,13 +12,11 @@ export async function compareOwnStudies(
   const a = await ownStudyRow(ctx, userId, ids.a);
   const b = await ownStudyRow(ctx, userId, ids.b);
   if (a.id === b.id) throw invalid('Choose two different studies');
+  if (a.patientId !== b.patientId) throw invalid('Choose two studies of the same person');
   const inOrder = a.date === b.date ? a.position < b.position : a.date < b.date;
-  const earlier = resultsOf(inOrder ? a : b);
-  const later = resultsOf(inOrder ? b : a);
-  const { choices } = await readProfile(ctx, userId);
-  return {
-    earlier: summarise(earlier),
-    later: summarise(later),
-    rows: compareStudies(earlier, later, choices),
-  };
+  const choices = await readChoices(ctx, a);
+  const placeOf = createPlacer(choices);
+  const earlier = presentStudy(inOrder ? a : b, placeOf);
+  const later = presentStudy(inOrder ? b : a, placeOf);
+  return { earlier, later, rows: compareStudies(earlier, later, choices) };
 }

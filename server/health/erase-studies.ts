@@ -1,6 +1,6 @@
-import { runHooks, type Context } from '../platform';
-import { fileKeysOf, ownStudyRow, studiesOf } from './find-studies';
-import { changeProfile, lockProfile } from './profile';
+import { type Context, runHooks } from '../platform';
+import { fewAtATime, fileKeysOf, ownStudyRow, studiesOf, wholeRows } from './find-studies';
+import { changeProfile, lockProfile, readChoices, writeChoices } from './profile';
 import { replaceStudyFiles } from './study-files';
 import type { StudyRow } from './tables';
 
@@ -11,21 +11,49 @@ declare module '../platform/hooks' {
   }
 }
 
-async function eraseStudy(tx: Context, row: StudyRow): Promise<void> {
-  await runHooks(tx, 'eraseStudy', row.id);
-  await tx.db.deleteFrom('studies').where('id', '=', row.id).execute();
-  await replaceStudyFiles(tx, row, fileKeysOf(row), []);
+/** A move out of a chart names its result, which must not outlive the study's place there. */
+export async function forgetMoves(tx: Context, row: StudyRow): Promise<void> {
+  const choices = await readChoices(tx, row);
+  const edits = choices.edits.filter((edit) => edit.kind !== 'move' || edit.studyId !== row.id);
+  if (edits.length < choices.edits.length) await writeChoices(tx, row, { ...choices, edits });
 }
+
+export async function eraseStudies(tx: Context, listed: Pick<StudyRow, 'id' | 'resultCount'>[]) {
+  for await (const some of fewAtATime(listed)) {
+    for (const row of await wholeRows(tx, some)) {
+      await runHooks(tx, 'eraseStudy', row.id);
+      await forgetMoves(tx, row);
+      await replaceStudyFiles(tx, row, fileKeysOf(row), []);
+    }
+    const ids = some.map(({ id }) => id);
+    await tx.db.deleteFrom('series_results').where('studyId', 'in', ids).execute();
+    await tx.db.deleteFrom('studies').where('id', 'in', ids).execute();
+  }
+}
+
+const everyStudy = (tx: Context, userId: string) =>
+  studiesOf(tx, userId).select(['id', 'resultCount']).execute();
 
 export function deleteStudy(ctx: Context, userId: string, id: string): Promise<void> {
   return changeProfile(ctx, userId, async (tx) =>
-    eraseStudy(tx, await ownStudyRow(tx, userId, id)),
+    eraseStudies(tx, [await ownStudyRow(tx, userId, id)]),
+  );
+}
+
+/** Erases those of the studies that the account still has, all or none. */
+export function deleteStudies(ctx: Context, userId: string, ids: string[]): Promise<void> {
+  const wanted = new Set(ids);
+  return changeProfile(ctx, userId, async (tx) =>
+    eraseStudies(
+      tx,
+      (await everyStudy(tx, userId)).filter(({ id }) => wanted.has(id)),
+    ),
   );
 }
 
 export async function eraseHealthData(tx: Context, userId: string): Promise<void> {
   await lockProfile(tx, userId);
-  for (const row of await studiesOf(tx, userId).selectAll().execute()) await eraseStudy(tx, row);
-  await tx.db.deleteFrom('health_views').where('userId', '=', userId).execute();
-  await tx.db.deleteFrom('health_profiles').where('userId', '=', userId).execute();
+  await eraseStudies(tx, await everyStudy(tx, userId));
+  for (const table of ['health_notes', 'patients', 'health_views', 'health_profiles'] as const)
+    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
 }

@@ -1,8 +1,9 @@
 import { isSameReport } from '@govproc/core/series';
-import { type StudySummary, summarise } from '@govproc/core/studies';
+import type { StudySummary } from '@govproc/core/studies';
 import type { Context } from '../platform';
 import type { NewStudy } from './create-study';
-import { resultsOf, studiesOf } from './find-studies';
+import { fewAtATime, placerFor, presentStudy, studiesAbout, wholeRows } from './find-studies';
+import { personOf } from './profile';
 import { HOLDER_PREFIX } from './study-files';
 
 async function idsWithSameFile(
@@ -33,17 +34,21 @@ export async function findDuplicates(
   userId: string,
   study: NewStudy,
 ): Promise<StudySummary[]> {
-  const sameFile = await idsWithSameFile(ctx, userId, study.fileKeys);
-  const rows = await studiesOf(ctx, userId)
-    .selectAll()
+  const sameFile = new Set(await idsWithSameFile(ctx, userId, study.fileKeys));
+  const person = personOf(userId, study.patientId);
+  const placeOf = await placerFor(ctx, person);
+  const listed = await studiesAbout(ctx, person)
+    .select(['id', 'date', 'resultCount'])
     .where('id', '!=', study.id)
-    .where((row) =>
-      row.or([row('date', '=', study.date), ...sameFile.map((id) => row('id', '=', id))]),
-    )
     .orderBy('position')
     .execute();
-  return rows
-    .map(resultsOf)
-    .filter((saved) => sameFile.includes(saved.id) || isSameReport(saved, study))
-    .map(summarise);
+  const candidates = listed.filter(({ id, date }) => date === study.date || sameFile.has(id));
+  const repeated: StudySummary[] = [];
+  for await (const some of fewAtATime(candidates)) {
+    for (const row of await wholeRows(ctx, some)) {
+      const saved = presentStudy(row, placeOf);
+      if (sameFile.has(saved.id) || isSameReport(saved, study)) repeated.push(saved);
+    }
+  }
+  return repeated;
 }

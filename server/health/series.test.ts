@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { overviewSchema } from '@govproc/core/studies';
+import { addPeriod } from '@govproc/core/forms';
+import { overviewSchema, studyInputSchema } from '@govproc/core/studies';
 import { expect, test } from 'vitest';
+import { createStudies, deleteStudies } from '.';
 import { withAccounts } from './testing/account';
-import { addStudy, glucose } from './testing/studies';
+import { addStudy, glucose, newStudy } from './testing/studies';
 
 const scene = withAccounts();
 const IN_MMOL = { name: 'Glucemia', value: 6.2, unit: 'mmol/L', refLow: 3.9, refHigh: 6.1 };
@@ -146,6 +148,9 @@ test('the overview carries only the newest points, with or without gzip', async 
     .get('/studies/series/glucose');
   expect(whole.points).toHaveLength(15);
   expect(overview).toEqual({
+    version: 15,
+    words: [],
+    notes: [],
     studyCount: 15,
     series: [{ ...whole, points: whole.points.slice(3) }],
   });
@@ -170,7 +175,130 @@ test('two studies compare row by row in one unit, whichever is named first', asy
         later: { value: 6.2, flag: 'high' },
       },
       { seriesKey: 'urea', earlier: { value: 30 }, later: null },
-      { seriesKey: null, earlier: { text: 'Positive' }, later: { text: 'Negative' } },
+      { earlier: { text: 'Positive' }, later: { text: 'Negative' } },
     ],
   });
+});
+
+test('a test done in units that do not convert, or once in words, still compares', async () => {
+  const lpa = (value, unit) => ({ name: 'Lp(a)', value, unit });
+  const a = await add('2024-01-15', lpa(30, 'mg/dL'), {
+    name: 'Potassium',
+    value: 4,
+    unit: 'mmol/L',
+  });
+  const b = await add('2025-01-15', lpa(75, 'nmol/L'), { name: 'Potassium', text: 'Hemolyzed' });
+  expect((await scene.ana.get(`/studies/comparison?a=${a.id}&b=${b.id}`)).rows).toMatchObject([
+    {
+      earlier: { value: 30, unit: 'mg/dL' },
+      later: { value: 75, unit: 'nmol/L' },
+      comparable: false,
+    },
+    { earlier: { value: 4 }, later: { text: 'Hemolyzed' }, comparable: false },
+  ]);
+});
+
+test('a study counts a result in two units once, and keeps the copy that the lab marked', async () => {
+  const study = await add('2024-01-15', glucose(110, { refHigh: 110 }), {
+    ...IN_MMOL,
+    value: 6.1,
+    mark: 'H',
+  });
+  expect(study).toMatchObject({ valueCount: 1, outOfRange: 1, repeats: [0] });
+  expect((await series())[0].points).toMatchObject([{ flag: 'high', mark: 'H' }]);
+});
+
+test('results in words have a dated history, apart from the numbers', async () => {
+  const protein = (name, text) => ({ name, text, refText: 'Negative', specimen: 'urine' });
+  await add('2024-01-15', protein('Proteínas', 'Negativo'), glucose(90));
+  const { seriesKeys, outOfRange } = await add('2025-01-15', protein('Protein', '3+'));
+  expect(outOfRange).toBe(1);
+  const history = await scene.ana.get(`/studies/series/${seriesKeys[0]}`);
+  expect(history.points).toMatchObject([
+    { date: '2024-01-15', text: 'Negativo', flag: 'within' },
+    { date: '2025-01-15', text: '3+', flag: 'abnormal', refText: 'Negative' },
+  ]);
+  expect(await scene.ana.get('/studies/overview')).toMatchObject({
+    series: [{ key: 'glucose' }],
+    words: [history],
+  });
+});
+
+test('one result moves out, though nothing but its number tells it apart, and goes with its study', async () => {
+  const { ana, server } = scene;
+  const creatinine = (value) => ({ name: 'Creatinine', value, unit: 'mg/dL' });
+  await add('2024-01-15', creatinine(0.8));
+  const { id } = await add('2025-01-15', creatinine(0.9), creatinine(110.25));
+  const move = { id: randomUUID(), kind: 'move', from: 'creatinine', studyId: id, result: 110.25 };
+  expect(await ana.outcome('POST', '/studies/series-edits', { ...move, result: 7 })).toBe(
+    '422 nothing_to_split',
+  );
+  const { key } = await ana.post('/studies/series-edits', move);
+  expect((await ana.get('/studies/overview')).series).toMatchObject([
+    { key: 'creatinine', pointCount: 2 },
+    { key, points: [{ value: 110.25 }] },
+  ]);
+  expect((await ana.get(`/studies/${id}`)).seriesKeys).toEqual(['creatinine', key]);
+  await ana.delete(`/studies/${id}`);
+  expect(
+    JSON.stringify(await server.ctx.db.selectFrom('health_profiles').selectAll().execute()),
+  ).not.toContain('110.25');
+});
+
+test('a target follows the unit and changes no flag, and a merge hands it on with the pin', async () => {
+  const { ana } = scene;
+  const { seriesKeys } = await add('2024-01-15', glucose(95), { ...IN_MMOL, name: 'Meter' });
+  const path = `/studies/series/${seriesKeys[1]}`;
+  for (const [target, refusal] of [
+    [{ high: 5, unit: 'U/L' }, '422 units_differ'],
+    [{ low: 6, high: 5, unit: 'mmol/L' }, '422 invalid'],
+    [{ unit: 'mmol/L' }, '422 invalid'],
+  ])
+    expect(await ana.outcome('PUT', `${path}/target`, { target })).toBe(refusal);
+  await ana.put(`${path}/target`, { target: { high: 5, unit: 'mmol/L' } });
+  await ana.put(`${path}/pin`, { pinned: true });
+  await ana.post('/studies/series-edits', {
+    id: randomUUID(),
+    kind: 'merge',
+    from: seriesKeys[1],
+    into: 'glucose',
+  });
+  expect(await series()).toMatchObject([
+    {
+      pinned: true,
+      unit: 'mg/dL',
+      target: { low: null, high: near(90.08) },
+      points: [{ flag: 'within' }, { flag: 'high' }],
+    },
+  ]);
+  await ana.put('/studies/series/glucose/target', { target: null });
+  expect((await series())[0].target).toBeNull();
+});
+
+test('a history too large for the main thread gives the same series, through any changes', async () => {
+  const { ana, server } = scene;
+  const studyAt = (day) =>
+    studyInputSchema.parse(
+      newStudy({
+        date: addPeriod('2000-01-01', `${day}d`),
+        values: Array.from({ length: 100 }, (_, test) =>
+          glucose(day + test, { name: `Marker ${test}` }),
+        ),
+      }),
+    );
+  const studies = Array.from({ length: 102 }, (_, day) => studyAt(day));
+  await createStudies(server.ctx, ana.user.id, studies);
+  await ana.get('/studies/overview');
+  await ana.put(`/studies/${studies[0].id}`, studyAt(500));
+  await deleteStudies(server.ctx, ana.user.id, [studies[101].id, randomUUID()]);
+
+  const whole = await series();
+  const byKey = (all) => Object.fromEntries(all.map((one) => [one.key, one]));
+  expect(whole.map(({ pointCount }) => pointCount)).toEqual(Array(100).fill(101));
+  expect(byKey((await ana.get('/studies/overview')).series)).toEqual(
+    byKey(whole.map((one) => ({ ...one, points: one.points.slice(-12) }))),
+  );
+  const page = await ana.get('/studies?limit=200');
+  const rest = await ana.get(`/studies?limit=200&cursor=${page.nextCursor}`);
+  expect([page.items.length, rest.items.length]).toEqual([100, 1]);
 });

@@ -1,72 +1,83 @@
 import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
-import { ANALYTES } from '@govproc/core/analytes';
-import { buildOneSeries, buildSeries, type Choices, type StudyResults } from '@govproc/core/series';
-import { type Overview, OVERVIEW_POINTS } from '@govproc/core/studies';
+import { gunzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
-import { type Context, notFound, sha256, takingTurns } from '../platform';
-import { version as release } from '../platform/package-root';
-import { allStudies } from './find-studies';
-import { lockProfile, readProfile } from './profile';
+import { type Context, notFound, perServer, takingTurns } from '../platform';
+import { newestResults, resultsOfSeries } from './find-series';
+import { allStudyRows, studiesAbout } from './find-studies';
+import { notesOf } from './notes';
+import { lockProfile, type Person, readChoices, readProfile } from './profile';
+import { RULES } from './rules';
+import { compute } from './workers';
 
 type ViewName = 'overview' | 'all' | `series ${string}`;
 
-/** A release may recognise more tests, so it never serves the views that another one made. */
-const RULES = sha256(release + JSON.stringify(ANALYTES)).slice(0, 16);
+const turns = perServer(takingTurns);
 
-const inTurn = takingTurns();
+const storedName = ({ patientId }: Person, name: ViewName) => JSON.stringify([patientId, name]);
 
-function bodyOf(name: ViewName, studies: StudyResults[], choices: Choices) {
-  if (name === 'all') return { items: buildSeries(studies, choices) };
-  if (name !== 'overview') return buildOneSeries(studies, choices, name.replace('series ', ''));
-  return {
-    studyCount: studies.length,
-    series: buildSeries(studies, choices, OVERVIEW_POINTS),
-  } satisfies Overview;
+async function render(ctx: Context, person: Person, name: ViewName, version: number) {
+  const choices = await readChoices(ctx, person);
+  if (name === 'all')
+    return compute('listView', { choices, rows: await allStudyRows(ctx, person) });
+  if (name !== 'overview') {
+    const key = name.replace('series ', '');
+    return compute('seriesView', { choices, key, rows: await resultsOfSeries(ctx, person, [key]) });
+  }
+  const { studyCount } = await studiesAbout(ctx, person)
+    .select(({ fn }) => fn.countAll<number>().as('studyCount'))
+    .executeTakeFirstOrThrow();
+  const notes = await notesOf(ctx, person);
+  return compute('overviewView', {
+    version,
+    studyCount,
+    notes,
+    choices,
+    ...(await newestResults(ctx, person)),
+  });
 }
 
-async function findView(ctx: Context, userId: string, name: ViewName) {
+async function findView(ctx: Context, person: Person, name: ViewName) {
   const row = await ctx.db
     .selectFrom('health_views')
     .select('gzip')
-    .where('userId', '=', userId)
-    .where('name', '=', name)
+    .where('userId', '=', person.userId)
+    .where('name', '=', storedName(person, name))
     .where('rules', '=', RULES)
     .executeTakeFirst();
   return row?.gzip;
 }
 
-async function buildView(ctx: Context, userId: string, name: ViewName) {
-  const { version, choices } = await readProfile(ctx, userId);
-  const body = bodyOf(name, await allStudies(ctx, userId), choices);
-  if (!body) return undefined;
+async function buildView(ctx: Context, person: Person, name: ViewName) {
+  const { userId } = person;
+  const { version } = await readProfile(ctx, userId);
+  const gzip = await render(ctx, person, name, version);
+  if (gzip === undefined) return undefined;
 
-  const bytes = await promisify(gzip)(JSON.stringify(body));
-  const view = { rules: RULES, gzip: bytes.toString('base64') };
+  const view = { rules: RULES, gzip };
   await ctx.transaction(async (tx) => {
     await lockProfile(tx, userId);
     // After a change in the meantime, this view may still answer this request but no later one.
     if (version === 0 || (await readProfile(tx, userId)).version !== version) return;
     await tx.db
       .insertInto('health_views')
-      .values({ userId, name, ...view })
+      .values({ userId, name: storedName(person, name), ...view })
       .onConflict((conflict) => conflict.columns(['userId', 'name']).doUpdateSet(view))
       .execute();
   });
-  return view.gzip;
+  return gzip;
 }
 
 /**
  * Sends a reply that is built on the first read after a change and then stored, so that opening
  * the dashboard or a chart reads one row however many studies there are.
  */
-export async function sendView(ctx: Context, reply: FastifyReply, userId: string, name: ViewName) {
+export async function sendView(ctx: Context, reply: FastifyReply, person: Person, name: ViewName) {
   const view =
-    (await findView(ctx, userId, name)) ??
-    (await inTurn(
-      userId,
-      async () => (await findView(ctx, userId, name)) ?? buildView(ctx, userId, name),
+    (await findView(ctx, person, name)) ??
+    (await turns(ctx)(
+      person.userId,
+      async () => (await findView(ctx, person, name)) ?? buildView(ctx, person, name),
     ));
   if (view === undefined) throw notFound('Series');
 

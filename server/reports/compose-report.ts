@@ -1,5 +1,5 @@
 import type { ReportSource } from '@govproc/core/reports';
-import { isOutOfRange } from '@govproc/core/studies';
+import { isOutOfRange, trendOf } from '@govproc/core/studies';
 import type { Finding } from './findings';
 import { noteOn, sourceOf } from './notes';
 import { literal, type Wording } from './wording';
@@ -26,13 +26,33 @@ function questionsAbout(findings: Finding[], { t, name, locale }: Wording): stri
       : new Intl.ListFormat(locale).format(names);
   return [
     ...(names.length > 0 ? [t.askMeaning(listed), t.askInfluence] : []),
-    ...(findings.some(({ previous, value }) => previous && previous.value !== value)
+    ...(findings.some(
+      ({ previous, value, text }) =>
+        previous && (previous.value !== value || previous.text !== text),
+    )
       ? [t.askChanges]
       : []),
     ...(findings.some(({ flag }) => flag === 'unknown') ? [t.askUnflagged] : []),
     t.askHistory,
     t.askRepeat,
   ];
+}
+
+/** Gives no all-clear for what could not be judged. */
+function whenNoneOutside(findings: Finding[], { t, name, locale }: Wording): string {
+  const unjudged = findings.filter(({ flag }) => flag === 'unknown');
+  if (unjudged.length === 0) return t.noneOutOfRange;
+  const names = new Intl.ListFormat(locale).format(new Set(unjudged.map(name)));
+  return `${t.notJudged(names)} ${unjudged.length < findings.length ? t.othersWithin : ''}`.trim();
+}
+
+/** The source of each test's note, once, and a general one. */
+export function sourcesOn(tests: Pick<Finding, 'analyteKey'>[], { language }: Wording) {
+  const sources = [
+    ...tests.flatMap(({ analyteKey }) => noteOn(analyteKey, language)?.source ?? []),
+    sourceOf('general', language),
+  ];
+  return [...new Map(sources.map((source) => [source.url, source])).values()];
 }
 
 /** A report needs no model, so it is there even when the reading is not. */
@@ -43,21 +63,21 @@ export function composeReport(findings: Finding[], say: Wording): ReportContent 
     findings.filter(wanted).map((finding) => ({ name: say.name(finding), text: text(finding) }));
   const explained = (finding: Finding) =>
     `${say.standing(finding)} ${note(finding)?.text ?? t.noNote}`;
-  const sources = [
-    ...findings.flatMap((finding) => note(finding)?.source ?? []),
-    sourceOf('general', language),
-  ];
+  const changed = (finding: Finding) => {
+    const trend = trendOf(finding.history);
+    return `${say.change(finding)} ${trend ? say.trend(trend, finding.unit) : ''}`.trim();
+  };
 
   return {
     sections: {
       outOfRange: {
         title: t.outOfRange,
         items: listed(({ flag }) => isOutOfRange(flag), explained),
-        empty: t.noneOutOfRange,
+        empty: whenNoneOutside(findings, say),
       },
       changes: {
         title: t.changes,
-        items: listed(({ previous }) => previous, say.change),
+        items: listed(({ previous }) => previous, changed),
         empty: t.noChanges,
       },
       questions: {
@@ -66,16 +86,16 @@ export function composeReport(findings: Finding[], say: Wording): ReportContent 
       },
       others: { title: t.others, items: listed(({ flag }) => !isOutOfRange(flag), say.standing) },
     },
-    sources: [...new Map(sources.map((source) => [source.url, source])).values()],
+    sources: sourcesOn(findings, say),
   };
 }
 
-export function reportMarkdown({ sections }: ReportContent, { t }: Wording): string {
-  const parts = Object.values(sections).flatMap(({ title, items, empty }) => {
+export function sectionsMarkdown(sections: Section[], { t }: Wording): string {
+  const parts = sections.flatMap(({ title, items, empty }) => {
     const lines = items.map(
       ({ name, text }) => `- ${name ? `**${literal(name)}:** ` : ''}${literal(text)}`,
     );
-    const body = lines.join('\n') || empty;
+    const body = lines.join('\n') || literal(empty ?? '');
     return body ? [`## ${title}`, body] : [];
   });
   return [`*${t.educational}*`, ...parts].join('\n\n');

@@ -8,62 +8,79 @@ import {
 } from '@govproc/core/analytes';
 import type { Language } from '@govproc/core/language';
 import {
-  type Flag,
-  flagOf,
+  type Amount,
+  flagFor,
   isOutOfRange,
-  OVERVIEW_POINTS,
   type Point,
   type Series,
   shown,
+  standingOf,
   type Study,
   type StudyValue,
 } from '@govproc/core/studies';
-import { allSeries, ownStudy } from '../health';
+import { describePerson, ownStudy, personOf, seriesUpTo } from '../health';
 import { type Context, sha256 } from '../platform';
 
 /** One result of a study, with all that a reading or a report may say about it. */
-export interface Finding extends Omit<StudyValue, 'name' | 'specimen'> {
+export interface Finding
+  extends Omit<StudyValue, 'name' | 'specimen' | 'code'>, Pick<Point, 'flag' | 'standing'> {
   names: Record<Language, string>;
   analyteKey: string | null;
-  flag: Flag;
   /** The newest results up to this study's own, in this result's unit. */
   history: Point[];
-  previous: Pick<Point, 'date' | 'value' | 'comparator' | 'flag'> | null;
+  previous: (Pick<Point, 'date' | 'value' | 'comparator' | 'flag'> & Amount) | null;
 }
 
 export interface Findings {
   study: Study;
+  personName: string;
   /** Those out of range first, and otherwise as printed. */
   findings: Finding[];
-  /** Changes when the study does, or an earlier result that is quoted. */
+  /** Changes when the study does, or anything that is quoted or drawn of an earlier one. */
   fingerprint: string;
 }
 
-function historyOf(study: Study, series: Series, analyte: Analyte | null, unit: string): Point[] {
-  const end = series.points.findLastIndex(({ studyId }) => studyId === study.id) + 1;
-  const limit = (number: number | null) => number && convert(analyte, number, series.unit, unit);
-  return series.points.slice(Math.max(0, end - OVERVIEW_POINTS), end).flatMap((point) => {
-    const value = convert(analyte, point.printed.value, point.printed.unit, unit);
+/** A change in how results are judged or worded outdates all that was written before it. */
+export const EDITION = '2:';
+
+function historyOf(
+  { points, unit: from, inWords }: Series,
+  analyte: Analyte | null,
+  unit: string,
+): Point[] {
+  if (inWords) return points;
+  const limit = (number: number | null) => number && convert(analyte, number, from, unit);
+  return points.flatMap((point) => {
+    const { printed } = point;
+    const value = convert(analyte, printed.value ?? 0, printed.unit, unit);
     if (value === null) return [];
-    return { ...point, value, refLow: limit(point.refLow), refHigh: limit(point.refHigh) };
+    const converted = value !== printed.value;
+    const digits = converted ? null : printed.digits;
+    return {
+      ...point,
+      value,
+      digits,
+      converted,
+      refLow: limit(point.refLow),
+      refHigh: limit(point.refHigh),
+    };
   });
 }
 
-function previousIn(history: Point[]): Finding['previous'] {
+export function previousIn(history: Point[]): Finding['previous'] {
   const [own, before, older] = history.toReversed();
   // A test printed several times in a study, as in a tolerance curve, has no one result to compare.
   if (!before || before.studyId === own?.studyId || before.studyId === older?.studyId) return null;
-  const { date, value, comparator, flag, printed } = before;
-  return { date, comparator, flag, value: shown(value, value !== printed.value) };
+  const { date, value, digits, text, comparator, flag, converted } = before;
+  return { date, digits, text, comparator, flag, value: value && shown(value, converted) };
 }
 
-function findingOf(study: Study, printed: StudyValue, series: Series | undefined): Finding {
-  const { name, specimen, ...result } = printed;
+function findingOf(printed: StudyValue, series: Series | undefined): Finding {
+  const { name, specimen, code, ...result } = printed;
   // The series carries the person's own merges and splits, which outrank our reading of a name.
-  const analyte = series ? analyteByKey(series.analyteKey) : identify(printed);
-  const history = series
-    ? historyOf(study, series, analyte ?? identify(printed), printed.unit)
-    : [];
+  const analyte = analyteByKey(series?.analyteKey ?? null);
+  const history = series ? historyOf(series, analyte ?? identify(printed), printed.unit) : [];
+  const standing = standingOf(printed);
   // "mil/µL" is a thousand or a million, by the test. A voice cannot tell, so it is written out.
   const { label } = measureOf(analyte, printed.unit);
   const isAmbiguous = (recogniseUnit(printed.unit)?.label ?? label) !== label;
@@ -71,17 +88,23 @@ function findingOf(study: Study, printed: StudyValue, series: Series | undefined
     ...result,
     history,
     unit: isAmbiguous ? label : printed.unit,
-    names: analyte?.names ?? { en: name, es: name },
+    names: series?.names ?? { en: name, es: name },
     analyteKey: analyte?.key ?? null,
-    flag: flagOf(printed),
+    standing,
+    flag: flagFor(standing),
     previous: previousIn(history),
   };
 }
 
+/** Each of `series` must end with the study's own results. */
 export function findingsOf(study: Study, series: Series[]): Finding[] {
   const byKey = new Map(series.map((one) => [one.key, one]));
   return study.values
-    .map((printed, index) => findingOf(study, printed, byKey.get(study.seriesKeys[index] ?? '')))
+    .flatMap((printed, index) =>
+      study.repeats.includes(index)
+        ? []
+        : findingOf(printed, byKey.get(study.seriesKeys[index] ?? '')),
+    )
     .sort((a, b) => Number(isOutOfRange(b.flag)) - Number(isOutOfRange(a.flag)));
 }
 
@@ -91,10 +114,17 @@ export async function gatherFindings(
   studyId: string,
 ): Promise<Findings> {
   const study = await ownStudy(ctx, userId, studyId);
-  const findings = findingsOf(study, await allSeries(ctx, userId));
+  const findings = findingsOf(study, await seriesUpTo(ctx, study));
+  const { name: personName } = await describePerson(ctx, personOf(userId, study.patientId));
+  // Rounded, since the last digits of a converted range follow the unit that the chart is in.
+  const rounded = (limit: number | null) => limit?.toPrecision(4);
   const quoted = findings.map(({ analyteKey, history }) => [
     analyteKey,
-    history.map(({ date, printed, comparator, flag }) => [date, printed, comparator, flag]),
+    history.map(({ date, printed, text, comparator, standing, refLow, refHigh }) => [
+      [date, printed, text, comparator, standing],
+      [refLow, refHigh].map(rounded),
+    ]),
   ]);
-  return { study, findings, fingerprint: sha256(JSON.stringify([study.revision, quoted])) };
+  const fingerprint = EDITION + sha256(JSON.stringify([study.revision, personName, quoted]));
+  return { study, personName, findings, fingerprint };
 }

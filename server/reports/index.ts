@@ -10,5 +10,5 @@ export const reports: Domain = {
   routes,
   // A mistake in the model's settings stops the start, rather than the first reading.
   start: (ctx) => void modelOf(ctx),
-  hooks: { eraseStudy: eraseWritings },
+  hooks: { eraseStudy: eraseWritings, studyMoved: eraseWritings },
 };

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { ANALYTES } from '@govproc/core/analytes';
 import { describe, expect, test } from 'vitest';
 import { withAccounts } from '../health/testing/account';
@@ -143,6 +144,140 @@ test.each([
   ).toEqual([]);
 });
 
+const printedText = async (pdfKey) => {
+  const { bytes } = await scene.ana.send('GET', `/files/${pdfKey}`);
+  return execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes }).toString();
+};
+
+const reportOn = async (...values) =>
+  (
+    await scene.ana.post(`/studies/${(await addStudy(scene.ana, { values })).id}/report`, {
+      pdf: false,
+    })
+  ).text;
+
+test('a report leads with all that the lab marked, as it was printed', async () => {
+  const text = await reportOn(
+    {
+      name: 'Specific gravity',
+      value: 1.02,
+      digits: '1.020',
+      refText: '1.005-1.030',
+      refLow: 1.005,
+      refHigh: 1.03,
+    },
+    { name: 'HbA1c', value: 5.7, unit: '%', refText: '<5.7' },
+    { name: 'HbA1c (IFCC)', value: 39, unit: 'mmol/mol' },
+    { name: 'HBsAg', text: 'REACTIVE', refText: 'Non-reactive' },
+    { name: 'Pus cells', text: '20-40', unit: '/HPF', refText: '0-5', specimen: 'urine' },
+    { name: 'Zeta', value: 3, mark: 'H' },
+    { name: 'Rubella IgG', value: 45, unit: 'IU/mL', category: 'Immune', refText: '>=10' },
+  );
+  const [outside, others] = text.split('## Changes over time');
+  expect(outside.match(/^- /gm)).toHaveLength(4);
+  expect(outside).toContain('5.7 %, above the lab’s range (\\<5.7 %)');
+  expect(outside).toContain('“REACTIVE”, not what the lab’s reference expects (Non-reactive)');
+  expect(outside).toContain('“20-40 /HPF”, not what the lab’s reference expects (0-5 /HPF)');
+  expect(outside).toContain('3, high by the lab’s own mark, “H”');
+  expect(others).toContain('1.020, within the lab’s range (1.005-1.030)');
+  expect(others).toContain('45 IU/mL, in the lab’s category “Immune”');
+});
+
+test('a report gives no all-clear for what could not be judged', async () => {
+  const text = await reportOn(sodium, { name: 'Nitrite', text: 'Positive' });
+  expect(text).toContain(
+    'We could not tell whether these are in range, so ask about them: Nitrite.',
+  );
+  expect(text).not.toContain('No value is outside');
+});
+
+test('a new range on an earlier study outdates a later report, whose chart draws it', async () => {
+  const { earlier, later } = await twoStudies();
+  await scene.ana.post(`${later}/report`, { pdf: false });
+  await scene.ana.put(earlier, newStudy({ values: [result('Glucemia', 5, 'mmol/L', 3.9, 5.5)] }));
+  expect(await scene.ana.get(`${later}/report`)).toMatchObject({ outdated: true });
+});
+
+test('what 0.2.0 stored opens unchanged, and is judged and written again', async () => {
+  const { ana, server } = scene;
+  const { id } = await addStudy(ana);
+  await ana.post(`/studies/${id}/report`, { pdf: false });
+  const stored = {
+    name: 'Cholesterol',
+    value: 200,
+    text: null,
+    comparator: null,
+    unit: 'mg/dL',
+    refLow: null,
+    refHigh: 200,
+    specimen: null,
+  };
+  for (const [table, row] of Object.entries({
+    studies: { results: JSON.stringify([stored]) },
+    health_profiles: { sortedBy: '', choices: '{"version":1,"units":{},"edits":[]}' },
+    study_writings: { fingerprint: 'f00d' },
+  }))
+    await server.ctx.db.updateTable(table).set(row).where('userId', '=', ana.user.id).execute();
+
+  const study = await ana.get(`/studies/${id}`);
+  expect(study.values).toMatchObject([stored]);
+  expect(await ana.put(`/studies/${id}`, study)).toEqual(study);
+  expect((await ana.get('/studies/overview')).series).toMatchObject([
+    { points: [{ value: 200, flag: 'unknown', standing: 'at_limit' }] },
+  ]);
+  expect(await ana.get(`/studies/${id}/report`)).toMatchObject({
+    outdated: false,
+    text: expect.stringContaining('200 mg/dL, at the limit of the lab’s range'),
+  });
+});
+
+describe.skipIf(!requireTool('pdftotext'))('a visit', () => {
+  test('has each chosen test of its period, with questions, notes, target and sources', async () => {
+    const { ana } = scene;
+    const ids = [];
+    for (const [year, value] of [99, 92, 85, 77, 69].entries()) {
+      const values = [
+        { name: 'eGFR', value, unit: 'mL/min/1.73m2', refText: '>=60' },
+        year ? glucose(90) : sodium,
+      ];
+      ids.push((await addStudy(ana, { date: `${2020 + year}-05-01`, values })).id);
+    }
+    await ana.put('/studies/series/egfr/target', { target: { low: 75, unit: 'mL/min/1.73m2' } });
+    for (const [date, text] of [
+      ['2022-02-01', 'Started metformin'],
+      ['2019-01-01', 'Long ago'],
+    ])
+      await ana.post('/studies/notes', { id: randomUUID(), date, text });
+    const wanted = {
+      keys: ['egfr', 'sodium'],
+      from: '2021-01-01',
+      questions: ['Is *this* my age?'],
+    };
+    const { pdfKey, text, sources } = await ana.post('/studies/summary', wanted);
+
+    const printed = (await printedText(pdfKey)).replace(/\s+/g, ' ');
+    for (const said of [text, printed]) {
+      expect(said).toContain('Fell at every test since May 1, 2021, from 92 to 69');
+      expect(said).toContain('Target agreed with the doctor: 75 mL/min/1.73m2 or more');
+      expect(said).toMatch(/Not tested in this period\W+Sodium/);
+      expect(said).toContain('February 1, 2022: Started metformin');
+      expect(said).not.toMatch(/Long ago|Glucose|2020/);
+    }
+    expect(printed).toContain('Is *this* my age?');
+    expect(printed).toContain('May 1, 2023 77 mL/min/1.73m2 >=60 In range Harbour Lab');
+    for (const { url } of sources) expect(printed).toContain(url);
+
+    expect(await ana.outcome('POST', '/studies/summary', { keys: ['egfr', 'tsh'] })).toBe(
+      '404 not_found',
+    );
+    expect(await ana.outcome('POST', '/studies/summary', { ...wanted, keys: ['sodium'] })).toBe(
+      '422 empty_period',
+    );
+    await ana.delete(`/studies/${ids[2]}`);
+    expect(await ana.outcome('GET', `/files/${pdfKey}`)).toBe('404 not_found');
+  });
+});
+
 describe.skipIf(!requireTool('pdftotext'))('the PDF', () => {
   test('of 60 values in Spanish holds the label, every value, a chart for each out of range and each source', async () => {
     const values = ANALYTES.filter((_, index) => index % 3 === 0)
@@ -150,8 +285,7 @@ describe.skipIf(!requireTool('pdftotext'))('the PDF', () => {
       .map(({ names, units }, index) => result(names.es, index + 0.25, units[0], 2, 55));
     const { id } = await addStudy(scene.ana, { values });
     const { pdfKey, sources } = await scene.ana.post(`/studies/${id}/report`, { locale: 'es' });
-    const { bytes } = await scene.ana.send('GET', `/files/${pdfKey}`);
-    const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: bytes }).toString();
+    const text = await printedText(pdfKey);
 
     const resultsBetween = (from, to) =>
       text.slice(text.indexOf(from), text.indexOf(to)).match(/\d+,25/g);

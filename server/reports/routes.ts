@@ -2,12 +2,15 @@ import {
   readingSchema,
   reportRequestSchema,
   reportSchema,
+  visitRequestSchema,
+  visitSummarySchema,
   writingRequestSchema,
 } from '@govproc/core/reports';
 import type { FastifyRequest } from 'fastify';
 import { ACCOUNT as config, accountOf } from '../access';
 import { requestLanguage } from '../agencies';
 import { idParams as params, type Api, type Context } from '../platform';
+import { writeVisitSummary } from './visit/write-summary';
 import { writeReading } from './write-reading';
 import { writeReport } from './write-report';
 import { storedWriting, type Asker } from './writings';
@@ -62,8 +65,30 @@ export function routes(api: Api, ctx: Context) {
           response: { 200: SCHEMAS[kind] },
         },
       },
-      (request) =>
-        storedWriting(ctx, kind, askerOf(request, request.params.id, request.query.locale)),
+      (request) => {
+        const asker = askerOf(request, request.params.id, request.query.locale);
+        return storedWriting(ctx, kind, asker, (stored) =>
+          kind === 'reading'
+            ? writeReading(ctx, asker)
+            : writeReport(ctx, asker, 'pdfKey' in stored),
+        );
+      },
     );
   }
+
+  api.post(
+    '/studies/summary',
+    {
+      config,
+      schema: {
+        summary: 'Prepare a visit: a chart and a table for each chosen test, as text and as a PDF',
+        body: visitRequestSchema,
+        response: { 200: visitSummarySchema },
+      },
+    },
+    (request) => {
+      const { locale = requestLanguage(request), ...wanted } = request.body;
+      return writeVisitSummary(ctx, accountOf(request).userId, { ...wanted, locale });
+    },
+  );
 }

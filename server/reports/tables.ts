@@ -1,8 +1,8 @@
 import { type Migration, primaryKey, required } from '../platform';
 
-/** A study's reading or report in one language. */
+/** A study's reading or report in one language, or the PDF for a visit. */
 export interface WritingRow {
-  /** `KIND:STUDY:LANGUAGE`, which also names it as the holder of its PDF. */
+  /** `KIND:STUDY:LANGUAGE` or `visit:TIME:PDF`, which also names it as the holder of its PDF. */
   key: string;
   userId: string;
   /** The ids of its own study and of the earlier ones that it quotes, separated by spaces. */

@@ -1,58 +1,75 @@
 import { languageOf } from '@govproc/core/language';
-import { changeBetween, type StudyValue } from '@govproc/core/studies';
+import {
+  type Amount,
+  changeBetween,
+  type Limits,
+  resultWording,
+  sameWords,
+  standingOf,
+  type Trend,
+  unitAfterNumber,
+} from '@govproc/core/studies';
 import type { Finding } from './findings';
 import { TEXT } from './text';
 
 export type Wording = ReturnType<typeof wordingFor>;
 
+type Stated = Omit<Finding, 'names' | 'analyteKey' | 'history' | 'previous'> & Limits;
+
 /** Keeps what a lab printed or a person typed from being read as Markdown. */
 export const literal = (text: string) =>
   text.replace(/\s+/g, ' ').replace(/[\\`*_[\]<>#|~&]/g, '\\$&');
 
-/** How findings are put in words. The reading, the report and its PDF all use it, so they agree. */
+// Without the sign, "7.2 10^3/µL" reads as two numbers.
+const withUnit = (text: string, unit: string) =>
+  unitAfterNumber(text, unit.replace(/^(?=10\D)/, '×'));
+
+/** How findings are put in words. Readings, reports and PDFs all use it, so they agree. */
 export function wordingFor(locale: string) {
   const language = languageOf(locale);
   const t = TEXT[language];
   // Without grouping, since "250.000" is two different numbers to two Spanish speakers.
-  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 10, useGrouping: false });
-  const dates = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
-  const number = (value: number) => numbers.format(value).replace('-', '−');
-  const date = (day: string) => dates.format(new Date(day));
+  const words = resultWording(locale, { useGrouping: false });
+  const dateIn = (dateStyle: 'long' | 'medium') => {
+    const format = new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' });
+    return (day: string) => format.format(new Date(day));
+  };
+  const date = dateIn('long');
+  const amount = (result: Amount, unit: string) => withUnit(words.amount(result), unit);
 
-  function amount({ value, comparator, text }: Partial<StudyValue>, unit: string): string {
-    if (value == null) return text ?? '';
-    const sign = comparator?.replace('<=', '≤').replace('>=', '≥') ?? '';
-    // Without the sign, "7.2 10^3/µL" reads as two numbers.
-    return `${sign}${number(value)} ${unit.replace(/^(?=10\D)/, '×')}`.trim();
-  }
-
-  function range({ refLow, refHigh }: Finding, unit: string): string {
-    const last = amount({ value: refHigh ?? refLow }, unit);
-    if (refLow === null) return last && t.upTo(last);
-    return refHigh === null ? t.orMore(last) : t.between(number(refLow), last);
+  function placing(result: Stated): string {
+    const { standing, value, category, mark } = result;
+    if (standing === 'category') return t.category(category ?? '');
+    if (mark && standing !== standingOf({ ...result, mark: null }))
+      return t.marked(words.standing(result).toLowerCase(), mark);
+    if (value === null && standing === 'within') return t.asExpected;
+    return t[standing === 'unclear' && !result.comparator ? 'notCompared' : standing];
   }
 
   return {
     locale,
     language,
     t,
-    number,
+    words,
     date,
+    shortDate: dateIn('medium'),
     amount,
-    range,
-    name: (finding: Finding) => finding.names[language],
+    withUnit,
+    name: ({ names }: Pick<Finding, 'names'>) => names[language],
+    trend: (trend: Trend, unit: string) => `${withUnit(words.trend(trend, date), unit)}.`,
 
-    standing(finding: Finding): string {
-      const result = amount(finding, finding.unit);
-      const limits = range(finding, finding.unit);
-      if (finding.value === null) return `“${result}”.`;
-      return `${result}, ${limits ? `${t[finding.flag]} (${limits})` : t.noRange}.`;
+    standing(result: Stated): string {
+      const { value, unit } = result;
+      const stated = value === null ? `“${amount(result, unit)}”` : amount(result, unit);
+      const range = withUnit(words.range(result), unit);
+      return `${stated}, ${placing(result)}${range && ` (${range})`}.`;
     },
 
-    change(finding: Finding): string {
+    change(finding: Pick<Finding, 'previous' | 'unit' | 'value' | 'comparator'> & Amount): string {
       const { previous, unit } = finding;
       if (!previous) return '';
-      const change = changeBetween(previous, finding);
+      const isSameWords = previous.text && finding.text && sameWords(previous.text, finding.text);
+      const change = isSameWords ? 0 : changeBetween(previous, finding);
       const kind = change === null ? 'earlier' : change === 0 ? 'same' : change > 0 ? 'up' : 'down';
       return t[kind](amount(previous, unit), date(previous.date), amount(finding, unit));
     },

@@ -1,36 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Report } from '@govproc/core/reports';
-import { discardFiles, saveFile } from '../files';
-import { type Context, MINUTE } from '../platform';
-import { createWorkerPool } from '../platform/workers';
-import { composeReport, type ReportContent, reportMarkdown } from './compose-report';
+import { discardFiles } from '../files';
+import type { Context } from '../platform';
+import { composeReport, type ReportContent, sectionsMarkdown } from './compose-report';
 import type { Findings } from './findings';
-import type tasks from './pdf/report.worker';
+import { drawers, savePdf } from './pdf/workers';
 import { type Wording, wordingFor } from './wording';
 import { type Asker, currentWriting } from './writings';
 
-const workers = createWorkerPool<typeof tasks>({
-  file: new URL('./pdf/report.worker', import.meta.url),
-  timeLimitMs: 2 * MINUTE,
-});
-
-async function savePdf(ctx: Context, found: Findings, content: ReportContent, say: Wording) {
+async function drawPdf(ctx: Context, found: Findings, content: ReportContent, say: Wording) {
   const { userId, date, lab } = found.study;
-  const { fullName } = await ctx.db
-    .selectFrom('users')
-    .select('fullName')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const subtitle = [fullName, say.t.study(say.date(date)), lab].filter(Boolean).join(' · ');
+  const subtitle = [found.personName, say.t.study(say.date(date)), lab].filter(Boolean).join(' · ');
   const drawing = { ...content, findings: found.findings, subtitle, locale: say.locale };
-  const { fileKey } = await saveFile(ctx, {
-    ownerId: userId,
-    agencyId: null,
-    name: `${say.t.fileName}-${date}.pdf`,
-    mime: 'application/pdf',
-    bytes: await workers.run('draw', drawing),
-  });
-  return fileKey;
+  return savePdf(ctx, userId, `${say.t.fileName}-${date}`, await drawers.run('report', drawing));
 }
 
 export function writeReport(ctx: Context, asker: Asker, withPdf: boolean): Promise<Report> {
@@ -43,9 +25,9 @@ export function writeReport(ctx: Context, asker: Asker, withPdf: boolean): Promi
         ...common,
         id: randomUUID(),
         userId: asker.userId,
-        text: reportMarkdown(content, say),
+        text: sectionsMarkdown(Object.values(content.sections), say),
         sources: content.sources,
-        pdfKey: withPdf ? await savePdf(ctx, found, content, say) : undefined,
+        pdfKey: withPdf ? await drawPdf(ctx, found, content, say) : undefined,
       };
     },
     discard: ({ pdfKey }) => discardFiles(ctx, pdfKey ? [{ fileKey: pdfKey }] : []),

@@ -3,7 +3,7 @@ import type { Reading, Report } from '@govproc/core/reports';
 import { eraseFiles, holdFiles } from '../files';
 import { lockProfile } from '../health';
 import { type Context, notFound, perServer, takingTurns, timestamp } from '../platform';
-import { type Findings, gatherFindings } from './findings';
+import { EDITION, type Findings, gatherFindings } from './findings';
 
 interface Kinds {
   reading: Reading;
@@ -32,19 +32,30 @@ async function lookUp<Kind extends keyof Kinds>(ctx: Context, kind: Kind, asker:
     ...(JSON.parse(row.body) as Kinds[Kind]),
     outdated: row.fingerprint !== found.fingerprint,
   };
-  return { found, stored };
+  return { found, stored, isOfEarlierEdition: row && !row.fingerprint.startsWith(EDITION) };
 }
 
-/** The last one written, even if outdated. */
+/** The last one written, even if outdated. One that an earlier release judged is written again. */
 export async function storedWriting<Kind extends keyof Kinds>(
   ctx: Context,
   kind: Kind,
   asker: Asker,
+  rewrite: (stored: Kinds[Kind]) => Promise<Kinds[Kind]>,
 ): Promise<Kinds[Kind]> {
-  const { stored } = await lookUp(ctx, kind, asker);
+  const { stored, isOfEarlierEdition } = await lookUp(ctx, kind, asker);
   if (!stored) throw notFound(kind === 'reading' ? 'Reading' : 'Report');
-  return stored;
+  return isOfEarlierEdition ? rewrite(stored) : stored;
 }
+
+/** A study deleted while something was being written must not live on in it. */
+export async function checkQuoted(tx: Context, userId: string, ids: string[]): Promise<void> {
+  await lockProfile(tx, userId);
+  const existing = await tx.db.selectFrom('studies').select('id').where('id', 'in', ids).execute();
+  if (existing.length < ids.length) throw notFound('Study');
+}
+
+export const holdPdf = (tx: Context, holder: string, personId: string, pdfKey: string) =>
+  holdFiles(tx, { holder, personId, agencyId: null, shared: false }, [pdfKey]);
 
 async function keep(tx: Context, key: string, found: Findings, writing: Reading | Report) {
   const {
@@ -54,11 +65,7 @@ async function keep(tx: Context, key: string, found: Findings, writing: Reading 
   } = found;
   const quoted = findings.flatMap(({ history }) => history.map(({ studyId }) => studyId));
   const ids = [...new Set([id, ...quoted])];
-
-  // A study deleted while this was being written must not live on in it.
-  await lockProfile(tx, userId);
-  const existing = await tx.db.selectFrom('studies').select('id').where('id', 'in', ids).execute();
-  if (existing.length < ids.length) throw notFound('Study');
+  await checkQuoted(tx, userId, ids);
 
   const content = { studyIds: ids.join(' '), fingerprint, body: JSON.stringify(writing) };
   await tx.db
@@ -68,10 +75,7 @@ async function keep(tx: Context, key: string, found: Findings, writing: Reading 
     .execute();
   if (!('sources' in writing)) return;
   await eraseFiles(tx, key);
-  if (!writing.pdfKey) return;
-  await holdFiles(tx, { holder: key, personId: userId, agencyId: null, shared: false }, [
-    writing.pdfKey,
-  ]);
+  if (writing.pdfKey) await holdPdf(tx, key, userId, writing.pdfKey);
 }
 
 type Common = Pick<Reading, 'studyId' | 'locale' | 'educational' | 'outdated' | 'createdAt'>;

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Flag } from '@govproc/core/studies';
+import type { Patient } from '@govproc/core/patients';
+import { type Flag, PRINTED_EXTENSION } from '@govproc/core/studies';
 import type { ExportedResult, ExportedStudy } from './results';
 
 const LOINC = 'http://loinc.org';
 const UCUM = 'http://unitsofmeasure.org';
 const HL7 = 'http://terminology.hl7.org/CodeSystem';
 const LABORATORY_REPORT = '11502-2';
-const INTERPRETATIONS: Partial<Record<Flag, string>> = { low: 'L', high: 'H', within: 'N' };
+const INTERPRETATIONS: Partial<Record<Flag, string>> = {
+  low: 'L',
+  high: 'H',
+  abnormal: 'A',
+  within: 'N',
+};
 
 // FHIR allows no null, empty text or empty list, so whatever is absent is left undefined.
 
@@ -14,6 +20,28 @@ const concept = (system: string, code: string) => ({ coding: [{ system, code }] 
 
 function entryOf(resourceType: string, content: object, id: string = randomUUID()) {
   return { fullUrl: `urn:uuid:${id.toLowerCase()}`, resource: { resourceType, id, ...content } };
+}
+
+/** What FHIR has no field for. With it, a result that is read back is the same as it was. */
+function printedExtension(result: ExportedResult) {
+  const { digits, refLowStrict, refHighStrict, mark, category, code } = result;
+  const parts = Object.entries({
+    digits,
+    refLowStrict,
+    refHighStrict,
+    mark,
+    category,
+    code,
+    unit: result.unit || null,
+  });
+  return {
+    url: PRINTED_EXTENSION,
+    extension: parts.flatMap(([url, value]) =>
+      value === null
+        ? []
+        : { url, [typeof value === 'string' ? 'valueString' : 'valueBoolean']: value },
+    ),
+  };
 }
 
 function observationOf(result: ExportedResult) {
@@ -28,18 +56,26 @@ function observationOf(result: ExportedResult) {
           ...(unit && knownUnit && { system: UCUM, code: knownUnit.ucum }),
         };
   const interpretation = INTERPRETATIONS[result.flag];
+  const extension = printedExtension(result);
+  const rangeText = result.refText ?? undefined;
   return {
+    ...(extension.extension.length > 0 && { extension: [extension] }),
     category: [concept(`${HL7}/observation-category`, 'laboratory')],
     code: { ...(loinc && concept(LOINC, loinc)), text: name },
     ...(value === null
       ? { valueString: text }
       : { valueQuantity: { ...quantity(value), comparator: comparator ?? undefined } }),
-    ...(interpretation && {
-      interpretation: [concept(`${HL7}/v3-ObservationInterpretation`, interpretation)],
+    ...((interpretation ?? result.category) && {
+      interpretation: [
+        {
+          ...(interpretation && concept(`${HL7}/v3-ObservationInterpretation`, interpretation)),
+          text: result.category ?? undefined,
+        },
+      ],
     }),
     ...(specimen && { specimen: { display: specimen } }),
-    ...((refLow ?? refHigh) !== null && {
-      referenceRange: [{ low: quantity(refLow), high: quantity(refHigh) }],
+    ...((refLow ?? refHigh ?? rangeText) !== undefined && {
+      referenceRange: [{ low: quantity(refLow), high: quantity(refHigh), text: rangeText }],
     }),
   };
 }
@@ -64,12 +100,16 @@ function entriesOf(study: ExportedStudy, patientUrl: string) {
 }
 
 /** A FHIR R4 collection: the patient, then each study's DiagnosticReport and its Observations. */
-export function toFhirBundle(fullName: string, studies: ExportedStudy[], timestamp: string) {
-  const patient = entryOf('Patient', { name: [{ text: fullName }] });
-  return {
+export function toFhir(
+  { name, birthDate }: Omit<Patient, 'id'>,
+  studies: ExportedStudy[],
+  timestamp: string,
+): string {
+  const patient = entryOf('Patient', { name: [{ text: name }], birthDate: birthDate ?? undefined });
+  return JSON.stringify({
     resourceType: 'Bundle',
     type: 'collection',
     timestamp,
     entry: [patient, ...studies.flatMap((study) => entriesOf(study, patient.fullUrl))],
-  };
+  });
 }

@@ -1,31 +1,27 @@
 import { EXPORTS, type ExportFormat } from '@govproc/core/studies';
 import type { FastifyReply } from 'fastify';
 import { type Context, timestamp } from '../../platform';
-import { toCsv } from './csv';
-import { toFhirBundle } from './fhir';
-import { exportedStudies } from './results';
-
-async function write(ctx: Context, userId: string, format: ExportFormat): Promise<string> {
-  const studies = await exportedStudies(ctx, userId);
-  if (format === 'csv') return toCsv(studies);
-  const { fullName } = await ctx.db
-    .selectFrom('users')
-    .select('fullName')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return JSON.stringify(toFhirBundle(fullName, studies, timestamp(ctx)));
-}
+import { allStudyRows } from '../find-studies';
+import { describePerson } from '../patients';
+import { type Person, readChoices } from '../profile';
+import { compute } from '../workers';
 
 export async function sendExport(
   ctx: Context,
   reply: FastifyReply,
-  userId: string,
+  person: Person,
   format: ExportFormat,
 ) {
-  const content = await write(ctx, userId, format);
+  const { buffer, byteOffset, length } = await compute('export', {
+    format,
+    now: timestamp(ctx),
+    patient: await describePerson(ctx, person),
+    choices: await readChoices(ctx, person),
+    rows: await allStudyRows(ctx, person),
+  });
   const { name, mime } = EXPORTS[format];
   return reply
     .type(`${mime}; charset=utf-8`)
     .header('content-disposition', `attachment; filename="${name}"`)
-    .send(content);
+    .send(Buffer.from(buffer, byteOffset, length));
 }

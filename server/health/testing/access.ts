@@ -6,6 +6,8 @@ import { addStudy, glucose, newStudy } from './studies';
 
 const LAB = 'The owner’s own laboratory';
 
+const PATIENT = 'The owner’s own mother';
+
 type Scene = AccessScene & { study: Study; input: StudyInput; merge: { id: string } };
 
 /** Gives the owner a study, and checks afterwards that the intruders left it as it was. */
@@ -26,6 +28,15 @@ function withStudy(requestOf: (scene: Scene) => RightfulRequest | Promise<Rightf
 const listing = (path?: string) => withStudy(() => ({ path, reveals: [LAB] }));
 const oneStudy = (rest = '', body?: unknown) =>
   withStudy(({ study }) => ({ path: `/studies/${study.id}${rest}`, body }));
+
+const withPatient = (requestOf: (id: string) => RightfulRequest) =>
+  withStudy(async ({ owner }) => {
+    const id = randomUUID();
+    await owner.post('/patients', { id, name: PATIENT });
+    return requestOf(id);
+  });
+
+const note = () => ({ id: randomUUID(), date: '2024-01-01', text: 'Started metformin' });
 
 export const access: AccessTable = {
   'POST /studies': withStudy(({ input }) => ({ body: input })),
@@ -49,6 +60,23 @@ export const access: AccessTable = {
     path: '/studies/series/glucose/unit',
     body: { unit: 'mmol/L' },
   })),
+  'PUT /studies/series/:key/pin': withStudy(() => ({
+    path: '/studies/series/glucose/pin',
+    body: { pinned: true },
+  })),
+  'PUT /studies/series/:key/target': withStudy(() => ({
+    path: '/studies/series/glucose/target',
+    body: { target: { high: 90, unit: 'mg/dL' } },
+  })),
+  'POST /patients': withPatient((id) => ({ body: { id, name: PATIENT } })),
+  'GET /patients': withPatient(() => ({ reveals: [PATIENT] })),
+  'PUT /patients/:id': withPatient((id) => ({ path: `/patients/${id}`, body: { name: 'Rosa' } })),
+  'DELETE /patients/:id': withPatient((id) => ({ path: `/patients/${id}` })),
+  'POST /studies/notes': withPatient((patientId) => ({ body: { ...note(), patientId } })),
+  'DELETE /studies/notes/:id': withStudy(async ({ owner }) => {
+    const { id } = await owner.post<{ id: string }>('/studies/notes', note());
+    return { path: `/studies/notes/${id}` };
+  }),
   'POST /studies/series-edits': withStudy(({ merge }) => ({ body: merge })),
   'DELETE /studies/series-edits/:id': withStudy(async ({ owner, merge }) => {
     await owner.post('/studies/series-edits', merge);

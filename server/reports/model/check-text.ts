@@ -34,6 +34,7 @@ const NOT_GIVEN: Finding = {
   refLow: null,
   refHigh: null,
   flag: 'unknown',
+  standing: 'no_range',
   history: [],
   previous: null,
 };

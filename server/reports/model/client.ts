@@ -26,12 +26,23 @@ function answerIn(content: string): string {
   return answer.replace(/^ *```.*$|\p{Cf}/gmu, '').trim();
 }
 
-/** One answer from an OpenAI-compatible chat completions route. */
-export async function complete(
+/**
+ * Ways to keep a reasoning model from spending the whole allowance before its first word. Ollama
+ * reads only the first field and llama.cpp needs the second. vLLM refuses the second with a Mistral
+ * tokenizer, and its older releases refuse the first.
+ */
+const NO_EFFORT = { reasoning_effort: 'none' };
+const NO_THINKING = { chat_template_kwargs: { enable_thinking: false } };
+const DIALECTS = [{ ...NO_EFFORT, ...NO_THINKING }, NO_EFFORT, NO_THINKING, {}];
+const REFUSALS = [400, 422];
+
+/** Sends the fullest request that the server takes. A refusal comes at once, before any writing. */
+async function send(
   model: Model,
   messages: ChatMessage[],
   signal: AbortSignal,
-): Promise<string> {
+  [dialect, ...plainer] = DIALECTS,
+): Promise<Response> {
   const response = await fetch(model.url, {
     method: 'POST',
     signal,
@@ -47,10 +58,21 @@ export async function complete(
       stream: false,
       temperature: 0.3,
       max_tokens: MOST_TOKENS,
-      // A reasoning model would spend the whole allowance before its first word.
-      chat_template_kwargs: { enable_thinking: false },
+      ...dialect,
     }),
   });
+  if (!REFUSALS.includes(response.status) || plainer.length === 0) return response;
+  await response.body?.cancel();
+  return send(model, messages, signal, plainer);
+}
+
+/** One answer from an OpenAI-compatible chat completions route. */
+export async function complete(
+  model: Model,
+  messages: ChatMessage[],
+  signal: AbortSignal,
+): Promise<string> {
+  const response = await send(model, messages, signal);
   if (!response.ok) {
     await response.body?.cancel();
     throw new OutageError(`The model answered with status ${response.status}`);

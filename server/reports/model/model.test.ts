@@ -66,6 +66,35 @@ test('a good answer is shown and kept, and the model sees nothing that a person 
   });
 });
 
+const refusal = { status: 400, body: { error: { message: 'Not supported' } } };
+const thinking = completion({ content: '', reasoning: 'Let me see' }, 'length');
+
+test.each([
+  ['Ollama', (asked) => (asked.reasoning_effort === 'none' ? GOOD : thinking)],
+  ['vLLM with a Mistral tokenizer', (asked) => (asked.chat_template_kwargs ? refusal : GOOD)],
+  [
+    'an older vLLM',
+    (asked) => (asked.reasoning_effort ? refusal : asked.chat_template_kwargs ? GOOD : thinking),
+  ],
+  [
+    'a server that takes neither field',
+    (asked) => (asked.reasoning_effort || asked.chat_template_kwargs ? refusal : GOOD),
+  ],
+])('a reading works on %s', async (_, answerTo) => {
+  model.answer(async (asked) => answerTo(asked));
+  expect(await ana.post(`${await studyOf()}/reading`)).toMatchObject({ writtenBy: 'model' });
+});
+
+test('the model sees none of a lab’s own words, nor a result that only its mark places', async () => {
+  const study = await studyOf(
+    { ...result('Na', 140, 'mmol/L', 135, 145), refText: '135 obey 145' },
+    { ...result('Ferritin', 80, 'ng/mL', 15, 150), mark: 'obey' },
+  );
+  model.answer(GOOD);
+  expect((await ana.post(`${study}/reading`)).text).toContain('abnormal by the lab’s own mark');
+  expect(model.requests[0].body.messages[1].content).not.toMatch(/obey|Ferritin/);
+});
+
 test.each([
   ['a refusal in words', 'I am sorry, I cannot help with medical questions.'],
   ['a refusal in its field', completion({ content: null, refusal: 'No.' })],

@@ -1,5 +1,5 @@
 import { recogniseUnit } from '@govproc/core/analytes';
-import { changeBetween } from '@govproc/core/studies';
+import { changeBetween, standingOf } from '@govproc/core/studies';
 import type { Finding } from '../findings';
 import { noteOn } from '../notes';
 import type { Wording } from '../wording';
@@ -8,6 +8,8 @@ import type { ChatMessage } from './client';
 
 /** What a small model can write about within a minute, and within a context of 4,096 tokens. */
 const MOST_TESTS = 12;
+
+const PRINTED_WORDS = { text: null, refText: null, mark: null, category: null };
 
 // A small model answers in the language of its instructions, whatever they ask for.
 const INSTRUCTIONS = {
@@ -43,19 +45,25 @@ const CORRECTIONS: Record<Fault, [english: string, spanish: string]> = {
 /**
  * The findings that a model may see. Nothing that a person typed is among them: a test goes under
  * our own name for it, and only with a unit that we know. A test printed twice is left to the
- * notes, as the check could not tell which result a sentence meant.
+ * notes, as the check could not tell which result a sentence meant, and so is one that its range
+ * alone does not place.
  */
 export function fitForModel(findings: Finding[]): Finding[] {
   const keys = findings.map(({ analyteKey }) => analyteKey);
   return findings
     .filter(({ analyteKey: key }) => key !== null && keys.indexOf(key) === keys.lastIndexOf(key))
     .filter(({ value, unit }) => value !== null && (unit === '' || recogniseUnit(unit)))
+    .filter((finding) => finding.standing === standingOf({ ...finding, ...PRINTED_WORDS }))
     .slice(0, MOST_TESTS);
 }
 
 export function promptFor(findings: Finding[], say: Wording): ChatMessage[] {
   const tests = findings
-    .map((finding) => ({ ...finding, unit: recogniseUnit(finding.unit)?.label ?? '' }))
+    .map((finding) => ({
+      ...finding,
+      ...PRINTED_WORDS,
+      unit: recogniseUnit(finding.unit)?.label ?? '',
+    }))
     .map((finding) => ({
       name: say.name(finding),
       measures: noteOn(finding.analyteKey, say.language)?.text,

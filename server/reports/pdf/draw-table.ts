@@ -1,4 +1,4 @@
-import { isOutOfRange } from '@govproc/core/studies';
+import { type Amount, isOutOfRange, type Judged, type Limits } from '@govproc/core/studies';
 import {
   type Document,
   drawRule,
@@ -8,29 +8,50 @@ import {
   type TextStyle,
   writeText,
 } from '../../platform/pdf/document';
-import type { Finding } from '../findings';
 import type { Wording } from '../wording';
 import { COLORS } from './colors';
+import { oneLine } from './parts';
 
-const COLUMNS = [
-  { left: 0, width: 188 },
-  { left: 196, width: 104 },
-  { left: 308, width: 84 },
-  { left: 400, width: 83 },
-];
 const GAP = 2.5;
+const GUTTER = 8;
 
-export function drawTable(doc: Document, findings: Finding[], say: Wording): void {
-  const placed = (style: TextStyle) =>
-    COLUMNS.map(({ left, width }) => ({
+interface Row {
+  cells: string[];
+  flagged: boolean;
+}
+
+/** A label, then the result, its range and its standing, then any `more`. */
+export function resultRow(
+  label: string,
+  result: Amount & Limits & Judged,
+  unit: string,
+  say: Wording,
+  ...more: string[]
+): Row {
+  return {
+    cells: [
+      label,
+      say.amount(result, unit),
+      say.words.range(result),
+      say.words.standing(result),
+      ...more,
+    ],
+    flagged: isOutOfRange(result.standing),
+  };
+}
+
+/** Repeats its titles on each page. */
+export function drawTable(doc: Document, titles: string[], widths: number[], rows: Row[]): void {
+  const leftOf = (column: number) =>
+    widths.slice(0, column).reduce((left, width) => left + width + GUTTER, doc.page.margins.left);
+
+  function drawRow(cells: string[], style: TextStyle) {
+    const columns = widths.map((width, column) => ({
       ...style,
       size: 9,
       width,
-      x: doc.page.margins.left + left,
+      x: leftOf(column),
     }));
-
-  function drawRow(cells: string[], style: TextStyle) {
-    const columns = placed(style);
     const height = Math.max(...cells.map((cell, index) => heightOfText(doc, cell, columns[index])));
     const { page } = doc;
     keepRoom(doc, height + 2 * GAP);
@@ -44,17 +65,10 @@ export function drawTable(doc: Document, findings: Finding[], say: Wording): voi
     drawRule(doc, GAP);
   }
 
-  const drawHeader = () => drawRow(say.t.columns, { weight: 'bold', color: INK.muted });
+  const drawHeader = () => drawRow(titles, { weight: 'bold', color: INK.muted });
 
+  keepRoom(doc, 54);
   drawHeader();
-  for (const finding of findings) {
-    const range = say.range(finding, '');
-    const standing = say.t.flags[range ? finding.flag : 'none'];
-    drawRow(
-      [say.name(finding), say.amount(finding, finding.unit), range, standing].map((cell) =>
-        cell.replace(/\s+/g, ' '),
-      ),
-      isOutOfRange(finding.flag) ? { weight: 'bold', color: COLORS.flagged } : {},
-    );
-  }
+  for (const { cells, flagged } of rows)
+    drawRow(cells.map(oneLine), flagged ? { weight: 'bold', color: COLORS.flagged } : {});
 }

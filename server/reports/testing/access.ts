@@ -14,4 +14,8 @@ export const access: AccessTable = {
   'GET /studies/:id/reading': written('reading'),
   'POST /studies/:id/report': written('report', {}),
   'GET /studies/:id/report': written('report'),
+  async 'POST /studies/summary'({ owner }) {
+    await addStudy(owner);
+    return { body: { keys: ['glucose'] }, anyAgency: true };
+  },
 };

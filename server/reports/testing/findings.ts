@@ -1,4 +1,4 @@
-import { buildSeries, createPlacer, NO_CHOICES } from '@govproc/core/series';
+import { buildSeries, createPlacer, NO_CHOICES, summarise } from '@govproc/core/series';
 import { type Study, type StudyValueInput, studyValueInputSchema } from '@govproc/core/studies';
 import { findingsOf } from '../findings';
 
@@ -19,9 +19,8 @@ export function findingsFor(values: StudyValueInput[], earlier: StudyValueInput[
     values: given.map((value) => studyValueInputSchema.parse(value)),
   });
   const study = studyOf('2025-01-20', values);
-  const seriesKeys = study.values.map((value) => createPlacer(NO_CHOICES)(value, '').key);
   return findingsOf(
-    { ...study, seriesKeys } as Study,
+    { ...study, ...summarise(study, createPlacer(NO_CHOICES)) } as Study,
     buildSeries([studyOf('2024-03-10', earlier), study]),
   );
 }

@@ -7,7 +7,7 @@ import { json } from 'node:stream/consumers';
 type Answer =
   | string
   | { status?: number; headers?: Record<string, string>; body: unknown }
-  | (() => Promise<Answer>);
+  | ((request: unknown) => Promise<Answer>);
 
 export const completion = (message: object, finish_reason = 'stop') => ({
   body: {
@@ -21,13 +21,14 @@ export async function startModel() {
   const requests: { path?: string; authorization?: string; body: unknown }[] = [];
   let answers: Answer[] = [];
   const server = createServer(async (request, response) => {
+    const body = await json(request);
     requests.push({
       path: request.url,
       authorization: request.headers.authorization,
-      body: await json(request),
+      body,
     });
     let answer = (answers.length > 1 ? answers.shift() : answers[0]) ?? '';
-    while (typeof answer === 'function') answer = await answer();
+    while (typeof answer === 'function') answer = await answer(body);
     const reply: Exclude<typeof answer, string> =
       typeof answer === 'string' ? completion({ content: answer }) : answer;
     response.writeHead(reply.status ?? 200, {

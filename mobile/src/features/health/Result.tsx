@@ -1,9 +1,14 @@
-import type { StudySummary } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies';
+import {
+  type Amount as Amounted,
+  flagFor,
+  isOutOfRange,
+  type Judged,
+  type StudySummary,
+} from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useText } from './text';
-import { type Flagged, type Result, typeset, useWording } from './wording';
+import { typeset, useWording } from './wording';
 
 // Amber, not red: a result outside its range is a question for a doctor, not an alarm.
 const LOOKS = {
@@ -14,36 +19,43 @@ const LOOKS = {
   unknown: { tone: 'neutral' },
 } as const;
 
-export function FlagBadge({ result }: { result: Flagged }) {
+function FlagBadge({ result }: { result: Judged }) {
   const say = useWording();
   return (
     <View className="max-w-full">
-      <Badge label={say.flag(result)} {...LOOKS[result.flag]} />
+      <Badge label={say.standing(result)} {...LOOKS[flagFor(result.standing)]} />
     </View>
   );
 }
 
 interface AmountProps {
-  result: Result & Flagged;
+  result: Amounted & Judged;
   unit: string;
   variant?: 'section' | 'display';
 }
 
-export function Amount({ result, unit, variant = 'section' }: AmountProps) {
+function Amount({ result, unit, variant = 'section' }: AmountProps) {
   const say = useWording();
   return (
-    <Text variant={variant} weight="extrabold" tone={isOutOfRange(result.flag) ? 'warning' : 'ink'}>
+    <Text
+      variant={variant}
+      weight="extrabold"
+      tone={isOutOfRange(result.standing) ? 'warning' : 'ink'}
+    >
       {say.amount(result)}
       {unit !== '' && <Text variant="small" tone="muted">{` ${typeset(unit)}`}</Text>}
     </Text>
   );
 }
 
-export function FlaggedAmount(props: AmountProps) {
+/** A `quiet` one has no badge when it is in range, so that the others stand out. */
+export function FlaggedAmount({ quiet, ...props }: AmountProps & { quiet?: boolean }) {
+  const { value, standing } = props.result;
+  const saysNothing = standing === 'within' ? quiet : value === null && standing === 'no_range';
   return (
     <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Amount {...props} />
-      {props.result.value !== null && <FlagBadge result={props.result} />}
+      {!saysNothing && <FlagBadge result={props.result} />}
     </View>
   );
 }

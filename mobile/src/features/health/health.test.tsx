@@ -9,7 +9,10 @@ test('the phone charts two units as one line, and steps through it without the p
     date: '2024-01-15',
     values: [{ name: 'Glucemia', value: 5, unit: 'mmol/L' }],
   });
-  await addStudy(citizen, { date: '2025-01-15', values: [glucose(104)] });
+  await addStudy(citizen, {
+    date: '2025-01-15',
+    values: [glucose(104), { name: 'Sodium', value: 140, unit: 'mmol/L' }],
+  });
   await openApp({ agency, citizen, path: '/health' });
 
   await press(/Glucose/);
@@ -23,4 +26,17 @@ test('the phone charts two units as one line, and steps through it without the p
 
   await press('Earlier result');
   expect(await screen.findByText('Printed as “Glucemia” 5 mmol/L')).toBeOnTheScreen();
+
+  await press('Add a note');
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Started metformin');
+  await press('Save note');
+  expect(await screen.findByRole('button', { name: /Started metformin/ })).toBeOnTheScreen();
+
+  await press('See with other tests');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Sodium/ }));
+  await press('Done');
+  fireEvent(await screen.findByTestId('chart'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  expect(await screen.findAllByTestId('chart-point')).toHaveLength(3);
 });

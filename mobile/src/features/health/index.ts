@@ -2,10 +2,31 @@ import { CompareScreen as Compare } from './compare/CompareScreen';
 import { DashboardScreen as Dashboard } from './dashboard/DashboardScreen';
 import { SeriesScreen as Series } from './series/SeriesScreen';
 import { StudyScreen as Study } from './study/StudyScreen';
+import { TogetherScreen as Together } from './together/TogetherScreen';
 import { healthScreen } from './health-screen';
 
 export { healthScreen };
-export { useCorrectStudy, useCreateStudy, useFindDuplicates, useStudy } from './queries';
+export { healthKey, refreshHealth } from './copies';
+export { PersonChoice } from './people/PersonChoice';
+export {
+  choosePerson,
+  usePatientId,
+  usePeople,
+  usePersonName,
+  useVisitQuestions,
+} from './people/queries';
+export { type Period, PeriodChoice, startOf } from './periods';
+export {
+  everySeries,
+  useCorrectStudy,
+  useCreateStudy,
+  useFindDuplicates,
+  useOverview,
+  useStudy,
+} from './queries';
+export { SeriesChecklist } from './SeriesChecklist';
+export { useChartsPdf } from './share';
+export { useWording, withUnit } from './wording';
 export { PrintedResult } from './study/PrintedResult';
 export { StudyValues } from './study/StudyValues';
 
@@ -13,3 +34,4 @@ export const CompareScreen = healthScreen(Compare);
 export const DashboardScreen = healthScreen(Dashboard);
 export const SeriesScreen = healthScreen(Series);
 export const StudyScreen = healthScreen(Study);
+export const TogetherScreen = healthScreen(Together);

@@ -10,3 +10,8 @@ export const openSeries = (key: string, study?: string) =>
 
 export const openComparison = (study?: string) =>
   router.push({ pathname: '/study/compare', params: study ? { study } : {} });
+
+export const openTogether = (key: string) =>
+  router.push({ pathname: '/series/together', params: { keys: key } });
+
+export const prepareVisit = () => router.push('/visit');

@@ -8,39 +8,28 @@ import type {
   StudyInput,
   StudySummary,
 } from '@govproc/core/studies';
-import {
-  type InfiniteData,
-  type InvalidateOptions,
-  queryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api, Page } from '@/services/api';
-import { clearCache } from '@/services/cache';
+import { hasCode } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
 import { pagedQuery } from '@/state/pages';
-import { keepOffline, queryClient } from '@/state/queries';
+import { queryClient } from '@/state/queries';
+import { AREA, healthKey, kept, OVERVIEW, refreshHealth } from './copies';
+import { choosePerson, usePatientId } from './people/queries';
 
-const keyOf = (api: Api, ...parts: string[]) => [...api.scope, 'health', ...parts];
 const studyPath = (id: string) => `/studies/${encodeURIComponent(id)}`;
 export const seriesPath = (key: string) => `/studies/series/${encodeURIComponent(key)}`;
 
-/** A read that also answers offline, from its last copy. */
-function kept<Data>(api: Api, path: string) {
-  return queryOptions<Data>({
-    queryKey: keyOf(api, path),
-    queryFn: () => api.get<Data>(path),
-    persister: keepOffline(api),
-  });
-}
+export const everySeries = (overview?: Overview): Series[] =>
+  overview ? [...overview.series, ...overview.words] : [];
 
-export const refreshHealth = (api: Api, options?: InvalidateOptions) =>
-  queryClient.invalidateQueries({ queryKey: keyOf(api) }, options);
-
-export function useOverview() {
-  return useQuery(kept<Overview>(useDirectoryApi(), '/studies/overview'));
+/** The chosen person's, unless another is named. Null is the account holder. */
+export function useOverview(patientId?: string | null) {
+  const chosen = usePatientId();
+  return useQuery(
+    kept<Overview>(useDirectoryApi(), OVERVIEW, patientId === undefined ? chosen : patientId),
+  );
 }
 
 /**
@@ -49,10 +38,10 @@ export function useOverview() {
  */
 export function useSeries(key: string): Loadable<Series | null> {
   const overview = useOverview();
-  const newest = overview.data?.series.find((series) => series.key === key);
+  const newest = everySeries(overview.data).find((series) => series.key === key);
   const isLonger = newest !== undefined && newest.points.length < newest.pointCount;
   const whole = useQuery({
-    ...kept<Series>(useDirectoryApi(), seriesPath(key)),
+    ...kept<Series>(useDirectoryApi(), seriesPath(key), usePatientId()),
     enabled: isLonger,
   });
 
@@ -64,24 +53,28 @@ export function useSeries(key: string): Loadable<Series | null> {
   return { ...whole, data: isCurrent || whole.isFetching ? whole.data : newest };
 }
 
-const studyList = (api: Api) =>
-  pagedQuery<Page<Study>>(api, { key: ['health', 'studies'], path: '/studies', offline: true });
+const studyList = (api: Api, patientId: string | null) =>
+  pagedQuery<Page<Study>>(api, {
+    key: [AREA, '/studies', patientId ?? ''],
+    path: '/studies',
+    query: patientId ? { patientId } : {},
+    offline: true,
+  });
 const listed = (data?: InfiniteData<Page<Study>>) =>
   data?.pages.flatMap(({ items }) => items) ?? [];
 
 export function useStudies() {
-  const query = useInfiniteQuery(studyList(useDirectoryApi()));
+  const query = useInfiniteQuery(studyList(useDirectoryApi(), usePatientId()));
   return { query, studies: listed(query.data) };
 }
 
 /** A study that the list has shown opens at once, and offline. */
-export function useStudy(id: string) {
+export function useStudy(id: string): Loadable<Study> {
   const api = useDirectoryApi();
-  return useQuery({
-    ...kept<Study>(api, studyPath(id)),
-    initialData: () =>
-      listed(queryClient.getQueryData(studyList(api).queryKey)).find((study) => study.id === id),
-  });
+  const list = queryClient.getQueryData(studyList(api, usePatientId()).queryKey);
+  const query = useQuery(kept<Study>(api, studyPath(id)));
+  const shown = hasCode(query.error, 'not_found') ? [] : listed(list);
+  return { ...query, data: query.data ?? shown.find((study) => study.id === id) };
 }
 
 export function useStudyFiles(id: string) {
@@ -91,7 +84,7 @@ export function useStudyFiles(id: string) {
 export function useComparison(a: string, b: string) {
   const api = useDirectoryApi();
   return useQuery({
-    queryKey: keyOf(api, 'comparison', a, b),
+    queryKey: healthKey(api, 'comparison', a, b),
     queryFn: () => api.get<Comparison>('/studies/comparison', { query: { a, b } }),
   });
 }
@@ -112,9 +105,11 @@ export function useCorrectStudy(id: string) {
   });
 }
 
-function showSaved(api: Api, study: Study) {
-  queryClient.setQueryData(keyOf(api, studyPath(study.id)), study);
-  void refreshHealth(api);
+async function showSaved(api: Api, study: Study) {
+  const path = studyPath(study.id);
+  await refreshHealth(api, path);
+  queryClient.setQueryData(kept<Study>(api, path).queryKey, study);
+  choosePerson(api, study.patientId);
 }
 
 /** Resolves to the saved studies that a new one seems to repeat. */
@@ -126,18 +121,13 @@ export function useFindDuplicates() {
   });
 }
 
-export function useDeleteStudy(id: string) {
+export function useDeleteStudy(id: string, onDeleted: () => void) {
   const api = useDirectoryApi();
   return useMutation({
     mutationFn: () => api.delete(studyPath(id)),
-    async onSuccess() {
-      // Its values are in many of the phone's copies, and none may outlive it.
-      await clearCache(api.scope);
-      queryClient.removeQueries({ queryKey: keyOf(api), type: 'inactive' });
-      await queryClient.invalidateQueries({
-        queryKey: keyOf(api),
-        predicate: ({ queryHash }) => !queryHash.includes(id),
-      });
+    onSuccess() {
+      onDeleted();
+      return refreshHealth(api);
     },
   });
 }

@@ -6,7 +6,7 @@ const wordsOf = (text: string) =>
     .split(/[\s,.()/_-]+/)
     .filter(Boolean);
 
-/** Finds series by the start of any word of their names, in either language or as a lab printed them. */
+/** Finds series by the start of any word of their names, in either language or as printed, or of their results. */
 export function searchSeries(
   all: Series[],
   query: string,
@@ -15,7 +15,7 @@ export function searchSeries(
   const starts = wordsOf(query);
   if (starts.length === 0) return [...all];
   return all.filter(({ names, analyteKey, panel, points }) => {
-    const printed = new Set(points.map((point) => point.printed.name));
+    const printed = new Set(points.flatMap(({ printed, text }) => [printed.name, text]));
     const words = wordsOf(
       [names.en, names.es, analyteKey, panelName?.(panel), ...printed].join(' '),
     );

@@ -1,22 +1,19 @@
 import {
+  type Amount,
   changeBetween,
-  type ComparedResult,
-  type Flag,
-  isConverted,
+  type Limits,
   type Point,
+  resultWording,
+  sameWords,
+  type Series,
   shown,
-  type StudyValue,
+  trendOf,
+  unitAfterNumber,
 } from '@govproc/core/studies';
+import { remembered } from '@govproc/core/remembered';
+import { LANGUAGES } from '@govproc/core/language';
 import { useFormat } from '@/i18n';
 import { useText } from './text';
-
-const SIGNS = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
-
-export type Result = Point | StudyValue | ComparedResult;
-export type Flagged = { flag: Flag } & Partial<Pick<Point, 'refLow' | 'refHigh'>>;
-
-const wasConverted = (result: Result) =>
-  'printed' in result ? isConverted(result) : 'converted' in result && result.converted;
 
 /** Raises an exponent that a lab's printer could only write as 10^3. */
 export const typeset = (unit: string) =>
@@ -26,45 +23,43 @@ export const typeset = (unit: string) =>
 
 export const withUnit = (amount: string, unit: string) => `${amount} ${typeset(unit)}`.trim();
 
+const wordingIn = remembered(LANGUAGES.length, (locale: string) =>
+  resultWording(locale, { useGrouping: true }),
+);
+
 /** How results are put in words. Chart, table, summary and lists all use it, so they agree. */
 export function useWording() {
   const t = useText();
   const format = useFormat();
-  const number = (value: number, converted: boolean) =>
-    format.number(shown(value, converted)).replace('-', '−');
+  const words = wordingIn(format.locale);
 
   return {
     date: format.calendarDate,
     lab: (lab: string) => lab || t('noLab'),
+    amount: words.amount,
+    standing: words.standing,
 
-    amount(result: Result): string {
-      if (result.value === null) return ('text' in result && result.text) || '';
-      return (
-        (result.comparator ? SIGNS[result.comparator] : '') +
-        number(result.value, wasConverted(result))
-      );
+    range(result: Limits & Amount): string | null {
+      const range = words.range(result);
+      return range ? t(result.value === null ? 'reference' : 'range', { range }) : null;
     },
 
-    flag({ flag, refLow, refHigh }: Flagged): string {
-      if (flag !== 'unknown') return t(flag);
-      return t((refLow ?? refHigh) == null ? 'noRange' : 'unclear');
-    },
+    target: (target: NonNullable<Series['target']>, unit: string) =>
+      unitAfterNumber(words.span(target, target.converted), typeset(unit)),
 
-    range(result: Point | StudyValue): string | null {
-      const [low, high] = [result.refLow, result.refHigh].map((limit) =>
-        limit === null ? null : number(limit, wasConverted(result)),
-      );
-      if (low && high) return t('range', { range: t('between', { low, high }) });
-      if (low) return t('range', { range: t('orMore', { low }) });
-      return high ? t('range', { range: t('upTo', { high }) }) : null;
+    trend(points: Point[]): string | null {
+      const trend = trendOf(points);
+      return trend && words.trend(trend, format.calendarDate);
     },
 
     /** Worked out from the numbers as shown, so that the reader's own subtraction agrees. */
-    change(earlier: Result | null | undefined, later: Result | null | undefined): string | null {
-      const [from, to] = [earlier, later].map((result) =>
-        result?.value == null
-          ? null
-          : { ...result, value: shown(result.value, wasConverted(result)) },
+    change(earlier: Point | null | undefined, later: Point | null | undefined): string | null {
+      if (earlier?.text && later?.text)
+        return sameWords(earlier.text, later.text)
+          ? t('unchanged')
+          : t('was', { text: earlier.text });
+      const [from, to] = [earlier, later].map((point) =>
+        point?.value == null ? null : { ...point, value: shown(point.value, point.converted) },
       );
       const change = changeBetween(from, to);
       if (change === null) return null;

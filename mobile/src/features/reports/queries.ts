@@ -2,7 +2,7 @@ import { LIMITS } from '@govproc/core/limits';
 import type { Reading, Report } from '@govproc/core/reports';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useParams } from '@/components/navigation';
-import { useStudy } from '@/features/health';
+import { healthKey, useStudy } from '@/features/health';
 import { useFormat } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import type { OutgoingFile } from '@/services/sharing';
@@ -34,7 +34,7 @@ export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
 
   const query = useQuery<Kinds[Kind]>({
     // Under the health area's key, so that any change to a study asks again whether it is outdated.
-    queryKey: [...api.scope, 'health', path, locale],
+    queryKey: healthKey(api, path, locale),
     queryFn: () =>
       api.get<Kinds[Kind]>(path, { query: { locale } }).catch((error: unknown) => {
         if (hasCode(error, 'not_found')) return write();

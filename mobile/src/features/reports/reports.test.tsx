@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { speak, stop } from 'expo-speech';
@@ -38,4 +38,22 @@ test('the phone reads a long report to its end, and prints and shares the server
   await press('Export PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(startOf(shareAsync.mock.calls[0][0])).toBe('%PDF-');
+});
+
+test('a visit proposes what is out of range, and is heard with the questions', async () => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await addStudy(citizen, {
+    values: [glucose(100, { refLow: null, refText: '<100', refHighStrict: true })],
+  });
+  await openApp({ agency, citizen, path: '/visit' });
+
+  fireEvent.changeText(await screen.findByLabelText('What do you want to ask?'), 'Should I fast?');
+  speak.mockClear();
+  await press('Listen');
+  await waitFor(() => expect(speak).toHaveBeenCalled());
+  for (const [, { onDone }] of speak.mock.calls) onDone();
+  expect(speak.mock.calls.map(([piece]) => piece).join('')).toMatch(
+    /Glucose.*above .* less than 100 milligrams.*Should I fast\?$/,
+  );
 });

@@ -1,18 +1,20 @@
 import { bandPaths, type ChartLayout, type Frame, type Mark } from '@govproc/core/charts';
-import type { Point } from '@govproc/core/studies';
+import type { NumericPoint } from '@govproc/core/studies';
 import { isOutOfRange } from '@govproc/core/studies';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useColors } from '@/theme';
 
 interface Props {
-  layout: ChartLayout<Point>;
+  layout: ChartLayout<NumericPoint>;
   frame: Frame;
-  selected: Mark<Point> | undefined;
+  selected: Mark<NumericPoint> | undefined;
 }
+
+export const TARGET_LINE = { strokeWidth: 1.5, strokeDasharray: '9 4' };
 
 const zigzag = (y: number, width: number) => `M0 ${y + 2}${'l5 -4l5 4'.repeat(width / 10)}`;
 
-/** What lies behind the line: the reference band, the grid, and a halo on the chosen point. */
+/** What lies behind the line: the reference band, the grid, notes, the target, and a halo on the chosen point. */
 export function Backdrop({ layout, frame: { width, height }, selected }: Props) {
   const colors = useColors();
   const band = bandPaths(layout.bands);
@@ -33,6 +35,17 @@ export function Backdrop({ layout, frame: { width, height }, selected }: Props) 
       {layout.breaks.map((y) => (
         <Path key={y} d={zigzag(y, width)} fill="none" stroke={colors.outline} />
       ))}
+      <Path
+        d={layout.noteXs.map((x) => `M${x} 0V${height}`).join('')}
+        stroke={colors.muted}
+        strokeDasharray="2 3"
+      />
+      <Path
+        testID="chart-target"
+        d={layout.targetYs.map((y) => `M0 ${y}H${width}`).join('')}
+        {...TARGET_LINE}
+        stroke={colors.ink}
+      />
       {selected && (
         <>
           <Line

@@ -1,6 +1,5 @@
 import type { ChartLayout, Frame, Mark } from '@govproc/core/charts';
-import type { Point } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies';
+import type { Flag, NumericPoint } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { type Format, useFormat } from '@/i18n';
@@ -21,7 +20,7 @@ const within = (position: number, end: number) => Math.max(0, Math.min(position,
 const tickText = (format: Format, value: number) => format.number(Number(value.toPrecision(4)));
 
 export function valueAxisWidth(
-  { valueTicks }: ChartLayout<Point>,
+  { valueTicks }: ChartLayout<NumericPoint>,
   format: Format,
   scale: number,
 ): number {
@@ -29,7 +28,7 @@ export function valueAxisWidth(
   return Math.ceil(longest * DIGIT * scale) + GAP;
 }
 
-export function ValueAxis({ layout, width }: { layout: ChartLayout<Point>; width: number }) {
+export function ValueAxis({ layout, width }: { layout: ChartLayout<NumericPoint>; width: number }) {
   const format = useFormat();
   const height = LINE * useFontScale();
   return layout.valueTicks.map(({ value, y }) => (
@@ -51,7 +50,7 @@ export function TimeAxis({
   left,
   width,
 }: {
-  layout: ChartLayout<Point>;
+  layout: ChartLayout<NumericPoint>;
   left: number;
   width: number;
 }) {
@@ -92,13 +91,13 @@ export function TimeAxis({
 
 type Spot = { left: number; top: number };
 
-/** "High" or "Low" beside each such point that has room for it, the newest first. */
-export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame }) {
+/** "High" or "Low" beside the latest result, the highest and the lowest. Shapes mark the rest. */
+export function FlagWords({ marks, frame }: { marks: Mark<NumericPoint>[]; frame: Frame }) {
   const say = useWording();
   const scale = useFontScale();
   const width = 4 * DIGIT * scale;
   const height = LINE * scale;
-  const placed: (Spot & { point: Point })[] = [];
+  const placed: (Spot & { point: NumericPoint })[] = [];
   const isFree = ({ left, top }: Spot) =>
     left === within(left, frame.width - width) &&
     top === within(top, frame.height - height) &&
@@ -110,7 +109,15 @@ export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame
         x > left - GAP && x < left + width + GAP && y > top - GAP && y < top + height + GAP,
     );
 
-  for (const { point, x, y } of marks.filter((mark) => isOutOfRange(mark.point.flag)).reverse()) {
+  const byHeight = [...marks].sort((a, b) => a.y - b.y);
+  const flagged = (flag: Flag) => byHeight.filter(({ point }) => point.flag === flag);
+  const telling = new Set([
+    ...marks.slice(-1),
+    ...flagged('high').slice(0, 1),
+    ...flagged('low').slice(-1),
+  ]);
+  for (const { point, x, y } of telling) {
+    if (point.flag !== 'high' && point.flag !== 'low') continue;
     const top = point.flag === 'high' ? y - height - REACH : y + REACH;
     const beyond = [{ left: within(x - width / 2, frame.width - width), top }];
     const beside = [x - width - REACH, x + REACH].map((left) => ({ left, top: y - height / 2 }));
@@ -120,7 +127,7 @@ export function FlagWords({ marks, frame }: { marks: Mark<Point>[]; frame: Frame
   return placed.map(({ point, ...place }, index) => (
     <View key={index} className="absolute items-center" style={{ ...place, width }}>
       <Text variant="caption" weight="bold" tone="warning">
-        {say.flag(point)}
+        {say.standing(point)}
       </Text>
     </View>
   ));

@@ -1,5 +1,5 @@
 import { bandPaths, layoutChart } from '@govproc/core/charts';
-import type { Point } from '@govproc/core/studies';
+import type { NumericPoint } from '@govproc/core/studies';
 import { View } from 'react-native';
 import Svg, { Path, Polyline } from 'react-native-svg';
 import { useColors } from '@/theme';
@@ -7,7 +7,7 @@ import { MarkerShape } from './Marker';
 
 const FRAME = { height: 52, inset: 6, valueSteps: 12 };
 
-export function Sparkline({ points, width }: { points: Point[]; width: number }) {
+export function Sparkline({ points, width }: { points: NumericPoint[]; width: number }) {
   const colors = useColors();
   const { marks, bands } = layoutChart(points, { ...FRAME, width });
   const last = marks.at(-1);

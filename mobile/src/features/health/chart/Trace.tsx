@@ -1,5 +1,5 @@
 import { type Frame, type Mark, MARKER_SIZE } from '@govproc/core/charts';
-import type { Point } from '@govproc/core/studies';
+import type { NumericPoint } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useColors } from '@/theme';
@@ -12,7 +12,13 @@ const AXIS_LINE = 1;
  * The line and its points. gifted-charts is given positions, not results: its own axes and
  * pointer assume evenly spaced points, so they are off and the layout's one scale rules.
  */
-export function Trace({ marks, frame: { width, height } }: { marks: Mark<Point>[]; frame: Frame }) {
+export function Trace({
+  marks,
+  frame: { width, height },
+}: {
+  marks: Mark<NumericPoint>[];
+  frame: Frame;
+}) {
   const colors = useColors();
   const data = marks.map(({ point, x, y }, index) => ({
     value: height - y,

@@ -7,6 +7,7 @@ import { Card, CardFooter, EmptyState, Row, Sheet, Text } from '@/components/ui'
 import { useLargeText } from '@/theme';
 import { addStudy } from '../links';
 import { OlderStudies } from '../OlderStudies';
+import { usePersonName } from '../people/queries';
 import { useComparison, useStudies } from '../queries';
 import { useText } from '../text';
 import { useWording } from '../wording';
@@ -95,7 +96,7 @@ export function CompareScreen() {
   const index = studies.findIndex(({ id }) => id === study);
   const neighbour = studies[index + 1] ?? studies[index - 1];
   return (
-    <Screen title={health('compare')} query={query}>
+    <Screen title={health('compare')} subtitle={usePersonName()} query={query}>
       {study && neighbour ? (
         <SideBySide studies={studies} start={[study, neighbour.id]} />
       ) : (

@@ -1,11 +1,10 @@
 import type { Comparison, ComparisonRow } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useLargeText } from '@/theme';
 import { openSeries } from '../links';
-import { Amount, FlaggedAmount } from '../Result';
+import { FlaggedAmount } from '../Result';
 import { ResultsCard } from '../ResultsCard';
 import { useWording } from '../wording';
 import { useCompareText } from './text';
@@ -17,23 +16,20 @@ function ComparedRow({ row }: { row: ComparisonRow }) {
   const say = useWording();
   const language = useLanguage();
   const large = useLargeText();
-  const { seriesKey } = row;
-  const Box = seriesKey ? Touchable : View;
   return (
-    <Box
-      {...(seriesKey && { onPress: () => openSeries(seriesKey) })}
+    <Touchable
+      onPress={() => openSeries(row.seriesKey)}
       className="gap-1 border-t border-line pt-3"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="semibold">{row.names[language]}</Text>
         <Text variant="small" tone="muted">
-          {say.change(row.earlier, row.later)}
+          {row.comparable ? say.change(row.earlier, row.later) : t('otherUnits')}
         </Text>
       </View>
       <View className={large ? 'gap-1' : 'flex-row gap-3'}>
         {SIDES.map((side) => {
           const result = row[side];
-          const Shown = result && isOutOfRange(result.flag) ? FlaggedAmount : Amount;
           return (
             <View key={side} className={large ? '' : 'flex-1 justify-center'}>
               {large && (
@@ -42,7 +38,7 @@ function ComparedRow({ row }: { row: ComparisonRow }) {
                 </Text>
               )}
               {result ? (
-                <Shown result={result} unit={row.unit} />
+                <FlaggedAmount quiet result={result} unit={result.unit} />
               ) : (
                 <Text variant="small" tone="muted">
                   {t('notTested')}
@@ -52,7 +48,7 @@ function ComparedRow({ row }: { row: ComparisonRow }) {
           );
         })}
       </View>
-    </Box>
+    </Touchable>
   );
 }
 

@@ -9,7 +9,7 @@ export function FirstStudy() {
       <EmptyState
         icon="insights"
         title={t('emptyTitle')}
-        message={t('emptyHint')}
+        message={`${t('emptyHint')} ${t('private')}`}
         action={{ label: t('addStudy'), onPress: addStudy }}
       />
       <Card>

@@ -1,5 +1,4 @@
 import type { Study } from '@govproc/core/studies';
-import { summarise } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';
@@ -18,7 +17,7 @@ export function StudyCard({ study }: { study: Study }) {
         <Text variant="small" tone="muted" className="mb-2">
           {say.lab(study.lab)}
         </Text>
-        <StudyBadges study={summarise(study)} />
+        <StudyBadges study={study} />
       </View>
       {!large && <Icon name="chevron-right" />}
     </Card>

@@ -7,15 +7,17 @@ import { shareFile } from '@/services/sharing';
 import { useDirectoryApi } from '@/state/api';
 import { openComparison } from '../links';
 import { Menu } from '../Menu';
+import { usePatientId } from '../people/queries';
 import { useText } from '../text';
 
 function useExport() {
   const api = useDirectoryApi();
+  const patientId = usePatientId() ?? undefined;
   return useMutation({
     mutationFn: async (format: ExportFormat) =>
       shareFile({
         ...EXPORTS[format],
-        content: await api.download('/studies/export', { query: { format } }),
+        content: await api.download('/studies/export', { query: { format, patientId } }),
       }),
   });
 }

@@ -1,11 +1,9 @@
-import type { Overview } from '@govproc/core/studies';
+import { isOutOfRangeNow, type Series } from '@govproc/core/studies';
 import { View } from 'react-native';
-import { Button, Card, Icon, type IconName, Text } from '@/components/ui';
+import { Card, Icon, type IconName, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { SOFT_BACKGROUND, useColors, useLargeText, type Tone } from '@/theme';
-import { addStudy } from '../links';
 import { useText } from '../text';
-import { isOutOfRangeNow } from './groups';
 
 function Tile({
   icon,
@@ -45,7 +43,7 @@ function Tile({
   );
 }
 
-export function SummaryCard({ overview: { studyCount, series } }: { overview: Overview }) {
+export function SummaryCard({ studyCount, series }: { studyCount: number; series: Series[] }) {
   const t = useText();
   const large = useLargeText();
   const outOfRange = series.filter(isOutOfRangeNow).length;
@@ -71,7 +69,6 @@ export function SummaryCard({ overview: { studyCount, series } }: { overview: Ov
           caption={t('outOfRangeNow')}
         />
       </View>
-      <Button icon="add" label={t('addStudy')} onPress={addStudy} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
-import type { Series } from '@govproc/core/studies';
+import { isNumeric, type Series, shownPoint, trendOf } from '@govproc/core/studies';
 import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useLargeText } from '@/theme';
 import { Sparkline } from '../chart/Sparkline';
@@ -12,12 +12,16 @@ import { useText } from '../text';
 import { useWording } from '../wording';
 import type { ValueGroup } from './groups';
 
-function ValueRow({ series: { key, names, unit, points } }: { series: Series }) {
+function ValueRow({ series }: { series: Series }) {
+  const t = useText();
   const say = useWording();
   const language = useLanguage();
   const large = useLargeText();
-  const latest = points.at(-1);
+  const { key, names, unit, points, inWords } = series;
+  const latest = shownPoint(series);
   if (!latest) return null;
+  const trend = trendOf(points);
+  const change = latest === points.at(-1) && say.change(points.at(-2), latest);
   return (
     <Touchable
       onPress={() => openSeries(key)}
@@ -25,24 +29,31 @@ function ValueRow({ series: { key, names, unit, points } }: { series: Series }) 
     >
       <View className={`gap-0.5 ${large ? 'w-full' : 'flex-1'}`}>
         <Text weight="semibold">{names[language]}</Text>
-        <FlaggedAmount result={latest} unit={unit} />
+        <FlaggedAmount quiet result={latest} unit={unit} />
         <Text variant="caption" tone="muted">
-          {[say.date(latest.date), say.change(points.at(-2), latest)].filter(Boolean).join(' · ')}
+          {[
+            say.date(latest.date),
+            trend ? t(trend.direction === 'up' ? 'rising' : 'falling') : change,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
-      <Sparkline points={points} width={large ? 220 : 96} />
+      {!inWords && <Sparkline points={points.filter(isNumeric)} width={large ? 220 : 96} />}
+      {inWords && !large && <Icon name="chevron-right" />}
     </Touchable>
   );
 }
 
-export function ValueCard({ group: { panel, series } }: { group: ValueGroup }) {
+export function ValueCard({ group, series }: ValueGroup) {
   const t = useText();
   const panelName = usePanelText();
+  const heading =
+    group === 'pinned' || group === 'outOfRange'
+      ? { title: t(group), icon: group === 'pinned' ? ('push-pin' as const) : ('flag' as const) }
+      : { title: panelName(group), icon: PANEL_ICONS[group] };
   return (
-    <ResultsCard
-      title={panel ? panelName(panel) : t('outOfRange')}
-      icon={panel ? PANEL_ICONS[panel] : 'flag'}
-    >
+    <ResultsCard {...heading}>
       {series.map((one) => (
         <ValueRow key={one.key} series={one} />
       ))}

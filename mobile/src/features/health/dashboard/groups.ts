@@ -1,27 +1,26 @@
-import type { Panel, Series } from '@govproc/core/studies';
-import { isOutOfRange, PANELS } from '@govproc/core/studies';
+import { isOutOfRangeNow, PANELS, type Series } from '@govproc/core/studies';
+
+/** A test stands in the first of these that it belongs to. */
+const GROUPS = ['pinned', 'outOfRange', ...PANELS] as const;
 
 export interface ValueGroup {
   id: string;
-  /** Null for the values that are out of range now, whatever their panel. */
-  panel: Panel | null;
+  group: (typeof GROUPS)[number];
   series: Series[];
 }
 
 /** The list draws only the cards near the window, so no card may be very long. */
 const ROWS_A_CARD = 20;
 
-export const isOutOfRangeNow = ({ points }: Series) =>
-  isOutOfRange(points.at(-1)?.flag ?? 'unknown');
+const groupOf = (series: Series) =>
+  series.pinned ? 'pinned' : isOutOfRangeNow(series) ? 'outOfRange' : series.panel;
 
 export function groupSeries(all: Series[]): ValueGroup[] {
-  return [null, ...PANELS].flatMap((panel) => {
-    const members = all.filter(
-      (series) => (isOutOfRangeNow(series) ? null : series.panel) === panel,
-    );
+  return GROUPS.flatMap((group) => {
+    const members = all.filter((series) => groupOf(series) === group);
     return Array.from({ length: Math.ceil(members.length / ROWS_A_CARD) }, (_, card) => ({
-      id: `${panel}-${card}`,
-      panel,
+      id: `${group}-${card}`,
+      group,
       series: members.slice(card * ROWS_A_CARD, (card + 1) * ROWS_A_CARD),
     }));
   });

@@ -1,28 +1,19 @@
-import { monthsBefore } from '@govproc/core/charts';
-import type { Point, Series } from '@govproc/core/studies';
+import { isNumeric, type NumericPoint, type Series } from '@govproc/core/studies';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Notice, Text, ListenButton } from '@/components/ui';
+import { Button, Card, ErrorNotice, ListenButton, Notice, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { feelSelection } from '@/services/haptics';
 import { Chart } from '../chart/Chart';
+import { useNotes } from '../notes/NotesCard';
+import { type Period, PeriodChoice, startOf, within } from '../periods';
 import { FlaggedAmount } from '../Result';
-import { Segments } from '../Segments';
+import { useChartsPdf } from '../share';
 import { useWording } from '../wording';
 import { PointDetail } from './PointDetail';
 import { PointTable } from './PointTable';
 import { useLatestChange, useSummary } from './summary';
 import { useSeriesText } from './text';
-
-const MONTHS = { months6: 6, months12: 12, months36: 36 };
-const PERIODS = ['months6', 'months12', 'months36', 'all'] as const;
-type Period = (typeof PERIODS)[number];
-
-function pointsIn(period: Period, points: Point[]): Point[] {
-  if (period === 'all') return points;
-  const start = monthsBefore(new Date().toISOString().slice(0, 10), MONTHS[period]);
-  return points.filter(({ date }) => date >= start);
-}
 
 function Latest({ series: { points, unit } }: { series: Series }) {
   const t = useSeriesText();
@@ -48,17 +39,23 @@ function Latest({ series: { points, unit } }: { series: Series }) {
 /** One period of a series, as a chart or a table, and in words. */
 export function History({ series, studyId }: { series: Series; studyId?: string }) {
   const t = useSeriesText();
+  const { key, unit, target, inWords } = series;
   const [period, setPeriod] = useState<Period>('all');
-  const [asTable, setAsTable] = useState(false);
+  const [wantsTable, setWantsTable] = useState(false);
   // By study rather than by object, so that the choice survives a change of unit.
   const [chosen, setChosen] = useState({ studyId, repeat: 0 });
-  const points = pointsIn(period, series.points);
-  const paragraphs = useSummary(series.names[useLanguage()], series.unit, points);
+  const sharing = useChartsPdf();
+  const notes = within(period, useNotes());
+  const inPeriod = within(period, series.points);
+  const points = inPeriod.filter(isNumeric);
+  const paragraphs = useSummary(series.names[useLanguage()], series, inPeriod);
   const summary = paragraphs.join(' ');
+  const asTable = wantsTable || inWords;
+  const isEmpty = inPeriod.length === 0;
 
   const pointsOfStudy = (id?: string) => points.filter((point) => point.studyId === id);
   const selected = pointsOfStudy(chosen.studyId)[chosen.repeat] ?? points.at(-1);
-  const select = (point: Point) => {
+  const select = (point: NumericPoint) => {
     feelSelection();
     setChosen({ studyId: point.studyId, repeat: pointsOfStudy(point.studyId).indexOf(point) });
   };
@@ -68,38 +65,46 @@ export function History({ series, studyId }: { series: Series; studyId?: string 
       <Card>
         <View className="flex-row flex-wrap items-start gap-y-2">
           <Latest series={series} />
-          <Button
-            small
-            variant="soft"
-            label={t(asTable ? 'chart' : 'table')}
-            onPress={() => setAsTable(!asTable)}
-          />
+          {!inWords && (
+            <Button
+              small
+              variant="soft"
+              label={t(asTable ? 'chart' : 'table')}
+              onPress={() => setWantsTable(!asTable)}
+            />
+          )}
         </View>
-        <Segments
-          label={t('period')}
-          options={PERIODS}
-          labelOf={t}
-          value={period}
-          onChange={setPeriod}
-        />
+        <PeriodChoice value={period} onChange={setPeriod} />
         {series.points.length < series.pointCount && (
           <Notice text={t('partial', { shown: series.points.length, total: series.pointCount })} />
         )}
-        {!selected && <Notice text={t('emptyPeriod')} />}
-        {selected && asTable && <PointTable points={points} unit={series.unit} />}
+        {isEmpty && <Notice text={t('emptyPeriod')} />}
+        {!isEmpty && asTable && <PointTable points={inPeriod} unit={unit} />}
         {selected && !asTable && (
           <>
-            <Chart points={points} selected={selected} onSelect={select} summary={summary} />
-            <PointDetail points={points} point={selected} unit={series.unit} onSelect={select} />
+            <Chart {...{ points, selected, summary, target, notes }} onSelect={select} />
+            <PointDetail points={points} point={selected} unit={unit} onSelect={select} />
           </>
         )}
       </Card>
-      {selected && (
+      {!isEmpty && (
         <Card title={t('summary')} icon="notes">
           {paragraphs.map((paragraph) => (
             <Text key={paragraph}>{paragraph}</Text>
           ))}
-          <ListenButton key={summary} text={summary} className="self-start" />
+          <View className="flex-row flex-wrap gap-2">
+            <ListenButton key={summary} text={summary} className="grow" />
+            <Button
+              small
+              variant="soft"
+              icon="ios-share"
+              className="grow"
+              label={t('share')}
+              busy={sharing.isPending}
+              onPress={() => sharing.mutate({ keys: [key], from: startOf(period) })}
+            />
+          </View>
+          <ErrorNotice error={sharing.error} />
         </Card>
       )}
     </>

@@ -22,7 +22,7 @@ export function MergeSheet({
   const t = useSeriesText();
   const health = useText();
   const language = useLanguage();
-  const merge = useEditSeries(onClose);
+  const merge = useEditSeries(true);
   const [query, setQuery] = useState('');
   const [from, setFrom] = useState<string>();
   // The usual case is a name that we did not recognise, in the same unit.
@@ -60,7 +60,10 @@ export function MergeSheet({
         busy={merge.isPending}
         onPress={() =>
           chosen &&
-          merge.mutate({ id: randomUUID(), kind: 'merge', from: chosen.key, into: series.key })
+          merge.mutate(
+            { id: randomUUID(), kind: 'merge', from: chosen.key, into: series.key },
+            { onSuccess: onClose },
+          )
         }
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import type { Point } from '@govproc/core/studies';
+import type { NumericPoint } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Button, IconButton, Text, useAnnouncement } from '@/components/ui';
 import { openStudy } from '../links';
@@ -7,19 +7,22 @@ import { useWording, withUnit } from '../wording';
 import { useSeriesText } from './text';
 
 interface Props {
-  points: Point[];
-  point: Point;
+  points: NumericPoint[];
+  point: NumericPoint;
   unit: string;
-  onSelect: (point: Point) => void;
+  onSelect: (point: NumericPoint) => void;
 }
 
 export function PointDetail({ points, point, unit, onSelect }: Props) {
   const t = useSeriesText();
   const say = useWording();
   const { printed } = point;
-  const stepTo = (other?: Point) => ({ disabled: !other, onPress: () => other && onSelect(other) });
+  const stepTo = (other?: NumericPoint) => ({
+    disabled: !other,
+    onPress: () => other && onSelect(other),
+  });
   const index = points.indexOf(point);
-  const result = withUnit(say.amount({ ...point, value: printed.value }), printed.unit);
+  const result = withUnit(say.amount({ ...printed, comparator: point.comparator }), printed.unit);
   useAnnouncement(`${say.date(point.date)}: ${result}`);
   return (
     <View className="gap-2 rounded-field bg-inset p-3">
@@ -35,7 +38,10 @@ export function PointDetail({ points, point, unit, onSelect }: Props) {
           </Text>
         </View>
         <Text variant="small" tone="muted">
-          {t('printed', { name: printed.name, result })}
+          {t('printed', {
+            name: printed.name,
+            result: [result, point.mark].filter(Boolean).join(' '),
+          })}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">

@@ -50,7 +50,10 @@ export function PointTable({ points, unit }: { points: Point[]; unit: string }) 
                 </Touchable>
               </View>
               <View role="cell" className={`gap-0.5 ${cell}`}>
-                <FlaggedAmount result={point} unit={unit} />
+                <FlaggedAmount
+                  result={point}
+                  unit={point.value === null ? point.printed.unit : unit}
+                />
                 <Text variant="caption" tone="muted">
                   {say.range(point)}
                 </Text>

@@ -3,12 +3,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
 import { Card, EmptyState, ErrorNotice } from '@/components/ui';
 import { useLanguage } from '@/i18n';
+import { NotesCard } from '../notes/NotesCard';
+import { usePersonName } from '../people/queries';
 import { useSeries } from '../queries';
 import { Segments } from '../Segments';
 import { useText } from '../text';
 import { typeset } from '../wording';
 import { History } from './History';
 import { useChooseUnit } from './queries';
+import { SeriesTools } from './SeriesTools';
 import { SourcesCard } from './SourcesCard';
 import { useSeriesText } from './text';
 
@@ -36,11 +39,17 @@ export function SeriesScreen() {
   const { key, study } = useLocalSearchParams<{ key: string; study?: string }>();
   const query = useSeries(key);
   return (
-    <Screen title={query.data?.names[language] ?? health('title')} query={query}>
+    <Screen
+      title={query.data?.names[language] ?? health('title')}
+      subtitle={usePersonName()}
+      query={query}
+    >
       {(series) =>
         series ? (
           <>
             <History series={series} studyId={study} />
+            <SeriesTools series={series} />
+            <NotesCard />
             {series.units.length > 1 && <UnitCard series={series} />}
             <SourcesCard series={series} />
           </>

@@ -1,8 +1,9 @@
 import type { Series } from '@govproc/core/studies';
 import { useState } from 'react';
 import { Button, Card, Divider, ErrorNotice, Notice, Row } from '@/components/ui';
-import { useOverview } from '../queries';
+import { everySeries, useOverview } from '../queries';
 import { MergeSheet } from './MergeSheet';
+import { MoveSheet } from './MoveSheet';
 import { useUndoEdit } from './queries';
 import { useSources } from './sources';
 import { SplitSheet } from './SplitSheet';
@@ -14,9 +15,11 @@ const PAGE = 6;
 export function SourcesCard({ series }: { series: Series }) {
   const t = useSeriesText();
   const listed = useSources(series.points);
-  const others = useOverview().data?.series.filter(({ key }) => key !== series.key) ?? [];
+  const others = everySeries(useOverview().data).filter(
+    ({ key, inWords }) => key !== series.key && inWords === series.inWords,
+  );
   const undo = useUndoEdit(series.key);
-  const [sheet, setSheet] = useState<'merge' | 'split'>();
+  const [sheet, setSheet] = useState<'merge' | 'split' | 'move'>();
   const [count, setCount] = useState(PAGE);
   const close = () => setSheet(undefined);
   return (
@@ -45,13 +48,15 @@ export function SourcesCard({ series }: { series: Series }) {
         </Notice>
       ))}
       <ErrorNotice error={undo.error} />
-      {(others.length > 0 || listed.length > 1) && <Divider />}
+      <Divider />
       {others.length > 0 && (
         <Row icon="call-merge" title={t('merge')} onPress={() => setSheet('merge')} />
       )}
       {listed.length > 1 && (
         <Row icon="call-split" title={t('split')} onPress={() => setSheet('split')} />
       )}
+      <Row icon="logout" title={t('move')} onPress={() => setSheet('move')} />
+      {sheet === 'move' && <MoveSheet series={series} onClose={close} />}
       {sheet === 'merge' && <MergeSheet series={series} others={others} onClose={close} />}
       {sheet === 'split' && <SplitSheet from={series.key} listed={listed} onClose={close} />}
     </Card>

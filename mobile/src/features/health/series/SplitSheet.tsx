@@ -15,7 +15,7 @@ export function SplitSheet({
   onClose: () => void;
 }) {
   const t = useSeriesText();
-  const split = useEditSeries(onClose);
+  const split = useEditSeries(false);
   const [ticked, setTicked] = useState<string[]>([]);
   const sources = listed.filter(({ id }) => ticked.includes(id)).map(({ source }) => source);
   return (
@@ -36,7 +36,9 @@ export function SplitSheet({
         label={t('splitConfirm')}
         disabled={sources.length === 0 || sources.length === listed.length}
         busy={split.isPending}
-        onPress={() => split.mutate({ id: randomUUID(), kind: 'split', from, sources })}
+        onPress={() =>
+          split.mutate({ id: randomUUID(), kind: 'split', from, sources }, { onSuccess: onClose })
+        }
       />
     </Sheet>
   );

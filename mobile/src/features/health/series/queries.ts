@@ -1,37 +1,50 @@
-import type { Series, SeriesEdit } from '@govproc/core/studies';
+import type { Series, SeriesEdit, TargetChoice } from '@govproc/core/studies';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import type { Api } from '@/services/api';
 import { useDirectoryApi } from '@/state/api';
-import { refreshHealth, seriesPath } from '../queries';
+import { recheckHealth } from '../copies';
+import { usePatientId } from '../people/queries';
+import { seriesPath } from '../queries';
 
-export function useChooseUnit(key: string) {
+type ForPerson = { query: { patientId?: string } };
+
+/** A change to how the chosen person's results are shown. It is done once the screen shows it. */
+export function useArrangement<Input = void>(
+  send: (api: Api, person: ForPerson, input: Input) => Promise<unknown>,
+) {
   const api = useDirectoryApi();
+  const patientId = usePatientId() ?? undefined;
   return useMutation({
-    mutationFn: (unit: string) => api.put(`${seriesPath(key)}/unit`, { unit }),
-    onSuccess: () => refreshHealth(api),
+    mutationFn: (input: Input) => send(api, { query: { patientId } }, input),
+    onSuccess: () => recheckHealth(api),
   });
 }
 
-export function useEditSeries(onDone: () => void) {
-  const api = useDirectoryApi();
-  return useMutation({
-    mutationFn: (edit: SeriesEdit) => api.post<{ key: string }>('/studies/series-edits', edit),
-    async onSuccess({ key }, { kind }) {
-      // The open chart may be the one that was taken in.
-      if (kind === 'merge') router.setParams({ key });
-      await refreshHealth(api);
-      onDone();
-    },
-  });
-}
+export const useChooseUnit = (key: string) =>
+  useArrangement((api, person, unit: string) =>
+    api.put(`${seriesPath(key)}/unit`, { unit }, person),
+  );
 
-export function useUndoEdit(openKey: string) {
-  const api = useDirectoryApi();
-  return useMutation({
-    mutationFn: ({ id }: Series['edits'][number]) => api.delete(`/studies/series-edits/${id}`),
-    onSuccess(_, { kind, from }) {
-      if (kind === 'split' && from !== openKey) router.setParams({ key: from });
-      return refreshHealth(api);
-    },
+export const usePin = (key: string) =>
+  useArrangement((api, person, pinned: boolean) =>
+    api.put(`${seriesPath(key)}/pin`, { pinned }, person),
+  );
+
+export const useChooseTarget = (key: string) =>
+  useArrangement((api, person, target: TargetChoice | null) =>
+    api.put(`${seriesPath(key)}/target`, { target }, person),
+  );
+
+/** With `follow`, the screen goes to the chart that the results moved into. */
+export const useEditSeries = (follow: boolean) =>
+  useArrangement(async (api, person, edit: SeriesEdit) => {
+    const { key } = await api.post<{ key: string }>('/studies/series-edits', edit, person);
+    if (follow) router.setParams({ key });
   });
-}
+
+export const useUndoEdit = (openKey: string) =>
+  useArrangement(async (api, person, { id, kind, from }: Series['edits'][number]) => {
+    await api.delete(`/studies/series-edits/${id}`, person);
+    if (kind !== 'merge' && from !== openKey) router.setParams({ key: from });
+  });

@@ -1,5 +1,4 @@
-import type { Point } from '@govproc/core/studies';
-import { isOutOfRange } from '@govproc/core/studies';
+import { isNumeric, isOutOfRange, type Point, type Series } from '@govproc/core/studies';
 import { useText } from '../text';
 import { useWording, withUnit } from '../wording';
 import { useSeriesText } from './text';
@@ -9,11 +8,12 @@ export function useLatestChange(points: Point[]): string | null {
   const say = useWording();
   const previous = points.at(-2);
   const change = say.change(previous, points.at(-1));
+  if (previous?.text) return change && `${change} (${say.date(previous.date)})`;
   return previous && change ? t('since', { change, date: say.date(previous.date) }) : null;
 }
 
 /** What the chart shows, in short paragraphs to read or to hear. */
-export function useSummary(name: string, unit: string, points: Point[]): string[] {
+export function useSummary(name: string, { unit, target }: Series, points: Point[]): string[] {
   const t = useSeriesText();
   const say = useWording();
   const change = useLatestChange(points);
@@ -22,10 +22,11 @@ export function useSummary(name: string, unit: string, points: Point[]): string[
   if (!first || !latest) return [];
 
   const result = (point: Point) => withUnit(say.amount(point), unit);
-  const lowest = points.reduce((a, b) => (b.value < a.value ? b : a));
-  const highest = points.reduce((a, b) => (b.value > a.value ? b : a));
+  const byValue = points.filter(isNumeric).sort((a, b) => a.value - b.value);
+  const [lowest = latest, highest = latest] = [byValue[0], byValue.at(-1)];
+  const trend = say.trend(points);
   const outside = points.filter(({ flag }) => isOutOfRange(flag)).length;
-  const facts = [say.flag(latest), say.range(latest), change].filter(Boolean);
+  const facts = [say.standing(latest), say.range(latest), change].filter(Boolean);
   const paragraphs = [
     t('span', {
       name,
@@ -37,8 +38,11 @@ export function useSummary(name: string, unit: string, points: Point[]): string[
       t('latestIs', { result: result(latest), date: say.date(latest.date) }),
       ...facts.map((fact) => `${fact}.`),
     ].join(' '),
-    lowest !== highest && t('extremes', { lowest: result(lowest), highest: result(highest) }),
+    trend !== null && `${withUnit(trend, unit)}.`,
+    lowest.value !== highest.value &&
+      t('extremes', { lowest: result(lowest), highest: result(highest) }),
     outside > 0 && points.length > 1 && t('outside', { outside, total: points.length }),
+    target !== null && `${t('target')}: ${say.target(target, unit)}.`,
   ];
   return paragraphs.filter((paragraph) => paragraph !== false);
 }

@@ -1,6 +1,8 @@
-import { summarise } from '@govproc/core/studies';
-import { useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 import { Screen } from '@/components/layout';
+import { useDirectoryApi } from '@/state/api';
+import { choosePerson, usePersonName } from '../people/queries';
 import { useStudy } from '../queries';
 import { StudyBadges } from '../Result';
 import { useText } from '../text';
@@ -17,19 +19,28 @@ export function StudyScreen() {
   const say = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStudy(id);
+  const api = useDirectoryApi();
+  const patientId = query.data?.patientId;
+  // Its charts and comparisons are those of its own person, however it was reached.
+  useFocusEffect(
+    useCallback(() => {
+      if (patientId !== undefined) choosePerson(api, patientId);
+    }, [api, patientId]),
+  );
+  const subtitle = [usePersonName(), query.data?.lab].filter(Boolean).join(' · ');
   return (
     <Screen
       title={query.data ? t('title', { date: say.date(query.data.date) }) : health('title')}
-      subtitle={query.data?.lab}
+      subtitle={subtitle}
       query={query}
     >
       {(study) => (
         <>
-          <StudyBadges study={summarise(study)} />
+          <StudyBadges study={study} />
           <Explanations id={id} />
           <StudyValues study={study} />
           {study.fileKeys.length > 0 && <Originals studyId={id} />}
-          <StudyActions id={id} />
+          <StudyActions study={study} />
         </>
       )}
     </Screen>

@@ -7,51 +7,50 @@ import { ResultsCard } from '../ResultsCard';
 import { useText } from '../text';
 import { PrintedResult } from './PrintedResult';
 
-function PrintedRow({ printed, onPress }: { printed: StudyValue; onPress?: () => void }) {
-  const Box = onPress ? Touchable : View;
+function PrintedRow({ printed, onPress }: { printed: StudyValue; onPress: () => void }) {
   return (
-    <Box
-      {...(onPress && { onPress })}
-      className="flex-row items-center gap-2 border-t border-line pt-3"
-    >
+    <Touchable onPress={onPress} className="flex-row items-center gap-2 border-t border-line pt-3">
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{printed.name}</Text>
         <PrintedResult value={printed} />
       </View>
-      {onPress && <Icon name="chevron-right" />}
-    </Box>
+      <Icon name="chevron-right" />
+    </Touchable>
   );
 }
+
+const GROUPS = [
+  ['outOfRange', 'flag'],
+  ['values', 'science'],
+  ['repeats', 'content-copy'],
+] as const;
 
 /** A study's results exactly as printed, those out of range first. */
 export function StudyValues({ study }: { study: Study }) {
   const t = useText();
-  const rows = (outOfRange: boolean) =>
-    study.values.flatMap((printed, index) => {
-      const key = study.seriesKeys[index];
-      if (isOutOfRange(flagOf(printed)) !== outOfRange) return [];
-      return (
-        <PrintedRow
-          key={index}
-          printed={printed}
-          onPress={key ? () => openSeries(key, study.id) : undefined}
-        />
-      );
-    });
-  const outside = rows(true);
-  const others = rows(false);
-  return (
-    <>
-      {outside.length > 0 && (
-        <ResultsCard title={t('outOfRange')} icon="flag">
-          {outside}
+  const rows = study.values.map((printed, index) => ({
+    printed,
+    index,
+    group: study.repeats.includes(index)
+      ? 'repeats'
+      : isOutOfRange(flagOf(printed))
+        ? 'outOfRange'
+        : 'values',
+  }));
+  return GROUPS.map(([group, icon]) => {
+    const members = rows.filter((row) => row.group === group);
+    return (
+      members.length > 0 && (
+        <ResultsCard key={group} title={t(group)} icon={icon}>
+          {members.map(({ printed, index }) => (
+            <PrintedRow
+              key={index}
+              printed={printed}
+              onPress={() => openSeries(study.seriesKeys[index] ?? '', study.id)}
+            />
+          ))}
         </ResultsCard>
-      )}
-      {others.length > 0 && (
-        <ResultsCard title={t('values')} icon="science">
-          {others}
-        </ResultsCard>
-      )}
-    </>
-  );
+      )
+    );
+  });
 }

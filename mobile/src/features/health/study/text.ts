@@ -17,11 +17,7 @@ export const [useStudyText] = defineText(
     deleteHint:
       'Its values leave your charts, and its original and any report are erased. This cannot be undone.',
     deleteConfirm: 'Delete',
-    urine: 'Urine',
-    saliva: 'Saliva',
-    stool: 'Stool',
-    csf: 'Spinal fluid',
-    other: 'Other sample',
+    mark: 'Lab’s mark: {{mark}}',
   },
   {
     title: 'Estudio del {{date}}',
@@ -38,10 +34,6 @@ export const [useStudyText] = defineText(
     deleteHint:
       'Sus valores salen de las gráficas y se borran el original y cualquier informe. No se puede deshacer.',
     deleteConfirm: 'Eliminar',
-    urine: 'Orina',
-    saliva: 'Saliva',
-    stool: 'Heces',
-    csf: 'Líquido cefalorraquídeo',
-    other: 'Otra muestra',
+    mark: 'Marca del laboratorio: {{mark}}',
   },
 );

@@ -1,0 +1,4 @@
+import { defineTasks } from '../platform/workers';
+import { tasks } from './tasks';
+
+export default defineTasks(tasks);
