@@ -1,5 +1,5 @@
 import type { PdfFile } from './syntax/pdf-file';
-import { MalformedPdf, readText, Stream, type Dict, type Value } from './syntax/values';
+import { MalformedPdf, readText, Ref, Stream, type Dict, type Value } from './syntax/values';
 
 /** A dictionary, and the reference or value by which its parent lists it. */
 interface Listed {
@@ -30,7 +30,10 @@ export function inherited(file: PdfFile, widget: Dict, key: string): Value {
 }
 
 /** The form's fields that hold a value, in order. */
-export function readFields(file: PdfFile): Field[] {
+export function readFields(
+  file: PdfFile,
+  roots = file.array(file.catalog, 'AcroForm', 'Fields'),
+): Field[] {
   const fields: Field[] = [];
   const seen = new Set<Dict>();
   const listed = (entries: Value[]): Listed[] =>
@@ -59,8 +62,27 @@ export function readFields(file: PdfFile): Field[] {
       widgets: kids.length > 0 ? kids : [node],
     });
   };
-  for (const node of listed(file.array(file.catalog, 'AcroForm', 'Fields'))) visit(node, [], null);
+  for (const node of listed(roots)) visit(node, [], null);
   return fields;
+}
+
+/** The fields of widgets that are on a page but not in the form, as Apple's Preview leaves them. */
+export function findStrays(file: PdfFile, annotations: Value[], fields: Field[]): Ref[] {
+  const known = new Set(fields.flatMap(({ widgets }) => widgets.map(({ dict }) => dict)));
+  const roots = new Set(
+    file.array(file.catalog, 'AcroForm', 'Fields').map((root) => file.dict(root)),
+  );
+  return annotations.flatMap((annotation) => {
+    const widget = file.dict(annotation);
+    if (!widget || known.has(widget) || file.get(widget, 'Subtype') !== 'Widget') return [];
+    let root = annotation;
+    for (let depth = 0; depth < MAX_DEPTH && file.dict(root, 'Parent'); depth++)
+      root = file.dict(root)?.get('Parent') ?? null;
+    const isNew =
+      !roots.has(file.dict(root)) && file.get(root, 'T') && !file.get(root, 'V', 'Contents');
+    roots.add(file.dict(root));
+    return isNew && root instanceof Ref ? root : [];
+  });
 }
 
 /** What a field holds: its text, its chosen options or its button's state. None if it is blank. */

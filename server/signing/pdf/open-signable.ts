@@ -1,6 +1,6 @@
 import { LIMITS } from '@govproc/core/limits';
 import { readBoxes, type FormBox } from './boxes';
-import { readFields, type Field } from './fields';
+import { findStrays, readFields, type Field } from './fields';
 import { readPages, type Page } from './pages';
 import { refusal, refusalFor } from './refusals';
 import { readRestrictions, type Restrictions } from './restrictions';
@@ -14,6 +14,8 @@ export interface SignableDocument {
   pages: Page[];
   lastPage: Page;
   fields: Field[];
+  /** Those of `fields` that the form does not list yet. */
+  strays: Ref[];
   boxes: FormBox[];
   signatures: number;
   restrictions: Restrictions;
@@ -47,10 +49,13 @@ async function openSignable(pdf: Uint8Array): Promise<SignableDocument | Refusal
     return refusal('dynamic_form');
   }
   const signatures = fields.filter((field) => field.signature).length;
+  const annotations = pages.flatMap(({ dict }) => file.array(dict, 'Annots'));
+  const strays = signatures === 0 ? findStrays(file, annotations, fields) : [];
+  fields.push(...readFields(file, strays));
   const boxes = readBoxes(file, pages, fields);
   // The verifier has to read all this again, and what signing adds.
   if (file.budget.isHalfSpent) return refusal('too_complex');
-  return { file, pages, lastPage, fields, boxes, signatures, restrictions };
+  return { file, pages, lastPage, fields, strays, boxes, signatures, restrictions };
 }
 
 /** Runs `work` on a PDF that can take a signature, or says why it cannot. */

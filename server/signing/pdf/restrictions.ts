@@ -20,7 +20,7 @@ export function transformsOf(file: PdfFile, signature: Value | undefined, method
 }
 
 /** A lock lists fields by name, and a name stands for its descendants too. */
-function lockTest(file: PdfFile, lock: Value) {
+export function lockTest(file: PdfFile, lock: Value) {
   const action = file.get(lock, 'Action');
   const listed = new Set(file.array(lock, 'Fields').map((name) => readText(file.get(name))));
   return (name: string) => {

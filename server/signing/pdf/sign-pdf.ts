@@ -11,7 +11,7 @@ import { signDigest, writeMessage } from '../pki/write-cms';
 import { checkVerifies } from './check-verifies';
 import { embedSignature, reserveSignature } from './embed-signature';
 import { fillForm } from './fill/fill-form';
-import { lockFor, lockReferences } from './locks';
+import { lockFields, lockReferences } from './locks';
 import { drawMark } from './mark/draw-mark';
 import { markText } from './mark/mark-text';
 import { placeInBlankSpace } from './mark/place-mark';
@@ -70,7 +70,7 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
     const { filled } = fillForm(revision, document, valuesOf(document, request));
     const chosen = await chooseBox(document, request.signField ?? usualBox(document, request));
     const placement = chosen.placement ?? (await placeInBlankSpace(document, revision));
-    const lock = lockFor(document, placement.over, [...filled.keys()]);
+    const lock = lockFields(revision, document, placement.over, [...filled.keys()]);
 
     // Certificates, timestamps and PDF dates all count whole seconds.
     const now = new Date(Math.floor(Date.now() / 1000) * 1000);

@@ -3,10 +3,10 @@ import type { FieldDef } from '@govproc/core/forms';
 import { languageOf } from '@govproc/core/language';
 import { hasFlag } from '../../pdf/boxes';
 import type { PdfFile } from '../../pdf/syntax/pdf-file';
-import { labelOf, shortened } from '../reading/describe';
+import { labelOf, readWording, shortened } from '../reading/describe';
 import { onOneRow } from '../reading/print';
 import type { Blank } from '../reading/read-blanks';
-import { DATE, THIRD_PARTY } from '../reading/words';
+import { DATE, PARTICULARS, THIRD_PARTY } from '../reading/words';
 import { seemsAnothers } from '../signature-boxes';
 import { listQuestion, radioQuestion, tickQuestions } from './choices';
 import { distinct, type Question } from './question';
@@ -24,12 +24,14 @@ const WORDS = {
     yes: 'Yes',
     page: 'Page',
     box: 'Box without a label',
+    parts: 'Type it without spaces or dashes. Characters:',
     another: 'This part seems to be for someone else.',
   },
   es: {
     yes: 'Sí',
     page: 'Página',
     box: 'Casilla sin título',
+    parts: 'Escríbalo sin espacios ni guiones. Caracteres:',
     another: 'Esta parte parece ser para otra persona.',
   },
 };
@@ -58,12 +60,55 @@ function arrange(questions: Question[], blanks: Blank[]): Question[] {
   const items = new Map<unknown, Question[]>();
   for (const question of questions.toSorted((a, b) => placeOf(a) - placeOf(b))) {
     const [{ page, section }] = question.blanks;
-    const key = question.wording.item
-      ? `${page.index} ${section} ${question.wording.item}`
-      : question;
+    const { item, sentences } = question.wording;
+    const numbered = `${page.index} ${section} ${item}`;
+    // The rows of a table repeat one wording, and are answered row by row.
+    const isRow = items
+      .get(numbered)
+      ?.some(({ wording }) => wording.sentences.join() === sentences.join());
+    const key = item && !isRow ? numbered : question;
     items.set(key, [...(items.get(key) ?? []), question]);
   }
   return [...items.values()].flat();
+}
+
+/** Where a label repeats down a table, the head of each row tells them apart. */
+function withRows<Named extends { first: Blank; label: string; section: string }>(
+  named: Named[],
+): Named[] {
+  const rowOf = ({ first }: Named) =>
+    readWording(first.sheet.rowOf(first.box)?.text ?? '').sentences[0];
+  return named.map((one) => {
+    const twins = named.filter(
+      ({ label, section }) => label === one.label && section === one.section,
+    );
+    const row =
+      twins.length > 1 && twins.length < 50 && one.first.field.kind === 'text' && rowOf(one);
+    if (
+      !row ||
+      row.startsWith(one.label.slice(0, 12)) ||
+      twins.some((twin) => twin !== one && rowOf(twin) === row)
+    )
+      return one;
+    return { ...one, label: `${shortened(one.label, 42)}: ${shortened(row, 36)}` };
+  });
+}
+
+function doubtOf({ doubt, wording, blanks: [{ source, caption, field }] }: Question) {
+  if (doubt) return doubt;
+  if (source === 'nothing' && wording.sentences.length === 0) return 'Nothing says what it asks.';
+  if (source === 'name' && field.kind !== 'button')
+    return 'Its label is made from the name of its box.';
+  if (source === 'column') return 'Its label is the nearest text over its box.';
+  const printed = readWording(caption?.text ?? '').item;
+  const disagrees =
+    field.kind === 'text' &&
+    printed &&
+    wording.item &&
+    parseInt(printed) !== parseInt(wording.item);
+  return disagrees
+    ? `Its description may be another box’s: item ${printed} is printed beside it.`
+    : undefined;
 }
 
 /** Whether a box stands to the right of a signature box, as its date does. */
@@ -105,32 +150,30 @@ export function askFor(
     const section = first.section ?? `${words.page} ${first.page.index + 1}`;
     return { question, first, label, hint, section };
   });
-  const labels = distinct(named.map(({ section, label }) => `${section}\n${label}`));
+  const labels = distinct(withRows(named).map(({ section, label }) => `${section}\n${label}`));
   const keys = distinct(named.map(({ question, label }) => keyFor(question, label)));
   return named.map(({ question, first, label, hint, section }, at) => {
     const key = (keys[at] ?? '').replace(/ \((\d+)\)$/, '--$1');
     const isAnothers =
       first.isForOffice ||
-      THIRD_PARTY.test(`${section} ${shortened(label, 45)}`) ||
+      THIRD_PARTY.test(section) ||
+      (THIRD_PARTY.test(label) && PARTICULARS.test(label) && label.length < 60) ||
       (DATE.test(label) && othersBoxes.some((box) => isBeside(box, first)));
+    const lengths = question.blanks.map(({ field }) => field.maxLength ?? Infinity);
+    const parts =
+      question.input.type === 'text' && lengths.length > 1 && Math.max(...lengths) < 10 && lengths;
     const field: FieldDef = {
       key,
       label: labels[at]?.split('\n')[1] ?? label,
       ...question.input,
       required: !isAnothers && question.blanks.every((blank) => hasFlag(blank.field, 'required')),
-      hint: [isAnothers && words.another, hint].filter(Boolean).join(' ') || undefined,
+      hint:
+        [isAnothers && words.another, hint, parts && `${words.parts} ${parts.join(' + ')}.`]
+          .filter(Boolean)
+          .join(' ') || undefined,
       section,
     };
-    const unlabelled = {
-      name: 'Its label is made from the name of its box.',
-      nothing: 'Nothing says what it asks.',
-    };
-    const doubt =
-      question.doubt ??
-      (first.source in unlabelled && first.field.kind !== 'button'
-        ? unlabelled[first.source as 'name']
-        : undefined);
     const fills = question.fills.map((fill) => ({ answer: key, ...fill }));
-    return { field, fills, blanks: question.blanks, isAnothers, doubt };
+    return { field, fills, blanks: question.blanks, isAnothers, doubt: doubtOf(question) };
   });
 }

@@ -93,7 +93,7 @@ function tickOf(blank: Blank): Tick {
     const name = wordsOfName(ownName(field.name));
     return { blank, option: printed ?? (saysSomething(name) ? readWording(name) : wording) };
   }
-  const sentences = wording.sentences.flatMap((text) => text.split(/(?<=\?|\):?) (?=\p{Lu})/u));
+  const sentences = wording.sentences.flatMap((text) => text.split(/(?<=[?)]):? (?=\p{Lu})/u));
   const last = sentences.at(-1)?.replace(/^(select|check) (?=yes|no)/i, '') ?? '';
   const start = (text = '') => text.toLowerCase().replace(/\P{L}/gu, '').slice(0, 8);
   const isAllOption =
@@ -128,6 +128,7 @@ function belongsTo(list: Tick[], tick: Tick): boolean {
   if (matches(YES, tick)) return false;
   if (itemOf(tick)) return itemOf(tick) === itemOf(first);
   if (tick.asked) return tick.asked.sentences[0] === first.asked?.sentences[0];
+  if (first.asked && onOneRow(box, last.blank.box)) return true;
   return (
     caption !== undefined &&
     caption === first.blank.caption &&
@@ -156,8 +157,14 @@ function listOfTicks([first, ...others]: [Tick, ...Tick[]], yes: string): Questi
   }
   const ticks = [first, ...others];
   const printed = readWording(blank.caption?.text ?? '');
-  const wording = first.asked ?? (printed.sentences.length > 0 ? printed : blank.wording);
-  const options = distinct(ticks.map(({ option }) => optionText(option) || '?'));
+  // Descriptions that share no opening hold no question: each is all its box's option.
+  const openings = ticks.map(({ asked }) => asked?.sentences[0]);
+  const areOwn = openings.every(Boolean) && new Set(openings).size === ticks.length;
+  const wording =
+    (areOwn ? undefined : first.asked) ?? (printed.sentences.length > 0 ? printed : blank.wording);
+  const options = distinct(
+    ticks.map(({ asked, option }) => optionText((areOwn && asked) || option) || '?'),
+  );
   const excludes =
     areSiblings(ticks) ||
     ticks.every((tick) => matches(YES, tick) || matches(NO, tick)) ||

@@ -11,30 +11,27 @@ import { namesOf, type Question } from './question';
 
 /** In points: the room for a dash or a slash between the parts of a number. */
 const GAP = 26;
-const LONGEST_PART = 6;
+const LONGEST_PART = 7;
 
 const isNextTo = (a: Blank, b: Blank, gap: number) =>
   a.page === b.page && onOneRow(a.box, b.box) && b.box[0] > a.box[0] && b.box[0] - a.box[2] < gap;
 
-const saysTheSame = (a: Blank, b: Blank) => labelOf(a.wording).label === labelOf(b.wording).label;
+const saysTheSame = (a: Blank, b: Blank) =>
+  withoutAsides(labelOf(a.wording).label) === withoutAsides(labelOf(b.wording).label);
 
 function continuesNumber(a: Blank, b: Blank): boolean {
   const isShort = [a, b].every(({ field }) => (cellsOf(field) ?? Infinity) <= LONGEST_PART);
   if (!isShort || !isNextTo(a, b, GAP) || a.sheet.hasWordsBetween(a.box, b.box)) return false;
+  if (saysTheSame(a, b)) return true;
+  if (b.source === 'description') {
+    const countsDigits = [a, b].every(({ field }) =>
+      /digit|d[ií]gito|numbers/i.test(field.description),
+    );
+    return countsDigits && a.wording.item !== undefined && a.wording.item === b.wording.item;
+  }
   const stem = ({ field }: Blank) => ownName(field.name).replace(/[\W\d_]+$/, '');
-  const hasOwnCaption =
-    b.source === 'print' &&
-    b.caption !== a.caption &&
-    Math.abs((b.caption?.box[0] ?? 0) - b.box[0]) < 8;
-  return (
-    saysTheSame(a, b) ||
-    (b.source === 'description'
-      ? a.wording.item !== undefined &&
-        a.wording.item === b.wording.item &&
-        /digit|d[ií]gito/i.test(a.field.description) &&
-        /digit|d[ií]gito/i.test(b.field.description)
-      : !hasOwnCaption && (b.source !== 'name' || stem(a) === stem(b)))
-  );
+  if (b.source === 'name') return stem(a) === stem(b);
+  return b.caption === a.caption || Math.abs((b.caption?.box[0] ?? 0) - b.box[0]) >= 8;
 }
 
 /** A second row of cells under the same caption, for a text that the first cannot hold. */

@@ -15,8 +15,8 @@ const SENTENCE_END =
   /(?<=[.?]|[.?]["”)])(?<!\b(?:\p{L}|no|nos|apt|st|etc|núm|dr|mr|mrs|ms|sr|jr)\.)\s+(?![^()]*\))(?![\p{Ll}(])|\s*\n\s*/gu;
 const SHORT_WORDS = new Set(
   (
-    'a an and any are as at be box by did do for has how if in is it last may new no not now of on one or out own pay per sex ' +
-    'the to two use was who why yes you age day end job tax al con de del el en es la las los o para por que se si su un y'
+    'a all an and any are as at be box by did do for has how if in is it last may new no not now of on one or out own pay per sex ' +
+    'the to two use was who why yes you can but non war us age day end job tax al con de del el en es la las los o para por que se si su un y'
   ).split(' '),
 );
 
@@ -44,7 +44,9 @@ export function calmed(text: string): string {
   if (!/\p{Lu}{4}|^(YES|NO|S[ÍI])\b/u.test(text)) return text;
   const calm = (word: string) => {
     const isWord =
-      word.length > 3 ? /[AEIOUYÁÉÍÓÚ]/.test(word) : SHORT_WORDS.has(word.toLowerCase());
+      word.length > 3
+        ? /[AEIOUYÁÉÍÓÚ]/.test(word) && !/^[IVX]+$/.test(word)
+        : SHORT_WORDS.has(word.toLowerCase());
     return isWord && word.length > 1 ? word.toLowerCase() : word;
   };
   const lowered = text
@@ -53,23 +55,37 @@ export function calmed(text: string): string {
   return lowered.replace(/(?<=^|: |- )\p{Ll}/gu, (letter) => letter.toUpperCase());
 }
 
-export function readWording(raw: string): Wording {
-  const text = raw
-    .slice(-MAX_TEXT)
-    .replace(/\r+/g, '\n')
-    .replace(/[^\S\n]+|_+|(?:\s?\.){3,}/g, ' ')
-    .replace(
-      /(?<![\w.] ?)(?:[A-Z]\.? ){1,5}[A-Z]\b\.?|(?<=[a-z.] )(?<!\d\. )(?:[A-Z]\.? ){1,5}[A-Z]\b\.?/g,
-      (letters) => letters.replace(/[. ]/g, ''),
+/** Descriptions spell initials out for screen readers: `S S N`, `V. A.` */
+const joinInitials = (text: string) =>
+  text
+    .replace(/(?<![\p{L}\d'’-])(?:[A-Z] ){1,6}[A-Z](?![\p{L}-])/gu, (letters) =>
+      letters.replaceAll(' ', ''),
     )
-    .trim();
-  const marker = [...text.matchAll(ITEM)].at(-1);
+    .replace(
+      /(\d\. [A-Z]\. (?=(?:[A-Z]\. ){2}))?(?<![\p{L}\d])((?:[A-Z]\. ){1,4}[A-Z]\.)/gu,
+      (_, item = '', letters: string) => item + letters.replace(/[. ]/g, ''),
+    );
+
+export function readWording(raw: string): Wording {
+  const text = joinInitials(
+    raw
+      .slice(-MAX_TEXT)
+      .replace(/\r+/g, '\n')
+      .replace(/[^\S\n]+|_+|(?:\s?\.){3,}/g, ' '),
+  ).trim();
+  const coded = /^([A-Z]\d{1,2})[.:] /.exec(text);
+  const marker = coded ?? [...text.matchAll(ITEM)].at(-1);
   const rest = marker ? text.slice(marker.index + marker[0].length) : text;
   const all = rest
     .split(SENTENCE_END)
     .map((sentence) =>
       sentence.replace(/\s+/g, ' ').replace(/^[\s*•-]+|(?: check ?box)?[\s.:*,]*$/gi, ''),
     )
+    .map((sentence) =>
+      sentence.replace(/^\(([^()]*)\)(?=:|$)/, '$1').replace(/(?<=\p{L})\(\d\)/gu, ''),
+    )
+    .map((sentence) => sentence.replace(/^Select (?=\p{Lu})/u, ''))
+    .map((sentence) => sentence.replace(/^enter (?:first|last) \w+ digits of /i, ''))
     .filter((sentence) => /\p{L}/u.test(sentence) && !STAGE_DIRECTION.test(sentence));
   // A description that opens a section repeats its heading and instructions first.
   const opens =
@@ -77,7 +93,9 @@ export function readWording(raw: string): Wording {
   const sentences = (opens ? all.slice(-1) : all).map((sentence) =>
     capitalized(
       calmed(
-        sentence.replace(/^(?:enter|provide|introduzca|escriba|indique) (?:the |el |la )?/i, ''),
+        sentence
+          .replace(/^section \w+: /i, '')
+          .replace(/^(?:enter|provide|introduzca|escriba|indique) (?:the |el |la )?/i, ''),
       ),
     ),
   );

@@ -21,14 +21,15 @@ function byRows<Item extends Placed>(items: Item[]): Item[] {
   return rows.flatMap((row) => row.sort((a, b) => a.box[0] - b.box[0]));
 }
 
-/** A page is set in two columns if no box crosses its middle and the form takes one side first. */
+/** A page is set in two columns if hardly a box crosses its middle and the form takes one side first. */
 export function hasColumns(page: Page, inFormOrder: Placed[]): boolean {
   const middle = page.width / 2;
-  if (inFormOrder.some(({ box }) => box[0] < middle - 8 && box[2] > middle + 8)) return false;
+  const across = inFormOrder.filter(({ box }) => box[0] < middle - 8 && box[2] > middle + 8);
+  if (across.length > inFormOrder.length / 10) return false;
   const sides = inFormOrder.map(({ box }) => box[2] > middle + 8);
   const crossings = sides.filter((side, at) => at > 0 && side !== sides[at - 1]).length;
   const onRight = sides.filter(Boolean).length;
-  return Math.min(onRight, sides.length - onRight) >= 4 && crossings <= sides.length / 8;
+  return Math.min(onRight, sides.length - onRight) >= 4 && crossings <= sides.length / 5;
 }
 
 export function inReadingOrder<Item extends Placed>(items: Item[], columned: Set<Page>): Item[] {

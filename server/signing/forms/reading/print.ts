@@ -20,7 +20,7 @@ export interface Print {
   rules: Box[];
 }
 
-const OPENS_ITEM = /^\(?(\d{1,2}\.?[A-Za-z]?\d?|[A-Za-z])[.)](\s|$)/;
+const OPENS_ITEM = /^\(?(\d{1,2}\.?[A-Za-z]?\d?|[A-Za-z])[.)](\s|$)|^\d{1,2}[a-z]?\s\p{Lu}\p{Ll}/u;
 /** Tick boxes, arrows and bullets that are typed as characters. */
 const ORNAMENT = /[\p{Co}\p{Cc}\u2500-\u27bf\ufffd\ufffe]/u;
 
@@ -47,7 +47,15 @@ function phrasesOf(characters: Character[], page: Page) {
     const isRule = isRuleAt(characters, at);
     const last = phrases.at(-1);
     const gap = last ? Math.max(box[0] - last.box[2], last.box[0] - box[2]) : 0;
-    const reach = heightOf(box) * (last && /^\S{1,5}[.)]$/.test(last.text) ? 2.5 : 0.8);
+    const ahead =
+      space &&
+      characters
+        .slice(at, at + 6)
+        .map(({ text }) => text)
+        .join('');
+    const opensItem = /^\d/.test(ahead) && OPENS_ITEM.test(ahead);
+    const isNumber = last && /^\S{1,5}[.)]$/.test(last.text);
+    const reach = heightOf(box) * (isNumber ? 2.5 : opensItem ? 0.4 : 0.8);
     if (last?.isRule === isRule && onOneRow(last.box, box) && gap < reach) {
       last.text += space + character.text;
       last.lastLine = last.box = unite(last.box, box);
@@ -60,34 +68,39 @@ function phrasesOf(characters: Character[], page: Page) {
   return phrases;
 }
 
-function carriesOn(above: Caption, next: Caption, ticks: Box[]): boolean {
-  const size = heightOf(next.box);
-  const drop = above.lastLine[1] - next.box[3];
-  const isUnder =
-    drop > -0.6 * size && drop < 0.45 * size && Math.abs(next.box[0] - above.box[0]) < 3 * size;
-  if (!isUnder || OPENS_ITEM.test(next.text) || above.text.endsWith(':')) return false;
-  if (
-    ticks.some(
-      (tick) =>
-        onOneRow(tick, next.box) &&
-        Math.abs(next.box[0] - tick[2]) < 12 &&
-        tick[3] < above.lastLine[1] + 3,
-    )
-  )
-    return false;
-  if (/^[\p{Ll}(]/u.test(next.text)) return true;
-  const isUnfinished = !/[.?)]$/.test(above.text) && above.text.split(' ').length >= 3;
-  return (
-    isUnfinished && above.isBold === next.isBold && Math.abs(heightOf(above.lastLine) - size) < 1
-  );
+/** Where a page's boxes are, since a line that has one of its own continues no other. */
+export interface Places {
+  ticks: Box[];
+  others: Box[];
 }
 
-function printOf(characters: Character[], page: Page, ticks: Box[]): Print {
+function carriesOn(above: Caption, next: Caption, { ticks, others }: Places): boolean {
+  const size = heightOf(next.box);
+  const { lastLine, text } = above;
+  const drop = (lastLine[1] - next.box[3]) / size;
+  const indent = Math.abs(next.box[0] - above.box[0]) / size;
+  if (drop < -0.6 || drop > 0.45 || indent > 3) return false;
+  const followsTick = (tick: Box) =>
+    onOneRow(tick, next.box) && Math.abs(next.box[0] - tick[2]) < 12 && tick[3] < lastLine[1] + 3;
+  if (OPENS_ITEM.test(next.text) || text.endsWith(':') || ticks.some(followsTick)) return false;
+  if (/^[\p{Ll}(]/u.test(next.text)) return true;
+
+  const endsLine = (box: Box) =>
+    box[0] > lastLine[2] - 3 && box[1] > next.box[3] - 3 && onOneRow(box, lastLine);
+  const isStacked = drop < 0.15 && indent < 0.2;
+  const isUnfinished = isStacked
+    ? !others.some(endsLine) || text.split(' ').length > 5
+    : text.split(' ').length >= 3;
+  const looksAlike = above.isBold === next.isBold && Math.abs(heightOf(lastLine) - size) < size / 4;
+  return !/[.?)]$/.test(text) && isUnfinished && looksAlike;
+}
+
+function printOf(characters: Character[], page: Page, places: Places): Print {
   const phrases = phrasesOf(characters, page);
   const captions: Caption[] = [];
   for (const phrase of phrases) {
     if (phrase.isRule || !/[\p{L}\d]/u.test(phrase.text)) continue;
-    const above = captions.slice(-6).findLast((caption) => carriesOn(caption, phrase, ticks));
+    const above = captions.slice(-6).findLast((caption) => carriesOn(caption, phrase, places));
     if (!above) captions.push(phrase);
     else
       Object.assign(above, {
@@ -99,15 +112,19 @@ function printOf(characters: Character[], page: Page, ticks: Box[]): Print {
   return { captions, rules: phrases.filter(({ isRule }) => isRule).map(({ box }) => box) };
 }
 
-/** What is printed on some pages. A line that starts beside one of `ticksOn` starts a caption. */
-export function readPrint(file: PdfFile, pages: Page[], ticksOn: (page: Page) => Box[] = () => []) {
+/** What is printed on some pages. */
+export function readPrint(
+  file: PdfFile,
+  pages: Page[],
+  placesOn: (page: Page) => Places = () => ({ ticks: [], others: [] }),
+) {
   return withDocument(
     file.bytes,
     (document) =>
       new Map(
         pages.map((page) => [
           page,
-          printOf(readCharacters(document, page.index), page, ticksOn(page)),
+          printOf(readCharacters(document, page.index), page, placesOn(page)),
         ]),
       ),
   ).catch((cause: unknown) => {

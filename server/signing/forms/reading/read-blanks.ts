@@ -1,4 +1,5 @@
 import type { FormBox } from '../../pdf/boxes';
+import type { Page } from '../../pdf/pages';
 import type { SignableDocument } from '../../pdf/open-signable';
 import {
   ownName,
@@ -20,7 +21,7 @@ export interface Blank extends Placed {
   sheet: Sheet;
   caption?: Caption;
   wording: Wording;
-  source: 'description' | 'print' | 'name' | 'nothing';
+  source: 'description' | 'print' | 'name' | 'column' | 'nothing';
   /** A signature field, or a text box that is meant for a signature. */
   isForSignature: boolean;
   isForOffice: boolean;
@@ -39,12 +40,12 @@ export function asksForSignature({ sentences }: Wording): boolean {
   );
 }
 
-function describe(field: FormBox, caption: Caption | undefined) {
+function describe(field: FormBox, caption?: Caption, column?: Caption) {
   const name = wordsOfName(ownName(field.name));
   const isNameAgain =
     !field.description.trim().includes(' ') &&
     ownName(field.name).startsWith(field.description) &&
-    /\p{Ll}\p{Lu}|[_\d]/u.test(field.description);
+    /\p{Ll}\p{Lu}|[_\d]|.{16}/u.test(field.description);
   const described = readWording(
     isNameAgain || !saysSomething(field.description) ? '' : field.description,
   );
@@ -57,8 +58,9 @@ function describe(field: FormBox, caption: Caption | undefined) {
     name.split(' ').length > 3;
   const sources = [
     ['description', isDoubtful ? undefined : described],
-    ['print', caption && readWording(caption.text.replace(/^\((.*)\)$/, '$1'))],
+    ['print', caption && readWording(caption.text)],
     ['name', saysSomething(name) ? readWording(name) : undefined],
+    ['column', column && readWording(column.text)],
   ] as const;
   const [source, wording] = sources.find(([, found]) => found?.sentences.length) ?? [];
   return { source: source ?? 'nothing', wording: wording ?? { sentences: [] } } as const;
@@ -73,8 +75,9 @@ function blankOf(field: FormBox, sheet: Sheet): Blank {
         ? next
         : first,
     );
-  const caption = field.kind === 'button' ? sheet.questionOf(box) : sheet.captionOf(box);
-  const { source, wording } = describe(field, caption);
+  const expected = field.kind === 'signature' ? SIGNATURE : undefined;
+  const caption = field.kind === 'button' ? sheet.questionOf(box) : sheet.captionOf(box, expected);
+  const { source, wording } = describe(field, caption, caption ? undefined : sheet.columnOf(box));
   const isWide = box[2] - box[0] >= 60 && box[3] - box[1] >= 8;
   const name = wordsOfName(ownName(field.name));
   return {
@@ -96,13 +99,17 @@ function blankOf(field: FormBox, sheet: Sheet): Blank {
 /** The form's boxes in reading order, each once. */
 export async function readBlanks({ file, boxes }: SignableDocument): Promise<Blank[]> {
   if (boxes.length === 0) return [];
-  const ticks = boxes.flatMap(({ kind, widgets }) => (kind === 'button' ? widgets : []));
   const pages = [...new Set(boxes.map(({ widgets }) => widgets[0].page))].sort(
     (a, b) => a.index - b.index,
   );
-  const print = await readPrint(file, pages, (page) =>
-    ticks.filter((tick) => tick.page === page).map(({ box }) => box),
-  );
+  const placesOf = (page: Page, areTicks: boolean) =>
+    boxes
+      .flatMap(({ kind, widgets }) => ((kind === 'button') === areTicks ? widgets : []))
+      .flatMap((widget) => (widget.page === page ? [widget.box] : []));
+  const print = await readPrint(file, pages, (page) => ({
+    ticks: placesOf(page, true),
+    others: placesOf(page, false),
+  }));
   const sheets = pages.map((page) => new Sheet(page, print.get(page)?.captions ?? [], boxes));
 
   const names = new Set<string>();
@@ -125,7 +132,8 @@ export async function readBlanks({ file, boxes }: SignableDocument): Promise<Bla
   const headings = findHeadings(sheets, new Set(blanks.map(({ caption }) => caption)));
   let section: string | undefined;
   return inReadingOrder([...headings, ...blanks], columned).flatMap((item) => {
-    if ('field' in item) return { ...item, section };
+    if ('field' in item)
+      return { ...item, section, isForOffice: item.isForOffice || OFFICE_USE.test(section ?? '') };
     section = item.title;
     return [];
   });

@@ -11,6 +11,7 @@ export interface Heading {
   box: Box;
 }
 
+const NUMBERED_CAPITALS = /^(\d{1,2}|[A-Z]|[IVX]+)[.)] [^\p{Ll}]{8,}(\(|$)/u;
 const MAX_TITLE = 70;
 /** In points: how far under "For office use" its boxes are taken to reach. */
 const OFFICE_DEPTH = 120;
@@ -24,7 +25,11 @@ function headingOf({ page, captions }: Sheet, { text, box }: Caption): Heading {
     );
   const whole = rest ? `${text} ${rest.text}` : text;
   const title = calmed(whole.replace(/\s*\((continued|continuaci[oó]n)\).*|[.:]$/i, ''));
-  return { title: shortened(title.split(/(?<=\p{L}{5})\. /u)[0] ?? title, MAX_TITLE), page, box };
+  return {
+    title: shortened(title.split(/(?<=\p{L}{5})(?:\. | [–—] )/u)[0] ?? title, MAX_TITLE),
+    page,
+    box,
+  };
 }
 
 function standsOut(sheet: Sheet): Caption[] {
@@ -33,9 +38,12 @@ function standsOut(sheet: Sheet): Caption[] {
   const isMostlyBold = sheet.captions.filter(({ isBold }) => isBold).length > sizes.length / 2;
   return sheet.captions.filter(
     (caption) =>
-      (heightOf(caption.lastLine) > usual * 1.15 || (caption.isBold && !isMostlyBold)) &&
+      (heightOf(caption.lastLine) > usual * 1.15 ||
+        NUMBERED_CAPITALS.test(caption.text) ||
+        (caption.isBold && !isMostlyBold)) &&
       /^[\p{Lu}\d].{3,60}[^.?,]$/u.test(caption.text) &&
       /\p{L}{4}/u.test(caption.text) &&
+      !/^(instruc|not[ei]|privacy|important|aviso|nota)/i.test(caption.text) &&
       caption.box[0] < sheet.page.width * 0.55 &&
       !sheet.hasBoxBeside(caption.box),
   );
@@ -62,13 +70,13 @@ export function findHeadings(sheets: Sheet[], labels: Set<Caption | undefined>):
 }
 
 /** Whether a box lies under a note that keeps it for the office. */
-export function isUnderOfficeNote({ captions, page }: Sheet, box: Box): boolean {
-  return captions.some(({ text, box: note }) => {
-    const drop = note[3] - box[3];
-    if (drop < -5 || drop > OFFICE_DEPTH || text.length > 80 || !OFFICE_USE.test(text))
-      return false;
+export function isUnderOfficeNote({ captions, page, hasBoxBeside }: Sheet, box: Box): boolean {
+  return captions.some(({ text, box: note, lastLine }) => {
+    const drop = lastLine[3] - box[3];
+    if (drop < -5 || drop > OFFICE_DEPTH || !OFFICE_USE.test(text.slice(-50))) return false;
     // A note at the head of a page is a corner for a stamp, with the citizen's boxes right under it.
-    const isCorner = note[1] > page.height * 0.8 || note[0] > page.width * 0.6;
+    const isCorner =
+      note[1] > page.height * 0.8 || note[0] > page.width * 0.6 || hasBoxBeside(note);
     return !isCorner || (drop < 40 && box[0] > note[0] - 20 && box[0] < note[2]);
   });
 }

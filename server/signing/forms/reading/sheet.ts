@@ -12,7 +12,7 @@ interface Found {
 const REACH = { beside: 40, leader: 320, above: 14, below: 9, question: 110, column: 260 };
 
 const overlap = (a: Box, b: Box) => Math.min(a[2], b[2]) - Math.max(a[0], b[0]);
-const isWordy = ({ text }: Caption) => /\p{L}{2}|\p{Lo}/u.test(text);
+const isWordy = ({ text }: Caption) => /\p{L}\.?\p{L}|\p{Lo}/u.test(text);
 
 function nearest(
   captions: Caption[],
@@ -57,9 +57,13 @@ export class Sheet {
   optionOf = (widget: Widget) => this.options.get(widget);
 
   /** The caption of a box to write in. */
-  captionOf(box: Box): Caption | undefined {
+  captionOf(box: Box, expected?: RegExp): Caption | undefined {
     const left = this.left(box, this.captions.filter(isWordy), REACH.leader);
     const [above, below] = [this.above(box), this.below(box)];
+    const telling = [left, above, below].filter(
+      (found) => found && expected?.test(found.caption.text),
+    );
+    if (telling.length === 1) return telling[0]?.caption;
     const isClose = left && left.distance <= REACH.beside;
     if (left?.caption.text.endsWith(':') && (isClose || !above)) return left.caption;
     if (
@@ -73,8 +77,11 @@ export class Sheet {
     const isOwn = upright && Math.abs(upright.caption.box[0] - box[0]) < 12;
     if (left && (!upright || (isClose && !isOwn) || left.distance < upright.distance))
       return left.caption;
-    return (upright ?? this.above(box, REACH.column))?.caption;
+    return upright?.caption;
   }
+
+  /** The words that head a box's column in a table. */
+  columnOf = (box: Box) => this.above(box, REACH.column)?.caption;
 
   /** The question that a tick box answers. */
   questionOf(box: Box): Caption | undefined {
@@ -89,10 +96,20 @@ export class Sheet {
         rise + offside / 3 + (isQuestion(caption) ? 0 : 25)
       );
     });
+    const isRightOver =
+      above &&
+      above.distance < 16 &&
+      isQuestion(above.caption) &&
+      Math.abs(above.caption.box[0] - box[0]) < 16;
     const isNearer =
-      left && (!above || left.distance < 6 * above.distance || !isQuestion(above.caption));
+      left &&
+      !isRightOver &&
+      (!above || left.distance < 6 * above.distance || !isQuestion(above.caption));
     return (isNearer ? left : above)?.caption;
   }
+
+  /** The words that head a box's row in a table. */
+  rowOf = (box: Box) => this.left(box, this.captions.filter(isWordy), REACH.leader)?.caption;
 
   /** Whether words are printed between two boxes of a row. */
   hasWordsBetween = (a: Box, b: Box) =>

@@ -12,7 +12,7 @@ export const BESIDE_SIGNATURE = anyOf(
 );
 
 export const OFFICE_USE = anyOf(
-  "(?:for )?(?:office|official|agency|staff|internal|court|clerk'?s?|department(?:al)?|administrative) use|for \\w+ use only|" +
+  "(?:office|official) use|for (?:agency|staff|internal|court|clerk'?s?|department(?:al)?|administrative) use|\\w+ use only|" +
     'completed by (?:the )?(?:office|agency|staff|clerk)|uso (?:oficial|exclusivo|interno|de la (?:oficina|administraci[oó]n))|' +
     '(?:reservado|rellenar|cumplimentar) (?:para|por|a) la (?:oficina|administraci[oó]n)|r[ée]serv[ée] [àa] l.administration',
 );
@@ -20,6 +20,7 @@ export const OFFICE_USE = anyOf(
 export const THIRD_PARTY = anyOf(
   'witness(?:es)?|notary|preparer|interpreter|alternat\\w+ signer|testigos?|notari[oa]|int[ée]rprete',
 );
+export const PARTICULARS = anyOf('name|address|phone|telephone|nombre|domicilio|tel[ée]fono');
 export const OTHER_SIGNER = anyOf(
   'officer|official|inspector|registrar|clerk|judge|justice|director|supervisor|manager|approv\\w+|seal|' +
     'representative|attorney|poa|spouse|guardian|parent|physician|doctor|employer|co-?(?:signer|applicant)|' +

@@ -3,13 +3,13 @@ import type { SignableDocument } from '../open-signable';
 import { Refused } from '../refusals';
 import type { Revision } from '../syntax/revision';
 import { dict, Stream, textString, type Dict } from '../syntax/values';
-import { greyFor, Lettering } from '../text/lettering';
+import { greyFor, Lettering, operation } from '../text/lettering';
 import type { PlacedLine } from '../text/shape-line';
 import type { FieldValues } from '../types';
 import { appearance, drawTick, frameOf } from './appearance';
 import { boxValues, type BoxValues } from './box-values';
 import { fitStart, fitText, READABLE_SIZE, type Frame } from './fit-text';
-import { boxesToRedraw, dropOtherCopies, makeReadOnly } from './settle-form';
+import { boxesToRedraw, makeReadOnly, settleForm } from './settle-form';
 
 /** A text that its box cannot hold. The box points to it by its place in the list, from 1. */
 export interface Overflow {
@@ -85,7 +85,13 @@ class FormFiller {
     );
     const resources = dict({ ColorSpace: this.colours, Font: lettering.fonts });
     for (const { widget, frame, lines } of texts) {
-      const content = `/Tx BMC q /Grey cs 0 sc\n${lettering.draw(lines)}\nQ EMC`;
+      // Text that cannot be dealt out to cells would be struck through by their walls.
+      const crossesCells =
+        frame.cells && lines.some(({ runs }) => runs.some(({ glyphs }) => glyphs.length > 2));
+      const cover = crossesCells
+        ? `1 sc ${operation('re f', 1, 1, frame.width - 2, frame.height - 2)} `
+        : '';
+      const content = `/Tx BMC q /Grey cs ${cover}0 sc\n${lettering.draw(lines)}\nQ EMC`;
       const N = revision.add(appearance(revision.file, widget, frame, content, resources));
       revision.edit(widget.ref).set('AP', dict({ N }));
     }
@@ -95,15 +101,25 @@ class FormFiller {
     const { revision } = this;
     const { file } = revision;
     const edited = revision.edit(widget.ref).set('AS', isOn ? widget.state : 'Off');
-    const own = file.get(widget.dict, 'AP', 'N', widget.state);
-    // Most forms tick with a font that they do not embed, which some readers lack.
-    const usesFont = own instanceof Stream && file.decode(own).includes('Tf');
-    if (own instanceof Stream && !(isOn && usesFont)) return;
+    const listed = file.dict(widget.dict, 'AP', 'N') ?? file.dict(widget.dict, 'AP', 'D');
+    if (!isOn && listed) return;
     const resources = dict({ ColorSpace: this.colours });
     const drawing = (content: string) =>
       revision.add(appearance(file, widget, frame, content, resources));
-    const N = dict({ Off: file.dict(widget.dict, 'AP', 'N')?.get('Off') ?? drawing('') });
-    edited.set('AP', dict({ N: N.set(widget.state, drawing(drawTick(frame))) }));
+    // Most forms tick with a font that they do not embed, which some readers lack.
+    const own = file.get(listed, widget.state);
+    const isSound =
+      own instanceof Stream && own.data.length > 0 && !file.decode(own).includes('Tf');
+    const on = (isSound && listed?.get(widget.state)) || drawing(drawTick(frame));
+    const drawings = file.dict(widget.dict, 'AP');
+    // `restateFields` leaves one drawing to a box that may be ticked under a later signature.
+    if (this.isSigned && file.get(drawings, 'N') instanceof Stream)
+      edited.set('AP', new Map(drawings).set('N', on));
+    else
+      edited.set(
+        'AP',
+        dict({ N: dict({ Off: listed?.get('Off') ?? drawing('') }).set(widget.state, on) }),
+      );
   }
 
   private refuse({ name }: FormBox, problem: string): never {
@@ -124,7 +140,7 @@ export function fillForm(
   const filled = boxValues(document, values);
   const isSigned = document.signatures > 0;
   const stale = isSigned ? [] : boxesToRedraw(document).filter((box) => !filled.has(box));
-  if (!isSigned) dropOtherCopies(revision);
+  if (!isSigned) settleForm(revision, document);
   if (filled.size + stale.length === 0) return { filled, overflows: [] };
 
   const filler = new FormFiller(revision, isSigned, mayOverflow);

@@ -41,6 +41,8 @@ export class Revision {
     this.objects.set(ref.number, { ref, value });
   }
 
+  has = ({ number }: Ref) => this.objects.has(number);
+
   /** This revision's copy of a dictionary object, to be changed in place. */
   edit(ref: Value | undefined): Dict {
     const current = this.current(ref);

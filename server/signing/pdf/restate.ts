@@ -1,0 +1,92 @@
+import type { Field } from './fields';
+import type { PdfFile } from './syntax/pdf-file';
+import type { Revision } from './syntax/revision';
+import { dict, Ref, Stream, type Dict, type Value } from './syntax/values';
+
+/** By `StructParent`, the tags of a tagged PDF. */
+function readTags(file: PdfFile): Map<Value, Value> {
+  const tags = new Map<Value, Value>();
+  const nodes = new Set([file.dict(file.catalog, 'StructTreeRoot', 'ParentTree')]);
+  for (const node of nodes) {
+    for (const kid of file.array(node, 'Kids')) nodes.add(file.dict(kid));
+    const pairs = file.array(node, 'Nums');
+    for (let at = 0; at < pairs.length; at += 2) tags.set(pairs[at] ?? null, pairs[at + 1] ?? null);
+  }
+  return tags;
+}
+
+/** A locked field counts as changed unless its drawing was written with the signature. */
+export function rewriteDrawings(revision: Revision, field: Ref) {
+  const { file } = revision;
+  for (const entry of file.dict(revision.current(field), 'AP')?.values() ?? []) {
+    if (!(entry instanceof Ref) || revision.has(entry)) continue;
+    const drawing = file.get(entry);
+    const isStream = drawing instanceof Stream;
+    revision.replace(entry, isStream ? new Stream(drawing.dict, file.decrypt(drawing)) : drawing);
+  }
+}
+
+const FIELD_KEYS = ['Parent', 'FT', 'T', 'TU', 'TM', 'Ff', 'V', 'DV', 'Opt'];
+
+/** Poppler needs a tick box's drawings listed in place, which pyHanko reads only on a separate widget. */
+function separateWidget(revision: Revision, ref: Ref) {
+  const { file } = revision;
+  const widget = revision.edit(ref);
+  const parent = widget.get('Parent');
+  const field = dict({ Kids: [ref] });
+  for (const key of FIELD_KEYS.filter((name) => widget.has(name))) {
+    field.set(key, widget.get(key) ?? null);
+    widget.delete(key);
+  }
+  const added = revision.add(field);
+  widget.set('Parent', added);
+  const [owner, key] = parent
+    ? [revision.edit(parent), 'Kids']
+    : [revision.editCatalogEntry('AcroForm'), 'Fields'];
+  const siblings = file.array(revision.current(owner.get(key)));
+  owner.set(
+    key,
+    siblings.map((entry) => (entry instanceof Ref && entry.number === ref.number ? added : entry)),
+  );
+}
+
+/** But a separate widget cannot be ticked later, so an open box keeps just its present drawing. */
+function keepOneDrawing(revision: Revision, ref: Ref, states: Dict) {
+  const blank = () =>
+    revision.add(new Stream(dict({ Subtype: 'Form', BBox: [0, 0, 1, 1] }), Buffer.alloc(0)));
+  revision.edit(ref).set('AP', dict({ N: states.get('Off') ?? blank(), D: revision.add(states) }));
+}
+
+/** A field can be filled later only if its tag is in a list, also when it is an only child. */
+function listTag(revision: Revision, tag: Value | undefined) {
+  const parent = revision.file.dict(tag)?.get('P');
+  const child = revision.file.dict(parent)?.get('K');
+  if (parent instanceof Ref && child instanceof Ref && revision.file.dict(child))
+    revision.edit(parent).set('K', [child]);
+}
+
+/**
+ * Writes parts of some fields again with the same meaning. Without this, pyHanko takes the next
+ * signature on an ordinary form for a forbidden change.
+ */
+export function restateFields(
+  revision: Revision,
+  fields: Field[],
+  locks: (name: string) => boolean,
+) {
+  const { file } = revision;
+  let tags: Map<Value, Value> | undefined;
+  for (const { name, entry, widgets, isSignature } of fields) {
+    if (!(entry instanceof Ref) || widgets[0]?.entry !== entry) continue;
+    const field = file.dict(revision.current(entry));
+    const drawings = file.dict(field, 'AP');
+    const states = file.dict(revision.current(drawings?.get('N'))) ?? file.dict(drawings, 'D');
+    const isLocked = locks(name);
+    if (states && !isSignature)
+      (isLocked ? separateWidget : keepOneDrawing)(revision, entry, states);
+    else if (drawings && field?.get('AP') instanceof Ref) revision.edit(entry).set('AP', drawings);
+    if (isLocked && !states) rewriteDrawings(revision, entry);
+    if (!isLocked && field?.has('StructParent'))
+      listTag(revision, (tags ??= readTags(file)).get(file.get(field, 'StructParent')));
+  }
+}
