@@ -1,4 +1,5 @@
-import { PERMIT } from '../server/testing';
+import { codeSentTo } from '../server/accounts/testing/codes';
+import { asCitizen, PERMIT } from '../server/testing';
 import {
   button,
   checkScreen,
@@ -147,7 +148,7 @@ test('a password is reset by code and changed; details, theme and language are k
   server,
 }) => {
   const agency = await server.agency();
-  const { email } = await server.citizen(agency);
+  const { email, user } = await server.citizen(agency);
   await openApp(page, { agency, path: '/profile' });
   await button(page, 'Sign in').click();
   await button(page, 'Forgot password?').click();
@@ -156,12 +157,18 @@ test('a password is reset by code and changed; details, theme and language are k
   await button(page, 'Send code').click();
   await expect(text(page, 'a code is on its way')).toBeVisible();
   const [code] = (await server.sentMail(email))[0].text.match(/\b[A-Z2-9]{8,}\b/);
+  await page.reload();
+  await field(page, 'Email').fill(email);
+  await button(page, 'I already have a code').click();
   await field(page, 'Code from the email').fill([...code].reverse().join(''));
   await field(page, 'New password').fill('the second password');
   await button(page, 'Reset password').click();
   await expectRefusal(field(page, 'Code from the email'), /That code is wrong/);
-  await checkScreen(page, 'reset-password');
   await field(page, 'Code from the email').fill(code.toLowerCase());
+  await button(page, 'Reset password').click();
+  await expectRefusal(field(page, 'National ID'), /never confirmed/);
+  await checkScreen(page, 'reset-password');
+  await field(page, 'National ID').fill(user.nationalId);
   await button(page, 'Reset password').click();
 
   await button(page, 'Change password').click();
@@ -173,20 +180,131 @@ test('a password is reset by code and changed; details, theme and language are k
   await field(page, 'Current password').fill('the second password');
   await button(page, 'Save').click();
   await expect(text(page, 'Your password was changed.')).toBeVisible();
-  expect(
-    await server.anonymous.outcome('POST', '/auth/sign-in', {
-      email,
-      password: 'the third password',
-    }),
-  ).toBe('200');
+  const { token } = await server.anonymous.post('/auth/sign-in', {
+    email,
+    password: 'the third password',
+  });
+  const secondPhone = asCitizen(server.url, agency.id, token);
 
   await button(page, 'Edit personal data').click();
+  await field(page, 'National ID').fill('never saved');
+  await button(page, 'Not now').click();
+  await button(page, 'Edit personal data').click();
+  await secondPhone.patch('/users/me', { fullName: 'Ana Núñez de Paz' });
   await field(page, 'Phone').fill('+502 5555 0100');
   await checkSheet(page, 'personal-data');
   await button(page, 'Save').click();
+  await expect(text(page, 'Ana Núñez de Paz')).toBeVisible();
+  await expect(text(page, user.nationalId)).toBeVisible();
+  await tab(page, 'Track').click();
+  await secondPhone.patch('/users/me', { nationalId: '55-55' });
+  await tab(page, 'Profile').click();
+  await expect(text(page, '55-55')).toBeVisible();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'Español' }).click();
   await page.reload();
   await expect(heading(page, 'Perfil')).toHaveCSS('color', 'rgb(248, 250, 252)');
   await expect(text(page, '+502 5555 0100')).toBeVisible();
+});
+
+test('a mistyped address goes to its owner, and the earlier account is asked for another', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency({
+    privacyNotice: 'We keep your case for five years.',
+    helpContact: 'Call 555 0100.',
+  });
+  const earlier = await server.citizen(agency);
+  const filed = await earlier.fileCase();
+  await openApp(page, { agency, path: '/register' });
+  await expect(text(page, 'We keep your case for five years.')).toBeVisible();
+  await field(page, 'Full name').fill('Omar Haddad');
+  await field(page, 'National ID').fill('00442211');
+  await field(page, 'Email').fill(earlier.email);
+  await field(page, 'Password').fill('the owner’s password');
+  await button(page, 'Create account').click();
+  await button(page, 'Send me a code').click();
+  await expect(field(page, 'Code from the email')).toBeVisible();
+  const [code] = (await server.sentMail(earlier.email))[0].text.match(/^\w{10}$/m);
+  await field(page, 'Code from the email').fill(code);
+  await checkScreen(page, 'register-claim');
+  await button(page, 'Create account').click();
+  await tab(page, 'My cases').click();
+  await expect(text(page, 'You have no procedures yet')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(text(page, 'Call 555 0100.')).toBeVisible();
+  await button(page, 'Sign out').click();
+
+  await signIn(page, earlier);
+  await tab(page, 'My cases').click();
+  await expect(text(page, filed.number)).toBeVisible();
+  await tab(page, 'Catalog').click();
+  await button(page, 'Do it in Profile').click();
+  await button(page, 'Give another address').click();
+  await field(page, 'New email').fill('ana@example.org');
+  await field(page, 'Password').fill(earlier.password);
+  await checkSheet(page, 'change-email');
+  await button(page, 'Save').click();
+  await button(page, 'Enter the code').click();
+  await field(page, 'Code from the email').fill(await codeSentTo(server, 'ana@example.org'));
+  await checkSheet(page, 'confirm-email');
+  await button(page, 'Confirm').click();
+  await expect(text(page, 'Confirm your email')).toHaveCount(0);
+  expect((await earlier.get('/users/me')).emailStatus).toBe('confirmed');
+});
+
+test('work follows a guest who signs in anywhere, and neither Back nor going offline mixes it up', async ({
+  page,
+  context,
+  server,
+}) => {
+  const agency = await server.agency();
+  const other = await server.agency({
+    name: 'Harbour Office',
+    procedures: [{ ...PARKING, id: 'permit' }],
+  });
+  const citizen = await server.citizen(agency);
+  await openApp(page, { agency, path: '/procedure/permit' });
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await page.getByRole('checkbox', { name: /Proof of address/ }).click();
+  await button(page, 'Start').click();
+  await field(page, 'Reason').fill('Typed as a guest');
+  await page.goto('/profile');
+  await button(page, 'Sign in').click();
+  await signIn(page, citizen);
+  await tab(page, 'Catalog').click();
+  await expect(heading(page, 'Saved')).toBeVisible();
+  await page.getByRole('button', { name: PERMIT.name }).last().click();
+  await expect(page.getByRole('checkbox', { name: /Proof of address/ })).toBeChecked();
+
+  await page.goto(`/procedure/permit?agency=${other.id}`);
+  await expect(heading(page, PARKING.name)).toBeVisible();
+  await page.goBack();
+  await expect(text(page, 'This page belongs to Riverside Council')).toBeVisible();
+  await checkScreen(page, 'other-agency');
+  await button(page, 'Switch back to it').click();
+  await button(page, 'Continue draft').click();
+  await expect(field(page, 'Reason')).toHaveValue('Typed as a guest');
+
+  await page.goto('/profile');
+  const token = await page.evaluate(
+    (id) =>
+      Object.entries(localStorage).find(
+        ([key]) => key.startsWith('secret/') && key.includes(id),
+      )[1],
+    citizen.user.id,
+  );
+  const oldSession = () => asCitizen(server.url, agency.id, token).outcome('GET', '/users/me');
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Delete and sign out')).toBeInViewport();
+  await context.setOffline(true);
+  await button(page, 'Delete and sign out').click();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(citizen.user.id);
+  expect(await oldSession()).toBe('200');
+  await context.setOffline(false);
+  await expect.poll(oldSession).toBe('401 unauthorized');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(token);
 });

@@ -31,6 +31,9 @@ export const agencyInputSchema = z.object({
     .endsWith('/api')
     .optional(),
   active: z.boolean().default(true),
+  /** These two stay as they are when left out, and are removed by an empty text. */
+  privacyNotice: z.string().trim().max(4000).optional(),
+  helpContact: z.string().trim().max(500).optional(),
 });
 export type AgencyInput = z.input<typeof agencyInputSchema>;
 
@@ -44,5 +47,7 @@ export const agencySchema = z.object({
   timeZone: z.string(),
   apiBase: z.string(),
   active: z.boolean(),
+  privacyNotice: z.string(),
+  helpContact: z.string(),
 });
 export type Agency = z.infer<typeof agencySchema>;

@@ -84,6 +84,9 @@ test('someone else who proves the address gets an empty account, and the earlier
   expect(await signIn(email, PASSWORD)).toMatchObject({ id: earlier.user.id, emailStatus: 'lost' });
   expect((await earlier.get('/cases')).items).toMatchObject([{ id: filed.id }]);
   const mailBefore = await server.sentMail(email);
+  await agency.move(filed.id, 'in_review');
+  const { id } = await earlier.fileCase();
+  expect((await agency.get(`/office/cases/${id}`)).applicant.email).toBe('');
   expect(await earlier.outcome('POST', '/users/me/email-code', {})).toBe('409 nothing_to_confirm');
   expect(await server.sentMail(email)).toEqual(mailBefore);
 

@@ -36,9 +36,10 @@ export function saveAgency(ctx: Context, id: string, input: AgencyInput, demo = 
   const values = { ...input, apiBase: input.apiBase ?? null, active: Number(input.active ?? true) };
   // Saved on a real server, what began as a demo agency becomes the operator's own.
   const changes = ctx.config.demo ? values : { ...values, demo: 0 };
+  const first = { privacyNotice: input.privacyNotice ?? '', helpContact: input.helpContact ?? '' };
   return ctx.db
     .insertInto('agencies')
-    .values({ ...values, id, demo: Number(demo), logoVersion: null, catalogVersion: '' })
+    .values({ ...values, ...first, id, demo: Number(demo), catalogVersion: '' })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -14,6 +14,8 @@ export interface AgencyRow {
   logoVersion: string | null;
   /** Changes with every publication. Each request reads it, so caches keyed by it are never stale. */
   catalogVersion: string;
+  privacyNotice: string;
+  helpContact: string;
 }
 
 declare module '../platform/db' {
@@ -63,5 +65,13 @@ export const migrations: Migration[] = [
       .addColumn('createdAt', 'text', required)
       .addColumn('revokedAt', 'text')
       .execute();
+  },
+  async ({ schema }) => {
+    for (const name of ['privacyNotice', 'helpContact']) {
+      await schema
+        .alterTable('agencies')
+        .addColumn(name, 'text', (column) => required(column).defaultTo(''))
+        .execute();
+    }
   },
 ];

@@ -1,6 +1,7 @@
 import { userSchema } from '@govproc/core/accounts';
 import { fold } from '@govproc/core/language';
 import type { z } from 'zod';
+import { addressOf } from '../accounts';
 import type { Db } from '../platform/db';
 
 export const applicantSchema = userSchema.pick({
@@ -30,9 +31,10 @@ const columnsFor = (applicant: Applicant) => ({
 
 /** The columns that say who files a case, from their account as it is now. */
 export async function applicantColumns(db: Db, userId: string | null) {
-  const users = db.selectFrom('users').select(applicantSchema.keyof().options);
+  const users = db.selectFrom('users').selectAll();
   const user = userId && (await users.where('id', '=', userId).executeTakeFirst());
-  return user ? columnsFor(user) : { applicant: null, applicantTerms: null };
+  if (!user) return { applicant: null, applicantTerms: null };
+  return columnsFor(applicantSchema.parse({ ...user, email: addressOf(user) ?? '' }));
 }
 
 /** For cases filed before they kept their applicant, the account is the best record there is. */

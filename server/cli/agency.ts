@@ -30,6 +30,8 @@ function printAgency(options: Options, agency: Agency) {
     Locale: agency.locale,
     'Time zone': agency.timeZone,
     Server: agency.apiBase,
+    'Privacy notice': agency.privacyNotice,
+    Help: agency.helpContact,
     Logo: agency.logoUrl,
     Listed: agency.active ? 'yes' : 'no',
   });
@@ -41,7 +43,9 @@ async function create(id: string, options: Details & { replace?: boolean; hidden
   }
   const { name, region, color: primaryColor, locale, timeZone, apiBase, hidden } = options;
   const details = { name, region, primaryColor, locale, timeZone, apiBase, active: !hidden };
-  printAgency(options, await connect(options).put<Agency>(pathOf(id), details));
+  const { privacyNotice, helpContact } = options;
+  const agency = { ...details, privacyNotice, helpContact };
+  printAgency(options, await connect(options).put<Agency>(pathOf(id), agency));
 }
 
 export function define(program: Command): void {
@@ -61,6 +65,8 @@ export function define(program: Command): void {
   const creation = command('create <id>', 'Create an agency').action(create);
   for (const [flags, help] of DETAILS) creation.requiredOption(flags, help);
   creation
+    .option('--privacy-notice <text>', 'shown at registration and in Profile; may hold a link')
+    .option('--help-contact <text>', 'whom citizens can ask: a phone, an e-mail, a link')
     .option('--api-base <address>', 'its own server, if not this one')
     .option('--hidden', 'leave it out of the agency picker')
     .option('--replace', 'replace an existing agency’s details; its data stays');

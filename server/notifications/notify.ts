@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { languageOf } from '@govproc/core/language';
 import type { Notification } from '@govproc/core/notifications';
-import { getUser } from '../accounts';
+import { addressOf, getUser } from '../accounts';
 import type { AgencyRow } from '../agencies';
 import type { CaseRow, StatusMove } from '../cases';
 import { queueMail } from '../mail';
@@ -40,16 +40,18 @@ export async function notify(
 }
 
 async function recipientOf(tx: Context, agency: AgencyRow, { userId, guestEmail }: CaseRow) {
-  if (userId) return (await readMailSettings(tx, userId)).email ? getUser(tx, userId) : undefined;
-  return guestEmail ? { email: guestEmail, language: languageOf(agency.locale) } : undefined;
+  if (!userId) return { to: guestEmail, language: languageOf(agency.locale) };
+  const user = await getUser(tx, userId);
+  const wanted = (await readMailSettings(tx, userId)).email;
+  return { to: wanted ? addressOf(user) : undefined, language: user.language };
 }
 
 /** E-mails an account that wants it, or a guest who had their tracking code sent to them. */
 export async function mailNews(tx: Context, kind: MailedKind, agency: AgencyRow, row: CaseRow) {
-  const recipient = await recipientOf(tx, agency, row);
-  if (!recipient) return;
-  const mail = writeMail(recipient.language, kind, agency.name, row);
-  await queueMail(tx, { ...mail, to: recipient.email, personId: row.personId, caseId: row.id });
+  const { to, language } = await recipientOf(tx, agency, row);
+  if (!to) return;
+  const mail = writeMail(language, kind, agency.name, row);
+  await queueMail(tx, { ...mail, to, personId: row.personId, caseId: row.id });
 }
 
 export async function notifyOfMove(tx: Context, { agency, row, by }: StatusMove): Promise<void> {

@@ -45,9 +45,9 @@ export function hasCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof AppError && codes.includes(error.code);
 }
 
-/** Sorts an error into one that has this code, which a field shows, and any other. */
-export function splitError(error: unknown, code: string): [refusal: unknown, other: unknown] {
-  return hasCode(error, code) ? [error, undefined] : [undefined, error];
+/** Sorts an error into one that has such a code, which a field shows, and any other. */
+export function splitError(error: unknown, ...codes: string[]): [refusal: unknown, other: unknown] {
+  return hasCode(error, ...codes) ? [error, undefined] : [undefined, error];
 }
 
 /** Whether the same request may work if it is simply sent again. */

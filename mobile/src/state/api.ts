@@ -3,16 +3,8 @@ import { currentLanguage } from '@/i18n';
 import { createApi, type Api } from '@/services/api';
 import { AppError } from '@/services/errors';
 import { DIRECTORY } from '@/services/network';
-import {
-  endSession,
-  GUEST,
-  setToken,
-  tokenOf,
-  useServer,
-  useSession,
-  useUser,
-  visitTo,
-} from './session';
+import { expireAccount } from './local-data';
+import { GUEST, setToken, tokenOf, useServer, useSession, useUser, visitTo } from './session';
 
 const apis = new Map<string, Api>();
 const guestSignIns = new Map<string, Promise<string>>();
@@ -48,7 +40,7 @@ export function apiFor(server: string, personId: string, agencyId: string | null
       async expire(token) {
         if (token !== tokenOf(server, personId)) return;
         if (personId === GUEST) await setToken(server, GUEST, null);
-        else await endSession(server, { expired: true });
+        else await expireAccount(server, personId);
       },
     });
   apis.set(key, api);

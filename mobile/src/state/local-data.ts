@@ -4,7 +4,7 @@ import { keptFileIds, removeFile } from '@/services/file-store';
 import { clearStagedFiles } from '@/services/sharing';
 import { clearStored, openStorage, readStored, storedKeysUnder, UNSENT } from '@/services/storage';
 import { queryClient } from './queries';
-import { endSession, openSession } from './session';
+import { endSession, GUEST, openSession, visitTo } from './session';
 import { applySettings } from './settings';
 
 /** Deletes the files that no stored record mentions. */
@@ -28,11 +28,30 @@ export function hasUnsentWork(server: string, userId: string): boolean {
   return storedKeysUnder([server, userId]).some((key) => key.includes(UNSENT));
 }
 
+/** The accounts that left work on this phone when their sign-in to a server ended. */
+export function absentAccounts(server: string): string[] {
+  const present = [GUEST, visitTo(server).user?.id];
+  const people = storedKeysUnder([server]).flatMap(([, personId]) => personId ?? []);
+  return [...new Set(people)].filter((personId) => !present.includes(personId));
+}
+
+/** Removes the copies of an account's cases and health data. Its unsent work stays. */
+export async function dropCopies(server: string, userId: string): Promise<void> {
+  queryClient.removeQueries({ queryKey: [server, userId] });
+  clearStagedFiles();
+  await clearCache([server, userId]);
+}
+
+/** For a token that its server has refused. */
+export async function expireAccount(server: string, userId: string): Promise<void> {
+  await endSession(server, { expired: true });
+  await dropCopies(server, userId);
+}
+
 /** Removes all that the phone holds of one account: token, drafts, queues, copies and files. */
 export async function forgetAccount(server: string, userId: string): Promise<void> {
   const theirs = [server, userId];
-  await endSession(server);
-  queryClient.removeQueries({ queryKey: theirs });
-  await Promise.all([clearStored(theirs), clearCache(theirs), deleteDeviceKey(theirs)]);
+  if (visitTo(server).user?.id === userId) await endSession(server);
+  await Promise.all([clearStored(theirs), dropCopies(server, userId), deleteDeviceKey(theirs)]);
   await sweepFiles();
 }

@@ -65,7 +65,7 @@ export async function openSession(): Promise<void> {
     for (const personId of user ? [GUEST, user.id] : [GUEST]) {
       const token = await readSecret(tokenKey(server, personId));
       if (token) tokens.set(tokenKey(server, personId).join(), token);
-      else if (personId !== GUEST) setVisit(server, { expired: true });
+      else if (personId !== GUEST) await endSession(server, { expired: true });
     }
   }
 }
@@ -77,7 +77,10 @@ export function continueAsGuest(server: string): void {
   if (!visitTo(server).user) setVisit(server, { asGuest: true });
 }
 
-export const setUser = (server: string, user: User) => void setVisit(server, { user });
+export function setUser(server: string, user: User): void {
+  // Most screens draw again for a new object.
+  if (JSON.stringify(user) !== JSON.stringify(visitTo(server).user)) setVisit(server, { user });
+}
 
 export async function beginSession(server: string, user: User, token: string): Promise<void> {
   await setToken(server, user.id, token);
@@ -86,6 +89,8 @@ export async function beginSession(server: string, user: User, token: string): P
 
 export async function endSession(server: string, { expired = false } = {}): Promise<void> {
   const { user } = visitTo(server);
+  // By this record the phone can ask, later, whether the account was deleted.
+  if (user && expired) void store([server, user.id, '', 'expired'], true);
   setVisit(server, { expired });
   if (user) await setToken(server, user.id, null);
 }

@@ -1,48 +1,72 @@
 import { profileSchema, type User } from '@govproc/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { FormField, useAccountFields } from '@/components/forms';
-import { Button, Card, ConfirmSheet, Fact } from '@/components/ui';
+import { Button, Card, ConfirmSheet, Fact, Notice } from '@/components/ui';
+import { useIdentity } from '@/features/identity';
 import { useCommonText } from '@/i18n';
-import { useSaveProfile } from './queries';
+import { useApi } from '@/state/api';
+import { useAccountChange } from './queries';
 import { useText } from './text';
 
-export function PersonalData({ user }: { user: User }) {
+const FIELDS = profileSchema.keyof().options;
+
+function EditSheet({ user, onClose }: { user: User; onClose: () => void }) {
   const t = useText();
   const common = useCommonText();
   const fields = useAccountFields();
-  const save = useSaveProfile();
-  const [editing, setEditing] = useState(false);
+  const save = useAccountChange(useApi(), 'patch', '/users/me');
+  const identity = useIdentity();
+  const { fullName, nationalId, phone } = user;
+  const [before] = useState({ fullName, nationalId, phone: phone ?? '' });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: {
-      fullName: user.fullName,
-      nationalId: user.nationalId,
-      phone: user.phone ?? '',
-    },
+    defaultValues: before,
   });
-  const close = () => setEditing(false);
+  const typed = useWatch({ control });
+  // Only these are sent, so that what another phone changed meanwhile stays.
+  const changed = FIELDS.filter((name) => typed[name]?.trim() !== before[name]);
+  const ending = changed.some((name) => name !== 'phone') ? (identity.data?.agencies ?? []) : [];
+  const submit = handleSubmit((values) => {
+    const changes = Object.fromEntries(changed.map((name) => [name, values[name]]));
+    save.mutate(changes, { onSuccess: () => void identity.refetch().finally(onClose) });
+  });
 
+  return (
+    <ConfirmSheet
+      open
+      onClose={onClose}
+      title={t('edit')}
+      confirmLabel={ending.length > 0 ? t('saveAnyway') : common('save')}
+      onConfirm={submit}
+      busy={save.isPending || save.isSuccess}
+      error={save.error}
+    >
+      {FIELDS.map((name) => (
+        <FormField key={name} control={control} name={name} {...fields[name]} />
+      ))}
+      {ending.length > 0 && (
+        <Notice
+          tone="warning"
+          text={t('endsIdentity', { agencies: ending.map((at) => at.agencyName).join(', ') })}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
+
+export function PersonalData({ user }: { user: User }) {
+  const t = useText();
+  const fields = useAccountFields();
+  const [editing, setEditing] = useState(false);
   return (
     <Card title={t('personalData')} icon="person">
       <Fact icon="mail" label={fields.email.label} value={user.email} />
       <Fact icon="badge" label={fields.nationalId.label} value={user.nationalId} />
       {!!user.phone && <Fact icon="phone" label={fields.phone.label} value={user.phone} />}
       <Button small variant="soft" icon="edit" label={t('edit')} onPress={() => setEditing(true)} />
-      <ConfirmSheet
-        open={editing}
-        onClose={close}
-        title={t('edit')}
-        confirmLabel={common('save')}
-        onConfirm={handleSubmit((profile) => save.mutate(profile, { onSuccess: close }))}
-        busy={save.isPending}
-        error={save.error}
-      >
-        <FormField control={control} name="fullName" {...fields.fullName} />
-        <FormField control={control} name="nationalId" {...fields.nationalId} />
-        <FormField control={control} name="phone" {...fields.phone} />
-      </ConfirmSheet>
+      {editing && <EditSheet user={user} onClose={() => setEditing(false)} />}
     </Card>
   );
 }

@@ -1,22 +1,29 @@
 import type { User } from '@govproc/core/accounts';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { goToSignIn } from '@/components/navigation';
 import { Button, Card, EmptyState, Row, Text } from '@/components/ui';
-import { DataDeletion, DeletedAccounts } from '@/features/deletion';
+import { DataDeletion, DeletedAccounts, GuestDeletions } from '@/features/deletion';
+import { IdentityCard } from '@/features/identity';
 import { NotificationSettings } from '@/features/notifications';
 import { SigningDevices } from '@/features/signing';
 import { useCommonText, useFormat } from '@/i18n';
+import { useApi } from '@/state/api';
+import { profileQuery } from '@/state/profile';
 import { useAgency, useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
+import { AddressCards, ChangeAddress } from './address/AddressCards';
 import { ChangePassword } from './ChangePassword';
 import { PersonalData } from './PersonalData';
 import { Preferences } from './Preferences';
+import { PrivacyAndHelp } from './PrivacyAndHelp';
 import { SignOut } from './SignOut';
 import { useText } from './text';
 
-function Identity({ user }: { user: User }) {
+function NameCard({ user }: { user: User }) {
   const t = useText();
   const format = useFormat();
   const large = useLargeText();
@@ -49,13 +56,19 @@ export function ProfileScreen() {
   const common = useCommonText();
   const user = useUser();
   const agency = useAgency();
+  const api = useApi();
+  // Coming back to the tab reads the account afresh.
+  useQuery({ ...profileQuery(api), enabled: !!user, subscribed: useIsFocused() });
   return (
     <Screen title={t('profile')}>
       <DeletedAccounts />
+      <GuestDeletions />
       {user ? (
         <>
-          <Identity user={user} />
+          <NameCard user={user} />
+          <AddressCards />
           <PersonalData user={user} />
+          <IdentityCard />
         </>
       ) : (
         <EmptyState
@@ -79,6 +92,7 @@ export function ProfileScreen() {
       <Preferences />
       <Card title={t('security')} icon="shield">
         {user && <ChangePassword />}
+        {user && <ChangeAddress />}
         {user && <SigningDevices />}
         <Row
           icon="verified"
@@ -88,6 +102,7 @@ export function ProfileScreen() {
         />
         <DataDeletion />
       </Card>
+      <PrivacyAndHelp agency={agency} />
       <SignOut />
     </Screen>
   );

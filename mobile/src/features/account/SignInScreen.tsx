@@ -74,6 +74,12 @@ export function SignInScreen() {
           />
         </>
       )}
+      <Button
+        variant="quiet"
+        icon="verified"
+        label={t('verify')}
+        onPress={() => router.push('/verify')}
+      />
     </Screen>
   );
 }

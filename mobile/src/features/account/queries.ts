@@ -4,19 +4,19 @@ import { useLeaveEntry, useParams } from '@/components/navigation';
 import { forgetNotifications } from '@/features/notifications';
 import { retireThisPhone } from '@/features/signing';
 import { currentLanguage } from '@/i18n';
+import type { Api } from '@/services/api';
 import { DIRECTORY } from '@/services/network';
+import { store } from '@/services/storage';
+import { accountApis } from '@/state/accounts';
 import { apiFor, useApi } from '@/state/api';
-import { adoptGuestDraft } from '@/state/drafts';
+import { adoptGuestWork } from '@/state/guest-work';
 import { forgetAccount } from '@/state/local-data';
-import { accounts, beginSession, GUEST, setUser, useAgency } from '@/state/session';
+import { keepProfile, newAddressKey } from '@/state/profile';
+import { beginSession, GUEST, useAgency } from '@/state/session';
+import { signOutAtServer } from '@/state/sign-outs';
 
 /** Carried between Sign-in, Create account and Reset password. */
-type EntryParams = {
-  next?: string;
-  server?: 'directory';
-  /** The procedure whose guest draft this sign-in started from. */
-  draft?: string;
-};
+type EntryParams = { next?: string; server?: 'directory' };
 
 export function useEntry() {
   const params = useParams<EntryParams>();
@@ -33,55 +33,54 @@ export function useEntry() {
 
 /** Signs in by any of the three ways, and goes on to where the person was headed. */
 export function useEnter(path: '/auth/sign-in' | '/auth/register' | '/auth/reset') {
-  const { api, params, proceed } = useEntry();
+  const { api, proceed } = useEntry();
   return useMutation({
     mutationFn: async (body: object) => {
       const { token, user } = await api.post<Required<Credentials>>(path, body, {
         anonymous: true,
       });
-      if (params.draft)
-        await adoptGuestDraft(api, apiFor(api.server, user.id, api.agencyId), params.draft);
+      await adoptGuestWork(api.server, user.id);
+      if (path === '/auth/register')
+        await store(newAddressKey(apiFor(api.server, user.id, null)), true);
       await beginSession(api.server, user, token);
     },
     onSuccess: () => proceed(),
   });
 }
 
-export function useRequestReset() {
-  const { api } = useEntry();
+/** E-mails a code that proves an address, to reset its account's password or to claim it. */
+export function useRequestCode(api: Api) {
   return useMutation({
     mutationFn: (email: string) =>
       api.post('/auth/reset-request', { email, language: currentLanguage() }, { anonymous: true }),
   });
 }
 
-export function useSaveProfile() {
-  const api = useApi();
+/** A change to an account, which the server answers with the account. */
+export function useAccountChange(api: Api, method: 'patch' | 'put' | 'post', path: string) {
   return useMutation({
-    mutationFn: (profile: object) => api.patch<User>('/users/me', profile),
-    onSuccess: (user) => setUser(api.server, user),
+    mutationFn: (body: object) => api[method]<User>(path, body),
+    onSuccess: (user) => keepProfile(api, user),
   });
 }
+
+export const useResendCode = (api: Api) =>
+  useMutation({ mutationFn: () => api.post('/users/me/email-code') });
 
 export function useChangePassword() {
   const api = useApi();
   return useMutation({ mutationFn: (passwords: object) => api.post('/users/password', passwords) });
 }
 
-// Leaving a shared phone cannot wait on a slow network.
-const SIGN_OUT_PATIENCE_MS = 3000;
-
 /** Signs out of every server, since the next person must find nothing on the phone. */
 export function useSignOut() {
   return useMutation({
     mutationFn: () =>
       Promise.all(
-        accounts().map(async ({ server, user }) => {
-          const api = apiFor(server, user.id, null);
-          const patience = { silenceMs: SIGN_OUT_PATIENCE_MS };
-          await retireThisPhone(api, patience);
-          await api.post('/auth/sign-out', {}, patience).catch(() => {});
-          await forgetAccount(server, user.id);
+        accountApis().map(async (account) => {
+          const [server, userId] = account.scope;
+          await signOutAtServer(account, retireThisPhone(account));
+          await forgetAccount(server, userId);
           await forgetNotifications(server);
         }),
       ),

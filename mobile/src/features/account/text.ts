@@ -1,4 +1,4 @@
-import { defineText } from '@/i18n';
+import { defineErrorText, defineText } from '@/i18n';
 
 export const [useText] = defineText(
   'account',
@@ -18,6 +18,16 @@ export const [useText] = defineText(
     sendCode: 'Send code',
     sendAgain: 'Send a new code',
     codeSent: 'If {{email}} has an account, a code is on its way.',
+    haveCode: 'I already have a code',
+    enterCode: 'Enter the code sent to {{email}}.',
+    notMyAccount: 'Not your account? Create your own',
+    emailHint: 'Check it: you confirm it later, with a code sent there.',
+    endsIdentity:
+      'Changing your name or ID number ends your confirmed identity at {{agencies}}. You would have to confirm it again.',
+    saveAnyway: 'Save and end the confirmation',
+    privacyAndHelp: 'Privacy and help',
+    privacyNotice: 'Privacy notice of {{agency}}',
+    helpContact: 'For help',
     profile: 'Profile',
     guest: 'Guest',
     guestHint: 'With an account you can see all your cases, sign, chat and chart lab results.',
@@ -58,6 +68,16 @@ export const [useText] = defineText(
     sendCode: 'Enviar código',
     sendAgain: 'Enviar otro código',
     codeSent: 'Si {{email}} tiene una cuenta, el código va en camino.',
+    haveCode: 'Ya tengo un código',
+    enterCode: 'Escriba el código enviado a {{email}}.',
+    notMyAccount: '¿No es su cuenta? Cree la suya',
+    emailHint: 'Revíselo: lo confirmará después, con un código enviado allí.',
+    endsIdentity:
+      'Cambiar su nombre o su documento pone fin a su identidad confirmada en {{agencies}}. Tendría que confirmarla de nuevo.',
+    saveAnyway: 'Guardar y perder la confirmación',
+    privacyAndHelp: 'Privacidad y ayuda',
+    privacyNotice: 'Aviso de privacidad de {{agency}}',
+    helpContact: 'Para pedir ayuda',
     profile: 'Perfil',
     guest: 'Invitado',
     guestHint: 'Con una cuenta puede ver todos sus casos, firmar, chatear y graficar sus análisis.',
@@ -81,5 +101,12 @@ export const [useText] = defineText(
     unsentTitle: 'Tiene trabajo sin enviar',
     unsentWarning: 'Al cerrar sesión se borran de este teléfono sus borradores y mensajes en cola.',
     signOutAnyway: 'Borrar y cerrar sesión',
+  },
+);
+
+defineErrorText(
+  { id_number_required: 'This email was never confirmed, so enter the account’s ID number too.' },
+  {
+    id_number_required: 'Este correo nunca se confirmó: escriba también el documento de la cuenta.',
   },
 );

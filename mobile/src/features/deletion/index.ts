@@ -1,2 +1,6 @@
+export { CaseDeletion, GuestDeletions } from './CaseDeletion';
 export { DataDeletion } from './DataDeletion';
-export { DeletedAccounts, DeletionWatcher } from './DeletedAccounts';
+export { DeletedAccounts } from './DeletedAccounts';
+export { DeletionScreen } from './DeletionScreen';
+export { DeletionWatcher } from './DeletionWatcher';
+export { DeletionBlocksFiling } from './PendingDeletion';

@@ -1,16 +1,12 @@
 import type { User } from '@govproc/core/accounts';
 import type { Deletion } from '@govproc/core/deletion';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueries } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Api } from '@/services/api';
-import { clearCache } from '@/services/cache';
-import { pushChannel } from '@/services/push';
-import { isSignedIn } from '@/state/accounts';
-import { queryClient } from '@/state/queries';
-import { refresh } from '@/state/refresh';
-import { followDeletion } from './receipts';
+import { isSignedIn, useAccountApis } from '@/state/accounts';
+import { keepProfile } from '@/state/profile';
+import { useSession } from '@/state/session';
+import { dropHealthCopies, followDeletion } from './receipts';
 
 export interface Unasked {
   account: Api;
@@ -21,34 +17,37 @@ export interface Unasked {
 export const useUnasked = create<Unasked[]>(() => []);
 export const setUnasked = (unasked: Unasked[]) => useUnasked.setState(unasked, true);
 
-const deletionKey = (account: Api) => [...account.scope, 'deletion'];
+export const deletionKey = (account: Api) => [...account.scope, 'deletion'];
 
-async function fetchDeletion(account: Api): Promise<Deletion | null> {
-  // The request may have been made on another phone.
-  if (!(await account.get<User>('/users/me')).deletionRequestedAt) return null;
+async function fetchDeletion(account: Api): Promise<Deletion> {
   const deletion = await account.get<Deletion>('/users/deletion');
   if (isSignedIn(account)) await followDeletion(account, deletion);
   return deletion;
 }
 
-/** The requests that are under way for these accounts. */
-export function useDeletions(accounts: Api[]): Deletion[] {
-  useEffect(() => pushChannel.onReceive((account) => refresh(deletionKey(account))), []);
+/** A query for each request that is under way for this phone's accounts. */
+export function useDeletions() {
+  const visits = useSession((session) => session.visits);
   return useQueries({
-    queries: accounts.map((account) => ({
-      queryKey: deletionKey(account),
-      queryFn: () => fetchDeletion(account),
-    })),
-    subscribed: useIsFocused(),
-  }).flatMap(({ data }) => data ?? []);
+    queries: useAccountApis().flatMap((account) => {
+      const requestedAt = visits[account.server]?.user?.deletionRequestedAt;
+      const queryKey = [...deletionKey(account), requestedAt];
+      return requestedAt ? { queryKey, queryFn: () => fetchDeletion(account) } : [];
+    }),
+  });
 }
 
 async function requestDeletion(account: Api, password?: string): Promise<void> {
   const deletion = await account.post<Deletion>('/users/deletion', { password });
-  // Health data is kept under the account with no agency, and its copies go as the server's did.
-  await clearCache(account.scope);
   await followDeletion(account, deletion);
-  void queryClient.resetQueries({ queryKey: account.scope });
+  // Asking again erases what was added since. This also reads the account afresh.
+  if (isSignedIn(account)) await dropHealthCopies(account);
+}
+
+export function useWithdrawal() {
+  const withdraw = async (account: Api) =>
+    keepProfile(account, await account.delete<User>('/users/deletion'));
+  return useMutation({ mutationFn: (accounts: Api[]) => Promise.all(accounts.map(withdraw)) });
 }
 
 /** Tries each server with its password. One that fails stays listed, with the cause. */

@@ -1,53 +1,69 @@
 import type { AgencyDeletion, Deletion } from '@govproc/core/deletion';
+import { router } from 'expo-router';
 import { forgetNotifications } from '@/features/notifications';
 import type { Api } from '@/services/api';
-import { readStored, store, storedKeysUnder, useStoredUnder } from '@/services/storage';
+import { clearCache } from '@/services/cache';
+import { hasCode } from '@/services/errors';
+import { readStored, store, useStoredUnder } from '@/services/storage';
 import { apiFor } from '@/state/api';
 import { forgetAccount } from '@/state/local-data';
-import { continueAsGuest, visitTo } from '@/state/session';
+import { queryClient } from '@/state/queries';
+import { continueAsGuest, useSession, visitTo } from '@/state/session';
 
 interface DeletedAccount {
   server: string;
+  /** Empty on a phone that never held the request's receipt. */
   agencies: AgencyDeletion[];
 }
 
-const RECEIPT = 'deletion-receipt';
 const DELETED = 'deleted-accounts';
+const receiptKey = ({ scope }: Api) => [...scope, 'deletion-receipt'];
 
 export const useDeletedAccounts = () => useStoredUnder<DeletedAccount>([DELETED]);
 export const dismissDeleted = (server: string) => store([DELETED, server], undefined);
 
-/** Keeps a request's receipt. Once the account has gone, clears the phone of all but the answers. */
-export async function followDeletion(
-  { scope }: Api,
-  { receipt, accountErasedAt, agencies }: Deletion,
-) {
-  const [server, userId] = scope;
-  if (!accountErasedAt) return store([...scope, RECEIPT], receipt);
-  await store([DELETED, server], { server, agencies } satisfies DeletedAccount);
+export const lookUp = (api: Api, receipt: string) =>
+  api.post<Deletion>('/deletions/lookup', { receipt }, { anonymous: true });
+
+/** Clears the phone of an account that has gone and, unless someone else uses it by now, says why. */
+async function forgetDeleted({ scope: [server, userId] }: Api, agencies: AgencyDeletion[]) {
+  const { user, expired } = visitTo(server);
   const forgetting = forgetAccount(server, userId);
-  // In the same moment, or the app would leave Profile for Sign-in.
-  continueAsGuest(server);
+  if (!user || user.id === userId) {
+    // In the same moment, or the app would leave for Sign-in.
+    continueAsGuest(server);
+    void store([DELETED, server], { server, agencies } satisfies DeletedAccount);
+    if (expired && useSession.getState().agency?.apiBase === server) router.dismissTo('/profile');
+  }
   await forgetting;
   await forgetNotifications(server);
 }
 
-/** Finds out whether a server refused the token because the account is gone. */
-export async function checkReceipts(server: string): Promise<boolean> {
-  let deleted = false;
-  for (const key of storedKeysUnder([server])) {
-    const [, userId = '', , name] = key;
-    if (name !== RECEIPT) continue;
-    const account = apiFor(server, userId, null);
-    const deletion = await account.post<Deletion>(
-      '/deletions/lookup',
-      { receipt: readStored(key) },
-      { anonymous: true },
-    );
-    // Forgetting an account ends the server's session, which by now may be someone else's.
-    if (!deletion.accountErasedAt || visitTo(server).user) continue;
-    await followDeletion(account, deletion);
-    deleted = true;
-  }
-  return deleted;
+/** Health data is kept under the account with no agency, and its copies go as the server's did. */
+export async function dropHealthCopies({ scope }: Api): Promise<void> {
+  await clearCache(scope);
+  void queryClient.resetQueries({ queryKey: scope });
+}
+
+/** Keeps a request's receipt, whichever phone made it, and clears this one as the server clears. */
+export async function followDeletion(account: Api, deletion: Deletion): Promise<void> {
+  if (deletion.accountErasedAt) return forgetDeleted(account, deletion.agencies);
+  if (readStored(receiptKey(account)) === deletion.receipt) return;
+  await store(receiptKey(account), deletion.receipt);
+  await dropHealthCopies(account);
+}
+
+const unlessUnknown = (error: unknown) =>
+  hasCode(error, 'not_found') ? undefined : Promise.reject(error);
+
+/** Finds out whether a server refused an account's token because the account is gone. */
+export async function checkIfDeleted(server: string, userId: string): Promise<void> {
+  const account = apiFor(server, userId, null);
+  const receipt = readStored<string>(receiptKey(account));
+  const deletion = receipt ? await lookUp(account, receipt).catch(unlessUnknown) : undefined;
+  if (deletion?.accountErasedAt) return forgetDeleted(account, deletion.agencies);
+  const erasure = await account
+    .post<object>('/deletions/account', { userId }, { anonymous: true })
+    .catch(unlessUnknown);
+  if (erasure) await forgetDeleted(account, []);
 }

@@ -3,14 +3,14 @@ import { dayIn } from '@govproc/core/forms';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Screen } from '@/components/layout';
-import { useParams } from '@/components/navigation';
+import { goToSignIn, useHere, useParams } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
 import { useProcedure, Withdrawn } from '@/features/catalog';
+import { DeletionBlocksFiling } from '@/features/deletion';
 import { useCommonText, useFormat, useLanguage } from '@/i18n';
 import { useDraft } from '@/state/drafts';
 import { useAgency, useUser } from '@/state/session';
 import { DiscardDraft } from './DiscardDraft';
-import { signInWithDraft } from './sign-in';
 import { useText } from './text';
 import { Wizard } from './Wizard';
 
@@ -23,6 +23,7 @@ export function FilingScreen() {
   const agency = useAgency();
   const user = useUser();
   const { id } = useParams<{ id: string }>();
+  const here = useHere();
   const query = useProcedure(id);
   const draft = useDraft(id);
   // On a shared phone, a guest's draft may be someone else's.
@@ -80,8 +81,15 @@ export function FilingScreen() {
           icon="lock"
           title={common('signInRequired')}
           message={t('accountHint')}
-          action={{ label: common('signIn'), onPress: () => signInWithDraft(id) }}
+          action={{ label: common('signIn'), onPress: () => goToSignIn(here) }}
         />
+      </Screen>
+    );
+  }
+  if (user?.deletionRequestedAt && !draft?.unanswered) {
+    return (
+      <Screen title={title}>
+        <DeletionBlocksFiling />
       </Screen>
     );
   }

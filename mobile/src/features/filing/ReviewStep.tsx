@@ -1,16 +1,17 @@
 import { View } from 'react-native';
 import { AnswerList } from '@/components/forms';
 import { useGradual } from '@/components/layout';
+import { goToSignIn, useHere } from '@/components/navigation';
 import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
 import { LocationFacts, WhatNext } from '@/features/cases';
 import { Prose } from '@/features/catalog';
 import { StillNeeded } from '@/features/documents';
+import { IdentityNeeded, useLacksIdentity } from '@/features/identity';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
 import { useAgency, useUser } from '@/state/session';
 import { DiscardDraft } from './DiscardDraft';
 import { useSubmit } from './queries';
-import { signInWithDraft } from './sign-in';
 import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
@@ -67,6 +68,8 @@ export function ReviewStep({ filing }: { filing: Filing }) {
   const user = useUser();
   const submit = useSubmit(filing);
   const needs = useNeeds(filing);
+  const here = useHere();
+  const lacksIdentity = useLacksIdentity(filing.procedure);
   const steps = useGradual(filing.steps, FIRST_STEPS);
   const justShown = useJustShown();
   const { procedure, applies, submitting } = filing;
@@ -91,13 +94,14 @@ export function ReviewStep({ filing }: { filing: Filing }) {
           )}
           <Button
             label={t('submit')}
-            disabled={justShown || !online || needs.beforeSubmitting.length > 0}
+            disabled={justShown || !online || lacksIdentity || needs.beforeSubmitting.length > 0}
             busy={filing.submitting}
             onPress={() => submit.mutate()}
           />
         </>
       }
     >
+      {lacksIdentity && <IdentityNeeded />}
       <StillNeeded needs={needs.beforeSubmitting} />
       <Text>{t('reviewHint', { agency: agency.name })}</Text>
       {steps.map((step) => (
@@ -121,7 +125,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
         <Button
           variant="soft"
           label={t('signInToKeep')}
-          onPress={() => signInWithDraft(procedure.id)}
+          onPress={() => goToSignIn(here)}
           disabled={submitting}
         />
       )}

@@ -4,7 +4,7 @@ import { text } from './text';
 
 /** The screen that a notification is about. */
 export function pathOf({ kind, caseId }: Notification): string {
-  if (!caseId) return '/profile';
+  if (!caseId) return '/deletion';
   return kind === 'message' ? `/case/${caseId}/chat` : `/case/${caseId}`;
 }
 

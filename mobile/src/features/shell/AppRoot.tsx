@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { KeyboardProvider } from '@/components/layout';
+import { AccountKeeper } from '@/features/account';
 import { AgencyRefresher } from '@/features/agencies';
 import { ReminderKeeper } from '@/features/appointments';
 import { ChatOutbox } from '@/features/chat';
@@ -30,6 +31,7 @@ function Screens() {
       {drawn && (
         <>
           <NotificationListener />
+          <AccountKeeper />
           <AgencyRefresher />
           <ReminderKeeper />
           <ChatOutbox />

@@ -3,10 +3,13 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useHere } from '@/components/navigation';
 import { useApi, useDirectoryApi } from '@/state/api';
 import { useSession } from '@/state/session';
+import { PerAgency } from './PerAgency';
 
 // These open with no agency chosen and nobody signed in.
 const OPEN_ROUTES = /^(\(auth\)\/agencies|procedure\/|verify|\+not-found)/;
 const ACCOUNT_ROUTES = /^\(auth\)/;
+// These show one agency's record, by an id.
+const AGENCY_ROUTES = /^(procedure|file|case|document)\//;
 
 function Detour({ pathname }: { pathname: '/agencies' | '/sign-in' }) {
   // Read once: the address changes as soon as the screen that it names is gone.
@@ -15,7 +18,8 @@ function Detour({ pathname }: { pathname: '/agencies' | '/sign-in' }) {
 }
 
 /** Sends a newcomer to the agency picker and to Sign-in, and brings them back afterwards. */
-export function Gate({ route, children }: { route: string; children: ReactNode }) {
+export function Gate({ route, children: screen }: { route: string; children: ReactNode }) {
+  const children = AGENCY_ROUTES.test(route) ? <PerAgency>{screen}</PerAgency> : screen;
   const agency = useSession((session) => session.agency);
   const visit = useSession(({ visits }) => agency && visits[agency.apiBase]);
 

@@ -13,6 +13,8 @@ export const [useText] = defineText(
     crashed: 'Something went wrong',
     crashedHint: 'The app ran into a fault. Your drafts are safe.',
     recover: 'Open the app again',
+    otherAgency: 'This page belongs to {{agency}}',
+    switchBack: 'Switch back to it',
     toStart: 'Go to the start',
   },
   {
@@ -26,6 +28,8 @@ export const [useText] = defineText(
     crashed: 'Algo salió mal',
     crashedHint: 'La aplicación tuvo un fallo. Sus borradores están a salvo.',
     recover: 'Volver a abrirla',
+    otherAgency: 'Esta página es de {{agency}}',
+    switchBack: 'Volver a ese organismo',
     toStart: 'Ir al inicio',
   },
 );

@@ -2,6 +2,7 @@ import type { Catalog, Procedure } from '@govproc/core/catalog';
 import { guestMayFile } from '@govproc/core/catalog';
 import { useDeferredValue } from 'react';
 import { Card, Row, Text, type IconName } from '@/components/ui';
+import { IdentityNeeded } from '@/features/identity';
 import { useFormat } from '@/i18n';
 import { useUser } from '@/state/session';
 import { useRecordView } from '../bookmarks';
@@ -109,6 +110,7 @@ export function Sections({ procedure, catalog }: Props) {
     <>
       <Summary procedure={procedure} />
       <AccountStrip procedure={procedure} />
+      {procedure.needsIdentity && <IdentityNeeded />}
       <ProseCard title={t('about')} icon="info-outline" text={ownDescription(procedure)} />
       <ProseCard title={t('eligibility')} icon="groups" text={procedure.eligibility} />
       {opened && <Particulars procedure={procedure} catalog={catalog} />}

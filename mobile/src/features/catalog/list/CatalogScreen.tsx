@@ -10,6 +10,7 @@ import { useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
 import { isWhole } from '../catalog-copy';
 import { countActive, type Filters } from '../filters';
+import { AddressStrip } from '../AddressStrip';
 import { GuestStrip } from '../GuestStrip';
 import { useOfflineText } from '../offline-text';
 import { useCatalog } from '../queries';
@@ -74,6 +75,7 @@ export function CatalogScreen() {
           {!user && !catalog.items.every(guestMayFile) && (
             <GuestStrip label={t('guestStrip')} reason={t('guestReason')} next="/catalog" />
           )}
+          <AddressStrip />
           <Shelves catalog={catalog} scrolled={scrolled} />
         </>
       )}

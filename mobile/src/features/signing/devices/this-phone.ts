@@ -1,6 +1,7 @@
-import type { Api, CallOptions } from '@/services/api';
+import type { Api } from '@/services/api';
 import { deleteDeviceKey } from '@/services/biometrics';
 import { readStored, store } from '@/services/storage';
+import type { LastCall } from '@/state/sign-outs';
 
 /** A device key belongs to an account, and serves at every agency on its server. */
 export const ownerOf = ({ scope: [server, personId] }: Api) => [server, personId];
@@ -11,8 +12,8 @@ export async function forgetDeviceKey(api: Api): Promise<void> {
   await deleteDeviceKey(ownerOf(api));
 }
 
-/** Takes this phone off the account's list at sign-out. Its key is deleted whether or not this works. */
-export async function retireThisPhone(api: Api, options: CallOptions): Promise<void> {
+/** The request that takes this phone off the account's list at sign-out, if it is on it. */
+export function retireThisPhone(api: Api): LastCall[] {
   const keyId = readStored<string>(keyIdKey(api));
-  if (keyId) await api.delete(`/signing-devices/${keyId}`, options).catch(() => {});
+  return keyId ? [['DELETE', `/signing-devices/${keyId}`]] : [];
 }

@@ -1,0 +1,1 @@
+export { SignInResultScreen as default } from '@/features/identity';

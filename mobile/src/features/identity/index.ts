@@ -1,0 +1,3 @@
+export { IdentityCard, IdentityNeeded } from './IdentityCard';
+export { useIdentity, useIdentityConfirmed, useLacksIdentity } from './queries';
+export { SignInResultScreen } from './SignInResultScreen';
