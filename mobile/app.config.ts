@@ -94,7 +94,7 @@ export default {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/procedure', '/verify'].map((pathPrefix) => ({
+            data: ['/procedure', '/invitation', '/verify'].map((pathPrefix) => ({
               scheme: 'https',
               host: linkHost,
               pathPrefix,

@@ -89,6 +89,8 @@ export const attachmentSchema = storedFileSchema.extend({
   /** The document's label when it was attached; null where the role says it all. */
   label: z.string().nullable(),
   role: z.enum(['filed', 'response', 'to_sign', 'signed', 'result']),
+  /** What became of a PDF sent for signing, or `replaced` for an application that was corrected. */
+  outcome: z.enum(['awaited', 'signed', 'declined', 'withdrawn', 'replaced']).nullable(),
   uploadStatus: z.literal('done'),
   signed: z.boolean(),
 });

@@ -1,2 +1,5 @@
+export * from './documents';
 export * from './records';
 export * from './rules';
+export * from './signers';
+export * from './verification';

@@ -1,18 +1,26 @@
 import { z } from 'zod';
 import { passwordSchema } from '../accounts';
+import { fieldDefSchema } from '../forms';
+import { confirmationSchema } from '../identity';
 import { LIMITS } from '../limits';
 
 /** The audit record of one signature. It is written once, with the signature. */
 export const signatureRecordSchema = z.object({
   verificationCode: z.string(),
   caseId: z.string(),
-  /** The agency's request that it answers; null for the application. */
+  document: z.enum(['application', 'requested']),
+  /** The agency's request that it answers; null for the application as first filed. */
   requestId: z.string().nullable(),
+  /** In what capacity someone other than the applicant signed, such as "Spouse". */
+  signerLabel: z.string().nullable(),
   fileKey: z.string(),
   fileName: z.string(),
-  /** Name and ID number as the signer had declared them then. Nobody has checked either. */
+  /** Name and ID number as they were then: only declared, unless `confirmedBy` is set. */
   signerName: z.string(),
   signerNationalId: z.string(),
+  /** How and when the agency confirmed the signer's identity. */
+  confirmedBy: confirmationSchema.shape.method.nullable(),
+  confirmedAt: z.string().nullable(),
   method: z.enum(['password', 'device']),
   deviceName: z.string().nullable(),
   consentText: z.string(),
@@ -25,15 +33,48 @@ export const signatureRecordSchema = z.object({
 });
 export type SignatureRecord = z.infer<typeof signatureRecordSchema>;
 
+/** Where the signature's mark will stand. */
+export const markBoxSchema = z.object({
+  /** What the document calls the box; null for blank space. */
+  label: z.string().nullable(),
+  page: z.number().nullable(),
+  /** As shares of the page, from its top left. */
+  rect: z
+    .object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() })
+    .nullable(),
+});
+export type MarkBox = z.infer<typeof markBoxSchema>;
+
 /** The document that awaits a signature. */
 export const signingOfferSchema = z.object({
+  caseId: z.string(),
   fileKey: z.string(),
   sha256: z.string(),
   challenge: z.string(),
-  /** Set for a draft that is already signed as it stands. */
+  /** The name under which it will be signed. */
+  signerName: z.string(),
+  /** True until the agency has confirmed the signer's identity, where the procedure needs that. */
+  needsIdentity: z.boolean(),
+  declaration: z.string().nullable(),
+  box: markBoxSchema,
+  /** The empty fields of a requested PDF, and the answers that the document now shows in them. */
+  inputs: z.array(fieldDefSchema),
+  answers: z.record(z.string(), z.unknown()),
+  /** For someone who was invited to sign. */
+  invitation: z
+    .object({ label: z.string(), invitedBy: z.string(), procedureName: z.string() })
+    .nullable(),
+  /** Set once this person has signed it. */
   signature: signatureRecordSchema.nullable(),
 });
 export type SigningOffer = z.infer<typeof signingOfferSchema>;
+
+export const offerInputSchema = z.object({
+  answers: z
+    .record(z.string(), z.unknown())
+    .optional()
+    .describe('By input key. Left out, the last ones stay.'),
+});
 
 const deviceProofSchema = z.object({
   keyId: z.string().max(100),
@@ -90,40 +131,3 @@ export type DocumentOutline = z.infer<typeof documentOutlineSchema>;
 
 export const pageTextSchema = z.object({ paragraphs: z.array(z.string()) });
 export type PageText = z.infer<typeof pageTextSchema>;
-
-/** All that a verification code reveals. */
-export const codeRecordSchema = z.object({
-  code: z.string(),
-  kind: z.enum(['citizen', 'agency']),
-  agencyName: z.string(),
-  signedAt: z.string(),
-  /** Null for an agency's seal, and once the signer's case is erased. */
-  initials: z.string().nullable(),
-  sha256: z.string(),
-});
-export type CodeRecord = z.infer<typeof codeRecordSchema>;
-
-const SIGNATURE_STATUSES = ['intact', 'changed', 'unknown_signer'] as const;
-
-export const verificationSchema = z.object({
-  valid: z.boolean(),
-  verdict: z.enum([...SIGNATURE_STATUSES, 'unsigned', 'unreadable']),
-  signatures: z.array(
-    z.object({
-      status: z.enum(SIGNATURE_STATUSES),
-      kind: z.enum(['citizen', 'agency', 'timestamp', 'other']),
-      signerName: z.string(),
-      nameDeclared: z.boolean(),
-      agencyId: z.string().nullable(),
-      agencyName: z.string().nullable(),
-      issuerName: z.string(),
-      signedAt: z.string().nullable(),
-      timestamped: z.boolean(),
-      verificationCode: z.string().nullable(),
-      certificateSerial: z.string().nullable(),
-      sha256: z.string().nullable(),
-      problem: z.string().nullable(),
-    }),
-  ),
-});
-export type Verification = z.infer<typeof verificationSchema>;

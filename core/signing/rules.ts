@@ -12,11 +12,16 @@ export const VERIFICATION_CODE_LENGTH = 12;
 const VERIFICATION_CODE = new RegExp(`^[${CODE_ALPHABET}]{${VERIFICATION_CODE_LENGTH}}$`);
 
 /** A code as it is printed and stored, such as `7KQM-X2PD-9RTA`, from one typed in any way. */
-export function formatVerificationCode(typed: string): string {
+export function formatCode(typed: string): string {
   return normalizeCode(typed).replace(/(.{4})(?=.)/g, '$1-');
 }
 
 export const isVerificationCode = (typed: string) => VERIFICATION_CODE.test(normalizeCode(typed));
+
+export const INVITATION_CODE_LENGTH = 16;
+const INVITATION_CODE = new RegExp(`^[${CODE_ALPHABET}]{${INVITATION_CODE_LENGTH}}$`);
+
+export const isInvitationCode = (typed: string) => INVITATION_CODE.test(normalizeCode(typed));
 
 /** What a device key signs. It names the case and the document, so it is of no use for another. */
 export function deviceStatement(signing: { caseId: string; sha256: string; challenge: string }) {

@@ -26,12 +26,32 @@ export async function attachFiles(
     label,
     role,
     fileKey,
+    outcome: role === 'to_sign' ? ('awaited' as const) : null,
   }));
   for await (const batch of inBatches(rows, 1000)) {
     await tx.db.insertInto('case_attachments').values(batch).execute();
   }
   const fileKeys = attachments.map(({ fileKey }) => fileKey);
   await holdFiles(tx, caseHold(row), fileKeys);
+}
+
+/** Says what became of the PDF that awaits a signature, or else of the signed files with these keys. */
+export async function settleAttachments(
+  tx: Context,
+  caseId: string,
+  outcome: Attachment['outcome'],
+  signedKeys?: string[],
+) {
+  if (signedKeys?.length === 0) return;
+  const ofCase = tx.db
+    .updateTable('case_attachments')
+    .set({ outcome })
+    .where('caseId', '=', caseId);
+  await (
+    signedKeys
+      ? ofCase.where('role', '=', 'signed').where('fileKey', 'in', signedKeys)
+      : ofCase.where('outcome', '=', 'awaited')
+  ).execute();
 }
 
 /** Removes the attachments of one role. Returns the files that this leaves loose. */
@@ -55,7 +75,7 @@ export async function listAttachments(
   const rows = await ctx.db
     .selectFrom('case_attachments')
     .innerJoin('files', 'files.fileKey', 'case_attachments.fileKey')
-    .select(['id', 'caseId', 'docKey', 'label', 'role'])
+    .select(['id', 'caseId', 'docKey', 'label', 'role', 'outcome'])
     .select(['files.fileKey', 'name', 'mime', 'sizeBytes', 'sha256', 'signed'])
     .where('caseId', '=', caseId)
     .orderBy('seq')

@@ -9,7 +9,7 @@ import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { agencyFiles, holdFiles } from '../files';
 import { ApiError, runHooks, timestamp, type Context } from '../platform';
-import { attachFiles, caseHold, listAttachments } from './attachments';
+import { attachFiles, caseHold, listAttachments, settleAttachments } from './attachments';
 import { agencyCase, lockCase, ownCase } from './find-case';
 import { checkChange, makeRequest } from './make-request';
 import type { CaseRow } from './tables';
@@ -40,6 +40,7 @@ async function move(
   };
   const row = { ...locked, ...changes };
   await tx.db.updateTable('cases').set(changes).where('id', '=', row.id).execute();
+  if (locked.request) await settleAttachments(tx, row.id, 'withdrawn');
   if (signFileKey)
     await attachFiles(tx, row, 'to_sign', [{ docKey: 'to_sign', fileKey: signFileKey }]);
   const results = resultFileKeys.map((fileKey) => ({ docKey: 'result', fileKey }));

@@ -4,7 +4,7 @@ import type { Language } from '@govproc/core/language';
 import { MB } from '@govproc/core/limits';
 import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
-import { fileMissing, findUploads, type FileRow } from '../files';
+import { fileMissing, findAttachable, type FileRow } from '../files';
 import type { Context } from '../platform';
 import type { NewAttachment } from './attachments';
 import { TEXT } from './text';
@@ -36,7 +36,7 @@ export async function checkDocuments(
   sent: NewAttachment[],
 ) {
   const fileKeys = sent.map(({ fileKey }) => fileKey);
-  const files = await findUploads(ctx, caller.personId, fileKeys, agency.id);
+  const files = await findAttachable(ctx, caller, fileKeys, agency.id);
   const missing = sent.filter(({ fileKey }) => !files.has(fileKey));
   if (missing.length > 0) {
     throw fileMissing(

@@ -5,7 +5,7 @@ import { checkForm, dayIn, own, type Answers } from '@govproc/core/forms';
 import { getAgency, type AgencyRow } from '../agencies';
 import { procedureVersion } from '../catalog';
 import { recordOfficeEvent } from '../feed';
-import { ApiError, invalid, type Context } from '../platform';
+import { ApiError, invalid, runHooks, type Context } from '../platform';
 import type { Citizen } from './check-documents';
 import type { CaseRow } from './tables';
 import { TEXT } from './text';
@@ -62,6 +62,7 @@ export async function applyCorrection(tx: Context, row: CaseRow): Promise<CaseRo
   const changes = { answers: JSON.stringify(after), fee: fee ? JSON.stringify(fee) : null };
   await tx.db.updateTable('cases').set(changes).where('id', '=', caseId).execute();
   await recordOfficeEvent(tx, { agencyId, type: 'case.corrected', caseId });
+  await runHooks(tx, 'caseCorrected', caseId);
   return recordCitizenAct(
     tx,
     { ...row, ...changes },

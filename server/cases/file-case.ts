@@ -79,8 +79,8 @@ async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, check
   if (row.contentHash !== draft.contentHash) {
     await detachFiles(tx, row.id, 'filed');
     await attachFiles(tx, row, 'filed', checked.attachments);
-    await runHooks(tx, 'draftChanged', saved);
   }
+  await runHooks(tx, 'draftSaved', saved);
   if (!filing.draft) {
     await shareFiles(tx, caseHolder(row.id));
     await submit(tx, saved);

@@ -28,14 +28,16 @@ export interface StatusMove {
 
 declare module '../platform/hooks' {
   interface Hooks {
-    /** A draft's procedure, answers or files changed, as it was saved again or submitted. */
-    draftChanged: CaseFiling;
+    /** A draft was saved again or submitted, perhaps with other content. */
+    draftSaved: CaseFiling;
     /** Throws to refuse a submission. */
     checkSubmission: CaseFiling;
     /** Slow work before an agency's change, in no transaction. It may replace `change`. */
     prepareStatusChange: StatusRequest;
     /** Any move, submitting and cancelling included. */
     statusChanged: StatusMove;
+    /** A case's answers were corrected. Given its id. */
+    caseCorrected: string;
     /** Deletes the domain's rows about a case and releases their files. Given the case's id. */
     eraseCase: string;
   }

@@ -3,7 +3,13 @@ import { detachPerson, sweepDrafts } from './erase-cases';
 import { routes } from './routes';
 import { migrations } from './tables';
 
-export { attachFiles, caseHold, detachFiles, listAttachments } from './attachments';
+export {
+  attachFiles,
+  caseHold,
+  detachFiles,
+  listAttachments,
+  settleAttachments,
+} from './attachments';
 export { numberCase } from './case-number';
 export { changeStatus } from './change-status';
 export { eraseCase } from './erase-cases';

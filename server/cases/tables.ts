@@ -43,7 +43,7 @@ declare module '../platform/db' {
     };
     case_attachments: Pick<
       Attachment,
-      'id' | 'caseId' | 'docKey' | 'label' | 'role' | 'fileKey'
+      'id' | 'caseId' | 'docKey' | 'label' | 'role' | 'fileKey' | 'outcome'
     > & { seq: Generated<number> };
   }
 }
@@ -138,4 +138,5 @@ export const migrations: Migration[] = [
     }
     await recordApplicants(db);
   },
+  ({ schema }) => schema.alterTable('case_attachments').addColumn('outcome', 'text').execute(),
 ];

@@ -67,6 +67,27 @@ export async function findUploads(
   return new Map(usable.map((file) => [file.fileKey, file]));
 }
 
+/** Those of the files that a citizen uploaded, or that the agency already keeps for them, by key. */
+export async function findAttachable(
+  ctx: Context,
+  { personId }: Person,
+  fileKeys: string[],
+  agencyId: string,
+) {
+  const found = await findUploads(ctx, personId, fileKeys, agencyId);
+  const others = fileKeys.filter((fileKey) => !found.has(fileKey));
+  if (others.length === 0) return found;
+  const kept = await ctx.db
+    .selectFrom('files')
+    .innerJoin('file_holds as holds', 'holds.fileKey', 'files.fileKey')
+    .selectAll('files')
+    .where('files.fileKey', 'in', others)
+    .where((eb) => eb.and({ 'holds.personId': personId, 'holds.agencyId': agencyId }))
+    .execute();
+  for (const file of kept) found.set(file.fileKey, file);
+  return found;
+}
+
 function inOrder(found: Map<string, FileRow>, fileKeys: string[]) {
   return fileKeys.map((fileKey) => {
     const file = found.get(fileKey);

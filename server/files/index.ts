@@ -8,6 +8,7 @@ export {
   agencyFiles,
   fileForCitizen,
   fileMissing,
+  findAttachable,
   findUploads,
   getFile,
   ownFiles,

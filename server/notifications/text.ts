@@ -2,13 +2,16 @@ import type { CaseStatus } from '@govproc/core/cases';
 import type { Language } from '@govproc/core/language';
 import type { CaseRow } from '../cases';
 
-export type MailedKind = 'status' | 'appointment_cancelled' | 'appointment_missed';
+export type MailedKind = Exclude<keyof Wording, 'moves' | 'forAccount' | 'forGuest'>;
 
 interface Wording {
   moves: Record<CaseStatus, string>;
   status: (number: string, move: string) => string;
   appointment_cancelled: (number: string) => string;
   appointment_missed: (number: string) => string;
+  document_revoked: (number: string) => string;
+  signer_answered: (number: string) => string;
+  signature_voided: (number: string) => string;
   forAccount: string;
   forGuest: string;
 }
@@ -28,8 +31,11 @@ const TEXT: Record<Language, Wording> = {
     status: (number, move) => `Your case ${number} ${move}`,
     appointment_cancelled: (number) => `The appointment for your case ${number} was cancelled`,
     appointment_missed: (number) => `You missed the appointment for your case ${number}`,
-    forAccount:
-      'Open My cases in the app for the details. You can turn these e-mails off in Profile.',
+    document_revoked: (number) => `A document issued in your case ${number} was revoked`,
+    signer_answered: (number) => `Someone you invited to sign application ${number} has answered`,
+    signature_voided: (number) =>
+      `Application ${number} changed, so any signature on it no longer counts`,
+    forAccount: 'Open the app for the details. You can turn these e-mails off in Profile.',
     forGuest:
       'For the details, type your tracking code in the app on the phone that filed the case.',
   },
@@ -47,8 +53,11 @@ const TEXT: Record<Language, Wording> = {
     status: (number, move) => `Su caso ${number} ${move}`,
     appointment_cancelled: (number) => `Se canceló la cita de su caso ${number}`,
     appointment_missed: (number) => `No acudió a la cita de su caso ${number}`,
+    document_revoked: (number) => `Se revocó un documento emitido en su caso ${number}`,
+    signer_answered: (number) => `Respondió una persona invitada a firmar la solicitud ${number}`,
+    signature_voided: (number) => `La solicitud ${number} cambió, así que sus firmas ya no valen`,
     forAccount:
-      'Abra Mis casos en la aplicación para ver los detalles. Puede desactivar estos correos en Perfil.',
+      'Abra la aplicación para ver los detalles. Puede desactivar estos correos en Perfil.',
     forGuest:
       'Para ver los detalles, escriba su código de seguimiento en la aplicación, en el teléfono con el que presentó el caso.',
   },

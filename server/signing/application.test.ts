@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { CONSENT } from '@govproc/core/signing';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { erasePerson } from '../accounts';
 import { eraseCase } from '../cases';
 import { sha256 } from '../platform';
 import { fileForm, SMALL_PDF, startTestServer } from '../testing';
-import { consentTo, enrolPhone, LICENCE, offerOf, signCase } from './testing/scenes';
+import { consentTo, enrolPhone, LICENCE, offerOf, signCase, signedDraft } from './testing/scenes';
 
 let server, agency;
 beforeAll(async () => {
@@ -130,6 +130,48 @@ test.each(['answer', 'file'])('changing one %s voids the signature for good', as
   expect((await agency.get(`/office/cases/${id}/signatures`)).items).toEqual([second]);
 });
 
+describe('a signature covers exactly what is filed', () => {
+  const location = { lat: 14.6, lng: -90.5, accuracyM: 8, at: '2031-03-01T10:00:00Z' };
+  const fields = [{ key: 'news', label: 'Newsletter?', type: 'choice', options: ['Yes'] }];
+  const procedure = { ...LICENCE, needsLocation: true, fields };
+  const reword = (changes) => (at) => at.agency.publish([{ ...procedure, ...changes }]);
+
+  async function setScene() {
+    const agency = await server.agency({ procedures: [procedure] });
+    const citizen = await server.citizen(agency);
+    const input = { procedureId: LICENCE.id, answers: { news: 'Yes' }, location };
+    return { agency, citizen, ...(await signedDraft(citizen, input)) };
+  }
+
+  test.each([
+    ['name', (at) => at.citizen.patch('/users/me', { fullName: 'Eva Paz' })],
+    ['ID number', (at) => at.citizen.patch('/users/me', { nationalId: '999' })],
+    ['question', reword({ fields: [{ ...fields[0], label: 'Accept the yearly fee?' }] })],
+    ['declaration', reword({ declaration: 'I waive my rights.' })],
+    ['location', () => {}, { location: { ...location, lat: 15 } }],
+  ])('another %s asks for a new one', async (_, change, changes = {}) => {
+    const scene = await setScene();
+    const { citizen, id, record, save, submit } = scene;
+    const first = await citizen.download(record.fileKey);
+    expect(await verify(first)).toMatchObject({ valid: true, standing: 'not_submitted' });
+    await change(scene);
+    expect(await submit(changes)).toBe('422 signature_required');
+
+    await save(changes);
+    const second = await signCase(citizen, id);
+    expect(await submit(changes)).toBe('200');
+    expect(await verify(first)).toMatchObject({ valid: false, standing: 'replaced' });
+    expect((await verify(await citizen.download(second.fileKey))).standing).toBe('current');
+  });
+
+  test('it lists the location, and outlasts a change to what it does not show', async () => {
+    const scene = await setScene();
+    expect(await textOf(scene.citizen, scene.record.fileKey)).toContain('-90.5');
+    await reword({ description: 'Now faster', keywords: ['stall'] })(scene);
+    expect(await scene.submit()).toBe('200');
+  });
+});
+
 test('an edit that races a signature never leaves the new content signed', async () => {
   const { citizen, id, save, submit } = await startDraft();
   const change = { answers: { trade: 'Frutas Ana' } };
@@ -157,8 +199,8 @@ test('a new name changes an unsigned application, but never an audit record', as
   const times = [record.shownAt, record.consentedAt, record.signedAt];
   expect(times).toEqual(times.toSorted());
 
-  await rename('Someone Else');
   expect(await submit()).toBe('200');
+  await rename('Someone Else');
   expect((await citizen.get(`/cases/${id}/signatures`)).items).toEqual([record]);
   expect((await agency.get(`/office/cases/${id}/signatures`)).items).toEqual([record]);
 });
@@ -177,6 +219,13 @@ test('after erasure nothing of the signer is left, and their own copy still veri
     agencyName: 'Riverside Council',
     signedAt,
     sha256: signedSha256,
+    document: 'application',
+    standing: 'current',
+    valid: true,
+    nameDeclared: true,
+    procedureName: null,
+    validUntil: null,
+    endedAt: null,
   };
   expect(await lookUp()).toEqual({ ...shown, initials: 'Z. D. Q.' });
 

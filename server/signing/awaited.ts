@@ -1,38 +1,89 @@
-import type { AgencyRequest } from '@govproc/core/cases';
-import type { UserRow } from '../accounts';
-import { requestOf, type CaseRow } from '../cases';
-import { ApiError, sha256, timestamp, type Context } from '../platform';
+import type { Procedure, ProcedureSigner } from '@govproc/core/catalog';
+import type { AgencyRow } from '../agencies';
+import { lockCase, requestOf, type CaseRow } from '../cases';
+import { procedureVersion } from '../catalog';
+import type { Hold } from '../files';
+import type { Context } from '../platform';
+import { subjectOf, type Edition } from './application/edition';
+import { reviewEdition } from './application/void-application';
+import { listSignatures } from './find-signatures';
+import { privateHold } from './offer-store';
+import { signerBox } from './pdf/roles';
+import { getInvitation, invitationHold, isUsable } from './signers/invitation-store';
+import type { SignatureRow } from './tables';
 
-export const APPLICATION = 'application';
+/** Who comes to sign in a case: its citizen, or someone with an invitation. */
+export interface Party {
+  agency: AgencyRow;
+  caseId: string;
+  userId: string;
+  invitationId?: string;
+}
 
-/** What a case needs signed. */
+/** What a case needs signed by one party. */
 export interface Awaited {
-  /** A case has one signature for each subject: its application, or the id of a request. */
+  row: CaseRow;
+  procedure: Procedure;
   subject: string;
-  /** Changes whenever the document would. */
+  /** Identifies all that the signature would cover. */
   basis: string;
-  /** The agency's PDF; the application has none until it is written. */
-  fileKey?: string;
+  requestId: string | null;
+  /** Lets the party read the document. */
+  hold: Hold;
+  /** For an application, as is `signer` for someone invited to it. */
+  edition?: Edition;
+  signer?: ProcedureSigner;
+  /** The PDF to sign. An application has none until it is written. */
+  source?: { fileKey: string; signField?: string };
+  /** Set once the party has signed it. */
+  signature?: SignatureRow;
 }
 
-export function awaitedOf(row: CaseRow, { fullName, nationalId }: UserRow): Awaited | undefined {
-  if (row.status === 'draft') {
-    const content = [row.contentHash, row.procedureVersion, fullName, nationalId];
-    return { subject: APPLICATION, basis: sha256(JSON.stringify(content)) };
-  }
-  const request = requestOf(row);
-  if (!request?.signFileKey) return undefined;
-  return { subject: request.id, basis: request.id, fileKey: request.signFileKey };
+async function awaitedRequest(tx: Context, row: CaseRow): Promise<Awaited | undefined> {
+  const { id, signFileKey, signField } = requestOf(row) ?? {};
+  if (!id || !signFileKey) return undefined;
+  return {
+    row,
+    procedure: await procedureVersion(tx, row.procedureVersion),
+    subject: id,
+    basis: id,
+    requestId: id,
+    hold: privateHold(row),
+    source: { fileKey: signFileKey, signField: signField ?? undefined },
+  };
 }
 
-/** What signing or declining changes in the request. If it asked for nothing else, it is answered. */
-export function settledRequest(ctx: Context, row: CaseRow): Partial<AgencyRequest> {
-  const asksForMore = requestOf(row)?.requestedDocs.length;
-  return { signFileKey: null, ...(!asksForMore && { answeredAt: timestamp(ctx) }) };
+/** Locks the case, and voids what a change has outdated. */
+export async function findAwaited(tx: Context, party: Party): Promise<Awaited | undefined> {
+  const row = await lockCase(tx, party.caseId);
+  const reviewed = await reviewEdition(tx, party.agency, row);
+  if (!reviewed) return party.invitationId ? undefined : awaitedRequest(tx, row);
+
+  const { edition, signatures } = reviewed;
+  const { procedure, basis, requestId } = edition;
+  const inCapacity = (signer?: ProcedureSigner) => {
+    const subject = subjectOf(edition, signer);
+    const signature = signatures.find((each) => each.subject === subject);
+    return { row, procedure, basis, requestId, edition, signer, subject, signature };
+  };
+  if (!party.invitationId) return { ...inCapacity(), hold: privateHold(row) };
+
+  const invitation = await getInvitation(tx, party.invitationId);
+  const signer = edition.signers.find(({ key }) => key === invitation.signer);
+  const latest = signatures.at(-1);
+  const serves = invitation.state === 'signed' || isUsable(tx, invitation);
+  if (!serves || invitation.edition !== edition.id || !signer || !latest) return undefined;
+  return {
+    ...inCapacity(signer),
+    hold: invitationHold(invitation.id, row, party.userId),
+    source: { fileKey: latest.fileKey, signField: signerBox(signer.key) },
+  };
 }
 
-export const nothingToSign = () =>
-  new ApiError(409, 'nothing_to_sign', 'No document of this case awaits a signature');
-
-export const documentChanged = () =>
-  new ApiError(409, 'document_changed', 'The document has changed. Read it again before signing.');
+/** The signature that an attempt repeats. The same PDF in a new request is signed anew. */
+export async function findRepeated(ctx: Context, party: Party, sha256: string, awaited?: Awaited) {
+  const candidates = awaited ? [awaited.signature] : await listSignatures(ctx, party.caseId);
+  return candidates.findLast(
+    (each) => each?.signerId === party.userId && each.documentSha256 === sha256,
+  );
+}

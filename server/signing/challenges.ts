@@ -1,9 +1,9 @@
 import { ApiError, MINUTE, randomToken, timestamp, type Context } from '../platform';
-import type { OfferRow } from './tables';
+import type { Offer } from './offer-store';
 
 const LIFETIME_MS = 5 * MINUTE;
 
-export async function issueChallenge(ctx: Context, { caseId, basis }: OfferRow): Promise<string> {
+export async function issueChallenge(ctx: Context, { caseId, basis }: Offer): Promise<string> {
   const challenge = randomToken();
   const expiresAt = timestamp(ctx, LIFETIME_MS);
   await ctx.db
@@ -14,7 +14,7 @@ export async function issueChallenge(ctx: Context, { caseId, basis }: OfferRow):
 }
 
 /** Call it in the transaction that records the signature, so that a failed attempt can be retried. */
-export async function spendChallenge(tx: Context, { caseId, basis }: OfferRow, challenge: string) {
+export async function spendChallenge(tx: Context, { caseId, basis }: Offer, challenge: string) {
   await tx.db
     .deleteFrom('signing_challenges')
     .where((eb) => eb.and({ challenge, caseId, basis }))

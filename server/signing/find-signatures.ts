@@ -1,11 +1,22 @@
 import type { Context } from '../platform';
 
 const ofCase = (ctx: Context, caseId: string) =>
-  ctx.db.selectFrom('signatures').selectAll().where('caseId', '=', caseId);
+  ctx.db.selectFrom('signatures').selectAll().where('caseId', '=', caseId).orderBy('seq');
 
 /** A case's audit records, oldest first. */
-export const listSignatures = (ctx: Context, caseId: string) =>
-  ofCase(ctx, caseId).orderBy('seq').execute();
+export const listSignatures = (ctx: Context, caseId: string) => ofCase(ctx, caseId).execute();
 
-export const findSignature = (ctx: Context, caseId: string, subject: string) =>
-  ofCase(ctx, caseId).where('subject', '=', subject).executeTakeFirst();
+/** Those that the agency has received, which leaves out a correction that some have yet to sign. */
+export const filedSignatures = (ctx: Context, caseId: string) =>
+  ofCase(ctx, caseId)
+    .where('verificationCode', 'not in', (eb) =>
+      eb
+        .selectFrom('verification_codes')
+        .select('code')
+        .where((codes) => codes.and({ caseId, state: 'not_submitted' })),
+    )
+    .execute();
+
+/** The signatures on one version of the application, the applicant's first. */
+export const editionSignatures = (ctx: Context, caseId: string, edition: string) =>
+  ofCase(ctx, caseId).where('edition', '=', edition).execute();

@@ -1,38 +1,56 @@
 import { HOUR, type Domain } from '../platform';
-import { requireSignature, voidApplication } from './application/guard-application';
+import { followDraft, replaceApplication, requireSignatures } from './application/file-application';
+import { vetTemplate } from './application/vet-template';
+import { endRequest, reviewEditionsOf } from './application/void-application';
 import { forgetExpiredChallenges } from './challenges';
-import { anonymizeCodes } from './codes';
 import { revokeAllDevices } from './devices';
+import { eraseSigner, eraseSigningOfCase } from './erase';
 import { adoptOperatorAuthority } from './keys/authorities';
-import { withdrawOffer } from './offers';
-import { prepareDocuments } from './prepare-documents';
+import { prepareRequest } from './requests/prepare-request';
 import { deviceRoutes } from './routes/devices';
+import { invitationRoutes } from './routes/invitations';
 import { pageRoutes } from './routes/pages';
 import { signatureRoutes } from './routes/signatures';
+import { standingRoutes } from './routes/standing';
 import { trustRoutes } from './routes/trust';
+import { closeExpiredInvitations } from './signers/invitation-store';
+import { sealResults } from './standing/seal-results';
 import { migrations } from './tables';
+
+const ROUTES = [
+  signatureRoutes,
+  invitationRoutes,
+  deviceRoutes,
+  pageRoutes,
+  standingRoutes,
+  trustRoutes,
+];
 
 export const signing: Domain = {
   name: 'signing',
   migrations,
   routes(api, ctx) {
-    for (const add of [signatureRoutes, deviceRoutes, pageRoutes, trustRoutes]) add(api, ctx);
+    for (const add of ROUTES) add(api, ctx);
   },
-  jobs: [{ name: 'expired-challenges', everyMs: HOUR, run: forgetExpiredChallenges }],
+  jobs: [
+    { name: 'expired-challenges', everyMs: HOUR, run: forgetExpiredChallenges },
+    { name: 'expired-invitations', everyMs: HOUR, run: closeExpiredInvitations },
+  ],
   start: adoptOperatorAuthority,
   hooks: {
     seedDemo: async (ctx, scene) => (await import('./demo/seed-request')).seedRequest(ctx, scene),
-    draftChanged: voidApplication,
-    checkSubmission: requireSignature,
+    checkTemplate: vetTemplate,
+    draftSaved: followDraft,
+    checkSubmission: requireSignatures,
+    caseCorrected: replaceApplication,
     async prepareStatusChange(ctx, request) {
-      request.change = await prepareDocuments(ctx, request);
+      await prepareRequest(ctx, request);
+      await sealResults(ctx, request);
     },
+    statusChanged: endRequest,
+    nameOrIdChanged: reviewEditionsOf,
     passwordReset: revokeAllDevices,
-    erasePerson: revokeAllDevices,
-    // Audit records and challenges go with the case's own row.
-    async eraseCase(tx, caseId) {
-      await withdrawOffer(tx, caseId);
-      await anonymizeCodes(tx, caseId);
-    },
+    erasePerson: eraseSigner,
+    eraseCase: eraseSigningOfCase,
   },
 };

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fileForm, SMALL_PDF, startTestServer } from '../testing';
 import { agreementPdf } from './testing/agreement';
-import { consentTo, offerOf, requestSignature, signCase } from './testing/scenes';
+import { permitForm } from './testing/forms';
+import { consentTo, issuePermit, offerOf, requestSignature, signCase } from './testing/scenes';
 
 let server, agency, citizen;
 beforeAll(async () => {
@@ -43,6 +44,7 @@ describe('a PDF from the agency', () => {
       request: { signFileKey: null, answeredAt: expect.any(String) },
     });
     expect(detail.events.at(-1).kind).toBe('signed');
+    expect(detail.attachments.map(({ outcome }) => outcome)).toEqual(['signed', null]);
     expect(await feedOf(id)).toMatchObject([
       { type: 'case.signed', data: { fileKey: record.fileKey } },
     ]);
@@ -75,6 +77,9 @@ describe('a PDF from the agency', () => {
     await agency.move(id, 'in_review');
     expect(await attempt({})).toBe('409 nothing_to_sign');
     expect((await citizen.get(`/cases/${id}/signatures`)).items).toEqual([]);
+    expect((await citizen.get(`/cases/${id}`)).attachments).toMatchObject([
+      { outcome: 'withdrawn' },
+    ]);
   });
 
   test('cannot be used to guess a password', async () => {
@@ -94,8 +99,9 @@ describe('a PDF from the agency', () => {
     expect(await decline('  ')).toBe('422 invalid');
     expect(await Promise.all([decline('Wrong fee'), decline('Wrong fee')])).toEqual(['204', '204']);
 
-    const { events } = await agency.get(`/office/cases/${id}`);
+    const { events, attachments } = await agency.get(`/office/cases/${id}`);
     expect(events.filter(({ kind }) => kind === 'declined')).toMatchObject([{ note: 'Wrong fee' }]);
+    expect(attachments).toMatchObject([{ outcome: 'declined' }]);
     expect(await feedOf(id)).toMatchObject([{ type: 'case.signature_declined' }]);
     expect(await citizen.outcome('POST', `/cases/${id}/sign`, consent)).toBe('409 nothing_to_sign');
   });
@@ -116,6 +122,35 @@ describe('a PDF from the agency', () => {
     expect((await citizen.get(`/cases/${id}`)).status).toBe('submitted');
   });
 
+  test('is filled in by both sides, and signed in the box that the agency names', async () => {
+    const ask = (more) => requestSignature(agency, citizen, permitForm(), more);
+    await expect(ask({})).rejects.toThrow(/422.*officer.*holder/);
+    await expect(ask({ signField: 'holder', signValues: { zome: 'B' } })).rejects.toThrow(
+      /422.*zome/,
+    );
+    const { id } = await ask({ signField: 'holder', signValues: { zone: 'Harbour' } });
+    const { inputs, box } = await offerOf(citizen, id);
+    expect(inputs).toMatchObject([{ label: 'Number plate', required: true, max: 8 }]);
+    expect(box).toMatchObject({ label: 'Permit holder', page: 1 });
+    await expect(signCase(citizen, id)).rejects.toThrow(/422.*Number plate/);
+
+    const fill = (answers) => citizen.post(`/cases/${id}/signing`, { answers });
+    await expect(fill({ colour: 'Red' })).rejects.toThrow(/422.*colour/);
+    await expect(fill({ [inputs[0].key]: 'much too long' })).rejects.toThrow(/422/);
+    const stale = await fill({ [inputs[0].key]: 'P-111' });
+    await fill({ [inputs[0].key]: 'P-204' });
+    const attempt = { sha256: stale.sha256, password: citizen.password };
+    expect(await citizen.outcome('POST', `/cases/${id}/sign`, attempt)).toBe(
+      '409 document_changed',
+    );
+    expect(await citizen.outcome('GET', `/files/${stale.fileKey}`)).toBe('404 not_found');
+
+    const { fileKey } = await signCase(citizen, id);
+    const { paragraphs } = await citizen.get(`/files/${fileKey}/pages/1/text`);
+    expect(paragraphs.join()).toMatch(/P-204.*Harbour/s);
+    expect((await verify(await agency.download(fileKey))).valid).toBe(true);
+  });
+
   test('is never for a guest to sign', async () => {
     const guest = await server.guest(agency);
     await expect(requestSignature(agency, guest)).rejects.toThrow(/422.*guests cannot sign/);
@@ -131,9 +166,11 @@ test('results are sealed where they can be, and a citizen never passes for the a
   const contents = [await agreementPdf(), await pdfWith({ userPassword: 'secret' }), 'A note'];
   const uploads = await Promise.all(contents.map((bytes) => agency.upload(bytes)));
   await agency.move(id, 'in_review');
-  const { attachments } = await agency.move(id, 'approved', {
-    resultFileKeys: uploads.map(({ fileKey }) => fileKey),
-  });
+  const resultFileKeys = uploads.map(({ fileKey }) => fileKey);
+  const issue = (more) => agency.move(id, 'approved', { resultFileKeys, ...more });
+  await expect(issue({})).rejects.toThrow(/422.*unsealable.*password/);
+  await expect(issue({ unsealed: true, resultValidUntil: '2099-01-01' })).rejects.toThrow(/422/);
+  const { attachments } = await issue({ unsealed: true });
 
   const results = attachments.filter(({ role }) => role === 'result');
   expect(results.map(({ signed }) => signed)).toEqual([true, false, false]);
@@ -143,6 +180,23 @@ test('results are sealed where they can be, and a citizen never passes for the a
   expect(own).toMatchObject({ status: 'intact', kind: 'citizen', nameDeclared: true });
   const shown = await server.anonymous.post('/verify/code', { code: seal.verificationCode });
   expect(shown).toMatchObject({ kind: 'agency', initials: null, sha256: seal.sha256 });
+});
+
+test('a seal fills in the agency’s values, and takes a box only if it is named', async () => {
+  const boxesLeftBy = async (more) => {
+    const { fileKey } = await issuePermit(agency, citizen, more, permitForm());
+    const sealed = await citizen.download(fileKey);
+    const next = await requestSignature(agency, citizen, sealed, { signField: 'officer' }).then(
+      () => 'officer is free',
+      () => 'officer is taken',
+    );
+    return [next, (await citizen.get(`/files/${fileKey}/pages/1/text`)).paragraphs.join()];
+  };
+  expect((await boxesLeftBy({}))[0]).toBe('officer is free');
+  expect(await boxesLeftBy({ sealField: 'officer', resultValues: { zone: 'Harbour' } })).toEqual([
+    'officer is taken',
+    expect.stringContaining('Harbour'),
+  ]);
 });
 
 test('guessing verification codes is cut short, from any address of one subscriber', async () => {

@@ -1,28 +1,41 @@
-import { languageOf } from '@govproc/core/language';
-import type { CodeRecord } from '@govproc/core/signing';
+import { languageOf, type Language } from '@govproc/core/language';
 import type { AgencyRow } from '../agencies';
 import type { CaseRow } from '../cases';
 import { getFile, readFileBytes, saveFile, type FileRow } from '../files';
-import { ApiError, OutageError, type Context } from '../platform';
-import { initialsOf, newVerificationCode } from './codes';
-import { currentAuthority } from './keys/authorities';
-import type { Refusal } from './pdf/types';
-import type { Signer } from './pki/types';
+import { OutageError, type Context } from '../platform';
+import { currentAuthority, listRoots } from './keys/authorities';
+import type { Refusal, SignRequest } from './pdf/types';
 import { settingsOf } from './settings';
+import { initialsOf, newVerificationCode } from './standing/codes';
+import type { CodeRow } from './tables';
 import { signingWorkers } from './workers';
 
-/** A signed copy that is stored but still loose, and whose code is not yet recorded. */
+/** A signed copy that is stored but that nothing holds, and whose code is not yet recorded. */
 export interface SignedCopy {
   ok: true;
   file: FileRow;
-  code: CodeRecord & { caseId: string };
+  code: Pick<
+    CodeRow,
+    | 'code'
+    | 'caseId'
+    | 'kind'
+    | 'agencyId'
+    | 'agencyName'
+    | 'signedAt'
+    | 'initials'
+    | 'nameDeclared'
+    | 'sha256'
+  >;
   certificateSerial: string;
 }
 
 const SIGNED = { en: 'signed', es: 'firmado' };
 
-export const unsignable = ({ message }: Pick<Refusal, 'message'>) =>
-  new ApiError(422, 'unsignable', message, { fields: { signFileKey: message } });
+/** A second signer's copy keeps the name of the first's. */
+function signedName(name: string, language: Language): string {
+  const ending = ` (${SIGNED[language]}).pdf`;
+  return name.endsWith(ending) ? name : name.replace(/\.pdf$/i, '') + ending;
+}
 
 /** These two are the operator's to mend, and their messages hold nothing of the citizen's. */
 function explainOutage(error: Error): never {
@@ -35,8 +48,9 @@ export async function signFile(
   ctx: Context,
   { agency, row }: { agency: AgencyRow; row: CaseRow },
   fileKey: string,
-  signer: Signer,
+  how: Pick<SignRequest, 'signer' | 'signField' | 'values' | 'signerFills'>,
 ): Promise<SignedCopy | Refusal> {
+  const { signer } = how;
   const { TIMESTAMP_URL } = settingsOf(ctx);
   const language = languageOf(agency.locale);
   const code = newVerificationCode();
@@ -51,7 +65,8 @@ export async function signFile(
       authority,
       timestampService: TIMESTAMP_URL ? { url: TIMESTAMP_URL } : undefined,
       agency,
-      signer,
+      ...how,
+      roots: await listRoots(ctx),
       code,
       verifyUrl: `${ctx.publicUrl()}/verify?code=${code}`,
       language,
@@ -63,7 +78,7 @@ export async function signFile(
   const byCitizen = signer.kind === 'citizen';
   const file = await saveFile(ctx, {
     ...(byCitizen
-      ? { ownerId: row.personId, name: `${name.replace(/\.pdf$/i, '')} (${SIGNED[language]}).pdf` }
+      ? { ownerId: row.personId, name: signedName(name, language) }
       : { ownerId: null, name }),
     agencyId: agency.id,
     mime: 'application/pdf',
@@ -79,9 +94,11 @@ export async function signFile(
       code,
       caseId: row.id,
       kind: signer.kind,
+      agencyId: agency.id,
       agencyName: agency.name,
       signedAt: signed.signedAt,
       initials: byCitizen ? initialsOf(signer.name) : null,
+      nameDeclared: Number(byCitizen && !signer.confirmedBy),
       sha256: signed.sha256,
     },
   };

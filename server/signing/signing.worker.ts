@@ -1,20 +1,18 @@
 import { defineTasks } from '../platform/workers';
 import type { Application } from './application/write-application';
+import { checkTemplate } from './forms/check-template';
 import { inspectPdf } from './pdf/inspect-pdf';
 import { signPdf } from './pdf/sign-pdf';
+import type { FillRequest } from './pdf/types';
 import { createAuthority } from './pki/create-authority';
 
 export default defineTasks({
+  checkTemplate,
   createAuthority,
-  inspectPdf: (pdf: Uint8Array) => inspectPdf({ pdf, locale: 'en', roots: [] }),
+  inspectPdf,
   signPdf,
-  // pdfkit is slow to load, and only applications need it.
-  async writeApplication(
-    input: Omit<Application, 'applicant'> & { signer: Application['applicant'] },
-  ) {
-    const { writeApplication } = await import('./application/write-application');
-    const written = await writeApplication({ ...input, applicant: input.signer });
-    if (!written.ok) throw new Error(written.message);
-    return written.pdf;
-  },
+  // pdfkit is slow to load, and only these two need it.
+  fillPdf: async (request: FillRequest) => (await import('./forms/fill-pdf')).fillPdf(request),
+  writeApplication: async (application: Application) =>
+    (await import('./application/write-application')).writeApplication(application),
 });

@@ -1,15 +1,59 @@
-import type { CodeRecord, SignatureRecord, SigningDevice } from '@govproc/core/signing';
-import type { CreateTableBuilder, Generated } from 'kysely';
+import type { CodeRecord, SignatureRecord, SigningDevice, Standing } from '@govproc/core/signing';
+import { sql, type CreateTableBuilder, type Generated } from 'kysely';
 import { primaryKey, required, serialKey, type Migration } from '../platform';
 
-/** The document that a case's citizen was last shown for signing. */
+/** The document that someone was last shown for signing. */
 export interface OfferRow {
   caseId: string;
+  subject: string;
   /** Identifies all that the document depends on; once that changes, the offer is stale. */
   basis: string;
   fileKey: string;
   sha256: string;
   shownAt: string;
+  /** JSON: where the mark goes, the document's empty fields, and what was written into them. */
+  form: string;
+}
+
+export interface SignatureRow extends SignatureRecord {
+  /** What was signed and in what capacity. A case has one signature for each. */
+  subject: string;
+  /** The version of the application that it belongs to; null for a requested PDF. */
+  edition: string | null;
+  /** Identifies all that it covers. Null if 0.2.0 or earlier made it. */
+  basis: string | null;
+  /** Null once the account is erased. */
+  signerId: string | null;
+}
+
+export interface InvitationRow {
+  /** The hash of its code. */
+  id: string;
+  encryptedCode: string;
+  caseId: string;
+  edition: string;
+  /** The key of one of the procedure's signers. */
+  signer: string;
+  email: string | null;
+  /** The account that opened it first, and the only one that it serves. */
+  userId: string | null;
+  state: 'open' | 'signed' | 'declined' | 'expired' | 'ended';
+  reason: string | null;
+  expiresAt: string;
+}
+
+export interface CodeRow extends Omit<CodeRecord, 'standing' | 'valid' | 'nameDeclared'> {
+  agencyId: string | null;
+  /** The standing, but for expiry, which needs no write. */
+  state: Exclude<Standing, 'expired'> | null;
+  nameDeclared: number;
+  /** This and what follows are cleared when the case is erased. */
+  caseId: string | null;
+  /** Why the agency revoked it. */
+  reason: string | null;
+  /** Who signed, and the copy that they keep: the one with the most signatures. */
+  signerId: string | null;
+  copyKey: string | null;
 }
 
 export interface DeviceRow extends SigningDevice {
@@ -34,10 +78,10 @@ declare module '../platform/db' {
     signing_offers: OfferRow;
     signing_challenges: { challenge: string; caseId: string; basis: string; expiresAt: string };
     signing_devices: DeviceRow;
-    /** `subject` is the request's id, or `application`. */
-    signatures: SignatureRecord & { seq: Generated<number>; subject: string };
+    signatures: SignatureRow & { seq: Generated<number> };
+    invitations: InvitationRow & { seq: Generated<number> };
     /** Outlives its case, so that the QR code on an old document still answers. */
-    verification_codes: CodeRecord & { caseId: string | null };
+    verification_codes: CodeRow;
   }
 }
 
@@ -103,5 +147,73 @@ export const migrations: Migration[] = [
       schema.createIndex('verification_codes_case').on('verification_codes').column('caseId'),
     ];
     for (const statement of statements) await statement.execute();
+  },
+
+  async (db, dialect) => {
+    const { schema } = db;
+    const addTexts = (table: string, names: string) =>
+      names.split(' ').map((name) => schema.alterTable(table).addColumn(name, 'text'));
+    const index = (table: string, column: string) =>
+      schema.createIndex(`${table}_by_${column}`).on(table).column(column);
+    const statements = [
+      // An offer is made again when it is next asked for.
+      schema.dropTable('signing_offers'),
+      schema
+        .createTable('signing_offers')
+        .$call(ofCase)
+        .$call(texts('subject', 'basis', 'fileKey', 'sha256', 'shownAt', 'form'))
+        .addPrimaryKeyConstraint('signing_offers_subject', ['caseId', 'subject']),
+      schema
+        .createTable('invitations')
+        .$call(serialKey('seq', dialect))
+        .$call(ofCase)
+        .$call(texts('id', 'encryptedCode', 'edition', 'signer', 'state', 'expiresAt'))
+        .addColumn('email', 'text')
+        .addColumn('userId', 'text')
+        .addColumn('reason', 'text')
+        .addUniqueConstraint('invitations_id', ['id']),
+      index('invitations', 'caseId'),
+      index('invitations', 'userId'),
+      index('invitations', 'state'),
+      ...addTexts('signatures', 'document edition basis signerId signerLabel'),
+      ...addTexts('signatures', 'confirmedBy confirmedAt'),
+      index('signatures', 'signerId'),
+      ...addTexts('verification_codes', 'agencyId document state procedureName validUntil'),
+      ...addTexts('verification_codes', 'endedAt reason signerId copyKey'),
+      schema.alterTable('verification_codes').addColumn('nameDeclared', 'integer'),
+      index('verification_codes', 'signerId'),
+      index('verification_codes', 'sha256'),
+    ];
+    for (const statement of statements) await statement.execute();
+
+    await sql`update signatures set
+      document = case when "requestId" is null then 'application' else 'requested' end,
+      edition = case when "requestId" is null then 'application' end,
+      "signerId" = (select "userId" from cases where id = "caseId")`.execute(db);
+    await sql`update verification_codes set
+      "nameDeclared" = case when kind = 'citizen' then 1 else 0 end`.execute(db);
+    // A citizen's code with no signature is that of an application which was voided.
+    await sql`update verification_codes set
+      "agencyId" = cases."agencyId",
+      document = case when kind = 'agency' then 'issued' else 'application' end,
+      state = case when kind = 'agency' then 'current' else 'replaced' end,
+      "procedureName" = case when kind = 'agency' then cases."procedureName" end
+      from cases where cases.id = "caseId"`.execute(db);
+    await sql`update verification_codes set
+      document = signatures.document,
+      state = case when cases.status = 'draft' then 'not_submitted' else 'current' end,
+      "signerId" = signatures."signerId",
+      "copyKey" = signatures."fileKey"
+      from signatures join cases on cases.id = signatures."caseId"
+      where signatures."verificationCode" = code`.execute(db);
+    // Where a case had a refusal, nothing says which of its unsigned PDFs that was about.
+    await sql`update case_attachments as sent set outcome = case
+      when exists (select 1 from cases where id = sent."caseId"
+        and request like '%"signFileKey":"' || sent."fileKey" || '"%') then 'awaited'
+      when exists (select 1 from signatures join files on sha256 = "documentSha256"
+        where "caseId" = sent."caseId" and files."fileKey" = sent."fileKey") then 'signed'
+      when not exists (select 1 from case_events
+        where "caseId" = sent."caseId" and kind = 'declined') then 'withdrawn'
+      end where role = 'to_sign'`.execute(db);
   },
 ];

@@ -4,6 +4,7 @@ import { defineAppointments } from './appointments';
 import { defineCases } from './cases';
 import { defineChat } from './chat';
 import { defineDeletions } from './deletions';
+import { defineDocuments } from './documents';
 import { defineEvents } from './events';
 import { defineExport } from './export';
 import { defineIdentities } from './identities';
@@ -16,6 +17,7 @@ export function define(program: Command): void {
   defineCases(command);
   defineExport(command);
   defineMoves(command);
+  defineDocuments(command);
   defineChat(command);
   defineAppointments(command);
   defineIdentities(command);

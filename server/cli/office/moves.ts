@@ -57,7 +57,7 @@ async function move(options: MoveOptions, path: string, change: object) {
 
 async function signedApplication(options: Options, path: string) {
   const signatures = await readList<SignatureRecord>(options, `${path}/signatures`);
-  const signed = signatures.findLast(({ requestId }) => !requestId);
+  const signed = signatures.findLast(({ document }) => document === 'application');
   if (!signed) throw new OperatorError('This case has no signed application');
   return signed.fileKey;
 }
@@ -104,7 +104,7 @@ export function defineMoves(command: NewCommand): void {
     .option('--field <name>', 'the box that takes the seal (default: blank space)', once)
     .option('--value <field=value>', 'fill a field before sealing; repeat it for more', fieldValue)
     .option('--valid-until <date>', 'the last day that the documents hold', day)
-    .option('--unsealed', 'issue the PDFs as they are, without the seal')
+    .option('--unsealed', 'issue a PDF as it is if it cannot be sealed')
     .action(changeStatus);
 
   command('request <case>', 'Ask the citizen for an answer, documents, a correction or a signature')

@@ -1,43 +1,43 @@
 import { languageOf } from '@govproc/core/language';
-import type { UserRow } from '../../accounts';
 import type { AgencyRow } from '../../agencies';
-import { listAttachments, lockCase, presentCase, type CaseRow } from '../../cases';
-import { procedureVersion } from '../../catalog';
-import { saveFile } from '../../files';
+import { numberCase, presentCase, type CaseRow } from '../../cases';
+import { readFileBytes, saveFile } from '../../files';
 import type { Context } from '../../platform';
-import { documentChanged } from '../awaited';
+import { APPLICANT_BOX } from '../pdf/roles';
+import type { MarkBox } from '../pdf/types';
+import { unlessRefused } from '../refusals';
 import { signingWorkers } from '../workers';
+import type { Edition } from './edition';
 import { TEXT } from './text';
 
-/** Read under the lock, so that they belong to the same version of the draft as its answers. */
-function attachmentsOf(ctx: Context, { id, contentHash }: CaseRow) {
-  return ctx.transaction(async (tx) => {
-    if ((await lockCase(tx, id)).contentHash !== contentHash) throw documentChanged();
-    return (await listAttachments(tx, id)).filter(({ role }) => role === 'filed');
-  });
-}
-
-/** Writes a draft's application and stores it, still loose. */
+/** Writes an application and stores it. Nothing holds it yet. */
 export async function saveApplication(
   ctx: Context,
   agency: AgencyRow,
   row: CaseRow,
-  { fullName, nationalId }: UserRow,
+  { procedure, applicant, answers, attachments, signers }: Edition,
 ) {
-  const bytes = await signingWorkers.run('writeApplication', {
-    agency,
-    procedure: await procedureVersion(ctx, row.procedureVersion),
-    number: row.number,
-    signer: { fullName, nationalId },
-    answers: presentCase(row).answers,
-    attachments: await attachmentsOf(ctx, row),
-    date: ctx.now(),
-  });
-  return saveFile(ctx, {
+  const { number } = await numberCase(ctx, agency, row);
+  const { pdf, boxes } = unlessRefused(
+    await signingWorkers.run('writeApplication', {
+      agency,
+      procedure,
+      templatePdf: procedure.template && (await readFileBytes(ctx, procedure.template.fileKey)),
+      number,
+      applicant,
+      signers,
+      answers,
+      location: presentCase(row).location,
+      attachments,
+      date: ctx.now(),
+    }),
+  );
+  const file = await saveFile(ctx, {
     ownerId: row.personId,
     agencyId: agency.id,
-    name: `${TEXT[languageOf(agency.locale)].application} ${row.number}.pdf`,
+    name: `${TEXT[languageOf(agency.locale)].application} ${number}.pdf`,
     mime: 'application/pdf',
-    bytes,
+    bytes: pdf,
   });
+  return { file, box: boxes[APPLICANT_BOX] as MarkBox };
 }

@@ -1,16 +1,19 @@
 import {
   declineSchema,
+  offerInputSchema,
   signatureRecordSchema,
   signingOfferSchema,
   signInputSchema,
 } from '@govproc/core/signing';
+import type { FastifyRequest } from 'fastify';
 import { ACCOUNT, accountOf, callerOf } from '../../access';
 import { agencyOf, requestLanguage } from '../../agencies';
 import { agencyCase, ownCase } from '../../cases';
 import { idParams, listOf, noContent, type Api, type Context } from '../../platform';
-import { declineSigning } from '../decline-signing';
-import { listSignatures } from '../find-signatures';
+import type { Party } from '../awaited';
+import { filedSignatures, listSignatures } from '../find-signatures';
 import { offerDocument } from '../offers';
+import { declineRequest } from '../requests/settle-request';
 import { signDocument } from '../sign-document';
 
 const auditRecords = {
@@ -19,22 +22,33 @@ const auditRecords = {
   response: { 200: listOf(signatureRecordSchema) },
 };
 
-export function signatureRoutes(api: Api, ctx: Context): void {
+/** The two routes that offer and sign a document, for whoever `partyOf` finds by the path's id. */
+export function signingRoutes(
+  api: Api,
+  ctx: Context,
+  path: string,
+  partyOf: (request: FastifyRequest, id: string) => Promise<Party>,
+): void {
   api.post(
-    '/cases/:id/signing',
+    `${path}/signing`,
     {
       config: ACCOUNT,
       schema: {
         summary: 'Get the document that awaits a signature',
         params: idParams,
+        body: offerInputSchema,
         response: { 200: signingOfferSchema },
       },
     },
-    (request) => offerDocument(ctx, agencyOf(request), accountOf(request), request.params.id),
+    async (request) =>
+      offerDocument(ctx, await partyOf(request, request.params.id), {
+        ...request.body,
+        language: requestLanguage(request),
+      }),
   );
 
   api.post(
-    '/cases/:id/sign',
+    `${path}/sign`,
     {
       config: ACCOUNT,
       schema: {
@@ -44,16 +58,21 @@ export function signatureRoutes(api: Api, ctx: Context): void {
         response: { 200: signatureRecordSchema },
       },
     },
-    (request) =>
-      signDocument(ctx, {
+    async (request) =>
+      signDocument(ctx, await partyOf(request, request.params.id), {
         ...request.body,
-        agency: agencyOf(request),
         account: accountOf(request),
-        caseId: request.params.id,
         language: requestLanguage(request),
         address: request.ip,
       }),
   );
+}
+
+export function signatureRoutes(api: Api, ctx: Context): void {
+  signingRoutes(api, ctx, '/cases/:id', async (request, id) => {
+    const [agency, account] = [agencyOf(request), accountOf(request)];
+    return { agency, userId: account.userId, caseId: (await ownCase(ctx, agency, account, id)).id };
+  });
 
   api.post(
     '/cases/:id/decline',
@@ -68,18 +87,22 @@ export function signatureRoutes(api: Api, ctx: Context): void {
     },
     async (request, reply) => {
       const row = await ownCase(ctx, agencyOf(request), accountOf(request), request.params.id);
-      await declineSigning(ctx, row, request.body);
+      await declineRequest(ctx, row, request.body);
       return reply.code(204).send();
     },
   );
 
   api.get('/cases/:id/signatures', { schema: auditRecords }, async (request) => {
     const { id } = await ownCase(ctx, agencyOf(request), callerOf(request), request.params.id);
-    return { items: await listSignatures(ctx, id) };
+    const items = await listSignatures(ctx, id);
+    // Another signer's ID number is for the agency, not for the applicant.
+    return {
+      items: items.map((item) => (item.signerLabel ? { ...item, signerNationalId: '' } : item)),
+    };
   });
 
   api.get('/office/cases/:id/signatures', { schema: auditRecords }, async (request) => {
     const { id } = await agencyCase(ctx, agencyOf(request), request.params.id);
-    return { items: await listSignatures(ctx, id) };
+    return { items: await filedSignatures(ctx, id) };
   });
 }

@@ -1,5 +1,25 @@
-import type { AccessTable } from '../../testing';
-import { consentTo, enrolPhone, newDeviceKey, requestSignature } from './scenes';
+import { PERMIT, type AccessScene, type AccessTable } from '../../testing';
+import { HOUSING } from './forms';
+import {
+  consentTo,
+  enrolPhone,
+  inviteSpouse,
+  issuePermit,
+  newDeviceKey,
+  requestSignature,
+} from './scenes';
+
+async function invitedBy({ agency }: AccessScene, applicant: AccessScene['owner']) {
+  await agency.publish([PERMIT, HOUSING]);
+  return inviteSpouse(applicant);
+}
+
+/** An invitation from someone else, which the owner has opened. */
+async function openedInvitation(scene: AccessScene) {
+  const { code } = await invitedBy(scene, await scene.server.citizen(scene.agency));
+  const { sha256 } = await scene.owner.post(`/invitations/${code}/signing`);
+  return { at: `/invitations/${code}`, sha256 };
+}
 
 export const access: AccessTable = {
   async 'POST /cases/:id/signing'({ agency, owner }) {
@@ -16,6 +36,38 @@ export const access: AccessTable = {
   'GET /cases/:id/signatures': ({ filed }) => ({ path: `/cases/${filed.id}/signatures` }),
   'GET /office/cases/:id/signatures': ({ filed }) => ({
     path: `/office/cases/${filed.id}/signatures`,
+  }),
+  'GET /cases/:id/signers': async (scene) => ({
+    path: `/cases/${(await invitedBy(scene, scene.owner)).id}/signers`,
+  }),
+  'POST /cases/:id/invitations': async (scene) => ({
+    path: `/cases/${(await invitedBy(scene, scene.owner)).id}/invitations`,
+    body: { signer: 'spouse' },
+  }),
+  'DELETE /cases/:id/invitations': async (scene) => ({
+    path: `/cases/${(await invitedBy(scene, scene.owner)).id}/invitations?signer=spouse`,
+  }),
+  'POST /invitations/:id/signing': async (scene) => ({
+    path: `${(await openedInvitation(scene)).at}/signing`,
+  }),
+  async 'POST /invitations/:id/sign'(scene) {
+    const { at, sha256 } = await openedInvitation(scene);
+    return { path: `${at}/sign`, body: { sha256, password: scene.owner.password } };
+  },
+  'POST /invitations/:id/decline': async (scene) => ({
+    path: `${(await openedInvitation(scene)).at}/decline`,
+  }),
+  'GET /documents': async ({ agency, owner }) => ({
+    reveals: [(await issuePermit(agency, owner)).verificationCode],
+  }),
+  'GET /earlier-files': ({ fileKey }) => ({ reveals: [fileKey] }),
+  'GET /cases/:id/documents': ({ filed }) => ({ path: `/cases/${filed.id}/documents` }),
+  'GET /office/cases/:id/documents': ({ filed }) => ({
+    path: `/office/cases/${filed.id}/documents`,
+  }),
+  'POST /office/documents/:id/revoke': async ({ agency, owner }) => ({
+    path: `/office/documents/${(await issuePermit(agency, owner)).verificationCode}/revoke`,
+    body: { reason: 'Issued in error' },
   }),
   'GET /signing-devices': async ({ owner }) => ({
     reveals: [(await enrolPhone(owner)).keyId],
@@ -34,8 +86,9 @@ export const access: AccessTable = {
   'GET /files/:fileKey/pages/:page/text': ({ fileKey }) => ({
     path: `/files/${fileKey}/pages/1/text`,
   }),
-  'POST /verify': 'It tells only what is in the file that was sent.',
-  'POST /verify/code': 'Whoever holds the code may see the agency, date, initials and hash.',
+  'POST /verify': 'It tells what is in the file that was sent, and what its codes reveal.',
+  'POST /verify/code':
+    'Whoever holds the code may see the agency, dates, standing, initials and hash.',
   'GET /certificates': 'Root certificates are public.',
   'POST /admin/agencies/:id/authority': ({ agency }) => ({
     path: `/admin/agencies/${agency.id}/authority`,

@@ -1,7 +1,9 @@
-import { generateKeyPairSync, sign } from 'node:crypto';
+import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
+import type { CaseInput } from '@govproc/core/cases';
 import type { ProcedureInput } from '@govproc/core/catalog';
 import { deviceStatement } from '@govproc/core/signing';
-import type { TestAgency, TestCitizen } from '../../testing';
+import type { TestAgency, TestCitizen, TestGuest } from '../../testing';
+import { HOUSING } from './forms';
 
 /** A procedure whose application must be signed. */
 export const LICENCE: ProcedureInput = {
@@ -18,10 +20,15 @@ export const LICENCE: ProcedureInput = {
 };
 
 /** A submitted case in which the agency asks for a signature on `pdf`. */
-export async function requestSignature(agency: TestAgency, citizen: TestCitizen, pdf?: Uint8Array) {
+export async function requestSignature(
+  agency: TestAgency,
+  citizen: TestCitizen,
+  pdf?: Uint8Array,
+  more = {},
+) {
   const { id } = await citizen.fileCase();
   const { fileKey } = await agency.upload(pdf, 'Agreement.pdf');
-  const { request } = await agency.move(id, 'action_required', { signFileKey: fileKey });
+  const { request } = await agency.move(id, 'action_required', { signFileKey: fileKey, ...more });
   return { id, fileKey, requestId: request?.id };
 }
 
@@ -54,4 +61,40 @@ export async function enrolPhone(citizen: TestCitizen, name = 'Pixel 8') {
     return { sha256, device: { keyId, challenge, signature: signature.toString('hex') } };
   }
   return { keyId, prove };
+}
+
+/** A draft that its applicant has signed. `save` and `submit` take changes to its body. */
+export async function signedDraft(citizen: TestCitizen, input: Partial<CaseInput>) {
+  const body = { id: randomUUID(), ...input };
+  const save = (changes = {}) => citizen.post('/cases', { ...body, ...changes, draft: true });
+  const submit = (changes = {}) => citizen.outcome('POST', '/cases', { ...body, ...changes });
+  await save();
+  return { id: body.id, save, submit, record: await signCase(citizen, body.id) };
+}
+
+/** A signed draft of `HOUSING`, whose applicant has invited their spouse. */
+export async function inviteSpouse(citizen: TestCitizen) {
+  const answers = { address: '1 Elm Street', married: 'Yes' };
+  const draft = await signedDraft(citizen, { procedureId: HOUSING.id, answers });
+  const { code } = await citizen.post(`/cases/${draft.id}/invitations`, { signer: 'spouse' });
+  return { ...draft, code };
+}
+
+export async function signInvited(citizen: TestCitizen, code: string) {
+  const { sha256 } = await citizen.post(`/invitations/${code}/signing`);
+  return citizen.post(`/invitations/${code}/sign`, { sha256, password: citizen.password });
+}
+
+/** An approved case with one issued PDF, and what its holder's list says of that. */
+export async function issuePermit(
+  agency: TestAgency,
+  citizen: TestGuest,
+  more = {},
+  pdf?: Uint8Array,
+) {
+  const { id } = await citizen.fileCase();
+  const { fileKey } = await agency.upload(pdf, 'Permit.pdf');
+  await agency.move(id, 'in_review');
+  await agency.move(id, 'approved', { resultFileKeys: [fileKey], ...more });
+  return (await citizen.get(`/cases/${id}/documents`)).items[0];
 }

@@ -41,7 +41,7 @@ export interface VerifiedSignature {
 export interface Verification {
   /** A trusted authority signed it, and it has not changed since. */
   valid: boolean;
-  verdict: SignatureStatus | 'unsigned' | 'unreadable';
+  verdict: SignatureStatus | 'unsigned' | 'damaged' | 'unreadable';
   /** Oldest first. */
   signatures: VerifiedSignature[];
 }

@@ -92,7 +92,7 @@ async function verifyBytes(
   if (found.length > MAX_SIGNATURES) return without('unreadable');
   const isWhole = found.some(({ covered }) => covered);
   if (!isWhole && bytes.subarray(0, 1024).includes('%PDF-') && isCutShort(bytes))
-    return without('unreadable');
+    return without('damaged');
   if (found.length === 0)
     return without(file?.dict(file.trailer, 'Root', 'Pages') ? 'unsigned' : 'unreadable');
 

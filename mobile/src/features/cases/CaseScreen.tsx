@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout';
 import { Card, Fact, Text, useAnnouncement } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
-import { CaseSignatures } from '@/features/signing';
+import { CaseSignatures, IssuedDocuments } from '@/features/signing';
 import { useFormat, useLanguage, useStatusText } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
@@ -41,11 +41,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
         )}
       </Card>
       {detail.request && <RequestCard caseId={id} form={form} request={detail.request} />}
-      <CaseFiles
-        title={t('results')}
-        icon="workspace-premium"
-        files={attachments.filter(({ role }) => role === 'result')}
-      />
+      <IssuedDocuments detail={detail} />
       {mayBook(status) && (
         <WhatNext
           procedure={isOpen(status) ? procedure : { ...procedure, durationDays: null }}

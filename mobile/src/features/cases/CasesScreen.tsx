@@ -42,6 +42,16 @@ function AccountCases() {
       title={t('title')}
       subtitle={t('subtitle')}
       query={cases}
+      top={
+        <Button
+          small
+          variant="soft"
+          className="self-start"
+          icon="folder-open"
+          label={t('documents')}
+          onPress={() => router.push('/documents')}
+        />
+      }
       items={cases.data && grouped(cases.data)}
       itemKey={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={(row) =>

@@ -9,11 +9,7 @@ import { useText } from './text';
 import { useShareFile } from './use-share-file';
 
 /** A file that the server holds for a case: an attachment, or one sent in its chat. */
-export function CaseFile({
-  file,
-}: {
-  file: StoredFile & { caseId: string } & Partial<Attachment>;
-}) {
+export function CaseFile({ file }: { file: StoredFile & Partial<Attachment> }) {
   const t = useText();
   const format = useFormat();
   const api = useApi(file.caseId);
@@ -21,7 +17,8 @@ export function CaseFile({
   const { fileKey, caseId, name, mime } = file;
   const share = useShareFile(file);
   const isPhoto = mime.startsWith('image/');
-  const mark = file.signed && t(file.role === 'result' ? 'sealedFile' : 'signedFile');
+  const signed = file.signed && t(file.role === 'result' ? 'sealedFile' : 'signedFile');
+  const mark = file.outcome ? t(`${file.outcome}Outcome`) : signed;
 
   function open() {
     if (mime === 'application/pdf')

@@ -4,6 +4,7 @@ import { Badge, Button, Card, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { formatNames } from '@/services/file-types';
 import { FileStrip } from './FileStrip';
+import { KeptFiles } from './KeptFiles';
 import { Refusals } from './Refusals';
 import { SourceButtons, sourcesFor } from './SourceButtons';
 import { useText } from './text';
@@ -67,6 +68,7 @@ export function SlotCard({ slot }: { slot: Slot }) {
         busy={busy}
         onPick={(source) => slot.pick(source, replacing?.id)}
       />
+      <KeptFiles slot={slot} replacingId={replacing?.id} />
       {replacing && (
         <Button
           small

@@ -75,7 +75,7 @@ export function useDocuments(
       if (entries.length > maxFiles) return t('tooMany', { label, limit: maxFiles });
       return entries.length < minFiles ? t('tooFew', { label, limit: minFiles }) : undefined;
     };
-    return { rules, label, entries, lack: lack(), remove, ...intake };
+    return { api, rules, label, entries, lack: lack(), remove, ...intake };
   });
 
   return {

@@ -4,7 +4,9 @@ import { shareFile } from '@/services/sharing';
 import { useApi } from '@/state/api';
 
 /** Fetches a case's file and hands it to the share sheet. */
-export function useShareFile(file: Pick<Attachment, 'caseId' | 'fileKey' | 'name' | 'mime'>) {
+export function useShareFile(
+  file: Pick<Attachment, 'fileKey' | 'name' | 'mime'> & { caseId?: string },
+) {
   const { caseId, fileKey, name, mime } = file;
   const api = useApi(caseId);
   return useMutation({

@@ -1,7 +1,7 @@
 import { Pending } from '@/components/layout';
 import { Notice } from '@/components/ui';
 import { StillNeeded } from '@/features/documents';
-import { SignatureStep } from '@/features/signing';
+import { SignatureStep, type SigningProgress } from '@/features/signing';
 import { useOnline } from '@/services/network';
 import { useServerDraft } from './queries';
 import { StepScreen } from './StepScreen';
@@ -11,12 +11,19 @@ import { useNeeds, type Needs } from './use-needs';
 
 function Application({ filing, needs }: { filing: Filing; needs: Needs }) {
   const saved = useServerDraft(filing, needs);
+  const follow = (progress: SigningProgress) =>
+    filing.update(({ signedContent }) => ({
+      // An empty one says that there was a signature, and that it no longer counts.
+      signedContent: progress === 'unsigned' ? signedContent && '' : needs.content,
+    }));
   if (!saved.data) return <Pending query={saved} />;
   return (
     <SignatureStep
       key={needs.content}
       caseId={saved.data.id}
-      onSigned={() => filing.update(() => ({ signedContent: needs.content }))}
+      form={filing.procedure}
+      answers={filing.form.answers}
+      onProgress={follow}
     />
   );
 }

@@ -21,6 +21,9 @@ const TONES: Record<Notification['kind'], Tone> = {
   appointment_cancelled: 'warning',
   appointment_missed: 'warning',
   deletion_answered: 'neutral',
+  document_revoked: 'danger',
+  signer_answered: 'info',
+  signature_voided: 'warning',
 };
 
 function NotificationCard({ item, procedureName }: { item: Notification; procedureName?: string }) {

@@ -5,6 +5,8 @@ import { text } from './text';
 /** The screen that a notification is about. */
 export function pathOf({ kind, caseId }: Notification): string {
   if (!caseId) return '/deletion';
+  if (kind === 'signature_voided') return '/documents';
+  if (kind === 'signer_answered') return `/case/${caseId}/sign`;
   return kind === 'message' ? `/case/${caseId}/chat` : `/case/${caseId}`;
 }
 

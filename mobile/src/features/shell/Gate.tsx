@@ -6,7 +6,7 @@ import { useSession } from '@/state/session';
 import { PerAgency } from './PerAgency';
 
 // These open with no agency chosen and nobody signed in.
-const OPEN_ROUTES = /^(\(auth\)\/agencies|procedure\/|verify|\+not-found)/;
+const OPEN_ROUTES = /^(\(auth\)\/agencies|procedure\/|invitation\/|verify|\+not-found)/;
 const ACCOUNT_ROUTES = /^\(auth\)/;
 // These show one agency's record, by an id.
 const AGENCY_ROUTES = /^(procedure|file|case|document)\//;

@@ -23,10 +23,17 @@ interface Props {
 export function AuditSheet({ record, open, onClose }: Props) {
   const t = useText();
   const format = useFormat();
+  const { confirmedBy, confirmedAt } = record;
   return (
     <Sheet open={open} onClose={onClose} title={t('audit')} message={t('auditIntro')}>
-      <Fact label={t('signer')} value={record.signerName} />
-      <Fact label={t('nationalId')} value={record.signerNationalId} />
+      <Fact label={t(confirmedBy ? 'confirmedSigner' : 'signer')} value={record.signerName} />
+      <Fact label={t(confirmedBy ? 'confirmedId' : 'nationalId')} value={record.signerNationalId} />
+      {confirmedBy && !!confirmedAt && (
+        <Fact
+          label={t('identity')}
+          value={t(`${confirmedBy}On`, { date: format.date(confirmedAt) })}
+        />
+      )}
       <Fact label={t('how')} value={methodOf(record, t)} />
       <Fact label={t('consentText')} value={record.consentText} />
       <Divider />

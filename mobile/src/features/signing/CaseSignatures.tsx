@@ -1,41 +1,62 @@
 import type { CaseDetail } from '@govproc/core/cases';
+import type { SignatureRecord } from '@govproc/core/signing';
 import { router } from 'expo-router';
-import { Button, Card, ErrorNotice, Text } from '@/components/ui';
+import { Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
 import { useSignatures } from './queries';
 import { ReceiptFacts } from './Receipt';
 import { useText } from './text';
 
-function SignatureCards({ detail: { id, request, attachments } }: { detail: CaseDetail }) {
+/** One signed document: the citizen's own record, with whoever signed after them. */
+function Signed({ own, others }: { own: SignatureRecord; others: SignatureRecord[] }) {
   const t = useText();
-  const signatures = useSignatures(id);
-  const awaited = attachments.find(({ fileKey }) => fileKey === request?.signFileKey);
+  const { fileKey } = others.at(-1) ?? own;
   return (
-    <>
-      {awaited && (
-        <Card title={t('awaited')} icon="draw">
-          <Text tone="muted">{awaited.name}</Text>
-          <Button label={t('sign')} onPress={() => router.push(`/case/${id}/sign`)} />
-        </Card>
-      )}
-      {signatures.data?.items.map((record) => (
-        <Card
-          key={record.fileKey}
-          title={t(record.requestId ? 'documentSigned' : 'applicationSigned')}
-          icon="verified"
-        >
-          <Text variant="small" tone="muted" className="-mt-2">
-            {record.fileName}
-          </Text>
-          <ReceiptFacts record={record} />
-        </Card>
-      ))}
-      {!signatures.data && <ErrorNotice error={signatures.error} onRetry={signatures.refetch} />}
-    </>
+    <Card title={t(`${own.document}Signed`)} icon="verified">
+      <Text variant="small" tone="muted" className="-mt-2">
+        {own.fileName}
+      </Text>
+      <ReceiptFacts record={{ ...own, fileKey }}>
+        {others.map(({ verificationCode, signerLabel, signerName }) => (
+          <Fact
+            key={verificationCode}
+            icon="group"
+            label={t('alsoSigned', { label: signerLabel ?? '' })}
+            value={signerName}
+          />
+        ))}
+      </ReceiptFacts>
+    </Card>
   );
 }
 
+function SignedDocuments({ detail: { id, attachments } }: { detail: CaseDetail }) {
+  const { data, error, refetch } = useSignatures(id);
+  if (!data) return <ErrorNotice error={error} onRetry={refetch} />;
+  // An application that was replaced, or is not filed yet, gets no card.
+  return attachments
+    .filter(({ role, outcome }) => role === 'signed' && outcome !== 'replaced')
+    .map(({ fileKey }) => {
+      const last = data.items.find((record) => record.fileKey === fileKey);
+      const [own, ...others] = data.items.filter(({ requestId }) => requestId === last?.requestId);
+      return own && <Signed key={fileKey} own={own} others={others} />;
+    });
+}
+
 export function CaseSignatures({ detail }: { detail: CaseDetail }) {
-  const involved =
-    detail.request?.signFileKey || detail.attachments.some(({ role }) => role === 'signed');
-  return involved ? <SignatureCards detail={detail} /> : null;
+  const t = useText();
+  const { id, request, attachments } = detail;
+  const awaited = request?.correction
+    ? t('correctedAwaited')
+    : attachments.find(({ fileKey }) => fileKey === request?.signFileKey)?.name;
+  return (
+    <>
+      {!!awaited && (
+        <Card title={t('awaited')} icon="draw">
+          <Text tone="muted">{awaited}</Text>
+          <Button label={t('sign')} onPress={() => router.push(`/case/${id}/sign`)} />
+        </Card>
+      )}
+      {attachments.some(({ role }) => role === 'signed') && <SignedDocuments detail={detail} />}
+    </>
+  );
 }

@@ -1,27 +1,43 @@
-import { CONSENT } from '@govproc/core/signing';
+import { CONSENT, type SigningOffer } from '@govproc/core/signing';
 import { useState } from 'react';
-import { Button, Card, Checkbox, ErrorNotice, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Card, Checkbox, ErrorNotice, Notice, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useOnline } from '@/services/network';
-import { useUser } from '@/state/session';
 import { useBiometrics } from './devices/queries';
 import { PasswordField, usePasswordForm } from './PasswordField';
 import type { Confirmation } from './queries';
+import { useReading } from './reader/place';
+import { useOutline, useReloadPage } from './reader/queries';
 import { useText } from './text';
 
 interface Props {
-  /** Nobody signs a document that has not appeared on their screen. */
-  shown: boolean;
+  offer: SigningOffer;
   busy: boolean;
   error: unknown;
   onConfirm: (by: Confirmation) => void;
 }
 
-export function ConsentCard({ shown, busy, error, onConfirm }: Props) {
+/** What the signature takes in, and where it will stand. */
+function Extent({ offer: { fileKey, box } }: Pick<Props, 'offer'>) {
+  const t = useText();
+  const count = useOutline({ fileKey }).data?.pages.length;
+  if (!count) return null;
+  const { label, page } = box;
+  return (
+    <Text variant="small" tone="muted">
+      {t('extent', { count })}{' '}
+      {page && (label ? t('inBox', { label, page }) : t('onPage', { page }))}
+    </Text>
+  );
+}
+
+export function ConsentCard({ offer, busy, error, onConfirm }: Props) {
   const t = useText();
   const language = useLanguage();
-  const user = useUser();
+  const { appeared, failedPage } = useReading(offer.fileKey);
+  const reload = useReloadPage(offer);
   const online = useOnline();
   const { sensor, keyId } = useBiometrics();
   const { control, handleSubmit } = usePasswordForm();
@@ -30,14 +46,22 @@ export function ConsentCard({ shown, busy, error, onConfirm }: Props) {
 
   const enrolled = keyId ? sensor : null;
   const byPassword = !enrolled || wantsPassword || hasCode(error, 'biometrics_not_confirmed');
-  const disabled = !shown || !online;
+  const disabled = !appeared || !!failedPage || !online;
   const signByPassword = handleSubmit(({ password }) => {
     setWantsPassword(true);
     if (!disabled && !busy) onConfirm({ password, enrol });
   });
 
   return (
-    <Card title={t('signAs', { name: user?.fullName ?? '' })} icon="draw">
+    <Card title={t('signAs', { name: offer.signerName })} icon="draw">
+      {!!offer.declaration && (
+        <View className="gap-1 rounded-xl border-l-4 border-brand bg-inset p-3">
+          <Text variant="small" weight="bold" tone="brand">
+            {t('declaration')}
+          </Text>
+          <Text selectable>{offer.declaration}</Text>
+        </View>
+      )}
       <Text>{CONSENT[language]}</Text>
       {byPassword ? (
         <PasswordField control={control} onSubmit={signByPassword} error={error} />
@@ -46,6 +70,18 @@ export function ConsentCard({ shown, busy, error, onConfirm }: Props) {
       )}
       {sensor && !enrolled && (
         <Checkbox plain label={t(`${sensor}NextTime`)} checked={enrol} onChange={setEnrol} />
+      )}
+      {failedPage ? (
+        <Notice tone="warning" text={t('pageFailed', { page: failedPage })}>
+          <Button
+            small
+            variant="outlined"
+            label={t('loadPage', { page: failedPage })}
+            onPress={() => reload(failedPage)}
+          />
+        </Notice>
+      ) : (
+        <Extent offer={offer} />
       )}
       {byPassword && (
         <Button label={t('sign')} busy={busy} disabled={disabled} onPress={signByPassword} />
@@ -63,7 +99,7 @@ export function ConsentCard({ shown, busy, error, onConfirm }: Props) {
       {!byPassword && (
         <Button variant="quiet" label={t('usePassword')} onPress={() => setWantsPassword(true)} />
       )}
-      {disabled && (
+      {(!appeared || !online) && (
         <Text variant="small" tone="muted" className="text-center">
           {t(online ? 'notShownYet' : 'connectToSign')}
         </Text>

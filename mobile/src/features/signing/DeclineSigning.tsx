@@ -5,20 +5,21 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormField } from '@/components/forms';
 import { Button, ConfirmSheet } from '@/components/ui';
-import { useDecline } from './queries';
+import { useDecline, type Desk } from './queries';
 import { useText } from './text';
 
 const reasonSchema = declineSchema.pick({ reason: true });
 
 interface Props {
-  caseId: string;
-  requestId: string;
+  desk: Desk;
+  /** The agency's request. Without one, it is an invitation that is declined. */
+  requestId?: string;
   onDeclined: () => void;
 }
 
-export function DeclineSigning({ caseId, requestId, onDeclined }: Props) {
+export function DeclineSigning({ desk, requestId, onDeclined }: Props) {
   const t = useText();
-  const decline = useDecline(caseId);
+  const decline = useDecline(desk);
   const [open, setOpen] = useState(false);
   const { control, handleSubmit } = useForm({ resolver: zodResolver(reasonSchema) });
 
@@ -35,7 +36,7 @@ export function DeclineSigning({ caseId, requestId, onDeclined }: Props) {
         onClose={() => setOpen(false)}
         tone="danger"
         title={t('declineTitle')}
-        message={t('declineEffect')}
+        message={t(requestId ? 'declineEffect' : 'declineInvitationEffect')}
         confirmLabel={t('declineConfirm')}
         onConfirm={handleSubmit(({ reason }) =>
           decline.mutate({ requestId, reason }, { onSuccess: leave }),

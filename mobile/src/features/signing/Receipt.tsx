@@ -1,5 +1,5 @@
 import type { SignatureRecord } from '@govproc/core/signing';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Divider, ErrorNotice, Fact, Notice, Row, Text } from '@/components/ui';
 import { useCommonText, useFormat } from '@/i18n';
@@ -9,7 +9,13 @@ import { openDocument, useShareDocument } from './reader/queries';
 import { methodOf, useText } from './text';
 
 /** Who signed, when and how, with the signed file and its audit record. */
-export function ReceiptFacts({ record }: { record: SignatureRecord }) {
+export function ReceiptFacts({
+  record,
+  children,
+}: {
+  record: SignatureRecord;
+  children?: ReactNode;
+}) {
   const t = useText();
   const common = useCommonText();
   const format = useFormat();
@@ -17,13 +23,21 @@ export function ReceiptFacts({ record }: { record: SignatureRecord }) {
   const [auditOpen, setAuditOpen] = useState(false);
   return (
     <>
-      <Fact icon="person" label={t('signer')} value={record.signerName} />
+      <Fact
+        icon="person"
+        label={t(record.confirmedBy ? 'confirmedSigner' : 'signer')}
+        value={record.signerName}
+      />
+      {!!record.signerLabel && (
+        <Fact icon="badge" label={t('capacity')} value={record.signerLabel} />
+      )}
       <Fact icon="schedule" label={t('when')} value={format.dateTime(record.signedAt)} />
       <Fact
         icon={record.method === 'device' ? 'fingerprint' : 'lock'}
         label={t('how')}
         value={methodOf(record, t)}
       />
+      {children}
       <View className="items-center rounded-xl bg-brand-soft p-3">
         <Text variant="small" tone="muted" className="text-center">
           {t('code')}
@@ -46,7 +60,7 @@ export function ReceiptFacts({ record }: { record: SignatureRecord }) {
           className="grow"
           icon="description"
           label={t('view')}
-          onPress={() => openDocument(record)}
+          onPress={() => openDocument({ fileKey: record.fileKey })}
         />
         <Button
           small
@@ -69,24 +83,29 @@ export function ReceiptFacts({ record }: { record: SignatureRecord }) {
 /** What takes the document's place once it is signed. */
 export function Receipt({
   record,
+  message,
   enrolmentFailed,
+  children,
 }: {
   record: SignatureRecord;
+  /** What happens next. */
+  message: string;
   enrolmentFailed?: boolean;
+  /** What is still to do. It stands before the details. */
+  children?: ReactNode;
 }) {
   const t = useText();
-  const title = t(record.requestId ? 'documentSigned' : 'applicationSigned');
+  const title = t(`${record.document}Signed`);
   return (
-    <Card>
-      <Outcome
-        icon="verified"
-        tone="success"
-        title={title}
-        message={t(record.requestId ? 'agencyHasIt' : 'submitNext')}
-      />
-      {enrolmentFailed && <Notice tone="warning" text={t('enrolmentFailed')} />}
-      <Divider />
-      <ReceiptFacts record={record} />
-    </Card>
+    <>
+      <Card>
+        <Outcome icon="verified" tone="success" title={title} message={message} />
+        {enrolmentFailed && <Notice tone="warning" text={t('enrolmentFailed')} />}
+      </Card>
+      {children}
+      <Card>
+        <ReceiptFacts record={record} />
+      </Card>
+    </>
   );
 }

@@ -1,39 +1,77 @@
 import type { CaseDetail } from '@govproc/core/cases';
+import { translate } from '@govproc/core/catalog';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { Pending, Screen } from '@/components/layout';
 import { Button, EmptyState } from '@/components/ui';
+import { useLanguage } from '@/i18n';
 import { useCase } from '@/state/cases';
-import { DeclineSigning } from './DeclineSigning';
 import { useSign, useSignatures } from './queries';
 import { Receipt } from './Receipt';
-import { SigningDesk } from './SigningDesk';
+import { RequestedDocument } from './RequestedDocument';
+import { SignatureStep } from './SignatureStep';
 import { useText } from './text';
 
-function Request({ detail: { id, procedureName, request } }: { detail: CaseDetail }) {
+/** A draft, opened from the news that another signer has answered, or a correction. */
+function Application({ detail }: { detail: CaseDetail }) {
   const t = useText();
-  const signing = useSign(id);
+  const { id, status, procedureId, request } = detail;
+  const procedure = translate(detail.procedure, useLanguage());
+  const toWizard = () => router.replace(`/file/${encodeURIComponent(procedureId)}`);
+  return (
+    <Screen
+      title={t('readAndSign')}
+      subtitle={procedure.name}
+      footer={status === 'draft' && <Button label={t('toApplication')} onPress={toWizard} />}
+    >
+      <SignatureStep
+        caseId={id}
+        form={procedure}
+        answers={request?.correction?.answers ?? detail.answers}
+      />
+    </Screen>
+  );
+}
+
+function Request({ detail }: { detail: CaseDetail }) {
+  const t = useText();
+  const { id, procedureName, request } = detail;
+  const signing = useSign(`/cases/${id}`);
   const signatures = useSignatures(id);
+  const [firstId] = useState(request?.id);
   // It may have been signed on another phone, or here with a reply that was lost.
-  const record =
-    signing.data?.record ??
-    signatures.data?.items.find(({ requestId }) => requestId === request?.id);
+  const record = [signing.data?.record, ...(signatures.data?.items ?? [])].find(
+    (each) => each?.requestId === (request?.id ?? firstId),
+  );
   const toCase = { label: t('backToCase'), onPress: () => router.dismissTo(`/case/${id}`) };
 
+  if (request?.correction) return <Application detail={detail} />;
   if (record) {
     return (
       <Screen key="receipt" title={procedureName} footer={<Button {...toCase} />}>
-        <Receipt record={record} enrolmentFailed={signing.data?.enrolmentFailed} />
+        <Receipt
+          record={record}
+          message={t('agencyHasIt')}
+          enrolmentFailed={signing.data?.enrolmentFailed}
+        />
       </Screen>
+    );
+  }
+  if (request?.signFileKey) {
+    return (
+      // Nothing that was typed or opened for one request carries over to the next.
+      <RequestedDocument
+        key={request.id}
+        {...{ procedureName, request, signing }}
+        caseId={id}
+        isReplacement={request.id !== firstId}
+        onDeclined={toCase.onPress}
+      />
     );
   }
   return (
     <Screen title={t('readAndSign')} subtitle={procedureName}>
-      {request?.signFileKey ? (
-        <>
-          <SigningDesk caseId={id} requestId={request.id} note={request.note} signing={signing} />
-          <DeclineSigning caseId={id} requestId={request.id} onDeclined={toCase.onPress} />
-        </>
-      ) : signatures.isFetching ? (
+      {signatures.isFetching ? (
         <Pending query={signatures} />
       ) : (
         <EmptyState icon="task-alt" title={t('nothingToSign')} action={toCase} />
@@ -45,9 +83,7 @@ function Request({ detail: { id, procedureName, request } }: { detail: CaseDetai
 export function SignScreen() {
   const t = useText();
   const query = useCase(useLocalSearchParams<{ id: string }>().id);
-  return query.data ? (
-    <Request detail={query.data} />
-  ) : (
-    <Screen title={t('readAndSign')} query={query} />
-  );
+  if (!query.data) return <Screen title={t('readAndSign')} query={query} />;
+  const Content = query.data.status === 'draft' ? Application : Request;
+  return <Content detail={query.data} />;
 }

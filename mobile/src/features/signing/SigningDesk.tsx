@@ -1,32 +1,34 @@
-import { useState } from 'react';
-import { Pending } from '@/components/layout';
+import type { SigningOffer } from '@govproc/core/signing';
+import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui';
+import { IdentityNeeded, useIdentityConfirmed } from '@/features/identity';
 import { ConsentCard } from './ConsentCard';
-import { useOffer, type Signing } from './queries';
+import type { Signing } from './queries';
 import { DocumentCard } from './reader/DocumentCard';
 import { useText } from './text';
 
 interface Props {
-  caseId: string;
-  requestId?: string;
-  /** What the agency wrote with its request. */
-  note?: string | null;
+  offer: SigningOffer;
   signing: Signing;
+  /** A sentence before the one that says what to do. */
+  lead?: string;
+  /** Stands before the document. */
+  children?: ReactNode;
 }
 
 /** The document, and under it the one step that signs it. */
-export function SigningDesk({ caseId, requestId, note, signing }: Props) {
+export function SigningDesk({ offer, signing, lead, children }: Props) {
   const t = useText();
-  const offer = useOffer(caseId, requestId);
-  const [shownKey, setShownKey] = useState<string>();
-  if (!offer.data) return <Pending query={offer} />;
-  const { fileKey, sha256 } = offer.data;
+  const { fileKey, sha256, box } = offer;
+  const confirmed = useIdentityConfirmed();
+  if (offer.needsIdentity && !confirmed) return <IdentityNeeded />;
   return (
     <>
-      <Notice icon="draw" text={[note, t('readFirst')].filter(Boolean).join('\n\n')} />
-      <DocumentCard key={fileKey} file={{ caseId, fileKey }} onShown={setShownKey} />
+      <Notice icon="draw" text={[lead, t('readFirst')].filter(Boolean).join(' ')} />
+      {children}
+      <DocumentCard key={fileKey} file={{ fileKey }} box={box} />
       <ConsentCard
-        shown={shownKey === fileKey}
+        offer={offer}
         busy={signing.isPending}
         error={signing.error}
         onConfirm={(by) => signing.mutate({ sha256, by })}

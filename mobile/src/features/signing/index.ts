@@ -1,7 +1,10 @@
 export { CaseSignatures } from './CaseSignatures';
 export { SigningDevices } from './devices/SigningDevices';
 export { retireThisPhone } from './devices/this-phone';
-export { SignatureStep } from './SignatureStep';
+export { SignatureStep, type SigningProgress } from './SignatureStep';
 export { SignScreen } from './SignScreen';
 export { DocumentScreen } from './reader/DocumentScreen';
 export { VerifyScreen } from './verify/VerifyScreen';
+export { InvitationScreen } from './signers/InvitationScreen';
+export { DocumentsScreen } from './standing/DocumentsScreen';
+export { IssuedDocuments } from './standing/IssuedDocuments';

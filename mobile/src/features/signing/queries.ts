@@ -1,8 +1,10 @@
 import type { Decline, SignatureRecord, SigningOffer } from '@govproc/core/signing';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIdentityConfirmed } from '@/features/identity';
 import type { Api, Page } from '@/services/api';
 import { hasCode } from '@/services/errors';
 import { feelSuccess } from '@/services/haptics';
+import { clearStored } from '@/services/storage';
 import { useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { keepOffline } from '@/state/queries';
@@ -12,18 +14,35 @@ import { forgetDeviceKey } from './devices/this-phone';
 /** `enrol` turns biometrics on for the next signature. */
 export type Confirmation = { password: string; enrol: boolean } | 'biometrics';
 
-const offerKey = (api: Api, caseId: string) => [...api.scope, 'signing-offer', caseId];
-const requestOffer = (api: Api, caseId: string) =>
-  api.post<SigningOffer>(`/cases/${caseId}/signing`);
+/** Where a document is signed: in one's own case, or by invitation in someone else's. */
+export type Desk = `/cases/${string}` | `/invitations/${string}`;
+
+/** What was typed into a requested PDF's fields, until it is signed or declined. */
+export const inputsKey = (api: Api, desk: Desk) => [...api.scope, 'signing-inputs', desk];
+
+const offerKey = (api: Api, desk: Desk) => [...api.scope, 'signing-offer', desk];
+const requestOffer = (api: Api, desk: Desk, answers?: object) =>
+  api.post<SigningOffer>(`${desk}/signing`, { answers });
 
 /** The document to sign. It is never swapped unasked while the citizen reads it. */
-export function useOffer(caseId: string, requestId?: string) {
-  const api = useApi(caseId);
+export function useOffer(desk: Desk, requestId?: string) {
+  const api = useApi();
   return useQuery({
-    queryKey: [...offerKey(api, caseId), requestId],
-    queryFn: () => requestOffer(api, caseId),
+    // A confirmation gives the document another name.
+    queryKey: [...offerKey(api, desk), useIdentityConfirmed(), requestId],
+    queryFn: () => requestOffer(api, desk),
     staleTime: Infinity,
     gcTime: 0,
+  });
+}
+
+/** Writes answers into the document's empty fields. */
+export function useFill(desk: Desk) {
+  const api = useApi();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: (answers: object) => requestOffer(api, desk, answers),
+    onSuccess: (offer) => void queries.setQueriesData({ queryKey: offerKey(api, desk) }, offer),
   });
 }
 
@@ -36,17 +55,20 @@ export function useSignatures(caseId: string) {
   });
 }
 
+/** Refusals which mean that the offer on screen is no longer the server's. */
+const OUTDATED = ['document_changed', 'nothing_to_sign', 'invitation_ended', 'identity_required'];
+
 export type Signing = ReturnType<typeof useSign>;
 
-export function useSign(caseId: string) {
-  const api = useApi(caseId);
+export function useSign(desk: Desk) {
+  const api = useApi();
   const queries = useQueryClient();
-  const send = (body: object) => api.post<SignatureRecord>(`/cases/${caseId}/sign`, body);
+  const send = (body: object) => api.post<SignatureRecord>(`${desk}/sign`, body);
   return useMutation({
     async mutationFn({ sha256, by }: { sha256: string; by: Confirmation }) {
       if (by === 'biometrics') {
         // The challenge that came with the document may have expired during the reading.
-        const { challenge } = await requestOffer(api, caseId);
+        const { caseId, challenge } = await requestOffer(api, desk);
         const device = await proveWithThisPhone(api, { caseId, sha256, challenge });
         return { record: await send({ sha256, device }), enrolmentFailed: false };
       }
@@ -61,22 +83,27 @@ export function useSign(caseId: string) {
     },
     // Its variables hold the password.
     gcTime: 0,
-    onSuccess: feelSuccess,
+    onSuccess() {
+      feelSuccess();
+      void clearStored(inputsKey(api, desk));
+    },
     onError(error) {
       if (hasCode(error, 'biometrics_changed', 'device_refused')) void forgetDeviceKey(api);
-      if (hasCode(error, 'document_changed', 'nothing_to_sign')) {
-        void queries.invalidateQueries({ queryKey: offerKey(api, caseId) });
+      if (hasCode(error, ...OUTDATED)) {
+        void queries.invalidateQueries({ queryKey: offerKey(api, desk) });
       }
     },
-    onSettled: () => void queries.invalidateQueries({ queryKey: casesKey(api) }),
+    // It stays busy until the screen knows the outcome, also of a reply that was lost.
+    onSettled: () => queries.invalidateQueries({ queryKey: casesKey(api) }),
   });
 }
 
-export function useDecline(caseId: string) {
-  const api = useApi(caseId);
+export function useDecline(desk: Desk) {
+  const api = useApi();
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: (decline: Decline) => api.post(`/cases/${caseId}/decline`, decline),
+    mutationFn: (decline: Partial<Decline>) => api.post(`${desk}/decline`, decline),
+    onSuccess: () => clearStored(inputsKey(api, desk)),
     onSettled: () => void queries.invalidateQueries({ queryKey: casesKey(api) }),
   });
 }

@@ -1,4 +1,5 @@
 import { isTrackingCode, normalizeCode } from '@govproc/core/cases';
+import { formatCode, isInvitationCode, isVerificationCode } from '@govproc/core/signing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -11,18 +12,30 @@ import { StatusBadge, Timeline } from '@/features/cases';
 import { WaitingCode } from '@/features/filing';
 import { useStatusText } from '@/i18n';
 import { hasCode } from '@/services/errors';
+import { useAgency } from '@/state/session';
 import { useLookup, useOpenOwnCase } from './queries';
 import { useText } from './text';
 
 // A slip of the finger is caught here, so it costs none of the five lookups a minute.
-const lookupSchema = z.object({ code: z.string().transform(normalizeCode).refine(isTrackingCode) });
+const lookupSchema = z.object({
+  code: z
+    .string()
+    .transform(normalizeCode)
+    .refine((code) => isTrackingCode(code) || isVerificationCode(code) || isInvitationCode(code)),
+});
 
 export function TrackScreen() {
   const t = useText();
+  const agency = useAgency();
   const lookup = useLookup();
   const open = useOpenOwnCase();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(lookupSchema) });
-  const submit = handleSubmit(({ code }) => lookup.mutate(code, { onSuccess: Keyboard.dismiss }));
+  const submit = handleSubmit(({ code }) => {
+    if (isTrackingCode(code)) return lookup.mutate(code, { onSuccess: Keyboard.dismiss });
+    lookup.reset();
+    if (isVerificationCode(code)) router.push(`/verify?code=${formatCode(code)}`);
+    else router.push(`/invitation/${code}?agency=${agency.id}`);
+  });
   const found = lookup.data;
   const own = found?.own;
   const status = useStatusText();

@@ -1,5 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip, IconButton, Text } from '@/components/ui';
+import { z } from 'zod';
+import { FormField } from '@/components/forms';
+import { Chip, ConfirmSheet, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { useLargeText } from '@/theme';
 import { useText } from './text';
 
@@ -32,18 +37,78 @@ export function ModeSwitch({
   );
 }
 
-export function Pager({
-  page,
-  total,
-  onChange,
-}: {
+interface PagerProps {
   page: number;
   total: number;
   onChange: (page: number) => void;
-}) {
+}
+
+function JumpSheet({
+  total,
+  onChange,
+  onClose,
+}: Omit<PagerProps, 'page'> & { onClose: () => void }) {
+  const t = useText();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ page: z.coerce.number<string>().int().min(1).max(total) })),
+  });
+  const jump = handleSubmit(({ page }) => {
+    onClose();
+    onChange(page);
+  });
+  return (
+    <ConfirmSheet open onClose={onClose} title={t('jump')} confirmLabel={t('go')} onConfirm={jump}>
+      <FormField
+        control={control}
+        name="page"
+        label={t('pageNumber')}
+        invalidText={t('pageRange', { total })}
+        inputMode="numeric"
+        onSubmitEditing={jump}
+      />
+    </ConfirmSheet>
+  );
+}
+
+/** Says which page this is, and opens a way to any other. */
+export function PageNumber({ page, total, onChange }: PagerProps) {
+  const t = useText();
+  const [jumping, setJumping] = useState(false);
+  const label = t('pageOf', { page, total });
+  if (total === 1) {
+    return (
+      <Text variant="small" weight="semibold" tone="muted" className="shrink py-1 text-center">
+        {label}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}. ${t('jump')}`}
+        onPress={() => setJumping(true)}
+        className="shrink flex-row items-center justify-center"
+      >
+        <Text
+          variant="small"
+          weight="bold"
+          tone="brand"
+          aria-live="polite"
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+        <Icon name="arrow-drop-down" color="brand" />
+      </Touchable>
+      {jumping && <JumpSheet total={total} onChange={onChange} onClose={() => setJumping(false)} />}
+    </>
+  );
+}
+
+export function Pager({ page, total, onChange }: PagerProps) {
   const t = useText();
   return (
-    <View className="flex-row items-center">
+    <View className={`flex-row items-center ${total > 1 ? 'justify-between' : 'justify-center'}`}>
       {total > 1 && (
         <IconButton
           icon="chevron-left"
@@ -52,15 +117,7 @@ export function Pager({
           onPress={() => onChange(page - 1)}
         />
       )}
-      <Text
-        variant="small"
-        weight="semibold"
-        tone="muted"
-        aria-live="polite"
-        className="flex-1 text-center"
-      >
-        {t('pageOf', { page, total })}
-      </Text>
+      <PageNumber page={page} total={total} onChange={onChange} />
       {total > 1 && (
         <IconButton
           icon="chevron-right"

@@ -1,28 +1,30 @@
+import type { MarkBox } from '@govproc/core/signing';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Pending } from '@/components/layout';
-import { Card, IconButton, Text, Touchable } from '@/components/ui';
+import { Button, Card, IconButton, Text, Touchable } from '@/components/ui';
 import { ModeSwitch, Pager, type ReadingMode } from './Controls';
 import { PagePicture, PageWords } from './Page';
+import { turnTo, usePage, useShowBox } from './place';
 import { openDocument, useOutline, type CaseFile } from './queries';
 import { useText } from './text';
 import { useSize } from './use-size';
 
 /** A page at a time, so that what follows the card stays near however long the document is. */
-export function DocumentCard({
-  file,
-  onShown,
-}: {
-  file: CaseFile;
-  onShown: (fileKey: string) => void;
-}) {
+export function DocumentCard({ file, box }: { file: CaseFile; box: MarkBox }) {
   const t = useText();
   const outline = useOutline(file);
   const [mode, setMode] = useState<ReadingMode>('pages');
-  const [page, setPage] = useState(1);
+  const page = usePage(file.fileKey);
+  useShowBox(file.fileKey, box);
   const [{ width }, onLayout] = useSize();
   const paper = outline.data?.pages[page - 1];
   if (!outline.data || !paper) return <Pending query={outline} />;
+
+  function showBox() {
+    setMode('pages');
+    turnTo(file.fileKey, box.page ?? page);
+  }
 
   return (
     <Card title={outline.data.name}>
@@ -32,20 +34,24 @@ export function DocumentCard({
           icon="zoom-in"
           className="ml-auto"
           label={t('zoomIn')}
-          onPress={() => openDocument(file, { page, zoom: 2 })}
+          onPress={() => openDocument(file, { zoom: 2 })}
         />
       </View>
-      <View className="-mx-2 gap-1.5 rounded-xl bg-inset p-1.5">
-        <Pager page={page} total={outline.data.pages.length} onChange={setPage} />
+      <View className="-mx-3 gap-1 rounded-xl bg-inset p-1">
+        <Pager
+          page={page}
+          total={outline.data.pages.length}
+          onChange={(next) => turnTo(file.fileKey, next)}
+        />
         {mode === 'text' ? (
           <View className="rounded-lg bg-card p-3">
-            <PageWords file={file} page={page} onShown={onShown} />
+            <PageWords file={file} page={page} />
           </View>
         ) : (
           <Touchable
             aria-label={t('fullScreen')}
             onLayout={onLayout}
-            onPress={() => openDocument(file, { page })}
+            onPress={() => openDocument(file)}
             className="overflow-hidden rounded-lg"
           >
             <PagePicture
@@ -54,7 +60,6 @@ export function DocumentCard({
               page={page}
               width={width}
               height={(width * paper.height) / paper.width}
-              onShown={onShown}
             />
           </Touchable>
         )}
@@ -63,6 +68,9 @@ export function DocumentCard({
         <Text variant="small" tone="muted" className="text-center">
           {t('textLeavesOut')}
         </Text>
+      )}
+      {!!box.rect && (mode === 'text' || box.page !== page) && (
+        <Button small variant="soft" icon="draw" label={t('showBox')} onPress={showBox} />
       )}
     </Card>
   );

@@ -1,31 +1,63 @@
 import type { DocumentOutline } from '@govproc/core/signing';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { View, type ViewToken } from 'react-native';
 import { COLUMN, Frame, ListScreen, Screen } from '@/components/layout';
 import { Button, Card, ErrorNotice, IconButton, Text } from '@/components/ui';
 import { useLargeText } from '@/theme';
-import { ModeSwitch, type ReadingMode } from './Controls';
+import { ModeSwitch, PageNumber, type ReadingMode } from './Controls';
 import { clampZoom, MAX_ZOOM, nextZoom } from './layout';
 import { PageWords } from './Page';
 import { PageList } from './PageList';
+import { turnTo, usePage } from './place';
 import { useOutline, useShareDocument, type CaseFile } from './queries';
 import { useText } from './text';
 
 interface ReaderProps {
   file: CaseFile;
   outline: DocumentOutline;
-  start: { page: number; zoom: number };
+  startZoom: number;
 }
 
-function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
+const BEING_READ = { viewAreaCoveragePercentThreshold: 30 };
+
+/** The page being read. It becomes the file's place when the reader closes. */
+function useOwnPage(fileKey: string) {
+  const [page, setPage] = useState(usePage(fileKey));
+  const latest = useRef(page);
+  useEffect(() => {
+    latest.current = page;
+  }, [page]);
+  useEffect(() => () => turnTo(fileKey, latest.current), [fileKey]);
+  return [page, setPage] as const;
+}
+
+function Reader({ file, outline: { name, pages }, startZoom }: ReaderProps) {
   const t = useText();
   const large = useLargeText();
   const share = useShareDocument(file, name);
   const [mode, setMode] = useState<ReadingMode>('pages');
-  const [page, setPage] = useState(pages[start.page - 1] ? start.page : 1);
-  const [zoom, setZoom] = useState(clampZoom(start.zoom));
+  const [page, setPage] = useOwnPage(file.fileKey);
+  // Each view is laid out from the page at which it opens, so a jump opens it anew.
+  const [opening, setOpening] = useState({ page, count: 0 });
+  const [zoom, setZoom] = useState(clampZoom(startZoom));
   const total = pages.length;
+
+  function openAt(target: number) {
+    setPage(target);
+    setOpening({ page: target, count: opening.count + 1 });
+  }
+  function switchTo(next: ReadingMode) {
+    setMode(next);
+    openAt(page);
+  }
+  // A list refuses to have this replaced.
+  const followText = useCallback(
+    ({ viewableItems: [first] }: { viewableItems: ViewToken<number>[] }) => {
+      if (first) setPage(first.item);
+    },
+    [setPage],
+  );
 
   const zoomButtons = mode === 'pages' && (
     <View className="flex-row">
@@ -60,7 +92,7 @@ function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
       <>
         <ErrorNotice error={share.error} />
         <View className="flex-row justify-between">
-          <ModeSwitch mode={mode} onChange={setMode} />
+          <ModeSwitch mode={mode} onChange={switchTo} />
           {!large && zoomButtons}
         </View>
       </>
@@ -70,19 +102,28 @@ function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
   if (mode === 'text') {
     return (
       <ListScreen
-        key={page}
+        key={opening.count}
         {...frame}
         title={name}
         subtitle={t('textLeavesOut')}
         // Pages of text have no known height to scroll by, so the list starts at the one being read.
-        items={pages.map((_, index) => index + 1).slice(page - 1)}
+        items={pages.map((_, index) => index + 1).slice(opening.page - 1)}
         top={
-          page > 1 && (
-            <Button small variant="soft" label={t('fromStart')} onPress={() => setPage(1)} />
+          total > 1 && (
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+              <PageNumber page={opening.page} total={total} onChange={openAt} />
+              {opening.page > 1 && (
+                <Button small variant="soft" label={t('fromStart')} onPress={() => openAt(1)} />
+              )}
+            </View>
           )
         }
         itemKey={String}
-        list={{ initialNumToRender: 2 }}
+        list={{
+          initialNumToRender: 2,
+          viewabilityConfig: BEING_READ,
+          onViewableItemsChanged: followText,
+        }}
         renderItem={(number) => (
           <Card title={t('pageOf', { page: number, total })}>
             <PageWords file={file} page={number} />
@@ -93,15 +134,14 @@ function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
   }
   return (
     <Frame {...frame}>
-      <View className={`flex-row flex-wrap justify-between gap-x-3 py-2 ${COLUMN}`}>
+      <View className={`flex-row flex-wrap items-center justify-between gap-x-3 py-1 ${COLUMN}`}>
         <Text variant={large ? 'caption' : 'small'} weight="bold" level={1}>
           {name}
         </Text>
-        <Text variant={large ? 'caption' : 'small'} tone="muted">
-          {t('pageOf', { page, total })}
-        </Text>
+        <PageNumber page={page} total={total} onChange={openAt} />
       </View>
       <PageList
+        key={opening.count}
         file={file}
         pages={pages}
         page={page}
@@ -115,10 +155,9 @@ function Reader({ file, outline: { name, pages }, start }: ReaderProps) {
 
 export function DocumentScreen() {
   const t = useText();
-  const { fileKey, caseId, page, zoom } = useLocalSearchParams<{
+  const { fileKey, caseId, zoom } = useLocalSearchParams<{
     fileKey: string;
-    caseId: string;
-    page?: string;
+    caseId?: string;
     zoom?: string;
   }>();
   const file = { fileKey, caseId };
@@ -136,11 +175,5 @@ export function DocumentScreen() {
       />
     );
   }
-  return (
-    <Reader
-      file={file}
-      outline={outline.data}
-      start={{ page: Number(page), zoom: Number(zoom) || 1 }}
-    />
-  );
+  return <Reader file={file} outline={outline.data} startZoom={Number(zoom) || 1} />;
 }

@@ -5,6 +5,7 @@ import { ErrorNotice, Notice, Picture, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
 import { SHADOWS, useColors } from '@/theme';
+import { notePage, useBox, useNoteFailure } from './place';
 import { usePagePicture, usePageText, type CaseFile } from './queries';
 import { useText } from './text';
 
@@ -12,7 +13,6 @@ interface PageProps {
   file: CaseFile;
   /** From 1. */
   page: number;
-  onShown?: (fileKey: string) => void;
 }
 
 function Waiting({ query }: { query: Loadable<unknown> }) {
@@ -26,15 +26,35 @@ function Waiting({ query }: { query: Loadable<unknown> }) {
   return <ActivityIndicator aria-label={common('loading')} color={brand} />;
 }
 
+const percent = (share: number) => `${share * 100}%` as const;
+
+function BoxOutline({ file, page }: PageProps) {
+  const box = useBox(file.fileKey);
+  if (box?.page !== page || !box.rect) return null;
+  const { left, top, width, height } = box.rect;
+  return (
+    <View
+      testID="signature-box"
+      className="absolute rounded-sm border-2 border-brand"
+      style={{
+        left: percent(left),
+        top: percent(top),
+        width: percent(width),
+        height: percent(height),
+      }}
+    />
+  );
+}
+
 export function PagePicture({
   file,
   page,
-  onShown,
   width,
   height,
 }: PageProps & { width: number; height: number }) {
   const t = useText();
   const picture = usePagePicture(file, page, width);
+  useNoteFailure(file.fileKey, page, picture.error);
   return (
     <View
       // Not an array: nativewind adds each class to it for good, so the padding would stay.
@@ -42,13 +62,16 @@ export function PagePicture({
       className={picture.data ? 'bg-paper' : 'justify-center bg-card p-3'}
     >
       {picture.data ? (
-        <Picture
-          source={picture.data}
-          alt={t('pictureOf', { page })}
-          style={{ width, height }}
-          contentFit="fill"
-          onLoad={() => onShown?.(file.fileKey)}
-        />
+        <>
+          <Picture
+            source={picture.data}
+            alt={t('pictureOf', { page })}
+            style={{ width, height }}
+            contentFit="fill"
+            onLoad={() => notePage(file.fileKey, page, 'shown')}
+          />
+          <BoxOutline file={file} page={page} />
+        </>
       ) : (
         <Waiting query={picture} />
       )}
@@ -56,13 +79,14 @@ export function PagePicture({
   );
 }
 
-export function PageWords({ file, page, onShown }: PageProps) {
+export function PageWords({ file, page }: PageProps) {
   const t = useText();
   const words = usePageText(file, page);
   const paragraphs = words.data?.paragraphs;
   useEffect(() => {
-    if (paragraphs?.length) onShown?.(file.fileKey);
-  }, [paragraphs, onShown, file.fileKey]);
+    if (paragraphs?.length) notePage(file.fileKey, page, 'shown');
+  }, [paragraphs, file.fileKey, page]);
+  useNoteFailure(file.fileKey, page, words.error);
 
   if (!paragraphs) {
     return (

@@ -1,13 +1,15 @@
 import { MAX_PAGE_WIDTH, type DocumentOutline, type PageText } from '@govproc/core/signing';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { router } from 'expo-router';
 import { PixelRatio } from 'react-native';
 import { useShareFile } from '@/features/documents';
 import { useApi } from '@/state/api';
+import { turnTo } from './place';
 
 export interface CaseFile {
-  caseId: string;
+  /** Needed for a case that may be a guest's. */
+  caseId?: string;
   fileKey: string;
 }
 
@@ -16,10 +18,7 @@ const PICTURE_WIDTHS = [800, 1200, 1800];
 /** Pictures are large, so those scrolled away from are soon let go. */
 const KEEP_PICTURE_MS = 20_000;
 
-export function openDocument(
-  { caseId, fileKey }: CaseFile,
-  at: { page?: number; zoom?: number } = {},
-) {
+export function openDocument({ caseId, fileKey }: CaseFile, at: { zoom?: number } = {}) {
   router.push({ pathname: '/document/[fileKey]', params: { fileKey, caseId, ...at } });
 }
 
@@ -36,6 +35,15 @@ function usePages({ caseId, fileKey }: CaseFile, part = '') {
 export function useOutline(file: CaseFile) {
   const { api, path, options } = usePages(file);
   return useQuery({ ...options, queryFn: () => api.get<DocumentOutline>(path) });
+}
+
+/** Turns to a page that failed, and asks for it again. */
+export function useReloadPage({ fileKey }: Pick<CaseFile, 'fileKey'>) {
+  const queries = useQueryClient();
+  return (page: number) => {
+    turnTo(fileKey, page);
+    void queries.refetchQueries({ type: 'active', predicate: ({ state }) => !!state.error });
+  };
 }
 
 export function usePageText(file: CaseFile, page: number) {

@@ -1,30 +1,40 @@
 import type { CodeRecord } from '@govproc/core/signing';
 import type { ReactNode } from 'react';
-import { Card, Divider, Fact } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { Card, Divider, Fact, Text } from '@/components/ui';
 import { Fingerprint } from '../Fingerprint';
 import { Outcome } from '../Outcome';
+import { STANDING_LOOKS } from '../standing/Standing';
+import { useStandingText } from '../standing/text';
+import { RecordFacts } from './RecordFacts';
 import { useText } from './text';
 
 /** Never green: a real code can be copied onto a forged page. */
+const ONLY_A_CODE = { icon: 'qr-code-2', tone: 'info' } as const;
+
 export function CodeResult({ record, children }: { record: CodeRecord; children: ReactNode }) {
   const t = useText();
-  const format = useFormat();
+  const standingText = useStandingText();
+  const { standing, kind, initials, nameDeclared } = record;
   return (
-    <Card>
-      <Outcome
-        icon="qr-code-2"
-        tone="info"
-        title={t(`${record.kind}Code`)}
-        message={t('codeLimit')}
-      />
-      {children}
-      <Divider />
-      <Fact label={t('code')} value={record.code} />
-      <Fact label={t('agencyName')} value={record.agencyName} />
-      <Fact label={t('timestamped')} value={format.dateTime(record.signedAt)} />
-      {!!record.initials && <Fact label={t('initials')} value={record.initials} />}
-      <Fingerprint label={t('sha256')} hex={record.sha256} />
-    </Card>
+    <>
+      <Card>
+        <Outcome
+          {...(standing && standing !== 'current' ? STANDING_LOOKS[standing] : ONLY_A_CODE)}
+          title={standing ? standingText(standing) : t('noStanding')}
+          message={t(standing && standing !== 'current' ? `${standing}Means` : `${kind}Code`)}
+        />
+        <Divider />
+        <RecordFacts record={record} />
+        {!!initials && (
+          <Fact label={t(nameDeclared ? 'initials' : 'confirmedInitials')} value={initials} />
+        )}
+        <Fact label={t('code')} value={record.code} />
+      </Card>
+      <Card title={t('checkCopy')} icon="picture-as-pdf">
+        <Text tone="muted">{t('codeLimit')}</Text>
+        {children}
+        <Fingerprint label={t('sha256')} hex={record.sha256} />
+      </Card>
+    </>
   );
 }

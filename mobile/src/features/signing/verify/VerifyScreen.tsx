@@ -1,7 +1,7 @@
-import { formatVerificationCode, isVerificationCode } from '@govproc/core/signing';
+import { formatCode, isVerificationCode } from '@govproc/core/signing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { FormField } from '@/components/forms';
 import { Screen } from '@/components/layout';
@@ -13,7 +13,7 @@ import { useCodeCheck, useFileCheck } from './queries';
 import { useText } from './text';
 
 const codeSchema = z.object({
-  code: z.string().refine(isVerificationCode).transform(formatVerificationCode),
+  code: z.string().refine(isVerificationCode).transform(formatCode),
 });
 
 export function VerifyScreen() {
@@ -21,17 +21,35 @@ export function VerifyScreen() {
   const { code } = useLocalSearchParams<{ code?: string }>();
   const byCode = useCodeCheck(code);
   const { check: byFile, choose } = useFileCheck();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(codeSchema),
     values: { code: code ?? '' },
   });
-  const lookUp = handleSubmit((typed) =>
-    typed.code === code ? byCode.refetch() : router.setParams(typed),
-  );
+  const typed = useWatch({ control, name: 'code' });
+  // An error is about the last thing that was tried, and only while that still shows.
+  const codeError = typed === code ? byCode.error : null;
 
-  function startOver() {
+  function forgetFile() {
+    choose.reset();
     byFile.reset();
+  }
+  function forgetCode() {
+    reset({ code: '' });
     router.setParams({ code: undefined });
+  }
+  const lookUp = handleSubmit((entered) => {
+    forgetFile();
+    reset(entered);
+    return entered.code === code ? byCode.refetch() : router.setParams(entered);
+  });
+  function pickFile() {
+    if (!byCode.data) forgetCode();
+    byFile.reset();
+    choose.mutate();
+  }
+  function startOver() {
+    forgetFile();
+    forgetCode();
   }
 
   const chooseFile = (
@@ -41,7 +59,7 @@ export function VerifyScreen() {
         icon="upload-file"
         label={t('chooseFile')}
         busy={byFile.isPending}
-        onPress={() => choose.mutate()}
+        onPress={pickFile}
       />
     </>
   );
@@ -54,7 +72,11 @@ export function VerifyScreen() {
         subtitle={byFile.data && byFile.variables.name}
       >
         {byFile.data ? (
-          <FileResult verification={byFile.data} expectedCode={byCode.data?.code} />
+          <FileResult
+            verification={byFile.data}
+            expectedCode={byCode.data?.code}
+            onForgetCode={forgetCode}
+          />
         ) : (
           byCode.data && <CodeResult record={byCode.data}>{chooseFile}</CodeResult>
         )}
@@ -80,10 +102,10 @@ export function VerifyScreen() {
           autoCorrect={false}
           onSubmitEditing={lookUp}
         />
-        {hasCode(byCode.error, 'not_found') ? (
+        {hasCode(codeError, 'not_found') ? (
           <Notice tone="danger" text={t('codeUnknown')} />
         ) : (
-          <ErrorNotice error={byCode.error} />
+          <ErrorNotice error={codeError} />
         )}
         <Button
           variant="outlined"

@@ -1,12 +1,11 @@
-import { LIMITS } from '@govproc/core/limits';
-import type { CodeRecord, Verification } from '@govproc/core/signing';
+import { VERIFIED_MB, type CodeRecord, type Verification } from '@govproc/core/signing';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { hasCode } from '@/services/errors';
 import { removeFile } from '@/services/file-store';
 import { acceptFile, chooseFiles, type PickedFile } from '@/services/files';
 import { useApi, useDirectoryApi } from '@/state/api';
 
-const RULES = { mimeTypes: ['application/pdf'], maxMB: LIMITS.uploadMB };
+const RULES = { mimeTypes: ['application/pdf'], maxMB: VERIFIED_MB };
 /** Who checks a document is nobody's business. */
 const ANONYMOUS = { anonymous: true };
 

@@ -1,0 +1,75 @@
+import { whatApplies, type Procedure, type ProcedureSigner } from '@govproc/core/catalog';
+import { dayIn, type Answers } from '@govproc/core/forms';
+import type { AgencyRow } from '../../agencies';
+import { listAttachments, presentCase, requestOf, type CaseRow } from '../../cases';
+import { procedureVersion } from '../../catalog';
+import { sha256, type Context } from '../../platform';
+import { identityAt, type Identity } from '../signer-identity';
+
+export const FIRST_EDITION = 'application';
+
+/** A version of a case's application that is not filed yet: the draft, or a correction. */
+export interface Edition {
+  id: string;
+  /** The request that a correction answers. */
+  requestId: string | null;
+  /** Changes whenever anything that a signature covers does. */
+  basis: string;
+  procedure: Procedure;
+  applicant: Identity;
+  answers: Answers;
+  attachments: Awaited<ReturnType<typeof listAttachments>>;
+  /** Who must sign after the applicant. */
+  signers: ProcedureSigner[];
+}
+
+/** What the application shows of a procedure. A new description or keyword voids no signature. */
+function wordingOf(procedure: Procedure) {
+  const { name, fields, groups, requiredDocs, declaration, template, translations } = procedure;
+  const documents = requiredDocs.map(({ key, label }) => [key, label]);
+  return [name, fields, groups, documents, declaration, template, translations];
+}
+
+/** Call it with the case locked, so that answers and files belong together. */
+export async function pendingEdition(
+  ctx: Context,
+  agency: AgencyRow,
+  row: CaseRow,
+): Promise<Edition | undefined> {
+  const request = requestOf(row);
+  const correction = request?.correction;
+  if (!row.userId || (row.status !== 'draft' && !correction)) return undefined;
+
+  const procedure = await procedureVersion(ctx, row.procedureVersion);
+  const applicant = await identityAt(ctx, agency.id, row.userId);
+  const { answers } = correction ?? presentCase(row);
+  const { signers } = whatApplies(procedure, answers, dayIn(agency.timeZone, ctx.now()));
+  // A corrected answer may call for another of the procedure's documents.
+  const attachments = (await listAttachments(ctx, row.id)).filter(
+    ({ role, docKey }) =>
+      role === 'filed' ||
+      (role === 'response' && procedure.requiredDocs.some(({ key }) => key === docKey)),
+  );
+  const files = attachments.map(({ docKey, fileKey }) => [docKey, fileKey]);
+  const { fullName, nationalId, email, phone } = applicant;
+  const covered = [
+    [row.procedureId, answers, files, row.location, signers],
+    [wordingOf(procedure), procedure.needsIdentity],
+    // Only an agency's own form prints how to reach the applicant.
+    [fullName, nationalId, procedure.template && [email, phone]],
+  ];
+  return {
+    id: request ? `correction:${request.id}` : FIRST_EDITION,
+    requestId: request?.id ?? null,
+    basis: sha256(JSON.stringify(covered)),
+    procedure,
+    applicant,
+    answers,
+    attachments,
+    signers,
+  };
+}
+
+/** The subject of the applicant's signature, or of another signer's. */
+export const subjectOf = ({ id }: Edition, signer?: { key: string }) =>
+  signer ? `${id}/${signer.key}` : id;
