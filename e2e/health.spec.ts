@@ -252,7 +252,7 @@ test.describe('with copies on the phone', () => {
     for (let visit = 0; visit < 15; visit++)
       studies.push(
         await addStudy(person.citizen, {
-          date: daysAgo(visit * 30),
+          date: daysAgo(2 + visit * 30),
           values: [glucose(visit ? 80 + visit : 950)],
         }),
       );

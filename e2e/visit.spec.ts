@@ -100,7 +100,7 @@ test('a mother’s results get their own charts, a target and a note, and go to 
   expect(await pdfText(button(page, 'Share as PDF'))).toMatch(/Rosa Díaz.*8\.0 % <5.7 High/);
 
   await button(page, 'See with other tests').click();
-  await tick(page, /^eGFR/).click();
+  await tick(page, /^Estimated GFR/).click();
   await button(page, 'Done').click();
   await expect(chartPoints(page)).toHaveCount(8);
   const xs = await chartPoints(page).evaluateAll((all) =>
@@ -115,7 +115,7 @@ test('a mother’s results get their own charts, a target and a note, and go to 
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Pinned');
 
   await button(page, 'Prepare a visit').click();
-  await expect(tick(page, /^eGFR.*Fell at every test/)).toBeChecked();
+  await expect(tick(page, /^Estimated GFR.*Fell at every test/)).toBeChecked();
   await expect(page.getByRole('checkbox')).toHaveCount(3);
   await button(page, 'Add other tests').click();
   await page
