@@ -26,6 +26,11 @@ const attachmentRefsSchema = z
 export const caseInputSchema = z.object({
   id: z.uuid(),
   procedureId: z.string().max(200),
+  procedureVersion: z
+    .string()
+    .max(100)
+    .optional()
+    .describe('The version that was shown to the citizen; 409 if it is no longer the newest'),
   answers: z.record(z.string(), z.unknown()).default({}),
   attachments: attachmentRefsSchema,
   location: locationSchema.nullish(),
@@ -79,7 +84,7 @@ export const storedFileSchema = z.object({
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
 /** A PDF with a `flaw` is kept, since a lab report may still be read, but no case takes it. */
-export const uploadSchema = storedFileSchema.extend({ flaw: z.enum(PDF_FLAWS).nullable() });
+export const uploadSchema = storedFileSchema.extend({ flaw: z.enum(PDF_FLAWS).optional() });
 export type Upload = z.infer<typeof uploadSchema>;
 
 export const attachmentSchema = storedFileSchema.extend({

@@ -78,12 +78,19 @@ function checkWords(field: FieldDef, text: string): Checked {
   return checkText(field, plain, [plain.replace(/[ ()./-]/g, '')]);
 }
 
+/** An option by its spelling without case or accents; null where two share one. */
+const foldedOptions = new WeakMap<string[], Map<string, string | null>>();
+
 function optionMeant({ options = [] }: FieldDef, given: unknown): string | undefined {
   if (typeof given !== 'string' || given.length > MAX_ANSWER_LENGTH) return undefined;
   if (options.includes(given)) return given;
-  const typed = fold(given.trim());
-  const [only, another] = options.filter((option) => fold(option) === typed);
-  return another ? undefined : only;
+  const folded = foldedOptions.get(options) ?? new Map<string, string | null>();
+  if (folded.size === 0) {
+    for (const option of options)
+      folded.set(fold(option), folded.has(fold(option)) ? null : option);
+    foldedOptions.set(options, folded);
+  }
+  return folded.get(fold(given.trim())) ?? undefined;
 }
 
 /** Keeps the agency's order, so that the order of ticking does not change a case. */

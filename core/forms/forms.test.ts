@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { checkAnswer, checkForm, FIELD_TYPES, fieldDefSchema, formPages } from '.';
+import {
+  checkAnswer,
+  checkForm,
+  FIELD_TYPES,
+  fieldDefSchema,
+  formPages,
+  checkTyped,
+  localeOfExample,
+  pinLocale,
+  showsDateExample,
+  textFor,
+} from '.';
 
 const today = '2027-01-11';
 const checkAll = (fields, input, locale = 'en') => checkForm({ fields }, input, { locale, today });
@@ -97,6 +108,35 @@ describe('dates', () => {
       expect(check('date', '2017-10-15')).toBe('2017-10-15');
     },
   );
+});
+
+describe('a draft', () => {
+  test.each([
+    ['date', '03/04/1990', 'en-US', 'es', '1990-03-04', '1990-03-04'],
+    ['date', '03/04/1990', 'en-GB', 'es', '1990-04-03', '03/04/1990'],
+    ['date', '03/04/1990', 'en', 'es', undefined, '03/04/1990'],
+    ['number', '1,250', 'en', 'es', 1250, '1250'],
+    ['number', '1.125', 'en', 'es', 1.125, '1,1250'],
+    ['number', '1.250', 'es', 'en', undefined, '1.250'],
+  ])(
+    'keeps the %s %s, typed in %s, when read in %s',
+    (type, text, typedIn, locale, meant, shown) => {
+      const form = { fields: [field(type)] };
+      const typed = pinLocale(form, { k: text }, typedIn);
+      expect(checkTyped(form, typed, { locale, today }).answers.k).toBe(meant);
+      expect(textFor(form.fields[0], typed.k, locale)).toBe(shown);
+    },
+  );
+
+  test.each([
+    ['Date of birth (MM/DD/YYYY)', true, 'en-US'],
+    ['Fecha, dd/mm/aaaa', true, 'en-GB'],
+    ['For example, 27 3 2007', true, 'en-GB'],
+    ['Such as 3 April 1990', true, undefined],
+    ['Under section 12 of the Act 2004', false, undefined],
+  ])('follows the agency’s own example in %j', (wording, shows, locale) => {
+    expect([showsDateExample(wording), localeOfExample(wording)]).toEqual([shows, locale]);
+  });
 });
 
 describe('ID numbers', () => {
@@ -229,6 +269,13 @@ describe('a form', () => {
       }),
       { ...seeded, numRuns: 2000 },
     );
+  });
+
+  test('a question keeps its follow-ups on its page', () => {
+    const fields = [...'abcdefg'].map((key) =>
+      field('choice', { key, when: 'de'.includes(key) ? { field: 'c', is: 'No' } : undefined }),
+    );
+    expect(formPages({ fields }).map(({ parts }) => parts.length)).toEqual([7]);
   });
 
   test('pages follow sections and split long ones evenly', () => {

@@ -1,5 +1,6 @@
 import type { Form } from './field';
 import { formParts, type Part } from './parts';
+import { fieldsNamed } from './rule';
 
 const FIELDS_PER_PAGE = 5;
 const FIELDS_PER_SECTION_PAGE = 10;
@@ -7,6 +8,19 @@ const FIELDS_PER_SECTION_PAGE = 10;
 export interface FormPage {
   title: string | undefined;
   parts: Part[];
+}
+
+/** Each question, with those right after it that its answer shows or hides. */
+function withFollowUps(parts: Part[]): Part[][] {
+  const questions: Part[][] = [];
+  for (const part of parts) {
+    const last = questions.at(-1) ?? [];
+    const named = 'field' in part ? fieldsNamed(part.field.when) : [];
+    if (last.length < FIELDS_PER_SECTION_PAGE && last.some(({ key }) => named.includes(key))) {
+      last.push(part);
+    } else questions.push([part]);
+  }
+  return questions;
 }
 
 /**
@@ -28,11 +42,13 @@ export function formPages(form: Form): FormPage[] {
     }
   }
   return sections.flatMap(({ title, parts }) => {
-    const count = Math.ceil(parts.length / (title ? FIELDS_PER_SECTION_PAGE : FIELDS_PER_PAGE));
-    const edge = (page: number) => Math.ceil((page * parts.length) / count);
+    const questions = withFollowUps(parts);
+    const most = title ? FIELDS_PER_SECTION_PAGE : FIELDS_PER_PAGE;
+    const count = Math.ceil(questions.length / most);
+    const edge = (page: number) => Math.ceil((page * questions.length) / count);
     return Array.from({ length: count }, (_, page) => ({
       title,
-      parts: parts.slice(edge(page), edge(page + 1)),
+      parts: questions.slice(edge(page), edge(page + 1)).flat(),
     }));
   });
 }

@@ -19,6 +19,8 @@ export type TypedAnswers = Record<string, TypedAnswer | TypedEntry[]>;
 
 export type Person = Partial<Record<(typeof PREFILLS)[number], string | null>>;
 
+export const dependsOnLocale = ({ type }: FieldDef) => type === 'date' || type === 'number';
+
 const isWritten = (typed: unknown): typed is Written =>
   typeof typed === 'object' && typed !== null && 'text' in typed;
 
@@ -58,6 +60,18 @@ export function withDefaults(
     );
   }
   return all;
+}
+
+/** Dates and numbers that were saved without a locale, as before 0.3.0, with this one. */
+export function pinLocale({ fields }: Form, typed: TypedAnswers, locale: string): TypedAnswers {
+  return Object.fromEntries(
+    fields.flatMap((field) => {
+      const text = own(typed, field.key);
+      return text && typeof text === 'string' && dependsOnLocale(field)
+        ? [[field.key, { text, locale }]]
+        : [];
+    }),
+  );
 }
 
 function checkTypedAnswer(field: FieldDef, typed: unknown, reading: Reading): Checked | undefined {

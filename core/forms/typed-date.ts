@@ -1,5 +1,5 @@
 import { fold, languageOf } from '../language';
-import { monthNumber } from './months';
+import { MONTH_PATTERN, monthNumber } from './months';
 
 /** `YYYY-MM-DD` if the day exists. Calendar dates have no time zone. */
 export function calendarDate(year: number, month: number, day: number): string | null {
@@ -40,11 +40,14 @@ export function readDate(typed: string, locale: string): string[] {
 }
 
 const EXAMPLE = /\b(\d\d?|dd|mm)[-/. ]+(\d\d?|dd|mm)[-/. ]+(?:\d{4}|yy|aa)/i;
+const EXAMPLE_IN_ONE_ORDER = new RegExp(
+  String.raw`\b(?:\d{4}-\d\d-\d\d|[ya]{4}-mm-dd|\d\d? (?:de )?(?:${MONTH_PATTERN}) (?:de )?\d{4}|(?:${MONTH_PATTERN}) \d\d?, \d{4})\b`,
+  'i',
+);
 
 /** Whether an agency's wording shows how to write a date, as in "DD/MM/YYYY" or "27 3 2007". */
 export const showsDateExample = (wording: string) =>
-  EXAMPLE.test(wording) ||
-  /\b(?:\d{4}-\d\d-\d\d|[ya]{4}-mm-dd|\d\d? \p{L}[\p{L} ]+ \d{4})\b/iu.test(wording);
+  EXAMPLE.test(wording) || EXAMPLE_IN_ONE_ORDER.test(wording);
 
 /** A locale that reads dates in the order of the example in an agency's wording, if it has one. */
 export function localeOfExample(wording: string): string | undefined {

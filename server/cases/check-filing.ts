@@ -68,6 +68,9 @@ async function openProcedure(ctx: Context, { agency, caller, language }: Citizen
 /** Refuses what the procedure does not allow. A draft may still lack its location. */
 export async function checkFiling(ctx: Context, citizen: Citizen, filing: Filing) {
   const procedure = await openProcedure(ctx, citizen, filing.procedureId);
+  if ((filing.procedureVersion ?? procedure.version) !== procedure.version) {
+    throw new ApiError(409, 'procedure_changed', 'The agency has changed this procedure');
+  }
   const { content, problems, applies, sent } = readFiling(citizen, procedure, filing, ctx.now());
   const { stop, documents } = applies;
   if (stop && isSettled(stop.when, problems)) {

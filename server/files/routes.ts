@@ -8,6 +8,7 @@ import { fileForAgency, fileForCitizen } from './find-files';
 import { MULTIPART, withUpload } from './receive-upload';
 import { saveUpload } from './save-file';
 import { sendFile } from './send-file';
+import type { FileRow } from './tables';
 
 /** In kilobytes. A new guest costs nothing and has a new allowance, so an address has one too. */
 const GUEST_UPLOADS = { name: 'guest-uploads', max: 2 * 1024 * 1024, windowMs: HOUR };
@@ -17,6 +18,8 @@ const querystring = z.object({
   as: z.enum(PICTURE_TYPES).optional().describe('The type to store a picture as'),
 });
 const download = { summary: 'Download a file', params: z.object({ fileKey: z.string() }) };
+
+const present = (row: FileRow) => ({ ...row, flaw: row.flaw ?? undefined });
 
 /** A study's files belong to no agency, so the header may be left out. */
 const agencyIdOf = (request: FastifyRequest) =>
@@ -29,7 +32,7 @@ export function routes(api: Api, ctx: Context): void {
     return withUpload(request, async (file) => {
       const kilobytes = Math.ceil(file.bytes.length / 1024);
       if (!userId) await spend(ctx, GUEST_UPLOADS, networkOf(request.ip), kilobytes);
-      return saveUpload(ctx, owner, { ...file, ...request.query }, userId);
+      return present(await saveUpload(ctx, owner, { ...file, ...request.query }, userId));
     });
   });
 
@@ -41,7 +44,7 @@ export function routes(api: Api, ctx: Context): void {
 
   api.post('/office/files', { schema: upload }, (request) => {
     const owner = { ownerId: null, agencyId: agencyOf(request).id };
-    return withUpload(request, (file) => saveUpload(ctx, owner, file));
+    return withUpload(request, (file) => saveUpload(ctx, owner, file).then(present));
   });
 
   api.get('/office/files/:fileKey', { schema: download }, async (request, reply) => {

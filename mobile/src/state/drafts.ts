@@ -19,7 +19,7 @@ import { useApi } from './api';
 export interface SlotFile extends LocalFile {
   docKey: string;
   fileKey?: string;
-  flaw?: PdfFlaw | null;
+  flaw?: PdfFlaw;
   /** The server had it already, and the phone has no copy. */
   remote?: boolean;
 }

@@ -1,4 +1,10 @@
-import { localeOfExample, textFor, type FieldDef, type TypedAnswer } from '@govproc/core/forms';
+import {
+  dependsOnLocale,
+  localeOfExample,
+  textFor,
+  type FieldDef,
+  type TypedAnswer,
+} from '@govproc/core/forms';
 import type { RefCallback } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import { TextField } from '../ui';
@@ -50,7 +56,7 @@ export function AnswerField(props: AnswerFieldProps) {
     value: textFor(field, value, locale),
   };
   const write = (text: string) =>
-    onChange(text && (type === 'date' || type === 'number') ? { text, locale } : text);
+    onChange(text && dependsOnLocale(field) ? { text, locale } : text);
   return type === 'date' ? (
     <DateField {...input} locale={locale} onChange={write} />
   ) : (

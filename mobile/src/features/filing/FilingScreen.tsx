@@ -11,6 +11,7 @@ import { useCommonText, useFormat, useLanguage } from '@/i18n';
 import { useDraft } from '@/state/drafts';
 import { useAgency, useUser } from '@/state/session';
 import { DiscardDraft } from './DiscardDraft';
+import { FiledEarlier } from './FiledEarlier';
 import { useText } from './text';
 import { Wizard } from './Wizard';
 
@@ -36,6 +37,7 @@ export function FilingScreen() {
   if (!procedure) {
     return (
       <Screen title={title} query={query}>
+        {draft && <FiledEarlier draft={draft} />}
         <Withdrawn>{draft && <DiscardDraft draft={draft} />}</Withdrawn>
       </Screen>
     );
@@ -55,11 +57,11 @@ export function FilingScreen() {
     );
   }
   const notOpen = whyNotOpen(procedure, dayIn(agency.timeZone));
-  // A case that arrived before the closing day is found by submitting it again.
-  if (notOpen && !draft?.unanswered) {
+  if (notOpen) {
     const day = notOpen === 'closed' ? procedure.closesOn : procedure.opensOn;
     return (
       <Screen title={title}>
+        {draft && <FiledEarlier draft={draft} />}
         <EmptyState
           icon="event-busy"
           title={t(notOpen, { date: day ? format.calendarDate(day) : '' })}

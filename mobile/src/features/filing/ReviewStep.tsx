@@ -11,6 +11,7 @@ import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
 import { useAgency, useUser } from '@/state/session';
 import { DiscardDraft } from './DiscardDraft';
+import { FiledEarlier } from './FiledEarlier';
 import { useSubmit } from './queries';
 import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
@@ -102,6 +103,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
       }
     >
       {lacksIdentity && <IdentityNeeded />}
+      {needs.beforeSubmitting.length > 0 && <FiledEarlier draft={filing.draft} />}
       <StillNeeded needs={needs.beforeSubmitting} />
       <Text>{t('reviewHint', { agency: agency.name })}</Text>
       {steps.map((step) => (

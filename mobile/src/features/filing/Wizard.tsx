@@ -28,5 +28,5 @@ const STEPS = {
 export function Wizard({ procedure }: { procedure: Procedure }) {
   const filing = useFiling(procedure);
   const Step = STEPS[filing.step.kind];
-  return <Step key={`${filing.step.id} ${procedure.version}`} filing={filing} />;
+  return <Step key={filing.step.id} filing={filing} />;
 }

@@ -78,6 +78,36 @@ test('files a case with a new photo, one from the library, a PDF, a picked date 
   expect([photo.width, photo.height]).toEqual([1000, 2000]);
 });
 
+test('asks a group’s questions with the keypads that they need', async () => {
+  const inCar = (key, rest) => ({ key, label: key, type: 'text', group: 'cars', ...rest });
+  const fields = [
+    inCar('Seats', { type: 'number', format: 'integer' }),
+    inCar('Value', { type: 'number', format: 'money' }),
+    inCar('Phone', { format: 'phone' }),
+    inCar('Uses', { type: 'choice', multiple: true, options: ['Day', 'Night'] }),
+  ];
+  const procedure = { id: 'cars', name: 'Cars', mode: 'online', guestAllowed: true, fields };
+  const agency = await server.agency({
+    procedures: [{ ...procedure, groups: [{ key: 'cars', label: 'Car' }], fee: { amount: 0 } }],
+  });
+  await openApp({ agency, citizen: await server.citizen(agency), path: '/file/cars' });
+  await press('Add: Car');
+  expect(
+    ['Seats', 'Value', 'Phone'].map((label) => screen.getByLabelText(label).props.inputMode),
+  ).toEqual(['numeric', 'decimal', 'tel']);
+  await type('Seats', '2.5');
+  await press('Night', 'checkbox');
+  await press('Next');
+  await screen.findByText(/enter a whole number/);
+  await type('Seats', '2');
+  await press('Next');
+  await screen.findByText('What happens next');
+  await press('Submit');
+  await screen.findByText('Case number');
+  const [{ answers }] = (await agency.get('/office/cases')).items;
+  expect(answers).toEqual({ cars: [{ Seats: 2, Uses: ['Night'] }] });
+});
+
 test('explains each denied permission, and offers Settings once it is denied for good', async () => {
   await openDocuments();
   for (const [permission, action, reason] of [

@@ -8,7 +8,7 @@ import { ApiError, AppError, hasCode, isPassing } from '@/services/errors';
 import { feelSuccess } from '@/services/haptics';
 import { apiFor, useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
-import { discardDraft } from '@/state/drafts';
+import { discardDraft, draftKey, type Draft } from '@/state/drafts';
 import { GUEST, tokenOf } from '@/state/session';
 import { keepReceipt } from './receipt';
 import { submitKey, type Filing } from './use-filing';
@@ -44,25 +44,47 @@ export function useServerDraft(filing: Filing, { content, signatureVoid }: Needs
   });
 }
 
-/** The case that an earlier Submit filed, if that is why this one was refused. */
-async function filedBefore(api: Api, id: string, refusal: unknown): Promise<Case | undefined> {
-  if (hasCode(refusal, 'case_conflict')) return api.get<Case>(`/cases/${id}`);
-  // Whoever signs in after a lost reply finds the id taken by the guest that they were.
-  const wasGuest = hasCode(refusal, 'not_found') && tokenOf(api.server, GUEST);
-  if (!wasGuest) return undefined;
-  return apiFor(api.server, GUEST, api.agencyId)
-    .get<Case>(`/cases/${id}`)
-    .catch((error: unknown) => {
-      if (isPassing(error)) throw error;
-      return undefined;
-    });
+/** The case that a Submit with no reply filed, perhaps as the guest that this person then was. */
+async function findFiled(api: Api, id: string): Promise<Case | null> {
+  const guest = apiFor(api.server, GUEST, api.agencyId);
+  for (const sender of new Set(tokenOf(api.server, GUEST) ? [api, guest] : [api])) {
+    try {
+      const found = await sender.get<Case>(`/cases/${id}`);
+      return found.status === 'draft' ? null : found;
+    } catch (error) {
+      if (!hasCode(error, 'not_found')) throw error;
+    }
+  }
+  return null;
+}
+
+export function useFiledEarlier({ caseId, unanswered = false }: Draft) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...api.scope, 'filed-earlier', caseId],
+    queryFn: () => findFiled(api, caseId),
+    enabled: unanswered,
+  }).data;
+}
+
+/** Swaps a procedure's draft for the result screen. */
+export function useShowResult() {
+  const api = useApi();
+  const queries = useQueryClient();
+  return async (filed: Case, filedEarlier: boolean) => {
+    await keepReceipt(api, filed, filedEarlier);
+    feelSuccess();
+    router.replace('/filed');
+    void queries.invalidateQueries({ queryKey: casesKey(api) });
+    await discardDraft(draftKey(api, filed.procedureId));
+  };
 }
 
 export function useSubmit(filing: Filing) {
   const api = useApi();
-  const queries = useQueryClient();
+  const showResult = useShowResult();
   const send = useSend(filing);
-  const { body, update, key } = filing;
+  const { body, draft, update } = filing;
   return useMutation({
     mutationKey: submitKey(body.id),
     async mutationFn() {
@@ -70,22 +92,17 @@ export function useSubmit(filing: Filing) {
       try {
         return { filed: await send(false), filedEarlier: false };
       } catch (error) {
-        const filed = await filedBefore(api, body.id, error);
+        const isTaken = hasCode(error, 'case_conflict', 'not_found');
+        const filed = isTaken && (await findFiled(api, body.id));
         if (filed) return { filed, filedEarlier: true };
-        if (!isPassing(error)) update(() => ({ unanswered: false }));
+        if (!isPassing(error)) update(() => ({ unanswered: draft.unanswered }));
         if (!hasCode(error, 'not_found')) throw error;
         // The id belongs to a guest whose token this phone no longer has.
-        update(() => ({ caseId: randomUUID() }));
+        update(() => ({ caseId: randomUUID(), unanswered: false }));
         throw new AppError('filed_by_guest');
       }
     },
-    async onSuccess({ filed, filedEarlier }) {
-      await keepReceipt(api, filed, filedEarlier);
-      feelSuccess();
-      router.replace('/filed');
-      void queries.invalidateQueries({ queryKey: casesKey(api) });
-      await discardDraft(key);
-    },
+    onSuccess: ({ filed, filedEarlier }) => showResult(filed, filedEarlier),
   });
 }
 

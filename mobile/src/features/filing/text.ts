@@ -57,6 +57,7 @@ export const [useText] = defineText(
     leaveTitle: 'Have you kept the code?',
     leave: 'Yes, leave',
     codeWaits: 'Keep the tracking code of your case: {{name}}.',
+    showResult: 'Show the result',
     showCode: 'Show the code',
     apply: 'Application',
     accountHint: 'This procedure needs an account. You will come back here afterwards.',
@@ -130,6 +131,7 @@ export const [useText] = defineText(
     leaveTitle: '¿Guardó el código?',
     leave: 'Sí, salir',
     codeWaits: 'Guarde el código de seguimiento de su caso: {{name}}.',
+    showResult: 'Ver el resultado',
     showCode: 'Ver el código',
     apply: 'Solicitud',
     accountHint: 'Este trámite necesita una cuenta. Después volverá aquí.',
@@ -152,12 +154,16 @@ export const [useText] = defineText(
 
 defineErrorText(
   {
+    procedure_changed:
+      'The agency has just changed this procedure, so nothing was sent. Check it again, and the fee too.',
     procedure_withdrawn: 'The agency no longer offers this procedure.',
     filed_by_guest:
       'This was already submitted as a guest, and this phone can no longer open that case. Ask the agency, or press Submit to file a new one.',
     signature_required: 'Sign the application as it now stands, then submit it.',
   },
   {
+    procedure_changed:
+      'El organismo acaba de cambiar este trámite, así que no se envió nada. Revíselo de nuevo, y también el costo.',
     procedure_withdrawn: 'El organismo ya no ofrece este trámite.',
     filed_by_guest:
       'Esto ya se envió como invitado, y este teléfono ya no puede abrir ese caso. Consulte al organismo, o pulse Enviar para presentar otro.',

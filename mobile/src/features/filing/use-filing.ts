@@ -1,7 +1,8 @@
 import { translate, whatApplies, type Procedure } from '@govproc/core/catalog';
+import { pinLocale } from '@govproc/core/forms';
 import { useIsMutating } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useAnswers, type ChangeAnswers } from '@/components/forms';
 import { useDocuments } from '@/features/documents';
 import { useLanguage } from '@/i18n';
@@ -33,12 +34,16 @@ export function useFiling(published: Procedure) {
     (change) => update(({ answers }) => ({ answers: change(answers) })),
     [update],
   );
-  useEffect(() => {
-    const carried = takeCarriedAnswers(api, published.id);
-    if (carried) saveAnswers((answers) => ({ ...answers, ...carried }));
-  }, [api, published.id, saveAnswers]);
-
   const form = useAnswers(procedure, draft.answers, saveAnswers);
+  const open = useEffectEvent(() => {
+    const added = {
+      ...pinLocale(procedure, draft.answers, form.locale),
+      ...takeCarriedAnswers(api, procedure.id),
+    };
+    if (Object.keys(added).length > 0) form.update(() => added);
+  });
+  useEffect(() => open(), []);
+
   const applies = whatApplies(procedure, form.answers, form.today);
   const documents = useDocuments(api, applies.documents, draft, update);
   const submitting = useIsMutating({ mutationKey: submitKey(draft.caseId) }) > 0;
@@ -69,6 +74,7 @@ export function useFiling(published: Procedure) {
     body: {
       id: draft.caseId,
       procedureId: procedure.id,
+      procedureVersion: procedure.version,
       answers: form.answers,
       attachments: documents.attachments,
       location: procedure.needsLocation ? draft.location : undefined,

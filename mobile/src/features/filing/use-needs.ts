@@ -20,7 +20,7 @@ export function useNeeds({
   const user = useUser();
   const need = (stepId: string, text: string): Need => ({ text, onPress: () => goTo(stepId) });
 
-  const content = JSON.stringify([procedure.version, user?.fullName, user?.nationalId, body]);
+  const content = JSON.stringify([user?.fullName, user?.nationalId, body]);
   const signed = draft.signedContent === content;
   const signatureVoid = procedure.needsSignature && draft.signedContent !== undefined && !signed;
   const stop = notices.find(({ notice }) => notice.stops);
