@@ -5,7 +5,11 @@ const [load] = performance.getEntriesByType('navigation') as PerformanceNavigati
 let returnedTo = load?.type === 'back_forward' ? nameOf(location.pathname) : undefined;
 
 export function notePage(path: string, note: unknown): void {
-  sessionStorage.setItem(nameOf(path), JSON.stringify(note));
+  try {
+    sessionStorage.setItem(nameOf(path), JSON.stringify(note));
+  } catch {
+    // With storage full or blocked, the app goes on without the note.
+  }
 }
 
 /** A page's note, once, if the browser's Back or Forward loaded the app at that page. */
