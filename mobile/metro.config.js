@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const withTwoWebScripts = require('./web-scripts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,4 +13,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withNativeWind(config, { input: './src/theme/global.css', inlineRem: 16 });
+module.exports = withNativeWind(withTwoWebScripts(config), {
+  input: './src/theme/global.css',
+  inlineRem: 16,
+});
