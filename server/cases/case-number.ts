@@ -25,7 +25,7 @@ export async function nextCaseNumber(ctx: Context, { id, timeZone }: AgencyRow):
 }
 
 /** What a draft has in place of a number. Most are never submitted, and would leave gaps. */
-export const draftNumber = (caseId: string) => `draft-${caseId}`;
+export const draftNumber = (caseId: string) => `draft-${caseId.replaceAll('-', '')}`;
 
 /** The case with its number. A draft gets one as it is submitted, or written out for signing. */
 export function numberCase(ctx: Context, agency: AgencyRow, row: CaseRow): Promise<CaseRow> {

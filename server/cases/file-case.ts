@@ -14,7 +14,7 @@ import {
 import { isDuplicate } from '../platform/errors';
 import { applicantColumns } from './applicant';
 import { attachFiles, caseHolder, detachFiles } from './attachments';
-import { nextCaseNumber } from './case-number';
+import { draftNumber, nextCaseNumber, numberCase } from './case-number';
 import type { Citizen } from './check-documents';
 import { checkFiling, readFiling, type CheckedFiling, type Filing } from './check-filing';
 import { asOwnCase, findCase, lockCase } from './find-case';
@@ -50,7 +50,8 @@ async function create(
 ) {
   const row: CaseRow = {
     id: filing.id,
-    number: await nextCaseNumber(ctx, agency),
+    // Drawn before the transaction, or an agency's submissions would queue for its counter.
+    number: filing.draft ? draftNumber(filing.id) : await nextCaseNumber(ctx, agency),
     agencyId: agency.id,
     personId: caller.personId,
     userId: caller.userId,
@@ -73,7 +74,10 @@ async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, check
   const draft = await lockCase(tx, filing.id);
   if (draft.status !== 'draft') return replay(tx, citizen, filing, draft);
   const changes = { ...checked.content, ...(await stateOf(tx, citizen, filing)) };
-  const row = { ...draft, ...changes };
+  const row = {
+    ...(filing.draft ? draft : await numberCase(tx, citizen.agency, draft)),
+    ...changes,
+  };
   const saved = { agency: citizen.agency, row, procedure: checked.procedure };
   await tx.db.updateTable('cases').set(changes).where('id', '=', row.id).execute();
   if (row.contentHash !== draft.contentHash) {
