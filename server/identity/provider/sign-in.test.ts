@@ -150,6 +150,18 @@ test('the operator’s settings are checked, and their secret is never shown', a
   expect(await begin()).toBe('404 not_found');
 });
 
+test('the demo has a sign-in with no set-up, which a real server neither serves nor offers', async () => {
+  const demo = await startTestServer({ demo: true });
+  onTestFinished(demo.stop);
+  const citizen = await demo.citizen({ id: 'alder-bay' });
+  expect(await claim(citizen, await signInAs(citizen))).toBe('200');
+
+  await demo.restart({ demo: false });
+  expect((await citizen.get('/users/me/identity')).signInName).toBeNull();
+  const discovery = await fetch(`${demo.url}/demo-id/.well-known/openid-configuration`);
+  expect(await discovery.text()).not.toContain('authorization_endpoint');
+});
+
 test('a name and a number are put together from the claims that the operator names', () => {
   const claims = {
     run: { number: 12345678, check: 'K' },

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout';
 import { Card, Fact, Text, useAnnouncement } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
+import { CaseDeletion } from '@/features/deletion';
 import { CaseSignatures, IssuedDocuments } from '@/features/signing';
 import { useFormat, useLanguage, useStatusText } from '@/i18n';
 import { useCase } from '@/state/cases';
@@ -65,6 +66,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
         files={attachments.filter(({ role }) => role !== 'result')}
       />
       <CancelCase id={id} status={status} />
+      <CaseDeletion caseId={id} />
     </>
   );
 }
