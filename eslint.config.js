@@ -58,6 +58,19 @@ export default defineConfig([
     ignores: ['**/*.{test,web}.{ts,tsx}', '**/testing/**'],
     rules: { 'no-restricted-properties': ['error', ...notInHermes] },
   },
+  {
+    files: ['core/{appointments,cases,catalog,forms}/index.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportAllDeclaration',
+          message:
+            'Name each export: with *, the phone builds every schema before its first screen.',
+        },
+      ],
+    },
+  },
   only(['server/**'], noApp, coreByName),
   only(['mobile/app/**'], ...inApp),
   only(['mobile/src/*/**'], ...inApp, noFeatures),
