@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { agreementPdf } from '../server/signing/testing/agreement';
-import { permitForm } from '../server/signing/testing/forms';
+import { permitForm } from '../server/signing/testing/form-pdfs';
 import { enrolPhone, LICENCE, requestSignature, signCase } from '../server/signing/testing/scenes';
 import { startTestServer } from '../server/testing';
 import {
@@ -19,7 +19,7 @@ import {
 import { picture, showAs, sign } from './support/signing';
 import { pdf } from './support/town';
 
-test('an application is read, signed, voided by an edit, signed again and submitted', async ({
+test('an application is read, signed, voided by an edit, submitted, corrected and signed again', async ({
   page,
   server,
 }) => {
@@ -59,6 +59,18 @@ test('an application is read, signed, voided by an edit, signed again and submit
   const { items } = await agency.get(`/office/cases/${id}/signatures`);
   expect(items).toMatchObject([{ verificationCode: code, method: 'password' }]);
   expect(code).not.toBe(firstCode);
+
+  await agency.move(id, 'action_required', { correctFields: ['trade'] });
+  await page.goto(`/case/${id}/respond`);
+  await field(page, 'Trade name').fill('Verduras Ana');
+  await button(page, 'Send answer').click();
+  await expect(heading(page, 'Your answers')).toBeVisible();
+  expect((await agency.get(`/office/cases/${id}`)).answers.trade).toBe('Frutas Ana');
+  await sign(page, citizen.password);
+  await button(page, 'Back to the case').click();
+  await expect(text(page, 'Replaced by a correction')).toBeVisible();
+  await expect(page.getByTestId('verification-code')).not.toHaveText(code);
+  expect((await agency.get(`/office/cases/${id}`)).answers.trade).toBe('Verduras Ana');
 });
 
 test('the agency’s PDF is read in full screen, signed despite a lost reply, and shared', async ({
@@ -80,7 +92,7 @@ test('the agency’s PDF is read in full screen, signed despite a lost reply, an
   await expect(text(page, 'Page 1 of 30')).toBeVisible();
   await expect(text(page, 'then sign below it')).toBeInViewport();
   await checkScreen(page, 'signing-request');
-  await expect(text(page, 'You sign all 30 pages.')).toBeVisible();
+  await expect(text(page, 'covers all 30 pages.')).toBeVisible();
 
   await page.route(
     /pages\/17\?/,

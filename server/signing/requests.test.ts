@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fileForm, SMALL_PDF, startTestServer } from '../testing';
 import { agreementPdf } from './testing/agreement';
-import { permitForm } from './testing/forms';
+import { permitForm } from './testing/form-pdfs';
 import { consentTo, issuePermit, offerOf, requestSignature, signCase } from './testing/scenes';
 
 let server, agency, citizen;

@@ -174,6 +174,23 @@ test('a correction counts once all have signed again, and replaces the first app
   ]);
 });
 
+test('a correction keeps the applicant as filed, whoever the account now names', async () => {
+  const owner = await server.citizen(agency);
+  const single = { ...answers, married: 'No' };
+  const { id, submit } = await signedDraft(owner, { procedureId: 'housing', answers: single });
+  await submit();
+  await owner.patch('/users/me', { fullName: 'Ana Ruiz' });
+  await agency.move(id, 'action_required', { correctFields: ['address'] });
+  await owner.post(`/cases/${id}/responses`, {
+    id: crypto.randomUUID(),
+    answers: { address: '2 Oak Street' },
+  });
+  const { fileKey, signerName } = await signCase(owner, id);
+  const { paragraphs } = await owner.get(`/files/${fileKey}/pages/1/text`);
+  expect(paragraphs).toEqual(expect.arrayContaining(['Ana María Núñez', '2 Oak Street']));
+  expect(signerName).toBe('Ana Ruiz');
+});
+
 test('where identity is needed, every signer is confirmed, and signs under that name', async () => {
   const [owner, spouse] = [await server.citizen(agency), await server.citizen(agency)];
   const draft = { procedureId: 'strict', answers };

@@ -52,6 +52,8 @@ export interface Draft extends WithFiles {
   location?: CaseLocation;
   /** The content of the case at the moment it was signed. */
   signedContent?: string;
+  /** The applicant has signed, and someone else has yet to. */
+  awaitsOthers?: boolean;
   /** Submit was pressed and no reply came, so the agency may have the case. */
   unanswered?: boolean;
   stepId?: string;

@@ -24,6 +24,8 @@ export async function expectHistory(url: string, history: History) {
   const signedNow = await signCase(citizen, (await requestSignature(agency, citizen)).id);
   expect(await roots()).toBe(before);
   for (const key of [history.signedFileKey, signedNow.fileKey]) {
-    expect((await citizen.post('/verify', fileForm(await citizen.download(key)))).valid).toBe(true);
+    const verified = await citizen.post('/verify', fileForm(await citizen.download(key)));
+    expect(verified).toMatchObject({ valid: true, standing: 'current' });
+    expect(JSON.stringify(await citizen.get('/documents'))).toContain(key);
   }
 }

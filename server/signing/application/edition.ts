@@ -1,7 +1,8 @@
 import { whatApplies, type Procedure, type ProcedureSigner } from '@govproc/core/catalog';
 import { dayIn, type Answers } from '@govproc/core/forms';
+import { getUser } from '../../accounts';
 import type { AgencyRow } from '../../agencies';
-import { listAttachments, presentCase, requestOf, type CaseRow } from '../../cases';
+import { applicantOf, listAttachments, presentCase, requestOf, type CaseRow } from '../../cases';
 import { procedureVersion } from '../../catalog';
 import { sha256, type Context } from '../../platform';
 import { identityAt, type Identity } from '../signer-identity';
@@ -30,6 +31,15 @@ function wordingOf(procedure: Procedure) {
   return [name, fields, groups, documents, declaration, template, translations];
 }
 
+/** A correction names the applicant as filed, also if the account has another name by now. */
+async function applicantIn(ctx: Context, row: CaseRow, userId: string): Promise<Identity> {
+  const filed = row.status === 'draft' ? null : applicantOf(row);
+  const { fullName, nationalId } = await getUser(ctx, userId);
+  return filed && (filed.fullName !== fullName || filed.nationalId !== nationalId)
+    ? { ...filed, confirmedBy: null, confirmedAt: null }
+    : identityAt(ctx, row.agencyId, userId);
+}
+
 /** Call it with the case locked, so that answers and files belong together. */
 export async function pendingEdition(
   ctx: Context,
@@ -41,7 +51,7 @@ export async function pendingEdition(
   if (!row.userId || (row.status !== 'draft' && !correction)) return undefined;
 
   const procedure = await procedureVersion(ctx, row.procedureVersion);
-  const applicant = await identityAt(ctx, agency.id, row.userId);
+  const applicant = await applicantIn(ctx, row, row.userId);
   const { answers } = correction ?? presentCase(row);
   const { signers } = whatApplies(procedure, answers, dayIn(agency.timeZone, ctx.now()));
   // A corrected answer may call for another of the procedure's documents.

@@ -26,7 +26,7 @@ export function invitationMail(
       `Le piden firmar una solicitud ante ${agency.name}`,
       `Una persona que dice llamarse «${name}» le pide que firme como «${label}». Lea la solicitud y decida si firma:`,
       link,
-      `También puede escribir ${formatCode(code)} en Seguimiento, en la aplicación. Necesita una cuenta propia. La invitación termina el ${day}. Si no conoce a esta persona, ignórela.`,
+      `También puede escribir ${formatCode(code)} en la pestaña Seguir de la aplicación. Necesita una cuenta propia. La invitación termina el ${day}. Si no conoce a esta persona, ignórela.`,
     ],
   }[language] as [string, ...string[]];
   return { subject, text: `${paragraphs.join('\n\n')}\n` };

@@ -18,7 +18,7 @@ interface Placed extends Partial<Pick<ScrollView, 'scrollTo'>> {
 }
 
 /** Scrolls as little as it takes to show a view, or the end of one that does not fit. */
-function reveal(target: unknown): void {
+export function reveal(target: unknown): void {
   const view = target as Placed | null;
   let scroller = view?.parentElement;
   while (scroller && !scroller.scrollTo) scroller = scroller.parentElement;

@@ -15,6 +15,7 @@ function Application({ filing, needs }: { filing: Filing; needs: Needs }) {
     filing.update(({ signedContent }) => ({
       // An empty one says that there was a signature, and that it no longer counts.
       signedContent: progress === 'unsigned' ? signedContent && '' : needs.content,
+      awaitsOthers: progress === 'awaits_others',
     }));
   if (!saved.data) return <Pending query={saved} />;
   return (

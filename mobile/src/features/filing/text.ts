@@ -26,6 +26,7 @@ export const [useText] = defineText(
     signatureNeeded: 'Signature: sign the application.',
     stopped: 'With these answers the application cannot be made. See why.',
     signed: 'Signed',
+    othersNeeded: 'Others must still sign the application.',
     signatureVoid:
       'The application changed after you signed it, so that signature no longer counts. Sign it again.',
     signLater: 'The application can be signed once it is complete.',
@@ -100,6 +101,7 @@ export const [useText] = defineText(
     signatureNeeded: 'Firma: firme la solicitud.',
     stopped: 'Con estas respuestas no se puede presentar la solicitud. Vea por qué.',
     signed: 'Firmada',
+    othersNeeded: 'Aún deben firmar la solicitud otras personas.',
     signatureVoid:
       'La solicitud cambió después de firmarla, así que esa firma ya no vale. Fírmela de nuevo.',
     signLater: 'Podrá firmar la solicitud cuando esté completa.',

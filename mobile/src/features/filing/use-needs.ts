@@ -45,6 +45,7 @@ export function useNeeds({
     beforeSubmitting: [
       ...beforeSigning,
       ...(procedure.needsSignature && !signed ? [signature] : []),
+      ...(signed && draft.awaitsOthers ? [need('signature', t('othersNeeded'))] : []),
     ],
   };
 }

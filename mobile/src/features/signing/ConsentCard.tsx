@@ -25,10 +25,12 @@ function Extent({ offer: { fileKey, box } }: Pick<Props, 'offer'>) {
   const count = useOutline({ fileKey }).data?.pages.length;
   if (!count) return null;
   const { label, page } = box;
+  const place = page
+    ? t(label ? 'inBox' : 'onPage', { label: label ?? '', page })
+    : t('inBlankSpace');
   return (
     <Text variant="small" tone="muted">
-      {t('extent', { count })}{' '}
-      {page && (label ? t('inBox', { label, page }) : t('onPage', { page }))}
+      {t('extent', { count })} {place}
     </Text>
   );
 }

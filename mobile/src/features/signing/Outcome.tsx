@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { reveal } from '@/components/layout';
 import { IconCircle, Statement, type IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
 
@@ -10,13 +11,19 @@ interface Props {
   message: string;
 }
 
-/** The head of a card that gives a result. It replaces what had the focus, so it is announced. */
+/** The head of a card that gives a result. It replaces what had the focus, so it is announced and shown. */
 export function Outcome({ icon, tone, title, message }: Props) {
+  const view = useRef<View>(null);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
   return (
-    <View role="status" className="items-center gap-2 py-2">
+    <View
+      ref={view}
+      onLayout={() => reveal(view.current)}
+      role="status"
+      className="items-center gap-2 py-2"
+    >
       <IconCircle name={icon} size={64} tone={tone} />
       <Statement title={title} message={message} />
     </View>

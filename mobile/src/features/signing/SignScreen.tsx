@@ -8,7 +8,7 @@ import { useLanguage } from '@/i18n';
 import { useCase } from '@/state/cases';
 import { useSign, useSignatures } from './queries';
 import { Receipt } from './Receipt';
-import { RequestedDocument } from './RequestedDocument';
+import { RequestedDocument } from './requests/RequestedDocument';
 import { SignatureStep } from './SignatureStep';
 import { useText } from './text';
 
@@ -63,7 +63,7 @@ function Request({ detail }: { detail: CaseDetail }) {
       <RequestedDocument
         key={request.id}
         {...{ procedureName, request, signing }}
-        caseId={id}
+        desk={`/cases/${id}`}
         isReplacement={request.id !== firstId}
         onDeclined={toCase.onPress}
       />

@@ -36,7 +36,9 @@ function Unsigned({
   const t = useText();
   const offer = useOffer(`/cases/${caseId}`);
   if (!offer.data) return <Pending query={offer} />;
-  const hasAnswers = form.fields.length > 0;
+  // An official form has hundreds of boxes that most people leave blank. The PDF shows those.
+  const fields = form.fields.filter(({ key, group = key }) => Object.hasOwn(answers, group));
+  const hasAnswers = fields.length > 0;
   const others = signers.items.map(({ label }) => label).join(', ');
   return (
     <>
@@ -47,7 +49,7 @@ function Unsigned({
       >
         {hasAnswers && (
           <Card title={t('yourAnswers')} icon="list-alt">
-            <AnswerList form={form} answers={answers} />
+            <AnswerList form={{ ...form, fields }} answers={answers} />
           </Card>
         )}
       </SigningDesk>

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { device, openApp, press, restartApp, server, type } from '@/testing';
-import { requestSignature } from '../../../../server/signing/testing/scenes';
+import { HOUSING } from '../../../../server/signing/testing/forms';
+import { inviteSpouse, requestSignature } from '../../../../server/signing/testing/scenes';
 
 let agency, citizen;
 beforeEach(async () => {
@@ -76,6 +77,24 @@ test.each([
   await screen.findByText(explanation);
   await signWithPassword();
   expect((await signed()).method).toBe('password');
+});
+
+test('an invitation typed into Track is signed by fingerprint, kept, and verified by its code', async () => {
+  await agency.publish([HOUSING]);
+  const { code, submit } = await inviteSpouse(await server.citizen(agency));
+  await enrolInProfile();
+  await restartApp('/track');
+  await type('Tracking code', code);
+  await press('Check status');
+  fireEvent(await screen.findByLabelText(/Picture of page 1/), 'load', { nativeEvent: {} });
+  await press('Sign with fingerprint');
+  await press('My documents');
+  await screen.findByText('Not submitted');
+
+  await submit();
+  const [{ verificationCode }] = (await citizen.get('/documents')).items;
+  await restartApp(`/verify?code=${verificationCode}`);
+  await screen.findByText('Current');
 });
 
 test('with no sensor, only the password is offered', async () => {

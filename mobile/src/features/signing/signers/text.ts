@@ -73,7 +73,7 @@ export const [useText] = defineText(
     shareLink: 'Compartir el enlace',
     shareMessage: 'Por favor, lea y firme mi solicitud como «{{label}}»: {{link}}',
     copied: 'Enlace copiado. Péguelo en un mensaje.',
-    code: 'También puede escribir este código en Seguimiento',
+    code: 'También puede escribir este código en la pestaña Seguir',
     theirEmail: 'Su correo electrónico',
     sendMail: 'Enviar por correo',
     mailed: 'La invitación va en camino a {{email}}.',

@@ -31,7 +31,12 @@ export function StandingDates({
           value={format.date(endedAt)}
         />
       )}
-      {!!validUntil && <Fact label={t('validUntil')} value={format.calendarDate(validUntil)} />}
+      {!!validUntil && (
+        <Fact
+          label={t(standing === 'revoked' ? 'issuedUntil' : 'validUntil')}
+          value={format.calendarDate(validUntil)}
+        />
+      )}
     </>
   );
 }

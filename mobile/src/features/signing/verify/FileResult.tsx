@@ -55,16 +55,17 @@ function Signature({ signature }: { signature: Verification['signatures'][number
 }
 
 /** Leads with whether an intact file still holds, and otherwise with what is wrong with it. */
-function Verdict({ verification: { verdict, standing } }: { verification: Verification }) {
+function Verdict({ verification: { verdict, standing, record } }: { verification: Verification }) {
   const t = useText();
   const standingText = useStandingText();
   if (verdict !== 'intact' || !standing)
     return <Outcome {...LOOKS[verdict]} title={t(verdict)} message={t(`${verdict}Means`)} />;
+  const isFiled = standing === 'current' && record?.document === 'application';
   return (
     <Outcome
       {...STANDING_LOOKS[standing]}
       title={standingText(standing)}
-      message={t(`${standing}Means`)}
+      message={t(isFiled ? 'filedMeans' : `${standing}Means`)}
     />
   );
 }
