@@ -184,7 +184,11 @@ test('a file may be 50 MB, and a person’s unsubmitted files 200 MB', async () 
   expect(lastTwo.sort()).toEqual(['200', '413 too_large']);
   const attachments = [{ docKey: 'proof', fileKey }];
   const { id } = await hoarder.fileCase({ attachments, draft: true });
+  // What is refused does not count against the other guests at the address.
+  const counts = server.ctx.db.selectFrom('rate_limits').selectAll().orderBy('key');
+  const before = await counts.execute();
   expect(await tryUpload(SMALL_PDF, hoarder)).toBe('413 too_large');
+  expect(await counts.execute()).toEqual(before);
   await hoarder.fileCase({ id, attachments });
   expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
 });

@@ -3,15 +3,12 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { callerOf } from '../access';
 import { agencyOf } from '../agencies';
-import { HOUR, networkOf, spend, type Api, type Context } from '../platform';
+import type { Api, Context } from '../platform';
 import { fileForAgency, fileForCitizen } from './find-files';
 import { MULTIPART, withUpload } from './receive-upload';
 import { saveUpload } from './save-file';
 import { sendFile } from './send-file';
 import type { FileRow } from './tables';
-
-/** In kilobytes. A new guest costs nothing and has a new allowance, so an address has one too. */
-const GUEST_UPLOADS = { name: 'guest-uploads', max: 2 * 1024 * 1024, windowMs: HOUR };
 
 const upload = { ...MULTIPART, summary: 'Upload a file', response: { 200: uploadSchema } };
 const querystring = z.object({
@@ -29,11 +26,10 @@ export function routes(api: Api, ctx: Context): void {
   api.post('/files', { schema: { ...upload, querystring } }, (request) => {
     const { personId, userId } = callerOf(request);
     const owner = { ownerId: personId, agencyId: agencyIdOf(request) };
-    return withUpload(request, async (file) => {
-      const kilobytes = Math.ceil(file.bytes.length / 1024);
-      if (!userId) await spend(ctx, GUEST_UPLOADS, networkOf(request.ip), kilobytes);
-      return present(await saveUpload(ctx, owner, { ...file, ...request.query }, userId));
-    });
+    const sender = { userId, address: request.ip };
+    return withUpload(request, async (file) =>
+      present(await saveUpload(ctx, owner, { ...file, ...request.query }, sender)),
+    );
   });
 
   api.get('/files/:fileKey', { schema: download }, async (request, reply) => {

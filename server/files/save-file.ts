@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { PictureType } from '@govproc/core/cases';
 import { LIMITS, MB } from '@govproc/core/limits';
 import { holdAccount } from '../accounts';
-import { ApiError, lock, timestamp, type Context } from '../platform';
+import { ApiError, HOUR, lock, networkOf, spend, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
 import { findFlaw } from './find-flaw';
 import { cleanPhoto } from './images';
@@ -20,6 +20,9 @@ type NewFile = Owner & {
   sha256?: string;
   signed?: boolean;
 };
+
+/** In kilobytes. A new guest costs nothing and has a new allowance, so an address has one too. */
+const GUEST_UPLOADS = { name: 'guest-uploads', max: 2 * 1024 * 1024, windowMs: HOUR };
 
 /** A megabyte at a time, so that other requests get their turn. */
 async function digest(bytes: Uint8Array) {
@@ -96,7 +99,7 @@ export async function saveUpload(
   ctx: Context,
   owner: Owner,
   upload: Upload & { as?: PictureType },
-  userId?: string | null,
+  citizen?: { userId: string | null; address: string },
 ): Promise<FileRow> {
   const { mime, bytes } = await cleanPhoto(await judgeType(upload), upload.bytes, upload.as);
   const described = await describe(ctx, { ...owner, name: upload.name, mime, bytes });
@@ -107,7 +110,9 @@ export async function saveUpload(
     flaw: await findFlaw(mime, bytes),
   };
   await ctx.transaction(async (tx) => {
-    if (userId) await holdAccount(tx, userId);
+    if (citizen?.userId) await holdAccount(tx, citizen.userId);
+    else if (citizen)
+      await spend(tx, GUEST_UPLOADS, networkOf(citizen.address), Math.ceil(row.sizeBytes / 1024));
     if (row.ownerId) await checkRoom(tx, row.ownerId, row.sizeBytes);
     await tx.db.insertInto('files').values(row).execute();
   });
