@@ -2,6 +2,7 @@ import { fold } from '../language';
 import type { Specimen } from '../studies';
 import type { Analyte } from './analyte';
 import { unitFor } from './convert';
+import { analyteByLoinc } from './loinc';
 import { buildLexicon, type Lexicon, readingsOf } from './lexicon';
 import { remembered } from '../remembered';
 import { ANALYTES } from './table';
@@ -12,6 +13,8 @@ export interface PrintedTest {
   name: string;
   unit?: string | null;
   specimen?: Specimen | null;
+  /** The LOINC code that its record gave. */
+  code?: string | null;
 }
 
 interface Pattern {
@@ -119,7 +122,7 @@ function findPrefixedTests(name: string, heading: Specimen): Analyte[] {
 
 const foundBySpecimen = remembered(5000, (): Partial<Record<Specimen, Analyte[]>> => ({}));
 
-function testsNamed(name: string, specimen: Specimen): Analyte[] {
+export function testsNamed(name: string, specimen: Specimen): Analyte[] {
   return (foundBySpecimen(name)[specimen] ??= findPrefixedTests(name, specimen));
 }
 
@@ -133,8 +136,12 @@ export function isKnownTest(name: string): boolean {
  * tests share ("Neutrophils", "PCT"). In any doubt the answer is null, since a value on the wrong
  * chart misleads and a value on a chart of its own does not.
  */
-export function identify({ name, unit, specimen }: PrintedTest): Analyte | null {
-  const named = testsNamed(name, specimen ?? 'blood');
+export function identify({ name, unit, specimen, code }: PrintedTest): Analyte | null {
+  const spelled = testsNamed(name, specimen ?? 'blood');
+  const coded = analyteByLoinc(code);
+  // A name may say more than its code: random glucose has that of any glucose.
+  const isRefined = !coded || spelled.some(({ loinc }) => loinc === coded.loinc);
+  const named = isRefined ? spelled : [coded];
   const [best, next] = named
     .flatMap((analyte) => {
       const fit = unitFor(analyte, unit ?? '');

@@ -8,7 +8,8 @@ export type Lexicon = Map<string, string[]>;
 const LONGEST_FORM = 30;
 const MOST_READINGS = 48;
 /** How a test was ordered or run, where the slash makes no ratio: "w/reflex to FT4", "LC/MS". */
-const ORDERING_NOTE = /(w\/|with) ?(reflex|rfx).*|lc[/-]ms([/-]ms)?/;
+const ORDERING_NOTE =
+  /(w\/|with) ?(reflex|rfx).*|lc[/-]ms([/-]ms)?|(?<=serum|plasma) or (plasma|blood)/;
 const SIGNS: Record<string, string> = {
   '%': 'percent',
   '#': 'absolute',

@@ -16,7 +16,12 @@ export const LIMITS = {
   groupEntries: 200,
   procedureDocuments: 300,
   signedPdfPages: 500,
+  /** Photos or scanned pages of one report. A PDF's own text may run to `reportPages`. */
   studyPages: 30,
+  reportPages: 500,
+  /** Ten years of monthly panels are 120 files, or about 5,000 results. */
+  importFiles: 300,
+  importResults: 25_000,
   studyValues: 500,
   patients: 20,
   healthNotes: 500,

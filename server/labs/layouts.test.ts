@@ -1,7 +1,7 @@
+import { numberOf } from '@govproc/core/forms';
 import { studyValueInputSchema } from '@govproc/core/studies';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { numberOf } from './layout/numbers';
 import { readReport } from './read-report';
 import { steps } from './steps';
 import { inventReport, LAYOUTS } from './testing/layouts';

@@ -1,4 +1,5 @@
 import type { ExtractionInput } from '@govproc/core/extraction';
+import { LIMITS } from '@govproc/core/limits';
 import { ownFiles } from '../files';
 import { ApiError, lock, timestamp, wakeJob, type Context } from '../platform';
 import { encrypt } from '../vault';
@@ -7,7 +8,7 @@ import { READING_JOB } from './work-queue';
 
 export const WAITING = { perPerson: 3, inAll: 200 };
 /** Ended readings that one person may leave unsaved. Older ones give way. */
-const KEPT = 20;
+const KEPT = LIMITS.importFiles + 20;
 
 const queued = (ctx: Context) =>
   ({

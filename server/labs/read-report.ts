@@ -6,6 +6,7 @@ import { isGarbled } from './pages/garbled';
 import type { PageSource } from './pages/open-picture';
 import type { Word } from './pages/word';
 import type { Steps } from './steps';
+import { type Contents, reportOf } from './studies';
 import { unreadable } from './unreadable';
 
 type Load = () => Promise<Uint8Array>;
@@ -28,6 +29,16 @@ interface Page {
 const A_STAMP = 25;
 const A_LETTERHEAD = 150;
 
+const isPdf = (bytes: Uint8Array) => Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-');
+const isImage = async (bytes: Uint8Array) =>
+  (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime.startsWith('image/');
+
+function checkLength(pages: Page[]): void {
+  const scans = pages.filter(({ needsOcr }) => needsOcr);
+  if (pages.length > LIMITS.reportPages || scans.length > LIMITS.studyPages)
+    throw unreadable('too_many_pages');
+}
+
 async function pagesOf(load: Load, steps: Steps, password?: string): Promise<Page[]> {
   const bytes = await load();
   const sourceOf = (index: number, pdf?: PageSource['pdf']) => async () => ({
@@ -35,9 +46,8 @@ async function pagesOf(load: Load, steps: Steps, password?: string): Promise<Pag
     index,
     pdf,
   });
-  if (!Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-')) {
-    if (!(await fileTypeFromBuffer(bytes))?.mime.startsWith('image/'))
-      throw unreadable('unreadable');
+  if (!isPdf(bytes)) {
+    if (!(await isImage(bytes))) throw unreadable('unreadable');
     const length = await steps.countPages(bytes);
     return Array.from({ length }, (_, index) => ({
       source: sourceOf(index),
@@ -50,6 +60,7 @@ async function pagesOf(load: Load, steps: Steps, password?: string): Promise<Pag
     const source = sourceOf(pages.length, { width, password });
     const isScan = words.length < A_STAMP && (await steps.hasArtwork(await source()));
     pages.push({ source, words, needsOcr: isScan || isGarbled(words) });
+    checkLength(pages);
   }
   return pages;
 }
@@ -67,16 +78,14 @@ async function stripsOf(pages: Page[], values: ReadValue[], steps: Steps) {
   return strips;
 }
 
-/** Reads one report from its files. Throws an error that `failureOf` explains. */
-export async function readReport(
-  files: Load[],
-  steps: Steps,
-  { password, withStrips, onProgress }: Options = {},
-): Promise<ExtractedReport> {
+const valuesOf = <Value>({ studies }: Contents<Value>) => studies.flatMap(({ values }) => values);
+
+async function readPages(files: Load[], steps: Steps, options: Options): Promise<Contents> {
+  const { password, withStrips, onProgress } = options;
   const pages: Page[] = [];
   for (const load of files) {
     pages.push(...(await pagesOf(load, steps, password)));
-    if (pages.length > LIMITS.studyPages) throw unreadable('too_many_pages');
+    checkLength(pages);
   }
 
   async function readWithOcrOf(scans: Page[]) {
@@ -88,31 +97,64 @@ export async function readReport(
     return steps.readLayout(pages.map(({ words }) => words));
   }
 
-  let report = await readWithOcrOf(pages.filter(({ needsOcr }) => needsOcr));
-  if (report.values.length === 0) {
+  let contents = await readWithOcrOf(pages.filter(({ needsOcr }) => needsOcr));
+  if (contents.studies.length === 0 && pages.length <= LIMITS.studyPages) {
     // The results may be a picture pasted under a typed letterhead.
     const pasted: Page[] = [];
     for (const page of pages.filter(
       ({ needsOcr, words }) => !needsOcr && words.length < A_LETTERHEAD,
     ))
       if (await steps.hasArtwork(await page.source())) pasted.push(page);
-    if (pasted.length > 0) report = await readWithOcrOf(pasted);
+    if (pasted.length > 0) contents = await readWithOcrOf(pasted);
   }
+  if (!pages.some(({ words }) => words.length > 2)) throw unreadable('unreadable');
+  checkContents(contents);
 
-  const { values } = report;
-  if (values.length > LIMITS.studyValues) throw unreadable('too_many_values');
-  if (values.length === 0)
-    throw unreadable(pages.some(({ words }) => words.length > 2) ? 'not_a_report' : 'unreadable');
-
-  const strips = withStrips ? await stripsOf(pages, values, steps) : undefined;
+  const values = valuesOf(contents);
+  // A long history is not checked value by value.
+  const shown = values.filter(
+    ({ doubts }) => values.length <= LIMITS.studyValues || doubts.length > 0,
+  );
+  const strips = withStrips
+    ? await stripsOf(pages, shown.slice(0, LIMITS.studyValues), steps)
+    : undefined;
+  const withStrip = (value: ReadValue) => {
+    const { source, ...rest } = value;
+    return Object.assign(rest, { strip: strips?.get(value) ?? null });
+  };
   return {
-    ...report,
-    values: values.map((value) => {
-      const { source, ...rest } = value;
-      return Object.assign(rest, { strip: strips?.get(value) ?? null });
-    }),
+    ...contents,
+    studies: contents.studies.map((study) => ({ ...study, values: study.values.map(withStrip) })),
     unreadPages: pages.flatMap(({ needsOcr }, index) =>
       needsOcr && !values.some(({ page }) => page === index + 1) ? index + 1 : [],
     ),
   };
+}
+
+function checkContents<Value>(contents: Contents<Value>): Contents<Value> {
+  const { studies, leftOut } = contents;
+  if (studies.length === 0)
+    throw unreadable(Object.values(leftOut).some(Boolean) ? 'no_lab_results' : 'not_a_report');
+  if (studies.some(({ values }) => values.length > LIMITS.studyValues))
+    throw unreadable('too_many_values');
+  if (valuesOf(contents).length > LIMITS.importResults) throw unreadable('too_many_results');
+  return contents;
+}
+
+/**
+ * Reads a report from its files: a PDF, the photos of its pages, a spreadsheet or FHIR records.
+ * Throws an error that `failureOf` explains.
+ */
+export async function readReport(
+  files: Load[],
+  steps: Steps,
+  options: Options = {},
+): Promise<ExtractedReport> {
+  const bytes = files.length === 1 ? await files[0]?.() : undefined;
+  const isHistory = bytes?.length && !isPdf(bytes) && !(await isImage(bytes));
+  return reportOf(
+    isHistory
+      ? checkContents(await steps.readHistory(bytes))
+      : await readPages(files, steps, options),
+  );
 }

@@ -22,6 +22,10 @@ export const steps = {
 
   readLayout: async (pages: Word[][]) => readLayout(pages),
 
+  async readHistory(bytes: Uint8Array) {
+    return (await import('./histories/read-history')).readHistory(bytes);
+  },
+
   async drawStrips({ source, rows }: { source: PageSource; rows: Word[][] }) {
     const { drawStrip } = await import('./pages/strips');
     const picture = await (await pictures()).openPicture(source);

@@ -20,6 +20,7 @@ export const stepsInWorkers: Steps = {
   hasArtwork: (input) => quick.run('hasArtwork', input),
   recognise: (input) => ocr.run('recognise', input),
   readLayout: (input) => quick.run('readLayout', input),
+  readHistory: (input) => quick.run('readHistory', input),
   drawStrips: (input) => quick.run('drawStrips', input),
 };
 

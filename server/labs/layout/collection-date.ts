@@ -1,3 +1,4 @@
+import type { ExtractedStudy } from '@govproc/core/extraction';
 import { best } from '../pages/word';
 import {
   apart,
@@ -8,12 +9,21 @@ import {
   type Span,
   spansMatching,
 } from './lines';
-import { DATE, type DateOrder, type DateReadings, daysOf, readingsOf } from './printed-dates';
+import {
+  DATE,
+  DATE_ORDERS,
+  type DateOrder,
+  type DateReadings,
+  daysOf,
+  readingsOf,
+} from './printed-dates';
 import { anyOf, PREVIOUS } from './vocabulary';
 
+const BIRTH = anyOf('birth|(?<![a-z])d\\.?[o0]\\.?b|born|naci|(?<![a-z])nac(?![a-z])|f\\. n\\.');
+const SAYS_BIRTH = new RegExp(BIRTH);
 /** The first pattern that fits a date's label says what the date is. */
 const LABELS = {
-  other: `birth|(?<![a-z])d\\.?[o0]\\.?b|born|naci|(?<![a-z])nac(?![a-z])|f\\. n\\.|${PREVIOUS}|lmp|fum|menses|period|next|proxim|expir|venc|vigen`,
+  other: `${BIRTH}|${PREVIOUS}|lmp|fum|menses|period|next|proxim|expir|venc|vigen`,
   collected: `coll?ect|coll(?![a-z])|drawn?|taken|sampl(?:ed|ing)|(?:sample|specimen) date|date of (?:sample|specimen)|obtained
     toma|extrac|recolec|recogida|obtencion|muestreo|(?:fecha|f\\.) (?:de )?(?:la )?muestra`,
   issued: `report|print|impres|emisi|emitid|informe|issued|releas|generat|generad|valida|approv|authori[sz]|autoriz|creat
@@ -33,25 +43,30 @@ const DATES = new RegExp(String.raw`(?<![\d/]|\d[.,-])(?:${DATE})`, 'g');
 const DAY_MS = 86_400_000;
 /** Results follow their sample within this many days, all but always. */
 const TURNAROUND = 21;
-/** Samples of one study may be taken days apart. Further apart than this, they are two studies. */
-export const ONE_VISIT_MS = 7 * DAY_MS;
+/** The dates that head one study may be this far apart, as those of its blood and its stool. */
+const ONE_VISIT_MS = 7 * DAY_MS;
 
 export interface PrintedDate extends Span {
   kind: Kind;
+  isBirth: boolean;
   readings: DateReadings;
 }
 
-const kindOf = (label: string) => PATTERNS.find(({ pattern }) => pattern.test(label))?.kind;
+export const kindOf = (label: string): Kind | undefined =>
+  PATTERNS.find(({ pattern }) => pattern.test(label))?.kind;
 
-export function findDates(lines: Line[]): PrintedDate[] {
+function findDates(lines: Line[]): PrintedDate[] {
   return lines.flatMap((line, index) =>
     (/\d\d/.test(line.plain) ? spansMatching(line, DATES) : []).flatMap((span, nth, all) => {
       const readings = readingsOf(plainIn(span));
       if (daysOf(readings).length === 0) return [];
       const before = line.plain.slice(all[nth - 1]?.to ?? 0, span.from);
-      const kind =
-        kindOf(labelIn(before)) ?? kindAbove(span, lines.slice(Math.max(0, index - 3), index));
-      return Object.assign(span, { readings, kind: kind ?? 'bare' });
+      const beside = labelIn(before);
+      const label = kindOf(beside)
+        ? beside
+        : labelAbove(span, lines.slice(Math.max(0, index - 3), index));
+      const kind = kindOf(label) ?? 'bare';
+      return Object.assign(span, { readings, kind, isBirth: SAYS_BIRTH.test(label) });
     }),
   );
 }
@@ -62,7 +77,7 @@ function labelIn(before: string): string {
   return (fields.findLast((field) => /[a-z].*[a-z]/.test(field)) ?? '').slice(-40);
 }
 
-function kindAbove(date: Span, above: Line[]): Kind | undefined {
+function labelAbove(date: Span, above: Line[]): string {
   const cell = above
     .filter(({ page, y, size, plain }, index) => {
       // The titles of a padded table stand further from their values than a label does.
@@ -72,15 +87,14 @@ function kindAbove(date: Span, above: Line[]): Kind | undefined {
     .flatMap(cellsOf)
     .findLast((candidate) => apart(candidate, date) < 0);
   const label = cell ? plainIn(cell) : '';
-  if (/^(current|actual|result(ado)?s?)( [a-z]+)?$/.test(label)) return 'plain';
-  return /\d|: ?\S/.test(label) || label.length > 40 ? undefined : kindOf(label);
+  if (/^(current|actual|result(ado)?s?)( [a-z]+)?$/.test(label)) return 'date';
+  return /\d|: ?\S/.test(label) || label.length > 40 ? '' : label;
 }
 
 /** The order of day and month, if the report's own dates show it. */
-export function orderOf(dates: PrintedDate[]): DateOrder | undefined {
-  const orders: DateOrder[] = ['day first', 'month first'];
+function orderOf(dates: PrintedDate[]): DateOrder | undefined {
   const only = (fits: (order: DateOrder) => boolean) =>
-    orders.filter(fits).length === 1 ? orders.find(fits) : undefined;
+    DATE_ORDERS.filter(fits).length === 1 ? DATE_ORDERS.find(fits) : undefined;
   const sampled = sampleDates(dates)[0];
   const followsSoon = (order: DateOrder) =>
     dates.some(({ kind, readings }) => {
@@ -99,7 +113,8 @@ export function orderOf(dates: PrintedDate[]): DateOrder | undefined {
   );
 }
 
-function sampleDates(dates: PrintedDate[]): PrintedDate[] {
+/** The dates that best stand for the day of collection. */
+export function sampleDates(dates: PrintedDate[]): PrintedDate[] {
   const kind = STAND_INS.find((wanted) => dates.some((date) => date.kind === wanted));
   const found = dates.filter((date) => date.kind === kind);
   if (kind !== 'bare') return found;
@@ -108,32 +123,50 @@ function sampleDates(dates: PrintedDate[]): PrintedDate[] {
   return found.filter(({ readings }) => daysOf(readings).every((day) => day > '2010'));
 }
 
-export function possibleDays({ readings }: PrintedDate, order?: DateOrder): string[] {
-  const settled = order && readings[order];
-  return settled ? [settled] : daysOf(readings);
+export type Calendar = ReturnType<typeof calendarOf>;
+
+/** The dates on some lines, each read in the light of the others. */
+export function calendarOf(lines: Line[]) {
+  const dates = findDates(lines);
+  const order = orderOf(dates);
+  const byLine = new Map<Line, PrintedDate[]>(dates.map(({ line }) => [line, []]));
+  for (const date of dates) byLine.get(date.line)?.push(date);
+
+  function possibleDays({ readings }: PrintedDate): string[] {
+    const settled = order && readings[order];
+    return settled ? [settled] : daysOf(readings);
+  }
+  const timeOf = (date: PrintedDate) => Date.parse(possibleDays(date)[0] ?? '');
+  return {
+    dates,
+    possibleDays,
+    timeOf,
+    datesOn: (line: Line) => byLine.get(line) ?? [],
+    areOneVisit: (a: PrintedDate, b: PrintedDate) =>
+      Math.abs(timeOf(a) - timeOf(b)) <= ONE_VISIT_MS,
+  };
 }
 
-/** `heading` is the date printed over or beside the current results. */
-export function collectionDate(dates: PrintedDate[], order?: DateOrder, heading?: PrintedDate) {
-  const labelled = sampleDates(dates);
-  const sameDay = (a: PrintedDate, b: PrintedDate) =>
-    possibleDays(a, order)[0] === possibleDays(b, order)[0];
-  const isStated = labelled[0]?.kind === 'collected' && labelled[0].line !== heading?.line;
-  const candidates = (heading && !isStated ? [heading] : labelled).slice(0, 100);
+export type StudyDate = Pick<ExtractedStudy, 'date' | 'dateChoices' | 'dateDoubt'>;
+
+/** The day that some dates agree on, or else what it may be. */
+export function collectionDate(printed: PrintedDate[], calendar: Calendar): StudyDate {
+  const { possibleDays } = calendar;
+  const sameDay = (a: PrintedDate, b: PrintedDate) => possibleDays(a)[0] === possibleDays(b)[0];
+  const candidates = printed.slice(0, 100);
   const chosen = best(candidates, (a) => candidates.filter((b) => sameDay(a, b)).length);
   if (!chosen) {
-    const issued = dates.find(({ kind }) => kind === 'issued');
-    return { date: null, dateChoices: issued ? possibleDays(issued, order) : [] };
+    const issued = calendar.dates.find(({ kind }) => kind === 'issued');
+    return { date: null, dateChoices: issued ? possibleDays(issued) : [], dateDoubt: null };
   }
 
-  const timeOf = (date: PrintedDate) => Date.parse(possibleDays(date, order)[0] ?? '');
-  const isFar = (date: PrintedDate) => Math.abs(timeOf(date) - timeOf(chosen)) > ONE_VISIT_MS;
-  const rivals = [chosen, ...candidates.filter(isFar)];
-  const days = [...new Set(rivals.flatMap((date) => possibleDays(date, order)))];
+  const rivals = candidates.filter((date) => !calendar.areOneVisit(date, chosen));
+  const days = [...new Set([chosen, ...rivals].flatMap(possibleDays))];
   const isLegible = candidates.some(
     (date) => sameDay(date, chosen) && confidenceIn(date, /\d/) > 0.7,
   );
-  return days.length === 1 && isLegible
-    ? { date: days[0] ?? null, dateChoices: [] }
-    : { date: null, dateChoices: days.slice(0, 4) };
+  if (days.length === 1 && isLegible)
+    return { date: days[0] ?? null, dateChoices: [], dateDoubt: null };
+  const isOrderOpen = rivals.length === 0 && days.length === 2;
+  return { date: null, dateChoices: days.slice(0, 4), dateDoubt: isOrderOpen ? 'order' : null };
 }

@@ -1,13 +1,14 @@
 import { best } from '../pages/word';
-import type { PrintedDate } from './collection-date';
-import { apart, type Line, matchesOf, type Span, spanOf } from './lines';
+import type { Calendar, PrintedDate } from './collection-date';
+import { apart, matchesOf, type Span, spanOf } from './lines';
 import type { ParsedLine } from './panels';
 import { isNumeric, type Token } from './tokens';
 import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
 
 /** In the order they are tried, so that "Previous result" is not a result. */
 const TITLES = {
-  previous: `${PREVIOUS}(?: and date)?|change|delta|variacion`,
+  previous: `${PREVIOUS}(?: and date| y fecha)?`,
+  change: 'change|delta|variacion|trend|tendencia',
   low: `(?:v\\.? |valor |ref\\.? )?min(?:imo|imum)?|(?:limite |lim\\.? )?inferior|lim\\.? inf|(?:ref\\.? )?low(?:er)?(?: limit)?`,
   high: `(?:v\\.? |valor |ref\\.? )?max(?:imo|imum)?|(?:limite |lim\\.? )?superior|lim\\.? sup|(?:ref\\.? )?(?:high|upper)(?: limit)?`,
   result: `(?:in|out of|within|outside) range|(?:dentro|fuera)(?: del? (?:rango|limites?|referencia))?
@@ -17,10 +18,15 @@ const TITLES = {
   name: `(?:test|analyte|component|investigation|parameter|(?:bio)?marker|examination|assay)s?(?: (?:name|description))?|description|name
     (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)`,
   unit: `units?|unidad(?:es)?(?: de medida)?|unid|uds?|uom|u\\.m`,
-  other: `flags?|status|estado|alerta|indicador|met(?:hod|odo)(?:logy|logia)?|technology|tecnica|lab|site|loinc|code|codigo
-    date|fecha|specimen|muestra|comments?|notes?|interpreta[tc]ion|observaciones`,
+  flag: 'flags?|alertas?|indicador|marca',
+  remark: 'status|estado|comments?|notes?|interpreta[tc]ion|observaciones',
+  other:
+    'met(?:hod|odo)(?:logy|logia)?|technology|tecnica|lab|site|loinc|code|codigo|date|fecha|specimen|muestra',
 };
 export type Role = Exclude<keyof typeof TITLES, 'value'>;
+
+/** Whether a column holds neither names, results, units nor ranges. */
+export const isAside = (role?: Role) => role === 'flag' || role === 'remark' || role === 'other';
 
 export interface Column extends Span {
   role: Role;
@@ -47,7 +53,7 @@ function arePaperwork(dates: PrintedDate[]): boolean {
 function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   if (line.words.length > 12 && !line.text.includes('\t')) return [];
   if (line.tokens.some(isNumeric) && dates.length === 0) return [];
-  if (arePaperwork(dates)) return [];
+  if (arePaperwork(dates) || (dates.length > 1 && dates[0]?.kind === 'issued')) return [];
   const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
   const undated = [...dates, ...units].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
@@ -77,11 +83,6 @@ function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   ];
 }
 
-export interface Calendar {
-  datesOn(line: Line): PrintedDate[];
-  timeOf(date: PrintedDate): number;
-}
-
 function belongTogether(column: Column, title: Column): boolean {
   if (column.line !== title.line) return apart(column, title) < 0;
   const isDateOf = title.date !== undefined && /result|previous/.test(column.role);
@@ -96,6 +97,8 @@ function stack(titles: Column[]): Column[] {
   const columns: Column[] = [];
   for (const title of titles.toSorted((a, b) => rank(a) - rank(b))) {
     const over = columns.find((column) => belongTogether(column, title));
+    // Under the days of sampling, a header may list those of receipt.
+    if (title.date && over?.date && over.line !== title.line) continue;
     if (!over || (title.date && over.date) || (title.unit && over.unit)) columns.push({ ...title });
     else [over.date, over.unit] = [over.date ?? title.date, over.unit ?? title.unit];
   }
@@ -116,9 +119,14 @@ function markCurrent(columns: Column[], calendar: Calendar): Column[] {
 export function headerAt(lines: ParsedLine[], index: number, calendar: Calendar) {
   const titles: Column[] = [];
   let length = 0;
-  for (const line of lines.slice(index, index + 3)) {
+  for (const line of lines.slice(index, index + 4)) {
+    // A line that a wrapped cell has left empty, or that holds the times of the visits.
+    if (length > 0 && /^[\s\d:apm]*$/.test(line.plain) && !line.tokens.some(isNumeric)) {
+      length += 1;
+      continue;
+    }
     const above = titles.at(-1)?.line;
-    if (above && Math.abs(line.y - above.y) > 2 * line.size) break;
+    if (above && Math.abs(line.y - (lines[index + length - 1] ?? above).y) > 2 * line.size) break;
     const own = titlesOn(line, calendar.datesOn(line));
     // "Urobilinogen  Normal" is the table's first row, not more of its header.
     const isRow = above && own.length < 3 && (own[0]?.from ?? 0) > 2 && !own[0]?.date;
@@ -128,8 +136,7 @@ export function headerAt(lines: ParsedLine[], index: number, calendar: Calendar)
   }
   if (titles.length < 2) return undefined;
   const columns = markCurrent(stack(titles), calendar);
-  const roles = new Set(columns.map(({ role }) => role));
-  roles.delete('other');
+  const roles = new Set(columns.map(({ role }) => role).filter((role) => !isAside(role)));
   const isHeader = roles.has('result')
     ? roles.size >= 2 || columns.some(({ unit }) => unit)
     : roles.has('name') && roles.size >= 3;

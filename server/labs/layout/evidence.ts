@@ -1,6 +1,9 @@
 import { recogniseUnit } from '@govproc/core/analytes';
+import type { Calendar } from './collection-date';
+import { earlierInWords } from './earlier';
+import { apart } from './lines';
 import { beginsAsKnown, isKnown } from './names';
-import { type LabelledRange, rangesFor } from './ranges';
+import { type LabelledRange, ownLinesBelow, rangesFor } from './ranges';
 import type { Result } from './results';
 import type { Row } from './rows';
 import { isNumeric, isRange, type Token } from './tokens';
@@ -28,7 +31,14 @@ const isUnit = ({ kind }: Token) => kind === 'unit';
 function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | undefined {
   const isClose = ({ line }: Token) =>
     Math.abs(line.y - row.line.y) < line.size || /^(units?|unidad(es)?)\s*:/.test(line.plain);
-  const alone = row.below[0]?.tokens.length === 1 ? row.below[0].tokens : [];
+  const [next, ...further] = ownLinesBelow(row).slice(0, 3);
+  const isUnder = (token: Token) =>
+    token.after === 'cell' &&
+    [...result.value, ...result.beside].some((own) => apart(own, token) < 0);
+  const wrapped =
+    next?.tokens.length === 1
+      ? next.tokens
+      : [next, ...further].flatMap((line) => line?.tokens.filter(isUnder) ?? []);
   // "A/G" after a value repeats the ratio's name, and is no unit.
   const isEcho = result.unit && row.name.flat().some(({ plain }) => plain === result.unit?.plain);
   if (isEcho && !recogniseUnit(result.unit?.plain ?? '')) return undefined;
@@ -40,7 +50,7 @@ function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | und
       .slice(1)
       .findLast((token) => isUnit(token) && recogniseUnit(token.plain)?.label) ??
     [...row.above, ...row.below].flatMap(({ tokens }) => tokens.filter(isUnit)).find(isClose) ??
-    alone.find(isUnit)
+    wrapped.find(isUnit)
   );
 }
 
@@ -53,6 +63,7 @@ function wordsAfter({ beside }: Result, value: Token): number {
 
 /** A row of nothing but numbers or ranges, more than its table has columns for, is a scale. */
 function isScale({ value, beside, unit }: Result, { columns }: Row): boolean {
+  if (columns.some(({ date }) => date)) return false;
   const cells = [...value, ...beside].filter((token) => isNumeric(token) && token.after === 'cell');
   return (
     !unit && (cells.every(isRange) ? cells.length > 2 : cells.length > Math.max(3, columns.length))
@@ -73,7 +84,8 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
           unit?.kind === 'unit' && /[/%]|^(f|p|se|cu|mm.)/.test(unit.plain) ? 2 : 1,
         ],
         [hasRange, 2],
-        [result.isInColumn, 1.5],
+        // Under the name of its test, a number needs nothing else.
+        [result.isInColumn, result.date && row.columns.length === 0 ? 3 : 1.5],
         [isSetOff, 0.5],
         [row.isInNotes && !(hasRange && isSetOff && (unit || isTest)), -2.5],
         [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -2],
@@ -115,12 +127,12 @@ function linesUp(a: Finding, b: Finding): boolean {
 }
 
 /** Keeps the rows that are results, and leaves out addresses, guidance tables and prose. */
-export function findingsOf(rows: Row[]): Finding[] {
+export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
   const findings = rows.flatMap((row) =>
-    row.results.flatMap((result) => {
+    [...row.results, ...earlierInWords(row, calendar)].flatMap((result) => {
       const [value] = result.value;
       if (!value || row.name.length === 0) return [];
-      const ranges = result.isNumber ? rangesFor(row, result) : [];
+      const ranges = rangesFor(row, result);
       const unit = result.isNumber ? unitFor(row, result, ranges) : result.unit;
       const found = { row, result, value, ranges, unit, name: fullName(row.name), evidence: 0 };
       found.evidence = weigh(found);

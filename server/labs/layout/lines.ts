@@ -1,3 +1,4 @@
+import { withDigits } from '@govproc/core/extraction';
 import { fold } from '@govproc/core/language';
 import { median, type Word } from '../pages/word';
 import { mendWord } from './misreadings';
@@ -11,7 +12,7 @@ export interface Line {
   /** Where each word begins in `text`. */
   starts: number[];
   text: string;
-  /** `text` in lower case without accents, character for character. */
+  /** `text` in lower case, without accents and with digits in its numbers, character for character. */
   plain: string;
 }
 
@@ -99,7 +100,9 @@ export function lineOf(words: Word[], page: number): Line {
     words,
     starts,
     text,
-    plain: text.replace(/[^\t -~]/g, (letter) => fold(letter)[0] ?? ' ').toLowerCase(),
+    plain: withDigits(text)
+      .replace(/[^\t -~]/g, (letter) => fold(letter)[0] ?? ' ')
+      .toLowerCase(),
   };
 }
 

@@ -45,7 +45,6 @@ VDRL
     'GLUCEMIA = 0.94 g/l [0.7..1.1]',
     'TIROTROFINA (TSH) = 3.1 µUI/ml [0.27..4.2]',
     'CREATININA = 0.8 mg/dL [0.5..0.9]',
-    'CREATININA = 70.7 µmol/L [44..80]',
     'VDRL = No reactivo',
   ]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { typedWords } from '../testing/typed';
+import { reportOf } from '../studies';
 import { readLayout } from './read-layout';
 
 /** Reads a page as if by OCR, which is sure of every word but the `unsure` one. */
@@ -8,7 +9,7 @@ function readByOcr(page, unsure?) {
     ...word,
     confidence: [...word.text].map(() => (word.text === unsure ? 0.7 : 1)),
   }));
-  return readLayout([words]);
+  return reportOf(readLayout([words]));
 }
 
 test('the usual slips of OCR are mended without a question', () => {

@@ -4,7 +4,14 @@ import { byCell, textOf, type Token } from './tokens';
 import * as words from './vocabulary';
 
 const LONGEST_NAME = 90;
-const TIER_WORDS = [words.BAD_TIER, words.GOOD_TIER, words.MALE, words.FEMALE, words.PHASE];
+const TIER_WORDS = [
+  words.BAD_TIER,
+  words.GOOD_TIER,
+  words.MALE,
+  words.FEMALE,
+  words.PHASE,
+  words.IMMUNITY,
+];
 const ANY_TIER_WORD = new RegExp(
   [...TIER_WORDS, words.TIER_FILLER].map(({ source }) => source).join('|'),
   'g',
@@ -91,7 +98,11 @@ function withoutLeadIn(cell: Token[]): Token[] {
 
 /** Of the cells before a result, those that name the test: not its code, method or specimen. */
 export function nameAmong(tokens: Token[]): Token[] {
-  const cells = byCell(tokens).filter((cell) => /\p{L}/u.test(textOf(cell)));
+  const undated = tokens.filter(
+    ({ kind }, index) =>
+      kind !== 'date' || tokens.slice(0, index).some((before) => before.kind !== 'date'),
+  );
+  const cells = byCell(undated).filter((cell) => /\p{L}/u.test(textOf(cell)));
   if (cells.length < 2) return withoutLeadIn(cells[0] ?? []);
   const worded = cells.filter((cell) => cell.some(({ kind }) => kind !== 'mark'));
   const [first = [], second = []] = worded;

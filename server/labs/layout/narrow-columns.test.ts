@@ -28,7 +28,9 @@ test('a range may break around a result that is centred beside it', () => {
                               150 -
 Platelets     245    K/uL
                               450`).map((word) => ({ ...word, y: word.y / 2 }));
-  expect(readLayout([words]).values).toMatchObject([{ value: 245, refLow: 150, refHigh: 450 }]);
+  expect(readLayout([words]).studies[0].values).toMatchObject([
+    { value: 245, refLow: 150, refHigh: 450 },
+  ]);
 });
 
 test('a name that ends in a minus takes nothing from the next row', () => {

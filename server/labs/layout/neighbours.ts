@@ -35,7 +35,10 @@ function partingOf(upper: ParsedLine | undefined, between: ParsedLine[], lower: 
 function borrowName(row: Row, previous: Row | undefined, named: ParsedLine | undefined) {
   const [under] = row.below;
   const [result, earlier] = [row.results[0], previous?.results[0]];
+  const isDated = ({ line }: Row) => line.tokens[0]?.kind === 'date';
   if (named) row.name = [nameOn(named)];
+  // One test's history, a date a row.
+  else if (previous && isDated(row) && isDated(previous)) row.name = previous.name;
   else if (under && under.y - row.line.y < row.line.size && canNameTest(nameOf(nameOn(under))))
     row.name = [nameOn(under)];
   else if (previous && result?.unit && earlier?.unit && result.unit.plain !== earlier.unit.plain) {

@@ -1,12 +1,10 @@
-import { best } from '../pages/word';
 import { columnOf } from './columns';
 import { plainIn } from './lines';
 import { isKnown, isMethod, isRangeLabel, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import type { Patient } from './patient';
 import type { Result } from './results';
 import type { Row } from './rows';
-import { isRange, textOf, type Token } from './tokens';
+import { byCell, isRange, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** A printed range, with the words that say for whom or for what it holds. */
@@ -19,7 +17,7 @@ export interface LabelledRange {
 const canLabel = ({ kind }: Token) => /word|mark|finding|age/.test(kind);
 
 /** Labels stand before their ranges ("Men: 13-17"), or else all after them ("<200 Desirable"). */
-function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRange[] {
+export function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRange[] {
   const positions = tokens.flatMap((token, index) => (isRange(token) ? index : []));
   const between = (from: number, to?: number) => tokens.slice(from, to).filter(canLabel);
   const before = (nth: number) => {
@@ -63,7 +61,7 @@ function rangePart(line: ParsedLine, row: Row, value: Token): Token[] {
 }
 
 /** A row's lines end where notes begin or after a wide gap. */
-function ownLinesBelow({ line, below }: Row): ParsedLine[] {
+export function ownLinesBelow({ line, below }: Row): ParsedLine[] {
   const end = below.findIndex(
     (next, index) =>
       words.NOTES.test(next.plain) || next.y - (below[index - 1] ?? line).y > 3.5 * line.size,
@@ -83,11 +81,27 @@ function underTitle(found: LabelledRange, { columns }: Row): LabelledRange {
   return { ...found, label: [{ ...column, kind: 'word', after: 'cell', plain }, ...found.label] };
 }
 
+/** The words that a result in words is expected to be: "Negative", "<1:40". */
+export function referenceWords(row: Row, { value: [value], beside }: Result): Token[] {
+  if (!value) return [];
+  const isReference = ({ kind, plain }: Token) => kind === 'finding' || plain === 'normal';
+  const labelled = [beside, ...ownLinesBelow(row).map(({ tokens }) => tokens)].flatMap((tokens) => {
+    const at = tokens.findIndex(({ kind }) => kind === 'range label');
+    return at < 0 ? [] : byCell(tokens.slice(at + 1)).slice(0, 1);
+  });
+  const inColumn = (cell: Token[]) => cell[0] && columnOf(row.columns, cell[0])?.role === 'range';
+  const cells = byCell(beside);
+  const cell = row.columns.some(({ role }) => role === 'range')
+    ? (cells.find(inColumn) ?? labelled[0])
+    : (labelled[0] ?? cells.find((own) => own.some(isReference)));
+  return cell?.filter(({ kind }) => kind !== 'unit') ?? [];
+}
+
 /** Every range printed for a result, from the top. */
 export function rangesFor(row: Row, result: Result): LabelledRange[] {
   const [value] = result.value;
   const own = rangesAmong(result.beside, true).map((found) => underTitle(found, row));
-  if (!value || row.results.length > 1) return own;
+  if (!value || row.results.filter(({ isEarlier }) => !isEarlier).length > 1) return own;
   let heading: Token[] = [];
   const around = (lines: ParsedLine[]) =>
     lines.flatMap((line) => {
@@ -104,57 +118,3 @@ export function rangesFor(row: Row, result: Result): LabelledRange[] {
     });
   return [...around(row.above), ...own, ...around(ownLinesBelow(row))];
 }
-
-function sexOf(label: string, all: string): Patient['sex'] {
-  const [male, female] = [words.MALE.test(label), words.FEMALE.test(label)];
-  if (male || female) return male === female ? undefined : male ? 'male' : 'female';
-  // M is "mujer" beside H, and "male" beside F.
-  const hasH = /(?<![a-z])[hv](?![a-z])/.test(all);
-  if (/(?<![a-z])m$/.test(label)) return hasH && !words.FEMALE.test(all) ? 'female' : 'male';
-  return /^[hv]$/.test(label) && /(?<![a-z])m(?![a-z])/.test(all) ? 'male' : undefined;
-}
-
-function fitOfAge({ label }: LabelledRange, age: number | undefined): number {
-  const span = label.find(({ kind }) => kind === 'age');
-  if (!span) return 0;
-  if (!/[\d ](y|ano)/.test(span.plain)) return -8;
-  const [low, high] = [Number(span.low ?? 0), Number(span.high ?? Infinity)];
-  if (age === undefined) return high <= 18 ? -8 : 0;
-  return age >= low && age <= high ? 2 : -8;
-}
-
-const labelOf = ({ label }: LabelledRange) => label.map(({ plain }) => plain).join(' ');
-
-/**
- * The range that holds for the patient: of their sex and age, and the desirable tier. Where the
- * report does not tell which, there is none, and `choices` holds those that it may be.
- */
-export function chooseRange(ranges: LabelledRange[], patient: Patient, value: Token) {
-  const all = ranges.map(labelOf).join(' ');
-  const firstBeside = ranges.find(({ range }) => range.line === value.line);
-  const scored = ranges.map((found) => {
-    const label = labelOf(found);
-    const sex = sexOf(label, all);
-    const isBeside = found.range.line === value.line;
-    const isBad = words.BAD_TIER.test(label) && !(isBeside && ranges.length === 1);
-    const ofSex = !sex || !patient.sex ? 0 : sex === patient.sex ? 3 : -16;
-    const isOpen =
-      (sex && !patient.sex) ||
-      words.PHASE.test(label) ||
-      (patient.age === undefined && found.label.some(({ kind }) => kind === 'age'));
-    // A cell after the range that names no tier is the method, or the code of the lab.
-    const [word] = found.label;
-    const isBare = !word || (!isOpen && word.after === 'cell' && word.from > found.range.from);
-    const isOwn = found === firstBeside && isBare;
-    const tier = isBad ? -8 : words.GOOD_TIER.test(label) ? 2 : isOwn ? 2.5 : 0;
-    return { found, isOpen, score: tier + ofSex + fitOfAge(found, patient.age) };
-  });
-  const top = best(scored, ({ score }) => score);
-  if (!top || top.score < 0) return { choices: [] };
-  const equals = scored.filter(({ score, isOpen }) => isOpen && score === top.score);
-  if (top.isOpen && equals.length > 1) return { choices: equals.map(({ found }) => found) };
-  return { chosen: top.found, choices: [] };
-}
-
-export const printedLabel = ({ label, range }: LabelledRange) =>
-  `${label.map((token) => textOf([token])).join(' ')}: ${textOf([range])}`;

@@ -1,111 +1,77 @@
-import { identify } from '@govproc/core/analytes';
-import { fold } from '@govproc/core/language';
-import { best, type Word } from '../pages/word';
-import {
-  collectionDate,
-  findDates,
-  ONE_VISIT_MS,
-  orderOf,
-  possibleDays,
-  type PrintedDate,
-} from './collection-date';
-import type { Calendar } from './columns';
+import { NOBODY } from '@govproc/core/extraction';
+import { commonMark } from '@govproc/core/forms';
+import type { Word } from '../pages/word';
+import { type Contents, NOTHING_LEFT_OUT, studiesOf } from '../studies';
+import { calendarOf } from './collection-date';
+import { datesDownIn } from './dates-down';
 import { CONVINCING, type Finding, findingsOf } from './evidence';
+import { numbersIn } from './interpret';
 import { labNameOf } from './lab-name';
-import { type Line, linesOf } from './lines';
-import { isKnown, nameOf } from './names';
+import { unreadRows } from './leftovers';
+import { linesOf } from './lines';
+import { isKnown } from './names';
 import { gatherNeighbours } from './neighbours';
-import { commonMark } from './numbers';
-import { inReadingOrder, parse, type ParsedLine } from './panels';
+import { inReadingOrder, parse } from './panels';
 import { patientOf } from './patient';
+import { patientsOn } from './patient-name';
+import { withoutRepeats } from './repeats';
 import { rowsOf } from './rows';
-import { numbersIn, type ReadValue, valueOf } from './values';
+import { type ReadValue, valueOf } from './values';
+import { datesOfFindings } from './visits';
 import { unwrapCells } from './wrapped-cells';
 
 const isDose = (unit = '') => /^([mµμ]?g|iu|ui)$/.test(unit);
 
-/** Reports repeat results in summaries and comments. The first printing with a range is kept. */
-function withoutRepeats(values: ReadValue[]): ReadValue[] {
-  const hasRange = ({ refLow, refHigh }: ReadValue) => Number((refLow ?? refHigh) !== null);
-  const seen = new Set<string>();
-  const kept = values
-    .toSorted((a, b) => hasRange(b) - hasRange(a))
-    .filter((value) => {
-      const result = `${value.value ?? `${value.text} ${value.section}`} ${fold(value.unit)}`;
-      const names = [fold(value.name).replace(/[^a-z\d%#]/g, ''), identify(value)?.key];
-      const keys = names.filter(Boolean).map((name) => `${name} ${result}`);
-      const isRepeat = keys.some((key) => seen.has(key));
-      keys.forEach((key) => seen.add(key));
-      return !isRepeat;
-    });
-  const keep = new Set(kept);
-  return values.filter((value) => keep.has(value));
-}
-
-/** Where most rows carry a date, the latest is the study's, and much older rows are history. */
-function latestVisit(findings: Finding[], { datesOn, timeOf }: Calendar) {
-  const dates = findings.map(({ row, result }) => {
-    const token = result.beside.find(({ kind }) => kind === 'date');
-    const hasEarlierResult = result.hasRival || row.columns.some(({ role }) => role === 'previous');
-    return datesOn(row.line).find(
-      ({ from, kind }) => from === token?.from && kind !== 'other' && !hasEarlierResult,
-    );
-  });
-  const known = dates.filter((date) => date !== undefined);
-  const rowDate = known.length > findings.length / 2 ? best(known, timeOf) : undefined;
-  const isCurrent = (date?: PrintedDate) =>
-    !date || !rowDate || timeOf(rowDate) - timeOf(date) <= ONE_VISIT_MS;
-  return { rowDate, findings: findings.filter((_, index) => isCurrent(dates[index])) };
-}
-
-function testsWithoutResult(lines: ParsedLine[], findings: Finding[]): string[] {
-  const used = new Set(findings.flatMap(({ row }) => row.name));
-  return lines
-    .flatMap(({ words, entries }) => (words[0]?.confidence ? entries : []))
-    .filter(
-      ({ name, tail }) =>
-        !used.has(name) && tail.some(({ kind, after }) => after === 'cell' && kind === 'unit'),
-    )
-    .map(({ name }) => nameOf(name))
-    .filter(isKnown);
-}
+/** An invoice or a timetable has names and numbers too, but no test and no range with a unit. */
+const showsReport = ({ name, unit, ranges, evidence, result, value }: Finding) =>
+  (isKnown(name) && !isDose(unit?.plain) && (evidence >= CONVINCING || !result.isNumber)) ||
+  (unit?.kind === 'unit' && (ranges.length > 0 || result.isInColumn)) ||
+  /negativ|positiv|reactiv|detect/.test(value.plain);
 
 /** Reads a report from the words on its pages, whether they came from a PDF or from OCR. */
-export function readLayout(pages: Word[][]) {
+export function readLayout(pages: Word[][]): Contents<ReadValue> {
   const byPage = pages.map((words, index) => unwrapCells(linesOf(words, index + 1)).map(parse));
-  const lines = byPage.flat();
-  const dates = findDates(lines);
-  const order = orderOf(dates);
-  const dated = new Map<Line, PrintedDate[]>(dates.map(({ line }) => [line, []]));
-  for (const date of dates) dated.get(date.line)?.push(date);
-  const calendar: Calendar = {
-    datesOn: (line) => dated.get(line) ?? [],
-    timeOf: (date) => Date.parse(possibleDays(date, order)[0] ?? ''),
-  };
-
-  const ordered = byPage.flatMap(inReadingOrder);
-  const rows = rowsOf(ordered, calendar);
+  const calendar = calendarOf(byPage.flat());
+  const datesDown = datesDownIn(byPage.flatMap(inReadingOrder), calendar);
+  const rows = rowsOf(datesDown.others, calendar);
   gatherNeighbours(rows);
-  const found = findingsOf(rows);
-  // An invoice or a timetable has names and numbers too, but no test and no range with a unit.
-  const isReport = found.some(
-    ({ name, unit, ranges, evidence, result, value }) =>
-      (isKnown(name) && !isDose(unit?.plain) && (evidence >= CONVINCING || !result.isNumber)) ||
-      (unit?.kind === 'unit' && (ranges.length > 0 || result.isInColumn)) ||
-      /negativ|positiv|reactiv|detect/.test(value.plain),
-  );
-  const { findings, rowDate } = latestVisit(isReport ? found : [], calendar);
+  const found = findingsOf([...rows, ...datesDown.rows], calendar);
+  const findings = found.some(showsReport) ? found : [];
 
-  const numbers = findings.flatMap(({ value, ranges }) =>
-    [value, ...ranges.map(({ range }) => range)].flatMap(numbersIn),
+  const mark = commonMark(
+    findings.flatMap(({ value, ranges }) =>
+      [value, ...ranges.map(({ range }) => range)].flatMap(numbersIn),
+    ),
   );
-  const habits = { patient: patientOf(lines), mark: commonMark(numbers) };
-  const first = findings[0]?.row;
-  const heading = first?.columns.find(({ role }) => role === 'result')?.date ?? rowDate;
+  const people = patientsOn(byPage, calendar);
+  const facts = new Map(
+    [...new Set(people)].map((person) => [
+      person,
+      patientOf(byPage.filter((_, index) => people[index] === person).flat()),
+    ]),
+  );
+  const names = new Set(findings.flatMap(({ row }) => row.name));
+  const dates = datesOfFindings(findings, calendar);
+  const studies = studiesOf(
+    [...dates].map(([finding, date]) => {
+      const patient = people[finding.row.line.page - 1] ?? NOBODY;
+      const value = valueOf(finding, { patient: facts.get(patient) ?? {}, mark }, names);
+      return { ...date, patient, lab: null, value };
+    }),
+  );
+
+  const labOn = (lines = byPage.flat()) =>
+    labNameOf(lines, findings.find(({ row }) => row.line.page >= (lines[0]?.page ?? 0))?.row.line);
+  const lab = labOn();
   return {
-    ...collectionDate(dates, order, heading),
-    lab: labNameOf(lines, first?.line),
-    unreadTests: testsWithoutResult(ordered, findings),
-    values: withoutRepeats(findings.map((finding) => valueOf(finding, habits))),
+    studies: studies.map((study) => ({
+      ...study,
+      // Reports of several labs may have been joined into one file.
+      lab: (studies.length > 1 && labOn(byPage[(study.values[0]?.page ?? 1) - 1])) || lab,
+      values: withoutRepeats(study.values),
+    })),
+    leftOut: { ...NOTHING_LEFT_OUT, undated: findings.length - dates.size },
+    unreadPages: [],
+    unreadTests: unreadRows(datesDown.others, rows, findings),
   };
 }

@@ -1,4 +1,5 @@
-import { type Column, columnOf, type Role } from './columns';
+import type { PrintedDate } from './collection-date';
+import { type Column, columnOf, isAside, type Role } from './columns';
 import { apart } from './lines';
 import { byCell, isNumeric, isRange, type Token } from './tokens';
 import { EARLIER_RESULT } from './vocabulary';
@@ -14,49 +15,62 @@ export interface Result {
   isInColumn: boolean;
   /** Another number on the line could as well be the result. */
   hasRival: boolean;
+  /** From an earlier visit, and shown for comparison. */
+  isEarlier?: boolean;
+  /** The date over or beside it. */
+  date?: PrintedDate;
 }
 
-const NUMBER_ROLES: Role[] = ['result', 'previous', 'low', 'high'];
+/** The column that each token of a row stands under. */
+export type Places = Map<Token, Column | undefined>;
+
+const NUMBER_ROLES: Role[] = ['result', 'previous', 'change', 'low', 'high'];
 const PER_FIELD = /campo|[hl]pf|cpo|\/c$/;
 
 const isCondition = ({ plain }: Token) => /^(when|if|cuando|si)$/.test(plain);
 
-const canBeValue = ({ kind, plain }: Token) =>
+export const canBeValue = ({ kind, plain }: Token) =>
   kind === 'number' ||
   (kind === 'limit' && /^(?:[<>≤≥]|less|menor|inferior|mayor|superior|greater)/.test(plain));
 
-/** What each number stands under. With one for every column, their order says it best. */
-function rolesOf(tail: Token[], columns: Column[]): Map<Token, Role | undefined> {
+/** What each token stands under. With a number for every column, their order says it best. */
+export function placesOf(tail: Token[], columns: Column[]): Places {
   const isCode = (token: Token) =>
-    columns.some((column) => column.role === 'other' && apart(column, token) < 0) &&
+    columns.some((column) => isAside(column.role) && apart(column, token) < 0) &&
     /^0\d+$/.test(token.plain);
   const numbers = tail.filter((token) => token.kind === 'number' && !isCode(token));
   const numbered = columns.filter(({ role }) => NUMBER_ROLES.includes(role));
-  const roles = new Map(tail.map((token) => [token, columnOf(columns, token)?.role]));
+  const places = new Map(tail.map((token) => [token, columnOf(columns, token)]));
   const hasOtherResult = tail.some(
-    (token) => /limit|finding/.test(token.kind) && roles.get(token) === 'result',
+    (token) => /limit|finding/.test(token.kind) && places.get(token)?.role === 'result',
   );
-  numbers.forEach((number, index) => {
-    if (hasOtherResult) return;
-    const column =
-      numbers.length === numbered.length ? numbered[index] : columnOf(numbered, number);
-    roles.set(number, column?.role);
-  });
-  return roles;
+  if (hasOtherResult) return places;
+  numbers.forEach((number, index) =>
+    places.set(
+      number,
+      numbers.length === numbered.length ? numbered[index] : columnOf(numbered, number),
+    ),
+  );
+  return places;
 }
+
+/** Whether "Previous" or "Last result" begins at a token. */
+export const opensEarlier = ({ kind, line, from }: Token) =>
+  kind === 'word' && EARLIER_RESULT.exec(line.plain.slice(from))?.index === 0;
 
 /** Numbers that follow "Range:" or "Previous:" are not results, until "Result:" says so. */
 function unlabelled(tail: Token[]): Token[] {
   let isOpen = true;
-  return tail.filter((token) => {
-    if (token.kind === 'result label') isOpen = true;
+  return tail.filter((token, index) => {
+    const before = tail[index - 1];
+    if (token.kind === 'result label') isOpen = !before || !opensEarlier(before);
     else if (token.kind === 'range label') isOpen = false;
-    else if (token.kind === 'word' && EARLIER_RESULT.test(token.plain)) isOpen = false;
+    else if (opensEarlier(token)) isOpen = false;
     return isOpen;
   });
 }
 
-function unitAfter(tail: Token[], token: Token): Token | undefined {
+export function unitAfter(tail: Token[], token: Token): Token | undefined {
   const next = tail.slice(tail.indexOf(token) + 1).find(({ kind }) => kind !== 'mark');
   return next?.kind === 'unit' ? next : undefined;
 }
@@ -74,12 +88,19 @@ function firstValue(candidates: Token[], tail: Token[]): Token | undefined {
   return hasRange ? first : (number ?? first);
 }
 
-/** Joins the numbers of separate minimum and maximum columns into one range. */
-function withRangeOfEnds(beside: Token[], low?: Token, high?: Token): Token[] {
+/** Joins the numbers of separate minimum and maximum columns into one range, which has no words. */
+export function withRangeOfEnds(beside: Token[], low?: Token, high?: Token): Token[] {
   const first = low ?? high;
   if (!first) return beside;
   const to = high?.to ?? first.to;
-  return [{ ...first, to, kind: 'range', low: low?.low, high: high?.low }, ...beside];
+  return [{ ...first, to, kind: 'range', plain: '', low: low?.low, high: high?.low }, ...beside];
+}
+
+/** A result in words without its unit, or the mark that follows it in its cell. */
+export function wordsOfResult(cell: Token[]): Token[] {
+  const words = cell.filter(({ kind }) => kind !== 'unit');
+  const end = words.findLastIndex(({ kind }) => kind !== 'mark');
+  return end >= 0 && words[0]?.kind !== 'word' ? words.slice(0, end + 1) : words;
 }
 
 function resultInWords(tail: Token[], columns: Column[]): Result[] {
@@ -87,33 +108,103 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   const column = (cell: Token[]) => cell[0] && columnOf(columns, cell[0]);
   const cell = columns.length > 0 ? cells.find((own) => column(own)?.role === 'result') : cells[0];
   const [first] = cell ?? [];
-  if (!cell || !first || cell.length > 5) return [];
+  if (!cell || !first) return [];
+  // In a list, the reference follows in brackets: "Positive (negative)".
+  const bracket = cell.findIndex(
+    ({ line, from }) => from > first.from && line.text[from - 1] === '(',
+  );
+  const isListed = columns.length === 0 && first.kind === 'finding' && bracket > 0;
+  const own = isListed ? cell.slice(0, bracket) : cell;
+  if (own.length > 5) return [];
   const unit = tail.find(({ kind }) => kind === 'unit');
-  const isCount = first.kind === 'range' && PER_FIELD.test(unit?.plain ?? '');
-  const isFinding = first.kind === 'finding' || first.plain === 'normal' || isCount;
+  const hasReference =
+    columns.length > 0 && tail.some((token) => token !== first && isRange(token));
+  const isCount = first.kind === 'range' && (hasReference || PER_FIELD.test(unit?.plain ?? ''));
+  const isFinding = first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
   const isFreeText =
     columns.length > 0 &&
     !cell.some(isNumeric) &&
     /word|mark/.test(first.kind) &&
     !/^\s?:/.test(first.line.plain.slice(cell.at(-1)?.to));
   if (!isFinding && !(isFreeText && cell.some(({ kind }) => kind !== 'mark'))) return [];
-  const value = cell.filter(({ kind }) => kind !== 'unit');
-  const isInColumn = columns.length > 0;
-  return [{ value, isNumber: false, unit, beside: [], isInColumn, hasRival: false }];
+  const value = wordsOfResult(own);
+  const beside = tail.filter(
+    (token) => !value.includes(token) && columnOf(columns, token)?.role !== 'previous',
+  );
+  const { date } = column(cell) ?? {};
+  return [
+    { value, isNumber: false, unit, beside, date, isInColumn: columns.length > 0, hasRival: false },
+  ];
+}
+
+/** A number with what `own`, the tokens around it, say of it. */
+export function numberResult(
+  value: Token,
+  own: Token[],
+  places: Places,
+  columns: Column[],
+): Result {
+  const roleOf = (token: Token) => places.get(token)?.role;
+  const beside = own.filter(
+    (token) =>
+      token !== value && (!/previous|change/.test(roleOf(token) ?? '') || token.kind === 'range'),
+  );
+  const isWordless = !beside.some(({ kind }) => kind === 'word');
+  const others = beside.filter(
+    ({ kind, after }) => kind === 'number' && (after === 'cell' || isWordless),
+  );
+  const under = (role: Role) => others.find((token) => roleOf(token) === role);
+  const isPair = !beside.some(isRange) && others.length === 2;
+  const [low, high] = isPair ? others : [under('low'), under('high')];
+  const column = columnOf(columns, value);
+  return {
+    value: [value],
+    isNumber: true,
+    unit:
+      unitAfter(own, value) ??
+      column?.unit ??
+      own.find(({ kind }, at) => kind === 'unit' && !own.slice(0, at).some(isCondition)) ??
+      // A unit that we do not know is still the unit, if it stands alone under "Units".
+      byCell(own).find(
+        ([token, next]) => token?.kind === 'word' && !next && roleOf(token) === 'unit',
+      )?.[0],
+    beside: withRangeOfEnds(beside, low, high),
+    date: places.get(value)?.date,
+    isInColumn:
+      /result|previous/.test(column?.role ?? '') &&
+      apart(column ?? value, value) < 3 * value.line.size,
+    // Two numbers under one date mean that a date in the header was not read.
+    hasRival: places.get(value)?.date
+      ? own.some(
+          (token) =>
+            token !== value &&
+            token.kind === 'number' &&
+            token.after === 'cell' &&
+            places.get(token) === places.get(value),
+        )
+      : columns.length === 0 && !isPair && others.some(({ plain }) => !/^0\d$/.test(plain)),
+  };
+}
+
+/** The columns that hold for a row: none, unless it has cells and they have one for results. */
+export function columnsFor(tail: Token[], columns: Column[]): Column[] {
+  const isTabular = tail.some(({ after }) => after === 'cell');
+  return isTabular && columns.some(({ role }) => role === 'result') ? columns : [];
 }
 
 /** The current results in what follows a name. A row may give two: a share and a count. */
-export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
-  const isTabular = tail.some(({ after }) => after === 'cell');
-  const columns = isTabular && allColumns.some(({ role }) => role === 'result') ? allColumns : [];
-  const candidates = tail.some(canBeValue) ? unlabelled(tail).filter(canBeValue) : [];
+export function resultsIn(tail: Token[], columns: Column[]): Result[] {
+  const open = unlabelled(tail);
+  const candidates = open.filter(canBeValue);
   if (candidates.length === 0) return resultInWords(tail, columns);
-  const roles = rolesOf(tail, columns);
-  const current = candidates.filter((token) => roles.get(token) === 'result');
+  const places = placesOf(tail, columns);
+  const roleOf = (token: Token) => places.get(token)?.role;
+  const current = candidates.filter((token) => roleOf(token) === 'result');
   const isElsewhere = (token: Token) =>
-    NUMBER_ROLES.includes(roles.get(token) ?? 'other') ||
-    (roles.get(token) === 'other' && token.kind === 'number') ||
-    (roles.get(token) === 'range' && !tail.some((other) => other !== token && isNumeric(other)));
+    NUMBER_ROLES.includes(roleOf(token) ?? 'other') ||
+    (isAside(roleOf(token)) && token.kind === 'number') ||
+    (roleOf(token) === 'range' &&
+      !tail.some((other) => other !== token && isNumeric(other) && roleOf(other) !== 'previous'));
   const first =
     firstValue(current, tail) ??
     firstValue(
@@ -122,13 +213,13 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
     );
   const inWords = first?.kind === 'number' ? [] : resultInWords(tail, columns);
   const finding = inWords[0]?.value[0];
-  if (!first || (finding?.kind === 'finding' && finding.from < first.from)) return inWords;
+  if (!first || (finding && finding.kind !== 'word' && finding.from < first.from)) return inWords;
 
   const unitOf = (token: Token) => unitAfter(tail, token) ?? columnOf(columns, token)?.unit;
   const firstUnit = unitOf(first);
   const second = candidates.find((token) => {
     const unit = token.from > first.from && token.kind === 'number' && unitOf(token);
-    const isCurrent = !/previous|low|high/.test(roles.get(token) ?? '');
+    const isCurrent = !/previous|change|low|high/.test(roleOf(token) ?? '');
     const isAlone = tail[tail.indexOf(token) - 1]?.kind !== 'word' || token.after === 'cell';
     return (
       unit &&
@@ -139,46 +230,13 @@ export function resultsIn(tail: Token[], allColumns: Column[]): Result[] {
       isAlone
     );
   });
-  const split = second ? tail.indexOf(second) : tail.length;
-  const parts = second ? [first, second] : [first];
+  if (!second) return [numberResult(first, tail, places, columns)];
 
+  const split = tail.indexOf(second);
   const [early, late] = [tail.slice(0, split), tail.slice(split)];
   // Both results may come first, and then both ranges. One in brackets has none of its own.
-  const isAside = second?.line.plain[second.from - 1] === '(';
-  if (!early.some(isRange) && late.filter(isRange).length >= (isAside ? 1 : 2))
+  const isBracketed = second.line.plain[second.from - 1] === '(';
+  if (!early.some(isRange) && late.filter(isRange).length >= (isBracketed ? 1 : 2))
     early.push(...late.splice(late.findIndex(isRange), 1));
-
-  return parts.map((value) => {
-    const own = value === first ? early : late;
-    const beside = own.filter(
-      (token) => token !== value && (roles.get(token) !== 'previous' || token.kind === 'range'),
-    );
-    const isWordless = !beside.some(({ kind }) => kind === 'word');
-    const others = beside.filter(
-      ({ kind, after }) => kind === 'number' && (after === 'cell' || isWordless),
-    );
-    const under = (role: Role) => others.find((token) => roles.get(token) === role);
-    const hasRange = beside.some(isRange);
-    const isPair = !hasRange && others.length === 2;
-    const [low, high] = isPair ? others : [under('low'), under('high')];
-    const column = columnOf(columns, value);
-    return {
-      value: [value],
-      isNumber: true,
-      unit:
-        unitOf(value) ??
-        own.find(({ kind }, at) => kind === 'unit' && !own.slice(0, at).some(isCondition)) ??
-        unitByColumn(own, roles),
-      beside: withRangeOfEnds(beside, low, high),
-      isInColumn: column?.role === 'result' && apart(column, value) < 3 * value.line.size,
-      hasRival: columns.length === 0 && !isPair && others.some(({ plain }) => !/^0\d$/.test(plain)),
-    };
-  });
-}
-
-/** A unit that we do not know is still the unit, if it stands alone under "Units". */
-function unitByColumn(tokens: Token[], roles: Map<Token, Role | undefined>): Token | undefined {
-  return byCell(tokens).find(
-    ([token, next]) => token?.kind === 'word' && !next && roles.get(token) === 'unit',
-  )?.[0];
+  return [numberResult(first, early, places, columns), numberResult(second, late, places, columns)];
 }

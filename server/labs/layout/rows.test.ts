@@ -64,10 +64,10 @@ ANA titre            1:160                      <1:80`),
     'Colour = Pale Yellow',
     'Specific Gravity = 1.015 [1.005..1.03]',
     'pH = 6 [5..8]',
-    'Protein = Negative mg/dL',
+    'Protein = Negative mg/dL [..10]',
     'Ketones = 2+',
     'Urobilinogen = Normal',
-    'Pus Cells = 2-3 /hpf',
+    'Pus Cells = 2-3 /hpf [0..5]',
     'ANA titre = 1:160',
   ]);
 });

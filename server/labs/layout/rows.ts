@@ -1,42 +1,45 @@
-import { specimenOf } from '@govproc/core/analytes';
-import type { Specimen } from '@govproc/core/studies';
-import { type Calendar, type Column, columnOf, headerAt } from './columns';
+import type { Calendar } from './collection-date';
+import { columnOf, headerAt } from './columns';
+import { earlierInColumns } from './earlier';
 import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { type Result, resultsIn } from './results';
+import { columnsFor, type Result, resultsIn } from './results';
+import { NO_SETTING, type Setting, settingAfter, settingUnder } from './setting';
 import { entriesUnder } from './table-entries';
-import { isNumeric, isRange, type Token } from './tokens';
-import * as words from './vocabulary';
-
-/** What the lines above a row say about it. */
-interface Setting {
-  columns: Column[];
-  section: string | null;
-  specimen: Specimen | null;
-  isInNotes: boolean;
-}
+import { isRange, type Token } from './tokens';
 
 /** A line, or part of one, that has a result. */
 export interface Row extends Setting {
   line: ParsedLine;
   /** One run of tokens for each line that the name takes. Empty when it is on another line. */
   name: Token[][];
+  /** What is printed after the name. */
+  tail: Token[];
+  /** The current ones first. */
   results: Result[];
+  /** The line over it, if that has no result. */
+  before?: ParsedLine;
   /** Lines without a result, between this row and its neighbours. */
   above: ParsedLine[];
   below: ParsedLine[];
 }
 
-const isMeasured = ({ value: [value], unit, beside }: Result) =>
+export const isMeasured = ({ value: [value], unit, beside }: Result) =>
   value?.kind === 'number' &&
   value.after === 'cell' &&
   unit?.kind === 'unit' &&
   beside.some(isRange);
 
-function resultsOf({ name, tail }: Entry, columns: Column[], above?: ParsedLine): Result[] {
+function resultsOf(
+  { name, tail }: Entry,
+  { columns }: Setting,
+  calendar: Calendar,
+  above?: ParsedLine,
+): Result[] {
   if (tail.length === 0) return [];
-  const results = resultsIn(tail, columns);
+  const own = columnsFor(tail, columns);
+  const results = [...resultsIn(tail, own), ...earlierInColumns(tail, own, calendar)];
   if (results.length === 0) return [];
   const printed = nameOf(name);
   if (name[0] && !isMethod(printed)) {
@@ -57,37 +60,13 @@ function resultsOf({ name, tail }: Entry, columns: Column[], above?: ParsedLine)
   );
 }
 
-/** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
-function settingAfter(line: ParsedLine, setting: Setting): Setting {
-  const { plain, tokens, entries } = line;
-  // A remark in a table's own columns ends with its line.
-  if (words.NOTES.test(plain))
-    return {
-      ...setting,
-      isInNotes: !/^(?:interp|comment|coment|remark|observ)[a-z]*\t[^:]/.test(plain),
-    };
-  const hasCells = tokens.findLastIndex(({ after }) => after === 'cell') > 0;
-  if (hasCells && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
-  const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
-  if (stated) return { ...setting, specimen: specimenOf(stated) ?? setting.specimen };
-
-  const title = nameOf(entries[0]?.name ?? []);
-  const isHeading =
-    tokens.length <= 9 && /^[\p{Lu}\d].{2,}[^.]$/u.test(title) && !entries[0]?.tail.some(isNumeric);
-  if (!isHeading) return setting;
-  const named = specimenOf(title);
-  const isNewSection = words.BLOOD_SECTION.test(plain) && !words.PART_OF_SECTION.test(plain);
-  if (!named && !isNewSection && title !== title.toUpperCase()) return setting;
-  if (!canNameTest(title)) return setting;
-  // A test's own name says nothing of the tests that follow it.
-  const isTest = isKnown(title);
-  const specimen = isTest && named ? null : (named ?? (isNewSection ? null : setting.specimen));
-  return { ...setting, specimen, section: isTest ? setting.section : title, isInNotes: false };
-}
+/** The two numbers at the ends of a bar that a result sits on. */
+export const isGauge = ({ tokens }: ParsedLine) =>
+  tokens.length === 2 && tokens.every(({ kind, after }) => kind === 'number' && after === 'cell');
 
 export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
   const rows: Row[] = [];
-  let setting: Setting = { columns: [], section: null, specimen: null, isInNotes: false };
+  let setting = NO_SETTING;
   let loose: ParsedLine[] = [];
   let resumeAt = 0;
 
@@ -98,8 +77,8 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
     const header = headerAt(lines, index, calendar);
     if (header) {
       const namesSection = !header.columns.some(({ role }) => role === 'name');
-      if (namesSection) setting = settingAfter(line, setting);
-      setting = { ...setting, columns: header.columns, isInNotes: words.NOTES.test(line.plain) };
+      const isUsed = rows.at(-1)?.columns === setting.columns;
+      setting = settingUnder(header.columns, line, setting, isUsed);
       resumeAt = index + header.length;
       // A table of one row may have the name of its test over the header.
       loose = namesSection ? loose.slice(-2) : [];
@@ -107,14 +86,24 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
     }
     const count = rows.length;
     line.entries = entriesUnder(setting.columns, line);
-    for (const entry of line.entries) {
-      const results = resultsOf(entry, setting.columns, before);
+    const isScale = isGauge(line) && rows.at(-1)?.line === before && setting.columns.length === 0;
+    for (const entry of isScale ? [] : line.entries) {
+      const results = resultsOf(entry, setting, calendar, before);
       if (results.length === 0) continue;
       const name = entry.name.length === 0 || isMethod(nameOf(entry.name)) ? [] : [entry.name];
       if (results.some(isMeasured)) setting = { ...setting, isInNotes: false };
       const above = loose;
       loose = [];
-      rows.push({ ...setting, line, name, results, above, below: loose });
+      rows.push({
+        ...setting,
+        line,
+        name,
+        tail: entry.tail,
+        results,
+        before: above.at(-1),
+        above,
+        below: loose,
+      });
     }
     if (rows.length > count) return;
     loose.push(line);

@@ -32,7 +32,7 @@ LIPID PANEL, STANDARD
     'CHOL/HDLC RATIO = 3.8 [..5]',
     'GLUCOSE = 91 mg/dL [65..99]',
     'eGFR NON-AFR. AMERICAN = 88 mL/min/1.73m2 [60..]',
-    'BUN/CREATININE RATIO = NOT APPLICABLE',
+    'BUN/CREATININE RATIO = NOT APPLICABLE [6..22]',
     'HEMOGLOBIN A1c = 5.4 % of total Hgb [..5.7]',
     'VITAMIN D,25-OH,TOTAL,IA = 34 ng/mL [30..100]',
   ]);

@@ -1,6 +1,5 @@
 import { recogniseUnit } from '@govproc/core/analytes';
 import { type Line, type Span, spanOf } from './lines';
-import { NUMBER } from './numbers';
 import { DATE } from './printed-dates';
 import * as words from './vocabulary';
 
@@ -27,11 +26,13 @@ export interface Token extends Span {
   after: 'cell' | 'colon' | 'comma' | 'space';
 }
 
+/** A printed number, with any of the marks that group digits or set off decimals. */
+const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})?(?: 000(?![\d.,])| \d00(?= ?/))|\d{1,15}(?:[.,'’]\d{1,17}){0,4}|[.,]\d{1,17})`;
 const SIGNED = `[-+]?${NUMBER}`;
 const END = String.raw`(?![\d]|[.,]\d)`;
 const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
 // A dash with a whole range after it is an empty cell or a minus sign.
-const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?)?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
+const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
 const LIMITS = [
   String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
   String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,

@@ -1,97 +1,27 @@
-import { identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
+import { identify, recogniseUnit } from '@govproc/core/analytes';
 import type { DoubtReason, ExtractedValue } from '@govproc/core/extraction';
 import { fold } from '@govproc/core/language';
-import { type Comparator, type StudyValue, UNRECORDED } from '@govproc/core/studies';
 import type { Word } from '../pages/word';
 import { CONVINCING, type Finding } from './evidence';
-import { confidenceIn, textIn, wordsIn } from './lines';
+import { type Habits, interpret, type Test } from './interpret';
+import { leftOfName, wholeUnit } from './leftovers';
+import { confidenceIn, wordsIn } from './lines';
+import { marksOf } from './marks';
 import { mendName, mendUnit, restoreAccents } from './misreadings';
 import { isKnown } from './names';
-import { ambiguousMark, commonMark, type DecimalMark, numberOf, otherMark } from './numbers';
-import type { Patient } from './patient';
-import { chooseRange, printedLabel } from './ranges';
-import { textOf, type Token } from './tokens';
-import { HIGH_MARK, LOW_MARK } from './vocabulary';
+import { type LabelledRange, referenceWords } from './ranges';
+import { withRangeOfEnds } from './results';
+import { isGauge } from './rows';
+import { specimenFor } from './setting';
+import { isRange, textOf, type Token } from './tokens';
 
 /** A value, with the words on the page that it was read from. */
 export type ReadValue = Omit<ExtractedValue, 'strip'> & { source: Word[] };
 
-export interface Habits {
-  patient: Patient;
-  /** The decimal mark of the report as a whole. */
-  mark?: DecimalMark;
-}
-
 const SURE = 0.9;
 const FAIRLY_SURE = 0.6;
-const MARKS = { high: new RegExp(`^${HIGH_MARK}$`), low: new RegExp(`^${LOW_MARK}$`) };
-
-export const numbersIn = (token?: Token) =>
-  [token?.low, token?.high].filter((number) => number !== undefined);
-
-type Test = Pick<StudyValue, 'name' | 'unit' | 'specimen'>;
-
-/** Reads a number, taking the mark in one such as 1.250 as decimal or as grouping. */
-function read(text: string, asDecimal: boolean): number {
-  const mark = ambiguousMark(text) ?? '.';
-  return numberOf(text, asDecimal ? mark : otherMark(mark));
-}
-
-/**
- * Whether a row's numbers such as 1.250 are decimals. Its other numbers come first, then what is
- * possible for the test, since many labs write 7.300 cells beside 14.1 grams.
- */
-function decimalsIn(test: Test, numbers: string[], usual?: DecimalMark) {
-  const [open, ...alike] = numbers.filter(ambiguousMark);
-  if (!open) return { asDecimal: true, isSettled: true };
-  const by = (mark?: DecimalMark) => mark && mark === ambiguousMark(open);
-  const possible = [true, false].filter(
-    (way) => !questionValue({ ...test, value: read(open, way) }),
-  );
-  const isCellCount = recogniseUnit(test.unit)?.label === '/µL';
-  const likely = isCellCount ? false : possible.length === 1 ? possible[0] : undefined;
-  const hasContext = usual !== undefined || alike.length > 0;
-  const settled = by(commonMark(numbers)) ?? (hasContext ? (likely ?? by(usual)) : undefined);
-  return { asDecimal: settled ?? likely ?? true, isSettled: settled !== undefined };
-}
-
-function endsOf(range: Token | undefined, asDecimal: boolean) {
-  const [refLow = null, refHigh = null] = [range?.low, range?.high].map((end) =>
-    end === undefined ? null : read(end, asDecimal),
-  );
-  const isBackwards = refLow !== null && refHigh !== null && refLow > refHigh;
-  return isBackwards ? { refLow: null, refHigh: null } : { refLow, refHigh };
-}
-
-/** A dash set apart from its number is a minus only for a test whose range goes below zero. */
-function signedNumber(value: Token, range?: Token): string {
-  const hasDash = value.line.plain.endsWith('\t- ', value.from);
-  return (hasDash && range?.low?.startsWith('-') ? '-' : '') + numbersIn(value)[0];
-}
-
-function comparatorOf({ kind, plain, high }: Token): Comparator | null {
-  if (kind !== 'limit') return null;
-  return `${high === undefined ? '>' : '<'}${/[=≤≥]|igual|equal/.test(plain) ? '=' : ''}`;
-}
-
-/** An H or L that the value and range do not bear out: one of the three was misread. */
-function markDisagrees({ result }: Finding, { value, refLow, refHigh }: StudyValue): boolean {
-  const has = (pattern: RegExp) =>
-    result.beside.some(({ kind, plain }) => kind === 'mark' && pattern.test(plain));
-  if (value === null || (refLow === null && refHigh === null)) return false;
-  return (
-    (has(MARKS.high) && value < (refHigh ?? 0)) || (has(MARKS.low) && value > (refLow ?? Infinity))
-  );
-}
 
 const isFromOcr = ({ line }: Token) => line.words[0]?.confidence !== undefined;
-
-function testOf({ name, unit, value, row: { specimen } }: Finding): Test {
-  const printed = unit ? textIn(unit).slice(0, 40) : '';
-  return isFromOcr(value)
-    ? { name: restoreAccents(mendName(name)), unit: mendUnit(printed), specimen }
-    : { name, unit: printed, specimen };
-}
 
 function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: Token): boolean {
   if (!isFromOcr(value)) return false;
@@ -105,52 +35,78 @@ function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: T
   );
 }
 
-export function valueOf(finding: Finding, { patient, mark: usual }: Habits): ReadValue {
-  const { row, result, value: token, evidence } = finding;
-  const test = testOf(finding);
-  const { chosen, choices } = chooseRange(finding.ranges, patient, token);
-  const printed = result.isNumber ? signedNumber(token, chosen?.range) : '';
-  const { asDecimal, isSettled } = decimalsIn(test, [printed, ...numbersIn(chosen?.range)], usual);
-  const { refLow, refHigh } = endsOf(chosen?.range, asDecimal);
-  const value: StudyValue = {
-    ...UNRECORDED,
-    name: test.name,
-    unit: test.unit,
-    specimen: test.specimen,
-    value: result.isNumber ? read(printed, asDecimal) : null,
-    text: result.isNumber ? null : textOf(result.value).slice(0, 200),
-    comparator: result.isNumber ? comparatorOf(token) : null,
-    refLow,
-    refHigh,
-  };
+/** The numbers under a gauge. They are its range, unless they are the ends of its scale. */
+function gaugeOf({ row, ranges }: Finding): LabelledRange | undefined {
+  const [low, high] = row.below[0] && isGauge(row.below[0]) ? row.below[0].tokens : [];
+  const [range] = ranges.length === 0 ? withRangeOfEnds([], low, high) : [];
+  return range && { range, label: [] };
+}
 
-  const isAmbiguous = !isSettled && ambiguousMark(printed) !== undefined;
-  const lostRange = chosen !== undefined && value.refLow === null && value.refHigh === null;
-  const doubts: (DoubtReason | false | undefined)[] = [
-    isAmbiguous ? 'ambiguous_number' : questionValue(value)?.reason,
-    (lostRange || isHardToRead(finding, test, chosen?.range)) && 'hard_to_read',
-    finding.ranges.length === 1 && markDisagrees(finding, value) && 'mark_disagrees',
+/** `names` holds every run of words that was taken for the name of a test. */
+export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): ReadValue {
+  const { row, result, value, evidence } = finding;
+  const unit = wholeUnit(finding);
+  const named = isFromOcr(value)
+    ? { name: restoreAccents(mendName(finding.name)), unit: mendUnit(unit.text.slice(0, 40)) }
+    : { name: finding.name, unit: unit.text.slice(0, 40) };
+  // A test's own name says nothing of the tests that follow it.
+  const isHeaded = !row.testHeading || !names.has(row.testHeading);
+  const { specimen, isOpen } = specimenFor(named, isHeaded ? row : { ...row, specimen: null });
+  const test = { ...named, specimen };
+
+  const gauge = result.isNumber ? gaugeOf(finding) : undefined;
+  const ranges = gauge ? [gauge] : finding.ranges;
+  const expected = ranges.length === 0 || !result.isNumber ? referenceWords(row, result) : [];
+  const refText = textOf(expected)
+    .replace(/^[([](.*)[)\]]$|^([^([]*)[)\]]$/, '$1$2')
+    .slice(0, 200);
+  const { tokens: marks, mark, verdict } = marksOf(finding);
+  const { interpreted, range } = interpret(
+    {
+      ...test,
+      number: result.isNumber ? value : undefined,
+      line: value.line,
+      ranges,
+      known: {
+        ...(!result.isNumber && { text: textOf(result.value).slice(0, 200) }),
+        ...(refText && !expected.some(isRange) && { refText }),
+      },
+      mark,
+      verdict,
+    },
+    habits,
+  );
+
+  const { refLow, refHigh, refLowStrict, refHighStrict, refText: words, category } = interpreted;
+  const reference = { refLow, refHigh, refLowStrict, refHighStrict, refText: words, category };
+  const left = [...leftOfName(finding, names), ...(unit.isLeft ? unit.rest : [])];
+  const doubts: (DoubtReason | false)[] = [
+    ...interpreted.doubts,
+    isHardToRead(finding, test, range) && 'hard_to_read',
     result.isNumber &&
-      (result.hasRival || evidence < CONVINCING || (row.isInNotes && !chosen)) &&
+      (result.hasRival || evidence < CONVINCING || (row.isInNotes && !range)) &&
       'unsure_layout',
-    choices.length > 0 && 'several_ranges',
+    left.length > 0 && 'leftover_text',
+    isOpen && result.isNumber && 'unsure_specimen',
+    gauge !== undefined && 'several_ranges',
   ];
+  const isOnRow = ({ line }: Token) => Math.abs(line.y - value.line.y) < 8 * line.size;
   const shown = [
-    ...row.name.flat(),
+    ...[...row.name.flat(), ...result.beside, ...unit.rest, finding.unit, range].filter(
+      (token) => token !== undefined && isOnRow(token),
+    ),
     ...result.value,
-    ...result.beside,
-    finding.unit,
-    chosen?.range,
+    ...marks,
+    ...left,
   ];
-  return Object.assign(value, {
-    doubts: doubts.filter((doubt) => typeof doubt === 'string'),
-    valueChoices: isAmbiguous ? [read(printed, asDecimal), read(printed, !asDecimal)] : [],
-    rangeChoices: choices.map((each) => ({
-      label: printedLabel(each),
-      ...endsOf(each.range, asDecimal),
-    })),
+  return {
+    ...interpreted,
+    doubts: [...new Set(doubts)].filter((doubt) => doubt !== false),
+    rangeChoices: gauge
+      ? [{ ...reference, label: `${gauge.range.low} - ${gauge.range.high}` }]
+      : interpreted.rangeChoices,
     section: row.section,
     page: row.line.page,
     source: [...new Set(shown.flatMap((span) => (span ? wordsIn(span) : [])))],
-  });
+  };
 }

@@ -35,16 +35,20 @@ export const RESULT_LABEL = anyOf(`
   (?:your |test |observed |measured )?(?:results?|values?)|resultados?|valor(?: (?:hallado|obtenido|encontrado))?
 `);
 
-export const HIGH_MARK = anyOf(
-  'hh?|hi|high|alt[oa]|elevad[oa]|elevated|above (?:high normal|range)|[↑▲⬆]+',
+const HIGH_MARK = anyOf(
+  'hh?|hi|high|alt[oa]|(?:elev|aument)ad[oa]|elevated|above (?:high )?(?:normal|range|reference(?: limit| range)?)|[↑▲⬆]+',
 );
-export const LOW_MARK = anyOf('ll?|lo|low|baj[oa]|disminuid[oa]|below (?:low normal|range)|[↓▼⬇]+');
+const LOW_MARK = anyOf(
+  'll?|lo|low|baj[oa]|disminuid[oa]|below (?:low )?(?:normal|range|reference(?: limit| range)?)|[↓▼⬇]+',
+);
 export const MARK = anyOf(`
-  ${HIGH_MARK}|${LOW_MARK}|[*!#]+|a?b?normal|critical|critico|borderline|optimal|(?:in|out of) range|[abn]
+  (?:very |muy )?(?:${HIGH_MARK}|${LOW_MARK})|[*!#]+|a?b?normal|alterad[oa]|patologic[oa]|critical|critico|panic|alert
+  borderline|optimal|(?:in|out of|outside) range|fuera del? rango|[abn]
 `);
 
 export const RESULT_IN_WORDS = anyOf(`
   (?:no[nt]?[ -]?)?(?:negativ[eoa]s?|positiv[eoa]s?|reactiv[eoa]|detect(?:ed|ad[oa]|able)|present(?:es?)?)
+  not\\s*applicable|no\\s*aplica(?:ble)?|(?:no[nt]?[ -]?)?i[mn]mune|equivocal|indetermina(?:te|d[oa])|dudos[oa]
   neg|pos|absent|ausentes?|ausencia|nil|none(?: (?:seen|detected))?|not seen|traces?|trazas?|indicios|vestigios
   no (?:contiene|se observan?|se detectan?|hay)|contiene|escas[oa]s?|abundantes?|moderad[oa]s?|regular(?:es)?
   few|rare|many|moderate|occasional|clear|cloudy|hazy|turbid|(?:pale |dark |light )?yellow|straw|amber
@@ -61,7 +65,7 @@ export const FEMALE = within('females?|women|woman|mujer(?:es)?|femenin[oa]s?|fe
 export const GOOD_TIER = within(`
   desirable|deseables?|optimal|optimum|optim[oa]s?|normal(?:es)?|ideal|recomendad[oa]|recommended|target
   suff?icien(?:t|te|cy|cia)|adequate|adecuad[oa]|non?[ -]?diabetic[oa]?s?|low risk|(?:sin|bajo) riesgo|riesgo bajo
-  negativ[eo]|non?[ -]?(?:reactiv[eo]|smokers?|fumador(?:es)?)|adult[oa]?s?|acc?eptable
+  negativ[eo]|non?[ -]?(?:reactiv[eo]|smokers?|fumador(?:es)?)|adult[oa]?s?|acc?eptable|(?:[ga]|stage |estadio )1(?!\\d)
 `);
 export const BAD_TIER = within(`
   (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?:very )?high(?: risk)?|low(?! risk)
@@ -70,13 +74,21 @@ export const BAD_TIER = within(`
   impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
   child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
   pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:good|fair|poor|buen|mal) control|smokers?|fumador(?:es)?
+  (?:[ga]|stage |estadio )[2-5][ab]?(?!\\d)
 `);
+/** Tiers that say what someone is, with no better or worse. */
+export const IMMUNITY = within(`
+  (?:no[nt]?[ -]?|un|sin )?(?:i[mn]mun(?:e|ity|idad|ized|izad[oa])|protect(?:ive|ed|ion|or(?:es)?)|proteccion|protegid[oa])|susceptible
+`);
+export const DETECTION = within(
+  '(?:no[nt]?[ -]?)?(?:negativ[eoa]|positiv[eoa]|reactiv[eoa]|detect(?:ed|ad[oa]))',
+);
 export const PHASE = within(`
   foll?icular|lutea?l?|ovula(?:tion|tory|toria|cion)|mid[ -]?cycle|(?:pre|post?)?[ -]?menopaus(?:e|al|ia|icas?)
 `);
 /** Words that only join the words of a tier's label. */
 export const TIER_FILLER = within(
-  'risk|riesgo|levels?|nivel(?:es)?|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd|er|do|no|years?|yrs|anos',
+  'risk|riesgo|levels?|nivel(?:es)?|status|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd|er|do|no|years?|yrs|anos',
 );
 
 export const PREVIOUS = anyOf(`

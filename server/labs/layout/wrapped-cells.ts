@@ -1,3 +1,4 @@
+import { MONTH_PATTERN } from '@govproc/core/forms';
 import type { Word } from '../pages/word';
 import { apart, cellsOf, type Line, lineOf, plainIn, type Span, wordsIn } from './lines';
 import { BAD_TIER, FEMALE, GOOD_TIER, MALE } from './vocabulary';
@@ -7,13 +8,33 @@ const FIGURE = String.raw`(?<![a-z\d])\d+`;
 const OPEN_LIMIT = '[<>≤≥]=?|than|(?:up|equal) to|(?:menor|mayor|[fp]erior|igual) (?:a|de|que)';
 const TIER = [GOOD_TIER, BAD_TIER, MALE, FEMALE].map(({ source }) => source).join('|');
 
+const AFTER_NOT =
+  /^(?:appli|apli|detect|reactiv|i[mn]mun|seen|done|perform|realiz|avail|estab|observ|se |contiene|not[ae]|com+ent)/;
+
 /** How a cell ends where it was broken, how its rest begins, and whether they are one word. */
 const BREAKS = [
+  {
+    end: String.raw`(?<=^|\t)(?:\d\d?[-/.]\d\d?|(?:\d\d?[-/.])?(?:${MONTH_PATTERN})\.?)[-/.]`,
+    rest: /^(?:19|20)?\d\d\b/,
+    isOneWord: true,
+  },
+  {
+    end: String.raw`(?<=^|\t)(?:19|20)\d\d-(?:\d\d-)?`,
+    rest: /^\d\d(?:-\d\d)?\b/,
+    isOneWord: true,
+  },
   { end: `${FIGURE}(?: ?[-~]| to)|${OPEN_LIMIT}`, rest: /^[\d.,]/ },
   { end: `(?:${TIER}) ?:`, rest: /^(?:[<>≤≥]=? ?|[\d.,]+ ?- ?)[\d.,]+$/ },
   { end: '(?<![a-z])x', rest: /^(?:10[^\d.,\s]|e\d|mm)/ },
-  { end: String.raw`[a-z]/|/1\.`, rest: /^\S+$/, isOneWord: true },
+  { end: String.raw`[a-z³⁶⁹]/|\^\d+/|/1\.`, rest: /^\S+$/, isOneWord: true },
   { end: `${FIGURE}-`, rest: /^[a-z]/, isOneWord: true },
+  { end: '(?<=^|\t)(?:not?|none|no se|see|ver)', rest: AFTER_NOT },
+  { end: '(?<![a-z])(?:above|below|out of|fuera del?)', rest: /^(?:rang|normal)/ },
+  { end: '(?<=^|\t)non?-', rest: AFTER_NOT, isOneWord: true },
+  {
+    end: String.raw`(?<=^|\t)(?:\d\d?[ -][a-z]{3,10}|[a-z]{3,10} \d\d?,)`,
+    rest: /^(?:19|20)\d\d\b/,
+  },
 ].map((kind) => ({ ...kind, ending: new RegExp(`(?:${kind.end})$`) }));
 const ANY_BREAK = new RegExp(`(?:${BREAKS.map(({ end }) => end).join('|')})(?=\t|$)`);
 
@@ -45,7 +66,7 @@ function mended(cell: Span, rest: Span): [upper: Line, lower: Line] | undefined 
   return [withWords(cell.line, upper), withWords(rest.line, lower)];
 }
 
-/** Brings up the rest of each range, unit or "25-OH" that a narrow column broke in two. */
+/** Brings up the rest of each range, unit, date, "Not detected" or "25-OH" that a narrow column broke in two. */
 export function unwrapCells(broken: Line[]): Line[] {
   const lines = [...broken];
   const margin = Math.min(...lines.map(({ words }) => words[0]?.left ?? Infinity));

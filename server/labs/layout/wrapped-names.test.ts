@@ -21,5 +21,7 @@ test('a result centred between two lines has both as its name, though each is a 
 HBA1C, GLYCATED
                          5.1     %     4.0 - 5.6
 HEMOGLOBIN`).map((word) => ({ ...word, y: word.y / 2 }));
-  expect(readLayout([words]).values).toMatchObject([{ name: 'HBA1C, GLYCATED HEMOGLOBIN' }]);
+  expect(readLayout([words]).studies[0].values).toMatchObject([
+    { name: 'HBA1C, GLYCATED HEMOGLOBIN' },
+  ]);
 });

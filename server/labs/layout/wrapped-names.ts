@@ -27,7 +27,13 @@ function partText(part: Token[]): string {
   return textOf(part) + (ending?.[1] ?? '');
 }
 
-export const fullName = (parts: Token[][]) => tidyName(parts.map(partText).join(' '));
+export const fullName = (parts: Token[][]) =>
+  tidyName(
+    parts
+      .map(partText)
+      .join(' ')
+      .replace(/(?<=\S-) /, ''),
+  );
 export const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
 const isBracketed = (part: Token[]) => /^\(.{1,16}\)$/.test(textOf(part));
 const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
@@ -60,7 +66,7 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
   const nextColumn = row.columns.find(({ role, left }) => role !== 'name' && left > end);
   const room = Math.min(valueLeft(row), nextColumn?.left ?? Infinity) - end - 2 * over.size;
   const hadToWrap = under.right - under.left > room;
-  return isSetClose && (hadToWrap || !isKnown(own) || (isKnown(joined) && !isKnown(other)));
+  return isSetClose && (hadToWrap || !isKnown(own) || isKnown(joined));
 }
 
 /** Adds to each row's name the lines that it wraps onto, upwards and downwards. */

@@ -32,7 +32,7 @@ export async function readPdfText(bytes: Uint8Array, password?: string): Promise
   const pages: TextPage[] = [];
   try {
     const document = await task.promise;
-    if (document.numPages <= LIMITS.studyPages)
+    if (document.numPages <= LIMITS.reportPages)
       for (let number = 1; number <= document.numPages; number++)
         pages.push(await readPage(await document.getPage(number)));
   } catch (error) {

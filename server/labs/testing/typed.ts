@@ -1,5 +1,6 @@
 import { readLayout } from '../layout/read-layout';
 import type { Word } from '../pages/word';
+import { reportOf } from '../studies';
 
 const [SIZE, PITCH, LEADING] = [10, 6, 13];
 
@@ -25,13 +26,18 @@ export function typedWords(page: string): Word[] {
   });
 }
 
-export const readTyped = (...pages: string[]) => readLayout(pages.map(typedWords));
+export const readTyped = (...pages: string[]) => reportOf(readLayout(pages.map(typedWords)));
 
-/** Each value as `name = result unit [low..high]`. */
-export const valuesIn = (...pages: string[]) =>
-  readTyped(...pages).values.map(({ name, comparator, value, text, unit, refLow, refHigh }) => {
-    const range = (refLow ?? refHigh) === null ? '' : `[${refLow ?? ''}..${refHigh ?? ''}]`;
-    return [name, '=', text ?? `${comparator ?? ''}${value}`, unit, range]
-      .filter(Boolean)
-      .join(' ');
-  });
+function inWords({ name, comparator, value, text, unit, refLow, refHigh }) {
+  const range = (refLow ?? refHigh) === null ? '' : `[${refLow ?? ''}..${refHigh ?? ''}]`;
+  return [name, '=', text ?? `${comparator ?? ''}${value}`, unit, range].filter(Boolean).join(' ');
+}
+
+/** Each value of the newest study as `name = result unit [low..high]`. */
+export const valuesIn = (...pages: string[]) => readTyped(...pages).values.map(inWords);
+
+/** Every value of a report, between its date and its mark. */
+export const resultsIn = ({ studies }) =>
+  studies.flatMap(({ date, values }) =>
+    values.map((value) => `${date} ${inWords(value)} ${value.mark ?? ''}`.trim()),
+  );

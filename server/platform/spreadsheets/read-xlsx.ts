@@ -49,6 +49,36 @@ function withErrorsAsText(part: Uint8Array<ArrayBuffer>) {
   return Buffer.from(xml.replace(/(<(?:\w+:)?c\b[^<>]{0,500} t=)"e"/g, '$1"str"'));
 }
 
+const PERCENT_FORMATS = ['9', '10'];
+
+/** The places, among a workbook's cell styles, of those that show a number as a percentage. */
+function percentStyles(part: Uint8Array = new Uint8Array()): Set<string> {
+  const xml = bufferOf(part).toString();
+  const idOf = (tag: string) => /\snumFmtId="(\d+)"/.exec(tag)?.[1] ?? '0';
+  const custom = (xml.match(/<(?:\w+:)?numFmt\s[^<>]*>/g) ?? []).filter((tag) =>
+    // A quoted or escaped sign is only printed, and does not multiply by a hundred.
+    tag.replace(/&quot;.*?&quot;|\\./g, '').includes('%'),
+  );
+  const formats = [...PERCENT_FORMATS, ...custom.map(idOf)];
+  const styles = xml.split(/<\/?(?:\w+:)?cellXfs\b/)[1]?.match(/<(?:\w+:)?xf\b[^<>]*>/g) ?? [];
+  return new Set(styles.flatMap((tag, at) => (formats.includes(idOf(tag)) ? String(at) : [])));
+}
+
+/** The reader gives 0.054 for a cell that shows 5.4%. */
+function withPercentsAsText(part: Uint8Array<ArrayBuffer>, styles: Set<string>) {
+  if (styles.size === 0) return part;
+  const cells =
+    /<((?:\w+:)?c\s[^<>]{0,500}[^/])>((?:<[^<>]*f\b[^<>]*>[^<>]*){0,2}<(?:\w+:)?v>)([-\d.e]+)</gi;
+  const xml = bufferOf(part)
+    .toString()
+    .replace(cells, (whole, tag: string, opening: string, number: string) => {
+      const isPercent = styles.has(/\ss="(\d+)"/.exec(tag)?.[1] ?? '') && !/\st="[^n]/.test(tag);
+      const shown = Number((Number(number) * 100).toPrecision(12));
+      return isPercent ? `<${tag.replace(' t="n"', '')} t="str">${opening}${shown}%<` : whole;
+    });
+  return Buffer.from(xml);
+}
+
 function cellOf(value: unknown): Cell {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   return typeof value === 'number' ? value : String(value ?? '');
@@ -61,7 +91,9 @@ export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
     if (!parts['xl/workbook.xml']) throw new Error('it holds no Excel workbook');
     const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
     if (cells > SHEET_LIMITS.cells) throw new SheetError('too_large', TOO_MANY_CELLS);
-    for (const [name, part] of Object.entries(parts)) parts[name] = withErrorsAsText(part);
+    const percents = percentStyles(parts['xl/styles.xml']);
+    for (const [name, part] of Object.entries(parts))
+      parts[name] = withPercentsAsText(withErrorsAsText(part), percents);
     // Packed again without compression, so that it is inflated only once.
     const sheets = await readWorkbook(new Blob([zipSync(parts, { level: 0 })]), { trim: false });
     return sheets.map(({ sheet, data }) => ({

@@ -1,0 +1,101 @@
+import { identify, recogniseUnit, specimenOf } from '@govproc/core/analytes';
+import { fold } from '@govproc/core/language';
+import type { Finding } from './evidence';
+import { apart, textIn, wordsIn } from './lines';
+import { canNameTest, isKnown, isMethod, nameOf } from './names';
+import type { ParsedLine } from './panels';
+import { isMeasured, type Row } from './rows';
+import { byCell, isNumeric, isRange, textOf, type Token } from './tokens';
+import { BLOOD_SECTION, METHOD, PART_OF_SECTION } from './vocabulary';
+import { nameOn } from './wrapped-names';
+
+/** Further than this many type sizes from a row, a line is not a part of it. */
+const NEAR = 1.9;
+
+function looksAlike(one: Token, other: Token): boolean {
+  const [a, b] = [wordsIn(one)[0], wordsIn(other)[0]];
+  if (!a || !b || Math.abs(a.left - b.left) > 2.5 * a.size) return false;
+  const tolerance = a.confidence ? 0.25 : 0.04;
+  return (
+    a.font === b.font &&
+    Math.abs(b.size / a.size - 1) < tolerance &&
+    Math.abs(a.y - b.y) < NEAR * a.size
+  );
+}
+
+function isHeading(text: string, name: string): boolean {
+  const plain = fold(text);
+  const standsOut = !/\p{Ll}/u.test(text) && text.length > 4 && /\p{Ll}/u.test(name);
+  return (
+    standsOut || !!specimenOf(text) || BLOOD_SECTION.test(plain) || PART_OF_SECTION.test(plain)
+  );
+}
+
+/** Words over or under a row's name that may be a part of it, and were not taken as one. */
+export function leftOfName({ row, name }: Finding, names: Set<Token[]>): Token[] {
+  const test = identify({ name });
+  const isAnother = (joined: string) => isKnown(joined) && identify({ name: joined }) !== test;
+  const beside = (line: ParsedLine | undefined, own?: Token) => {
+    const [part, first] = [nameOn(line), nameOn(line)[0]];
+    return own && first && !names.has(part) && looksAlike(own, first) ? part : [];
+  };
+  const over = beside(row.before, row.name[0]?.[0]);
+  const under = beside(
+    row.below.find((line) => !names.has(nameOn(line)) && nameOn(line).length > 0),
+    row.name.at(-1)?.[0],
+  );
+  const opening = nameOf(over);
+  if (opening && !isHeading(opening, name) && isAnother(`${opening} ${name}`)) return over;
+  if (under.length === 0) return [];
+  const text = nameOf(under);
+  if (isAnother(`${name} ${text}`)) return under;
+  const isExplained =
+    isKnown(text) || isMethod(text) || METHOD.test(fold(text)) || isHeading(text, name);
+  return isExplained || !canNameTest(text) || !row.line.text.includes('\t') ? [] : under;
+}
+
+/** A row's unit with the part that wrapped under it, or else the words left over there. */
+export function wholeUnit({ row, unit }: Finding): {
+  text: string;
+  rest: Token[];
+  isLeft: boolean;
+} {
+  const text = unit ? textIn(unit) : '';
+  const rest = row.below
+    .filter(({ y, size }) => unit && y > unit.line.y && y - unit.line.y < 1.5 * size)
+    .flatMap(({ tokens }) => byCell(tokens))
+    .find(
+      ([first]) =>
+        first &&
+        unit?.after === 'cell' &&
+        Math.abs(first.left - unit.left) < 2 * first.line.size &&
+        apart(first, unit) < 0,
+    );
+  if (!rest || rest.length > 3 || rest.some(isRange)) return { text, rest: [], isLeft: false };
+  const ending = textOf(rest);
+  const joined = text + (ending.startsWith('/') ? '' : ' ') + ending;
+  if (recogniseUnit(joined)) return { text: joined, rest, isLeft: false };
+  // The same unit again, or a note in brackets, takes nothing from it.
+  return { text, rest, isLeft: !recogniseUnit(ending) && !isMethod(ending) };
+}
+
+/** Rows that look like results and gave none, by their name or else by their text. */
+export function unreadRows(lines: ParsedLine[], rows: Row[], findings: Finding[]): string[] {
+  const read = new Set(findings.flatMap(({ row }) => row.name));
+  const found = new Set(findings.map(({ name }) => identify({ name }) ?? name));
+  const isMissing = (name: string) => isKnown(name) && !found.has(identify({ name }) ?? name);
+  const inNotes = new Set(rows.filter(({ isInNotes }) => isInNotes).map(({ line }) => line));
+  const isCell = (token: Token) =>
+    token.after === 'cell' && (token.kind === 'unit' || isNumeric(token));
+  const named = lines
+    .filter((line) => !inNotes.has(line))
+    .flatMap(({ entries }) => entries)
+    .filter(({ name, tail }) => !read.has(name) && tail.some(isCell))
+    .map(({ name }) => nameOf(name))
+    .filter(isMissing);
+  const nameless = rows.filter(
+    ({ name, isInNotes, results: [result] }) =>
+      name.length === 0 && !isInNotes && result && isMeasured(result),
+  );
+  return [...new Set([...named, ...nameless.map(({ tail }) => textOf(tail))])].slice(0, 50);
+}

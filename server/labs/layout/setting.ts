@@ -1,0 +1,87 @@
+import { identify, isKnownTest, specimenOf } from '@govproc/core/analytes';
+import type { Specimen, StudyValue } from '@govproc/core/studies';
+import type { Column } from './columns';
+import { canNameTest, isKnown, nameOf } from './names';
+import type { ParsedLine } from './panels';
+import { isNumeric, type Token } from './tokens';
+import * as words from './vocabulary';
+
+/** What the lines above a row say about it. */
+export interface Setting {
+  columns: Column[];
+  section: string | null;
+  specimen: Specimen | null;
+  /** The heading that gave the specimen, if it also names a test: "Urine microalbumin". */
+  testHeading?: Token[];
+  /** A heading has passed that may or may not have ended the specimen's section. */
+  mayHaveEnded?: boolean;
+  isInNotes: boolean;
+}
+
+export const NO_SETTING: Setting = { columns: [], section: null, specimen: null, isInNotes: false };
+
+const sampled = (specimen: Specimen | null) => ({
+  specimen,
+  testHeading: undefined,
+  mayHaveEnded: false,
+});
+
+/** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
+export function settingAfter(line: ParsedLine, setting: Setting): Setting {
+  const { plain, tokens, entries } = line;
+  // A remark in a table's own columns ends with its line.
+  if (words.NOTES.test(plain))
+    return {
+      ...setting,
+      isInNotes: !/^(?:interp|comment|coment|remark|observ)[a-z]*\t[^:]/.test(plain),
+    };
+  const hasCells = tokens.findLastIndex(({ after }) => after === 'cell') > 0;
+  if (hasCells && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
+  const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
+  if (stated) return specimenOf(stated) ? { ...setting, ...sampled(specimenOf(stated)) } : setting;
+
+  const { name = [], tail = [] } = entries[0] ?? {};
+  const title = nameOf(name);
+  const isHeading =
+    tokens.length <= 9 && /^[\p{Lu}\d].{2,}[^.]$/u.test(title) && !tail.some(isNumeric);
+  if (!isHeading) return setting;
+  const named = specimenOf(title);
+  const isPart = words.PART_OF_SECTION.test(plain);
+  const isNewSection = words.BLOOD_SECTION.test(plain) && !isPart;
+  if (!named && !isNewSection && title !== title.toUpperCase()) return setting;
+  if (!canNameTest(title) && !words.SPECIMEN_ONLY.test(plain)) return setting;
+  const isTest = isKnown(title);
+  const next = { ...setting, section: isTest ? setting.section : title, isInNotes: false };
+  if (named) return { ...next, ...sampled(named), testHeading: isTest ? name : undefined };
+  if (isNewSection || setting.testHeading) return { ...next, ...sampled(null) };
+  return { ...next, mayHaveEnded: setting.mayHaveEnded || !(isPart || isTest) };
+}
+
+/** The setting under a table's header. `isUsed` says whether the header before it had any rows. */
+export function settingUnder(own: Column[], line: ParsedLine, setting: Setting, isUsed: boolean) {
+  const has = (wanted: string) => own.some(({ role }) => role === wanted);
+  // A cumulative report lists its visits above the titles of its other columns.
+  const visits = isUsed || has('result') ? [] : setting.columns.filter(({ date }) => date);
+  return {
+    ...(has('name') ? setting : settingAfter(line, setting)),
+    columns: [...own, ...visits].sort((a, b) => a.left - b.left),
+    isInNotes: words.NOTES.test(line.plain),
+  };
+}
+
+const ONLY_IN_BLOOD = /^(?:glucose|lipids|thyroid|iron|vitamins|clotting|heart)$/;
+
+/** The specimen of a test under a heading, and whether the heading leaves it open. */
+export function specimenFor(
+  test: Pick<StudyValue, 'name' | 'unit'>,
+  { specimen, mayHaveEnded }: Pick<Setting, 'specimen' | 'mayHaveEnded'>,
+): { specimen: Specimen | null; isOpen: boolean } {
+  if (specimen !== 'urine' || !isKnownTest(test.name)) return { specimen, isOpen: false };
+  const [inBlood, inUrine] = [
+    identify({ ...test, specimen: null }),
+    identify({ ...test, specimen }),
+  ];
+  if (inBlood?.specimen !== 'blood' || inBlood === inUrine) return { specimen, isOpen: false };
+  const hasEnded = !inUrine && ONLY_IN_BLOOD.test(inBlood.panel);
+  return hasEnded ? { specimen: null, isOpen: false } : { specimen, isOpen: !!mayHaveEnded };
+}
