@@ -148,7 +148,8 @@ test('a locked PDF is opened, its questions are answered, and a second copy is n
   await expect(heading(page, '1 value is not checked')).toBeVisible();
   await checkSheet(page, 'study-unchecked');
   await button(page, 'Save anyway').click();
-  await expect(heading(page, 'You already have this study')).toBeVisible();
+  await expect(heading(page, 'Some of these results are already saved')).toBeVisible();
+  await expect(button(page, 'Save the 2 new results')).toBeVisible();
   await checkSheet(page, 'study-duplicate');
   await button(page, 'Discard this copy').click();
   await expect(button(page, 'Save study')).toBeHidden();
@@ -192,7 +193,7 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await page.getByRole('button', { name: /^Correct/ }).click();
   await button(page, 'Edit Ferritin').click();
   await field(page, 'Result').fill('51,5');
-  await field(page, 'Range from').fill('15');
+  await field(page, 'Range').fill('>51,5');
   await button(page, 'Done').click();
   await page.reload();
   await expect(card(page, 'Ferritin')).toContainText('51.5');
@@ -203,6 +204,22 @@ test('a file that cannot be read leads to entry by hand, and the study is then c
   await save(page);
   expect(await citizen.get(`/studies/${id}`)).toMatchObject({
     date: '2024-03-14',
-    values: [{ comparator: null, value: 51.5, refLow: 15 }],
+    values: [{ comparator: null, value: 51.5, refLow: 51.5, refLowStrict: true }],
+    outOfRange: 1,
   });
+
+  // The next entry starts from this one's unit and range, and neither slip passes in silence.
+  await page.goto('/study/new');
+  await button(page, /^Enter by hand/).click();
+  await button(page, 'Add a value').click();
+  await field(page, 'Test').fill('Ferritina');
+  await expect(field(page, 'Range')).toHaveValue('>51,5');
+  await expect(field(page, 'Unit')).toHaveValue('ng/mL');
+  await field(page, 'Unit').fill('');
+  await field(page, 'Result').fill('6O.9');
+  await button(page, 'Done').click();
+  await expect(text(page, 'written with a letter')).toBeVisible();
+  await button(page, 'It is right').click();
+  await button(page, 'ng/mL, as before').click();
+  await expect(card(page, 'Ferritina')).toContainText('60.9 ng/mL');
 });

@@ -10,6 +10,7 @@ import { feed } from './feed';
 import { files } from './files';
 import { health } from './health';
 import { identity } from './identity';
+import { imports } from './imports';
 import { labs } from './labs';
 import { logos } from './logos';
 import { mail } from './mail';
@@ -40,6 +41,7 @@ export const domains: Domain[] = [
   signing,
   health,
   labs,
+  imports,
   reports,
   sockets,
   chat,

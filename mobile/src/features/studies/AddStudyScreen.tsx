@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation';
-import { ErrorNotice, Notice } from '@/components/ui';
+import { ErrorNotice } from '@/components/ui';
 import { useCorrectStudy, useCreateStudy, useFindDuplicates } from '@/features/health';
 import { AppError, hasCode } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
@@ -16,11 +16,13 @@ import {
   studyDraftKey,
   type NewStudyDraft,
 } from './draft';
+import { ImportStep } from './import/ImportStep';
 import { PagesStep } from './intake/PagesStep';
 import { ReadingStep } from './intake/ReadingStep';
 import { SourceStep } from './intake/SourceStep';
 import { usePages } from './intake/use-pages';
-import { forgetExtraction, useExtraction } from './queries';
+import { forgetExtractions, useExtraction, useFindRepeats } from './queries';
+import { LeftOut } from './review/LeftOut';
 import { ReviewStep } from './review/ReviewStep';
 import { useText } from './review/text';
 import type { StudyContent } from './review/use-saving';
@@ -33,21 +35,27 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
   const api = useDirectoryApi();
   const key = studyDraftKey(api);
   const [draft, update] = useSavedRecord(key, blank);
-  const { studyId: id, extractionId, review } = draft;
+  const { studyId: id, extractionId, review, answers } = draft;
   const pages = usePages(api, draft, update);
   const report = useExtraction(review && extractionId).data?.report;
   const create = useCreateStudy();
   const correct = useCorrectStudy(id);
   const duplicates = useFindDuplicates();
+  const findRepeats = useFindRepeats();
   const [hasEnded, setHasEnded] = useState(false);
 
   // Backing out of the camera leaves an empty draft, which sign-out would warn of as unsent.
   useEffect(() => () => dropIfEmpty(studyDraftKey(api)), [api]);
 
-  function end() {
+  function end(readingIds = extractionId ? [extractionId] : []) {
     setHasEnded(true);
-    forgetExtraction(api, extractionId);
+    void forgetExtractions(api, readingIds);
     void discardDraft(key);
+  }
+
+  async function findCopies(content: StudyContent) {
+    const [study] = await duplicates.mutateAsync({ id, fileKeys: pages.fileKeys, ...content });
+    return { study, repeats: await findRepeats({ ...content, id }) };
   }
 
   async function save(content: StudyContent) {
@@ -68,8 +76,25 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
   const enterByHand = () => update(() => ({ review: EMPTY_REVIEW }));
 
   if (hasEnded) return <Screen />;
+  // Release 0.2.0 read a PDF and photos as one report, and its drafts may hold such a reading.
+  const isImport = answers !== undefined || (pages.areManyReports && !extractionId && !review);
+  if (isImport && draft.files.length > 0) {
+    return (
+      <ImportStep
+        id={id}
+        pages={pages}
+        readId={extractionId}
+        answers={answers ?? {}}
+        onAnswer={(change) => update((current) => ({ answers: change(current.answers ?? {}) }))}
+        onEnd={(readingIds, isSaved) => {
+          end(readingIds);
+          if (isSaved) router.replace({ pathname: '/import/[id]', params: { id } });
+          else goBack();
+        }}
+      />
+    );
+  }
   if (review) {
-    const { unreadPages: unread = [], unreadTests: missed = [] } = report ?? {};
     return (
       <ReviewStep
         title={t(report ? 'reviewTitle' : 'byHandTitle')}
@@ -79,9 +104,7 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
         onChange={(changes) =>
           update((current) => ({ review: { ...review, ...current.review, ...changes } }))
         }
-        findDuplicates={(content) =>
-          duplicates.mutateAsync({ id, fileKeys: pages.fileKeys, ...content })
-        }
+        findCopies={findCopies}
         save={save}
         onBack={isUntouched(review) ? () => update(() => ({ review: undefined })) : undefined}
         discardLabel={t('discardStudy')}
@@ -90,15 +113,7 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
           goBack();
         }}
       >
-        {unread.length > 0 && (
-          <Notice
-            tone="warning"
-            text={t('unreadPages', { count: unread.length, pages: unread.join(', ') })}
-          />
-        )}
-        {missed.length > 0 && (
-          <Notice tone="warning" text={t('unreadTests', { tests: missed.join(', ') })} />
-        )}
+        {report && <LeftOut reports={[{ report }]} />}
         {pages.slot.entries.map(({ file, error, retry }) => (
           <ErrorNotice key={file.id} error={error} onRetry={retry} />
         ))}
@@ -110,7 +125,9 @@ function AddStudy({ onStartOver }: { onStartOver: () => void }) {
       <ReadingStep
         id={extractionId}
         fileKeys={pages.fileKeys}
-        onRead={(read) => update(() => ({ review: reviewOf(read) }))}
+        onRead={(read) =>
+          update(() => (read.studies.length > 1 ? { answers: {} } : { review: reviewOf(read) }))
+        }
         onFilesLost={() => {
           pages.uploadAgain();
           update(() => ({ extractionId: undefined }));

@@ -1,3 +1,4 @@
+import { NO_QUESTIONS } from '@govproc/core/extraction';
 import type { Study } from '@govproc/core/studies';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout';
@@ -6,7 +7,7 @@ import { useCorrectStudy, useStudy } from '@/features/health';
 import { hasCode } from '@/services/errors';
 import { clearStored, store, useStored } from '@/services/storage';
 import { useDirectoryApi } from '@/state/api';
-import { NO_QUESTIONS, studyDraftKey, type Review } from './draft';
+import { studyDraftKey, type Review } from './draft';
 import { ReviewStep } from './review/ReviewStep';
 import { useText } from './review/text';
 import type { StudyContent } from './review/use-saving';
@@ -51,6 +52,7 @@ export function CorrectStudyScreen() {
       title={t('correctTitle')}
       subtitle={t('correctHint')}
       review={correction}
+      owner={study.patientId}
       onChange={(changes) => void store(key, { ...correction, ...changes })}
       save={save}
       discardLabel={t('discardChanges')}

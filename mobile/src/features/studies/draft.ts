@@ -1,20 +1,22 @@
-import type { ExtractedReport, ExtractedValue } from '@govproc/core/extraction';
-import type { StudyValue } from '@govproc/core/studies';
+import {
+  type ExtractedReport,
+  NO_QUESTIONS,
+  type PrintedPatient,
+  type Reviewed,
+  reviewedOf,
+} from '@govproc/core/extraction';
+import type { ImportAnswers } from '@govproc/core/imports';
+import { UNRECORDED } from '@govproc/core/studies';
 import type { Api } from '@/services/api';
 import { clearStored, readStored, UNSENT } from '@/services/storage';
 import type { StorageKey } from '@/services/storage-key';
 import type { WithFiles } from '@/state/drafts';
 
-export type Questions = Pick<ExtractedValue, 'doubts' | 'valueChoices' | 'rangeChoices'>;
-
-/** A value under review. */
-export interface Entry extends Questions {
+export interface Entry extends Reviewed {
   /** Its place in the report, which also finds its strip. */
   index: number;
-  value: StudyValue;
   /** Keeps a doubtful value at the top after its question is answered, so the list holds still. */
   isFirst?: boolean;
-  isRemoved?: boolean;
 }
 
 export interface Review {
@@ -23,6 +25,9 @@ export interface Review {
   dateChoices: string[];
   lab: string;
   entries: Entry[];
+  /** Who the report names, and whose the user has said that it is. */
+  printed?: PrintedPatient;
+  patientId?: string | null;
 }
 
 export interface NewStudyDraft extends WithFiles {
@@ -30,6 +35,8 @@ export interface NewStudyDraft extends WithFiles {
   studyId: string;
   extractionId?: string;
   review?: Review;
+  /** In place of `review`, where the files hold several studies. */
+  answers?: ImportAnswers;
 }
 
 export const studyDraftKey = (api: Api, studyId = 'new') => [
@@ -39,22 +46,26 @@ export const studyDraftKey = (api: Api, studyId = 'new') => [
   studyId,
 ];
 
-export const NO_QUESTIONS: Questions = { doubts: [], valueChoices: [], rangeChoices: [] };
 export const EMPTY_REVIEW: Review = { date: '', dateChoices: [], lab: '', entries: [] };
 
-export function reviewOf({ date, dateChoices, lab, values }: ExtractedReport): Review {
-  const entries = values.map(
-    ({ doubts, valueChoices, rangeChoices, section, page, strip, ...value }, index) => ({
-      index,
-      value,
-      doubts,
-      valueChoices,
-      rangeChoices,
-      isFirst: doubts.length > 0,
-    }),
-  );
-  return { date: date ?? '', dateChoices, lab: lab ?? '', entries };
+export function reviewOf({ date, dateChoices, lab, patient, values }: ExtractedReport): Review {
+  const entries = values.map((value, index) => ({
+    ...reviewedOf(value),
+    index,
+    isFirst: value.doubts.length > 0,
+  }));
+  return { date: date ?? '', dateChoices, lab: lab ?? '', printed: patient, entries };
 }
+
+/** A review that release 0.2.0 left on the phone lacks the fields that came later. */
+export const upToDate = (review: Review): Review => ({
+  ...review,
+  entries: review.entries.map((entry) => ({
+    ...NO_QUESTIONS,
+    ...entry,
+    value: { ...UNRECORDED, ...entry.value },
+  })),
+});
 
 export const keptEntries = ({ entries }: Review) => entries.filter(({ isRemoved }) => !isRemoved);
 export const openEntries = (review: Review) =>

@@ -1,4 +1,5 @@
 import type { Extraction } from '@govproc/core/extraction';
+import type { ImportedStudy, ImportPreview } from '@govproc/core/imports';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { Api } from '@/services/api';
 import { useDirectoryApi } from '@/state/api';
@@ -7,7 +8,7 @@ import { queryClient } from '@/state/queries';
 const POLL_MS = 500;
 
 const keyOf = (api: Api, id?: string) => [...api.scope, 'extraction', id];
-const isUnderWay = (extraction?: Extraction) =>
+export const isUnderWay = (extraction?: Extraction) =>
   extraction?.status === 'queued' || extraction?.status === 'reading';
 
 /** Follows a reading to its end. Given files, it starts the reading, which is safe to repeat. */
@@ -37,7 +38,16 @@ export function useRetryExtraction(id: string) {
   });
 }
 
-/** Erases a reading from the server. If that fails, the server's own sweep does it later. */
-export function forgetExtraction(api: Api, id: string | undefined): void {
-  if (id) api.delete(`/extractions/${id}`).catch(() => {});
+/** Erases readings from the server. If that fails, the server's own sweep does it later. */
+export async function forgetExtractions(api: Api, ids: string[]): Promise<void> {
+  for (const id of ids) await api.delete(`/extractions/${id}`).catch(() => {});
+}
+
+/** Resolves to the places of those of a study's values that the account already has. */
+export function useFindRepeats() {
+  const api = useDirectoryApi();
+  return async ({ id, ...study }: ImportedStudy & { id: string }) => {
+    const body = { studies: [study], exceptStudyId: id };
+    return (await api.post<ImportPreview>('/imports/preview', body)).repeats[0] ?? [];
+  };
 }

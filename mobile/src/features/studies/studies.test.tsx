@@ -1,4 +1,6 @@
+import { UNRECORDED } from '@govproc/core/studies';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { formatFor } from '@/i18n';
 import {
   cachedFile,
@@ -47,6 +49,12 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
   await type('Test', 'Nitrites');
   await type('Result', 'Negative');
   await press('Urine', 'radio');
+  // iOS may never show a sheet that takes another's place.
+  const sheet = screen.UNSAFE_getByType(Modal).instance;
+  await press('Cancel');
+  await screen.findByText('Discard what you typed?');
+  expect(screen.UNSAFE_getByType(Modal).instance).toBe(sheet);
+  await press('Keep editing');
   await press('Done');
   await screen.findByText('Nitrites');
 
@@ -66,6 +74,22 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
       },
     ]),
   );
+});
+
+test('a spreadsheet of several dates is reviewed once, saved and undone', async () => {
+  const agency = await server.agency();
+  const citizen = await server.citizen(agency);
+  await openApp({ agency, citizen, path: '/study/new' });
+  device.picks = [cachedFile('mine.csv', 'Date,Glucose\n2023-01-05,92\n2024-01-05,104')];
+  await press(/^Bring in your history/);
+  await screen.findByText('This result has no unit. Which is it?', {}, { timeout: 90_000 });
+  await press('mg/dL');
+  await press('Save 2 results');
+  await press('Undo this import');
+  expect((await citizen.get('/studies/series/glucose')).points).toHaveLength(2);
+  await press('Delete these results');
+  await screen.findByText('Nothing of this import is left');
+  expect((await citizen.get('/studies')).items).toEqual([]);
 });
 
 test('pages are added past a denied camera, full storage and the end of the app', async () => {
@@ -99,16 +123,17 @@ test('a typed 1,250 is asked about in Spanish, but not one that was left as it w
     unit: 'mUI/L',
     refLow: null,
     refHigh: 4.125,
+    ...UNRECORDED,
     specimen: null,
   };
   const fields = fieldsOf(value, format);
-  const schema = valueFormSchema({ value }, format);
+  const schema = valueFormSchema({ value, doubts: [] }, format);
   expect(schema.parse(fields)).toMatchObject({ value, doubts: [] });
   const asked = schema.parse({ ...fields, value: '1,250' });
   expect([asked.doubts, asked.valueChoices.sort()]).toEqual([['ambiguous_number'], [1.25, 1250]]);
   for (const [field, typed] of [
-    ['refLow', '1.005'],
-    ['refLow', 'none'],
+    ['range', '<1.005'],
+    ['range', 'none'],
     ['name', ' '],
     ['value', ''],
   ])

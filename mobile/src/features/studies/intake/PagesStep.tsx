@@ -7,20 +7,20 @@ import type { Pages } from './use-pages';
 
 export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void }) {
   const t = useText();
-  const { slot, areUploaded, isOnePdf } = pages;
+  const { slot, areUploaded, isOneFile } = pages;
 
-  // A PDF is a whole report, so there is no other page to wait for.
+  // A PDF or a spreadsheet is a whole report, so there is no other page to wait for.
   useEffect(() => {
-    if (isOnePdf && areUploaded) onRead();
-  }, [isOnePdf, areUploaded, onRead]);
+    if (isOneFile && areUploaded) onRead();
+  }, [isOneFile, areUploaded, onRead]);
 
   return (
     <Screen
       title={t('pagesTitle')}
-      subtitle={isOnePdf ? undefined : t('pagesHint')}
+      subtitle={isOneFile ? undefined : t('pagesHint')}
       offlineText={t('offline')}
       footer={
-        !isOnePdf && (
+        !isOneFile && (
           <Button
             icon="document-scanner"
             label={t('read')}
@@ -35,16 +35,16 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
           <FileStrip
             key={entry.file.id}
             entry={entry}
-            onReplace={() => slot.pick(isOnePdf ? 'files' : 'photos', entry.file.id)}
+            onReplace={() => slot.pick(isOneFile ? 'files' : 'photos', entry.file.id)}
             onRemove={() => slot.remove(entry.file.id)}
           />
         ))}
         <Refusals slot={slot} />
-        {!isOnePdf && (
+        {!isOneFile && (
           <SourceButtons sources={['camera', 'photos']} busy={slot.busy} onPick={slot.pick} />
         )}
       </Card>
-      {!isOnePdf && <Notice icon="lightbulb-outline" text={t('photoTip')} />}
+      {!isOneFile && <Notice icon="lightbulb-outline" text={t('photoTip')} />}
     </Screen>
   );
 }

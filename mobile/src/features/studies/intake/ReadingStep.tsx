@@ -1,13 +1,13 @@
 import type { ExtractedReport, Extraction } from '@govproc/core/extraction';
-import { LIMITS } from '@govproc/core/limits';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Screen } from '@/components/layout';
-import { Button, EmptyState, ErrorNotice, ProgressBar, Text, TextField } from '@/components/ui';
+import { Button, EmptyState, ErrorNotice, ProgressBar, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useColors } from '@/theme';
 import { useExtraction, useRetryExtraction } from '../queries';
+import { isLocked, PasswordRequest, useFailureText } from './failures';
 import { useText } from './text';
 
 function Progress({ extraction }: { extraction?: Extraction }) {
@@ -37,36 +37,6 @@ function Progress({ extraction }: { extraction?: Extraction }) {
   );
 }
 
-interface PasswordProps {
-  wasWrong: boolean;
-  busy: boolean;
-  onSubmit: (password: string) => void;
-}
-
-function PasswordRequest({ wasWrong, busy, onSubmit }: PasswordProps) {
-  const t = useText();
-  const [password, setPassword] = useState('');
-  const submit = () => password !== '' && onSubmit(password);
-  return (
-    <EmptyState icon="lock" title={t('locked')} message={t('lockedHint')}>
-      <View className="w-full gap-3">
-        <TextField
-          label={t('password')}
-          secureTextEntry
-          autoFocus={wasWrong}
-          autoComplete="off"
-          maxLength={200}
-          value={password}
-          error={wasWrong && password === '' ? t('wrongPassword') : undefined}
-          onChangeText={setPassword}
-          onSubmitEditing={submit}
-        />
-        <Button label={t('unlock')} busy={busy} disabled={password === ''} onPress={submit} />
-      </View>
-    </EmptyState>
-  );
-}
-
 interface Props {
   id: string;
   fileKeys: string[];
@@ -90,7 +60,7 @@ export function ReadingStep({
   const { data: extraction, error, refetch } = useExtraction(id, fileKeys);
   const retry = useRetryExtraction(id);
   const { report, failure } = extraction ?? {};
-  const isLocked = failure === 'password_needed' || failure === 'wrong_password';
+  const explain = useFailureText();
 
   useEffect(() => {
     if (report) onRead(report);
@@ -103,20 +73,15 @@ export function ReadingStep({
   return (
     <Screen title={t('title')} offlineText={t('offline')}>
       {!failure && !error && <Progress extraction={extraction} />}
-      {isLocked && (
+      {isLocked(failure) && (
         <PasswordRequest
           wasWrong={failure === 'wrong_password'}
           busy={retry.isPending}
           onSubmit={retry.mutate}
         />
       )}
-      {failure && !isLocked && (
-        <EmptyState
-          icon="search-off"
-          tone="warning"
-          title={t(failure)}
-          message={t(`${failure}_hint`, { pages: LIMITS.studyPages, values: LIMITS.studyValues })}
-        >
+      {failure && !isLocked(failure) && (
+        <EmptyState icon="search-off" tone="warning" {...explain(failure)}>
           {failure === 'interrupted' && (
             <Button
               variant="soft"
@@ -131,7 +96,7 @@ export function ReadingStep({
       <ErrorNotice error={retry.error} />
       {!!(failure ?? error) && (
         <Button
-          variant={isLocked ? 'outlined' : 'filled'}
+          variant={isLocked(failure) ? 'outlined' : 'filled'}
           label={t('byHand')}
           onPress={onEnterByHand}
         />

@@ -3,11 +3,12 @@ import { Screen } from '@/components/layout';
 import { Card, Icon, IconCircle, Notice, Text, type IconName } from '@/components/ui';
 import { Refusals } from '@/features/documents';
 import { useLargeText, type Tone } from '@/theme';
+import { EarlierImports } from '../import/EarlierImports';
 import { useText } from './text';
 import type { Pages } from './use-pages';
 
 interface SourceProps {
-  source: 'pdf' | 'camera' | 'photos' | 'byHand';
+  source: 'pdf' | 'history' | 'camera' | 'photos' | 'byHand';
   icon: IconName;
   tone: Tone;
   onPress: () => void;
@@ -37,7 +38,8 @@ export function SourceStep({ pages, onEnterByHand }: { pages: Pages; onEnterByHa
     <Screen title={t('title')} subtitle={t('subtitle')}>
       {slot.busy && <Notice icon="hourglass-top" text={t('preparing')} />}
       <Refusals slot={slot} />
-      <Source source="pdf" icon="picture-as-pdf" tone="brand" onPress={pages.choosePdf} />
+      <Source source="pdf" icon="picture-as-pdf" tone="brand" onPress={pages.choosePdfs} />
+      <Source source="history" icon="history" tone="brand" onPress={pages.chooseHistory} />
       <Source source="camera" icon="photo-camera" tone="info" onPress={() => slot.pick('camera')} />
       <Source
         source="photos"
@@ -52,6 +54,7 @@ export function SourceStep({ pages, onEnterByHand }: { pages: Pages; onEnterByHa
           {t('privacy')}
         </Text>
       </View>
+      <EarlierImports />
     </Screen>
   );
 }

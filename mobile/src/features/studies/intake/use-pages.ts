@@ -1,11 +1,16 @@
 import { LIMITS } from '@govproc/core/limits';
 import { useDocuments, type Slot } from '@/features/documents';
 import type { Api } from '@/services/api';
+import type { LocalFile } from '@/services/file-store';
 import { chooseFiles } from '@/services/files';
 import type { Update, WithFiles } from '@/state/drafts';
 import { useText } from './text';
 
 const PDF = 'application/pdf';
+/** Phones disagree on the type of a CSV or NDJSON file, so the server judges by content. */
+const ANY_FILE = '*/*';
+
+export const isPhoto = ({ mime }: LocalFile) => mime.startsWith('image/');
 
 export type Pages = ReturnType<typeof usePages>;
 
@@ -15,21 +20,24 @@ export function usePages(api: Api, draft: WithFiles, update: Update<WithFiles>) 
   const rules = {
     key: 'report',
     label: t('pagesTitle'),
-    mimeTypes: [PDF, 'image/jpeg', 'image/png'],
+    mimeTypes: ['image/jpeg', 'image/png', ANY_FILE],
     maxMB: LIMITS.uploadMB,
     required: false,
-    maxFiles: LIMITS.studyPages,
+    maxFiles: draft.files.every(isPhoto) ? LIMITS.studyPages : LIMITS.importFiles,
     forReading: true,
   };
   const documents = useDocuments(api, [rules], draft, update);
   const slot = documents.slots[0] as Slot;
+  const arePhotos = draft.files.every(isPhoto);
   return {
     slot,
     fileKeys: documents.attachments.map(({ fileKey }) => fileKey),
     areUploaded: documents.lacks.length === 0,
-    isOnePdf: draft.files.length === 1 && draft.files[0]?.mime === PDF,
+    /** Photos are the pages of one report. Any other file is a whole one. */
+    isOneFile: !arePhotos && draft.files.length === 1,
+    areManyReports: !arePhotos && draft.files.length > 1,
     uploadAgain: documents.uploadAgain,
-    // One at a time: several PDFs are nearly always several studies, each with its own date.
-    choosePdf: () => slot.add(chooseFiles([PDF], false)),
+    choosePdfs: () => slot.add(chooseFiles([PDF])),
+    chooseHistory: () => slot.add(chooseFiles([ANY_FILE])),
   };
 }

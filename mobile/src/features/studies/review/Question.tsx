@@ -1,50 +1,71 @@
-import { questionValue } from '@govproc/core/analytes';
-import type { StudyValue } from '@govproc/core/studies';
+import { questionValue, suggestUnits } from '@govproc/core/analytes';
+import type { Answer, Reviewed } from '@govproc/core/extraction';
+import { NO_RANGE, type Series } from '@govproc/core/studies';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import type { Entry } from '../draft';
+import { lastEntryOf } from './last-entry';
 import { useText } from './text';
 import { typedForm } from './value-form';
 
 interface Props {
-  entry: Entry;
-  onChange: (entry: Entry) => void;
+  entry: Reviewed;
+  /** The person's saved results, for the unit that a test had before. */
+  history: Series[];
+  onAnswer: (answer: Answer) => void;
   onEdit: () => void;
 }
 
-type Answer = [label: string, changes: Partial<StudyValue>];
+type Option = [label: string, answer: Answer];
 
 /** The first open doubt about a value, with its answers one tap away. */
-export function Question({ entry, onChange, onEdit }: Props) {
+export function Question({ entry, history, onAnswer, onEdit }: Props) {
   const t = useText();
   const format = useFormat();
-  const [doubt, ...later] = entry.doubts;
+  const { value } = entry;
+  const [doubt] = entry.doubts;
   if (!doubt) return null;
   // Without grouping, or the two readings of 1.250 would look alike again.
-  const number = (value: number) => typedForm(value, format);
+  const number = (amount: number) => typedForm(amount, format);
+  const asRead: Option = [t('isRight'), {}];
 
-  function answers(): Answer[] {
-    if (doubt === 'ambiguous_number')
-      return entry.valueChoices.map((value) => [
-        `${number(value)} ${entry.value.unit}`.trim(),
-        { value },
-      ]);
-    if (doubt === 'several_ranges') {
-      const ranges = entry.rangeChoices.map(({ label, ...range }): Answer => [label, range]);
-      return [...ranges, [t('noRange'), {}]];
+  function options(): Option[] {
+    switch (doubt) {
+      case 'ambiguous_number':
+        return entry.valueChoices.map((reading, choice) => [
+          `${number(reading)} ${value.unit}`.trim(),
+          { choice },
+        ]);
+      case 'several_ranges':
+        return [
+          ...entry.rangeChoices.map(({ label }, choice): Option => [label, { choice }]),
+          [t('noRange'), { changes: { ...NO_RANGE, refText: null } }],
+        ];
+      case 'unsure_specimen':
+        return (['blood', 'urine'] as const).map((specimen) => [
+          t(specimen),
+          { changes: { specimen } },
+        ]);
+      case 'missing_unit': {
+        const before = lastEntryOf(history, value.name, value.specimen)?.unit;
+        const usual = suggestUnits(value).filter((unit) => unit !== before);
+        return [
+          ...(before
+            ? [[t('asBefore', { unit: before }), { changes: { unit: before } }] as Option]
+            : []),
+          ...usual.map((unit): Option => [unit, { changes: { unit } }]),
+          [t('noUnit'), {}],
+        ];
+      }
+      case 'unsure_layout':
+        return [asRead, [t('leaveOut'), { isRemoved: true }]];
+      default: {
+        const likely = questionValue(value)?.suggestion;
+        if (likely == null) return [asRead];
+        const changes = { value: likely, digits: null };
+        return [[t('changeTo', { value: number(likely) }), { changes }], asRead];
+      }
     }
-    const value = questionValue(entry.value)?.suggestion;
-    const asRead: Answer = [t('isRight'), {}];
-    return value == null
-      ? [asRead]
-      : [[t('changeTo', { value: number(value) }), { value }], asRead];
-  }
-
-  function answer(changes: Partial<StudyValue>) {
-    // Whoever has compared a value with the page has answered every doubt about its reading.
-    const doubts = later.filter((other) => other === 'several_ranges');
-    onChange({ ...entry, doubts, value: { ...entry.value, ...changes } });
   }
 
   return (
@@ -53,22 +74,22 @@ export function Question({ entry, onChange, onEdit }: Props) {
         {t(doubt)}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        {answers().map(([label, changes], index) => (
+        {options().map(([label, answer], index) => (
           <Button
             key={index}
             small
             variant="outlined"
             className="grow"
             label={label}
-            onPress={() => answer(changes)}
+            onPress={() => onAnswer(answer)}
           />
         ))}
-        {doubt !== 'ambiguous_number' && doubt !== 'several_ranges' && (
+        {!/ambiguous_number|several_ranges|unsure_specimen/.test(doubt) && (
           <Button
             small
             variant="outlined"
             className="grow"
-            label={t('correctIt')}
+            label={t(doubt === 'missing_unit' ? 'otherUnit' : 'correctIt')}
             onPress={onEdit}
           />
         )}

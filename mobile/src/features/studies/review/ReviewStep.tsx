@@ -1,29 +1,38 @@
-import type { Strip } from '@govproc/core/extraction';
+import { answered, isSamePerson, NOBODY, type Strip } from '@govproc/core/extraction';
 import { LIMITS } from '@govproc/core/limits';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { ListScreen } from '@/components/layout';
 import {
+  Badge,
   Button,
-  ConfirmSheet,
+  Card,
   EmptyState,
   ErrorNotice,
   Sheet,
   Text,
+  TextField,
   type Focusable,
 } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { keptEntries, openEntries, type Entry, type Review } from '../draft';
-import { StudyFacts } from './StudyFacts';
+import { keptEntries, openEntries, upToDate, type Entry, type Review } from '../draft';
+import { DayChoice } from './DayChoice';
+import { DiscardSheet } from './DiscardSheet';
+import { Question } from './Question';
 import { useText } from './text';
+import { UncheckedSheet } from './UncheckedSheet';
+import { useChosenPerson, useHistory } from './use-chosen-person';
 import { useSaving, type Saver } from './use-saving';
 import { ValueCard } from './ValueCard';
 import { ValueSheet } from './ValueSheet';
+import { Whose } from './Whose';
 
 interface Props extends Saver {
   title: string;
   subtitle: string;
   review: Review;
+  /** Whose a saved study is. For a new one, the review asks. */
+  owner?: string | null;
   /** By each value's place in the report. */
   strips?: (Strip | null)[];
   onChange: (changes: Partial<Review>) => void;
@@ -36,13 +45,19 @@ interface Props extends Saver {
 
 /** A study's date, lab and values, to check and change before it is saved. */
 export function ReviewStep(props: Props) {
-  const { review, strips, onChange, discardLabel, onDiscard } = props;
+  const { owner, strips, onChange, discardLabel, onDiscard } = props;
+  const review = upToDate(props.review);
+  const { printed = NOBODY } = review;
+  const chosen = useChosenPerson();
+  const stated = owner === undefined ? review.patientId : owner;
+  const patientId = stated === undefined && isSamePerson(printed, chosen) ? chosen.id : stated;
+  const history = useHistory(patientId);
   const t = useText();
   const format = useFormat();
   const list = useRef<FlatList<Entry>>(null);
   const date = useRef<Focusable>(null);
   const showTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const saving = useSaving(review, props, {
+  const saving = useSaving(review, patientId, props, {
     showTop,
     focusDate() {
       showTop();
@@ -65,6 +80,8 @@ export function ReviewStep(props: Props) {
   const put = (entry: Entry) =>
     onChange({ entries: Object.assign([...entries], { [entry.index]: entry }) });
   const { question } = saving;
+  const isPartlyNew =
+    question?.kind === 'duplicate' && question.repeats.length > 0 && question.newCount > 0;
 
   return (
     <>
@@ -77,12 +94,32 @@ export function ReviewStep(props: Props) {
         top={
           <>
             {props.children}
-            <StudyFacts
-              review={review}
-              dateRef={(control) => void (date.current = control)}
-              dateError={saving.dateProblem && t(saving.dateProblem)}
-              onChange={onChange}
-            />
+            {owner === undefined && (
+              <Whose
+                printed={printed}
+                patientId={patientId}
+                wasAsked={stated !== undefined}
+                isMissed={saving.hasTried}
+                onChange={(id) => onChange({ patientId: id })}
+              />
+            )}
+            <Card>
+              <DayChoice
+                date={review.date}
+                choices={review.dateChoices}
+                error={saving.dateProblem && t(saving.dateProblem)}
+                dateRef={(control) => void (date.current = control)}
+                onChange={(typed) => onChange({ date: typed })}
+              />
+              <TextField
+                label={t('lab')}
+                optional
+                maxLength={200}
+                autoCapitalize="words"
+                value={review.lab}
+                onChangeText={(lab) => onChange({ lab })}
+              />
+            </Card>
           </>
         }
         items={items}
@@ -97,9 +134,19 @@ export function ReviewStep(props: Props) {
             <ValueCard
               entry={entry}
               strip={strips?.[entry.index]}
-              onChange={put}
+              onRemove={(isRemoved) => put({ ...entry, isRemoved })}
               onEdit={() => setEditing(entry.index)}
-            />
+            >
+              <Question
+                entry={entry}
+                history={history}
+                onAnswer={(answer) => put(answered(entry, answer))}
+                onEdit={() => setEditing(entry.index)}
+              />
+              {entry.isFirst && entry.doubts.length === 0 && (
+                <Badge tone="success" icon="check" label={t('checked')} />
+              )}
+            </ValueCard>
           </>
         )}
         empty={
@@ -126,22 +173,16 @@ export function ReviewStep(props: Props) {
       />
       {editing !== undefined && (
         <ValueSheet
-          index={editing}
           entry={entries[editing]}
           strip={strips?.[editing]}
-          onChange={put}
+          history={history}
+          onChange={(edited) => put({ ...entries[editing], ...edited, index: editing })}
           onClose={() => setEditing(undefined)}
         />
       )}
       {question?.kind === 'unchecked' && (
-        <ConfirmSheet
-          open
-          icon="rule"
-          tone="warning"
-          title={t('unchecked', { count: question.count })}
-          message={t('uncheckedHint')}
-          confirmLabel={t('saveAnyway')}
-          dismissLabel={t('keepChecking')}
+        <UncheckedSheet
+          count={question.count}
           onConfirm={saving.confirm}
           onClose={saving.dismiss}
         />
@@ -151,23 +192,31 @@ export function ReviewStep(props: Props) {
           open
           icon="content-copy"
           tone="warning"
-          title={t('duplicate')}
-          message={t('duplicateHint', { date: format.calendarDate(question.study.date) })}
+          title={t(isPartlyNew ? 'overlap' : 'duplicate')}
+          message={t(isPartlyNew ? 'overlapHint' : 'duplicateHint', {
+            date: format.calendarDate(question.date),
+          })}
           dismissLabel={t('keepChecking')}
           onClose={saving.dismiss}
         >
-          <Button label={t('discardCopy')} onPress={onDiscard} />
+          {isPartlyNew && (
+            <Button
+              label={t('saveNew', { count: question.newCount })}
+              onPress={saving.saveOnlyNew}
+            />
+          )}
+          <Button
+            variant={isPartlyNew ? 'outlined' : 'filled'}
+            label={t('discardCopy')}
+            onPress={onDiscard}
+          />
           <Button variant="outlined" label={t('saveAnyway')} onPress={saving.confirm} />
         </Sheet>
       )}
       {onDiscard && (
-        <ConfirmSheet
+        <DiscardSheet
           open={isDiscarding}
-          icon="delete"
-          tone="danger"
           title={discardLabel}
-          message={t('discardHint')}
-          confirmLabel={t('discard')}
           onConfirm={onDiscard}
           onClose={() => setIsDiscarding(false)}
         />

@@ -1,25 +1,25 @@
-import type { Strip } from '@govproc/core/extraction';
+import type { Reviewed, Strip } from '@govproc/core/extraction';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
+import { Button, Card, IconButton, Text } from '@/components/ui';
 import { PrintedResult } from '@/features/health';
 import { useLargeText } from '@/theme';
-import type { Entry } from '../draft';
 import { PageStrip } from './PageStrip';
-import { Question } from './Question';
 import { useText } from './text';
 
 interface Props {
-  entry: Entry;
+  entry: Reviewed;
   strip?: Strip | null;
-  onChange: (entry: Entry) => void;
+  onRemove: (isRemoved: boolean) => void;
   onEdit: () => void;
+  /** Its question, if it has one. */
+  children?: ReactNode;
 }
 
-export function ValueCard({ entry, strip, onChange, onEdit }: Props) {
+export function ValueCard({ entry, strip, onRemove, onEdit, children }: Props) {
   const t = useText();
   const large = useLargeText();
   const { name } = entry.value;
-  const setRemoved = (isRemoved: boolean) => onChange({ ...entry, isRemoved });
 
   if (entry.isRemoved) {
     return (
@@ -32,7 +32,7 @@ export function ValueCard({ entry, strip, onChange, onEdit }: Props) {
           variant="quiet"
           label={t('undo')}
           aria-label={t('undoNamed', { name })}
-          onPress={() => setRemoved(false)}
+          onPress={() => onRemove(false)}
         />
       </View>
     );
@@ -52,15 +52,12 @@ export function ValueCard({ entry, strip, onChange, onEdit }: Props) {
             icon="delete-outline"
             color="muted"
             label={t('removeNamed', { name })}
-            onPress={() => setRemoved(true)}
+            onPress={() => onRemove(true)}
           />
         </View>
       </View>
       {strip && <PageStrip strip={strip} name={name} />}
-      <Question entry={entry} onChange={onChange} onEdit={onEdit} />
-      {entry.isFirst && entry.doubts.length === 0 && (
-        <Badge tone="success" icon="check" label={t('checked')} />
-      )}
+      {children}
     </Card>
   );
 }

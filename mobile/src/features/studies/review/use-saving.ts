@@ -5,16 +5,19 @@ import { useFormat } from '@/i18n';
 import { ApiError, AppError } from '@/services/errors';
 import { keptEntries, openEntries, type Review } from '../draft';
 
-export type StudyContent = Pick<Study, 'date' | 'lab' | 'values'>;
+export type StudyContent = Pick<Study, 'date' | 'lab' | 'values' | 'patientId'>;
 
 export interface Saver {
   save: (content: StudyContent) => Promise<void>;
-  findDuplicates?: (content: StudyContent) => Promise<StudySummary[]>;
+  /** For a new study: the saved one that it seems to be, and the places of its saved values. */
+  findCopies?: (content: StudyContent) => Promise<{ study?: StudySummary; repeats: number[] }>;
 }
 
-type Question = { kind: 'unchecked'; count: number } | { kind: 'duplicate'; study: StudySummary };
+type Question =
+  | { kind: 'unchecked'; count: number }
+  | { kind: 'duplicate'; date: string; repeats: number[]; newCount: number };
 
-function dateProblemOf([date, other]: string[]) {
+export function dateProblemOf([date, other]: string[]) {
   if (!date || date < '1900') return 'dateMissing';
   if (other) return 'dateAmbiguous';
   return new Date(`${date}T00:00:00`) > new Date() ? 'dateAhead' : undefined;
@@ -29,7 +32,8 @@ interface Pointers {
 /** Saving, with what must be settled or confirmed first. */
 export function useSaving(
   review: Review,
-  { save, findDuplicates }: Saver,
+  patientId: string | null | undefined,
+  { save, findCopies }: Saver,
   { showTop, focusDate }: Pointers,
 ) {
   const { locale } = useFormat();
@@ -43,14 +47,20 @@ export function useSaving(
   const dateProblem = review.date === refusedDate ? 'dateAhead' : dateProblemOf(dates);
   const open = openEntries(review);
   const values = keptEntries(review).map(({ value }) => value);
-  const content = { date: dates[0] ?? '', lab: review.lab, values };
+  const content = { date: dates[0] ?? '', lab: review.lab, values, patientId: patientId ?? null };
   const isAmbiguous = open.some(({ doubts }) => doubts.includes('ambiguous_number'));
-  const obstacle = values.length === 0 ? 'study_empty' : isAmbiguous && 'study_ambiguous';
+  const obstacle =
+    (values.length === 0 && 'study_empty') ||
+    (patientId === undefined && 'study_unowned') ||
+    (isAmbiguous && 'study_ambiguous');
 
-  async function send(mayRepeat: boolean) {
-    const [study] = (!mayRepeat && (await findDuplicates?.(content))) || [];
-    if (study) setQuestion({ kind: 'duplicate', study });
-    else await save(content);
+  /** `without` is the user's answer about the values that are already saved. */
+  async function send(without?: number[]) {
+    const { study, repeats = [] } = (!without && (await findCopies?.(content))) || {};
+    const newCount = values.length - repeats.length;
+    if (study || repeats.length > 0)
+      setQuestion({ kind: 'duplicate', date: study?.date ?? content.date, repeats, newCount });
+    else await save({ ...content, values: values.filter((_, at) => !without?.includes(at)) });
   }
 
   function fail(cause: unknown) {
@@ -61,17 +71,18 @@ export function useSaving(
     } else setError(cause);
   }
 
-  function attempt(mayRepeat: boolean) {
+  function attempt(without?: number[]) {
     setQuestion(undefined);
     setError(undefined);
     setBusy(true);
-    void send(mayRepeat)
+    void send(without)
       .catch(fail)
       .finally(() => setBusy(false));
   }
 
   return {
     busy,
+    hasTried,
     question,
     error: hasTried && obstacle ? new AppError(obstacle) : error,
     dateProblem: hasTried ? dateProblem : undefined,
@@ -80,9 +91,10 @@ export function useSaving(
       if (dateProblem) focusDate();
       else if (obstacle) showTop();
       else if (open.length > 0) setQuestion({ kind: 'unchecked', count: open.length });
-      else attempt(false);
+      else attempt();
     },
-    confirm: () => attempt(question?.kind === 'duplicate'),
+    confirm: () => attempt(question?.kind === 'duplicate' ? [] : undefined),
+    saveOnlyNew: () => attempt(question?.kind === 'duplicate' ? question.repeats : []),
     dismiss() {
       setQuestion(undefined);
       showTop();

@@ -1,0 +1,3 @@
+export * from './import';
+export * from './plan';
+export * from './repeats';

@@ -1,0 +1,224 @@
+import {
+  type Answer,
+  answered,
+  type DoubtReason,
+  type ExtractedReport,
+  type ExtractedStudy,
+  isSamePerson,
+  type PrintedPatient,
+  type Reviewed,
+  reviewedOf,
+  type Strip,
+} from '../extraction';
+import type { ImportedStudy } from './import';
+import { repeatsIn } from './repeats';
+
+/** A file that has been read, or the photos of one report. */
+export interface Source {
+  id: string;
+  name: string;
+  fileKeys: string[];
+  report: ExtractedReport;
+}
+
+/** What the user has said about an import. It stays small, however many results there are. */
+export interface ImportAnswers {
+  /** By `PersonQuestion.key`. Null is the account holder. */
+  people?: Record<string, string | null>;
+  /** By `DateQuestion.key`: a place in `dateChoices`, a day, or null to leave the results out. */
+  dates?: Record<string, number | string | null>;
+  /** By `ValueQuestion.key`. */
+  values?: Record<string, Answer | undefined>;
+  /** Values that were edited or removed one by one, by `place`. */
+  edits?: Record<string, Reviewed>;
+}
+
+export interface PlannedValue extends Reviewed {
+  place: string;
+  strip: Strip | null;
+}
+
+export interface PlannedStudy {
+  key: string;
+  source: Source;
+  date: string | undefined;
+  patientId: string | null | undefined;
+  lab: string;
+  values: PlannedValue[];
+}
+
+export interface PersonQuestion {
+  key: string;
+  printed: PrintedPatient;
+  /** Undefined until it is known. */
+  patientId: string | null | undefined;
+}
+
+export interface DateQuestion {
+  key: string;
+  source: Source;
+  /** The studies that one answer settles. */
+  studies: ExtractedStudy[];
+  isOpen: boolean;
+}
+
+export interface ValueQuestion {
+  key: string;
+  study: PlannedStudy;
+  /** The first of the values that one answer settles, as it stood when asked. */
+  value: PlannedValue;
+  count: number;
+  isOpen: boolean;
+}
+
+interface Chosen extends PrintedPatient {
+  id: string | null;
+}
+
+const ONCE_A_TEST: DoubtReason[] = [
+  'missing_unit',
+  'unsure_layout',
+  'leftover_text',
+  'unsure_specimen',
+  'several_ranges',
+];
+
+function questionKey(
+  source: Source,
+  { doubts: [doubt], value, rangeChoices, place }: PlannedValue,
+) {
+  if (doubt === 'ambiguous_number') return `${source.id} ${doubt}`;
+  if (!doubt || !ONCE_A_TEST.includes(doubt)) return `${place} ${doubt}`;
+  return [source.id, doubt, value.name, value.unit, ...rangeChoices.map(({ label }) => label)].join(
+    ' ',
+  );
+}
+
+/** What a set of files comes to with the answers so far, and what is still to be asked. */
+export function planImport(
+  sources: Source[],
+  answers: ImportAnswers,
+  chosen: Chosen,
+  today: string,
+) {
+  const people: PersonQuestion[] = [];
+  const dates = new Map<string, DateQuestion>();
+  const asked = new Map<PlannedValue, Omit<ValueQuestion, 'study' | 'count'>[]>();
+
+  function personOf(printed: PrintedPatient) {
+    const isNamed = ({ name, birthDate }: PrintedPatient) => (name ?? birthDate) !== null;
+    const known = people.find(
+      (person) =>
+        isNamed(person.printed) === isNamed(printed) && isSamePerson(person.printed, printed),
+    );
+    if (known) return known.patientId;
+    const key = `${printed.name} ${printed.birthDate}`;
+    const given = answers.people?.[key];
+    const patientId = given === undefined && isSamePerson(printed, chosen) ? chosen.id : given;
+    people.push({ key, printed, patientId });
+    return patientId;
+  }
+
+  function dateOf(source: Source, study: ExtractedStudy, place: string) {
+    const isPossible = (date?: string | null) => !!date && date >= '1900' && date <= today;
+    if (isPossible(study.date)) return study.date;
+    const shared = study.dateDoubt ? `${source.id} ${study.dateDoubt}` : place;
+    // An answer for the whole file may put one of its studies in the future.
+    for (const key of new Set([shared, place])) {
+      const answer = answers.dates?.[key];
+      const date = typeof answer === 'number' ? study.dateChoices[answer] : answer;
+      const isOpen = date === undefined || (key === place && date !== null && !isPossible(date));
+      const question = dates.get(key) ?? { key, source, studies: [], isOpen };
+      dates.set(key, question);
+      question.studies.push(
+        key === shared ? study : { ...study, dateChoices: [], dateDoubt: null },
+      );
+      if (isOpen) return undefined;
+      if (date === null || isPossible(date)) return date;
+    }
+    return undefined;
+  }
+
+  function withAnswers(source: Source, read: PlannedValue): PlannedValue {
+    const questions = [];
+    let value = { ...read, ...answers.edits?.[read.place] };
+    while (value.doubts.length > 0 && !value.isRemoved) {
+      const key = questionKey(source, value);
+      const answer = answers.values?.[key];
+      questions.push({ key, value, isOpen: !answer });
+      if (!answer || questions.length > 10) break;
+      value = answered(value, answer);
+    }
+    asked.set(value, questions);
+    return value;
+  }
+
+  const studies = sources.flatMap((source) =>
+    source.report.studies.flatMap((study, index): PlannedStudy | [] => {
+      const key = `${source.id} ${index}`;
+      const date = dateOf(source, study, key);
+      if (date === null) return [];
+      const values = study.values.map((value, at) =>
+        withAnswers(source, { ...reviewedOf(value), place: `${key} ${at}`, strip: value.strip }),
+      );
+      return {
+        key,
+        source,
+        date,
+        patientId: personOf(study.patient),
+        lab: study.lab ?? '',
+        values,
+      };
+    }),
+  );
+  return { studies, people, dates: [...dates.values()], asked };
+}
+
+export type ImportPlan = ReturnType<typeof planImport>;
+
+/** The studies whose day and person are known. */
+export const placedStudies = ({ studies }: ImportPlan) =>
+  studies.flatMap(({ date, patientId, ...study }) =>
+    date === undefined || patientId === undefined ? [] : { ...study, date, patientId },
+  );
+
+/**
+ * What an import would add, and the questions about it. `saved` holds the places of the values
+ * that the account already has.
+ */
+export function newsIn(plan: ImportPlan, saved: Set<string>) {
+  const isKept = ({ isRemoved, place }: PlannedValue) => !isRemoved && !saved.has(place);
+  const placed = placedStudies(plan);
+  const repeats = repeatsIn(
+    placed.map((study) => ({
+      ...study,
+      values: study.values.filter(isKept).map(({ value }) => value),
+    })),
+  );
+  const isThere = ({ place, value }: PlannedValue) => saved.has(place) || repeats.has(value);
+
+  const questions = new Map<string, ValueQuestion>();
+  for (const study of plan.studies) {
+    for (const value of study.values.filter((each) => !isThere(each))) {
+      for (const question of plan.asked.get(value) ?? []) {
+        const first = questions.get(question.key) ?? { ...question, study, count: 0 };
+        questions.set(question.key, { ...first, count: first.count + 1 });
+      }
+    }
+  }
+  const studies = placed.flatMap(({ source, date, patientId, lab, values }): ImportedStudy | [] => {
+    const added = values
+      .filter((value) => isKept(value) && !isThere(value))
+      .map(({ value }) => value);
+    return added.length === 0
+      ? []
+      : { date, patientId, lab, fileKeys: source.fileKeys, values: added };
+  });
+  return {
+    studies,
+    isThere,
+    questions: [...questions.values()],
+    added: studies.reduce((sum, { values }) => sum + values.length, 0),
+    alreadyThere: placed.flatMap(({ values }) => values).filter(isThere).length,
+  };
+}
