@@ -9,8 +9,14 @@ export async function openBlankPage(page) {
   await page.goto('/blank');
 }
 
+interface Opening {
+  agency: { id: string };
+  citizen?: { user: { id: string }; token: string };
+  path?: string;
+}
+
 /** Opens the app on a phone that already has an agency, and a signed-in `citizen` or a guest. */
-export async function openApp(page, { agency, citizen = undefined, path = '/catalog' }) {
+export async function openApp(page, { agency, citizen, path = '/catalog' }: Opening) {
   const { items } = await (await page.request.get('/api/agencies')).json();
   const active = items.find(({ id }) => id === agency.id);
   const who = citizen ? { user: citizen.user } : { asGuest: true };

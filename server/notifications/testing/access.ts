@@ -3,7 +3,8 @@ import type { AccessTable } from '../../testing';
 
 export const access: AccessTable = {
   'GET /notifications': ({ filed }) => ({ reveals: [filed.id] }),
-  async 'POST /notifications/read'({ owner }) {
+  async 'POST /notifications/read'({ owner, agency, filed }) {
+    await agency.move(filed.id, 'in_review');
     const newest = async () => (await owner.get('/notifications')).items[0];
     return {
       body: { ids: [(await newest()).id] },
