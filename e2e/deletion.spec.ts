@@ -132,9 +132,22 @@ test('another phone drops health data when its sign-in ends, and the rest when t
   await expect(text(page, 'Your sign-in has expired')).toBeVisible();
   await expect.poll(copies).not.toContain('Glucose');
 
+  await test.step('also when the token runs out with no server in reach', async () => {
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(password);
+    await button(page, 'Sign in').click();
+    await expect.poll(copies).toContain('Glucose');
+    await page.route('**/api/**', (route) => route.abort());
+    await page.clock.setSystemTime(Date.now() + 31 * 24 * 3600 * 1000);
+    await page.reload();
+    await expect.poll(copies).not.toContain('Glucose');
+    await page.goto('about:blank');
+    await page.unrouteAll();
+  });
+
   const { token } = await server.anonymous.post('/auth/sign-in', { email, password });
   await citizen.with({ authorization: `Bearer ${token}` }).post('/users/deletion', { password });
-  await page.reload();
+  await page.goto('/');
   await expect(text(page, 'Your account was deleted')).toBeInViewport();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

@@ -54,5 +54,9 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 /** A guest's credentials have no user. */
-export const credentialsSchema = z.object({ token: z.string(), user: userSchema.optional() });
+export const credentialsSchema = z.object({
+  token: z.string(),
+  user: userSchema.optional(),
+  expiresInSeconds: z.number().optional(),
+});
 export type Credentials = z.infer<typeof credentialsSchema>;

@@ -1,4 +1,6 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { DAY } from '../platform';
 import { asCitizen, PASSWORD, startTestServer, type TestAgency, type TestServer } from '../testing';
 import { codeSentTo, resetCodeFor } from './testing/codes';
@@ -107,6 +109,19 @@ test('an existing account can prove an address too, but nobody takes a confirmed
   expect(await attempt('register', { ...STRANGER, email, code, password: 'a third one' })).toBe(
     '409 email_taken',
   );
+});
+
+test('an address that 0.2.0 stored counts as unconfirmed', async () => {
+  const DATA_DIR = join(server.dataDir, 'upgraded');
+  const recorded = join(import.meta.dirname, '../operations/testing/releases/0.2.0/data');
+  await cp(recorded, DATA_DIR, { recursive: true });
+  const upgraded = await startTestServer({ env: { DATA_DIR, DATABASE_URL: '', KEYS_SECRET: '' } });
+  onTestFinished(upgraded.stop);
+  const [{ email, nationalId }] = await upgraded.ctx.db.selectFrom('users').selectAll().execute();
+  const reset = { email, code: await resetCodeFor(upgraded, email), password: 'a new password' };
+  const outcome = (body) => upgraded.anonymous.outcome('POST', '/auth/reset', body);
+  expect(await outcome(reset)).toBe('422 id_number_required');
+  expect(await outcome({ ...reset, nationalId })).toBe('200');
 });
 
 test('registration works at once on a server with no mail', async () => {

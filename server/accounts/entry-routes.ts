@@ -9,7 +9,17 @@ import { LANGUAGES } from '@govproc/core/language';
 import { z } from 'zod';
 import { callerOf, PUBLIC } from '../access';
 import { requestLanguage } from '../agencies';
-import { HOUR, MINUTE, networkOf, noContent, spend, type Api, type Context } from '../platform';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  networkOf,
+  noContent,
+  SECOND,
+  spend,
+  type Api,
+  type Context,
+} from '../platform';
 import { register } from './addresses';
 import { checkSignIn } from './passwords';
 import { requestReset, resetPassword } from './reset-password';
@@ -24,7 +34,11 @@ const language = z.enum(LANGUAGES).optional();
 
 export function entryRoutes(api: Api, ctx: Context): void {
   const credentials = { 200: credentialsSchema };
-  const signedIn = async (user: UserRow) => ({ token: await startSession(ctx, user), user });
+  const signedIn = async (user: UserRow) => ({
+    token: await startSession(ctx, user),
+    user,
+    expiresInSeconds: Math.ceil((ctx.config.SESSION_DAYS * DAY) / SECOND),
+  });
 
   api.post(
     '/auth/register',

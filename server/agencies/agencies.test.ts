@@ -26,6 +26,15 @@ test('the directory gives each active agency’s apiBase, which is this server b
   await expect((await server.guest(closed)).fileCase()).rejects.toThrow('procedure_withdrawn');
 });
 
+test('a privacy notice and a help contact are listed, and outlast a change that leaves them out', async () => {
+  const texts = { privacyNotice: 'We keep cases for five years.', helpContact: 'Call 555 0100.' };
+  const { id } = await server.agency(texts);
+  await server.agency({ id, name: 'Renamed' });
+  expect(await listed(id)).toMatchObject(texts);
+  await server.agency({ id, helpContact: '' });
+  expect(await listed(id)).toMatchObject({ ...texts, helpContact: '' });
+});
+
 test.each([
   ['en_US', 'Mars/Olympus'],
   ['spanish', 'CST'],

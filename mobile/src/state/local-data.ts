@@ -4,7 +4,7 @@ import { keptFileIds, removeFile } from '@/services/file-store';
 import { clearStagedFiles } from '@/services/sharing';
 import { clearStored, openStorage, readStored, storedKeysUnder, UNSENT } from '@/services/storage';
 import { queryClient } from './queries';
-import { endSession, GUEST, openSession, visitTo } from './session';
+import { accounts, endSession, GUEST, hasLapsed, openSession, visitTo } from './session';
 import { applySettings } from './settings';
 
 /** Deletes the files that no stored record mentions. */
@@ -19,6 +19,9 @@ async function sweepFiles(): Promise<void> {
 export async function openLocalData(): Promise<void> {
   await openStorage();
   await openSession();
+  // With no connection, no server can say that a token has run out.
+  const lapsed = accounts().filter(({ server, user }) => hasLapsed(server, user.id));
+  await Promise.allSettled(lapsed.map(({ server, user }) => dropCopies(server, user.id)));
   applySettings();
   // Leftovers only take up room, and the next start tries again.
   sweepFiles().catch(() => {});
@@ -51,7 +54,8 @@ export async function expireAccount(server: string, userId: string): Promise<voi
 /** Removes all that the phone holds of one account: token, drafts, queues, copies and files. */
 export async function forgetAccount(server: string, userId: string): Promise<void> {
   const theirs = [server, userId];
-  if (visitTo(server).user?.id === userId) await endSession(server);
+  // The server's session may by now be someone else's.
+  if ((visitTo(server).user?.id ?? userId) === userId) await endSession(server);
   await Promise.all([clearStored(theirs), dropCopies(server, userId), deleteDeviceKey(theirs)]);
   await sweepFiles();
 }

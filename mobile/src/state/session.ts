@@ -82,8 +82,14 @@ export function setUser(server: string, user: User): void {
   if (JSON.stringify(user) !== JSON.stringify(visitTo(server).user)) setVisit(server, { user });
 }
 
-export async function beginSession(server: string, user: User, token: string): Promise<void> {
+const lapseKey = (server: string, userId: string) => [server, userId, '', 'token-lapses'];
+
+export const hasLapsed = (server: string, userId: string) =>
+  (readStored<number>(lapseKey(server, userId)) ?? Infinity) < Date.now();
+
+export async function beginSession(server: string, user: User, token: string, seconds?: number) {
   await setToken(server, user.id, token);
+  await store(lapseKey(server, user.id), seconds && Date.now() + seconds * 1000);
   setUser(server, user);
 }
 

@@ -36,13 +36,13 @@ export function useEnter(path: '/auth/sign-in' | '/auth/register' | '/auth/reset
   const { api, proceed } = useEntry();
   return useMutation({
     mutationFn: async (body: object) => {
-      const { token, user } = await api.post<Required<Credentials>>(path, body, {
+      const { token, user, expiresInSeconds } = await api.post<Required<Credentials>>(path, body, {
         anonymous: true,
       });
       await adoptGuestWork(api.server, user.id);
       if (path === '/auth/register')
         await store(newAddressKey(apiFor(api.server, user.id, null)), true);
-      await beginSession(api.server, user, token);
+      await beginSession(api.server, user, token, expiresInSeconds);
     },
     onSuccess: () => proceed(),
   });

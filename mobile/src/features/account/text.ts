@@ -14,7 +14,8 @@ export const [useText] = defineText(
     asGuest: 'Continue as guest',
     track: 'Track with code',
     reset: 'Reset password',
-    resetHint: 'We email you a code that works once.',
+    resetHint:
+      'We email you a code that works once. A reset signs your other phones out, and ends any confirmed identity.',
     sendCode: 'Send code',
     sendAgain: 'Send a new code',
     codeSent: 'If {{email}} has an account, a code is on its way.',
@@ -64,7 +65,8 @@ export const [useText] = defineText(
     asGuest: 'Continuar como invitado',
     track: 'Seguir con un código',
     reset: 'Restablecer contraseña',
-    resetHint: 'Le enviamos por correo un código de un solo uso.',
+    resetHint:
+      'Le enviamos por correo un código de un solo uso. Restablecerla cierra la sesión en sus otros teléfonos y anula su identidad confirmada.',
     sendCode: 'Enviar código',
     sendAgain: 'Enviar otro código',
     codeSent: 'Si {{email}} tiene una cuenta, el código va en camino.',

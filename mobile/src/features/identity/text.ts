@@ -8,7 +8,7 @@ export const [useText] = defineText(
     hint: 'Once {{agency}} confirms who you are, what you sign there carries your confirmed name. Some procedures need it.',
     neededTitle: 'Confirmed identity needed',
     neededHint:
-      '{{agency}} must confirm who you are before you sign or file this. You do it once, for all its procedures.',
+      '{{agency}} must confirm who you are before you sign or file this. You do it once: at its desk, or by government sign-in where that is offered.',
     confirmed: 'Identity confirmed',
     unconfirmed: 'Not confirmed',
     confirmedName: 'Confirmed name',
@@ -37,7 +37,7 @@ export const [useText] = defineText(
     hint: 'Cuando {{agency}} confirme quién es usted, lo que firme allí llevará su nombre confirmado. Algunos trámites lo exigen.',
     neededTitle: 'Exige identidad confirmada',
     neededHint:
-      '{{agency}} debe confirmar quién es usted antes de que firme o presente esto. Se hace una vez, para todos sus trámites.',
+      '{{agency}} debe confirmar quién es usted antes de que firme o presente esto. Se hace una vez: en su ventanilla o, si lo ofrece, con el acceso del gobierno.',
     confirmed: 'Identidad confirmada',
     unconfirmed: 'Sin confirmar',
     confirmedName: 'Nombre confirmado',
