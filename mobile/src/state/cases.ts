@@ -16,11 +16,12 @@ async function fetchCases(api: Api, cursor?: string): Promise<Case[]> {
   return nextCursor ? [...items, ...(await fetchCases(api, nextCursor))] : items;
 }
 
-export function useCases() {
+export function useCases({ enabled } = { enabled: true }) {
   const api = useApi();
   return useQuery({
     queryKey: [...casesKey(api), 'list'],
     queryFn: () => fetchCases(api),
+    enabled,
     persister: keepOffline(api),
     // Coming back to the screen then fetches it afresh.
     subscribed: useIsFocused(),

@@ -7,6 +7,7 @@ export { EmptyState } from './EmptyState';
 export { Icon, IconCircle, type IconName } from './Icon';
 export { ListenButton } from './ListenButton';
 export { useAnnouncement } from './LiveText';
+export { headingRules, Markdown } from './Markdown';
 export { ErrorNotice, Notice } from './Notice';
 export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';

@@ -18,7 +18,8 @@ const agenciesQuery = queryOptions({
   persister: keepCopy(['agencies']),
 });
 
-export const useAgencies = () => useQuery(agenciesQuery);
+export const useAgencies = (options?: { refetchOnMount: boolean }) =>
+  useQuery({ ...agenciesQuery, ...options });
 
 /** Makes an agency active, as a link or a notification asks. False if the directory lacks it. */
 export async function activateAgency(id: string): Promise<boolean> {

@@ -13,16 +13,14 @@ export interface CatalogCopy extends Catalog {
   categories: CategoryCount[];
 }
 
-/** The small record that is read first. It names the shelf that holds the rest, in parts. */
+/** The small record that is read first. Up to 0.2.0 it also named the parts that held the rest. */
 interface Head {
   copy: CatalogCopy;
-  shelf: 'a' | 'b';
-  parts: number;
+  shelf?: string;
+  parts?: number;
 }
 
 const FIRST_ROWS = 12;
-// About 300 KB of a real catalog: read or written without a visible pause.
-const PART_LENGTH = 100;
 
 export const isWhole = ({ items, total }: CatalogCopy) => items.length === total;
 
@@ -32,55 +30,39 @@ export function copyOf({ items, synonyms }: Catalog, etag: string | null): Catal
 }
 
 const headKey = (folder: StorageKey) => [...folder, 'head'];
-const partKey = (folder: StorageKey, shelf: string, part: number) => [...folder, shelf, `${part}`];
+const wholeKey = (folder: StorageKey) => [...folder, 'whole'];
 
 /** The first rows, which are as quick to read whatever the catalog's size. */
 export const readHead = async (folder: StorageKey) =>
   (await readCache<Head>(headKey(folder)))?.copy;
 
-export async function readCopy(folder: StorageKey) {
-  const head = await readCache<Head>(headKey(folder));
-  if (!head) return undefined;
-  const items = [...head.copy.items];
-  for (let part = 0; part < head.parts; part++) {
-    const more = await readCache<Procedure[]>(partKey(folder, head.shelf, part));
-    if (!more) {
-      await clearCache(folder);
-      return undefined;
-    }
-    items.push(...more);
-  }
-  return { ...head.copy, items };
+async function readParts(folder: StorageKey, { copy, shelf = '', parts = 0 }: Head) {
+  const keys = Array.from({ length: parts }, (_, part) => [...folder, shelf, `${part}`]);
+  const rest = await Promise.all(keys.map((key) => readCache<Procedure[]>(key)));
+  return { ...copy, items: [...copy.items, ...rest.flatMap((part) => part ?? [])] };
 }
 
-async function writeParts(folder: StorageKey, { shelf, parts }: Head, items: Procedure[]) {
-  await clearCache([...folder, shelf]);
-  for (let part = 0; part < parts; part++) {
-    const start = FIRST_ROWS + part * PART_LENGTH;
-    const procedures = items.slice(start, start + PART_LENGTH);
-    if (!(await writeCache(partKey(folder, shelf, part), procedures))) return false;
-  }
-  return true;
+export async function readCopy(folder: StorageKey): Promise<CatalogCopy | undefined> {
+  const head = await readCache<Head>(headKey(folder));
+  if (!head) return undefined;
+  const copy = (await readCache<CatalogCopy>(wholeKey(folder))) ?? (await readParts(folder, head));
+  if (isWhole(copy)) return { ...copy, checkedAt: head.copy.checkedAt };
+  await clearCache(folder);
+  return undefined;
 }
 
 async function write(folder: StorageKey, whole: CatalogCopy) {
   const old = await readCache<Head>(headKey(folder));
-  const copy = { ...whole, items: whole.items.slice(0, FIRST_ROWS) };
-  if (old && whole.etag !== null && old.copy.etag === whole.etag) {
-    await writeCache(headKey(folder), { ...old, copy });
-    return;
+  const isKept = old && !old.shelf && whole.etag !== null && old.copy.etag === whole.etag;
+  if (!isKept && !(await writeCache(wholeKey(folder), whole))) return;
+  const head: Head = { copy: { ...whole, items: whole.items.slice(0, FIRST_ROWS) } };
+  if ((await writeCache(headKey(folder), head)) && old?.shelf) {
+    await clearCache([...folder, old.shelf]);
   }
-  // The old copy stays until the new one is whole, so closing the app midway loses nothing.
-  const [shelf, other] = old?.shelf === 'a' ? (['b', 'a'] as const) : (['a', 'b'] as const);
-  const head = { copy, shelf, parts: Math.ceil((whole.total - copy.items.length) / PART_LENGTH) };
-  const kept =
-    (await writeParts(folder, head, whole.items)) && (await writeCache(headKey(folder), head));
-  await clearCache([...folder, kept ? other : shelf]);
 }
 
 const inTurn = takingTurns();
 
-/** Writes take turns. One that fails leaves the earlier copy, and the next refresh tries again. */
-export function writeCopy(folder: StorageKey, whole: CatalogCopy): Promise<void> {
-  return inTurn(folder.join('/'), () => write(folder, whole)).catch(() => {});
-}
+/** A write that fails leaves the earlier copy, and the next refresh tries again. */
+export const writeCopy = (folder: StorageKey, whole: CatalogCopy): Promise<void> =>
+  inTurn(folder.join('/'), () => write(folder, whole)).catch(() => {});

@@ -4,10 +4,15 @@ import { openApp, press, server, type } from '@/testing';
 
 test('on a phone, a search leads to a procedure that can be shared and its office called', async () => {
   const offices = [{ name: 'Depot', phone: '(202) 555-0101 ext. 4' }];
+  const rules = {
+    description: '## Before\n- Read **all** of [the rules](https://example.org/r)',
+    fields: [{ key: 'item', label: 'Item', type: 'choice', options: ['Sofa', 'Fridge'] }],
+    fees: [{ when: { field: 'item', is: 'Fridge' }, fee: { amount: 20, currency: 'USD' } }],
+  };
   const agency = await server.agency({
     procedures: [
       { id: 'trees', name: 'Tree removal', mode: 'online' },
-      { id: 'bulky', name: 'Bulky waste collection', mode: 'online', offices },
+      { id: 'bulky', name: 'Bulky waste collection', mode: 'online', offices, ...rules },
       { id: 'bins', name: 'Waste collection from shops', mode: 'in_person' },
     ],
   });
@@ -30,4 +35,14 @@ test('on a phone, a search leads to a procedure that can be shared and its offic
   await press('Call (202) 555-0101', 'link');
   expect(open).toHaveBeenCalledWith('tel:2025550101');
   await screen.findByText('Nothing on this phone can open tel:2025550101');
+  await press('the rules', 'link');
+  expect(open).toHaveBeenCalledWith('https://example.org/r');
+
+  await press(/^Check what applies to me/);
+  await press('Fridge', 'radio');
+  await press('See what applies');
+  await press('Share my list');
+  await waitFor(() =>
+    expect(share).toHaveBeenLastCalledWith({ message: expect.stringContaining('Your fee: $20') }),
+  );
 });

@@ -6,17 +6,36 @@ const BRIEF = 32;
 
 type Timing = Pick<Procedure, 'durationDays' | 'durationMinDays' | 'businessDays' | 'durationText'>;
 
+const LONG_UNITS = [
+  { unit: 'years', named: /\b(?:years?|años?)/i, days: 365 },
+  { unit: 'months', named: /\b(?:months?|mes(?:es)?)\b/i, days: 30 },
+  { unit: 'weeks', named: /\b(?:weeks?|semanas?)\b/i, days: 7 },
+] as const;
+
+/** The unit that the agency wrote in, if it is not days: 12 months are not "360 days" to anyone. */
+function unitOf({ durationDays, durationMinDays = 0, durationText = '', businessDays }: Timing) {
+  const fits = (days: number, length: number) =>
+    days % length === 0 || (length === 30 && (days % 365) % length === 0);
+  return (
+    LONG_UNITS.find(
+      ({ named, days }) =>
+        named.test(durationText) && fits(durationDays ?? 0, days) && fits(durationMinDays, days),
+    ) ?? ({ unit: businessDays ? 'businessDays' : 'days', days: 1 } as const)
+  );
+}
+
 /** A few words, or nothing where the agency gives no duration. */
 export function briefDuration(timing: Timing, t: CatalogText): string | undefined {
-  const { durationDays: count, durationMinDays: from, businessDays, durationText } = timing;
-  if (count === null) {
+  const { durationDays: most, durationMinDays: least, durationText } = timing;
+  if (most === null) {
     if (!durationText) return undefined;
     return durationText.length <= BRIEF ? durationText : t('durationVaries');
   }
-  if (count === 0) return t('sameDay');
-  const days = t(businessDays ? 'businessDays' : 'days', { count });
-  if (from === undefined || from >= count) return days;
-  return from === 0 ? t('upTo', { days }) : t('range', { from, days });
+  if (most === 0) return t('sameDay');
+  const { unit, days: length } = unitOf(timing);
+  const days = t(unit, { count: Math.round(most / length) });
+  if (least === undefined || least >= most) return days;
+  return least === 0 ? t('upTo', { days }) : t('range', { from: Math.round(least / length), days });
 }
 
 // Making an Intl formatter is slow, and every row has a fee.
@@ -42,6 +61,22 @@ export function briefFee(fee: Fee | undefined, t: CatalogText, locale: string): 
   if (fee?.amount !== undefined) return money(fee.amount, fee.currency ?? '', locale);
   if (!fee?.text) return undefined;
   return fee.text.length <= BRIEF ? fee.text : t('feeVaries');
+}
+
+/** The fee before anyone has answered: one amount, or the span of those that may apply. */
+export function feeSpan({ fee, fees = [] }: Procedure, t: CatalogText, locale: string) {
+  const all = [fee, ...fees.map((other) => other.fee)];
+  if (new Set(all.map((it) => briefFee(it, t, locale))).size === 1) return briefFee(fee, t, locale);
+  // An agency that lists every case need not give a usual fee.
+  const stated = all.filter((it) => it !== undefined);
+  const amounts = stated.map(({ amount }) => amount ?? NaN);
+  const currencies = new Set(
+    stated.flatMap(({ amount, currency = '' }) => (amount ? currency : [])),
+  );
+  const [least, most] = [Math.min(...amounts), Math.max(...amounts)];
+  if (!(least < most) || currencies.size > 1) return t('feeDepends');
+  const [from = '', to = ''] = [least, most].map((it) => money(it, [...currencies].join(), locale));
+  return t('feeSpan', { from, to });
 }
 
 /** Some agencies publish their categories as slugs: `waste-and-recycling`. */

@@ -1,5 +1,5 @@
-import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog';
+import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import { LANGUAGES, type Language } from '@govproc/core/language';
 
 export interface Filters {
   mode?: 'online' | 'in_person';
@@ -11,7 +11,16 @@ export interface Filters {
 export interface CategoryCount {
   name: string;
   count: number;
+  translations?: Partial<Record<Language, string>>;
 }
+
+export const isFiledHere = ({ start = 'app' }: Procedure) => start === 'app';
+export const isOpenToGuests = (procedure: Procedure) =>
+  isFiledHere(procedure) && guestMayFile(procedure);
+
+/** Whatever the answers. */
+const isFree = ({ fee, fees = [] }: Procedure) =>
+  fee?.amount === 0 && fees.every((other) => other.fee.amount === 0);
 
 export const countActive = (filters: Filters) => Object.values(filters).filter(Boolean).length;
 
@@ -22,16 +31,23 @@ export function applyFilters(procedures: Procedure[], filters: Filters): Procedu
     (procedure) =>
       (!mode || procedure.mode === mode || procedure.mode === 'both') &&
       (!category || procedure.category === category) &&
-      (!noAccount || guestMayFile(procedure)) &&
-      (!free || procedure.fee?.amount === 0),
+      (!noAccount || isOpenToGuests(procedure)) &&
+      (!free || isFree(procedure)),
   );
 }
 
 /** Largest first. */
 export function countCategories(procedures: Procedure[]): CategoryCount[] {
-  const counts = new Map<string, number>();
-  for (const { category } of procedures) {
-    if (category) counts.set(category, (counts.get(category) ?? 0) + 1);
+  const counts = new Map<string, CategoryCount>();
+  for (const { category: name, translations } of procedures) {
+    if (!name) continue;
+    const counted = counts.get(name) ?? { name, count: 0 };
+    counts.set(name, counted);
+    counted.count++;
+    for (const language of translations ? LANGUAGES : []) {
+      const text = translations?.[language]?.[name];
+      if (typeof text === 'string') (counted.translations ??= {})[language] = text;
+    }
   }
-  return Array.from(counts, ([name, count]) => ({ name, count })).sort((a, b) => b.count - a.count);
+  return [...counts.values()].sort((a, b) => b.count - a.count);
 }

@@ -5,3 +5,4 @@ export { ProcedureScreen } from './detail/ProcedureScreen';
 export { Withdrawn } from './detail/Withdrawn';
 export { CatalogScreen } from './list/CatalogScreen';
 export { readFirstRows, useProcedure } from './queries';
+export { CheckScreen } from './check/CheckScreen';

@@ -1,13 +1,15 @@
+import type { Agency } from '@govproc/core/agencies';
 import type { Catalog, Procedure } from '@govproc/core/catalog';
 import { useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api } from '@/services/api';
 import { afterFrame } from '@/services/idle';
 import type { StorageKey } from '@/services/storage-key';
-import { useApi } from '@/state/api';
+import { apiFor, useApi } from '@/state/api';
 import { queryClient } from '@/state/queries';
-import { useSession } from '@/state/session';
+import { GUEST, useSession } from '@/state/session';
 import { copyOf, isWhole, readCopy, readHead, writeCopy, type CatalogCopy } from './catalog-copy';
+import { useTranslation } from './translation';
 
 // A catalog is public, so everyone who uses the phone shares one copy.
 const keyOf = (api: Pick<Api, 'server' | 'agencyId'>) => [
@@ -53,13 +55,14 @@ async function loadCatalog(api: Api): Promise<CatalogCopy> {
 }
 
 /** The active agency's catalog: the phone's copy at once, then whatever the server has changed. */
-export function useCatalog() {
+export function useCatalog(options?: { refetchOnMount: boolean }) {
   const api = useApi();
   return useQuery({
     queryKey: keyOf(api),
     queryFn: () => loadCatalog(api),
     // Comparing megabytes of procedures would only repeat what the ETag says.
     structuralSharing: false,
+    ...options,
   });
 }
 
@@ -80,4 +83,19 @@ export function useProcedure(id: string): Loadable<Procedure | null> & { catalog
   const confirmed = !!catalog && fetchStatus === 'idle' && !error;
   const data = findProcedure(catalog, id) ?? (confirmed ? null : undefined);
   return { data, catalog, error, isFetching, refetch };
+}
+
+/** Another procedure of the catalog that is on show, for a link to it. */
+export function useTranslatedProcedure(id: string): Procedure | undefined {
+  const translated = useTranslation();
+  const catalog = useCatalog({ refetchOnMount: false }).data;
+  const procedure = findProcedure(catalog, id);
+  return procedure && translated(procedure);
+}
+
+/** Another agency's catalog, for one look. It is not kept, and the phone's copy saves the download. */
+export async function fetchCatalogOf({ id, apiBase }: Agency): Promise<Catalog> {
+  const api = apiFor(apiBase, GUEST, id);
+  const held = await readCopy(keyOf(api));
+  return refresh(api, held).catch((error) => held ?? Promise.reject(error));
 }

@@ -4,14 +4,14 @@ import { Button, Icon, useAnnouncement } from '@/components/ui';
 import { defineText } from '@/i18n';
 import { SOFT_BACKGROUND, useLargeText } from '@/theme';
 import { openProcedure } from '../links';
-import { useProcedure } from '../queries';
+import { useTranslatedProcedure } from '../queries';
 import { Prose } from './Prose';
 
 const [useText] = defineText('notice', { instead: 'Open {{name}}' }, { instead: 'Abrir {{name}}' });
 
 function Instead({ id }: { id: string }) {
   const t = useText();
-  const name = useProcedure(id).data?.name;
+  const name = useTranslatedProcedure(id)?.name;
   if (!name) return null;
   return (
     <Button

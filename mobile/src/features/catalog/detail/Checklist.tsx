@@ -1,4 +1,4 @@
-import type { Catalog, DocRequirement, Procedure } from '@govproc/core/catalog';
+import type { DocRequirement, Procedure } from '@govproc/core/catalog';
 import { View } from 'react-native';
 import { Card, Checkbox, Icon, ProgressBar, Text, Touchable } from '@/components/ui';
 import { useCommonText, useFormat } from '@/i18n';
@@ -9,111 +9,137 @@ import { readStored, store, useStored } from '@/services/storage';
 import type { StorageKey } from '@/services/storage-key';
 import { useApi } from '@/state/api';
 import { openProcedure } from '../links';
-import { findProcedure } from '../queries';
+import { plainText } from '../markdown';
+import { useTranslatedProcedure } from '../queries';
 import { ShowMore } from '../ShowMore';
-import { checklistEntries, isNeeded, type Entry } from './checklist-entries';
+import { checklistEntries, progressOf, type Entry } from './checklist-entries';
+import { useRuleText } from './rule-text';
 import { useDetailText } from './text';
 
 const FIRST_ENTRIES = 12;
 
 const ticksKey = (api: Api, procedureId: string) => [...api.scope, 'checklists', procedureId];
 
-function setTick(storageKey: StorageKey, entryKey: string, ticked: boolean) {
+function setTicks(storageKey: StorageKey, entryKeys: string[], ticked: boolean) {
   feelSelection();
-  const others = (readStored<string[]>(storageKey) ?? []).filter((key) => key !== entryKey);
-  void store(storageKey, ticked ? [...others, entryKey] : others);
+  const others = (readStored<string[]>(storageKey) ?? []).filter((key) => !entryKeys.includes(key));
+  void store(storageKey, ticked ? [...others, ...entryKeys] : others);
 }
 
-interface LineProps {
-  entry: Entry;
-  /** The formats and size of its file. */
-  limits: string | undefined;
-  ticked: boolean;
-  storageKey: StorageKey;
-  catalog: Catalog;
-}
-
-function Line({
-  entry: { key, label, isHeading, document },
-  limits,
-  ticked,
-  storageKey,
-  catalog,
-}: LineProps) {
+function Issuer({ id }: { id: string }) {
   const t = useDetailText();
-  const common = useCommonText();
-  if (isHeading) {
-    return (
-      <Text variant="small" weight="bold" tone="brand" level={3} className="pb-0.5 pt-3">
-        {label}
-      </Text>
-    );
-  }
-  const terms = [document?.required === false && common('optional'), limits];
-  const hint = [document?.hint, terms.filter(Boolean).join(' · ')];
-  const issuer = document?.issuedBy ? findProcedure(catalog, document.issuedBy) : undefined;
+  const issuer = useTranslatedProcedure(id);
+  if (!issuer) return null;
   return (
-    <View>
-      <Checkbox
-        plain={!document}
-        label={label}
-        hint={hint.filter(Boolean).join('\n')}
-        checked={ticked}
-        onChange={(checked) => setTick(storageKey, key, checked)}
-      />
-      {issuer && (
-        <Touchable
-          role="link"
-          onPress={() => openProcedure(issuer.id)}
-          className="mb-2 ml-9 flex-row items-center gap-1 rounded-xl bg-brand-soft py-1.5 pl-3 pr-1"
-        >
-          <Text variant="small" weight="semibold" tone="brand" className="flex-1">
-            {t('getIt', { name: issuer.name })}
-          </Text>
-          <Icon name="chevron-right" size={20} color="brand" />
-        </Touchable>
-      )}
+    <Touchable
+      role="link"
+      onPress={() => openProcedure(id)}
+      className="mb-2 ml-9 flex-row items-center gap-1 rounded-xl bg-brand-soft py-1.5 pl-3 pr-1"
+    >
+      <Text variant="small" weight="semibold" tone="brand" className="flex-1">
+        {t('getIt', { name: issuer.name })}
+      </Text>
+      <Icon name="chevron-right" size={20} color="brand" />
+    </Touchable>
+  );
+}
+
+function Progress({ done, total, open }: ReturnType<typeof progressOf>) {
+  const t = useDetailText();
+  const complete = done === total && !open;
+  const label = complete ? t('allReady') : t('ready', { done, total });
+  if (total === 0) return null;
+  return (
+    <View className="gap-1.5">
+      <Text variant="small" weight="semibold" tone={complete ? 'success' : 'muted'}>
+        {open ? `${label} · ${t('moreMayApply')}` : label}
+      </Text>
+      <ProgressBar label={label} share={done / total} />
     </View>
   );
 }
 
-export function Checklist({ procedure, catalog }: { procedure: Procedure; catalog: Catalog }) {
+interface Props {
+  published: Procedure;
+  /** In the reader's language and, once they have answered, with only what applies to them. */
+  procedure: Procedure;
+}
+
+export function Checklist({ published, procedure }: Props) {
   const t = useDetailText();
+  const common = useCommonText();
   const format = useFormat();
+  const ruleText = useRuleText(procedure, 'neededIf');
   const storageKey = ticksKey(useApi(), procedure.id);
   const ticks = new Set(useStored<string[]>(storageKey));
-  const entries = checklistEntries(procedure, t('alsoNeeded'));
+  const entries = checklistEntries(published, procedure, t('alsoNeeded'));
   if (entries.length === 0) return null;
 
-  const needed = entries.filter(isNeeded);
-  const [done, total] = [needed.filter(({ key }) => ticks.has(key)).length, needed.length];
-  const progress = done === total ? t('allReady') : t('ready', { done, total });
+  const progress = progressOf(entries, ticks);
   const limitsOf = ({ mimeTypes, maxMB }: DocRequirement) =>
     t('fileLimits', { formats: formatNames(mimeTypes), size: format.number(maxMB) });
   const [first, ...others] = procedure.requiredDocs.map(limitsOf);
   const shared = others.length > 0 && others.every((limits) => limits === first) && first;
+
+  function hintOf(document: DocRequirement): string {
+    const { when, hint = '', required, minFiles = 1 } = document;
+    const terms = [
+      !required && common('optional'),
+      minFiles > 1 && t('files', { count: minFiles }),
+      !shared && limitsOf(document),
+    ];
+    const lines = [when && ruleText(when), plainText(hint), terms.filter(Boolean).join(' · ')];
+    return lines.filter(Boolean).join('\n');
+  }
+
+  function draw({ key, label, kind, under, document }: Entry) {
+    if (kind === 'heading') {
+      return (
+        <Text
+          key={key}
+          variant="small"
+          weight="bold"
+          tone="brand"
+          level={3}
+          className="pb-0.5 pt-3"
+        >
+          {label}
+        </Text>
+      );
+    }
+    if (kind === 'case') {
+      const lines = entries.flatMap((entry) => (entry.under === key ? entry.key : []));
+      return (
+        <View key={key} className="mt-2 rounded-field bg-inset px-3">
+          <Checkbox
+            label={label}
+            hint={t('myCase')}
+            checked={progress.chosen.has(key)}
+            onChange={(mine) => setTicks(storageKey, mine ? [key] : [key, ...lines], mine)}
+          />
+        </View>
+      );
+    }
+    return (
+      <View key={key} className={under ? 'ml-3' : ''}>
+        <Checkbox
+          plain={!document}
+          label={label}
+          hint={document && hintOf(document)}
+          checked={ticks.has(key)}
+          onChange={(checked) => setTicks(storageKey, [key], checked)}
+        />
+        {!!document?.issuedBy && <Issuer id={document.issuedBy} />}
+      </View>
+    );
+  }
+
   return (
     <Card title={t('documents')} icon="fact-check">
-      {total > 0 && (
-        <View className="gap-1.5">
-          <Text variant="small" weight="semibold" tone={done === total ? 'success' : 'muted'}>
-            {progress}
-          </Text>
-          <ProgressBar label={progress} share={done / total} />
-        </View>
-      )}
+      <Progress {...progress} />
       <View>
         <ShowMore items={entries} first={FIRST_ENTRIES}>
-          {(entry) => (
-            <Line
-              key={entry.key}
-              entry={entry}
-              limits={entry.document && !shared ? limitsOf(entry.document) : undefined}
-              ticked={ticks.has(entry.key)}
-              storageKey={storageKey}
-              catalog={catalog}
-            />
-          )}
+          {draw}
         </ShowMore>
       </View>
       {!!shared && (

@@ -1,39 +1,36 @@
-import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog';
+import { guestMayFile, type Procedure } from '@govproc/core/catalog';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Text } from '@/components/ui';
-import { useLargeText } from '@/theme';
+import { Card, Row } from '@/components/ui';
+import { useRuleText } from './rule-text';
 import { useDetailText } from './text';
 
+/** What filing takes besides answers and documents. Only what is needed is listed. */
 export function Needs({ procedure }: { procedure: Procedure }) {
   const t = useDetailText();
-  const large = useLargeText();
-  const needs = [
+  const ruleText = useRuleText(procedure);
+  const all = [
     { name: 'account', icon: 'person', needed: !guestMayFile(procedure) },
     { name: 'signature', icon: 'draw', needed: procedure.needsSignature },
     { name: 'appointment', icon: 'event', needed: procedure.needsAppointment },
     { name: 'location', icon: 'place', needed: procedure.needsLocation },
   ] as const;
+  const needs = all.filter(({ needed }) => needed);
+  if (needs.length === 0) return null;
 
   return (
     <Card title={t('needs')} icon="flag">
-      {needs.map(({ name, icon, needed }) => (
-        <View key={name} accessible testID={`needs-${name}`} className="flex-row gap-3">
-          {!large && <Icon name={icon} color={needed ? 'warning' : 'outline'} />}
-          <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text weight={needed ? 'semibold' : 'regular'}>{t(name)}</Text>
-              <Badge
-                tone={needed ? 'warning' : 'neutral'}
-                label={t(needed ? 'needed' : 'notNeeded')}
+      {needs.map(({ name, icon }) => (
+        <View key={name} testID={`needs-${name}`} className="gap-3">
+          <Row icon={icon} title={t(name)} hint={t(`${name}Hint`)} />
+          {name === 'signature' &&
+            procedure.signers?.map(({ key, label, when }) => (
+              <Row
+                key={key}
+                icon="group"
+                title={t('alsoSigns', { who: label })}
+                hint={[when && ruleText(when), t('alsoSignsHint')].filter(Boolean).join('\n')}
               />
-            </View>
-            {needed && (
-              <Text variant="small" tone="muted">
-                {t(`${name}Hint`)}
-              </Text>
-            )}
-          </View>
+            ))}
         </View>
       ))}
     </Card>

@@ -1,43 +1,38 @@
 import { useState } from 'react';
-import { Text as Span, View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Markdown } from '@/components/ui';
 import { shorten } from '../describe';
+import { plainText, withoutMedia } from '../markdown';
 import { useText } from '../text';
 import { useOutside } from './OutsideLink';
 import { useDetailText } from './text';
 
 const OPENING_LENGTH = 420;
 const FOLDED_FROM = 640;
-const WEB_ADDRESS = /(https?:\/\/[^\s<>"…]*[^\s<>"….,;:!?)\]])/;
 
-/** An agency's text as paragraphs, with its web addresses as links. A long one starts folded. */
-export function Prose({ text }: { text: string }) {
+/** Ends with a whole line where it can, since a cut could leave a mark unclosed. */
+function openingOf(text: string): string {
+  const lines = text.slice(0, text.lastIndexOf('\n', OPENING_LENGTH) + 1);
+  if (lines.length < OPENING_LENGTH / 3) return shorten(plainText(text), OPENING_LENGTH);
+  return lines.replace(/(?:\n+(?:#.*|.*:))*\s*$/, '');
+}
+
+/** Agencies that type plain text end a paragraph with one line break, and type their bullets. */
+const asMarkdown = (text: string) =>
+  text.replace(/^ *• */gm, '- ').replace(/(?<=[.!?:]) *\n(?=[\p{Lu}¿¡])/gu, '\n\n');
+
+/** An agency's text, with its headings, lists, emphasis and links. A long one starts folded. */
+export function Prose({ text: published }: { text: string }) {
   const t = useDetailText();
   const catalogText = useText();
   const { open, notice } = useOutside();
   const [unfolded, setUnfolded] = useState(false);
+  const text = withoutMedia(published);
   const isLong = text.length > FOLDED_FROM;
-  const shown = isLong && !unfolded ? shorten(text, OPENING_LENGTH) : text;
-  const paragraphs = shown.split('\n').filter((paragraph) => paragraph.trim() !== '');
-
-  const withLinks = (paragraph: string) =>
-    paragraph.split(WEB_ADDRESS).map((piece, index) =>
-      index % 2 === 0 ? (
-        piece
-      ) : (
-        <Span key={index} role="link" className="text-brand underline" onPress={() => open(piece)}>
-          {piece}
-        </Span>
-      ),
-    );
 
   return (
     <View className="gap-2.5">
-      {paragraphs.map((paragraph, index) => (
-        <Text key={index} selectable>
-          {withLinks(paragraph.trim())}
-        </Text>
-      ))}
+      <Markdown text={asMarkdown(isLong && !unfolded ? openingOf(text) : text)} onLink={open} />
       {notice}
       {isLong && (
         <Button

@@ -1,19 +1,26 @@
-import type { Catalog, Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog';
+import { guestMayFile, whyNotOpen, type Catalog, type Procedure } from '@govproc/core/catalog';
 import { useDeferredValue } from 'react';
 import { Card, Row, Text, type IconName } from '@/components/ui';
 import { IdentityNeeded } from '@/features/identity';
 import { useFormat } from '@/i18n';
 import { useUser } from '@/state/session';
 import { useRecordView } from '../bookmarks';
-import { briefDuration, briefFee, ownDescription } from '../describe';
+import { CheckInvitation, Verdict } from '../check/CheckCard';
+import { useCheck } from '../check/use-check';
+import { briefDuration, ownDescription } from '../describe';
+import { isFiledHere } from '../filters';
 import { GuestStrip } from '../GuestStrip';
-import { openProcedure, procedurePath } from '../links';
+import { openCheck, openProcedure, procedurePath } from '../links';
 import { findProcedure } from '../queries';
 import { ShowMore } from '../ShowMore';
 import { useText } from '../text';
 import { topicOf } from '../topics';
+import { useTranslation } from '../translation';
+import { AgencyNotice } from './AgencyNotice';
+import { Availability } from './Availability';
+import { BlankForms } from './BlankForms';
 import { Checklist } from './Checklist';
+import { Fees } from './Fees';
 import { Needs } from './Needs';
 import { Offices } from './Offices';
 import { OutsideLink } from './OutsideLink';
@@ -48,6 +55,7 @@ interface Props {
 function Related({ procedure, catalog }: Props) {
   const t = useDetailText();
   const catalogText = useText();
+  const translated = useTranslation();
   const related = [...new Set(procedure.relatedIds)]
     .filter((id) => id !== procedure.id)
     .flatMap((id) => findProcedure(catalog, id) ?? []);
@@ -59,7 +67,7 @@ function Related({ procedure, catalog }: Props) {
           <Row
             key={other.id}
             icon={topicOf(other).icon}
-            title={other.name}
+            title={translated(other).name}
             hint={briefDuration(other, catalogText)}
             onPress={() => openProcedure(other.id)}
           />
@@ -74,19 +82,20 @@ function Particulars({ procedure, catalog }: Props) {
   const catalogText = useText();
   const format = useFormat();
   useRecordView(procedure);
-  const { durationText, fee, updatedOn, url } = procedure;
+  const { durationText, updatedOn, url } = procedure;
+  const filedHere = isFiledHere(procedure);
+  const briefly = briefDuration(procedure, catalogText)?.toLowerCase();
   return (
     <>
-      <Checklist procedure={procedure} catalog={catalog} />
-      {fee?.text !== briefFee(fee, catalogText, format.locale) && (
-        <ProseCard title={t('feeNotes')} icon="payments" text={fee?.text} />
-      )}
-      {durationText !== briefDuration(procedure, catalogText) && (
+      <BlankForms procedure={procedure} />
+      <Fees procedure={procedure} />
+      {durationText?.toLowerCase() !== briefly && (
         <ProseCard title={t('durationNotes')} icon="schedule" text={durationText} />
       )}
-      <Needs procedure={procedure} />
-      <WhereDone procedure={procedure} />
+      {filedHere && <Needs procedure={procedure} />}
+      {filedHere && <WhereDone procedure={procedure} />}
       <Steps steps={procedure.steps} />
+      <ProseCard title={t('nextSteps')} icon="arrow-forward" text={procedure.nextSteps} />
       <ProseCard title={t('outcome')} icon="workspace-premium" text={procedure.outcome} />
       <Offices offices={procedure.offices} />
       <ProseCard title={t('legalBasis')} icon="gavel" text={procedure.legalBasis} />
@@ -102,17 +111,38 @@ function Particulars({ procedure, catalog }: Props) {
 }
 
 /** In the order of a citizen's questions. A section that the agency left empty is not shown. */
-export function Sections({ procedure, catalog }: Props) {
+export function Sections({ published, catalog }: { published: Procedure; catalog: Catalog }) {
   const t = useDetailText();
+  const general = useTranslation()(published);
+  const check = useCheck(general);
+  const procedure = check.personal ?? general;
+  const isOpen = !whyNotOpen(procedure, check.form.today);
+  const forEveryone = procedure.notices?.filter(({ when, after }) => !when && !after);
   // The top of the page answers the tap at once, and the rest follows it.
   const opened = useDeferredValue(true, false);
+
+  function changeAnswers() {
+    check.finish(false);
+    openCheck(published.id);
+  }
   return (
     <>
-      <Summary procedure={procedure} />
-      <AccountStrip procedure={procedure} />
-      {procedure.needsIdentity && <IdentityNeeded />}
+      <Summary procedure={procedure} personal={!!check.personal} />
+      <Availability procedure={procedure} />
+      {forEveryone?.map((notice, index) => (
+        <AgencyNotice key={index} notice={notice} />
+      ))}
+      {check.fields.length > 0 &&
+        (check.finished ? (
+          <Verdict check={check} onChange={changeAnswers} />
+        ) : (
+          <CheckInvitation procedureId={published.id} />
+        ))}
+      {isOpen && <AccountStrip procedure={procedure} />}
+      {isOpen && procedure.needsIdentity && <IdentityNeeded />}
       <ProseCard title={t('about')} icon="info-outline" text={ownDescription(procedure)} />
       <ProseCard title={t('eligibility')} icon="groups" text={procedure.eligibility} />
+      {opened && <Checklist published={published} procedure={procedure} />}
       {opened && <Particulars procedure={procedure} catalog={catalog} />}
     </>
   );

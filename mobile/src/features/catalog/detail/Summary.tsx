@@ -4,7 +4,7 @@ import { Card, Icon, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { SOFT_BACKGROUND, useLargeText, type Tone } from '@/theme';
 import { Badges } from '../Badges';
-import { briefDuration, briefFee, categoryLabel } from '../describe';
+import { briefDuration, categoryLabel, feeSpan } from '../describe';
 import { useText } from '../text';
 import { useDetailText } from './text';
 
@@ -38,12 +38,12 @@ function Tile({ icon, tone, label, value }: TileProps) {
   );
 }
 
-export function Summary({ procedure }: { procedure: Procedure }) {
+export function Summary({ procedure, personal }: { procedure: Procedure; personal: boolean }) {
   const t = useDetailText();
   const large = useLargeText();
   const catalogText = useText();
   const duration = briefDuration(procedure, catalogText);
-  const fee = briefFee(procedure.fee, catalogText, useFormat().locale);
+  const fee = feeSpan(procedure, catalogText, useFormat().locale);
   const { name, category, department } = procedure;
   const source = [...new Set([categoryLabel(category), department])].filter(Boolean).join(' · ');
   return (
@@ -63,7 +63,14 @@ export function Summary({ procedure }: { procedure: Procedure }) {
       </View>
       <View className={large ? 'gap-2' : 'flex-row gap-2'}>
         <Tile icon="schedule" tone="info" label={t('duration')} value={duration} />
-        {!!fee && <Tile icon="payments" tone="success" label={t('fee')} value={fee} />}
+        {!!fee && (
+          <Tile
+            icon="payments"
+            tone="success"
+            label={t(personal ? 'yourFee' : 'fee')}
+            value={fee}
+          />
+        )}
       </View>
     </Card>
   );

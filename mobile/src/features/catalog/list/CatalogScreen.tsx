@@ -1,29 +1,37 @@
-import type { Procedure } from '@govproc/core/catalog';
-import { guestMayFile } from '@govproc/core/catalog';
-import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
-import { Platform, type FlatList } from 'react-native';
+import { guestMayFile, type Procedure } from '@govproc/core/catalog';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { Platform, View, type FlatList } from 'react-native';
 import { ListScreen, Pending } from '@/components/layout';
-import { Skeleton } from '@/components/ui';
+import { Skeleton, Text } from '@/components/ui';
 import { feelSelection } from '@/services/haptics';
 import { useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
 import { isWhole } from '../catalog-copy';
-import { countActive, type Filters } from '../filters';
+import { countActive, isFiledHere, type Filters } from '../filters';
 import { AddressStrip } from '../AddressStrip';
 import { GuestStrip } from '../GuestStrip';
 import { useOfflineText } from '../offline-text';
 import { useCatalog } from '../queries';
 import { useText } from '../text';
-import { FilterBar } from './FilterBar';
+import { ErrandStrip } from './ErrandStrip';
+import { FilterButton, FilterRow } from './FilterBar';
+import { KeptProcedures } from './KeptProcedures';
 import { listingOf } from './listing';
 import { NoRows, RowsHeading } from './Outcome';
 import { ProcedureCard } from './ProcedureCard';
 import { SearchField, type SearchFieldHandle } from './SearchField';
-import { Shelves } from './Shelves';
+import { useErrands } from './use-errands';
 import { useSearch } from './use-search';
 
 const NEAR_TOP = 24;
+
+/** The value as it was when `held` last became true. */
+function useHeld<Value>(value: Value, held: boolean): Value {
+  const [kept, setKept] = useState<{ value: Value }>();
+  if (held !== !!kept) setKept(held ? { value } : undefined);
+  return held && kept ? kept.value : value;
+}
 
 export function CatalogScreen() {
   const t = useText();
@@ -36,10 +44,14 @@ export function CatalogScreen() {
   const searchField = useRef<SearchFieldHandle>(null);
   const list = useRef<FlatList<Procedure>>(null);
   useScrollToTop(list);
+  const { refetch } = loading;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const [scrolled, setScrolled] = useState(false);
+  // A strip that came or went would move the rows that someone is coming back to.
+  const errands = useHeld(useErrands(catalog), scrolled);
 
   const found = useMemo(() => (query ? search?.(query) : undefined), [search, query]);
   const listing = useMemo(
@@ -64,20 +76,30 @@ export function CatalogScreen() {
   }
 
   const hasProcedures = catalog?.total !== 0;
+  const controls = hasProcedures && counts && { listing: counts, filters, onChange: changeFilters };
+  const browsing = !query && !filtered;
+  const needsAccount = (procedure: Procedure) => isFiledHere(procedure) && !guestMayFile(procedure);
   const top = (
     <>
-      {hasProcedures && <SearchField ref={searchField} onQuery={setQuery} />}
-      {hasProcedures && counts && (
-        <FilterBar listing={counts} filters={filters} onChange={changeFilters} />
+      <View className="-my-2 min-h-11 flex-row items-center gap-2">
+        <Text variant="title" level={1} className="flex-1">
+          {t('title')}
+        </Text>
+        {catalog && hasProcedures && <KeptProcedures catalog={catalog} />}
+      </View>
+      {hasProcedures && (
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SearchField ref={searchField} onQuery={setQuery} />
+          </View>
+          {controls && <FilterButton {...controls} />}
+        </View>
       )}
-      {catalog && !query && !filtered && (
-        <>
-          {!user && !catalog.items.every(guestMayFile) && (
-            <GuestStrip label={t('guestStrip')} reason={t('guestReason')} next="/catalog" />
-          )}
-          <AddressStrip />
-          <Shelves catalog={catalog} scrolled={scrolled} />
-        </>
+      {controls && !large && <FilterRow {...controls} />}
+      {browsing && <AddressStrip />}
+      {browsing && errands.length > 0 && <ErrandStrip errands={errands} />}
+      {browsing && errands.length === 0 && !user && catalog?.items.some(needsAccount) && (
+        <GuestStrip label={t('guestStrip')} reason={t('guestReason')} next="/catalog" />
       )}
       {outcome && <RowsHeading {...outcome} />}
     </>
@@ -86,8 +108,6 @@ export function CatalogScreen() {
 
   return (
     <ListScreen
-      title={t('title')}
-      subtitle={large || !hasProcedures ? undefined : t('subtitle')}
       offlineText={useOfflineText(catalog)}
       query={loading}
       items={listing?.rows}
@@ -101,7 +121,7 @@ export function CatalogScreen() {
         ref: list,
         // A browser would also dismiss it when shorter results move the list.
         keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-        initialNumToRender: 2,
+        initialNumToRender: 4,
         maxToRenderPerBatch: 4,
         windowSize: 5,
         scrollEventThrottle: 50,

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button, Sheet, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, IconButton, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { useLargeText } from '@/theme';
 import { countActive, type CategoryCount } from '../filters';
 import { ShowMore } from '../ShowMore';
 import { useText } from '../text';
 import { CategoryChip, ModeToggle, OnlyChips, type FilterProps } from './FilterChips';
 import type { Listing } from './listing';
+import { SidewaysRow } from './SidewaysRow';
 
 const CATEGORIES_IN_ROW = 8;
 const CATEGORIES_IN_SHEET = 30;
@@ -19,19 +19,6 @@ function withChosen(categories: CategoryCount[], name: string | undefined): Cate
   const at = categories.findIndex((category) => category.name === name);
   if (!name || (at >= 0 && at < CATEGORIES_IN_ROW)) return categories;
   return [categories[at] ?? { name, count: 0 }, ...categories.filter((_, index) => index !== at)];
-}
-
-function SidewaysRow({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4"
-    >
-      <View className="flex-row items-center gap-2 px-4">{children}</View>
-    </ScrollView>
-  );
 }
 
 function Group({ label, children }: { label: string; children: ReactNode }) {
@@ -82,42 +69,44 @@ function FilterSheet({ listing, onClose, ...props }: Props & { onClose: () => vo
   );
 }
 
-/** Two rows of capsules. With large text they would fill the screen, so one button opens them. */
-export function FilterBar({ listing, ...props }: Props) {
+/** Opens every filter in a sheet, and says how many are on. */
+export function FilterButton(props: Props) {
   const t = useText();
-  const large = useLargeText();
   const [open, setOpen] = useState(false);
   const active = countActive(props.filters);
-  const categories = withChosen(listing.categories, props.filters.category);
-  const opener = (label: string) => (
-    <Button small variant="soft" icon="tune" label={label} onPress={() => setOpen(true)} />
-  );
-
   return (
-    <View className="gap-2">
-      {large && opener(active > 0 ? `${t('filters')} (${active})` : t('filters'))}
-      {!large && categories.length > 0 && (
-        <SidewaysRow>
-          <View
-            role="radiogroup"
-            aria-label={t('categoryLabel')}
-            className="flex-row items-center gap-2"
-          >
-            <CategoryChip count={listing.inAllCategories} {...props} />
-            {categories.slice(0, CATEGORIES_IN_ROW).map((category) => (
-              <CategoryChip key={category.name} {...category} {...props} />
-            ))}
-          </View>
-          {categories.length > CATEGORIES_IN_ROW && opener(t('moreCategories'))}
-        </SidewaysRow>
+    <>
+      <IconButton
+        icon="tune"
+        label={active > 0 ? `${t('filters')} (${active})` : t('filters')}
+        color={active > 0 ? 'on-brand' : 'brand'}
+        className={active > 0 ? 'bg-brand' : 'bg-brand-soft'}
+        onPress={() => setOpen(true)}
+      />
+      {open && <FilterSheet onClose={() => setOpen(false)} {...props} />}
+    </>
+  );
+}
+
+/** The commonest filters, in one row that scrolls sideways. */
+export function FilterRow({ listing, ...props }: Props) {
+  const t = useText();
+  const categories = withChosen(listing.categories, props.filters.category);
+  return (
+    <SidewaysRow>
+      <ModeToggle {...props} />
+      {categories.length > 0 && (
+        <View
+          role="radiogroup"
+          aria-label={t('categoryLabel')}
+          className="flex-row items-center gap-2"
+        >
+          <CategoryChip count={listing.inAllCategories} {...props} />
+          {categories.slice(0, CATEGORIES_IN_ROW).map((category) => (
+            <CategoryChip key={category.name} {...category} {...props} />
+          ))}
+        </View>
       )}
-      {!large && (
-        <SidewaysRow>
-          <ModeToggle {...props} />
-          <OnlyChips {...props} />
-        </SidewaysRow>
-      )}
-      {open && <FilterSheet listing={listing} onClose={() => setOpen(false)} {...props} />}
-    </View>
+    </SidewaysRow>
   );
 }

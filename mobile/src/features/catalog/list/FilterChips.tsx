@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Chip, Text, Touchable } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { useFormat, useLanguage } from '@/i18n';
 import { categoryLabel } from '../describe';
-import type { Filters } from '../filters';
+import type { CategoryCount, Filters } from '../filters';
 import { useText } from '../text';
 
 export interface FilterProps {
@@ -28,7 +28,7 @@ export function ModeToggle({ filters, onChange }: FilterProps) {
             role="radio"
             aria-checked={checked}
             onPress={() => onChange({ ...filters, mode })}
-            className={`-m-px max-w-full grow items-center justify-center rounded-3xl border px-3.5 ${checked ? 'border-brand bg-brand-soft' : 'border-transparent'}`}
+            className={`-m-px max-w-full grow items-center justify-center rounded-3xl border px-3 ${checked ? 'border-brand bg-brand-soft' : 'border-transparent'}`}
           >
             <Text variant="small" weight="semibold" tone={checked ? 'brand' : 'muted'}>
               {t(mode ?? 'anyMode')}
@@ -57,18 +57,21 @@ export function OnlyChips({ filters, onChange }: FilterProps) {
 export function CategoryChip({
   name,
   count,
+  translations,
   filters,
   onChange,
-}: FilterProps & { name?: string; count: number }) {
+}: FilterProps & Partial<CategoryCount> & { count: number }) {
   const t = useText();
   const format = useFormat();
+  const language = useLanguage();
+  const label = translations?.[language] ?? name;
   const { width } = useWindowDimensions();
   return (
     // In a row that scrolls sideways, nothing else would make a long name wrap.
     <View style={{ maxWidth: width - 32 }}>
       <Chip
         role="radio"
-        label={`${name ? categoryLabel(name) : t('allCategories')} (${format.number(count)})`}
+        label={`${label ? categoryLabel(label) : t('allCategories')} (${format.number(count)})`}
         selected={filters.category === name}
         onPress={() => onChange({ ...filters, category: name })}
       />

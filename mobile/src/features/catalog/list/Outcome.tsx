@@ -5,6 +5,7 @@ import { useCommonText, useFormat } from '@/i18n';
 import { shorten } from '../describe';
 import { useText } from '../text';
 import type { Listing } from './listing';
+import { OtherAgencies } from './OtherAgencies';
 
 const QUOTED_LENGTH = 80;
 
@@ -21,7 +22,7 @@ export function RowsHeading({ listing, query, partial, filtered, onClearFilters 
   const t = useText();
   const format = useFormat();
   const { count, hiddenBest } = listing;
-  if (count === 0) return null;
+  if (count === 0 || !(query || filtered)) return null;
   const counted = t(query ? 'results' : 'procedures', { count, number: format.number(count) });
   return (
     <>
@@ -31,6 +32,7 @@ export function RowsHeading({ listing, query, partial, filtered, onClearFilters 
           text={t('onlyPartial', { query: shorten(query, QUOTED_LENGTH) })}
         />
       )}
+      {partial && <OtherAgencies query={query} />}
       {hiddenBest && <Notice icon="filter-alt" text={t('bestHidden', { name: hiddenBest.name })} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
         <Text variant="section" level={2} aria-live="polite">
@@ -67,12 +69,15 @@ export function NoRows({
   }
   if (query) {
     return (
-      <EmptyState
-        icon="search-off"
-        title={t('noMatch', { query: shorten(query, QUOTED_LENGTH) })}
-        message={t('noMatchHint')}
-        action={{ label: common('clearSearch'), onPress: onClearQuery }}
-      />
+      <>
+        <EmptyState
+          icon="search-off"
+          title={t('noMatch', { query: shorten(query, QUOTED_LENGTH) })}
+          message={t('noMatchHint')}
+          action={{ label: common('clearSearch'), onPress: onClearQuery }}
+        />
+        <OtherAgencies query={query} />
+      </>
     );
   }
   return (

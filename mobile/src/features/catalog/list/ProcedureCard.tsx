@@ -1,14 +1,17 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { Text as Span, View } from 'react-native';
-import { Card, CardFooter, IconCircle, Text } from '@/components/ui';
+import { Text as Span, useWindowDimensions, View } from 'react-native';
+import { Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useLargeText } from '@/theme';
 import { Badges } from '../Badges';
-import { briefDuration, briefFee } from '../describe';
+import { briefDuration, feeSpan } from '../describe';
 import { openProcedure } from '../links';
 import { useText } from '../text';
 import { topicOf } from '../topics';
+import { useTranslation } from '../translation';
 import { excerptOf, type Highlight } from './excerpt';
+
+const ROOMY_WIDTH = 360;
 
 function Marked({ text, highlight }: { text: string; highlight?: Highlight }) {
   if (!highlight) return text;
@@ -26,47 +29,56 @@ function Marked({ text, highlight }: { text: string; highlight?: Highlight }) {
 interface Props {
   procedure: Procedure;
   highlight?: Highlight;
+  /** By default it opens at the active agency. */
+  onPress?: () => void;
 }
 
-export function ProcedureCard({ procedure, highlight }: Props) {
+export function ProcedureCard({ procedure: published, highlight, onPress }: Props) {
   const t = useText();
   const { locale } = useFormat();
   const large = useLargeText();
-  const { icon, tone } = topicOf(procedure);
-  const excerpt = excerptOf(procedure, highlight);
-  const facts = [
-    briefDuration(procedure, t) ?? t('noDuration'),
-    briefFee(procedure.fee, t, locale),
-  ];
+  const { width } = useWindowDimensions();
+  // On a narrow phone the name needs the icon's room.
+  const roomy = !large && width >= ROOMY_WIDTH;
+  const procedure = useTranslation()(published);
+  const { icon, tone } = topicOf(published);
+  const excerpt = highlight && excerptOf(procedure, highlight);
+  const facts = [briefDuration(procedure, t) ?? t('noDuration'), feeSpan(procedure, t, locale)];
 
   return (
-    <Card testID="procedure" onPress={() => openProcedure(procedure.id)}>
-      {/* Reversed, so that a screen reader says the name before the badges. */}
-      <View className="flex-col-reverse gap-2.5">
-        <View className="gap-1">
-          <Text variant="heading">
-            <Marked text={procedure.name} highlight={highlight} />
+    <Card
+      testID="procedure"
+      onPress={onPress ?? (() => openProcedure(procedure.id))}
+      className="flex-row"
+    >
+      {roomy && <IconCircle name={icon} tone={tone} />}
+      <View className="-my-1 flex-1 gap-0.5">
+        <Text variant="heading">
+          <Marked text={procedure.name} highlight={highlight} />
+        </Text>
+        {!!procedure.department && (
+          <Text variant="caption" tone="muted">
+            <Marked text={procedure.department} highlight={highlight} />
           </Text>
-          {!!procedure.department && (
-            <Text variant="caption" weight="semibold" tone="muted">
-              <Marked text={procedure.department} highlight={highlight} />
-            </Text>
-          )}
-          {!!excerpt.text && (!large || highlight) && (
-            <Text variant="small" tone="muted">
-              {excerpt.lead && t(excerpt.lead)}
-              <Marked text={excerpt.text} highlight={highlight} />
-            </Text>
-          )}
-        </View>
-        <View className="flex-row items-center gap-3">
-          {!large && <IconCircle name={icon} tone={tone} />}
-          <View className={`flex-1 flex-row flex-wrap gap-1.5 ${large ? '' : 'justify-end'}`}>
-            <Badges procedure={procedure} />
-          </View>
+        )}
+        {!!excerpt?.text && (
+          <Text variant="small" tone="muted">
+            {excerpt.lead && t(excerpt.lead)}
+            <Marked text={excerpt.text} highlight={highlight} />
+          </Text>
+        )}
+        <Text variant="small" weight="semibold">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5 pt-1">
+          <Badges procedure={procedure} />
         </View>
       </View>
-      <CardFooter note={facts.filter(Boolean).join(' · ')} action={t('details')} />
+      {!large && (
+        <View className="-ml-3 -mr-2 justify-center">
+          <Icon name="chevron-right" color="brand" />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { Procedure } from '@govproc/core/catalog';
 import type { Segment } from '@govproc/core/search';
 import { ownDescription, shorten } from '../describe';
+import { plainText } from '../markdown';
 
 export type Highlight = (text: string) => Segment[];
 
@@ -15,7 +16,7 @@ const BEFORE_MATCH = 30;
 // Rows are drawn while someone types, so only this much of a text is looked through.
 const SEARCHED_LENGTH = 1500;
 
-const oneLine = (text: string) => text.slice(0, SEARCHED_LENGTH).replace(/\s+/g, ' ');
+const oneLine = (text: string) => plainText(text.slice(0, SEARCHED_LENGTH)).replace(/\s+/g, ' ');
 
 function aroundMatch(whole: string, highlight: Highlight): string | undefined {
   const text = oneLine(whole);
@@ -26,12 +27,12 @@ function aroundMatch(whole: string, highlight: Highlight): string | undefined {
   return (start > 0 ? '…' : '') + shorten(text.slice(start), LENGTH);
 }
 
-/** The line under a row's name. Where the name does not show why the row matched, this does. */
-export function excerptOf(procedure: Procedure, highlight?: Highlight): Excerpt {
+/** The line under a result's name. Where the name does not show why the row matched, this does. */
+export function excerptOf(procedure: Procedure, highlight: Highlight): Excerpt {
   const { name, keywords, requiredDocs, requirements } = procedure;
   const description = ownDescription(procedure);
   const opening = { text: shorten(oneLine(description), LENGTH) };
-  if (!highlight || highlight(name).some(({ matched }) => matched)) return opening;
+  if (highlight(name).some(({ matched }) => matched)) return opening;
 
   const sources: Excerpt[] = [
     { text: description },

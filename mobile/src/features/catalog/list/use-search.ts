@@ -1,5 +1,10 @@
 import type { Catalog, Procedure } from '@govproc/core/catalog';
-import { buildSearch, type SearchOptions, type SearchResult } from '@govproc/core/search';
+import {
+  buildSearch,
+  type Search,
+  type SearchOptions,
+  type SearchResult,
+} from '@govproc/core/search';
 import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useAgency } from '@/state/session';
@@ -26,17 +31,24 @@ function* build(items: Procedure[], options: SearchOptions, offer: (finder: Find
 }
 
 /** Runs steps a few milliseconds at a time, so that taps and typing get their turn. */
-function runInSlices(steps: Generator): () => void {
+function runInSlices<Result>(steps: Generator<unknown, Result>, onDone?: (result: Result) => void) {
   function slice() {
     const deadline = performance.now() + SLICE_MS;
     do {
-      if (steps.next().done) return;
+      const step = steps.next();
+      if (step.done) return onDone?.(step.value);
     } while (performance.now() < deadline);
     timer = setTimeout(slice);
   }
   let timer = setTimeout(slice, HEAD_START_MS);
   return () => clearTimeout(timer);
 }
+
+/** A search of a catalog that is not the active one. */
+export const searchOf = ({ items, synonyms }: Catalog, locale: string) =>
+  new Promise<Search<Procedure>>((resolve) =>
+    runInSlices(buildSearch(items, { locale, synonyms }), resolve),
+  );
 
 /** After a refresh, the old index answers until the new one is ready. */
 export function useSearch(catalog: Catalog | undefined): Finder | undefined {

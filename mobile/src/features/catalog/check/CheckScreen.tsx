@@ -1,0 +1,114 @@
+import { whyNotOpen, type Procedure } from '@govproc/core/catalog';
+import { fieldsNamed, type Part } from '@govproc/core/forms';
+import { Redirect } from 'expo-router';
+import { Fragment } from 'react';
+import { Questions, useAsking } from '@/components/forms';
+import { Screen } from '@/components/layout';
+import { useParams } from '@/components/navigation';
+import { Button, Card, Notice, Text } from '@/components/ui';
+import { useSession } from '@/state/session';
+import { AgencyNotice } from '../detail/AgencyNotice';
+import { Availability } from '../detail/Availability';
+import { Checklist } from '../detail/Checklist';
+import { FeeFact } from '../detail/FeeFact';
+import { Needs } from '../detail/Needs';
+import { mayStart, StartButton } from '../detail/StartButton';
+import { procedurePath } from '../links';
+import { useProcedure } from '../queries';
+import { useTranslation } from '../translation';
+import { Verdict } from './CheckCard';
+import { useCheckText } from './text';
+import { useCheck, type Check } from './use-check';
+
+/** Under their headings, since "Date of birth" alone does not say whose. */
+function bySection(parts: Part[]) {
+  const sections: { title?: string; parts: Part[] }[] = [];
+  for (const part of parts) {
+    const title = 'field' in part ? part.field.section : undefined;
+    const last = sections.at(-1);
+    if (last && last.title === title) last.parts.push(part);
+    else sections.push({ title, parts: [part] });
+  }
+  return sections;
+}
+
+function Asking({ procedure, check }: { procedure: Procedure; check: Check }) {
+  const t = useCheckText();
+  const asking = useAsking(check.form);
+  const shown = asking.parts.filter(({ key }) => check.form.shown.has(key));
+  const placeOf = (keys: string[]) => shown.findLast(({ key }) => keys.includes(key))?.key;
+  const stopsAfter = check.stop && placeOf(fieldsNamed(check.stop.when));
+  const asked = stopsAfter
+    ? shown.slice(0, shown.findIndex(({ key }) => key === stopsAfter) + 1)
+    : shown;
+  const finish = () => check.finish(true);
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={procedure.name}
+      offlineText={null}
+      footer={<Button label={t('finish')} onPress={check.stop ? finish : asking.submit(finish)} />}
+    >
+      <Notice icon="lock" text={t('privacy')} />
+      {bySection(asked).map(({ title, parts }) => (
+        <Fragment key={parts[0]?.key}>
+          {!!title && (
+            <Text variant="section" level={2} className="pt-1">
+              {title}
+            </Text>
+          )}
+          <Questions
+            asking={{ ...asking, parts }}
+            after={(key) =>
+              check.stop && key === stopsAfter && <AgencyNotice notice={check.stop} />
+            }
+          />
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}
+
+function Checking({ published }: { published: Procedure }) {
+  const t = useCheckText();
+  const procedure = useTranslation()(published);
+  const check = useCheck(procedure);
+  const { personal, form } = check;
+  if (!check.finished) return <Asking procedure={procedure} check={check} />;
+  return (
+    <Screen
+      title={t('result')}
+      subtitle={procedure.name}
+      offlineText={null}
+      footer={personal && mayStart(published, form.today) && <StartButton procedure={published} />}
+    >
+      <Availability procedure={procedure} />
+      <Verdict check={check} onChange={() => check.finish(false)} />
+      {personal?.fee && (
+        <Card>
+          <FeeFact fee={personal.fee} />
+        </Card>
+      )}
+      {personal && <Checklist published={published} procedure={personal} />}
+      {personal && !whyNotOpen(published, form.today) && <Needs procedure={personal} />}
+    </Screen>
+  );
+}
+
+function ForAgency({ id }: { id: string }) {
+  const t = useCheckText();
+  const loading = useProcedure(id);
+  if (loading.data === null) return <Redirect href={procedurePath(id)} />;
+  return loading.data ? (
+    <Checking published={loading.data} />
+  ) : (
+    <Screen title={t('title')} query={loading} />
+  );
+}
+
+export function CheckScreen() {
+  const { id } = useParams<{ id: string }>();
+  const hasAgency = useSession((session) => session.agency !== null);
+  return hasAgency ? <ForAgency id={id} /> : <Redirect href={procedurePath(id)} />;
+}
