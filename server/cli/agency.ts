@@ -17,6 +17,12 @@ const DETAILS = [
   ['--time-zone <zone>', 'such as America/Guatemala'],
 ] as const;
 
+interface SigningKey {
+  fingerprint: string;
+  createdAt: string;
+  distrustedFrom: string | null;
+}
+
 const pathOf = (id: string) => `/admin/agencies/${encodeURIComponent(id)}`;
 const listAgencies = async (options: Options) =>
   (await connect(options).get<{ items: Agency[] }>('/admin/agencies')).items;
@@ -113,4 +119,32 @@ export function define(program: Command): void {
     const authority = await connect(options).post<{ rootPem: string }>(`${pathOf(id)}/authority`);
     console.log(options.json ? JSON.stringify(authority) : authority.rootPem);
   });
+
+  command('signing-keys <id>', 'List the signing keys, newest first').action(
+    async (id: string, options: Options) => {
+      const { items } = await connect(options).get<{ items: SigningKey[] }>(
+        `${pathOf(id)}/authorities`,
+      );
+      printList(options, items, {
+        FINGERPRINT: (key) => key.fingerprint,
+        MADE: (key) => key.createdAt,
+        'DISTRUSTED FROM': (key) => key.distrustedFrom,
+      });
+    },
+  );
+
+  command('distrust-signing-key <id>', 'Withdraw trust from a stolen signing key, and replace it')
+    .requiredOption(
+      '--from <date>',
+      'since when it may be stolen: YYYY-MM-DD in UTC, or an ISO time',
+    )
+    .option('--fingerprint <hex>', 'which key, as signing-keys lists it; by default the one in use')
+    .action(async (id: string, options: Options & { from: string; fingerprint?: string }) => {
+      const { from, fingerprint } = options;
+      const key = await connect(options).post<SigningKey>(`${pathOf(id)}/distrust`, {
+        from,
+        fingerprint,
+      });
+      printRecord(options, key, { Key: key.fingerprint, 'Distrusted from': key.distrustedFrom });
+    });
 }

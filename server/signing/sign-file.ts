@@ -3,7 +3,7 @@ import type { AgencyRow } from '../agencies';
 import type { CaseRow } from '../cases';
 import { getFile, readFileBytes, saveFile, type FileRow } from '../files';
 import { OutageError, type Context } from '../platform';
-import { currentAuthority, listRoots } from './keys/authorities';
+import { currentAuthority, fingerprintOf, listRoots } from './keys/authorities';
 import type { Refusal, SignRequest } from './pdf/types';
 import { settingsOf } from './settings';
 import { initialsOf, newVerificationCode } from './standing/codes';
@@ -25,6 +25,8 @@ export interface SignedCopy {
     | 'initials'
     | 'nameDeclared'
     | 'sha256'
+    | 'authority'
+    | 'certificateSerial'
   >;
   certificateSerial: string;
 }
@@ -69,6 +71,7 @@ export async function signFile(
       roots: await listRoots(ctx),
       code,
       verifyUrl: `${ctx.publicUrl()}/verify?code=${code}`,
+      revocationUrl: `${ctx.publicUrl()}/api/revocation-lists/${fingerprintOf(authority)}`,
       language,
       timeZone: agency.timeZone,
     })
@@ -100,6 +103,8 @@ export async function signFile(
       initials: byCitizen ? initialsOf(signer.name) : null,
       nameDeclared: Number(byCitizen && !signer.confirmedBy),
       sha256: signed.sha256,
+      authority: fingerprintOf(authority),
+      certificateSerial: signed.certificateSerial,
     },
   };
 }

@@ -47,6 +47,9 @@ export interface CodeRow extends Omit<CodeRecord, 'standing' | 'valid' | 'nameDe
   /** The standing, but for expiry, which needs no write. */
   state: Exclude<Standing, 'expired'> | null;
   nameDeclared: number;
+  /** The fingerprint of the root that it was signed under. Null, like the serial, if unknown. */
+  authority: string | null;
+  certificateSerial: string | null;
   /** This and what follows are cleared when the case is erased. */
   caseId: string | null;
   /** Why the agency revoked it. */
@@ -73,6 +76,10 @@ declare module '../platform/db' {
       rootPem: string;
       /** Null once rotated out, and for the operator's: those keys stay in their files. */
       encryptedKeys: string | null;
+      /** What is kept of them through a rotation, to sign revocation lists and nothing else. */
+      encryptedListKey: string | null;
+      /** Since when its key is taken to be in other hands. */
+      distrustedFrom: string | null;
       createdAt: string;
     };
     signing_offers: OfferRow;
@@ -215,5 +222,27 @@ export const migrations: Migration[] = [
       when not exists (select 1 from case_events
         where "caseId" = sent."caseId" and kind = 'declined') then 'withdrawn'
       end where role = 'to_sign'`.execute(db);
+  },
+  async (db) => {
+    for (const column of ['encryptedListKey', 'distrustedFrom'])
+      await db.schema.alterTable('signing_authorities').addColumn(column, 'text').execute();
+    for (const column of ['authority', 'certificateSerial'])
+      await db.schema.alterTable('verification_codes').addColumn(column, 'text').execute();
+    // The newest root of the time. A signature's time is in whole seconds.
+    await sql`update verification_codes set authority = (
+      select fingerprint from signing_authorities as roots
+      where (roots."agencyId" = verification_codes."agencyId" or roots."agencyId" is null)
+        and substr(roots."createdAt", 1, 19) <= substr("signedAt", 1, 19)
+      order by roots."createdAt" desc limit 1)`.execute(db);
+    await db.schema
+      .createIndex('verification_codes_authority')
+      .on('verification_codes')
+      .columns(['authority', 'state'])
+      .execute();
+    await db.schema
+      .createIndex('verification_codes_sha256')
+      .on('verification_codes')
+      .column('sha256')
+      .execute();
   },
 ];

@@ -1,15 +1,9 @@
 import { buffer } from 'node:stream/consumers';
+import type { Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import type { Weight } from './fonts';
-import {
-  directionOf,
-  paragraphsOf,
-  shapesByWord,
-  splitIntoRuns,
-  widthOfRuns,
-  wrap,
-  type Direction,
-} from './runs';
+import { directionOf, paragraphsOf, splitIntoRuns, wrap, type Direction } from './runs';
+import { shapeRun, widthOfRuns } from './shape';
 
 export type Document = PDFKit.PDFDocument;
 
@@ -29,8 +23,8 @@ export const INK = { text: '#0F172A', muted: '#475569', rule: '#CBD5E1' };
 const A4 = { size: 'A4', margin: 56 };
 const BODY_SIZE = 11;
 const LINE_HEIGHT = 1.45;
-/** Indic scripts draw some letters out of order, so copied or spoken text needs the original. */
-const REORDERING_SCRIPTS = /[\u0900-\u0dff]/;
+/** Indic and Arabic letters are drawn out of order or in parts, so copied text needs the original. */
+const REORDERING_SCRIPTS = /[\u0900-\u0dff\p{sc=Arabic}]/u;
 
 /** Draw shapes with pdfkit, but all text with `writeText`, which picks fonts. */
 export function createDocument(about: {
@@ -73,6 +67,16 @@ function linesOf(text: string, { weight, width, size }: FullStyle) {
   });
 }
 
+const shapingFonts = new WeakMap<Font, Font>();
+
+/** The font as pdfkit gets it, which would otherwise shape each line anew, several times over. */
+function withOurShaping(font: Font): Font {
+  const layout = (text: string) => shapeRun({ font, text });
+  const shaping = shapingFonts.get(font) ?? Object.create(font, { layout: { value: layout } });
+  shapingFonts.set(font, shaping);
+  return shaping;
+}
+
 function drawLine(doc: Document, line: string, direction: Direction, style: FullStyle) {
   const { size, align = direction === 'rtl' ? 'right' : 'left' } = style;
   const runs = splitIntoRuns(line, style.weight, direction);
@@ -85,12 +89,11 @@ function drawLine(doc: Document, line: string, direction: Direction, style: Full
   doc.fillColor(style.color);
   runs.forEach(({ font, text }, index) => {
     // pdfkit takes an open font, which its published types do not say.
-    doc.font(font as unknown as Buffer, size);
+    doc.font(withOurShaping(font) as unknown as Buffer, size);
     const reordered = REORDERING_SCRIPTS.test(text);
     if (reordered) doc.markContent('Span', { actual: text });
-    // With `features`, pdfkit shapes the run whole instead of word by word.
-    const features = shapesByWord(text) ? undefined : [];
-    doc.text(text, x, top + size * 1.1, { lineBreak: false, baseline: 'alphabetic', features });
+    // With `features`, pdfkit asks for the run whole instead of word by word.
+    doc.text(text, x, top + size * 1.1, { lineBreak: false, baseline: 'alphabetic', features: [] });
     if (reordered) doc.endMarkedContent();
     x += widths[index] ?? 0;
   });

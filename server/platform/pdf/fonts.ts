@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { remembered } from '@govproc/core/remembered';
 import { create, type Font } from 'fontkit';
 
 export type Weight = 'regular' | 'bold';
@@ -80,8 +81,7 @@ export function mainFont(weight: Weight): Font {
   return (mainFonts[weight] ??= openFont(resolve(MAIN_FILES[weight]), weight));
 }
 
-/** The first font that has all of a letter and its accents, or null if none does. */
-export function fontFor(grapheme: string, weight: Weight): Font | null {
+function findFont(grapheme: string, weight: Weight): Font | null {
   const codePoints = [...grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].map(
     (character) => character.codePointAt(0) ?? 0,
   );
@@ -95,3 +95,10 @@ export function fontFor(grapheme: string, weight: Weight): Font | null {
   const found = candidates.find((font) => codePoints.every(font.mayHave) && hasAll(font.open()));
   return found?.open() ?? null;
 }
+
+const fontsIn = (weight: Weight) =>
+  remembered(30_000, (grapheme: string) => ({ font: findFont(grapheme, weight) }), String);
+const FOUND = { regular: fontsIn('regular'), bold: fontsIn('bold') };
+
+/** The first font that has all of a letter and its accents, or null if none does. */
+export const fontFor = (grapheme: string, weight: Weight) => FOUND[weight](grapheme).font;

@@ -1,5 +1,7 @@
 import type { PDFiumDocument } from '@hyzyla/pdfium';
+import { readCharacters } from './characters';
 import { nativeOf, receive, type Native } from './native';
+import { orderedText, RIGHT_TO_LEFT } from './right-to-left';
 
 const FIELD = { checkBox: 2, radioButton: 3, comboBox: 4, listBox: 5, text: 6 };
 const HIDDEN_FLAGS = 2 | 32;
@@ -69,7 +71,11 @@ export function readPageText(document: PDFiumDocument, index: number): string[] 
   const native = nativeOf(document);
   const page = document.getPage(index);
   try {
-    return [...joinLines(page.getText()), ...fields];
+    const text = page.getText();
+    const ordered = RIGHT_TO_LEFT.test(text)
+      ? orderedText(readCharacters(document, index), page.getOriginalSize().originalWidth)
+      : text;
+    return [...joinLines(ordered), ...fields];
   } finally {
     native._FPDF_ClosePage(page['pageIdx']);
   }

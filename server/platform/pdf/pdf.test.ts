@@ -5,13 +5,15 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createDocument, finishDocument, writeText } from './document';
+import { mainFont } from './fonts';
 import { joinLines, readPageText } from './page-text';
 import { drawPage, withDocument } from './pdfium';
-import { drawable, splitIntoRuns, widthOfRuns, wrap } from './runs';
+import { drawable, splitIntoRuns, wrap } from './runs';
+import { shapeRun, widthOfRuns } from './shape';
 
 const drawnOrder = (line) =>
   splitIntoRuns(line, 'regular')
-    .flatMap(({ font, text }) => font.layout(text).glyphs)
+    .flatMap((run) => shapeRun(run).glyphs)
     .map((glyph) => String.fromCodePoint(...glyph.codePoints))
     .join('');
 
@@ -33,9 +35,7 @@ describe('runs', () => {
 
   test('draws any text without an empty glyph', () => {
     const property = fc.property(fc.string({ unit: 'grapheme', maxLength: 6 }), (text) => {
-      const glyphs = splitIntoRuns(text, 'regular').flatMap(
-        (run) => run.font.layout(run.text).glyphs,
-      );
+      const glyphs = splitIntoRuns(text, 'regular').flatMap((run) => shapeRun(run).glyphs);
       expect(glyphs.map((glyph) => glyph.id)).not.toContain(0);
     });
     fc.assert(property, { seed: 1, numRuns: 40 });
@@ -85,6 +85,29 @@ describe('documents', () => {
       expect(data.filter((shade) => shade < 160).length).toBeGreaterThan(name.length * 6);
       expect(readPageText(document, 0)).toEqual([name]);
     });
+  });
+
+  test.each([
+    'محمد علي، السلام عليكم',
+    'رقم الهاتف 123 (لا يوجد) شكرا',
+    'Name: سارة أحمد',
+    'שלום עולם 2027',
+  ])('reads %s back in the order in which it was written', async (line) => {
+    const pdf = await write((doc) => ['A heading', line].forEach((text) => writeText(doc, text)));
+    const text = await withDocument(pdf, (document) => readPageText(document, 0));
+    expect(text).toEqual(['A heading', line]);
+  });
+
+  test('shapes a Hindi syllable once, however often it comes', async () => {
+    const layout = vi.spyOn(mainFont('bold'), 'layout');
+    onTestFinished(() => layout.mockRestore());
+    await write((doc) => writeText(doc, 'किताब ताकि बता '.repeat(200), { weight: 'bold' }));
+    expect(
+      layout.mock.calls
+        .map(([text]) => text)
+        .filter((text) => text.trim())
+        .sort(),
+    ).toEqual(['कि', 'ता', 'ब']);
   });
 
   test('long text flows over pages and reads back as a paragraph', async () => {

@@ -1,25 +1,20 @@
+import { remembered } from '@govproc/core/remembered';
 import bidiFactory from 'bidi-js';
-import type { Font } from 'fontkit';
 import { LineBreaker } from 'linebreak';
-import { LRUCache } from 'lru-cache';
 import { fontFor, mainFont, type Weight } from './fonts';
+import { runsFromRight, widthOfRuns, type TextRun } from './shape';
 
 export type Direction = 'ltr' | 'rtl';
-
-/** Text for one font. `font.layout(text)` gives its glyphs from left to right. */
-export interface TextRun {
-  font: Font;
-  text: string;
-}
 
 const bidi = bidiFactory();
 const segmenter = new Intl.Segmenter();
 const LATIN = /^[\x20-\x7e\xa0-\xac\xae-\u017f]*$/;
+const CHINESE = /^[\x20-\x7e\u3001-\u3029\u3400-\u9fff\uff01-\uff5e]*$/;
 const SEGMENTER_WINDOW = /[^]{1,500}[\p{M}\u200d]{0,30}/gu;
 
 /** In windows, because the segmenter's time grows with the square of a string's length. */
 export function graphemesOf(text: string): string[] {
-  if (LATIN.test(text)) return [...text];
+  if (LATIN.test(text) || CHINESE.test(text)) return [...text];
   return (text.match(SEGMENTER_WINDOW) ?? []).flatMap((window) =>
     Array.from(segmenter.segment(window), ({ segment }) => segment),
   );
@@ -45,9 +40,9 @@ export function directionOf(paragraph: string): Direction {
   return bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level ? 'rtl' : 'ltr';
 }
 
-/** fontkit takes direction from the script, which is wrong for Arabic digits and for brackets. */
+/** Shaping takes direction from the script, which is wrong for Arabic digits and for brackets. */
 function orient({ font, text }: TextRun, direction: Direction): TextRun {
-  if (font.layout(text).direction === direction) return { font, text };
+  if (runsFromRight(text) === (direction === 'rtl')) return { font, text };
   const mirror = (part: string) => (direction === 'rtl' && bidi.getMirroredCharacter(part)) || part;
   return { font, text: graphemesOf(text).reverse().map(mirror).join('') };
 }
@@ -61,7 +56,7 @@ export function splitIntoRuns(line: string, weight: Weight, direction?: Directio
   const places: number[] = [];
   bidi.getReorderedIndices(text, embedding).forEach((index, place) => (places[index] = place));
 
-  const runs: (TextRun & { level: number; indic: boolean; place: number })[] = [];
+  const runs: (TextRun & { level: number; place: number })[] = [];
   let next = 0;
   // A letter and an accent that no one font has together are drawn from two fonts.
   const parts = graphemesOf(text).flatMap((part) => (fontFor(part, weight) ? part : [...part]));
@@ -69,42 +64,28 @@ export function splitIntoRuns(line: string, weight: Weight, direction?: Directio
     const index = next;
     next += part.length;
     if (/^\p{Default_Ignorable_Code_Point}+$/u.test(part)) continue;
-    const font = fontFor(part, weight) ?? mainFont(weight);
     const level = embedding.levels[index] ?? 0;
-    // fontkit shapes a run by its first script, and Devanagari shares its font with Latin.
-    const indic = /\p{Script=Devanagari}/u.test(part);
     const last = runs.at(-1);
-    if (last?.font === font && last.level === level && last.indic === indic) last.text += part;
-    else runs.push({ font, text: part, level, indic, place: places[index] ?? 0 });
+    // A space stays in the font before it, so that a phrase is one run.
+    const staysIn = part === ' ' && last?.font.hasGlyphForCodePoint(0x20) ? last.font : undefined;
+    const font = staysIn ?? fontFor(part, weight) ?? mainFont(weight);
+    if (last?.font === font && last.level === level) last.text += part;
+    else runs.push({ font, text: part, level, place: places[index] ?? 0 });
   }
   return runs
     .sort((a, b) => a.place - b.place)
     .map((run) => orient(run, run.level % 2 ? 'rtl' : 'ltr'));
 }
 
-/** Latin text looks the same shaped word by word, and its words come again and again. */
-export const shapesByWord = (text: string) => LATIN.test(text);
-
-const widths = new LRUCache<string, number, TextRun>({
-  maxSize: 100_000,
-  sizeCalculation: (_, key) => key.length,
-  memoMethod: (_key, _stale, { context: { font, text } }) =>
-    font.layout(text).advanceWidth / font.unitsPerEm,
-});
-
-/** The width at font size 1. */
-export function widthOfRuns(runs: TextRun[]): number {
-  let sum = 0;
-  for (const { font, text: whole } of runs) {
-    for (const text of shapesByWord(whole) ? whole.split(/( )/) : [whole])
-      sum += widths.memo(`${font.postscriptName} ${text}`, { context: { font, text } });
-  }
-  return sum;
-}
+const measured = remembered(
+  30_000,
+  ([text, weight]: [string, Weight]) => widthOfRuns(splitIntoRuns(text, weight)),
+  ([text, weight]) => weight + text,
+);
 
 /** Breaks a paragraph into lines of at most `width` at font size 1, inside a word if it must. */
 export function wrap(paragraph: string, weight: Weight, width: number): string[] {
-  const measure = (text: string) => widthOfRuns(splitIntoRuns(text, weight));
+  const measure = (text: string) => measured([text, weight]);
   const pieces = Array.from(new LineBreaker(drawable(paragraph))).flatMap(({ substring }) =>
     measure(substring.trimEnd()) > width ? graphemesOf(substring) : substring,
   );

@@ -9,16 +9,23 @@ import {
   type Context,
 } from '../../platform';
 import { decrypt, encrypt } from '../../vault';
-import type { Authority, SigningAgency } from '../pki/types';
+import type { Authority, ListKey, SigningAgency } from '../pki/types';
 import { settingsOf } from '../settings';
 import { signingWorkers } from '../workers';
 
 const operators = perServer((): { authority?: Authority } => ({}));
 
-function rootRow(ctx: Context, { chain }: Authority) {
-  const rootPem = `${chain.at(-1)?.trim()}\n`;
-  return { fingerprint: sha256(rootPem), rootPem, createdAt: timestamp(ctx) };
-}
+const rootOf = ({ chain }: Authority) => `${chain.at(-1)?.trim()}\n`;
+
+export const fingerprintOf = (authority: Authority) => sha256(rootOf(authority));
+
+const rootRow = (ctx: Context, authority: Authority) => ({
+  fingerprint: fingerprintOf(authority),
+  rootPem: rootOf(authority),
+  createdAt: timestamp(ctx),
+});
+
+export const operatorAuthority = (ctx: Context) => operators(ctx).authority;
 
 /** Its root is kept for good, so that files still verify after the operator changes authority. */
 export async function adoptOperatorAuthority(ctx: Context): Promise<void> {
@@ -55,13 +62,16 @@ async function makeAuthority(ctx: Context, { id, name }: SigningAgency, { replac
   const authority = await signingWorkers.run('createAuthority', { id, name });
   return ctx.transaction(async (tx) => {
     await lock(tx, `signing authority ${id}`);
-    const madeMeanwhile = !replace && (await findAuthority(tx, id));
-    if (madeMeanwhile) return madeMeanwhile;
-    await tx.db
-      .updateTable('signing_authorities')
-      .set({ encryptedKeys: null })
-      .where('agencyId', '=', id)
-      .execute();
+    const present = await findAuthority(tx, id);
+    if (present && !replace) return present;
+    if (present) {
+      const kept: ListKey = { privateKey: present.privateKey, chain: present.chain };
+      await tx.db
+        .updateTable('signing_authorities')
+        .set({ encryptedKeys: null, encryptedListKey: encrypt(tx, JSON.stringify(kept), id) })
+        .where('fingerprint', '=', fingerprintOf(present))
+        .execute();
+    }
     await tx.db
       .insertInto('signing_authorities')
       .values({
@@ -81,7 +91,7 @@ export async function currentAuthority(ctx: Context, agency: SigningAgency): Pro
   );
 }
 
-/** Destroys an agency's keys and makes new ones. The old root stays trusted. */
+/** Gives an agency new keys. The old root stays trusted, and its key signs only revocation lists. */
 export async function rotateAuthority(ctx: Context, agency: SigningAgency) {
   if (operators(ctx).authority) {
     const message = 'This server signs with SIGNING_CERT_FILE. Replace that authority instead.';
@@ -90,16 +100,22 @@ export async function rotateAuthority(ctx: Context, agency: SigningAgency) {
   return rootRow(ctx, await makeAuthority(ctx, agency, { replace: true }));
 }
 
-/** Every root that this server has signed under, for one agency or for all. Newest first. */
-export async function listRoots(ctx: Context, agency?: SigningAgency): Promise<string[]> {
+/** The roots that this server has signed under, for one agency or for all. Newest first. */
+export async function listAuthorities(ctx: Context, agency?: SigningAgency) {
   let query = ctx.db
     .selectFrom('signing_authorities')
-    .select('rootPem')
+    .select(['fingerprint', 'rootPem', 'agencyId', 'createdAt', 'distrustedFrom'])
     .orderBy('createdAt', 'desc');
   if (agency) {
     // An agency may want to hand out its root before anyone has signed.
     await currentAuthority(ctx, agency);
     query = query.where((eb) => eb('agencyId', '=', agency.id).or('agencyId', 'is', null));
   }
-  return (await query.execute()).map(({ rootPem }) => rootPem);
+  return query.execute();
+}
+
+/** The roots to trust without asking this server about each file. */
+export async function listRoots(ctx: Context, agency?: SigningAgency): Promise<string[]> {
+  const authorities = await listAuthorities(ctx, agency);
+  return authorities.filter(({ distrustedFrom }) => !distrustedFrom).map(({ rootPem }) => rootPem);
 }

@@ -1,11 +1,17 @@
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { fileForm, startTestServer } from '../../testing';
+import { requireTool } from '../../testing/tools';
+import { makePdf } from '../pdf/testing/make-pdf';
+import { sign } from '../pdf/testing/sign';
 import { createAuthority } from '../pki/create-authority';
-import { consentTo, requestSignature, signCase } from '../testing/scenes';
+import { consentTo, issuePermit, requestSignature, signCase } from '../testing/scenes';
 import { currentAuthority } from './authorities';
 
 const SECRET = 'the-first-secret-of-this-test-server';
@@ -61,7 +67,7 @@ test('a wrong secret stops the start and makes no new keys; the previous one let
   expect(await roots()).toEqual(before);
 });
 
-test('rotation destroys the old keys, and old files still verify', async () => {
+test('rotation retires the old keys, and old files still verify', async () => {
   const old = await signSomething();
   const before = await roots();
   expect(await rotate()).toBe('200');
@@ -69,6 +75,72 @@ test('rotation destroys the old keys, and old files still verify', async () => {
   expect((await storedKeys()).filter(({ encryptedKeys }) => encryptedKeys)).toHaveLength(1);
   for (const pdf of [old, await signSomething()]) expect(await issuerOf(pdf)).toBeTruthy();
 });
+
+test('under a stolen key, only the files that were recorded before its date verify', async () => {
+  const verify = (pdf) => server.anonymous.post('/verify', fileForm(pdf));
+  const distrust = (body) =>
+    server.admin.outcome('POST', `/admin/agencies/${agency.id}/distrust`, body);
+  const early = await signSomething();
+  const [{ signedAt, verificationCode: code }] = (await verify(early)).signatures;
+  const stolen = await currentAuthority(server.ctx, agency);
+  const forged = await sign(makePdf(), { authority: stolen, code });
+  const countersigned = await sign(early, { authority: stolen, code });
+  const from = new Date(Date.parse(signedAt) + 1000);
+  await setTimeout(from - Date.now() + 5);
+  const late = await signSomething();
+  const lateCode = (await verify(late)).signatures[0].verificationCode;
+  expect((await verify(forged.pdf)).valid).toBe(true);
+
+  expect(await distrust({ from: '2999-01-01' })).toBe('422 invalid');
+  expect(await distrust({ from, fingerprint: 'other' })).toBe('404 not_found');
+  expect([await distrust({ from }), await distrust({ from })]).toEqual([
+    '200',
+    '409 already_distrusted',
+  ]);
+
+  expect(await verify(early)).toMatchObject({ valid: true, standing: 'current' });
+  for (const pdf of [forged.pdf, countersigned.pdf, late]) {
+    const { valid, signatures } = await verify(pdf);
+    expect([valid, signatures.at(-1).problem]).toEqual([false, expect.stringContaining('stolen')]);
+  }
+  expect(await server.anonymous.post('/verify/code', { code: lateCode })).toMatchObject({
+    valid: false,
+  });
+  expect(await roots()).not.toContain(stolen.chain[0]);
+  expect((await verify(await signSomething())).valid).toBe(true);
+});
+
+test.skipIf(!requireTool('pyhanko'))(
+  'pyHanko fetches the list, and rejects a revoked seal, also after a rotation',
+  async () => {
+    const [kept, revoked] = [
+      await issuePermit(agency, citizen),
+      await issuePermit(agency, citizen),
+    ];
+    await agency.post(`/office/documents/${revoked.verificationCode}/revoke`, {
+      reason: 'Issued in error',
+    });
+    await rotate();
+    const root = join(server.dataDir, 'roots.pem');
+    await writeFile(root, (await roots()).at(-1));
+    const judge = async ({ fileKey }) => {
+      const path = join(server.dataDir, `${fileKey}.pdf`);
+      await writeFile(path, await citizen.download(fileKey));
+      const options = ['--trust-replace', '--trust', root];
+      const { stdout } = await promisify(execFile)('pyhanko', [
+        'sign',
+        'validate',
+        ...options,
+        path,
+      ]).catch((error) => error);
+      return stdout;
+    };
+    expect(await Promise.all([judge(kept), judge(revoked)])).toEqual([
+      expect.stringContaining('INTACT:TRUSTED,'),
+      expect.stringContaining('INTACT:REVOKED'),
+    ]);
+  },
+);
 
 test('the operator’s authority signs while it is set, and is trusted afterwards', async () => {
   const [own, stranger] = await Promise.all(

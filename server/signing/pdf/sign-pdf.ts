@@ -76,7 +76,7 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
     const now = new Date(Math.floor(Date.now() / 1000) * 1000);
     if (now > issuer.certificate.notAfter) throw new Error('The signing authority has expired.');
     const claims = claimsOf(request);
-    const signer = issueSigner(issuer, claims, language, now);
+    const signer = issueSigner(issuer, claims, language, now, request.revocationUrl);
     const certificates = [signer.certificate.der, timestamping.certificate.der, ...chain];
     const size =
       MESSAGE_OVERHEAD +

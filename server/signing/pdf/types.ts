@@ -88,6 +88,8 @@ export interface SignRequest {
   code: string;
   /** What the mark's QR code opens. */
   verifyUrl: string;
+  /** Where the authority's revocation list is published. The certificate names it. */
+  revocationUrl?: string;
   language: Language;
   /** IANA zone in which the mark gives the time. */
   timeZone: string;

@@ -42,7 +42,7 @@ export function assembleAuthority(
   };
 }
 
-const identity = (privateKey: string, certificate = ''): Identity => ({
+export const identity = (privateKey: string, certificate = ''): Identity => ({
   key: createPrivateKey(privateKey),
   certificate: readCertificate(pemToDer(certificate)),
 });

@@ -75,11 +75,26 @@ export function issueIdentity(profile: Profile, now: Date, issuer?: Identity): I
   };
 }
 
-/**
- * The issuer's revocation list. It is empty and stays in force as long as the issuer does: a
- * signer's key is gone once it has signed, so there is never anything to revoke.
- */
-export function issueRevocationList({ key, certificate }: Identity, now: Date): Buffer {
+/** RFC 5280, 5.3.1. */
+const REASONS = { keyCompromise: 1, privilegeWithdrawn: 9 };
+/** A validator may go on using a list for this long before it fetches a new one. */
+const LIST_LIFETIME_MS = 24 * 3_600_000;
+
+export interface Revocation {
+  serial: Buffer;
+  at: Date;
+  reason: keyof typeof REASONS;
+}
+
+export function issueRevocationList(
+  { key, certificate }: Identity,
+  now: Date,
+  revoked: Revocation[] = [],
+): Buffer {
+  const entries = revoked.map(({ serial, at, reason }) => {
+    const why = extension(OID.reasonCode, tagged(0x0a, Buffer.of(REASONS[reason])));
+    return sequence(integer(serial), x509Time(at), sequence(why));
+  });
   const extensions = sequence(
     ...authorityKeyId(certificate.keyId),
     extension(OID.crlNumber, integer(now.getTime())),
@@ -89,7 +104,8 @@ export function issueRevocationList({ key, certificate }: Identity, now: Date): 
     signatureAlgorithm(key),
     certificate.subject,
     x509Time(now),
-    x509Time(certificate.notAfter),
+    x509Time(new Date(now.getTime() + LIST_LIFETIME_MS)),
+    ...(entries.length > 0 ? [sequence(Buffer.concat(entries))] : []),
     context(0, extensions),
   );
   return signed(body, key);

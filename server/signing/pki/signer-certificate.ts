@@ -1,6 +1,6 @@
 import type { Language } from '@govproc/core/language';
 import { USAGE, type Certificate } from './certificate';
-import { sequence, tagged } from './der';
+import { context, sequence, tagged } from './der';
 import { extension, issueIdentity } from './issue';
 import type { Identity } from './keys';
 import { OID } from './oids';
@@ -71,8 +71,19 @@ export function readClaims({ uris }: Certificate): SignerClaims | undefined {
   return { kind, agencyId, code, agencyName, name, confirmedBy };
 }
 
+function distributionPoint(url: string): Buffer {
+  const fullName = context(0, tagged(0x86, Buffer.from(new URL(url).href)));
+  return extension(OID.crlDistributionPoints, sequence(sequence(context(0, fullName))));
+}
+
 /** The key and certificate for one signature. */
-export function issueSigner(issuer: Identity, claims: SignerClaims, language: Language, now: Date) {
+export function issueSigner(
+  issuer: Identity,
+  claims: SignerClaims,
+  language: Language,
+  now: Date,
+  revocationUrl?: string,
+) {
   const role = claims.confirmedBy ?? claims.kind;
   const alternativeNames = sequence(tagged(0x86, Buffer.from(claimsUri(claims))));
   return issueIdentity(
@@ -83,7 +94,10 @@ export function issueSigner(issuer: Identity, claims: SignerClaims, language: La
         ['commonName', fitName(claims.name, ` (${ROLES[language][role]})`)],
       ],
       usage: USAGE.sign | USAGE.commit,
-      extensions: [extension(OID.subjectAltName, alternativeNames)],
+      extensions: [
+        extension(OID.subjectAltName, alternativeNames),
+        ...(revocationUrl ? [distributionPoint(revocationUrl)] : []),
+      ],
       // Many readers judge a certificate by today's date, so it lasts as long as its issuer.
       notAfter: issuer.certificate.notAfter,
     },

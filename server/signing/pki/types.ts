@@ -11,6 +11,9 @@ export interface Authority {
   timestamping: { privateKey: string; certificate: string };
 }
 
+/** What signing a revocation list takes. */
+export type ListKey = Pick<Authority, 'privateKey' | 'chain'>;
+
 /** An operator's own certification authority, as read from their PEM files. */
 export interface OperatorKeys {
   /** The issuing certificate and those above it, in any order, and any revocation lists. */

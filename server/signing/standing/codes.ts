@@ -33,9 +33,15 @@ export function initialsOf(name: string): string {
 /** A document holds through the whole of its last day, in its agency's zone. */
 export function standingOf(
   ctx: Context,
-  { state, validUntil }: Pick<CodeRow, 'state' | 'validUntil'>,
+  {
+    state,
+    validUntil,
+    signedAt,
+    distrustedFrom,
+  }: Pick<CodeRow, 'state' | 'validUntil'> & Record<'signedAt' | 'distrustedFrom', string | null>,
   timeZone: string,
 ): Standing | null {
+  if (distrustedFrom && signedAt && signedAt >= distrustedFrom) return 'revoked';
   const isPast = validUntil !== null && validUntil < dayIn(timeZone, ctx.now());
   return state === 'current' && isPast ? 'expired' : state;
 }
@@ -44,14 +50,22 @@ export async function findCodes(ctx: Context, codes: string[]): Promise<CodeReco
   if (codes.length === 0) return [];
   const rows = await ctx.db
     .selectFrom('verification_codes')
-    .leftJoin('agencies', 'agencies.id', 'agencyId')
+    .leftJoin('agencies', 'agencies.id', 'verification_codes.agencyId')
+    .leftJoin('signing_authorities', 'fingerprint', 'authority')
     .selectAll('verification_codes')
-    .select('timeZone')
+    .select(['timeZone', 'distrustedFrom'])
     .where('code', 'in', codes)
     .execute();
   return rows.map((row) => {
     const standing = standingOf(ctx, row, row.timeZone ?? 'UTC');
-    return { ...row, standing, valid: !hasEnded(standing), nameDeclared: row.nameDeclared === 1 };
+    const endedAt = row.endedAt ?? (standing === 'revoked' ? row.distrustedFrom : null);
+    return {
+      ...row,
+      endedAt,
+      standing,
+      valid: !hasEnded(standing),
+      nameDeclared: row.nameDeclared === 1,
+    };
   });
 }
 

@@ -13,10 +13,15 @@ const CODE = [
   'codes.validUntil',
   'codes.endedAt',
   'codes.reason',
+  'distrustedFrom',
 ] as const;
 
 type Listed = Omit<HeldDocument, 'document' | 'standing' | 'at'> &
-  Pick<CodeRow, 'document' | 'state'> & { signedAt: string | null; createdAt: string };
+  Pick<CodeRow, 'document' | 'state'> & {
+    signedAt: string | null;
+    distrustedFrom: string | null;
+    createdAt: string;
+  };
 
 function present(ctx: Context, { timeZone }: AgencyRow, rows: Listed[]): HeldDocument[] {
   return rows
@@ -40,6 +45,7 @@ const attached = (ctx: Context, agency: AgencyRow) =>
 const attachedWithCodes = (ctx: Context, agency: AgencyRow) =>
   attached(ctx, agency)
     .leftJoin('verification_codes as codes', 'codes.sha256', 'files.sha256')
+    .leftJoin('signing_authorities', 'fingerprint', 'authority')
     .select([...CODE, 'files.createdAt', 'cases.id as caseId', 'role'])
     .select(({ fn }) =>
       fn.coalesce('codes.procedureName', 'cases.procedureName').as('procedureName'),
@@ -64,6 +70,7 @@ export async function personDocuments(ctx: Context, agency: AgencyRow, personId:
     .selectFrom('verification_codes as codes')
     .innerJoin('files', 'files.fileKey', 'codes.copyKey')
     .innerJoin('cases', 'cases.id', 'codes.caseId')
+    .leftJoin('signing_authorities', 'fingerprint', 'authority')
     .select([...FILE, ...CODE, 'files.createdAt', 'cases.procedureName', 'cases.id', 'personId'])
     .where((eb) => eb.and({ 'codes.signerId': personId, 'codes.agencyId': agency.id }))
     .execute();

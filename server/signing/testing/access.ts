@@ -90,6 +90,14 @@ export const access: AccessTable = {
   'POST /verify/code':
     'Whoever holds the code may see the agency, dates, standing, initials and hash.',
   'GET /certificates': 'Root certificates are public.',
+  'GET /revocation-lists/:id': 'It holds only serial numbers and dates.',
+  'GET /admin/agencies/:id/authorities': ({ agency }) => ({
+    path: `/admin/agencies/${agency.id}/authorities`,
+  }),
+  'POST /admin/agencies/:id/distrust': ({ agency }) => ({
+    path: `/admin/agencies/${agency.id}/distrust`,
+    body: { from: '2026-01-01' },
+  }),
   'POST /admin/agencies/:id/authority': ({ agency }) => ({
     path: `/admin/agencies/${agency.id}/authority`,
   }),

@@ -13,6 +13,9 @@ export interface CheckedSignature extends FoundSignature {
   /** The bytes that it covers are the ones that were signed. */
   isUnaltered: boolean;
   isTrusted: boolean;
+  /** The known root that its chain ends in. */
+  root?: Certificate;
+  isDistrusted?: true;
   signer?: Certificate;
   /** Only from a trusted authority. */
   claims?: SignerClaims;
@@ -68,5 +71,15 @@ export function checkSignature(found: FoundSignature, roots: Certificate[]): Che
   const isUnaltered = isTimestamp
     ? timestamp !== undefined
     : signsFile(message, found) && (!claims || isAsWritten(found, message, timestamp));
-  return { ...found, isTimestamp, isUnaltered, isTrusted, signer, claims, timestamp, time };
+  return {
+    ...found,
+    isTimestamp,
+    isUnaltered,
+    isTrusted,
+    root: chain?.at(-1),
+    signer,
+    claims,
+    timestamp,
+    time,
+  };
 }

@@ -4,6 +4,10 @@ export interface VerifyRequest {
   pdf: Uint8Array;
   /** Trusted root certificates as PEM; an entry may hold several. */
   roots: string[];
+  /** Those of `roots` whose key was stolen. */
+  distrusted?: string[];
+  /** The `sha256` of the signatures that count although they are under such a root. */
+  recorded?: string[];
   /** Judges the file as it would be under one more trusted signature, which covers any fills. */
   trustsNextSignature?: boolean;
 }
@@ -34,6 +38,8 @@ export interface VerifiedSignature {
   certificateSerial: string | null;
   /** Hex SHA-256 of the file as it was right after this signature: `Signed.sha256`. */
   sha256: string | null;
+  /** Set for an unknown signer whose authority is known, but whose key was stolen. */
+  isDistrusted?: true;
   /** What is wrong, as one English sentence; null when intact. */
   problem: string | null;
 }

@@ -19,6 +19,8 @@ const PROBLEMS = {
   malformed: 'Data that is not a well-formed update was added after this signature.',
   edited: 'The document was changed after this signature.',
   covered: 'A mark added after this signature changes what a page shows.',
+  distrusted:
+    'The key that it was signed under was stolen, and this file was not recorded before then.',
   unknown: 'The signer is not under an authority known here.',
 };
 
@@ -55,6 +57,22 @@ async function changeSince(
   return change === undefined ? PROBLEMS.malformed : change;
 }
 
+const hashOf = (bytes: Buffer, { covered, end }: CheckedSignature) =>
+  covered ? digest('sha256', bytes.subarray(0, end)).toString('hex') : null;
+
+/** A thief can put any time in a signature, so only the server's record can date it. */
+function applyDistrust(
+  bytes: Buffer,
+  checked: CheckedSignature,
+  { distrusted = [], recorded = [] }: VerifyRequest,
+): CheckedSignature {
+  const isStolen = distrusted
+    .flatMap(readCertificates)
+    .some(({ der }) => checked.root?.der.equals(der));
+  if (!isStolen || recorded.includes(hashOf(bytes, checked) ?? '')) return checked;
+  return { ...checked, isTrusted: false, claims: undefined, isDistrusted: true };
+}
+
 function report(
   bytes: Buffer,
   checked: CheckedSignature,
@@ -74,19 +92,17 @@ function report(
     timestamped: checked.timestamp !== undefined,
     verificationCode: claims?.code ?? null,
     certificateSerial: signer?.serial.toString('hex') ?? null,
-    sha256: checked.covered
-      ? digest('sha256', bytes.subarray(0, checked.end)).toString('hex')
-      : null,
-    problem: change ?? (isTrusted ? null : PROBLEMS.unknown),
+    sha256: hashOf(bytes, checked),
+    problem:
+      change ?? (isTrusted ? null : PROBLEMS[checked.isDistrusted ? 'distrusted' : 'unknown']),
+    isDistrusted: checked.isDistrusted,
   };
 }
 
 const without = (verdict: Verification['verdict']) => ({ valid: false, verdict, signatures: [] });
 
-async function verifyBytes(
-  bytes: Buffer,
-  { roots, trustsNextSignature }: VerifyRequest,
-): Promise<Verification> {
+async function verifyBytes(bytes: Buffer, request: VerifyRequest): Promise<Verification> {
+  const { roots, trustsNextSignature } = request;
   const file = await openPdf(bytes).catch(ignoreUnreadable);
   const found = findSignatures(file ?? new PdfFile(bytes, 0, Infinity));
   if (found.length > MAX_SIGNATURES) return without('unreadable');
@@ -97,7 +113,9 @@ async function verifyBytes(
     return without(file?.dict(file.trailer, 'Root', 'Pages') ? 'unsigned' : 'unreadable');
 
   const trusted = roots.flatMap(readCertificates);
-  const checked = found.map((signature) => checkSignature(signature, trusted));
+  const checked = found.map((signature) =>
+    applyDistrust(bytes, checkSignature(signature, trusted), request),
+  );
   const signatures: VerifiedSignature[] = [];
   // Newest first: a field may be filled later only under a trusted signature that still holds.
   let vouchedUpTo = trustsNextSignature ? Infinity : 0;
@@ -114,7 +132,10 @@ async function verifyBytes(
     (_, index) => first < 0 || index === first || (index > first && checked[index]?.covered),
   );
   const isChanged = decisive.some(({ status }) => status === 'changed');
-  const verdict = isChanged ? 'changed' : first < 0 ? 'unknown_signer' : 'intact';
+  const isDisowned = checked.findLast(
+    ({ isTrusted, isDistrusted }) => isTrusted || isDistrusted,
+  )?.isDistrusted;
+  const verdict = isChanged ? 'changed' : first < 0 || isDisowned ? 'unknown_signer' : 'intact';
   return { valid: verdict === 'intact', verdict, signatures };
 }
 

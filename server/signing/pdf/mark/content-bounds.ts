@@ -14,6 +14,14 @@ interface GraphicsState extends TextStyle {
   fillsWhite: boolean;
 }
 
+export interface Picture {
+  image: Stream;
+  /** From its unit square to the page's view. */
+  matrix: Matrix;
+  /** Its entry among the page's boxes. */
+  bounds?: Box;
+}
+
 /** Past these, drawing the page is quicker than reading it here. */
 const MAX_CONTENT_BYTES = 2 * MB;
 const MAX_FORMS = 500;
@@ -21,6 +29,7 @@ const MAX_FORMS = 500;
 /** Follows the operators of a page's content far enough to know where they can leave ink. */
 class ContentReader {
   readonly boxes: Box[] = [];
+  readonly pictures: Picture[] = [];
   private readonly text: TextBounds;
   private state: GraphicsState;
   private saved: GraphicsState[] = [];
@@ -128,7 +137,10 @@ class ContentReader {
   private place(object: Value, outerResources: Value) {
     const { file, state, saved } = this;
     if (!(object instanceof Stream)) return;
-    if (file.get(object, 'Subtype') === 'Image') return this.ink([0, 0, 1, 1]);
+    if (file.get(object, 'Subtype') === 'Image') {
+      this.ink([0, 0, 1, 1]);
+      return this.pictures.push({ image: object, matrix: state.matrix, bounds: this.boxes.at(-1) });
+    }
     if (++this.formsRead > MAX_FORMS) throw new MalformedPdf('Too many forms');
     const matrix = multiply(toMatrix(file.numbers(object, 'Matrix')), state.matrix);
     this.state = { ...state, matrix };
@@ -143,7 +155,10 @@ class ContentReader {
  * Boxes in the page's view that together enclose all of its content, generously. Undefined when
  * only drawing the page can tell.
  */
-export function contentBounds(file: PdfFile, page: Page): Box[] | undefined {
+export function contentBounds(
+  file: PdfFile,
+  page: Page,
+): { boxes: Box[]; pictures: Picture[] } | undefined {
   return unlessMalformed(() => {
     const parts = [file.get(page.dict, 'Contents')]
       .flat()
@@ -151,6 +166,6 @@ export function contentBounds(file: PdfFile, page: Page): Box[] | undefined {
       .flatMap((part) => (part instanceof Stream ? [file.decode(part), Buffer.from('\n')] : []));
     const reader = new ContentReader(file, page);
     reader.read(Buffer.concat(parts), page.resources);
-    return reader.boxes;
+    return reader;
   });
 }

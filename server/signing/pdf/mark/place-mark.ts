@@ -7,7 +7,7 @@ import type { PdfFile } from '../syntax/pdf-file';
 import type { Revision } from '../syntax/revision';
 import { contentBounds } from './content-bounds';
 import { findFreeSpace, type Shape } from './free-space';
-import { pageInk } from './page-ink';
+import { pageInk, scanInk } from './page-ink';
 
 const USUAL_SHAPES: Shape[] = [
   { width: 228, height: 60, margin: 30 },
@@ -32,12 +32,16 @@ async function freeSpaceOn(file: PdfFile, page: Page): Promise<Box | undefined> 
   const beside = (content: Box[], shapes: Shape[]) =>
     findFreeSpace(page, markScale(file, page), [...annotations, ...content], shapes);
 
-  // Drawing a page takes far longer than reading it, so that is kept for scans and full pages.
-  const bounds = contentBounds(file, page);
-  return (
-    (bounds && beside(bounds, USUAL_SHAPES)) ??
-    beside(await pageInk(file, page), [...USUAL_SHAPES, ...TIGHT_SHAPES])
-  );
+  // Drawing a page takes far longer than reading it, so that is kept for last.
+  const content = contentBounds(file, page);
+  const [scan, ...others] = content?.pictures ?? [];
+  let found = content && beside(content.boxes, USUAL_SHAPES);
+  if (!found && content && scan && others.length === 0) {
+    const ink = await scanInk(file, page, scan);
+    found =
+      ink && beside([...ink, ...content.boxes.filter((box) => box !== scan.bounds)], USUAL_SHAPES);
+  }
+  return found ?? beside(await pageInk(file, page), [...USUAL_SHAPES, ...TIGHT_SHAPES]);
 }
 
 /** Finds blank space for a mark. That may be a page added to `revision`. */

@@ -1,14 +1,11 @@
-import type { Font, Glyph } from 'fontkit';
 import type { Weight } from '../../../platform/pdf/fonts';
-import { splitIntoRuns, type Direction, type TextRun } from '../../../platform/pdf/runs';
+import { splitIntoRuns, type Direction } from '../../../platform/pdf/runs';
+import { shapeRun, unshaped, type Shaped, type TextRun } from '../../../platform/pdf/shape';
 import { USUAL_CHARACTERS } from './embed-font';
 
-export interface ShapedRun {
-  font: Font;
-  glyphs: Glyph[];
+export interface ShapedRun extends Shaped, Pick<TextRun, 'font'> {
   /** Given when shaping may have split, joined or reordered its characters. */
   text?: string;
-  positions: { xAdvance: number; xOffset?: number; yOffset?: number }[];
 }
 
 export interface PlacedLine {
@@ -18,22 +15,18 @@ export interface PlacedLine {
   baseline: number;
 }
 
-function shapeRun({ font, text }: TextRun): ShapedRun {
-  // Shaping is slow, and all that it would do for the usual characters is kern them.
-  if (![...text].every((character) => USUAL_CHARACTERS.includes(character))) {
-    const { glyphs, positions } = font.layout(text);
-    return { font, glyphs, positions, text };
-  }
-  const glyphs = font.glyphsForString(text);
-  return { font, glyphs, positions: glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth })) };
-}
+/** All that shaping would do for the usual characters is kern them. */
+const shape = (run: TextRun): ShapedRun =>
+  [...run.text].every((character) => USUAL_CHARACTERS.includes(character))
+    ? { font: run.font, ...unshaped(run) }
+    : { ...run, ...shapeRun(run) };
 
 /** A line's glyphs from left to right, and its width at font size 1. */
 export function shapeLine(line: string, weight: Weight, direction: Direction) {
-  const runs = splitIntoRuns(line, weight, direction).map(shapeRun);
-  let width = 0;
-  for (const { font, positions } of runs) {
-    for (const { xAdvance } of positions) width += xAdvance / font.unitsPerEm;
-  }
+  const runs = splitIntoRuns(line, weight, direction).map(shape);
+  const width = runs.reduce(
+    (sum, { font, advanceWidth }) => sum + advanceWidth / font.unitsPerEm,
+    0,
+  );
   return { runs, width };
 }
