@@ -170,9 +170,11 @@ export const procedureSchema = contentSchema
     if (context.issues.length > 0) return;
     checkRules(procedure, (path, message) => context.addIssue({ code: 'custom', path, message }));
   })
-  // Others sign only what the applicant has signed.
+  // Others sign only what the applicant has signed, and a form is filled in only to be signed.
   .overwrite((procedure) =>
-    procedure.signers?.length ? { ...procedure, needsSignature: true } : procedure,
+    procedure.signers?.length || procedure.template
+      ? { ...procedure, needsSignature: true }
+      : procedure,
   );
 export type ProcedureInput = z.input<typeof procedureSchema>;
 /** A procedure as its agency wrote it, with the defaults filled in. */

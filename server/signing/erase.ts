@@ -23,12 +23,17 @@ export async function eraseSigningOfCase(tx: Context, caseId: string): Promise<v
  * is voided. A filed one is the agency's record, so the agency is told.
  */
 export async function eraseSigner(tx: Context, userId: string): Promise<void> {
-  for (const { id, caseId, edition, state } of await invitationsOf(tx, userId)) {
+  for (const { id, caseId, edition } of await invitationsOf(tx, userId)) {
     const row = await lockCase(tx, caseId);
     const agency = await findAgency(tx, row.agencyId);
-    await tx.db.deleteFrom('invitations').where('id', '=', id).execute();
+    // Its state is read under the case's lock, since a signature may have been under way.
+    const removed = await tx.db
+      .deleteFrom('invitations')
+      .where('id', '=', id)
+      .returning('state')
+      .executeTakeFirst();
     await eraseFiles(tx, invitationHolder(id));
-    if (state !== 'signed' || !agency) continue;
+    if (removed?.state !== 'signed' || !agency) continue;
     if ((await pendingEdition(tx, agency, row))?.id === edition) await voidUnfiled(tx, agency, row);
     else await recordOfficeEvent(tx, { agencyId: agency.id, type: 'case.signer_erased', caseId });
   }

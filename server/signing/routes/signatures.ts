@@ -95,9 +95,11 @@ export function signatureRoutes(api: Api, ctx: Context): void {
   api.get('/cases/:id/signatures', { schema: auditRecords }, async (request) => {
     const { id } = await ownCase(ctx, agencyOf(request), callerOf(request), request.params.id);
     const items = await listSignatures(ctx, id);
-    // Another signer's ID number is for the agency, not for the applicant.
+    // Another signer's ID number and device are for the agency, not for the applicant.
     return {
-      items: items.map((item) => (item.signerLabel ? { ...item, signerNationalId: '' } : item)),
+      items: items.map((item) =>
+        item.signerLabel ? { ...item, signerNationalId: '', deviceName: null } : item,
+      ),
     };
   });
 

@@ -1,3 +1,4 @@
+import { holdAccount } from '../../accounts';
 import type { AgencyRow } from '../../agencies';
 import { lockCase, type CaseRow } from '../../cases';
 import { eraseFiles } from '../../files';
@@ -26,6 +27,7 @@ export function claimInvitation(
 ): Promise<Invited> {
   const invitationId = invitationIdOf(code);
   return ctx.transaction(async (tx) => {
+    await holdAccount(tx, userId);
     const row = await lockCase(tx, (await getInvitation(tx, invitationId)).caseId);
     const invitation = await getInvitation(tx, invitationId);
     const party = { agency, caseId: row.id, userId, invitationId };

@@ -92,7 +92,7 @@ export async function invite(
   { id: caseId, personId }: CaseRow,
   { signer: key, email }: InvitationInput,
 ): Promise<Invitation> {
-  if (email) await allowRequestedMail(ctx, `invitation ${caseId} ${key}`);
+  if (email) await allowRequestedMail(ctx, email, `invitation ${caseId} ${key}`);
   return ctx.transaction(async (tx) => {
     const { edition, signatures, invitationFor } = await reviewSigners(tx, agency, caseId);
     const signer = edition.signers.find((each) => each.key === key);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Screen } from '@/components/layout';
 import { goToSignIn, useHere, useParams } from '@/components/navigation';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, EmptyState, Text } from '@/components/ui';
 import { LinkedAgency } from '@/features/agencies';
 import { useCommonText, useErrorText } from '@/i18n';
 import { hasCode } from '@/services/errors';
@@ -63,6 +63,9 @@ function Invited({ desk }: { desk: Desk }) {
             signing={signing}
             lead={invitation ? t('asks', invitation) : undefined}
           />
+          <Text variant="small" tone="muted" className="text-center">
+            {t('staysWithAgency')}
+          </Text>
           <DeclineSigning desk={desk} onDeclined={offer.refetch} />
         </>
       )}

@@ -36,6 +36,8 @@ export const [useText] = defineText(
     mailed: 'The invitation is on its way to {{email}}.',
     invitation: 'Invitation to sign',
     asks: '{{invitedBy}} asks you to sign this application as “{{label}}”.',
+    staysWithAgency:
+      'Once the application is filed, your name, ID number and signature stay in the agency’s case, even if you delete your account.',
     needsAccount: 'Sign in to read and sign',
     needsAccountHint:
       'Someone asks for your signature. Use an account of your own, or create one in a minute.',
@@ -79,6 +81,8 @@ export const [useText] = defineText(
     mailed: 'La invitación va en camino a {{email}}.',
     invitation: 'Invitación a firmar',
     asks: '{{invitedBy}} le pide que firme esta solicitud como «{{label}}».',
+    staysWithAgency:
+      'Una vez presentada la solicitud, su nombre, su número de identificación y su firma quedan en el caso del organismo, aunque usted elimine su cuenta.',
     needsAccount: 'Inicie sesión para leer y firmar',
     needsAccountHint: 'Alguien le pide su firma. Use su propia cuenta, o cree una en un minuto.',
     copyKept: 'Ya avisamos a quien le invitó. Su copia está en Mis documentos.',
