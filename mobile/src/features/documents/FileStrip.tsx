@@ -12,7 +12,8 @@ export function Thumbnail({ file }: { file: LocalFile }) {
   const { data: uri } = useQuery({
     queryKey: ['thumbnail', file.id],
     queryFn: () => fileUri(file),
-    enabled: file.mime.startsWith('image/'),
+    // What the phone could not convert, it may not be able to draw.
+    enabled: file.mime.startsWith('image/') && !file.convertTo,
   });
   return (
     <View className="h-14 w-14 items-center justify-center overflow-hidden rounded-lg bg-card">

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { BackHandler, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { readCache, writeCache } from '@/services/cache';
@@ -127,6 +128,23 @@ test('explains each denied permission, and offers Settings once it is denied for
   }
   expect(Linking.openSettings).toHaveBeenCalledTimes(2);
   expect(await screen.findByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('an optional photo that is still being prepared blocks Submit', async () => {
+  const requiredDocs = [{ key: 'id', label: 'Identity card', required: false }];
+  const agency = await server.agency({
+    procedures: [{ ...PROCEDURE, fields: [], needsLocation: false, requiredDocs }],
+  });
+  await openApp({ agency, citizen: await server.citizen(agency), path: '/file/stall' });
+  jest
+    .spyOn(ImageManipulator, 'manipulate')
+    .mockReturnValueOnce({ renderAsync: () => new Promise(() => {}) });
+  device.picks = [await sidewaysPhoto()];
+  const camera = await screen.findByRole('button', { name: /^Take photo/ });
+  await act(async () => void fireEvent.press(camera));
+  await press('Next');
+  await screen.findByText('Identity card: the upload has not finished.');
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
 
 test('gets the photo back when the app was ended while the camera was open', async () => {
