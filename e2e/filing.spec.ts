@@ -120,7 +120,7 @@ test('check 3: a guest files with a photo and a PDF, and tracks the case after a
     await button(page, 'Respond to request').click();
     await field(page, 'Your answer').fill('Here it is.');
     await checkScreen(page, 'respond');
-    await pickFiles(button(page, 'Choose file'), pdf('lease.pdf'));
+    await pickFiles(button(slot(page, 'Lease'), 'Choose file'), pdf('lease.pdf'));
     await button(page, 'Send answer').click();
     await expect(text(page, 'The agency will review it')).toBeVisible();
     const answered = await agency.get(`/office/cases/${items[0].id}`);
