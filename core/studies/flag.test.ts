@@ -119,10 +119,16 @@ test('printed forms last only while they agree with the numbers', () => {
   const kept = { value: 1.02, digits: '1.020', refLow: 4500, refHigh: 11000 };
   const words = { refText: '4.500 - 11 000' };
   expect(printed({ ...kept, ...words })).toMatchObject({ ...kept, ...words });
-  expect(printed({ ...kept, ...words, value: 1.2, refHigh: 12000 })).toMatchObject({
+  expect(printed({ ...kept, ...words, value: 1.2, refHigh: 110000 })).toMatchObject({
     digits: null,
     refText: null,
   });
+});
+
+test('the words of a range say whether its end is strict', () => {
+  expect(flagOf(printed({ value: 5.7, refHigh: 5.7, refText: '<5.7' }))).toBe('high');
+  expect(printed({ value: 5, refHigh: 200, refText: 'Desirable: <200' }).refText).not.toBeNull();
+  expect(printed({ value: 5, refHigh: 190, refText: 'Desirable: <200' }).refText).toBeNull();
 });
 
 test('a typed range has as many readings as its numbers', () => {

@@ -11,6 +11,7 @@ export const NO_RANGE: Range = {
   refHighStrict: false,
 };
 
+const LONGEST_RANGE = 200;
 const NUMBER = String.raw`([-+]?[.,]?\d(?:[\d.,'’]| (?=\d{3}\b))*)`;
 const OR_EQUAL = String.raw`(?:o|or|/) ?(?:=|igual|equal to)`;
 const THAN = '(?: (?:than|que|de|al?))?';
@@ -48,6 +49,7 @@ const ONE_SIDED: [RegExp, end: 'low' | 'high', strict: boolean][] = [
  * when a number such as 1,250 reads two ways in this locale.
  */
 export function readRange(typed: string, locale: string): Range[] {
+  if (typed.length > LONGEST_RANGE) return [];
   const text = fold(typed.normalize('NFKC'))
     .replace(/[‐-―−]/g, '-')
     .replace(/^\s*[([]|[)\]]\s*$/g, '')
@@ -81,12 +83,27 @@ export function readRange(typed: string, locale: string): Range[] {
 
 const significant = (digits: string) => digits.replace(/\D/g, '').replace(/^0+|0+$/g, '');
 
-/** Whether a range's words hold its limits' digits, whichever decimal mark they use. */
-export function wordsHoldLimits(words: string, { refLow, refHigh }: Range): boolean {
+/** For words that are more than a range, such as "Desirable: <200", in either decimal mark. */
+function holdsDigits(words: string, { refLow, refHigh }: Range): boolean {
   const printed = [/\d+(?:[.,'’]\d+)*/g, /\d+(?:[.,'’]\d+| \d{3}\b)*/g]
     .flatMap((number) => words.match(number) ?? [])
     .map(significant);
   return [refLow, refHigh].every(
     (limit) => !limit || printed.includes(significant(limit.toExponential().split('e')[0] ?? '')),
   );
+}
+
+/**
+ * Makes a range's words and numbers agree. Words alone get their numbers, words say whether their
+ * ends are strict, and words that a correction of the numbers left behind go.
+ */
+export function reconcileRange(words: string, given: Range): Partial<Range> & { refText?: null } {
+  // Spanish leaves a number such as 1,250 open, so nothing is guessed.
+  const readings = readRange(words, 'es');
+  if ((given.refLow ?? given.refHigh) === null) return (readings.length === 1 && readings[0]) || {};
+  if (readings.length === 0) return holdsDigits(words, given) ? {} : { refText: null };
+  const isSame = ({ refLow, refHigh }: Range) =>
+    (refLow ?? 0) === (given.refLow ?? 0) && refHigh === given.refHigh;
+  const reading = readings.find(isSame);
+  return reading ? { ...reading, refLow: given.refLow } : { refText: null };
 }

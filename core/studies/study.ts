@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Language } from '../language';
 import { LIMITS } from '../limits';
 import { patientIdSchema } from '../patients';
-import { readRange, wordsHoldLimits } from './range';
+import { reconcileRange } from './range';
 
 export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 export type Comparator = (typeof COMPARATORS)[number];
@@ -40,20 +40,13 @@ const words = (max: number) =>
     .transform((text) => text || null);
 const strict = z.boolean().nullable().default(false);
 
-/**
- * The numbers decide. Printed forms that a correction left behind go, and a range that was sent
- * only in words gets its numbers.
- */
+/** Printed forms last only while they agree with the numbers. */
 function inAgreement(printed: StudyValue): StudyValue {
-  const { value, digits, refText, refLow, refHigh, category } = printed;
-  const wantsLimits = refText && !category && (refLow ?? refHigh) === null;
-  // Spanish leaves a number such as 1,250 open, so nothing is guessed.
-  const [range, other] = wantsLimits ? readRange(refText, 'es') : [];
+  const { value, digits, refText, category } = printed;
   return {
     ...printed,
-    ...(!other && range),
+    ...(refText && !category && reconcileRange(refText, printed)),
     digits: digits && /^-?\d+(\.\d+)?$/.test(digits) && Number(digits) === value ? digits : null,
-    refText: refText && wordsHoldLimits(refText, printed) ? refText : null,
   };
 }
 

@@ -9,45 +9,61 @@ export interface Trend {
   count: number;
 }
 
-/** The least change, as a share of the first result. Three results line up by chance more often. */
-const leastChange = (count: number) => (count > 3 ? 0.1 : 0.2);
-const LEAST_FOR_EVERY_TEST = 3;
-const LEAST_FOR_DRIFT = 6;
+const LEAST_RESULTS = 3;
+const MOST_RESULTS = 240;
+/** From this many results on, a move stands out from chance even if a few go the other way. */
+const LONG_RUN = 6;
 /** Kendall's tau: how far all pairs of results agree on the direction. */
 const LEAST_AGREEMENT = 0.7;
 
-function agreement(points: NumericPoint[], sign: number): number {
-  const pairs = points.flatMap((earlier, index) =>
-    points.slice(index + 1).map((later) => Math.sign(later.value - earlier.value) * sign),
-  );
-  return pairs.reduce((sum, pair) => sum + pair, 0) / pairs.length;
+/** The least change, as a share of the first result. The fewer they are, the likelier is chance. */
+const leastChange = (count: number) =>
+  count < 4 ? 0.2 : count < LONG_RUN ? 0.1 : count < 8 ? 0.05 : 0.02;
+
+function agreement(values: number[], sign: number): number {
+  let sum = 0;
+  values.forEach((earlier, index) => {
+    for (const later of values.slice(index + 1)) sum += Math.sign(later - earlier) * sign;
+  });
+  return sum / ((values.length * (values.length - 1)) / 2);
 }
 
-function trendOver(points: NumericPoint[]): Trend | null {
+function trendOver(points: NumericPoint[], before: number[]): Trend | null {
   const [first] = points;
   const last = points.at(-1);
   if (!first || !last) return null;
   const count = points.length;
-  const change = last.value - first.value;
-  if (change === 0 || Math.abs(change) < Math.abs(first.value) * leastChange(count)) return null;
-  const agreed = agreement(points, Math.sign(change));
+  const size = Math.abs(last.value - first.value);
+  const sign = Math.sign(last.value - first.value);
+  if (size === 0 || size < Math.abs(first.value) * leastChange(count)) return null;
+  // A short run must also outdo the test's own ups and downs.
+  if (count < LONG_RUN && size <= Math.max(...before) - Math.min(...before)) return null;
+
+  const values = points.map(({ value }) => value);
+  const agreed = agreement(values, sign);
   const everyTest = agreed === 1;
-  if (!everyTest && (count < LEAST_FOR_DRIFT || agreed < LEAST_AGREEMENT)) return null;
-  return { direction: change > 0 ? 'up' : 'down', everyTest, first, last, count };
+  const beyondStart = values.filter((value) => (value - first.value) * sign < 0).length;
+  const isDrift = count >= LONG_RUN && agreed >= LEAST_AGREEMENT && beyondStart <= count / LONG_RUN;
+  return everyTest || isDrift
+    ? { direction: sign > 0 ? 'up' : 'down', everyTest, first, last, count }
+    : null;
 }
 
-/** The longest steady move among the newest results that lasts up to the latest one, if any. */
+/** The longest steady move that lasts up to the latest result, if there is one. */
 export function trendOf(points: Point[]): Trend | null {
   const exact = points.filter(isNumeric).filter(({ comparator }) => comparator === null);
   if (exact.at(-1) !== points.at(-1)) return null;
   // The results of one day, as in a tolerance curve, are no change over time.
   const daily = exact.filter(({ date }, index) => date !== exact[index + 1]?.date);
+  const shorter = (count: number) =>
+    count > OVERVIEW_POINTS ? Math.max(OVERVIEW_POINTS, Math.floor(count * 0.8)) : count - 1;
   for (
-    let count = Math.min(daily.length, OVERVIEW_POINTS);
-    count >= LEAST_FOR_EVERY_TEST;
-    count--
+    let count = Math.min(daily.length, MOST_RESULTS);
+    count >= LEAST_RESULTS;
+    count = shorter(count)
   ) {
-    const trend = trendOver(daily.slice(-count));
+    const before = daily.slice(-OVERVIEW_POINTS, -count).map(({ value }) => value);
+    const trend = trendOver(daily.slice(-count), before);
     if (trend) return trend;
   }
   return null;

@@ -1,4 +1,10 @@
-import { type Amount, isOutOfRange, type Judged, type Limits } from '@govproc/core/studies';
+import {
+  type Amount,
+  isOutOfRange,
+  type Judged,
+  type Limits,
+  type Point,
+} from '@govproc/core/studies';
 import {
   type Document,
   drawRule,
@@ -20,18 +26,23 @@ interface Row {
   flagged: boolean;
 }
 
-/** A label, then the result, its range and its standing, then any `more`. */
+/** A label, then the result with what was printed if that differs, its range and its standing, then any `more`. */
 export function resultRow(
   label: string,
-  result: Amount & Limits & Judged,
+  result: Amount & Limits & Judged & Partial<Pick<Point, 'printed'>>,
   unit: string,
   say: Wording,
   ...more: string[]
 ): Row {
+  const { converted, printed } = result;
+  const original =
+    converted && printed
+      ? ` (${say.amount({ ...printed, comparator: result.comparator }, printed.unit)})`
+      : '';
   return {
     cells: [
       label,
-      say.amount(result, unit),
+      say.amount(result, unit) + original,
       say.words.range(result),
       say.words.standing(result),
       ...more,

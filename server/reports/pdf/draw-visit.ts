@@ -14,7 +14,7 @@ import { AXIS_WIDTH, drawChart } from './draw-charts';
 import { drawTable, resultRow } from './draw-table';
 import { NOTE, oneLine, startDocument, writeHeading, writeSection, writeSources } from './parts';
 
-const FRAME = { width: 440, height: 120, inset: 12, valueSteps: 5, timeTicks: 7 };
+const FRAME = { width: 440, height: 104, inset: 10, valueSteps: 5, timeTicks: 7 };
 const ABOVE_CHART = 20;
 const BELOW_CHART = 16;
 const CHART_HEIGHT = ABOVE_CHART + FRAME.height + BELOW_CHART;
@@ -62,15 +62,19 @@ export function drawVisit({ content, locale }: { content: VisitContent; locale: 
           ),
         ),
     );
-    drawTable(doc, [...say.t.columns, t.date], [132, 100, 76, 74, 69], rows);
+    drawTable(doc, [...say.t.columns, t.date], [126, 124, 70, 69, 62], rows);
   }
-  writeSection(doc, sections.notes);
+  const drawn = new Set(
+    tests.flatMap(({ series }) => (series.inWords ? [] : notesNear(notes, series.points))),
+  );
+  // One chart's own list of notes is enough, if it has them all.
+  if (tests.length > 1 || drawn.size < notes.length) writeSection(doc, sections.notes);
   writeSection(doc, sections.untested);
 
   for (const { series, about, description } of tests) {
     const hasChart = !series.inWords;
     const lead = heightOfText(doc, `${about}\n${description}`, BODY);
-    writeHeading(doc, say.name(series), lead + 90 + (hasChart ? CHART_HEIGHT : 0));
+    writeHeading(doc, say.name(series), lead + 70 + (hasChart ? CHART_HEIGHT : 0));
     if (about) writeText(doc, about, NOTE);
     writeText(doc, oneLine(description), BODY);
     if (hasChart) drawHistory(doc, series, notes, say);
@@ -80,7 +84,7 @@ export function drawVisit({ content, locale }: { content: VisitContent; locale: 
       .map((point) =>
         resultRow(say.shortDate(point.date), point, unitOf(series, point.printed), say, point.lab),
       );
-    drawTable(doc, [t.date, ...resultTitles, t.lab], [66, 96, 72, 72, 145], rows);
+    drawTable(doc, [t.date, ...resultTitles, t.lab], [62, 124, 66, 62, 137], rows);
   }
 
   writeSection(doc, sections.labs);

@@ -6,6 +6,7 @@ import { TogetherScreen as Together } from './together/TogetherScreen';
 import { healthScreen } from './health-screen';
 
 export { healthScreen };
+export { Sparkline } from './chart/Sparkline';
 export { healthKey, refreshHealth } from './copies';
 export { PersonChoice } from './people/PersonChoice';
 export {

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useFontScale } from '@/theme';
 import { useSeriesText } from '../series/text';
-import { TimeAxis } from './Labels';
+import { FlagWords, TimeAxis } from './Labels';
 import { Legend } from './Legend';
 import { NoteKey, NoteNumbers } from './Notes';
 import { axisWidthOf, drawingOf, Measured, Plot } from './Plot';
@@ -49,7 +49,9 @@ function Drawn({
     <>
       <View accessible role="img" aria-label={summary}>
         <NoteNumbers drawing={drawing} />
-        <Plot drawing={drawing} selected={selected} onSelect={onSelect} />
+        <Plot drawing={drawing} selected={selected} onSelect={onSelect}>
+          <FlagWords {...drawing} />
+        </Plot>
         <TimeAxis {...drawing} />
       </View>
       <Legend points={points} hasTarget={target !== null} />

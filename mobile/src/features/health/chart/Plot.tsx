@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Format } from '@/i18n';
 import { Backdrop } from './Backdrop';
-import { FlagWords, TIME_LABEL_WIDTH, ValueAxis, valueAxisWidth } from './Labels';
+import { TIME_LABEL_WIDTH, ValueAxis, valueAxisWidth } from './Labels';
 import { Trace } from './Trace';
 
 const INSET = 20;
@@ -47,9 +47,16 @@ interface Props {
   drawing: Drawing;
   selected: NumericPoint | undefined;
   onSelect: (point: NumericPoint) => void;
+  /** Drawn over the line. */
+  children?: ReactNode;
 }
 
-export function Plot({ drawing: { left, frame, layout, marks }, selected, onSelect }: Props) {
+export function Plot({
+  drawing: { left, frame, layout, marks },
+  selected,
+  onSelect,
+  children,
+}: Props) {
   return (
     <View>
       <ValueAxis layout={layout} width={left} />
@@ -60,7 +67,7 @@ export function Plot({ drawing: { left, frame, layout, marks }, selected, onSele
           selected={layout.marks.find(({ point }) => point === selected)}
         />
         <Trace marks={marks} frame={frame} />
-        <FlagWords marks={marks} frame={frame} />
+        {children}
         {/* For fingers only: keyboards and screen readers step through points with the arrows. */}
         {touchZones(marks, frame.width, frame.height).map(({ mark, box }, index) => (
           <Pressable

@@ -1,7 +1,7 @@
 import { readNumber } from '@govproc/core/forms';
 import { type Series, shown } from '@govproc/core/studies';
 import { useState } from 'react';
-import { Button, ErrorNotice, Sheet, TextField } from '@/components/ui';
+import { Button, ErrorNotice, Sheet, Text, TextField } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { typeset } from '../wording';
 import { useChooseTarget } from './queries';
@@ -48,7 +48,11 @@ export function TargetSheet({
         <TextField
           key={end}
           label={t(`${end}End`)}
-          hint={typeset(unit) || undefined}
+          after={
+            <Text tone="muted" className="shrink pr-3">
+              {typeset(unit)}
+            </Text>
+          }
           error={errors[end]}
           value={typed[end]}
           keyboardType="numbers-and-punctuation"

@@ -20,11 +20,12 @@ export const panelHeight = (scale: number) => Math.round(100 + 40 * scale);
 interface PanelProps {
   series: Series;
   drawing: Drawing;
+  isFirst: boolean;
   day: string;
   onDay: (day: string) => void;
 }
 
-function Panel({ series, drawing, day, onDay }: PanelProps) {
+function Panel({ series, drawing, isFirst, day, onDay }: PanelProps) {
   const t = useSeriesText();
   const name = series.names[useLanguage()];
   const summary = useSummary(name, series, series.points).join(' ');
@@ -46,7 +47,7 @@ function Panel({ series, drawing, day, onDay }: PanelProps) {
         )}
       </View>
       <View accessible role="img" aria-label={summary}>
-        <NoteNumbers drawing={drawing} />
+        {isFirst && <NoteNumbers drawing={drawing} />}
         <Plot drawing={drawing} selected={selected} onSelect={({ date }) => onDay(date)} />
       </View>
     </View>
@@ -106,8 +107,8 @@ export function Stack({
         </Text>
         <IconButton icon="chevron-right" label={t('later')} {...stepTo(days[index + 1])} />
       </View>
-      {panels.map((panel) => (
-        <Panel key={panel.series.key} {...panel} day={day} onDay={choose} />
+      {panels.map((panel, place) => (
+        <Panel key={panel.series.key} {...panel} isFirst={place === 0} day={day} onDay={choose} />
       ))}
       {panels[0] && <TimeAxis {...panels[0].drawing} />}
       <Legend points={points} hasTarget={series.some(({ target }) => target)} />

@@ -1,10 +1,17 @@
 import { LIMITS } from '@govproc/core/limits';
-import { isOutOfRangeNow, type Series, shownPoint, trendOf } from '@govproc/core/studies';
+import {
+  isNumeric,
+  isOutOfRangeNow,
+  type Series,
+  shownPoint,
+  trendOf,
+} from '@govproc/core/studies';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Checkbox, Sheet, Text } from '@/components/ui';
-import { SeriesChecklist, useWording, withUnit } from '@/features/health';
+import { SeriesChecklist, Sparkline, useWording, withUnit } from '@/features/health';
 import { useLanguage } from '@/i18n';
+import { useLargeText } from '@/theme';
 import { useVisitText } from './text';
 
 /** What is out of range, then what has moved steadily, then what is pinned. */
@@ -29,6 +36,7 @@ export function TestsCard({ all, proposed, keys, onChange }: Props) {
   const t = useVisitText();
   const say = useWording();
   const language = useLanguage();
+  const large = useLargeText();
   const [adding, setAdding] = useState(false);
   const listed = [...new Set([...proposed, ...keys])].flatMap(
     (key) => all.find((one) => one.key === key) ?? [],
@@ -54,16 +62,22 @@ export function TestsCard({ all, proposed, keys, onChange }: Props) {
         {listed.map((series) => {
           const checked = keys.includes(series.key);
           return (
-            <Checkbox
-              key={series.key}
-              label={series.names[language]}
-              hint={reasonOf(series)}
-              checked={checked}
-              disabled={!checked && keys.length >= LIMITS.visitTests}
-              onChange={(on) =>
-                onChange(on ? [...keys, series.key] : keys.filter((key) => key !== series.key))
-              }
-            />
+            <View key={series.key} className="flex-row items-center gap-2 border-t border-line">
+              <View className="flex-1">
+                <Checkbox
+                  label={series.names[language]}
+                  hint={reasonOf(series)}
+                  checked={checked}
+                  disabled={!checked && keys.length >= LIMITS.visitTests}
+                  onChange={(on) =>
+                    onChange(on ? [...keys, series.key] : keys.filter((key) => key !== series.key))
+                  }
+                />
+              </View>
+              {!large && !series.inWords && (
+                <Sparkline points={series.points.filter(isNumeric)} width={72} />
+              )}
+            </View>
           );
         })}
       </View>
