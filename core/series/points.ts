@@ -23,23 +23,33 @@ export interface Result {
 const FACTOR_TOLERANCE = 0.03;
 const CONVERTED_DIGITS = 6;
 
+interface Spread {
+  result: Result;
+  low: number;
+  high: number;
+}
+
 /** The numbers that round to a printed one, in another unit. */
-function spread(value: number, { printed, measure }: Result, to: Measure): [number, number] {
+function spreadOf(result: Result, to: Measure): Spread {
+  const { printed, measure } = result;
+  const value = printed.value ?? 0;
   // Without its digits "5.0" is 5, so a whole number may be more exact than it looks.
   const decimals = decimalsOf(printed.digits ?? String(value));
   const rounding = Math.min(10 ** -decimals / 2, Math.abs(value) / 10);
   const slack = rounding + (Math.abs(value) * FACTOR_TOLERANCE) / 2;
-  return [convertMeasure(value - slack, measure, to), convertMeasure(value + slack, measure, to)];
+  return {
+    result,
+    low: convertMeasure(value - slack, measure, to),
+    high: convertMeasure(value + slack, measure, to),
+  };
 }
 
-function isSameResult(a: Result, b: Result): boolean {
-  const [first, second] = [a.printed, b.printed];
+function isSameResult(a: Spread, b: Spread): boolean {
+  const [first, second] = [a.result.printed, b.result.printed];
   if (first.value === null || second.value === null) return first.text === second.text;
   if (first.comparator !== second.comparator) return false;
-  if (a.measure.factor === b.measure.factor) return first.value === second.value;
-  const [low, high] = spread(first.value, a, a.measure);
-  const [otherLow, otherHigh] = spread(second.value, b, a.measure);
-  return low <= otherHigh && otherLow <= high;
+  if (a.result.measure.factor === b.result.measure.factor) return first.value === second.value;
+  return a.low <= b.high && b.low <= a.high;
 }
 
 /**
@@ -52,15 +62,19 @@ export function withoutRepeats(results: Result[], target: Measure): Result[] {
     const judged = isOutOfRange(flag) ? 4 : flag === 'within' ? 2 : 0;
     return judged + Number(measure.factor === target.factor);
   }
-  const kept: Result[] = [];
-  let studyStart = 0;
+  const studies: Spread[][] = [];
   for (const result of results) {
-    if (kept.at(-1)?.study !== result.study) studyStart = kept.length;
-    const twin = kept.slice(studyStart).find((other) => isSameResult(other, result));
-    if (!twin) kept.push(result);
-    else if (worth(result) > worth(twin)) kept[kept.lastIndexOf(twin)] = result;
+    const spread = spreadOf(result, target);
+    const kept = studies.at(-1);
+    if (kept?.[0]?.result.study !== result.study) {
+      studies.push([spread]);
+      continue;
+    }
+    const twin = kept.find((other) => isSameResult(other, spread));
+    if (!twin) kept.push(spread);
+    else if (worth(result) > worth(twin.result)) Object.assign(twin, spread);
   }
-  return kept;
+  return studies.flat().map(({ result }) => result);
 }
 
 export function inUnit(number: number | null, from: Measure, to: Measure): number | null {

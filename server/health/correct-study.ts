@@ -47,7 +47,7 @@ export async function correctStudy(
     };
     if (facts.patientId !== row.patientId) {
       await runHooks(tx, 'studyMoved', id);
-      await forgetMoves(tx, row);
+      await forgetMoves(tx, [row]);
     }
     await tx.db.updateTable('studies').set(change).where('id', '=', id).execute();
     await checkRoom(tx, userId);

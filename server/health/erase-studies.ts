@@ -12,17 +12,21 @@ declare module '../platform/hooks' {
 }
 
 /** A move out of a chart names its result, which must not outlive the study's place there. */
-export async function forgetMoves(tx: Context, row: StudyRow): Promise<void> {
-  const choices = await readChoices(tx, row);
-  const edits = choices.edits.filter((edit) => edit.kind !== 'move' || edit.studyId !== row.id);
-  if (edits.length < choices.edits.length) await writeChoices(tx, row, { ...choices, edits });
+export async function forgetMoves(tx: Context, rows: StudyRow[]): Promise<void> {
+  const ids = new Set(rows.map(({ id }) => id));
+  for (const person of new Map(rows.map((row) => [row.patientId, row])).values()) {
+    const choices = await readChoices(tx, person);
+    const edits = choices.edits.filter((edit) => edit.kind !== 'move' || !ids.has(edit.studyId));
+    if (edits.length < choices.edits.length) await writeChoices(tx, person, { ...choices, edits });
+  }
 }
 
 export async function eraseStudies(tx: Context, listed: Pick<StudyRow, 'id' | 'resultCount'>[]) {
   for await (const some of fewAtATime(listed)) {
-    for (const row of await wholeRows(tx, some)) {
+    const rows = await wholeRows(tx, some);
+    await forgetMoves(tx, rows);
+    for (const row of rows) {
       await runHooks(tx, 'eraseStudy', row.id);
-      await forgetMoves(tx, row);
       await replaceStudyFiles(tx, row, fileKeysOf(row), []);
     }
     const ids = some.map(({ id }) => id);

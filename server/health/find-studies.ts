@@ -22,7 +22,7 @@ export const fileKeysOf = (row: StudyRow) => JSON.parse(row.fileKeys) as string[
 type Sized = Pick<StudyRow, 'resultCount'>;
 
 /** Cuts studies into runs of about `most` results. */
-function runsOf<Row extends Sized>(rows: Row[], most: number): Row[][] {
+export function runsOf<Row extends Sized>(rows: Row[], most: number): Row[][] {
   const runs: Row[][] = [];
   let size = Infinity;
   for (const row of rows) {
@@ -89,6 +89,10 @@ export async function ownStudy(ctx: Context, userId: string, id: string): Promis
 const listing = (ctx: Context, person: Person) =>
   studiesAbout(ctx, person).select(['id', 'date', 'position', 'resultCount']);
 
+/** Oldest first, the order in which series are built. */
+export const listAll = (ctx: Context, person: Person) =>
+  listing(ctx, person).orderBy('date').orderBy('position').execute();
+
 async function readWhole<Item>(
   ctx: Context,
   listed: (Sized & { id: string })[],
@@ -100,10 +104,8 @@ async function readWhole<Item>(
   return items;
 }
 
-/** Oldest first, the order in which series are built. */
 export async function allStudyRows(ctx: Context, person: Person): Promise<StudyRow[]> {
-  const listed = await listing(ctx, person).orderBy('date').orderBy('position').execute();
-  return readWhole(ctx, listed, (row) => row);
+  return readWhole(ctx, await listAll(ctx, person), (row) => row);
 }
 
 /** A person's studies of the given days, oldest first. */
@@ -116,8 +118,7 @@ export async function studiesOnDays(
   const person = personOf(userId, patientId);
   const placeOf = await placerFor(ctx, person);
   const days = new Set(dates);
-  const listed = await listing(ctx, person).orderBy('date').orderBy('position').execute();
-  const wanted = listed.filter(({ date }) => days.has(date));
+  const wanted = (await listAll(ctx, person)).filter(({ date }) => days.has(date));
   return readWhole(ctx, wanted, (row) => presentStudy(row, placeOf));
 }
 

@@ -298,6 +298,9 @@ test('a history too large for the main thread gives the same series, through any
   expect(byKey((await ana.get('/studies/overview')).series)).toEqual(
     byKey(whole.map((one) => ({ ...one, points: one.points.slice(-12) }))),
   );
+  expect((await ana.get('/studies/export?format=fhir')).entry).toHaveLength(1 + 101 * 101);
+  const csv = Buffer.from((await ana.send('GET', '/studies/export?format=csv')).bytes).toString();
+  expect(csv.match(/^20\d\d-/gm)).toHaveLength(101 * 100);
   const page = await ana.get('/studies?limit=200');
   const rest = await ana.get(`/studies?limit=200&cursor=${page.nextCursor}`);
   expect([page.items.length, rest.items.length]).toEqual([100, 1]);

@@ -1,5 +1,4 @@
 import { gzipSync } from 'node:zlib';
-import type { Patient } from '@govproc/core/patients';
 import {
   buildSeries,
   type Choices,
@@ -14,8 +13,8 @@ import {
   type Series,
   type SeriesEdit,
 } from '@govproc/core/studies';
-import { toCsv } from './export/csv';
-import { toFhir } from './export/fhir';
+import { csvRows } from './export/csv';
+import { fhirEntries } from './export/fhir';
 import { exportedStudies } from './export/results';
 import { resultsOf, type StoredResults } from './stored-results';
 
@@ -32,7 +31,7 @@ const inNumbers = (all: Series[]) => all.filter(({ inWords }) => !inWords);
 const inWords = (all: Series[]) => all.filter((one) => one.inWords);
 
 type OverviewInput = Results & Omit<Overview, 'series' | 'words'> & { counts: Map<string, number> };
-type ExportInput = Results & { format: ExportFormat; patient: Omit<Patient, 'id'>; now: string };
+type ExportInput = Results & { format: ExportFormat; patientUrl: string };
 
 /** All the work that grows with a person's results. None of it touches the database. */
 export const tasks = {
@@ -59,8 +58,8 @@ export const tasks = {
   planEdit: ({ rows, choices, edit }: Results & { edit: SeriesEdit }) =>
     planEdit(edit, groupResults(rows.map(resultsOf), createPlacer(choices))),
 
-  export({ rows, choices, format, patient, now }: ExportInput) {
+  exportPart({ rows, choices, format, patientUrl }: ExportInput) {
     const studies = exportedStudies(rows.map(resultsOf), choices);
-    return Buffer.from(format === 'csv' ? toCsv(studies) : toFhir(patient, studies, now));
+    return Buffer.from(format === 'csv' ? csvRows(studies) : fhirEntries(studies, patientUrl));
   },
 };

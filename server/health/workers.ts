@@ -4,8 +4,8 @@ import { tasks } from './tasks';
 
 type Tasks = typeof tasks;
 
-/** About 5,000 results, which take far less time than starting a worker. */
-const LIGHT_CHARS = 1_500_000;
+/** About 2,000 results, which take far less time than starting a worker. */
+const LIGHT_CHARS = 500_000;
 
 const workers = createWorkerPool<Tasks>({
   file: new URL('./tasks.worker', import.meta.url),

@@ -25,8 +25,10 @@ const COLUMNS = [
   'code',
 ] as const;
 
-/** One row a result. */
-export function toCsv(studies: ExportedStudy[]): string {
+export const CSV_HEAD = writeCsv([[...COLUMNS]]);
+
+/** One row a result, to follow the head. */
+export function csvRows(studies: ExportedStudy[]): string {
   const rows = studies.flatMap(({ id, date, lab, values }) =>
     values.map((result) => ({
       ...result,
@@ -38,5 +40,5 @@ export function toCsv(studies: ExportedStudy[]): string {
       refHighStrict: result.refHighStrict?.toString(),
     })),
   );
-  return writeCsv([[...COLUMNS], ...rows.map((row) => COLUMNS.map((column) => row[column]))]);
+  return writeCsv(rows.map((row) => COLUMNS.map((column) => row[column]))).replace(/^\ufeff/, '');
 }

@@ -99,17 +99,21 @@ function entriesOf(study: ExportedStudy, patientUrl: string) {
   return [entryOf('DiagnosticReport', report, study.id), ...observations];
 }
 
-/** A FHIR R4 collection: the patient, then each study's DiagnosticReport and its Observations. */
-export function toFhir(
-  { name, birthDate }: Omit<Patient, 'id'>,
-  studies: ExportedStudy[],
-  timestamp: string,
-): string {
+/** What goes around the entries of a FHIR R4 collection, which opens with its patient. */
+export function fhirFrame({ name, birthDate }: Omit<Patient, 'id'>, timestamp: string) {
   const patient = entryOf('Patient', { name: [{ text: name }], birthDate: birthDate ?? undefined });
-  return JSON.stringify({
+  const empty = JSON.stringify({
     resourceType: 'Bundle',
     type: 'collection',
     timestamp,
-    entry: [patient, ...studies.flatMap((study) => entriesOf(study, patient.fullUrl))],
+    entry: [patient],
   });
+  const tail = ']}';
+  return { head: empty.slice(0, -tail.length), tail, patientUrl: patient.fullUrl };
+}
+
+/** Each study's DiagnosticReport and its Observations, to follow the head. */
+export function fhirEntries(studies: ExportedStudy[], patientUrl: string): string {
+  const entries = studies.flatMap((study) => entriesOf(study, patientUrl));
+  return entries.map((entry) => `,${JSON.stringify(entry)}`).join('');
 }

@@ -1,10 +1,11 @@
 import type { AgencyDeletion, Deletion } from '@govproc/core/deletion';
 import { router } from 'expo-router';
+import { healthRecord } from '@/features/health';
 import { forgetNotifications } from '@/features/notifications';
 import type { Api } from '@/services/api';
 import { clearCache } from '@/services/cache';
 import { hasCode } from '@/services/errors';
-import { readStored, store, useStoredUnder } from '@/services/storage';
+import { clearStored, readStored, store, useStoredUnder } from '@/services/storage';
 import { apiFor } from '@/state/api';
 import { forgetAccount } from '@/state/local-data';
 import { queryClient } from '@/state/queries';
@@ -40,8 +41,9 @@ async function forgetDeleted({ scope: [server, userId] }: Api, agencies: AgencyD
 }
 
 /** Health data is kept under the account with no agency, and its copies go as the server's did. */
-export async function dropHealthCopies({ scope }: Api): Promise<void> {
-  await clearCache(scope);
+export async function dropHealthCopies(account: Api): Promise<void> {
+  const { scope } = account;
+  await Promise.all([clearCache(scope), clearStored(healthRecord(account))]);
   void queryClient.resetQueries({ queryKey: scope });
 }
 

@@ -16,6 +16,9 @@ export const PATIENTS = '/patients';
 /** Every query of health data has such a key, so that a change reaches it. */
 export const healthKey = (api: Api, ...parts: unknown[]) => [...api.scope, AREA, ...parts];
 
+/** Where the phone keeps its own records of health, such as questions for the doctor. */
+export const healthRecord = (api: Api, ...parts: string[]) => [...api.scope, 'health', ...parts];
+
 async function dropCopies(api: Api) {
   queryClient.removeQueries({ queryKey: healthKey(api), type: 'inactive' });
   await clearCache(api.scope);
@@ -41,7 +44,7 @@ export async function refreshHealth(api: Api, keptPath?: string): Promise<void> 
 
 /** The overview says whether anything has changed, on this phone or another. */
 async function noteVersion(api: Api, { version }: Overview) {
-  const record = [...api.scope, 'health-version'];
+  const record = healthRecord(api, 'version');
   if (readStored<number>(record) === version) return;
   await dropCopies(api);
   void store(record, version);

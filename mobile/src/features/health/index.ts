@@ -7,7 +7,7 @@ import { healthScreen } from './health-screen';
 
 export { healthScreen };
 export { Sparkline } from './chart/Sparkline';
-export { healthKey, refreshHealth } from './copies';
+export { healthKey, healthRecord, refreshHealth } from './copies';
 export { PersonChoice } from './people/PersonChoice';
 export {
   choosePerson,

@@ -7,9 +7,9 @@ import { clearStored, store, useStored } from '@/services/storage';
 import { useDirectoryApi } from '@/state/api';
 import { queryClient } from '@/state/queries';
 import { useUser } from '@/state/session';
-import { kept, PATIENTS, recheckHealth, refreshHealth } from '../copies';
+import { healthRecord, kept, PATIENTS, recheckHealth, refreshHealth } from '../copies';
 
-const recordOf = (api: Api) => [...api.scope, 'health-person'];
+const recordOf = (api: Api) => healthRecord(api, 'person');
 const patientList = (api: Api) => kept<Page<Patient>>(api, PATIENTS);
 
 /** The others whose results the account keeps. Undefined until they are known. */
@@ -41,11 +41,8 @@ export function usePersonName(): string | undefined {
   return people.length > 1 ? people.find(({ id }) => id === patientId)?.name : undefined;
 }
 
-const questionsOf = (api: Api, patientId: string | null) => [
-  ...api.scope,
-  'visit-questions',
-  patientId ?? '',
-];
+const questionsOf = (api: Api, patientId: string | null) =>
+  healthRecord(api, 'questions', patientId ?? '');
 
 /** The chosen person's questions for the doctor, which the phone keeps from one day to the next. */
 export function useVisitQuestions(): [string, (text: string) => void] {
