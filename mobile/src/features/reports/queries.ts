@@ -2,7 +2,7 @@ import { LIMITS } from '@govproc/core/limits';
 import type { Reading, Report } from '@govproc/core/reports';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useParams } from '@/components/navigation';
-import { healthKey, useStudy } from '@/features/health';
+import { healthKey, usePeople, useStudy } from '@/features/health';
 import { useFormat } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import type { OutgoingFile } from '@/services/sharing';
@@ -45,7 +45,9 @@ export function useWriting<Kind extends keyof Kinds>(kind: Kind) {
     retry: false,
   });
   const update = useMutation({ mutationFn: write, onSuccess: () => query.refetch() });
-  const subtitle = study.data && t('study', { date: calendarDate(study.data.date) });
+  const whose = usePeople().find((person) => person.id && person.id === study.data?.patientId);
+  const dated = study.data && t('study', { date: calendarDate(study.data.date) });
+  const subtitle = [whose?.name, dated].filter(Boolean).join(' · ');
   return { id, study, query, update, subtitle };
 }
 

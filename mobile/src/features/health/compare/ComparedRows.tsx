@@ -24,7 +24,7 @@ function ComparedRow({ row }: { row: ComparisonRow }) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="semibold">{row.names[language]}</Text>
         <Text variant="small" tone="muted">
-          {row.comparable ? say.change(row.earlier, row.later) : t('otherUnits')}
+          {row.comparable ? say.change(row.earlier, row.later) : t('notComparable')}
         </Text>
       </View>
       <View className={large ? 'gap-1' : 'flex-row gap-3'}>

@@ -10,7 +10,7 @@ export const [useCompareText] = defineText(
     inBoth: 'In both studies',
     inOne: 'In only one',
     notTested: 'Not tested',
-    otherUnits: 'Units do not convert',
+    notComparable: 'Not directly comparable',
     needTwo: 'It takes two studies to compare',
   },
   {
@@ -21,7 +21,7 @@ export const [useCompareText] = defineText(
     inBoth: 'En ambos estudios',
     inOne: 'Solo en uno',
     notTested: 'No se midió',
-    otherUnits: 'Las unidades no se convierten',
+    notComparable: 'Sin comparación directa',
     needTwo: 'Se necesitan dos estudios para comparar',
   },
 );
