@@ -80,9 +80,8 @@ async function checkRoom(tx: Context, ownerId: string, sizeBytes: number) {
     .select('fileKey')
     .where('personId', '=', ownerId)
     .where(isDraftHold);
-  const sizes = tx.db.selectFrom('files').select('sizeBytes');
+  const sizes = tx.db.selectFrom('files').select('sizeBytes').where('ownerId', '=', ownerId);
   const unsent = sizes
-    .where('ownerId', '=', ownerId)
     .where('looseSince', 'is not', null)
     .unionAll(sizes.where('fileKey', 'in', inDrafts));
   const { used } = await tx.db

@@ -1,6 +1,6 @@
 import type { Answers, FieldDef } from '@govproc/core/forms';
 import { caseHold, type CaseRow } from '../cases';
-import { eraseFiles, holdFiles, type Hold } from '../files';
+import { eraseFiles, holdFiles, shareFiles, type Hold } from '../files';
 import type { Context } from '../platform';
 import type { MarkBox } from './pdf/types';
 import type { OfferRow } from './tables';
@@ -50,6 +50,9 @@ export async function saveOffer(tx: Context, offer: Offer, hold: Hold): Promise<
     await eraseFiles(tx, hold.holder, [earlier.fileKey]);
   await holdFiles(tx, hold, [offer.fileKey]);
 }
+
+/** The agency has the signed file now, so what led to it no longer counts as unsent. */
+export const shareOffers = (tx: Context, caseId: string) => shareFiles(tx, holderOf(caseId));
 
 export async function withdrawOffers(tx: Context, caseId: string): Promise<void> {
   await tx.db.deleteFrom('signing_offers').where('caseId', '=', caseId).execute();

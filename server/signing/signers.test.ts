@@ -70,6 +70,11 @@ test('a spouse signs from their own account, sees only the document, and keeps a
   expect(await sign()).toEqual(second);
   expect(await open(luis, code)).toBe('409 already_signed');
 
+  // Whatever is not shared counts toward the limit on unsent files.
+  const holds = server.ctx.db.selectFrom('file_holds').select('holder');
+  expect(await holds.where((eb) => eb.and({ personId: ana.user.id, shared: 0 })).execute()).toEqual(
+    [],
+  );
   const { attachments } = await agency.get(`/office/cases/${id}`);
   expect(attachments).toMatchObject([{ role: 'signed', fileKey: second.fileKey }]);
   expect(await verify(agency, second)).toMatchObject({

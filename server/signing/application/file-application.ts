@@ -12,7 +12,7 @@ import { holdFiles } from '../../files';
 import { findConfirmation } from '../../identity';
 import { ApiError, timestamp, type Context } from '../../platform';
 import { editionSignatures, listSignatures } from '../find-signatures';
-import { privateHold } from '../offer-store';
+import { privateHold, shareOffers, withdrawOffers } from '../offer-store';
 import { signatureRequired } from '../refusals';
 import { shareWithSigners } from '../signers/invitation-store';
 import type { SignatureRow } from '../tables';
@@ -29,6 +29,7 @@ const pendingCodes = (tx: Context, caseId: string) =>
 
 async function markFiled(tx: Context, row: CaseRow, signatures: SignatureRow[]) {
   await pendingCodes(tx, row.id).set({ state: 'current' }).execute();
+  await shareOffers(tx, row.id);
   await holdFiles(
     tx,
     caseHold(row),
@@ -84,8 +85,10 @@ const reviewDraft = (tx: Context, { agency, row }: CaseFiling) =>
 
 /** A draft was saved again or submitted. Signatures survive only if they cover it as it now is. */
 export async function followDraft(tx: Context, filing: CaseFiling): Promise<void> {
+  const { row } = filing;
   const { signatures = [] } = (await reviewDraft(tx, filing)) ?? {};
-  if (filing.row.status !== 'draft') await markFiled(tx, filing.row, signatures);
+  if (row.status === 'draft') return;
+  await (signatures.length > 0 ? markFiled(tx, row, signatures) : withdrawOffers(tx, row.id));
 }
 
 export async function requireSignatures(tx: Context, filing: CaseFiling): Promise<void> {

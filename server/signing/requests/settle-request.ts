@@ -10,6 +10,7 @@ import {
 } from '../../cases';
 import { recordOfficeEvent } from '../../feed';
 import { type Context } from '../../platform';
+import { shareOffers, withdrawOffers } from '../offer-store';
 import { nothingToSign } from '../refusals';
 
 /** Ends the wait for a signature. */
@@ -29,6 +30,7 @@ export async function attachRequested(tx: Context, row: CaseRow, record: Signatu
   const { caseId, requestId, fileKey, verificationCode } = record;
   await attachFiles(tx, row, 'signed', [{ docKey: 'signed', fileKey }]);
   await settle(tx, row, { kind: 'signed' });
+  await shareOffers(tx, caseId);
   await recordOfficeEvent(tx, {
     agencyId: row.agencyId,
     type: 'case.signed',
@@ -50,6 +52,7 @@ export function declineRequest(
     const request = requestOf(row);
     if (request?.id !== requestId || !request.signFileKey) throw nothingToSign();
     await settle(tx, row, { kind: 'declined', id: requestId, note: reason });
+    await withdrawOffers(tx, caseId);
     await recordOfficeEvent(tx, {
       agencyId,
       type: 'case.signature_declined',
