@@ -6,6 +6,7 @@ import { MB } from '@govproc/core/limits';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { publish, timestamp, DAY, type Context } from '.';
 import { startTestServer, type TestServer } from '../testing';
+import { manyTriangles } from '../testing/heavy-files';
 import { isDuplicate, loggable } from './errors';
 
 const BUNDLE = `_expo/entry-${'0a'.repeat(16)}.js`;
@@ -110,6 +111,28 @@ test.each([
   });
   expect(response.status).toBe(status);
   expect((await response.json()).error.message).toMatch(/\w/);
+});
+
+test('a guest’s slow pages keep no account waiting, and end when the guest hangs up', async () => {
+  const agency = await server.agency();
+  const [guest, citizen] = [await server.guest(agency), await server.citizen(agency)];
+  const slow = await guest.upload(manyTriangles(200_000));
+  const hangUp = new AbortController();
+  const answered = [];
+  const asked = Array.from({ length: 8 }, () =>
+    fetch(`${server.url}/api/files/${slow.fileKey}/pages/1?width=2400`, {
+      headers: guest.headers,
+      signal: hangUp.signal,
+    }).then((reply) => answered.push(reply.status)),
+  );
+  const readAPage = async (reader) =>
+    reader.outcome('GET', `/files/${(await reader.upload()).fileKey}/pages/1`);
+
+  expect([await readAPage(citizen), answered]).toEqual(['200', []]);
+  hangUp.abort();
+  await Promise.allSettled(asked);
+  // Guests at one address share a turn, so this one would wait for minutes behind the others.
+  expect(await readAPage(await server.guest(agency))).toBe('200');
 });
 
 test('a logged error keeps its code and place, and loses what it quoted', () => {

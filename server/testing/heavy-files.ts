@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import { seeded } from '../../server/labs/testing/paper';
+import { seeded } from '../labs/testing/paper';
 
 const stream = (entries: string, content: Buffer) =>
   Buffer.concat([
