@@ -46,6 +46,9 @@ export const FLAG = {
 
 export const hasFlag = ({ flags }: FormBox, flag: keyof typeof FLAG) => (flags & FLAG[flag]) !== 0;
 
+/** The entry that keeps a tick box's state once its drawings, which name it, are gone. */
+export const STATE_KEY = 'GOVP_State';
+
 const KINDS = new Map<Value, FormBox['kind']>([
   ['Tx', 'text'],
   ['Btn', 'button'],
@@ -65,7 +68,8 @@ function optionsOf(file: PdfFile, list: Value): FormBox['options'] {
 
 function stateOf(file: PdfFile, widget: Dict): string | undefined {
   const states = ['N', 'D'].flatMap((key) => [...(file.dict(widget, 'AP', key)?.keys() ?? [])]);
-  return states.find((state) => state !== 'Off');
+  const kept = file.get(widget, STATE_KEY);
+  return typeof kept === 'string' ? kept : states.find((state) => state !== 'Off');
 }
 
 /** The fields that a reader can see and fill or sign, in the form's own order. */

@@ -1,3 +1,4 @@
+import { STATE_KEY } from './boxes';
 import type { Field } from './fields';
 import type { PdfFile } from './syntax/pdf-file';
 import type { Revision } from './syntax/revision';
@@ -50,11 +51,16 @@ function separateWidget(revision: Revision, ref: Ref) {
   );
 }
 
-/** But a separate widget cannot be ticked later, so an open box keeps just its present drawing. */
-function keepOneDrawing(revision: Revision, ref: Ref, states: Dict) {
-  const blank = () =>
-    revision.add(new Stream(dict({ Subtype: 'Form', BBox: [0, 0, 1, 1] }), Buffer.alloc(0)));
-  revision.edit(ref).set('AP', dict({ N: states.get('Off') ?? blank(), D: revision.add(states) }));
+/**
+ * But a separate widget cannot be ticked later. So an open box gives up its drawings instead, if
+ * readers would draw it the same without them.
+ */
+function restateButton(revision: Revision, ref: Ref, states: Dict, isLocked: boolean) {
+  const { file } = revision;
+  const on = [...states.keys()].find((state) => state !== 'Off');
+  const needsDrawing = states.has('Off') && file.array(ref, 'MK', 'BC').length === 0;
+  if (isLocked || needsDrawing || !on) return separateWidget(revision, ref);
+  revision.edit(ref).set(STATE_KEY, on).delete('AP');
 }
 
 /** A field can be filled later only if its tag is in a list, also when it is an only child. */
@@ -80,10 +86,9 @@ export function restateFields(
     if (!(entry instanceof Ref) || widgets[0]?.entry !== entry) continue;
     const field = file.dict(revision.current(entry));
     const drawings = file.dict(field, 'AP');
-    const states = file.dict(revision.current(drawings?.get('N'))) ?? file.dict(drawings, 'D');
+    const states = file.dict(revision.current(drawings?.get('N')));
     const isLocked = locks(name);
-    if (states && !isSignature)
-      (isLocked ? separateWidget : keepOneDrawing)(revision, entry, states);
+    if (states && !isSignature) restateButton(revision, entry, states, isLocked);
     else if (drawings && field?.get('AP') instanceof Ref) revision.edit(entry).set('AP', drawings);
     if (isLocked && !states) rewriteDrawings(revision, entry);
     if (!isLocked && field?.has('StructParent'))

@@ -142,7 +142,7 @@ function listOfTicks([first, ...others]: [Tick, ...Tick[]], yes: string): Questi
     const isBare =
       !first.asked &&
       optionText(first.option).length < 12 &&
-      blank.caption &&
+      /[?:]$/.test(blank.caption?.text ?? '') &&
       blank.source === 'print';
     const lead = first.asked ?? (isBare ? blank.wording : undefined);
     const wording = lead

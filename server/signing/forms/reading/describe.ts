@@ -45,7 +45,7 @@ export function calmed(text: string): string {
   const calm = (word: string) => {
     const isWord =
       word.length > 3
-        ? /[AEIOUYÁÉÍÓÚ]/.test(word) && !/^[IVX]+$/.test(word)
+        ? /[AEIOUYÁÉÍÓÚ]/.test(word) && !/^([IVX]+|Y+|A+)$/.test(word)
         : SHORT_WORDS.has(word.toLowerCase());
     return isWord && word.length > 1 ? word.toLowerCase() : word;
   };

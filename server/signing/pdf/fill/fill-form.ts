@@ -101,7 +101,7 @@ class FormFiller {
     const { revision } = this;
     const { file } = revision;
     const edited = revision.edit(widget.ref).set('AS', isOn ? widget.state : 'Off');
-    const listed = file.dict(widget.dict, 'AP', 'N') ?? file.dict(widget.dict, 'AP', 'D');
+    const listed = file.dict(widget.dict, 'AP', 'N');
     if (!isOn && listed) return;
     const resources = dict({ ColorSpace: this.colours });
     const drawing = (content: string) =>
@@ -111,15 +111,8 @@ class FormFiller {
     const isSound =
       own instanceof Stream && own.data.length > 0 && !file.decode(own).includes('Tf');
     const on = (isSound && listed?.get(widget.state)) || drawing(drawTick(frame));
-    const drawings = file.dict(widget.dict, 'AP');
-    // `restateFields` leaves one drawing to a box that may be ticked under a later signature.
-    if (this.isSigned && file.get(drawings, 'N') instanceof Stream)
-      edited.set('AP', new Map(drawings).set('N', on));
-    else
-      edited.set(
-        'AP',
-        dict({ N: dict({ Off: listed?.get('Off') ?? drawing('') }).set(widget.state, on) }),
-      );
+    const N = dict({ Off: listed?.get('Off') ?? drawing('') }).set(widget.state, on);
+    edited.set('AP', dict({ N }));
   }
 
   private refuse({ name }: FormBox, problem: string): never {

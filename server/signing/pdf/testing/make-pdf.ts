@@ -92,19 +92,21 @@ export function makePdf(recipe: PdfRecipe = {}): Buffer {
   return Buffer.from(`${file}startxref\n${start}\n%%EOF\n`, 'latin1');
 }
 
+type FormRecipe = PdfRecipe & { form?: string; content?: string; annotations?: string };
+
 /** A one-page form. Each item gives the entries of a field, which is object `10 + n`. */
 export function makeForm(
   fields: string[],
-  { form = '', ...recipe }: PdfRecipe & { form?: string } = {},
+  { form = '', content, annotations = '', ...recipe }: FormRecipe = {},
 ) {
   const list = fields.map((_, index) => `${10 + index} 0 R`).join(' ');
   const widgets = fields.map((entries, index) => [
     10 + index,
-    `<</Type /Annot /Subtype /Widget /P 100 0 R /T (field${index}) ${entries}>>`,
+    `<</Type /Annot /Subtype /Widget /P 100 0 R ${entries.startsWith('/T (') ? '' : `/T (field${index})`} ${entries}>>`,
   ]);
   return makePdf({
     ...recipe,
-    pages: [{ entries: `/Annots [${list}]` }],
+    pages: [{ content, entries: `/Annots [${list} ${annotations}]` }],
     catalog: `/AcroForm <</Fields [${list}] ${form}>> ${recipe.catalog ?? ''}`,
     objects: { ...Object.fromEntries(widgets), ...recipe.objects },
   });
