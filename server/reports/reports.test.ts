@@ -265,6 +265,7 @@ describe.skipIf(!requireTool('pdftotext'))('a visit', () => {
     }
     expect(printed).toContain('Is *this* my age?');
     expect(printed).toContain('May 1, 2023 77 mL/min/1.73m2 >=60 In range Harbour Lab');
+    expect(printed).toContain('Date Estimated GFR Range Standing Lab');
     for (const { url } of sources) expect(printed).toContain(url);
 
     expect(await ana.outcome('POST', '/studies/summary', { keys: ['egfr', 'tsh'] })).toBe(

@@ -41,7 +41,7 @@ export function drawVisit({ content, locale }: { content: VisitContent; locale: 
   const say = wordingFor(locale);
   const t = VISIT_TEXT[say.language];
   const { tests, notes, sections } = content;
-  const [, ...resultTitles] = say.t.columns;
+  const [, , ...otherTitles] = say.t.columns;
   const unitOf = ({ inWords, unit }: Series, printed: { unit: string }) =>
     inWords ? printed.unit : unit;
   const doc = startDocument(t.title, content.subtitle, say);
@@ -84,7 +84,13 @@ export function drawVisit({ content, locale }: { content: VisitContent; locale: 
       .map((point) =>
         resultRow(say.shortDate(point.date), point, unitOf(series, point.printed), say, point.lab),
       );
-    drawTable(doc, [t.date, ...resultTitles, t.lab], [62, 124, 66, 62, 137], rows);
+    // Titled by its test, since a table may start or go on over the page.
+    drawTable(
+      doc,
+      [t.date, oneLine(say.name(series)), ...otherTitles, t.lab],
+      [62, 124, 66, 62, 137],
+      rows,
+    );
   }
 
   writeSection(doc, sections.labs);
