@@ -30,7 +30,7 @@ const FIELDS: Field[] = [
     strength: 0.8,
   },
   { text: ({ description }) => [description], strength: 0.42, usualWords: 20 },
-  { text: ({ category, department }) => [category, department], strength: 0.3 },
+  { text: ({ category, department }) => [category, department], strength: 0.4 },
   { text: ({ outcome }) => [outcome], strength: 0.3, usualWords: 10 },
   {
     text: ({ eligibility, requiredDocs, requirements }) => [
@@ -45,7 +45,7 @@ const FIELDS: Field[] = [
 
 /** A short name is the general case, and agencies give other names to what is asked for most. */
 const prominenceOf = (titles: Family[][]) =>
-  (1 + 0.4 / (2 + titles[0]!.length)) * (1.25 - 0.25 / Math.sqrt(titles.length));
+  (1 + 0.4 / (2 + titles[0]!.length)) * (1.4 - 0.4 / Math.sqrt(titles.length));
 
 /** Everything that a query is looked up in. Procedures are known by their position. */
 export class CatalogIndex {

@@ -90,7 +90,7 @@ function answers(matches: Match[], position: number, titleLikeness: number): boo
     mentioned += weight * concept.importance * mention;
     if (concept.importance === 1) weakestSubject = Math.min(weakestSubject, mention);
   }
-  return mentioned / total + 0.15 * weakestSubject + 0.9 * titleLikeness >= 1;
+  return mentioned / total + 0.15 * weakestSubject + 0.9 * titleLikeness >= 1.04;
 }
 
 /** Beside a real answer to "parking permit", other permits are noise. */
@@ -108,12 +108,10 @@ export function rank(index: CatalogIndex, matches: Match[]) {
   const finalists = positions
     .slice(0, FINALISTS)
     .map((position) => {
-      const alike = index.titles[position]!.reduce(
-        (best, title, at) =>
-          Math.max(best, likeness(index, title, asked, matches.length - 1) * (at === 0 ? 1 : 0.9)),
-        0,
-      );
-      return { position, alike, score: (scores[position]! *= 1 + 0.6 * alike) };
+      let alike = 0;
+      for (const title of index.titles[position]!)
+        alike = Math.max(alike, likeness(index, title, asked, matches.length - 1));
+      return { position, alike, score: (scores[position]! *= 1 + 0.8 * alike) };
     })
     .sort((a, b) => b.score - a.score);
   finalists.forEach(({ position }, at) => (positions[at] = position));

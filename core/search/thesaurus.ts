@@ -2,7 +2,7 @@ import { append, type Dictionary, type Family, type Term } from './dictionary';
 import { wordsOf } from './tokens';
 
 /** How far a match through each kind of link is trusted, beside 1 for the word itself. */
-const TRUST = { agency: 0.95, same: 0.85, broader: 0.68 };
+const TRUST = { agency: 0.95, same: 0.92, broader: 0.68 };
 
 type Phrase = Term[];
 
