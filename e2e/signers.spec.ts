@@ -1,3 +1,4 @@
+import { confirmAtDesk } from '../server/identity/testing/desk';
 import { publishHousingForm } from '../server/signing/testing/form-pdfs';
 import { fileForm } from '../server/testing';
 import { button, checkScreen, checkSheet, expect, field, openApp, test, text } from './support';
@@ -9,9 +10,10 @@ test('an agency’s own form is answered on a phone, and signed by two people', 
   server,
 }) => {
   const agency = await server.agency();
-  await publishHousingForm(agency);
+  await publishHousingForm(agency, { needsIdentity: true });
   const ana = await server.citizen(agency);
   const luis = await server.citizen(agency, { fullName: 'Luis Ortega' });
+  await confirmAtDesk(agency, ana);
   await openApp(page, { agency, citizen: ana, path: '/file/housing' });
   await field(page, 'Address').fill('1 Elm Street');
   await page.getByRole('radio', { name: 'Yes' }).click();
@@ -42,6 +44,11 @@ test('an agency’s own form is answered on a phone, and signed by two people', 
   await field(other, 'Email').fill(luis.email);
   await field(other, 'Password').fill(luis.password);
   await button(other, 'Sign in').click();
+  await expect(text(other, 'Confirmed identity needed')).toBeVisible();
+  await expect(button(other, 'Sign')).toBeHidden();
+  await confirmAtDesk(agency, luis, 'Luis Ortega Paz');
+  await other.reload();
+  await expect(text(other, 'Sign as Luis Ortega Paz')).toBeVisible();
   await expect(text(other, 'Ana María Núñez asks you to sign')).toBeVisible();
   await expect(other.getByTestId('signature-box')).toBeVisible();
   await checkScreen(other, 'invitation');
@@ -71,7 +78,7 @@ test('an agency’s own form is answered on a phone, and signed by two people', 
     standing: 'current',
     signatures: [
       { signerName: 'Ana María Núñez' },
-      { signerName: 'Luis Ortega' },
+      { signerName: 'Luis Ortega Paz', nameDeclared: false },
       { kind: 'agency' },
     ],
   });

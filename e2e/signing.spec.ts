@@ -50,6 +50,13 @@ test('an application is read, signed, voided by an edit, submitted, corrected an
   await showAs(page, 'Text');
   await expect(text(page, 'Frutas Ana')).toHaveCount(2);
   await sign(page, citizen.password);
+  await button(page, 'Next').click();
+  // The name changes on another phone.
+  await citizen.patch('/users/me', { fullName: 'Eva Paz' });
+  await button(page, 'Submit').click();
+  await page.getByRole('button', { name: /no longer counts/ }).click();
+  await expect(text(page, 'Sign as Eva Paz')).toBeVisible();
+  await sign(page, citizen.password);
   const code = await page.getByTestId('verification-code').innerText();
   await button(page, 'Next').click();
   await button(page, 'Submit').click();

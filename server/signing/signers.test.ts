@@ -4,9 +4,9 @@ import { eraseCase } from '../cases';
 import { confirmAtDesk } from '../identity/testing/desk';
 import { DAY } from '../platform';
 import { fileForm, startTestServer } from '../testing';
-import { HOUSING } from './testing/forms';
 import {
   enrolPhone,
+  HOUSING,
   inviteSpouse,
   offerOf,
   signCase,

@@ -1,8 +1,8 @@
 import { PERMIT, type AccessScene, type AccessTable } from '../../testing';
-import { HOUSING } from './forms';
 import {
   consentTo,
   enrolPhone,
+  HOUSING,
   inviteSpouse,
   issuePermit,
   newDeviceKey,

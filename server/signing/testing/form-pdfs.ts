@@ -1,6 +1,6 @@
 import type { TestAgency } from '../../testing';
 import { makeForm } from '../pdf/testing/make-pdf';
-import { HOUSING } from './forms';
+import { HOUSING } from './scenes';
 
 const box = (name: string, label: string, rect: string, more: string) =>
   `/T (${name}) /TU (${label}) /F 4 /Rect [${rect}] ${more}`;
@@ -15,7 +15,7 @@ export const permitForm = () =>
   ]);
 
 /** Publishes `HOUSING` on a form of the agency's own, with a box for each signer and the office. */
-export async function publishHousingForm(agency: TestAgency) {
+export async function publishHousingForm(agency: TestAgency, more = {}) {
   const { fileKey } = await agency.upload(
     makeForm([
       box('name', 'Name', '72 640 400 660', '/FT /Tx'),
@@ -34,6 +34,7 @@ export async function publishHousingForm(agency: TestAgency) {
   await agency.publish([
     {
       ...HOUSING,
+      ...more,
       template: { fileKey, signField: 'applicant', fills },
       signers: HOUSING.signers?.map((signer) => ({ ...signer, signField: 'spouse' })),
     },

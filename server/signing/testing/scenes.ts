@@ -3,7 +3,6 @@ import type { CaseInput } from '@govproc/core/cases';
 import type { ProcedureInput } from '@govproc/core/catalog';
 import { deviceStatement } from '@govproc/core/signing';
 import type { TestAgency, TestCitizen, TestGuest } from '../../testing';
-import { HOUSING } from './forms';
 
 /** A procedure whose application must be signed. */
 export const LICENCE: ProcedureInput = {
@@ -17,6 +16,20 @@ export const LICENCE: ProcedureInput = {
     { key: 'opens', label: 'Opening day', type: 'date' },
   ],
   requiredDocs: [{ key: 'plan', label: 'Site plan', required: false }],
+};
+
+/** A procedure that a spouse signs too, if there is one. */
+export const HOUSING: ProcedureInput = {
+  id: 'housing',
+  name: 'Housing grant',
+  mode: 'online',
+  needsSignature: true,
+  declaration: 'All that I state here is true.',
+  fields: [
+    { key: 'address', label: 'Address', type: 'text', required: true },
+    { key: 'married', label: 'Married', type: 'choice', options: ['Yes', 'No'], required: true },
+  ],
+  signers: [{ key: 'spouse', label: 'Spouse', when: { field: 'married', is: 'Yes' } }],
 };
 
 /** A submitted case in which the agency asks for a signature on `pdf`. */

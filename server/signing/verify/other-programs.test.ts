@@ -27,6 +27,10 @@ describe('govproc verify', () => {
     ]);
   });
 
+  it('says that it cannot know whether a valid file still holds', async () => {
+    expect((await govproc('signed.pdf --ca root.pem')).stdout).toMatch(/cannot know.*revoked/);
+  });
+
   it('explains a changed file and exits 1', async () => {
     write('changed.pdf', replaced(signed, 'owe 100', 'owe 900'));
     const { status, stdout } = await govproc('changed.pdf --ca root.pem');

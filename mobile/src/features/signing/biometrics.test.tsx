@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { device, openApp, press, restartApp, server, type } from '@/testing';
-import { HOUSING } from '../../../../server/signing/testing/forms';
-import { inviteSpouse, requestSignature } from '../../../../server/signing/testing/scenes';
+import { HOUSING, inviteSpouse, requestSignature } from '../../../../server/signing/testing/scenes';
 
 let agency, citizen;
 beforeEach(async () => {
