@@ -43,6 +43,18 @@ test('at each step of the flow, every move that it does not allow is a conflict'
   expect(events[3]).toMatchObject({ from: 'in_review', note: 'Now approved' });
 });
 
+test('a request that is sent again does not replace itself', async () => {
+  const { id } = await guest.fileCase();
+  const ask = (note: string) =>
+    agency.outcome('POST', `/office/cases/${id}/status`, { to: 'action_required', note });
+  expect((await Promise.all([ask('Call us'), ask('Call us')])).sort()).toEqual([
+    '200',
+    '409 status_conflict',
+  ]);
+  expect(await ask('Write to us')).toBe('200');
+  expect((await guest.get(`/cases/${id}`)).events).toHaveLength(3);
+});
+
 test('of two decisions sent at once, one wins', async () => {
   const { id } = await guest.fileCase();
   await agency.move(id, 'in_review');

@@ -1,6 +1,7 @@
 import {
   mayMove,
   nextStatuses,
+  type AgencyRequest,
   type CaseStatus,
   type Party,
   type StatusChange,
@@ -8,12 +9,12 @@ import {
 import type { Caller } from '../access';
 import type { AgencyRow } from '../agencies';
 import { agencyFiles, holdFiles } from '../files';
-import { ApiError, runHooks, timestamp, type Context } from '../platform';
+import { ApiError, runHooks, sha256, timestamp, type Context } from '../platform';
 import { attachFiles, caseHold, listAttachments, settleAttachments } from './attachments';
 import { agencyCase, lockCase, ownCase } from './find-case';
 import { checkChange, makeRequest } from './make-request';
 import type { CaseRow } from './tables';
-import { recordMove } from './timeline';
+import { recordMove, requestOf } from './timeline';
 
 function checkMove(by: Party, from: CaseStatus, to: CaseStatus) {
   if (mayMove(by, from, to)) return;
@@ -22,12 +23,20 @@ function checkMove(by: Party, from: CaseStatus, to: CaseStatus) {
   throw new ApiError(409, 'status_conflict', message);
 }
 
+/** A request may replace the open one, but one sent again after a lost reply must not. */
+function checkIsNew(row: CaseRow, fingerprint: string) {
+  const open: (AgencyRequest & { fingerprint?: string }) | null = requestOf(row);
+  if (open?.fingerprint !== fingerprint || open.answeredAt) return;
+  throw new ApiError(409, 'status_conflict', 'This same request is already waiting for an answer');
+}
+
 async function move(
   tx: Context,
   agency: AgencyRow,
   locked: CaseRow,
   by: Party,
   change: StatusChange,
+  fingerprint?: string,
 ) {
   const { to, signFileKey, resultFileKeys = [] } = change;
   checkMove(by, locked.status, to);
@@ -35,7 +44,7 @@ async function move(
   const changes = {
     status: to,
     outcome: to === 'approved' || to === 'rejected' ? to : locked.outcome,
-    request: made ? JSON.stringify(made.request) : null,
+    request: made ? JSON.stringify({ ...made.request, fingerprint }) : null,
     updatedAt: timestamp(tx),
   };
   const row = { ...locked, ...changes };
@@ -71,7 +80,10 @@ export async function changeStatus(
   );
   await runHooks(ctx, 'prepareStatusChange', request);
   return ctx.transaction(async (tx) => {
-    const moved = await move(tx, agency, await lockCase(tx, id), 'agency', request.change);
+    const locked = await lockCase(tx, id);
+    const fingerprint = sha256(JSON.stringify(asked));
+    checkIsNew(locked, fingerprint);
+    const moved = await move(tx, agency, locked, 'agency', request.change, fingerprint);
     // A file may have been swapped for a filled or sealed copy; the original goes with the case too.
     await holdFiles(tx, caseHold(moved), named);
     return moved;
