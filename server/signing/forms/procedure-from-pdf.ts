@@ -51,7 +51,10 @@ function titleOf({ file }: SignableDocument, blanks: Blank[]): string | undefine
     (text.match(/\p{L}{3,}/gu)?.length ?? 0) >= 3 && !/\.\w{3,4}$/.test(text);
   const { captions = [], page } = blanks[0]?.sheet ?? {};
   const [largest] = captions
-    .filter(({ text, box }) => isWords(text) && box[1] > (page?.height ?? 0) * 0.7)
+    .filter(
+      ({ text, box }) =>
+        isWords(text) && /^\p{Lu}.{0,120}[^.]$/u.test(text) && box[1] > (page?.height ?? 0) * 0.7,
+    )
     .sort((a, b) => heightOf(b.lastLine) - heightOf(a.lastLine));
   const title = isWords(stated) ? stated : largest?.text;
   return title && shortened(calmed(title), 200);

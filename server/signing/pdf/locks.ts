@@ -39,7 +39,12 @@ export function lockFields(
   const lock = isList && names.length > 0 ? new Map([...(own ?? []), ...lockOn(names)]) : own;
 
   const locks = lockTest(file, lock ?? null);
-  if (signatures === 0) restateFields(revision, fields, locks);
+  if (signatures === 0)
+    restateFields(
+      revision,
+      fields.filter((field) => !field.isSignature || field !== over?.field),
+      locks,
+    );
   else for (const { ref } of covered) rewriteDrawings(revision, ref);
   return lock;
 }

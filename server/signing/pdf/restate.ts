@@ -29,9 +29,28 @@ export function rewriteDrawings(revision: Revision, field: Ref) {
 
 const FIELD_KEYS = ['Parent', 'FT', 'T', 'TU', 'TM', 'Ff', 'V', 'DV', 'Opt'];
 
+function relist(revision: Revision, parent: Value | undefined, from: Ref, to: Ref) {
+  const [owner, key] = parent
+    ? [revision.edit(parent), 'Kids']
+    : [revision.editCatalogEntry('AcroForm'), 'Fields'];
+  const siblings = revision.file.array(revision.current(owner.get(key)));
+  owner.set(
+    key,
+    siblings.map((entry) => (entry instanceof Ref && entry.number === from.number ? to : entry)),
+  );
+}
+
+/** A field can be filled or signed later only if it is one object with its widget. */
+function joinWidget(revision: Revision, ref: Ref, widgetRef: Ref) {
+  const field = revision.file.dict(revision.current(ref)) ?? dict();
+  const widget = revision.edit(widgetRef);
+  widget.delete('Parent');
+  for (const [key, value] of field) if (key !== 'Kids' && !widget.has(key)) widget.set(key, value);
+  relist(revision, field.get('Parent'), ref, widgetRef);
+}
+
 /** Poppler needs a tick box's drawings listed in place, which pyHanko reads only on a separate widget. */
 function separateWidget(revision: Revision, ref: Ref) {
-  const { file } = revision;
   const widget = revision.edit(ref);
   const parent = widget.get('Parent');
   const field = dict({ Kids: [ref] });
@@ -41,14 +60,7 @@ function separateWidget(revision: Revision, ref: Ref) {
   }
   const added = revision.add(field);
   widget.set('Parent', added);
-  const [owner, key] = parent
-    ? [revision.edit(parent), 'Kids']
-    : [revision.editCatalogEntry('AcroForm'), 'Fields'];
-  const siblings = file.array(revision.current(owner.get(key)));
-  owner.set(
-    key,
-    siblings.map((entry) => (entry instanceof Ref && entry.number === ref.number ? added : entry)),
-  );
+  relist(revision, parent, ref, added);
 }
 
 /**
@@ -63,11 +75,14 @@ function restateButton(revision: Revision, ref: Ref, states: Dict, isLocked: boo
   revision.edit(ref).set(STATE_KEY, on).delete('AP');
 }
 
-/** A field can be filled later only if its tag is in a list, also when it is an only child. */
-function listTag(revision: Revision, tag: Value | undefined) {
-  const parent = revision.file.dict(tag)?.get('P');
-  const child = revision.file.dict(parent)?.get('K');
-  if (parent instanceof Ref && child instanceof Ref && revision.file.dict(child))
+/** Its tag must hold nothing else, and be in a list also when it is an only child. */
+function restateTag(revision: Revision, tag: Value | undefined) {
+  const { file } = revision;
+  const [only, ...others] = file.array(tag, 'K');
+  if (tag instanceof Ref && only && others.length === 0) revision.edit(tag).set('K', only);
+  const parent = file.dict(tag)?.get('P');
+  const child = file.dict(parent)?.get('K');
+  if (parent instanceof Ref && child instanceof Ref && file.dict(child))
     revision.edit(parent).set('K', [child]);
 }
 
@@ -82,16 +97,19 @@ export function restateFields(
 ) {
   const { file } = revision;
   let tags: Map<Value, Value> | undefined;
-  for (const { name, entry, widgets, isSignature } of fields) {
-    if (!(entry instanceof Ref) || widgets[0]?.entry !== entry) continue;
+  for (const { name, entry: listed, type, widgets, isSignature } of fields) {
+    const entry = widgets[0]?.entry;
+    const isLocked = locks(name);
+    if (!(listed instanceof Ref) || !(entry instanceof Ref) || widgets.length > 1) continue;
+    if (entry !== listed && (isLocked || type === 'Btn')) continue;
+    if (entry !== listed) joinWidget(revision, listed, entry);
     const field = file.dict(revision.current(entry));
     const drawings = file.dict(field, 'AP');
     const states = file.dict(revision.current(drawings?.get('N')));
-    const isLocked = locks(name);
     if (states && !isSignature) restateButton(revision, entry, states, isLocked);
     else if (drawings && field?.get('AP') instanceof Ref) revision.edit(entry).set('AP', drawings);
     if (isLocked && !states) rewriteDrawings(revision, entry);
     if (!isLocked && field?.has('StructParent'))
-      listTag(revision, (tags ??= readTags(file)).get(file.get(field, 'StructParent')));
+      restateTag(revision, (tags ??= readTags(file)).get(file.get(field, 'StructParent')));
   }
 }

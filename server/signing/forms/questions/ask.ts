@@ -69,7 +69,19 @@ function arrange(questions: Question[], blanks: Blank[]): Question[] {
     const key = item && !isRow ? numbered : question;
     items.set(key, [...(items.get(key) ?? []), question]);
   }
-  return [...items.values()].flat();
+  const runs: Question[][] = [];
+  for (const question of [...items.values()].flat()) {
+    const run = runs.at(-1);
+    const isSibling = (other: Question) =>
+      parseInt(other.wording.item ?? '') === parseInt(question.wording.item ?? '') &&
+      other.wording.sentences.join() !== question.wording.sentences.join();
+    if (run?.every(isSibling)) run.push(question);
+    else runs.push([question]);
+  }
+  // 4B may start a line higher than 4A, which stands beside it.
+  return runs.flatMap((run) =>
+    run.sort((a, b) => (a.wording.item ?? '').localeCompare(b.wording.item ?? '')),
+  );
 }
 
 /** Where a label repeats down a table, the head of each row tells them apart. */

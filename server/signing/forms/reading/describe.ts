@@ -58,7 +58,7 @@ export function calmed(text: string): string {
 /** Descriptions spell initials out for screen readers: `S S N`, `V. A.` */
 const joinInitials = (text: string) =>
   text
-    .replace(/(?<![\p{L}\d'’-])(?:[A-Z] ){1,6}[A-Z](?![\p{L}-])/gu, (letters) =>
+    .replace(/(?<![\p{L}\d'’-])(?:[A-Z] ){1,6}[A-Z](?![\p{L}-]|\.\p{L})/gu, (letters) =>
       letters.replaceAll(' ', ''),
     )
     .replace(

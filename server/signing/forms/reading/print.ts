@@ -54,7 +54,7 @@ function phrasesOf(characters: Character[], page: Page) {
         .map(({ text }) => text)
         .join('');
     const opensItem = /^\d/.test(ahead) && OPENS_ITEM.test(ahead);
-    const isNumber = last && /^\S{1,5}[.)]$/.test(last.text);
+    const isNumber = last && last.text.length < 7 && OPENS_ITEM.test(last.text);
     const reach = heightOf(box) * (isNumber ? 2.5 : opensItem ? 0.4 : 0.8);
     if (last?.isRule === isRule && onOneRow(last.box, box) && gap < reach) {
       last.text += space + character.text;
@@ -85,12 +85,12 @@ function carriesOn(above: Caption, next: Caption, { ticks, others }: Places): bo
   if (OPENS_ITEM.test(next.text) || text.endsWith(':') || ticks.some(followsTick)) return false;
   if (/^[\p{Ll}(]/u.test(next.text)) return true;
 
-  const endsLine = (box: Box) =>
-    box[0] > lastLine[2] - 3 && box[1] > next.box[3] - 3 && onOneRow(box, lastLine);
+  const endsRow = (line: Box, other: Box) => (box: Box) =>
+    box[0] > line[2] - 3 && onOneRow(box, line) && !onOneRow(box, other);
   const isStacked = drop < 0.15 && indent < 0.2;
-  const isUnfinished = isStacked
-    ? !others.some(endsLine) || text.split(' ').length > 5
-    : text.split(' ').length >= 3;
+  if (others.some(endsRow(lastLine, next.box)) && others.some(endsRow(next.box, lastLine)))
+    return false;
+  const isUnfinished = isStacked || text.split(' ').length >= 3;
   const looksAlike = above.isBold === next.isBold && Math.abs(heightOf(lastLine) - size) < size / 4;
   return !/[.?)]$/.test(text) && isUnfinished && looksAlike;
 }

@@ -62,7 +62,9 @@ function describe(field: FormBox, caption?: Caption, column?: Caption) {
     ['name', saysSomething(name) ? readWording(name) : undefined],
     ['column', column && readWording(column.text)],
   ] as const;
-  const [source, wording] = sources.find(([, found]) => found?.sentences.length) ?? [];
+  const [source, wording] =
+    sources.find(([, found]) => /\p{L}\P{L}*\p{L}|\p{Lo}/u.test(found?.sentences.join() ?? '')) ??
+    [];
   return { source: source ?? 'nothing', wording: wording ?? { sentences: [] } } as const;
 }
 
@@ -77,7 +79,7 @@ function blankOf(field: FormBox, sheet: Sheet): Blank {
     );
   const expected = field.kind === 'signature' ? SIGNATURE : undefined;
   const caption = field.kind === 'button' ? sheet.questionOf(box) : sheet.captionOf(box, expected);
-  const { source, wording } = describe(field, caption, caption ? undefined : sheet.columnOf(box));
+  const { source, wording } = describe(field, caption, sheet.columnOf(box));
   const isWide = box[2] - box[0] >= 60 && box[3] - box[1] >= 8;
   const name = wordsOfName(ownName(field.name));
   return {

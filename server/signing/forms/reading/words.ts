@@ -23,7 +23,7 @@ export const THIRD_PARTY = anyOf(
 export const PARTICULARS = anyOf('name|address|phone|telephone|nombre|domicilio|tel[ée]fono');
 export const OTHER_SIGNER = anyOf(
   'officer|official|inspector|registrar|clerk|judge|justice|director|supervisor|manager|approv\\w+|seal|' +
-    'representative|attorney|poa|spouse|guardian|parent|physician|doctor|employer|co-?(?:signer|applicant)|' +
+    'representative|attorney|poa|spouses?|guardian|parent|physician|doctor|employer|co-?(?:signer|applicant)|' +
     'funcionari[oa]|juez|alcaldesa|alcalde|secretari[oa]|sello|representante|c[oó]nyuge|tutora?|m[ée]dic[oa]',
 );
 export const APPLICANT = anyOf(
@@ -61,6 +61,7 @@ export const STAGE_DIRECTION = new RegExp(
     '(?:page|p[aá]gina|line|l[ií]nea) \\d+(?: (?:of|de) \\d+)?$',
     '(?:\\d+|one) (?:characters?|digits?)(?: max\\w*)?$',
     '(?:enter |the )*(?:first |last |middle |second |next )*(?:\\d+|one|two|three|four|five|six|nine|ten)[- ](?:digit|number)',
+    '(?:enter )?digits only',
     'enter (?:the )?(?:date )?(?:as|in the format) ',
     'check ?box$|radio button$|text field$|digital signature$|required(?: field)?$',
     'select (?:\\w+ )?from (?:a |the )?(?:drop|list)|press |please use ',

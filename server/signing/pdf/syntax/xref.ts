@@ -126,6 +126,9 @@ export function readSections(bytes: Buffer, options: ChainOptions): Section[] {
         if (!isSettled && !section.locations.get(number)) section.locations.set(number, location);
       }
     }
+    // Acrobat deletes objects in a way that pyHanko allows only in a file's first section.
+    const deletes = [...section.locations].some(([number, location]) => number > 0 && !location);
+    section.isIrregular ||= deletes && section.trailer.has('Prev');
     sections.push(section);
     next = section.trailer.get('Prev');
     if (next !== undefined && typeof next !== 'number') throw new MalformedPdf('A broken trailer');
