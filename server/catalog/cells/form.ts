@@ -1,4 +1,4 @@
-import type { FieldDef, Form, Group, Rule } from '@govproc/core/forms';
+import { readNumber, type FieldDef, type Form, type Group, type Rule } from '@govproc/core/forms';
 import { fold, type Language } from '@govproc/core/language';
 import { quote } from '../files/problem';
 import { allOf, readLines, takeHint, takeNote, writeLine, type NotedLine } from './noted-line';
@@ -31,6 +31,8 @@ const BY_NAME = new Map<string, Kind>([
   ['yes/no', { type: 'choice', options: ['Yes', 'No'] }],
   ['si/no', { type: 'choice', options: ['Sí', 'No'] }],
   ['tick box', { type: 'choice', options: ['Yes'] }],
+  ['checkbox', { type: 'choice', options: ['Yes'] }],
+  ['multiple choice', { type: 'choice', multiple: true }],
   ['casilla', { type: 'choice', options: ['Sí'] }],
 ]);
 const REPEATS = /^(?:repeats|se repite)(?: (?:de )?(\d+) (?:to|a) (\d+))?$/;
@@ -53,9 +55,12 @@ function kindOf(line: NotedLine): Kind {
   return options ? { ...kind, options } : kind;
 }
 
-function limitOf(line: NotedLine, name: 'min' | 'max') {
-  const note = takeNote(line, new RegExp(`^${name} -?\\d+$`));
-  return note && Number(note.name.slice(name.length));
+function limitOf(line: NotedLine, name: 'min' | 'max', locale: string) {
+  const typed = takeNote(line, new RegExp(`^${name}(?: -?\\d|$)`))?.typed.trim();
+  if (!typed) return undefined;
+  const [limit, orElse] = readNumber(typed.replace(/^\[ *\p{L}+\.?[: ]*|\]$/gu, ''), locale);
+  if (limit !== undefined && orElse === undefined) return limit;
+  throw new Error(`${quote(typed)} needs one clear number`);
 }
 
 /**
@@ -91,7 +96,7 @@ export function readForm(text: string, locale: string): Form {
       groups.push({ key: group, label, min: Number(min), max: Number(max), when: shown, hint });
       return;
     }
-    const limits = { min: limitOf(line, 'min'), max: limitOf(line, 'max') };
+    const limits = { min: limitOf(line, 'min', locale), max: limitOf(line, 'max', locale) };
     fields.push({
       key: keyFor(label),
       label,

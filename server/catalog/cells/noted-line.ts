@@ -1,10 +1,10 @@
 import { ruleInWords } from '@govproc/core/catalog';
 import type { FieldDef, Rule } from '@govproc/core/forms';
-import type { Language } from '@govproc/core/language';
+import { fold, type Language } from '@govproc/core/language';
 import { plainWords } from '../../platform/spreadsheets';
 import { quote } from '../files/problem';
 import { readList } from './list';
-import { readRule, type Question } from './rule';
+import { opensTest, readRule, type Question } from './rule';
 
 /** What the words of a cell are read and written with. */
 export interface Wording {
@@ -22,36 +22,49 @@ export interface NotedLine {
 }
 
 const OPTIONAL = / ?[([](?:optional|opcional)[)\]]/i;
+/** A few words may lead a condition, as in "only if" or "stops when". */
 const CONDITION =
-  /^(?:(?:only |s[oó]lo )?(?:if|when|si|cuando)|(unless|salvo si|excepto si))[ :]+(.+)$/i;
+  /^((?:\p{L}+,? ){0,3}?)(?:(unless|salvo si|excepto si)|if|when|si|cuando)[ :]+(.+)$/iu;
+const IDLE_WORDS =
+  /\b(?:only|show[ns]?|ask(?:ed)?|needed|required|solo|mostrar|se pide|(?:requerid|obligatori)[oa])\b|,/g;
+export const STOPS = /^(?:stops?|impide)$/;
 
-function conditionIn(note: string, { questions, locale }: Wording): Rule | undefined {
-  const [, unless, clause] = CONDITION.exec(note.trim()) ?? [];
-  const rule = clause ? readRule(clause, questions, locale) : undefined;
-  return rule && unless ? { not: rule } : rule;
+/** The condition in a pair of brackets, if they hold one, and the words that lead it. */
+function conditionIn(text: string, isSquare: boolean, { questions, locale }: Wording) {
+  const [, before = '', unless, clause] = CONDITION.exec(text.trim()) ?? [];
+  if (!clause) return undefined;
+  const lead = fold(before).replace(IDLE_WORDS, '').trim();
+  const isKnown = !lead || STOPS.test(lead);
+  // "(if married)" is just a remark, since it tests no field.
+  if (!(isSquare && isKnown) && !opensTest(clause, questions)) return undefined;
+  if (!isKnown) {
+    if (!isSquare) return undefined;
+    throw new Error(`${quote(lead)} is not understood. Start the condition with "if" or "unless"`);
+  }
+  const rule = readRule(clause, questions, locale);
+  return { lead, rule: unless ? { not: rule } : rule };
 }
 
 function readLine(line: string, wording: Wording): NotedLine {
   const rules: Rule[] = [];
   const notes: NotedLine['notes'] = [];
+  function takeCondition(text: string, isSquare: boolean) {
+    const { rule, lead } = conditionIn(text, isSquare, wording) ?? {};
+    if (lead) notes.push({ name: lead, typed: ` [${lead}]` });
+    return rule && rules.push(rule);
+  }
   const label = line
     .replace(OPTIONAL, '')
     .replace(/ ?\[([^[\]]+)\](?!\()/g, (typed, note: string) => {
-      const rule = conditionIn(note, wording);
       const [name = '', value] = note.split(/:(.*)/s);
-      if (rule) rules.push(rule);
-      else notes.push({ name: plainWords(name.trim()), value: value?.trim(), typed });
+      if (!takeCondition(note, true)) {
+        notes.push({ name: plainWords(name.trim()), value: value?.trim(), typed });
+      }
       return '';
     })
-    .replace(/ ?\(([^()]+)\)$/, (typed, remark: string) => {
-      // In round brackets it is a rule only if it reads as one: "(if married)" is just a remark.
-      try {
-        const rule = conditionIn(remark, wording);
-        return rule && rules.push(rule) ? '' : typed;
-      } catch {
-        return typed;
-      }
-    });
+    .replace(/ ?\(([^()]+)\)$/, (typed, remark: string) =>
+      takeCondition(remark, false) ? '' : typed,
+    );
   return { label: label.trim(), optional: OPTIONAL.test(line), when: allOf(rules), notes };
 }
 

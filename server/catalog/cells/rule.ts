@@ -147,7 +147,7 @@ class RuleReader {
   }
 
   /** After "or" comes another option, or another question, which may be named like an option. */
-  private opensTest(): boolean {
+  opensTest(): boolean {
     const before = this.rest;
     const opens =
       this.question() &&
@@ -193,3 +193,7 @@ class RuleReader {
 /** A rule from words such as `Zone is North or South and Age is above 17`. Throws the cause. */
 export const readRule = (text: string, questions: Question[], locale: string): Rule =>
   new RuleReader(text, questions, locale).whole();
+
+/** Whether words begin like a rule: with a field's label and a verb. */
+export const opensTest = (text: string, questions: Question[]) =>
+  new RuleReader(text, questions, 'en').opensTest();

@@ -8,6 +8,7 @@ import { readForm, writeForm } from '../cells/form';
 import { readList } from '../cells/list';
 import {
   readLines,
+  STOPS,
   takeHint,
   takeNote,
   withOtherNotes,
@@ -87,7 +88,7 @@ const NOTICE_WORDS = {
 const notices = ruled(
   'notices',
   (line) => ({
-    stops: takeNote(line, /^(?:stops?|impide)$/) && true,
+    stops: takeNote(line, STOPS) && true,
     useInstead: takeNote(line, /^use (?:instead|en su lugar)$/)?.value,
     text: withOtherNotes(line),
   }),

@@ -68,7 +68,28 @@ test('a sheet says its rules in plain words, and its export says them too', asyn
   }
 });
 
+test('a condition or a limit is read however it is led or written', async () => {
+  const file = await sheet({
+    'Form fields': 'Who [choice: Me, A firm]\nArea [number] [min 0.5] [max: 1 200]',
+    'Files to upload':
+      'Deed [show only if Who is A firm]\nID (needed if Who is Me)\nPlan [call if unsure]',
+    Notices: 'Firms apply elsewhere. [stop if Who is A firm]',
+  });
+  expect(file.problems).toEqual([]);
+  expect(file.procedures[0]).toMatchObject({
+    fields: [{}, { min: 0.5, max: 1200 }],
+    requiredDocs: [
+      { label: 'Deed', when: { is: 'A firm' } },
+      { label: 'ID', when: { is: 'Me' } },
+      { label: 'Plan [call if unsure]', when: undefined },
+    ],
+    notices: [{ text: 'Firms apply elsewhere.', when: { is: 'A firm' }, stops: true }],
+  });
+});
+
 test.each([
+  ['Form fields', 'Own [yes/no]\nDied (if Own is Yess)', /one of "Yes", "No" at "yess"/],
+  ['Form fields', 'Own [yes/no]\nDied [hide if Own is Yes]', /"hide" is not understood/],
   [
     'Form fields',
     'Own [yes/no]\nDied [if Owner is No]',
