@@ -35,10 +35,7 @@ export async function caseDetail(ctx: Context, row: CaseRow): Promise<CaseDetail
     listEvents(ctx, row.id),
     listAttachments(ctx, row.id),
   ]);
-  const filed = presentCase(row);
-  // A case from before 0.3.0 has no fee of its own, and its procedure has only one.
-  const fee = filed.fee ?? procedure.fee ?? null;
-  return { ...filed, fee, procedure, events, attachments, request: requestOf(row) };
+  return { ...presentCase(row), procedure, events, attachments, request: requestOf(row) };
 }
 
 export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase> {

@@ -2,6 +2,7 @@ import type { Attachment, Case, CaseStatus, StatusEvent } from '@govproc/core/ca
 import type { ColumnDefinitionBuilder, Generated } from 'kysely';
 import { primaryKey, required, serialKey, type Migration } from '../platform';
 import { recordApplicants } from './applicant';
+import { recordFees } from './record-fees';
 
 export interface CaseRow {
   id: string;
@@ -137,6 +138,7 @@ export const migrations: Migration[] = [
       await db.updateTable('cases').set({ outcome }).where('id', 'in', decided).execute();
     }
     await recordApplicants(db);
+    await recordFees(db);
   },
   ({ schema }) => schema.alterTable('case_attachments').addColumn('outcome', 'text').execute(),
 ];
