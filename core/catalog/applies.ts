@@ -5,12 +5,10 @@ import { documentSlots } from './rules';
 /** What a procedure asks of the person who gave these checked answers, on the agency's `today`. */
 export function whatApplies(procedure: ProcedureContent, answers: Answers, today: string) {
   const applies = ({ when }: { when?: Rule }) => holds(when, answerIn(answers), today);
-  const notices = (procedure.notices ?? []).filter(applies);
   return {
     documents: documentSlots(procedure).filter(applies),
-    notices,
     /** The first notice that stops the form. */
-    stop: notices.find(({ stops }) => stops),
+    stop: procedure.notices?.find((notice) => notice.stops && applies(notice)),
     signers: (procedure.signers ?? []).filter(applies),
     fee: procedure.fees?.find(applies)?.fee ?? procedure.fee,
   };

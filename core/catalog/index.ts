@@ -27,8 +27,10 @@ export {
   documentSlots,
   guestMayFile,
   mostFiles,
+  signedWording,
   SUPPORTING_DOC_KEY,
 } from './rules';
+export { settledNotices, type SettledNotice } from './settled-notices';
 export {
   boxNameSchema,
   TEMPLATE_VALUES,

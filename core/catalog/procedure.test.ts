@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { decidingPart, procedureSchema, translate, whatApplies, whyNotOpen } from '.';
+import {
+  decidingPart,
+  procedureSchema,
+  settledNotices,
+  translate,
+  whatApplies,
+  whyNotOpen,
+} from '.';
 import { checkForm, listAnswers } from '../forms';
 
 const reading = { locale: 'en', today: '2027-01-11' };
@@ -109,6 +116,51 @@ test('answers are listed by section and entry, in the reader’s language', () =
   ]);
 });
 
+test('a notice shows as soon as the answers settle it, and no sooner', () => {
+  const yesNo = (key, when?) => ({
+    key,
+    label: key,
+    type: 'choice',
+    options: ['Y', 'N'],
+    required: true,
+    when,
+  });
+  const yes = (field) => ({ field, is: 'Y' });
+  const form = procedureSchema.parse({
+    ...{ id: 'a', name: 'A', mode: 'online' },
+    fields: [yesNo('banned'), yesNo('drives'), yesNo('insured', yes('drives')), yesNo('owes')],
+    notices: [
+      { text: 'barred', when: { any: [yes('owes'), yes('banned')] } },
+      { text: 'uninsured', when: { not: yes('insured') } },
+      { text: 'both', when: { all: [yes('banned'), yes('owes')] } },
+    ],
+  });
+  const told = (answers) =>
+    settledNotices(form, checkForm(form, answers, reading), reading.today).map(
+      ({ notice, by }) => `${notice.text}: ${by}`,
+    );
+  expect(told({})).toEqual([]);
+  expect(told({ banned: 'Y', drives: 'Y' })).toEqual(['barred: banned']);
+  expect(told({ drives: 'N' })).toEqual(['uninsured: insured']);
+  expect(told({ banned: 'Y', owes: 'Y' })).toEqual(['barred: owes', 'both: banned,owes']);
+});
+
+test('rules on a long list of options are quick in every entry of a group', () => {
+  const options = Array.from({ length: 1000 }, (_, at) => `Option ${at}`);
+  const when = { field: 'crops', is: options.slice(500) };
+  const form = {
+    fields: [
+      { key: 'crops', label: 'Crops', type: 'choice', multiple: true, options },
+      ...options
+        .slice(0, 20)
+        .map((key) => ({ key, label: key, type: 'text', group: 'plots', when })),
+    ],
+    groups: [{ key: 'plots', label: 'Plot', min: 0, max: 200 }],
+  };
+  const answers = { crops: options.slice(0, 500), plots: Array(200).fill({}) };
+  expect(checkForm(form, answers, reading).answers).toEqual(answers);
+});
+
 describe('publishing', () => {
   const deep = (depth) => Array.from({ length: depth }).reduce((not) => ({ not }), other);
   const withField = (at, change) => ({
@@ -131,6 +183,7 @@ describe('publishing', () => {
     [withField(2, { format: 'money' }), 'fields.2.format', /type number/],
     [withField(2, { latest: '2027-02-30' }), 'fields.2.latest', /Give a date/],
     [{ fees: [{ when: { field: 'from', below: 'today' }, fee: {} }] }, 'fees.0.when', /group/],
+    [{ fees: [{ when: other, fee: { price: 3 } }] }, 'fees.0.fee', /price/],
     [{ requiredDocs: [{ key: 'a', label: 'A', if: other }] }, 'requiredDocs.0', /"if"/],
     [{ notices: [{ text: 'A', when: { field: 'x', is: 'y' } }] }, 'notices.0.when', /"x"/],
   ])('refuses fault %#', (change, path, message) => {

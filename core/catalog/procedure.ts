@@ -27,7 +27,7 @@ function refuseRepeatedKeys(items: { key: string }[], context: z.RefinementCtx) 
 }
 
 export const docRequirementSchema = z.object({
-  key: z.string().min(1).max(100),
+  key: keySchema,
   label: line,
   mimeTypes: z
     .array(z.string().trim().toLowerCase().max(100))
@@ -144,7 +144,7 @@ const contentSchema = z.object({
   notices: z.array(noticeSchema).max(300).optional(),
   /** The first whose rule holds replaces `fee`. */
   fees: z
-    .array(z.strictObject({ when: ruleSchema, fee: feeSchema }))
+    .array(z.strictObject({ when: ruleSchema, fee: z.strictObject(feeSchema.shape) }))
     .max(300)
     .optional(),
   /** Where it is started: in the app (the default), at `url`, or nowhere, as it only informs. */

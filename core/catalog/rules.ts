@@ -40,3 +40,10 @@ export function documentSlots({
 }
 
 export const mostFiles = ({ maxFiles }: DocRequirement) => maxFiles ?? LIMITS.filesPerDocument;
+
+/** What the application shows of a procedure. A new description or keyword voids no signature. */
+export function signedWording(procedure: ProcedureContent) {
+  const { name, fields, groups, requiredDocs, declaration, template, translations } = procedure;
+  const documents = requiredDocs.map(({ key, label }) => [key, label]);
+  return [name, fields, groups, documents, declaration, template, translations];
+}

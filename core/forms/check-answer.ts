@@ -2,6 +2,7 @@ import { fold } from '../language';
 import { resolveDay } from './days';
 import type { Answer, FieldDef } from './field';
 import { firstMatching, MAX_PATTERNED_LENGTH } from './pattern';
+import { positionsIn } from './positions';
 import type { Fault } from './problems';
 import { readDate } from './typed-date';
 import { readNumber, withoutCurrency } from './typed-number';
@@ -83,7 +84,7 @@ const foldedOptions = new WeakMap<string[], Map<string, string | null>>();
 
 function optionMeant({ options = [] }: FieldDef, given: unknown): string | undefined {
   if (typeof given !== 'string' || given.length > MAX_ANSWER_LENGTH) return undefined;
-  if (options.includes(given)) return given;
+  if (positionsIn(options).has(given)) return given;
   const folded = foldedOptions.get(options) ?? new Map<string, string | null>();
   if (folded.size === 0) {
     for (const option of options)
@@ -106,7 +107,8 @@ function checkOptions(field: FieldDef, given: unknown): Checked | undefined {
   if (chosen.size === 0) return undefined;
   if (chosen.size < min) return { code: 'too_few_options', limit: min };
   if (chosen.size > max) return { code: 'too_many_options', limit: max };
-  return [...new Set(options)].filter((option) => chosen.has(option));
+  const position = (option: string) => positionsIn(options).get(option) ?? 0;
+  return [...chosen].sort((a, b) => position(a) - position(b));
 }
 
 function checkDate({ earliest, latest }: FieldDef, readings: string[], today: string): Checked {
@@ -132,6 +134,7 @@ export function checkAnswer(
   }
   // A number is no ID number: its leading zeros are already gone.
   if (typeof given !== 'string') {
+    if (field.type === 'choice') return { code: 'not_option' };
     return { code: field.type === 'number' ? 'not_number' : 'not_text' };
   }
   const text = given.replace(/[\0\u200b\ufeff]/g, '').trim();

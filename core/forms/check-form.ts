@@ -4,7 +4,7 @@ import { isTickBox, mostEntries } from './field';
 import type { Answer, Answers, Entry, FieldDef, Form } from './field';
 import { entryLabel, entryPath, formParts, own, type GroupPart } from './parts';
 import { aboutLabel, describeFault, type Fault } from './problems';
-import { fieldsNamed, holds, type AnswerOf, type Rule } from './rule';
+import { holds, type AnswerOf } from './rule';
 
 export interface Checking extends Reading {
   /** Of the messages; by default the locale's. */
@@ -95,7 +95,3 @@ export const answerIn =
   (answers: Answers): AnswerOf =>
   (key) =>
     own(answers, key) as Answer | undefined;
-
-/** Whether a rule has the answers that it waits for. A `not` holds before any is given. */
-export const isSettled = (rule: Rule | undefined, problems: CheckedForm['problems']) =>
-  !fieldsNamed(rule).some((key) => problems.has(key));

@@ -1,5 +1,5 @@
 export { checkAnswer, isFault, type Checked, type Reading } from './check-answer';
-export { answerIn, checkForm, isSettled, type CheckedForm, type Checking } from './check-form';
+export { answerIn, checkForm, type CheckedForm, type Checking } from './check-form';
 export { addPeriod, dayIn, dayInWords, isDayBound, PERIOD, resolveDay } from './days';
 export {
   ambiguousMark,

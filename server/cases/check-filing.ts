@@ -3,12 +3,13 @@ import {
   documentSlots,
   guestMayFile,
   inLanguage,
+  settledNotices,
   translate,
   whatApplies,
   whyNotOpen,
   type Procedure,
 } from '@govproc/core/catalog';
-import { checkForm, dayIn, isSettled } from '@govproc/core/forms';
+import { checkForm, dayIn } from '@govproc/core/forms';
 import type { z } from 'zod';
 import { accountRequired } from '../access';
 import { findProcedure } from '../catalog';
@@ -30,14 +31,15 @@ export function readFiling(
   at: Date,
 ) {
   const today = dayIn(agency.timeZone, at);
-  const { answers, problems } = checkForm(translate(procedure, language), filing.answers, {
+  const checked = checkForm(translate(procedure, language), filing.answers, {
     locale: agency.locale,
     language,
     today,
   });
-  const applies = whatApplies(procedure, answers, today);
+  const { answers, problems } = checked;
+  const { documents, fee } = whatApplies(procedure, answers, today);
   const hidden = new Set(documentSlots(procedure).map(({ key }) => key));
-  for (const { key } of applies.documents) hidden.delete(key);
+  for (const { key } of documents) hidden.delete(key);
   const sent = filing.attachments.filter(({ docKey }) => !hidden.has(docKey));
   // The order of a document's pages matters; the order of the documents does not.
   const pages = sent.toSorted((a, b) => Number(a.docKey > b.docKey) - Number(a.docKey < b.docKey));
@@ -46,12 +48,13 @@ export function readFiling(
     procedureVersion: procedure.version,
     procedureName: procedure.name,
     answers: JSON.stringify(answers),
-    fee: applies.fee ? JSON.stringify(applies.fee) : null,
+    fee: fee ? JSON.stringify(fee) : null,
     // A location is kept only where the procedure must record one.
     location: procedure.needsLocation && filing.location ? JSON.stringify(filing.location) : null,
     contentHash: sha256(JSON.stringify([procedure.id, answers, pages])),
   };
-  return { content, problems, applies, sent };
+  const stop = settledNotices(procedure, checked, today).find(({ notice }) => notice.stops)?.notice;
+  return { content, problems, documents, stop, sent };
 }
 
 async function openProcedure(ctx: Context, { agency, caller, language }: Citizen, id: string) {
@@ -71,9 +74,13 @@ export async function checkFiling(ctx: Context, citizen: Citizen, filing: Filing
   if ((filing.procedureVersion ?? procedure.version) !== procedure.version) {
     throw new ApiError(409, 'procedure_changed', 'The agency has changed this procedure');
   }
-  const { content, problems, applies, sent } = readFiling(citizen, procedure, filing, ctx.now());
-  const { stop, documents } = applies;
-  if (stop && isSettled(stop.when, problems)) {
+  const { content, problems, documents, stop, sent } = readFiling(
+    citizen,
+    procedure,
+    filing,
+    ctx.now(),
+  );
+  if (stop) {
     throw new ApiError(422, 'not_eligible', inLanguage(procedure, citizen.language, stop.text));
   }
 

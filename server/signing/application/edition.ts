@@ -1,4 +1,9 @@
-import { whatApplies, type Procedure, type ProcedureSigner } from '@govproc/core/catalog';
+import {
+  signedWording,
+  whatApplies,
+  type Procedure,
+  type ProcedureSigner,
+} from '@govproc/core/catalog';
 import { dayIn, type Answers } from '@govproc/core/forms';
 import { getUser } from '../../accounts';
 import type { AgencyRow } from '../../agencies';
@@ -22,13 +27,6 @@ export interface Edition {
   attachments: Awaited<ReturnType<typeof listAttachments>>;
   /** Who must sign after the applicant. */
   signers: ProcedureSigner[];
-}
-
-/** What the application shows of a procedure. A new description or keyword voids no signature. */
-function wordingOf(procedure: Procedure) {
-  const { name, fields, groups, requiredDocs, declaration, template, translations } = procedure;
-  const documents = requiredDocs.map(({ key, label }) => [key, label]);
-  return [name, fields, groups, documents, declaration, template, translations];
 }
 
 /** A correction names the applicant as filed, also if the account has another name by now. */
@@ -64,7 +62,7 @@ export async function pendingEdition(
   const { fullName, nationalId, email, phone } = applicant;
   const covered = [
     [row.procedureId, answers, files, row.location, signers],
-    [wordingOf(procedure), procedure.needsIdentity],
+    [signedWording(procedure), procedure.needsIdentity],
     // Only an agency's own form prints how to reach the applicant.
     [fullName, nationalId, procedure.template && [email, phone]],
   ];

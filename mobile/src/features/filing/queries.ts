@@ -33,7 +33,7 @@ export function useServerDraft(filing: Filing, { content, signatureVoid }: Needs
   const api = useApi();
   const send = useSend(filing);
   return useQuery({
-    queryKey: [...api.scope, 'draft-case', content],
+    queryKey: [...api.scope, 'draft-case', content, filing.body.procedureVersion],
     queryFn: () => {
       // Saving other content ends the old signature for good, even if the change is then undone.
       if (signatureVoid) filing.update(() => ({ signedContent: '' }));

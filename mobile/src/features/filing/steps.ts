@@ -1,5 +1,5 @@
-import type { Applies, Procedure, ProcedureNotice } from '@govproc/core/catalog';
-import { fieldsNamed, formPages, isSettled } from '@govproc/core/forms';
+import type { Applies, Procedure, ProcedureNotice, SettledNotice } from '@govproc/core/catalog';
+import { formPages } from '@govproc/core/forms';
 import type { CheckedForm, Part } from '@govproc/core/forms';
 
 export interface Step {
@@ -39,9 +39,13 @@ export interface PlacedNotice {
   under?: string;
 }
 
-/** Puts each notice under the last question that it waits for, or the nearest one that shows. */
-export function placeNotices(all: Step[], first: Step, checked: CheckedForm, { notices }: Applies) {
-  const settled = notices.filter(({ when }) => isSettled(when, checked.problems));
+/** Puts each notice under the last question that calls for it, or the nearest one that shows. */
+export function placeNotices(
+  all: Step[],
+  first: Step,
+  checked: CheckedForm,
+  settled: SettledNotice[],
+) {
   if (settled.length === 0) return [];
   const places = new Map<string | undefined, Omit<PlacedNotice, 'notice'> & { order: number }>();
   let nearest: Omit<PlacedNotice, 'notice'> = { step: first };
@@ -52,10 +56,8 @@ export function placeNotices(all: Step[], first: Step, checked: CheckedForm, { n
       for (const { key } of [part, ...('group' in part ? part.fields : [])]) places.set(key, place);
     }
   }
-  return settled.map((notice): PlacedNotice => {
-    const named = [notice.after, ...fieldsNamed(notice.when)].flatMap(
-      (key) => places.get(key) ?? [],
-    );
+  return settled.map(({ notice, by }): PlacedNotice => {
+    const named = [notice.after, ...by].flatMap((key) => places.get(key) ?? []);
     return { notice, step: first, ...named.sort((a, b) => b.order - a.order)[0] };
   });
 }

@@ -1,4 +1,4 @@
-import { translate, whatApplies, type Procedure } from '@govproc/core/catalog';
+import { settledNotices, translate, whatApplies, type Procedure } from '@govproc/core/catalog';
 import { pinLocale } from '@govproc/core/forms';
 import { useIsMutating } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -9,7 +9,7 @@ import { useLanguage } from '@/i18n';
 import { useApi } from '@/state/api';
 import { draftKey, takeCarriedAnswers, useSavedRecord, type Draft } from '@/state/drafts';
 import { allSteps, isNeeded, placeNotices, type Step } from './steps';
-import { askedBy, useNews } from './use-news';
+import { askedBy, signedTerms, useNews } from './use-news';
 
 export type Filing = ReturnType<typeof useFiling>;
 
@@ -20,6 +20,7 @@ export function useFiling(published: Procedure) {
   const api = useApi();
   const language = useLanguage();
   const procedure = useMemo(() => translate(published, language), [published, language]);
+  const terms = useMemo(() => signedTerms(published), [published]);
   const key = useMemo(() => draftKey(api, published.id), [api, published.id]);
   const [draft, update] = useSavedRecord<Draft>(key, () => ({
     caseId: randomUUID(),
@@ -52,7 +53,8 @@ export function useFiling(published: Procedure) {
   const steps = all.filter((each) => isNeeded(each, form, applies));
   const left = all.findIndex(({ id }) => id === draft.stepId);
   const step = all.find((each, at) => at >= left && steps.includes(each)) as Step;
-  const notices = placeNotices(all, steps[0] as Step, form, applies);
+  const settled = settledNotices(procedure, form, form.today);
+  const notices = placeNotices(all, steps[0] as Step, form, settled);
 
   return {
     procedure,
@@ -65,6 +67,7 @@ export function useFiling(published: Procedure) {
     steps,
     step,
     notices,
+    terms,
     /** While the case is on its way, nothing may change. */
     submitting,
     goTo: (stepId: string) =>

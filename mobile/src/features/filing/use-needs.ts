@@ -14,13 +14,15 @@ export function useNeeds({
   steps,
   notices,
   goTo,
+  terms,
   body,
 }: Filing) {
   const t = useText();
   const user = useUser();
   const need = (stepId: string, text: string): Need => ({ text, onPress: () => goTo(stepId) });
 
-  const content = JSON.stringify([user?.fullName, user?.nationalId, body]);
+  const { procedureVersion, ...filed } = body;
+  const content = JSON.stringify([user?.fullName, user?.nationalId, terms, filed]);
   const signed = draft.signedContent === content;
   const signatureVoid = procedure.needsSignature && draft.signedContent !== undefined && !signed;
   const stop = notices.find(({ notice }) => notice.stops);

@@ -1,4 +1,4 @@
-import { inLanguage, type Procedure } from '@govproc/core/catalog';
+import { inLanguage, signedWording, type Procedure } from '@govproc/core/catalog';
 import { useMemo } from 'react';
 import { useLanguage } from '@/i18n';
 import type { Step } from './steps';
@@ -42,6 +42,10 @@ function digest(text: string): string {
 /** What a draft records of the procedure as published, so that it can tell what changed since. */
 export const askedBy = (procedure: Procedure) =>
   demandsOf(procedure).map(({ rule }) => digest(rule));
+
+/** Changes when the agency changes what a signature on the application covers. */
+export const signedTerms = (procedure: Procedure) =>
+  digest(JSON.stringify([signedWording(procedure), procedure.signers, procedure.needsIdentity]));
 
 /** The names of what is new or changed since a draft recorded `asked`. */
 export function useNews(procedure: Procedure, asked: string[], shows: (key: string) => boolean) {

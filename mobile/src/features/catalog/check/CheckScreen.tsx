@@ -1,5 +1,5 @@
 import { whyNotOpen, type Procedure } from '@govproc/core/catalog';
-import { fieldsNamed, type Part } from '@govproc/core/forms';
+import type { Part } from '@govproc/core/forms';
 import { Redirect } from 'expo-router';
 import { Fragment } from 'react';
 import { Questions, useAsking } from '@/components/forms';
@@ -36,8 +36,7 @@ function Asking({ procedure, check }: { procedure: Procedure; check: Check }) {
   const t = useCheckText();
   const asking = useAsking(check.form);
   const shown = asking.parts.filter(({ key }) => check.form.shown.has(key));
-  const placeOf = (keys: string[]) => shown.findLast(({ key }) => keys.includes(key))?.key;
-  const stopsAfter = check.stop && placeOf(fieldsNamed(check.stop.when));
+  const stopsAfter = shown.findLast(({ key }) => check.stoppedBy.includes(key))?.key;
   const asked = stopsAfter
     ? shown.slice(0, shown.findIndex(({ key }) => key === stopsAfter) + 1)
     : shown;

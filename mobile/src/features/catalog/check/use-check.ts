@@ -1,5 +1,11 @@
-import { decidingPart, whatApplies, whyNotOpen, type Procedure } from '@govproc/core/catalog';
-import { isSettled, type Rule, type TypedAnswers } from '@govproc/core/forms';
+import {
+  decidingPart,
+  settledNotices,
+  whatApplies,
+  whyNotOpen,
+  type Procedure,
+} from '@govproc/core/catalog';
+import type { Rule, TypedAnswers } from '@govproc/core/forms';
 import { useMemo } from 'react';
 import { useAnswers } from '@/components/forms';
 import { useSavedCheck } from './saved-checks';
@@ -14,10 +20,9 @@ export function useCheck(procedure: Procedure) {
   const deciding = useMemo(() => decidingPart(procedure), [procedure]);
   const form = useAnswers(deciding, check?.answers ?? NO_ANSWERS, save);
   const applies = whatApplies(deciding, form.answers, form.today);
-  const notices = applies.notices.filter(
-    ({ when, stops }) => (when || stops) && isSettled(when, form.problems),
-  );
-  const stop = notices.find(({ stops }) => stops);
+  const told = settledNotices(deciding, form, form.today);
+  const notices = told.flatMap(({ notice }) => (notice.when ? notice : []));
+  const { notice: stop, by: stoppedBy = [] } = told.find(({ notice }) => notice.stops) ?? {};
   // The agency may have added a question since, which is then asked.
   const finished = !!check?.finished && (!!stop || form.problems.size === 0);
 
@@ -42,5 +47,15 @@ export function useCheck(procedure: Procedure) {
   // Where no answer could have stopped them, the answers prove nothing about who may apply.
   const screened =
     !!deciding.notices?.some(({ stops }) => stops) && !whyNotOpen(procedure, form.today);
-  return { ...actions, screened, fields: deciding.fields, form, notices, stop, finished, personal };
+  return {
+    ...actions,
+    screened,
+    fields: deciding.fields,
+    form,
+    notices,
+    stop,
+    stoppedBy,
+    finished,
+    personal,
+  };
 }
