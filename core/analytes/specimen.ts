@@ -10,7 +10,7 @@ const HEADINGS: [Specimen, RegExp][] = [
   ['other', /pleural|s[iy]novial|ascitic|peritoneal|semen(?!t)|seminal|espermo|bloodspot/],
   [
     'blood',
-    /blood|sangre|sanguine|serum|suero|seric[ao]|plasma|ha?emogram|ha?ematolog|hematica|coagula|lipid|thyroid|tiroide|hepatic|liver|serolog/,
+    /blood|sangre|sanguine|serum|suero|seric[ao]|plasma|ha?emogram|ha?ematolog|hematica|coagula|lipid|thyroid|tiroide|hepatic|liver|serolog|^cbc|gasometr|arterial|venos[ao]|venous/,
   ],
 ];
 

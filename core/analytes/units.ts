@@ -88,6 +88,7 @@ const DIVISORS = [
   part('min|minuto|minute', 'min', 'time', 1 / 60),
   part('s|sec|seg', 's', 'time', 1 / 3600),
   part('hpf|campo|cpo|c', 'HPF', 'field', 1, '[HPF]'),
+  part('lpf', 'LPF', 'wide field', 1, '[LPF]'),
 ];
 
 const WHOLE_UNITS = [

@@ -90,7 +90,10 @@ export function detailsIn(row: Row, columns: Columns): Omit<Cells, 'name'> {
     range: textIn(row, columns.range),
     low: cellIn(row, columns.low),
     high: cellIn(row, columns.high),
-    mark: textIn(row, columns.flag) || (isMark ? status : ''),
+    mark:
+      textIn(row, columns.flag) ||
+      (isMark && status) ||
+      (/^(?:no?|false|falso)$/i.test(textIn(row, columns.inRange)) ? '*' : ''),
     known: code ? { code } : {},
   };
 }

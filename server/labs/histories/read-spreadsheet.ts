@@ -37,8 +37,17 @@ function originIn(above: Row[], outer: Origin): Origin {
   return origin;
 }
 
+/** Only these are normalised, since that would also turn 10³ into 103. */
+const FULL_WIDTH = /[！-～]/g;
+
 const cleaned = ({ grid }: Sheet): Row[] =>
-  grid.map((row) => row.map((cell) => (typeof cell === 'string' ? cleanText(cell) : cell)));
+  grid.map((row) =>
+    row.map((cell) =>
+      typeof cell === 'string'
+        ? cleanText(cell).replace(FULL_WIDTH, (sign) => sign.normalize('NFKC'))
+        : cell,
+    ),
+  );
 
 /** The lab results in a CSV file, or in every tab of a workbook. */
 export async function readSpreadsheet(bytes: Uint8Array): Promise<Contents> {

@@ -180,7 +180,7 @@ const readDatesDown: Reader = (table, sheet, history) => {
       const cells = {
         ...own,
         name,
-        unit: own.unit || textIn(units, [index]).replace(/^\((.*)\)$/, '$1'),
+        unit: own.unit || textIn(units, [index]).replace(/^\((.*)\)$|^[-–—]$/, '$1'),
         range: own.range || textIn(ranges ?? [], [index]),
         low: own.low === '' ? cellIn(lows ?? [], [index]) : own.low,
         high: own.high === '' ? cellIn(highs ?? [], [index]) : own.high,

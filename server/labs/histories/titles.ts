@@ -7,7 +7,7 @@ import { namesTest } from './cells';
 const ROLE_WORDS = {
   birth: 'birth|dob|birthdate|nacimiento',
   aside:
-    'notes?|notas?|comments?|comentarios?|observaciones|remarks?|method|metodo|doctor|physician|medico|target|goal|meta|objetivo|optimal|optimo|average|avg|mean|media|promedio|median|change|delta|trend|cambio|tendencia|latest|diff|difference',
+    'notes?|notas?|comments?|comentarios?|observaciones|remarks?|method|metodo|doctor|physician|medico|target|goal|meta|objetivo|optimal|optimo|total|average|avg|mean|media|promedio|median|change|delta|trend|cambio|tendencia|latest|diff|difference',
   previous: 'previous|prior|anterior|previo',
   date: 'dates?|fechas?|collected|drawn|taken|datetime|timestamp|effective|when|day|dia|toma|extraccion|reported|resulted|issued|received|charttime|dt',
   status: 'status|estado',
@@ -28,7 +28,7 @@ const ROLE_WORDS = {
     'values?|valuenum|results?|valor(?:es)?|resultados?|readings?|level|nivel|measurement|medicion',
   name: 'tests?|analytes?|(?:bio)?markers?|(?:bio)?marcador(?:es)?|components?|parameters?|parametros?|pruebas?|examen(?:es)?|exam|analitos?|determinacion(?:es)?|analisis|estudios?|item|metric|measure|observation|investigation|assay|magnitud',
 };
-export type Role = Exclude<keyof typeof ROLE_WORDS, 'named'>;
+export type Role = Exclude<keyof typeof ROLE_WORDS, 'named'> | 'inRange';
 
 const FILLER =
   /^(?:of|de|del|la|el|the|your|my|and|y|or|in|en|on|at|to|id|no|num|numeric|text|string|raw|original|lab|labs|blood|sample|collection|draw|service|visit|order|report|time|hora|current|actual|standard|bound|medida|biologicos?|is|type|tipo|performing|informe|emision|utc)$/;
@@ -43,6 +43,8 @@ const roleOfText = remembered(5000, (title: string): Role | null => {
       /[\p{L}\d]+/gu,
     ) ?? [];
   if (words.length === 0 || words.length > 6 || namesTest(title)) return null;
+  if (/^(?:in|within|en|dentro del?) (?:normal )?(?:range|rango)$/.test(words.join(' ')))
+    return 'inRange';
   const isTitleWord = (word: string) =>
     FILLER.test(word) || PATTERNS.some(({ pattern }) => pattern.test(word));
   if (!words.every(isTitleWord)) return null;

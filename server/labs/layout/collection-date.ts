@@ -20,6 +20,7 @@ import {
 import { anyOf, PREVIOUS } from './vocabulary';
 
 const BIRTH = anyOf('birth|(?<![a-z])d\\.?[o0]\\.?b|born|naci|(?<![a-z])nac(?![a-z])|f\\. n\\.');
+const RESULTS_OF = 'results? (?:from|of|for)|resultados? del(?![a-z])';
 const SAYS_BIRTH = new RegExp(BIRTH);
 /** The first pattern that fits a date's label says what the date is. */
 const LABELS = {
@@ -27,10 +28,10 @@ const LABELS = {
   collected: `coll?ect|coll(?![a-z])|drawn?|taken|sampl(?:ed|ing)|(?:sample|specimen) date|date of (?:sample|specimen)|obtained
     toma|extrac|recolec|recogida|obtencion|muestreo|(?:fecha|f\\.) (?:de )?(?:la )?muestra`,
   issued: `report|print|impres|emisi|emitid|informe|issued|releas|generat|generad|valida|approv|authori[sz]|autoriz|creat
-    entrega|result|verif|sign|firma|final|complet|salida|edicion|updat|revis`,
+    entrega|(?!${RESULTS_OF})result|verif|sign|firma|final|complet|salida|edicion|updat|revis`,
   received: `receiv|receipt|recep|recib|regist|ingreso|admisi|atencion|entrada|service|visit|accession`,
   ordered: `order|orden|request|solicit|peticion`,
-  plain: `(?<![a-z])(?:dated?|fecha)|tested|performed|realiza`,
+  plain: `(?<![a-z])(?:dated?|fecha)|tested|performed|realiza|${RESULTS_OF}`,
 };
 type Kind = keyof typeof LABELS | 'bare';
 const PATTERNS = Object.entries(LABELS).map(([kind, words]) => ({

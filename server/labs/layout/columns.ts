@@ -49,13 +49,23 @@ function arePaperwork(dates: PrintedDate[]): boolean {
   return has(/collected|received|ordered/) && has(/issued|other/);
 }
 
+const columnOfDate = (date: PrintedDate): Column => ({ ...date, role: 'previous', date });
+
 /** The titles on a line that holds little else. Its first cell may name the section instead. */
 function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   if (line.words.length > 12 && !line.text.includes('\t')) return [];
-  if (line.tokens.some(isNumeric) && dates.length === 0) return [];
+  // "Previous 1" and "Previous 2" count their columns.
+  const counts = line.tokens.filter(
+    ({ plain, after }) => after === 'space' && /^[1-9]$/.test(plain),
+  );
+  if (
+    line.tokens.some((token) => isNumeric(token) && !counts.includes(token)) &&
+    dates.length === 0
+  )
+    return [];
   if (arePaperwork(dates) || (dates.length > 1 && dates[0]?.kind === 'issued')) return [];
   const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
-  const undated = [...dates, ...units].reduce(
+  const undated = [...dates, ...units, ...counts].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
     line.plain.replace(/\d\d?:\d\d( ?[ap]m)?|\/mm3/g, (aside) => ' '.repeat(aside.length)),
   );
@@ -76,11 +86,7 @@ function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
     heads.length === 2 && heads[0]?.plain !== heads[1]?.plain
       ? heads.map((unit): Column => ({ ...unit, role: 'result', unit }))
       : [];
-  return [
-    ...titles,
-    ...byUnit,
-    ...dates.map((date): Column => ({ ...date, role: 'previous', date })),
-  ];
+  return [...titles, ...byUnit, ...dates.map(columnOfDate)];
 }
 
 function belongTogether(column: Column, title: Column): boolean {
@@ -115,19 +121,33 @@ function markCurrent(columns: Column[], calendar: Calendar): Column[] {
   return columns;
 }
 
+const MOST_HEADER_LINES = 5;
+
+/** A line that holds only what narrow columns left over from their titles: dates, times, a word. */
+function isRestOfHeader({ tokens }: ParsedLine, first: Column, drop: number): boolean {
+  const isDated = tokens.some(({ kind }) => kind === 'date');
+  const hasResult = tokens.some((token) => isNumeric(token) && !/^[1-9]$/.test(token.plain));
+  const isIndented = tokens.every(
+    ({ left }) => left >= first.left + (first.date ? -first.line.size : first.line.size),
+  );
+  return tokens.length === 0 || (isDated && !hasResult && isIndented && drop < 1.5);
+}
+
 /** The header of a table that begins at a line, and how many lines it takes. */
 export function headerAt(lines: ParsedLine[], index: number, calendar: Calendar) {
   const titles: Column[] = [];
   let length = 0;
-  for (const line of lines.slice(index, index + 4)) {
-    // A line that a wrapped cell has left empty, or that holds the times of the visits.
-    if (length > 0 && /^[\s\d:apm]*$/.test(line.plain) && !line.tokens.some(isNumeric)) {
+  for (const line of lines.slice(index, index + MOST_HEADER_LINES)) {
+    const [above] = titles;
+    const drop = Math.abs(line.y - (lines[index + length - 1] ?? line).y) / line.size;
+    if (above && drop > 2) break;
+    const dates = calendar.datesOn(line);
+    const own = titlesOn(line, dates);
+    if (above && own.length === 0 && isRestOfHeader(line, above, drop)) {
+      titles.push(...(dates[0]?.kind === 'issued' ? [] : dates.map(columnOfDate)));
       length += 1;
       continue;
     }
-    const above = titles.at(-1)?.line;
-    if (above && Math.abs(line.y - (lines[index + length - 1] ?? above).y) > 2 * line.size) break;
-    const own = titlesOn(line, calendar.datesOn(line));
     // "Urobilinogen  Normal" is the table's first row, not more of its header.
     const isRow = above && own.length < 3 && (own[0]?.from ?? 0) > 2 && !own[0]?.date;
     if (own.length === 0 || isRow) break;

@@ -1,11 +1,12 @@
+import { best } from '../pages/word';
 import type { Calendar } from './collection-date';
 import { type Column, columnOf } from './columns';
 import { apart } from './lines';
 import { canNameTest, isKnown } from './names';
 import type { ParsedLine } from './panels';
-import { canBeValue, unitAfter, wordsOfResult } from './results';
+import { canBeValue, wordsOfResult } from './results';
 import type { Row } from './rows';
-import { NO_SETTING, settingAfter } from './setting';
+import { NO_SETTING, type Setting, settingAfter } from './setting';
 import { byCell, isRange, type Token } from './tokens';
 import { fullName } from './wrapped-names';
 
@@ -16,7 +17,7 @@ interface Head extends Column {
   details: Token[];
 }
 
-const MOST_HEADER_LINES = 5;
+const MOST_HEADER_LINES = 8;
 
 const isDetail = (token: Token) => token.kind === 'unit' || isRange(token);
 const isValue = (token: Token) => canBeValue(token) || token.kind === 'finding';
@@ -66,45 +67,79 @@ function headerAbove(lines: ParsedLine[], start: number): ParsedLine[] {
   return header;
 }
 
-function rowsOn(line: ParsedLine, heads: Head[], calendar: Calendar, setting = NO_SETTING): Row[] {
+function rowsOn(
+  line: ParsedLine,
+  tokens: Token[],
+  heads: Head[],
+  calendar: Calendar,
+  setting: Setting,
+): Row[] {
   const [date] = calendar.datesOn(line);
-  const placed = line.tokens
-    .filter(isValue)
-    .map((value) => ({ value, head: columnOf(heads, value) }));
+  const cells = byCell(tokens).filter(([first]) => first?.kind !== 'date');
   return heads.flatMap((head) => {
-    const value = placed.find((each) => each.head === head)?.value;
+    // A mark in a cell of its own follows its result, and may stand nearer to the next column.
+    const own = cells.filter((cell) => {
+      if (cell[0]?.kind === 'unit') return columnOf(heads, cell[0]) === head;
+      const value =
+        cell.find(isValue) ??
+        best(
+          cells.flat().filter((token) => isValue(token) && token.left < (cell[0]?.right ?? 0)),
+          ({ left }) => left,
+        );
+      return value && columnOf(heads, value) === head;
+    });
+    const cell = own.find((each) => each.some(isValue)) ?? [];
+    const value = cell.find(isValue);
     if (!value || !canNameTest(fullName(head.name))) return [];
-    const cell = byCell(line.tokens).find((tokens) => tokens.includes(value)) ?? [];
     const isNumber = value.kind !== 'finding';
-    const next = line.tokens[line.tokens.indexOf(cell.at(-1) ?? value) + 1];
-    const isMarkApart = next?.kind === 'mark' && apart(next, value) < 2 * line.size;
     const result = {
       value: isNumber ? [value] : wordsOfResult(cell),
       isNumber,
-      unit: unitAfter(cell, value) ?? head.details.find(({ kind }) => kind === 'unit'),
+      unit: [...own.flat(), ...head.details].find(({ kind }) => kind === 'unit'),
       beside: head.details,
       isInColumn: true,
-      hasRival: false,
+      hasRival: own.flat().filter(isValue).length > 1,
       date,
     };
-    const tail = isMarkApart ? [...cell, next] : cell;
-    return { ...setting, line, name: head.name, tail, results: [result], above: [], below: [] };
+    return {
+      ...setting,
+      line,
+      name: head.name,
+      tail: own.flat(),
+      results: [result],
+      above: [],
+      below: [],
+    };
   });
+}
+
+/** The lines that belong to a dated row, where a cell wraps and the others are centred beside it. */
+function restsOfRows(lines: ParsedLine[], isDated: (line: ParsedLine) => boolean) {
+  const rests = new Map<ParsedLine, ParsedLine[]>();
+  lines.forEach((line, index) => {
+    const isPart = (token: Token) => isValue(token) || /^(?:mark|unit|date)$/.test(token.kind);
+    const isAllParts = line.tokens.every(isPart);
+    if (isDated(line) || !(isAllParts || line.tokens.slice(0, 1).some(isValue))) return;
+    const dated = lines
+      .slice(Math.max(0, index - 2), index + 3)
+      .filter((other) => other.page === line.page && isDated(other));
+    const own = best(dated, ({ y }) => -Math.abs(y - line.y));
+    const reach = isAllParts && line.y > (own?.y ?? 0) ? 1.3 : 0.8;
+    if (own && Math.abs(own.y - line.y) < reach * line.size)
+      rests.set(own, [...(rests.get(own) ?? []), line]);
+  });
+  return rests;
 }
 
 /** Reads the tables with a test in each column and a date in each row, and gives the other lines. */
 export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
-  // What wraps under a date or a result does not end the table.
-  const lines = all.filter(
-    ({ tokens }) =>
-      !tokens.every(
-        ({ kind, plain }) => kind === 'mark' || (kind === 'date' && plain.includes(':')),
-      ),
-  );
   const isDated = (line?: ParsedLine) =>
-    line?.tokens[0]?.kind === 'date' &&
-    calendar.datesOn(line).length > 0 &&
-    line.tokens.some(isValue);
+    line?.tokens[0]?.kind === 'date' && calendar.datesOn(line).length > 0;
+  const rests = restsOfRows(all, isDated);
+  const isRest = new Set([...rests.values()].flat());
+  const lines = all.filter((line) => line.words.length > 0 && !isRest.has(line));
+  const linesOf = (line: ParsedLine) => [line, ...(rests.get(line) ?? [])];
+  const tokensOf = (line: ParsedLine) => linesOf(line).flatMap(({ tokens }) => tokens);
   const rows: Row[] = [];
   const used = new Set<ParsedLine>();
   let heads: Head[] = [];
@@ -113,7 +148,7 @@ export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
   for (let start = 0; start < lines.length; start++) {
     const line = lines[start];
     if (!line) break;
-    if (!isDated(line)) {
+    if (!isDated(line) || !tokensOf(line).some(isValue)) {
       if (!used.has(line)) setting = settingAfter(line, setting);
       continue;
     }
@@ -129,8 +164,9 @@ export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
     if (heads.length > 0) {
       const dated = lines.slice(start, end);
       const table = { ...setting, columns: [], isInNotes: false };
-      rows.push(...dated.flatMap((each) => rowsOn(each, heads, calendar, table)));
-      for (const each of [...(isHeaded ? header : []), ...dated, ...footer]) used.add(each);
+      rows.push(...dated.flatMap((each) => rowsOn(each, tokensOf(each), heads, calendar, table)));
+      for (const each of [...(isHeaded ? header : []), ...dated.flatMap(linesOf), ...footer])
+        used.add(each);
     }
     start = end - 1;
   }

@@ -1,6 +1,6 @@
 import { best } from '../pages/word';
 import type { Calendar } from './collection-date';
-import type { Column } from './columns';
+import { type Column, columnOf } from './columns';
 import { apart } from './lines';
 import { ownLinesBelow } from './ranges';
 import {
@@ -58,11 +58,25 @@ export function earlierInColumns(tail: Token[], columns: Column[], calendar: Cal
   });
 }
 
+/** Whether a line is the wrapped end of a list of earlier results. */
+export const goesOnListing = (above: Token[], tokens: Token[]) =>
+  above.some(opensEarlier) &&
+  tokens.every(
+    (token, at) =>
+      (at === 0 || token.after !== 'cell') && (isValue(token) || /date|unit|mark/.test(token.kind)),
+  );
+
 /** The results after "Previous:", beside a row's own or on a line under it. */
-export function earlierInWords(row: Row, calendar: Calendar): Result[] {
+function earlierInWords(row: Row, calendar: Calendar): Result[] {
   const [current] = row.results;
   if (!current || current.isEarlier) return [];
-  return [row.tail, ...ownLinesBelow(row).map(({ tokens }) => tokens)].flatMap((tokens) => {
+  const lists = [row.tail];
+  for (const line of ownLinesBelow(row)) {
+    const above = lists.at(-1) ?? [];
+    if (goesOnListing(above, line.tokens)) lists.splice(-1, 1, [...above, ...line.tokens]);
+    else lists.push(line.tokens);
+  }
+  return lists.flatMap((tokens) => {
     const start = tokens.findIndex(opensEarlier);
     const end = tokens.findIndex(({ kind }, at) => at > start && kind === 'range label');
     const listed = start < 0 ? [] : tokens.slice(start, end < 0 ? undefined : end);
@@ -83,4 +97,15 @@ export function earlierInWords(row: Row, calendar: Calendar): Result[] {
       };
     });
   });
+}
+
+/** A row's results, with what the lines under it add: earlier results, and the dates of those. */
+export function resultsOfRow(row: Row, calendar: Calendar): Result[] {
+  const wrapped = ownLinesBelow(row).slice(0, 2).flatMap(calendar.datesOn);
+  const dated = row.results.map((result) => {
+    const column = result.value[0] && columnOf(row.columns, result.value[0]);
+    if (!result.isEarlier || result.date) return result;
+    return { ...result, date: wrapped.find((date) => columnOf(row.columns, date) === column) };
+  });
+  return [...dated, ...earlierInWords(row, calendar)];
 }

@@ -32,7 +32,11 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
     case 'range label':
       return isSetOff(token) || (next !== undefined && isNumeric(next));
     case 'unit':
-      return token.after === 'cell' && index > start;
+      // Beside a name that is centred on two other lines, the unit may open its own.
+      return (
+        token.after === 'cell' &&
+        (index > start || (/\/|^%$/.test(token.plain) && next?.after === 'cell'))
+      );
     case 'finding':
       return isSetOff(token) && !(index === start && (runsOn(next) || rest.some(isNumeric)));
     case 'number':

@@ -1,6 +1,6 @@
 import { recogniseUnit } from '@govproc/core/analytes';
 import type { Calendar } from './collection-date';
-import { earlierInWords } from './earlier';
+import { resultsOfRow } from './earlier';
 import { apart } from './lines';
 import { beginsAsKnown, isKnown } from './names';
 import { type LabelledRange, ownLinesBelow, rangesFor } from './ranges';
@@ -34,7 +34,8 @@ function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | und
   const [next, ...further] = ownLinesBelow(row).slice(0, 3);
   const isUnder = (token: Token) =>
     token.after === 'cell' &&
-    [...result.value, ...result.beside].some((own) => apart(own, token) < 0);
+    (token.line.text[token.from - 1] === '(' ||
+      [...result.value, ...result.beside].some((own) => apart(own, token) < 0));
   const wrapped =
     next?.tokens.length === 1
       ? next.tokens
@@ -88,7 +89,10 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
         [result.isInColumn, result.date && row.columns.length === 0 ? 3 : 1.5],
         [isSetOff, 0.5],
         [row.isInNotes && !(hasRange && isSetOff && (unit || isTest)), -2.5],
-        [value.kind === 'limit' && !hasRange, isSetOff ? -1 : -2],
+        [
+          value.kind === 'limit' && !hasRange && !(result.isInColumn && result.unit),
+          isSetOff ? -1 : -2,
+        ],
         // Limits with no unit are the cells of a table of goals or risks.
         [
           value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isTest),
@@ -129,7 +133,7 @@ function linesUp(a: Finding, b: Finding): boolean {
 /** Keeps the rows that are results, and leaves out addresses, guidance tables and prose. */
 export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
   const findings = rows.flatMap((row) =>
-    [...row.results, ...earlierInWords(row, calendar)].flatMap((result) => {
+    resultsOfRow(row, calendar).flatMap((result) => {
       const [value] = result.value;
       if (!value || row.name.length === 0) return [];
       const ranges = rangesFor(row, result);

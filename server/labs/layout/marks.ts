@@ -44,7 +44,7 @@ function ownerOf(mark: Token, cell: Token[], { row }: Finding, values: Token[]):
 }
 
 /** The lab's marks on a result, and the word that it gives as its verdict: "Immune", "Positive". */
-export function marksOf(finding: Finding) {
+export function marksOf(finding: Finding, reference: Token[]) {
   const { row, result, value, ranges } = finding;
   const roleOf = (token: Token) => row.columns.find((title) => apart(title, token) < 0)?.role;
   const listed = row.tail.findIndex(opensEarlier);
@@ -59,12 +59,21 @@ export function marksOf(finding: Finding) {
         if (token.kind === 'finding') return cell.length === 1 && roleOf(token) !== 'range';
         return token.kind === 'mark' && !isMereWord(token, cell, ranges.length);
       })
+      .filter((token) => !reference.includes(token) || meaningOfMark(token.plain) !== 'normal')
       .filter((token) => ownerOf(token, cell, finding, values) === value),
   );
-  const [next] = ownLinesBelow(row);
-  const isWrapped = next?.tokens.every(({ kind }) => kind === 'mark') && !next.plain.includes(':');
-  if (next && isWrapped && !result.isEarlier && next.y - row.line.y < 2 * next.size)
-    own.push(...next.tokens.filter((token) => apart(token, value) < 2 * next.size));
+  // A narrow column wraps a mark onto the next line.
+  const [next] = ownLinesBelow(row).filter(
+    ({ y, size, plain }) => plain.trim() && y - row.line.y < 2 * size,
+  );
+  const isWrapped = (cell: Token[]) =>
+    cell.every((token) => token.kind === 'mark' && !isMereWord(token, cell, 0)) &&
+    cell.some((token) => apart(token, value) < token.line.size);
+  own.push(
+    ...byCell(next?.tokens ?? [])
+      .filter(isWrapped)
+      .flat(),
+  );
 
   const isVerdict = ({ plain }: Token) => DETECTION.test(plain) || IMMUNITY.test(plain);
   const marks = own.filter((token) =>

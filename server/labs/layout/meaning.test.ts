@@ -55,7 +55,8 @@ ANA                1:320                              <1:80
 EXAMEN DE ORINA
 Proteínas          2+ *                               Negativo
 Leucocitos         15-20                    /campo    0-5
-Hematíes           0-2                                0-3`;
+Hematíes           0-2                                0-3
+Cilindros          1-2                      /lpf      Ausentes`;
   expect(judged(page)).toMatchObject([
     { text: 'REACTIVO', refText: 'No reactivo', mark: 'ANORMAL', flag: 'abnormal' },
     { flag: 'within' },
@@ -63,6 +64,7 @@ Hematíes           0-2                                0-3`;
     { text: '2+', mark: '*', flag: 'abnormal' },
     { text: '15-20', unit: '/campo', refHigh: 5, flag: 'abnormal' },
     { text: '0-2', flag: 'within' },
+    { name: 'Cilindros', unit: '/lpf', refText: 'Ausentes' },
   ]);
   expect(flagsIn('Nitrite: Positive (negative)\nHIV: Negative\nReference range: Negative')).toEqual(
     ['Nitrite: abnormal', 'HIV: within'],
@@ -196,4 +198,17 @@ Ferritin                     ng/mL    15 - 150`);
   expect(readTyped('Sodium\n        148 mmol/L\n  135           145').values).toMatchObject([
     { value: 148, doubts: ['several_ranges'], rangeChoices: [{ refLow: 135, refHigh: 145 }] },
   ]);
+});
+
+test('a reference of "Normal" is no mark, and an unknown heading puts the specimen in doubt', () => {
+  expect(
+    judged(`
+Prueba           Resultado    Unidad    Referencia
+Orina de 24 horas
+Urobilinógeno    Aumentado              Normal
+
+Ampliación
+
+Sodio            140          mmol/L`),
+  ).toMatchObject([{ mark: null, refText: 'Normal' }, { doubts: ['unsure_specimen'] }]);
 });

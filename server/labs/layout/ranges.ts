@@ -94,7 +94,9 @@ export function referenceWords(row: Row, { value: [value], beside }: Result): To
   const cell = row.columns.some(({ role }) => role === 'range')
     ? (cells.find(inColumn) ?? labelled[0])
     : (labelled[0] ?? cells.find((own) => own.some(isReference)));
-  return cell?.filter(({ kind }) => kind !== 'unit') ?? [];
+  // Beside a number, other words are a note on its unit or its method.
+  const isExpected = value.kind !== 'number' || cell?.some(isReference);
+  return (isExpected && cell?.filter(({ kind }) => kind !== 'unit')) || [];
 }
 
 /** Every range printed for a result, from the top. */
@@ -106,7 +108,7 @@ export function rangesFor(row: Row, result: Result): LabelledRange[] {
   const around = (lines: ParsedLine[]) =>
     lines.flatMap((line) => {
       if (!line.tokens.some(isRange) && !namesSex(line)) return [];
-      const tokens = rangePart(line, row, value);
+      const tokens = rangePart(line, row, row.results[0]?.value[0] ?? value);
       // "Women:" may head several lines of ranges by age.
       const sex = tokens.filter(namesSex);
       const inherited = sex.length > 0 ? [] : heading;

@@ -40,7 +40,18 @@ export function placesOf(tail: Token[], columns: Column[]): Places {
     /^0\d+$/.test(token.plain);
   const numbers = tail.filter((token) => token.kind === 'number' && !isCode(token));
   const numbered = columns.filter(({ role }) => NUMBER_ROLES.includes(role));
-  const places = new Map(tail.map((token) => [token, columnOf(columns, token)]));
+  // Where only the dates have titles, a limit beyond them is the range.
+  const isBeyond = (token: Token, column?: Column) =>
+    token.kind === 'limit' && column?.date && apart(column, token) > 1.5 * token.line.size;
+  const places: Places = new Map(
+    tail.map((token) => {
+      const column = columnOf(columns, token);
+      return [
+        token,
+        isBeyond(token, column) ? column && { ...column, role: 'range', date: undefined } : column,
+      ];
+    }),
+  );
   const hasOtherResult = tail.some(
     (token) => /limit|finding/.test(token.kind) && places.get(token)?.role === 'result',
   );
@@ -118,12 +129,17 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   if (own.length > 5) return [];
   const unit = tail.find(({ kind }) => kind === 'unit');
   const hasReference =
-    columns.length > 0 && tail.some((token) => token !== first && isRange(token));
+    columns.length > 0 &&
+    tail.some((token) => token !== first && (isRange(token) || token.kind === 'finding'));
   const isCount = first.kind === 'range' && (hasReference || PER_FIELD.test(unit?.plain ?? ''));
-  const isFinding = first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
+  // "Increased" is the result itself where "Normal" is its reference.
+  const isGrade = first.kind === 'mark' && tail.some(({ plain, from }) => plain === 'normal' && from > first.from);
+  const isFinding = isGrade || first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
   const isFreeText =
     columns.length > 0 &&
-    !cell.some(isNumeric) &&
+    // A page's heading may fall in the table's columns: "Status: final".
+    !cell.some((token) => isNumeric(token) || token.kind === 'date' || token.after === 'colon') &&
+    !cell.some(({ kind }) => kind === 'result label') &&
     /word|mark/.test(first.kind) &&
     !/^\s?:/.test(first.line.plain.slice(cell.at(-1)?.to));
   if (!isFinding && !(isFreeText && cell.some(({ kind }) => kind !== 'mark'))) return [];

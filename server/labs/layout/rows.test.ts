@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { valuesIn } from '../testing/typed';
+import { readTyped, valuesIn } from '../testing/typed';
 
 test('a header holds on the next page, and tables of guidance are not results', () => {
   expect(
@@ -135,5 +135,20 @@ Erythroblasts   1         0 - 2        /100 WBC    QX
     'Folate = 9 ng/mL [4..20]',
     'Lymphocytes = 2.2 x E9/L [1..3.5]',
     'Erythroblasts = 1 /100 WBC [0..2]',
+  ]);
+});
+
+test('the dates of a panel and the heading of a page are no results in words', () => {
+  const { values } = readTyped(`
+Test Name               In Range      Out Of Range     Reference Range
+URINALYSIS, COMPLETE    Collected: 03/14/2025 02:11 PM   Received: 03/14/2025 02:12 PM
+  GLUCOSE               NEGATIVE                       NEGATIVE
+Jo Example              STATUS: Final                  Pat A Doctor
+HEMATOLOGY              Collected: 03/14/2025 02:11 PM
+  PLATELET COUNT        250                            140-400 Thousand
+                                                       /uL`);
+  expect(values).toMatchObject([
+    { name: 'GLUCOSE', specimen: 'urine' },
+    { name: 'PLATELET COUNT', unit: 'Thousand/uL', doubts: [] },
   ]);
 });

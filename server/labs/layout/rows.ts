@@ -1,6 +1,6 @@
 import type { Calendar } from './collection-date';
 import { columnOf, headerAt } from './columns';
-import { earlierInColumns } from './earlier';
+import { earlierInColumns, goesOnListing } from './earlier';
 import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
@@ -87,7 +87,8 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
     const count = rows.length;
     line.entries = entriesUnder(setting.columns, line);
     const isScale = isGauge(line) && rows.at(-1)?.line === before && setting.columns.length === 0;
-    for (const entry of isScale ? [] : line.entries) {
+    const isListed = goesOnListing(loose.at(-1)?.tokens ?? [], line.tokens);
+    for (const entry of isScale || isListed ? [] : line.entries) {
       const results = resultsOf(entry, setting, calendar, before);
       if (results.length === 0) continue;
       const name = entry.name.length === 0 || isMethod(nameOf(entry.name)) ? [] : [entry.name];

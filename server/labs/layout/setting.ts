@@ -42,13 +42,17 @@ export function settingAfter(line: ParsedLine, setting: Setting): Setting {
 
   const { name = [], tail = [] } = entries[0] ?? {};
   const title = nameOf(name);
-  const isHeading =
-    tokens.length <= 9 && /^[\p{Lu}\d].{2,}[^.]$/u.test(title) && !tail.some(isNumeric);
+  // A panel's title may be followed by its dates.
+  const isShort = (tail.some(({ kind }) => kind === 'date') ? name : tokens).length <= 9;
+  const isHeading = isShort && /^[\p{Lu}\d].{2,}[^.]$/u.test(title) && !tail.some(isNumeric);
   if (!isHeading) return setting;
   const named = specimenOf(title);
   const isPart = words.PART_OF_SECTION.test(plain);
   const isNewSection = words.BLOOD_SECTION.test(plain) && !isPart;
-  if (!named && !isNewSection && title !== title.toUpperCase()) return setting;
+  if (!named && !isNewSection && title !== title.toUpperCase()) {
+    const mayBeHeading = !isPart && tail.length === 0 && canNameTest(title) && !isKnown(title);
+    return mayBeHeading ? { ...setting, mayHaveEnded: true } : setting;
+  }
   if (!canNameTest(title) && !words.SPECIMEN_ONLY.test(plain)) return setting;
   const isTest = isKnown(title);
   const next = { ...setting, section: isTest ? setting.section : title, isInNotes: false };
@@ -70,6 +74,7 @@ export function settingUnder(own: Column[], line: ParsedLine, setting: Setting, 
 }
 
 const ONLY_IN_BLOOD = /^(?:glucose|lipids|thyroid|iron|vitamins|clotting|heart)$/;
+const BLOOD_CELLS = /^(?:blood_count|white_cells|immunity)$/;
 
 /** The specimen of a test under a heading, and whether the heading leaves it open. */
 export function specimenFor(
@@ -82,6 +87,8 @@ export function specimenFor(
     identify({ ...test, specimen }),
   ];
   if (inBlood?.specimen !== 'blood' || inBlood === inUrine) return { specimen, isOpen: false };
-  const hasEnded = !inUrine && ONLY_IN_BLOOD.test(inBlood.panel);
+  const hasEnded =
+    !inUrine &&
+    (ONLY_IN_BLOOD.test(inBlood.panel) || (mayHaveEnded && BLOOD_CELLS.test(inBlood.panel)));
   return hasEnded ? { specimen: null, isOpen: false } : { specimen, isOpen: !!mayHaveEnded };
 }

@@ -32,7 +32,7 @@ const SIGNED = `[-+]?${NUMBER}`;
 const END = String.raw`(?![\d]|[.,]\d)`;
 const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
 // A dash with a whole range after it is an empty cell or a minus sign.
-const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
+const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?!\t+-[\d.,])(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
 const LIMITS = [
   String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
   String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,
@@ -140,7 +140,10 @@ function separatorKind(gap: string, earlier: Token[]): Token['after'] {
   if (!last || gap.includes('\t')) return 'cell';
   if (/[:=]/.test(gap)) return 'colon';
   // A value still opens its cell when an H or an arrow stands before it.
-  const isSign = last.kind === 'mark' && last.plain.length <= 2 && earlier.length > 1;
+  const isSign =
+    last.kind === 'mark' &&
+    last.plain.length <= 2 &&
+    (earlier.length > 1 || !/[a-z]/.test(last.plain));
   if (isSign && /[\d<>]/.test(last.line.plain.charAt(last.to + gap.length))) return last.after;
   return /[,;.•·]| - /.test(gap) ? 'comma' : 'space';
 }

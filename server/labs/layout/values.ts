@@ -60,7 +60,7 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
   const refText = textOf(expected)
     .replace(/^[([](.*)[)\]]$|^([^([]*)[)\]]$/, '$1$2')
     .slice(0, 200);
-  const { tokens: marks, mark, verdict } = marksOf(finding);
+  const { tokens: marks, mark, verdict } = marksOf(finding, expected);
   const { interpreted, range } = interpret(
     {
       ...test,

@@ -54,10 +54,39 @@ BUN        12                        15                         mg/dL    6-24`;
 Fecha de toma: 25/02/2026
 Glucosa: 104 mg/dL (anterior: 97, 14/08/2025)
 Urea: 30 mg/dL
-Resultado anterior: 41 mg/dL`;
+Resultado anterior: 41 mg/dL
+Sodio: 140 mEq/L
+Valores previos: 14/08/2025:
+138`;
   expect(studiesIn(table)).toEqual(['2024-01-20: 2.2', '2025-08-14: 72', '2026-02-25: 59Low 12']);
-  expect(studiesIn(blocks)).toEqual(['2025-08-14: 97', '2026-02-25: 104 30']);
+  expect(studiesIn(blocks)).toEqual(['2025-08-14: 97 138', '2026-02-25: 104 30 140']);
   expect([table, blocks].map((page) => readTyped(page).leftOut.undated)).toEqual([1, 1]);
+});
+
+test('numbered columns of earlier visits, a column of changes, and a range with no title', () => {
+  expect(
+    studiesIn(`
+Test       Current       Previous      Previous      Change
+           11 Jan 2020   1             2
+                         19 Oct 2019   21 Nov 2018
+Glucose    82            96            107 H         -14       mg/dL   70 - 99`),
+  ).toEqual(['2018-11-21: 107H', '2019-10-19: 96', '2020-01-11: 82']);
+  const { studies } = readTyped(`
+Sample date   19 Oct 2019   11 Jan 2020
+Cholesterol   210           190           mg/dL   (<200)`);
+  expect(studies.map(({ values }) => values[0].refHigh)).toEqual([200, 200]);
+});
+
+test('a date that wraps under a previous result is not taken for the report’s own', () => {
+  expect(
+    studiesIn(`
+Drawn: 22 Apr 2019
+Test          Prior value     Result    Unit     Range
+Glucose       102             78        mg/dL    70 - 99
+              (15 Jan 2018)
+Creatinine    0.9             1.4       mg/dL    0.6 - 1.2
+              (15 Jan 2018)   Hi`),
+  ).toEqual(['2018-01-15: 102 0.9', '2019-04-22: 78 1.4Hi']);
 });
 
 test('dates down the side: with tests across, with one test, and once for several rows', () => {
@@ -67,6 +96,7 @@ Date          Glucose     Total          Zonulin
                           (mg/dL)
 Range         70-99       <200           10-48
 14 Feb 2024   97          210 H          31
+20 May 2024
 18 Aug 2025               180            29`;
   expect(studiesIn(across)).toEqual(['2024-02-14: 97 210H 31', '2025-08-18: 180 29']);
   expect(readTyped(across).values[0]).toMatchObject({

@@ -5,6 +5,7 @@ import {
   sampleDates,
   type StudyDate,
 } from './collection-date';
+import { columnOf } from './columns';
 import type { Finding } from './evidence';
 import type { Line } from './lines';
 import type { ParsedLine } from './panels';
@@ -76,7 +77,11 @@ function rowDatesOf(current: Finding[], calendar: Calendar): Map<Finding, Printe
   for (const finding of current) {
     const dates = finding.result.hasRival ? [] : datesBeside(finding);
     const hasPrevious = finding.row.columns.some(({ role }) => role === 'previous');
-    const [date] = dates.filter(({ from }) => !hasPrevious || from < finding.value.from);
+    const [date] = dates.filter(
+      (own) =>
+        !hasPrevious ||
+        (columnOf(finding.row.columns, own)?.role !== 'previous' && own.left < finding.value.left),
+    );
     if (date) dated.set(finding, date);
   }
   const opens = ([{ row }, { from }]: [Finding, PrintedDate]) => from === row.line.tokens[0]?.from;
@@ -105,7 +110,7 @@ export function datesOfFindings(findings: Finding[], calendar: Calendar): Map<Fi
   const free = calendar.dates.filter(
     (date) =>
       !taken.has(date) &&
-      (date.kind === 'collected' && rowDates.size === 0 ? true : !inTables.has(date.line)),
+      (!inTables.has(date.line) || (date.kind === 'collected' && rowDates.size === 0)),
   );
   const blocks = blocksOf(headingDates(free, findings, calendar), rows, calendar);
   const isBefore = (row?: Line, block?: Block) => !!row && !!block && order(row, block.line) <= 0;
@@ -116,22 +121,25 @@ export function datesOfFindings(findings: Finding[], calendar: Calendar): Map<Fi
       : (blocks.findLast((block) => order(block.line, line) <= 0) ?? blocks[0]);
 
   const isHistory = new Set(current.map(({ name }) => name)).size < 0.75 * current.length;
-  const days = new Map<Block | PrintedDate | undefined, StudyDate>();
-  const dayOf = (source: Block | PrintedDate | undefined) => {
-    const dates = source && 'dates' in source ? source.dates : source ? [source] : [];
-    if (!days.has(source)) days.set(source, collectionDate(dates, calendar));
-    return days.get(source) as StudyDate;
-  };
+  const dayOf = (dates: PrintedDate[]) => collectionDate(dates, calendar);
+  const days = new Map(blocks.map((block) => [block, dayOf(block.dates)]));
+  const undated = dayOf([]);
+
+  function dateOf(finding: Finding): StudyDate | undefined {
+    const date = own(finding);
+    if (finding.result.isEarlier) return date && dayOf([date]);
+    const block = blockOf(finding);
+    const stated = block?.dates.find(({ kind }) => kind === 'collected');
+    if (date && (!stated || isHistory)) return dayOf([date]);
+    // Beside a stated day of collection, a date a few days later is when the test was run.
+    if (!date || !stated || calendar.areOneVisit(stated, date))
+      return (block && days.get(block)) ?? undated;
+    return dayOf(finding.result.date ? [date] : [stated, date]);
+  }
   return new Map(
-    findings.flatMap((finding): [Finding, StudyDate][] => {
-      const date = own(finding);
-      if (finding.result.isEarlier) return date ? [[finding, dayOf(date)]] : [];
-      const block = blockOf(finding);
-      const [stated] = block?.dates ?? [];
-      // Beside a stated day of collection, a date a few days later is when the test was run.
-      const isRunDate =
-        date && stated?.kind === 'collected' && !isHistory && calendar.areOneVisit(stated, date);
-      return [[finding, dayOf(date && !isRunDate ? date : block)]];
+    findings.flatMap((finding) => {
+      const date = dateOf(finding);
+      return date ? [[finding, date] as const] : [];
     }),
   );
 }

@@ -134,19 +134,19 @@ export const PAPERWORK = within(`
   weight|peso|height|talla|estatura|bmi|imc|pulse|waist|price|precio|amount|importe|subtotal|tax|vat|iva|discount|descuento
 `);
 export const NOT_A_NAME = whole(
-  'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no',
+  'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no|risk|riesgo',
 );
 
 /** Words of sentences, which the name of a test does not have. */
 export const SENTENCE = within(`
   is|are|was|were|be|been|has|have|may|can|should|must|will|if|when|than|that|this|these|your|you|between|such
   es|son|fue|puede|pueden|debe|deben|si|cuando|que|este|esta|estos|sus?|entre|se|suggests?|indicates?|sugiere|indica
-  values|valores|patients|pacientes|individuals|goal|meta|objetivo|stage|estadio
+  reference (?:ranges?|intervals?)|values|valores|patients|pacientes|individuals|goal|meta|objetivo|stage|estadio
 `);
 export const UNFINISHED = /(?:[,/&(-]|(?<![a-z])(?:de|del|la|en|por|con|of|for|by|to|and|anti))$/;
 
 /** Headings that end a urine or stool section without naming a specimen of their own. */
 export const BLOOD_SECTION =
-  /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|marcadores|markers|perfil|profile|panel|function|funcion|otras|otros|other/;
+  /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|kidney|rinon|cardi|marcadores|markers|perfil|profile|panel|function|funcion|otras|otros|other/;
 export const PART_OF_SECTION =
   /exam|sediment|microsc|macrosc|fisico|physical|chemical|tira|dipstick/;

@@ -30,6 +30,21 @@ const BREAKS = [
   { end: `${FIGURE}-`, rest: /^[a-z]/, isOneWord: true },
   { end: '(?<=^|\t)(?:not?|none|no se|see|ver)', rest: AFTER_NOT },
   { end: '(?<![a-z])(?:above|below|out of|fuera del?)', rest: /^(?:rang|normal)/ },
+  {
+    end: '(?<=^|\t)(?:(?:valor(?:es)?|rangos?|intervalos?|limites)(?: de)?|de|reference|normal)',
+    rest: /^(?:(?:de )?referencia|normales|ranges?|values?|intervals?)$/,
+  },
+  { end: `(?<=^|\t)(?:${MONTH_PATTERN})`, rest: /^(?:19|20)\d\d\b/ },
+  { end: String.raw`(?<=^|\t)\d\d?`, rest: new RegExp(String.raw`^(?:${MONTH_PATTERN}) \d{4}`) },
+  {
+    end: '(?<=^|\t)(?:ambar|amarill[oa]|pale|dark|light|slightly|ligeramente)',
+    rest: /^(?:oscur|clar[oa]|paja|yellow|amber|cloudy|turbi)/,
+  },
+  {
+    end: String.raw`thousand|million|mil(?:es|lones)?|cells|10[\^*e]\d+`,
+    rest: /^\/\S+$/,
+    isOneWord: true,
+  },
   { end: '(?<=^|\t)non?-', rest: AFTER_NOT, isOneWord: true },
   {
     end: String.raw`(?<=^|\t)(?:\d\d?[ -][a-z]{3,10}|[a-z]{3,10} \d\d?,)`,

@@ -19,7 +19,7 @@ const bare = (text: string) =>
 /** Pairs what was read with the truth. A value is right when its name, number and sign all are. */
 export function score(read: Scored[], truth: Scored[]) {
   const missed = truth.filter(({ value }) => value !== null);
-  const [right, wrong, wrongDetails]: Scored[][] = [[], [], []];
+  const [right, wrong, wrongDetails]: [Scored[], Scored[], Scored[]] = [[], [], []];
   for (const found of read.filter(({ value }) => value !== null)) {
     const index = missed.findIndex(
       ({ name, value, comparator = null }) =>
