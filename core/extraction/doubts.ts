@@ -15,6 +15,8 @@ export const DOUBTS = [
   'unsure_specimen',
   'missing_unit',
   'several_ranges',
+  // Raised by an import, and not by the reading of a file.
+  'other_result',
 ] as const;
 export type DoubtReason = (typeof DOUBTS)[number];
 

@@ -20,6 +20,8 @@ export type ImportedStudy = z.input<typeof studies>[number];
 export const importPreviewSchema = z.object({
   /** For each study sent, the places of its values that would not be added. */
   repeats: z.array(z.array(z.number())),
+  /** Likewise those that would stand beside another result of the same test and day. */
+  rivals: z.array(z.array(z.number())),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 

@@ -1,3 +1,4 @@
 export * from './import';
+export * from './news';
+export * from './overlaps';
 export * from './plan';
-export * from './repeats';

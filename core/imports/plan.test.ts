@@ -46,12 +46,12 @@ test('one answer settles a file’s dates, one its decimal mark, and one each te
     source('a', [study(2023, 1250, 92), study(2024, 1100, 5.1), study(2025, 1005, 95)]),
   ];
   const first = plan(sources);
-  const [number, unit, ...more] = newsIn(first, new Set()).questions;
+  const [number, unit, ...more] = newsIn(first).questions;
   expect([first.dates.length, number.count, unit.count, more]).toEqual([1, 3, 3, []]);
 
   const values = { [number.key]: { choice: 1 }, [unit.key]: { changes: { unit: 'mg/dL' } } };
   const second = plan(sources, { dates: { [first.dates[0].key]: 1 }, values });
-  const { studies, questions } = newsIn(second, new Set());
+  const { studies, questions } = newsIn(second);
   expect(studies).toMatchObject([
     { date: '2023-09-04', values: [{ value: 1250 }, { unit: 'mg/dL' }] },
     { date: '2024-09-04', values: [{ value: 1100 }, {}] },
@@ -71,11 +71,28 @@ test('another person’s report waits for an answer, and saved results raise no 
     source(name, [{ date: '2024-01-05', patient: { name, birthDate: null }, values }]);
   const planned = plan(['VEGA, ANA M.', 'Rosa Vega', 'R. Vega'].map(report));
   expect(planned.people.map(({ patientId }) => patientId)).toEqual([null, undefined]);
-  const { questions, alreadyThere } = newsIn(
-    planned,
-    new Set([planned.studies[0].values[0].place]),
-  );
+  const { questions, alreadyThere } = newsIn(planned, {
+    repeats: [planned.studies[0].values[0].place],
+    rivals: [],
+  });
   expect([questions.length, alreadyThere]).toEqual([2, 1]);
+});
+
+test('two files that differ on a day’s result raise a question, and two samples in one do not', () => {
+  const report = (id, ...numbers) =>
+    source(id, [
+      {
+        date: '2024-01-05',
+        values: numbers.map((number) => value({ name: 'Glucose', value: number, unit: 'mg/dL' })),
+      },
+    ]);
+  const sources = [report('lab', 95, 140), report('mine', 59)];
+  const [question, ...more] = newsIn(plan(sources)).questions;
+  expect([question.value, more]).toMatchObject([
+    { value: { value: 59 }, doubts: ['other_result'] },
+    [],
+  ]);
+  expect(newsIn(plan(sources, { values: { [question.key]: { isRemoved: true } } })).added).toBe(2);
 });
 
 test.each([

@@ -10,8 +10,6 @@ import {
   reviewedOf,
   type Strip,
 } from '../extraction';
-import type { ImportedStudy } from './import';
-import { repeatsIn } from './repeats';
 
 /** A file that has been read, or the photos of one report. */
 export interface Source {
@@ -171,7 +169,7 @@ export function planImport(
       };
     }),
   );
-  return { studies, people, dates: [...dates.values()], asked };
+  return { studies, people, dates: [...dates.values()], asked, answers };
 }
 
 export type ImportPlan = ReturnType<typeof planImport>;
@@ -181,44 +179,3 @@ export const placedStudies = ({ studies }: ImportPlan) =>
   studies.flatMap(({ date, patientId, ...study }) =>
     date === undefined || patientId === undefined ? [] : { ...study, date, patientId },
   );
-
-/**
- * What an import would add, and the questions about it. `saved` holds the places of the values
- * that the account already has.
- */
-export function newsIn(plan: ImportPlan, saved: Set<string>) {
-  const isKept = ({ isRemoved, place }: PlannedValue) => !isRemoved && !saved.has(place);
-  const placed = placedStudies(plan);
-  const repeats = repeatsIn(
-    placed.map((study) => ({
-      ...study,
-      values: study.values.filter(isKept).map(({ value }) => value),
-    })),
-  );
-  const isThere = ({ place, value }: PlannedValue) => saved.has(place) || repeats.has(value);
-
-  const questions = new Map<string, ValueQuestion>();
-  for (const study of plan.studies) {
-    for (const value of study.values.filter((each) => !isThere(each))) {
-      for (const question of plan.asked.get(value) ?? []) {
-        const first = questions.get(question.key) ?? { ...question, study, count: 0 };
-        questions.set(question.key, { ...first, count: first.count + 1 });
-      }
-    }
-  }
-  const studies = placed.flatMap(({ source, date, patientId, lab, values }): ImportedStudy | [] => {
-    const added = values
-      .filter((value) => isKept(value) && !isThere(value))
-      .map(({ value }) => value);
-    return added.length === 0
-      ? []
-      : { date, patientId, lab, fileKeys: source.fileKeys, values: added };
-  });
-  return {
-    studies,
-    isThere,
-    questions: [...questions.values()],
-    added: studies.reduce((sum, { values }) => sum + values.length, 0),
-    alreadyThere: placed.flatMap(({ values }) => values).filter(isThere).length,
-  };
-}

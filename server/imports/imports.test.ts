@@ -26,6 +26,7 @@ test('nothing is added twice: not in other units, nor by a retry or a double tap
   ];
   expect(await citizen.post('/imports/preview', { studies })).toEqual({
     repeats: [[0], [0], [], []],
+    rivals: [[], [], [], []],
   });
 
   const body = { id: randomUUID(), studies };

@@ -133,8 +133,11 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
     tail.some((token) => token !== first && (isRange(token) || token.kind === 'finding'));
   const isCount = first.kind === 'range' && (hasReference || PER_FIELD.test(unit?.plain ?? ''));
   // "Increased" is the result itself where "Normal" is its reference.
-  const isGrade = first.kind === 'mark' && tail.some(({ plain, from }) => plain === 'normal' && from > first.from);
-  const isFinding = isGrade || first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
+  const isGrade =
+    first.kind === 'mark' &&
+    tail.some(({ plain, from }) => plain === 'normal' && from > first.from);
+  const isFinding =
+    isGrade || first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
   const isFreeText =
     columns.length > 0 &&
     // A page's heading may fall in the table's columns: "Status: final".

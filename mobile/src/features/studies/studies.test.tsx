@@ -44,6 +44,8 @@ test('adds a study from a PDF, and keeps the review through a restart', async ()
   device.picks = [cachedFile('march.pdf', REPORT)];
   await press(/^Choose a PDF/);
   await screen.findByText('1 value to check', {}, { timeout: 90_000 });
+  await screen.findByText(/someone else’s report/);
+  await press(new RegExp(citizen.user.fullName), 'radio');
   await press('Change to 4.2');
   await press('Add a value');
   await type('Test', 'Nitrites');
@@ -124,6 +126,7 @@ test('a typed 1,250 is asked about in Spanish, but not one that was left as it w
     refLow: null,
     refHigh: 4.125,
     ...UNRECORDED,
+    digits: '1.255',
     specimen: null,
   };
   const fields = fieldsOf(value, format);

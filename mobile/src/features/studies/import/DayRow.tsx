@@ -8,18 +8,18 @@ import { useText } from './text';
 
 interface Props {
   study: PlannedStudy;
-  isThere: (value: PlannedValue) => boolean;
+  news: Record<'isThere' | 'isNew', (value: PlannedValue) => boolean>;
   isOpen: boolean;
   onPress: () => void;
 }
 
 /** What one file gives for one day. It opens to show each value. */
-export function DayRow({ study, isThere, isOpen, onPress }: Props) {
+export function DayRow({ study, news, isOpen, onPress }: Props) {
   const t = useText();
   const format = useFormat();
   const people = usePeople();
-  const there = study.values.filter(isThere).length;
-  const added = study.values.filter((value) => !value.isRemoved && !isThere(value));
+  const there = study.values.filter(news.isThere).length;
+  const added = study.values.filter(news.isNew);
   const outOfRange = added.filter(({ value }) => isOutOfRange(flagOf(value))).length;
   const person = people.length > 1 && people.find(({ id }) => id === study.patientId)?.name;
   const counts = [

@@ -111,10 +111,7 @@ export function ImportReview({
       const toggle = () => setOpenDay(isOpen ? undefined : study.key);
       const values = isOpen ? study.values.filter((value) => !news.isThere(value)) : [];
       return [
-        [
-          study.key,
-          () => <DayRow study={study} isThere={news.isThere} isOpen={isOpen} onPress={toggle} />,
-        ],
+        [study.key, () => <DayRow study={study} news={news} isOpen={isOpen} onPress={toggle} />],
         ...values.map((value): Item => [
           value.place,
           () => (
@@ -135,6 +132,7 @@ export function ImportReview({
       .at(at),
   );
   const found =
+    !mustAnswer &&
     firstDate &&
     lastDate &&
     tally({ resultCount: news.added, studyCount: news.studies.length, firstDate, lastDate });
@@ -159,8 +157,6 @@ export function ImportReview({
                 </Text>
               )}
             </Card>
-            {top}
-            <LeftOut reports={sources} />
             {people.map(({ key, printed, patientId }) => (
               <Whose
                 key={key}
@@ -180,6 +176,8 @@ export function ImportReview({
                 onAnswer={(given) => answer('dates', question.key, given)}
               />
             ))}
+            {top}
+            <LeftOut reports={sources} />
           </>
         }
         items={[
@@ -200,14 +198,9 @@ export function ImportReview({
               }
             />
             <Button
-              label={
-                isEmpty
-                  ? t('close')
-                  : news.added > 0
-                    ? t('save', { count: news.added })
-                    : t('saveAll')
-              }
-              busy={saving.isPending || saved.isLoading}
+              label={isEmpty ? t('close') : found ? t('save', { count: news.added }) : t('saveAll')}
+              busy={saving.isPending}
+              disabled={saved.isLoading}
               onPress={isEmpty ? () => onEnd(false) : start}
             />
           </>

@@ -35,7 +35,13 @@ export function ImportStep({ pages, readId, onEnd, ...review }: Props) {
   const problems = (
     <>
       <Refusals slot={pages.slot} />
-      <Troubles troubles={troubles} />
+      <Troubles
+        troubles={
+          readings.length > 1
+            ? troubles
+            : troubles.map((only) => ({ ...only, remove: () => end(false) }))
+        }
+      />
     </>
   );
   const discard = (

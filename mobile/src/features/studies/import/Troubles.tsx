@@ -1,4 +1,5 @@
-import { Button, Card, ErrorNotice, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Card, ErrorNotice, IconButton, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { isLocked, PasswordRequest, useFailureText } from '../intake/failures';
 import { useRetryReadings } from './queries';
@@ -18,7 +19,17 @@ export function Troubles({ troubles }: { troubles: Trouble[] }) {
         const { id, name, failure, error, retry, remove } = trouble;
         return (
           <Card key={id} role="group" aria-label={name}>
-            <Text weight="bold">{name}</Text>
+            <View className="-my-2 -mr-2 flex-row items-center">
+              <Text weight="bold" className="flex-1">
+                {name}
+              </Text>
+              <IconButton
+                icon="close"
+                color="muted"
+                label={t('removeFile', { name })}
+                onPress={remove}
+              />
+            </View>
             {failure && (
               <Text variant="small" tone="warning">
                 {isLocked(failure)
@@ -36,13 +47,6 @@ export function Troubles({ troubles }: { troubles: Trouble[] }) {
                 onPress={() => again.mutate({ readings: [trouble] })}
               />
             )}
-            <Button
-              small
-              variant="quiet"
-              label={common('remove')}
-              aria-label={t('removeFile', { name })}
-              onPress={remove}
-            />
           </Card>
         );
       })}

@@ -76,8 +76,8 @@ export function useRetryReadings() {
   });
 }
 
-/** The places of the values that the account already has. */
-export function useSavedPlaces(plan: ImportPlan) {
+/** How an import overlaps what the account already has. */
+export function useSavedOverlaps(plan: ImportPlan) {
   const api = useDirectoryApi();
   const placed = placedStudies(plan);
   return useQuery({
@@ -92,14 +92,14 @@ export function useSavedPlaces(plan: ImportPlan) {
         patientId,
         values: values.map(({ value }) => value),
       }));
-      const repeats: number[][] = [];
-      for (const studies of inParts(sent)) {
-        const preview = await api.post<ImportPreview>('/imports/preview', { studies }, { signal });
-        repeats.push(...preview.repeats);
-      }
-      return placed.flatMap(
-        ({ values }, index) => repeats[index]?.map((at) => values[at]?.place ?? '') ?? [],
-      );
+      const previews: ImportPreview[] = [];
+      for (const studies of inParts(sent))
+        previews.push(await api.post<ImportPreview>('/imports/preview', { studies }, { signal }));
+      const placesOf = (kind: keyof ImportPreview) =>
+        previews
+          .flatMap((preview) => preview[kind])
+          .flatMap((found, index) => found.map((at) => placed[index]?.values[at]?.place ?? ''));
+      return { repeats: placesOf('repeats'), rivals: placesOf('rivals') };
     },
   });
 }

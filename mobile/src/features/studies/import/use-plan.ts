@@ -9,7 +9,7 @@ import {
 } from '@govproc/core/imports';
 import type { StudyValue } from '@govproc/core/studies';
 import { useChosenPerson } from '../review/use-chosen-person';
-import { useSavedPlaces } from './queries';
+import { useSavedOverlaps } from './queries';
 
 export type OnAnswer = (change: (answers: ImportAnswers) => ImportAnswers) => void;
 
@@ -29,7 +29,7 @@ function changesToTest(before: StudyValue, after: StudyValue): Partial<StudyValu
 export function usePlan(sources: Source[], answers: ImportAnswers, onAnswer: OnAnswer) {
   const today = dayIn(Intl.DateTimeFormat().resolvedOptions().timeZone);
   const plan = planImport(sources, answers, useChosenPerson(), today);
-  const saved = useSavedPlaces(plan);
+  const saved = useSavedOverlaps(plan);
 
   function answer<Kind extends keyof ImportAnswers>(
     kind: Kind,
@@ -41,7 +41,7 @@ export function usePlan(sources: Source[], answers: ImportAnswers, onAnswer: OnA
 
   return {
     ...plan,
-    news: newsIn(plan, new Set(saved.data)),
+    news: newsIn(plan, saved.data),
     saved,
     answer,
     /** `shared` names the question, if the value stands for others of its test. */

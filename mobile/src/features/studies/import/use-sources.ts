@@ -2,7 +2,9 @@ import type { ExtractionFailure } from '@govproc/core/extraction';
 import type { Source } from '@govproc/core/imports';
 import { useEffect, useEffectEvent } from 'react';
 import { hasCode } from '@/services/errors';
+import { useDirectoryApi } from '@/state/api';
 import { isPhoto, type Pages } from '../intake/use-pages';
+import { forgetExtractions } from '../queries';
 import { type Reading, useReadings } from './queries';
 
 export interface Trouble extends Reading {
@@ -17,6 +19,7 @@ export interface Trouble extends Reading {
  * `readId` names the reading that has already been made of them all, if there is one.
  */
 export function useSources({ slot, uploadAgain }: Pages, readId?: string) {
+  const api = useDirectoryApi();
   const photos = slot.entries.filter(({ file }) => isPhoto(file));
   const groups = [
     ...slot.entries.filter((entry) => !photos.includes(entry)).map((entry) => [entry]),
@@ -46,7 +49,10 @@ export function useSources({ slot, uploadAgain }: Pages, readId?: string) {
     const [query, entries = []] = [queries[index], groups[index]];
     const unsent = entries.find(({ error }) => error);
     const { report, failure } = query?.data ?? {};
-    const remove = () => entries.forEach(({ file }) => slot.remove(file.id));
+    function remove() {
+      void forgetExtractions(api, [reading.id]);
+      for (const { file } of entries) slot.remove(file.id);
+    }
     if (report) sources.push({ ...reading, fileKeys: reading.fileKeys ?? [], report });
     else if (unsent)
       troubles.push({ ...reading, error: unsent.error, retry: unsent.retry, remove });

@@ -1,3 +1,4 @@
+import { LIMITS } from '@govproc/core/limits';
 import { useEffect } from 'react';
 import { Screen } from '@/components/layout';
 import { Button, Card, Notice } from '@/components/ui';
@@ -8,6 +9,7 @@ import type { Pages } from './use-pages';
 export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void }) {
   const t = useText();
   const { slot, areUploaded, isOneFile } = pages;
+  const isTooLong = slot.entries.length > LIMITS.studyPages;
 
   // A PDF or a spreadsheet is a whole report, so there is no other page to wait for.
   useEffect(() => {
@@ -24,12 +26,15 @@ export function PagesStep({ pages, onRead }: { pages: Pages; onRead: () => void 
           <Button
             icon="document-scanner"
             label={t('read')}
-            disabled={!areUploaded}
+            disabled={!areUploaded || isTooLong}
             onPress={onRead}
           />
         )
       }
     >
+      {isTooLong && (
+        <Notice tone="warning" text={t('tooManyPhotos', { photos: LIMITS.studyPages })} />
+      )}
       <Card>
         {slot.entries.map((entry) => (
           <FileStrip

@@ -19,6 +19,8 @@ export const [useText] = defineText(
     preparing: 'Preparing your files',
     pagesTitle: 'Your report',
     pagesHint: 'Add every page of this study, in order.',
+    tooManyPhotos:
+      'Up to {{photos}} photos can be read at once. Remove some, and add them afterwards.',
     photoTip: 'Lay the page flat in good light, and let it fill the picture.',
     offline: 'You are offline. The report is kept here, and will be sent once you connect.',
     read: 'Read the report',
@@ -73,6 +75,8 @@ export const [useText] = defineText(
     preparing: 'Preparando sus archivos',
     pagesTitle: 'Su informe',
     pagesHint: 'Añada todas las páginas de este estudio, en orden.',
+    tooManyPhotos:
+      'Se pueden leer hasta {{photos}} fotos a la vez. Quite algunas y añádalas después.',
     photoTip: 'Ponga la hoja plana y con buena luz, y haga que llene la imagen.',
     offline: 'No tiene conexión. El informe queda aquí y se enviará cuando se conecte.',
     read: 'Leer el informe',

@@ -23,7 +23,7 @@ export function usePages(api: Api, draft: WithFiles, update: Update<WithFiles>) 
     mimeTypes: ['image/jpeg', 'image/png', ANY_FILE],
     maxMB: LIMITS.uploadMB,
     required: false,
-    maxFiles: draft.files.every(isPhoto) ? LIMITS.studyPages : LIMITS.importFiles,
+    maxFiles: LIMITS.importFiles,
     forReading: true,
   };
   const documents = useDocuments(api, [rules], draft, update);

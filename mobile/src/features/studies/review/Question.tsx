@@ -59,6 +59,11 @@ export function Question({ entry, history, onAnswer, onEdit }: Props) {
       }
       case 'unsure_layout':
         return [asRead, [t('leaveOut'), { isRemoved: true }]];
+      case 'other_result':
+        return [
+          [t('leaveOut'), { isRemoved: true }],
+          [t('keepBoth'), {}],
+        ];
       default: {
         const likely = questionValue(value)?.suggestion;
         if (likely == null) return [asRead];
@@ -84,7 +89,7 @@ export function Question({ entry, history, onAnswer, onEdit }: Props) {
             onPress={() => onAnswer(answer)}
           />
         ))}
-        {!/ambiguous_number|several_ranges|unsure_specimen/.test(doubt) && (
+        {!/ambiguous_number|several_ranges|unsure_specimen|other_result/.test(doubt) && (
           <Button
             small
             variant="outlined"
