@@ -45,7 +45,7 @@ const privacyManifests = {
 export default {
   name: 'Government Procedures',
   slug: 'govproc',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'govproc',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
