@@ -40,19 +40,22 @@ export type Import = z.infer<typeof importSchema>;
 
 /** A character takes up to three bytes. */
 const PART_LENGTH = (LIMITS.jsonBodyMB * MB) / 3;
+/** The server also limits the fields of a body, and a result or a study has up to 15. */
+const PART_RECORDS = 1000;
 
 /** Studies in runs that each fit in one request. */
 export function inParts(all: ImportedStudy[]): ImportedStudy[][] {
   const parts: ImportedStudy[][] = [];
-  let length = Infinity;
+  let [length, records] = [Infinity, 0];
   for (const study of all) {
-    const own = JSON.stringify(study).length;
-    if (length + own > PART_LENGTH) {
+    const [ownLength, ownRecords] = [JSON.stringify(study).length, study.values.length + 1];
+    if (length + ownLength > PART_LENGTH || records + ownRecords > PART_RECORDS) {
       parts.push([]);
-      length = 0;
+      [length, records] = [0, 0];
     }
     parts.at(-1)?.push(study);
-    length += own;
+    length += ownLength;
+    records += ownRecords;
   }
   return parts;
 }

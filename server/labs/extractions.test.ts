@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { reviewedOf } from '@govproc/core/extraction';
+import { inParts } from '@govproc/core/imports';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { erasePerson } from '../accounts';
 import { DAY, timestamp } from '../platform';
@@ -142,4 +144,50 @@ test('a reading goes with its owner, with its study’s file, or after 30 days',
   server.clock.advance(31 * DAY);
   await server.runJobs();
   expect(await rowOf(forgotten.id)).toBeUndefined();
+});
+
+test('a long spreadsheet is read, and is accepted in the parts that the app cuts it into', async () => {
+  const rows = Array.from({ length: 1600 }, (_, at) => `${1980 + (at % 40)}-05-20,Na,${at},mmol/L`);
+  const { citizen, id, ended } = await queue(['Date,Test,Result,Unit', ...rows].join('\n'));
+  const studies = (await ended()).report.studies.map(({ date, values }) => ({
+    date,
+    values: values.map((value) => reviewedOf(value).value),
+  }));
+  for (const part of inParts(studies)) await citizen.post('/imports', { id, studies: part });
+  expect(await citizen.get(`/imports/${id}`)).toMatchObject({ studyCount: 40, resultCount: 1600 });
+});
+
+test('a reading that release 0.2.0 stored opens as one study', async () => {
+  const { citizen, id, path, ended } = await queue();
+  await ended();
+  const value = {
+    name: 'Glucose',
+    value: 92,
+    text: null,
+    comparator: null,
+    unit: 'mg/dL',
+    refLow: null,
+    refHigh: null,
+    specimen: null,
+  };
+  const questions = {
+    doubts: [],
+    valueChoices: [],
+    rangeChoices: [{ label: 'Men', refLow: 70, refHigh: 99 }],
+  };
+  const values = [{ ...value, ...questions, section: null, page: 1, strip: null }];
+  const old = {
+    date: '2024-03-14',
+    dateChoices: [],
+    lab: null,
+    values,
+    unreadPages: [],
+    unreadTests: [],
+  };
+  await server.ctx.db
+    .updateTable('extractions')
+    .set({ report: JSON.stringify(old) })
+    .where('id', '=', id)
+    .execute();
+  expect((await citizen.get(path)).report).toMatchObject({ ...old, studies: [{ values }] });
 });
