@@ -16,11 +16,20 @@ export const applicantOf = ({ applicant }: { applicant: string | null }) =>
   JSON.parse(applicant ?? 'null') as Applicant | null;
 
 /** Words without case, accents or punctuation, so that "nunez" finds Núñez and "12-34" finds 1234. */
-export const termsOf = (text: string) =>
+const termsOf = (text: string) =>
   fold(text)
     .replace(/[^\p{L}\p{N}\s]/gu, '')
     .split(/\s+/)
     .filter(Boolean);
+
+/**
+ * What `applicantTerms` must be like to fit a clerk's search. With a digit it is a whole ID number,
+ * since a part of one would find other people.
+ */
+export function searchPatterns(search: string): string[] {
+  const terms = termsOf(search.replace(/\p{Pd}/gu, ' '));
+  return /\d/.test(search) ? [`% ${terms.join('')}`] : terms.map((term) => `%${term}%`);
+}
 
 const columnsFor = (applicant: Applicant) => ({
   applicant: JSON.stringify(applicant),

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { AgencyRow } from '../agencies';
 import { procedureVersion } from '../catalog';
 import { pageOf, pageQuery, type Context } from '../platform';
-import { applicantOf, applicantSchema, termsOf } from './applicant';
+import { applicantOf, applicantSchema, searchPatterns } from './applicant';
 import { casesWhere, positionOf } from './list-cases';
 import { presentCase } from './present-case';
 import type { CaseRow } from './tables';
@@ -55,8 +55,8 @@ export async function listOfficeCases(
   agency: AgencyRow,
   { cursor, limit, applicant, overdue, answered, ...filter }: z.output<typeof officeListQuery>,
 ) {
-  const terms = termsOf(applicant ?? '');
-  if (applicant && terms.length === 0) return { items: [] };
+  const patterns = searchPatterns(applicant ?? '');
+  if (applicant && patterns.length === 0) return { items: [] };
   const wanted = (item: ListedCase) =>
     (overdue ?? item.overdue) === item.overdue &&
     (answered === undefined || answered === (item.status === 'action_required' && !item.awaits));
@@ -64,7 +64,7 @@ export async function listOfficeCases(
   const items: ListedCase[] = [];
   do {
     let query = casesWhere(ctx, { ...filter, agencyId: agency.id }, cursor).limit(size + 1);
-    for (const term of terms) query = query.where('applicantTerms', 'like', `%${term}%`);
+    for (const pattern of patterns) query = query.where('applicantTerms', 'like', pattern);
     if (answered) query = query.where('status', '=', 'action_required');
     if (overdue) query = query.where('status', 'in', CASE_STATUSES.filter(isOpen));
     const rows = await query.execute();

@@ -41,8 +41,8 @@ async function refusal(response: Response) {
   if (!error?.message) return new OperatorError(`${response.url} answered ${response.status}`);
   const { code, message, fields } = error;
   const details = Object.entries(fields ?? {})
-    .map(([field, problem]) => `${field}: ${problem}`)
-    .filter((line) => !message.includes(line));
+    .filter(([field, problem]) => problem !== message && !message.includes(`${field}: ${problem}`))
+    .map(([field, problem]) => `${field}: ${problem}`);
   return new ApiError(response.status, code, [message, ...details].map(plain).join('\n  '), {
     fields,
   });

@@ -6,7 +6,15 @@ import type { ListedCase, OfficeCase } from '../../cases';
 import { connect } from '../client';
 import { printList } from '../output';
 import { readChat } from './chat';
-import { casePath, clockTime, count, readList, type NewCommand, type Options } from './shared';
+import {
+  casePath,
+  clockTime,
+  count,
+  once,
+  readList,
+  type NewCommand,
+  type Options,
+} from './shared';
 import { showCase, statusOf, turnOf } from './show-case';
 
 /** Short enough that 4-byte characters still fit a file system's 255 bytes. */
@@ -79,11 +87,12 @@ async function download(reference: string, options: Options & { to?: string }) {
 
 export function defineCases(command: NewCommand): void {
   command('cases', 'List cases, the latest update first')
-    .option('--status <status>', 'only those with this status')
-    .option('--procedure <id>', 'only those of this procedure')
+    .option('--status <status>', 'only those with this status', once)
+    .option('--procedure <id>', 'only those of this procedure', once)
     .option(
       '--applicant <name-or-id>',
       'only those with these words in the name, or this ID number',
+      once,
     )
     .option('--overdue', 'only open ones past their expected date, or past a request’s due date')
     .option('--answered', 'only those whose request the citizen has answered')

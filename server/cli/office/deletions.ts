@@ -2,7 +2,7 @@ import { Argument } from 'commander';
 import type { OfficeDeletion } from '../../deletion';
 import { connect } from '../client';
 import { printList, printRecord } from '../output';
-import { clockTime, readList, type NewCommand, type Options } from './shared';
+import { clockTime, once, readList, type NewCommand, type Options } from './shared';
 
 async function listDeletions(options: Options & { outcome: string }) {
   const filter = { outcome: options.outcome };
@@ -31,6 +31,6 @@ export function defineDeletions(command: NewCommand): void {
 
   command('answer-deletion <id>', 'Erase a person’s cases and files for good, or keep them')
     .addArgument(new Argument('<outcome>').choices(['erased', 'kept']))
-    .option('--reason <text>', 'why they are kept; the citizen reads it')
+    .option('--reason <text>', 'why they are kept; the citizen reads it', once)
     .action(answer);
 }

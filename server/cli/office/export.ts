@@ -25,9 +25,40 @@ const ABOUT_CASE: Record<string, (filed: ListedCase) => Cell | null | undefined>
 
 const cellOf = ({ answer }: ListedAnswer) => (Array.isArray(answer) ? answer.join('\n') : answer);
 
+/** A case that is updated while the list is read moves to its front, so that part is read again. */
+async function readCases(options: Options, filter: { procedureId: string; status?: string }) {
+  const read = (most?: number) => readList<ListedCase>(options, '/office/cases', filter, most);
+  const all = await read();
+  const newest = all[0]?.updatedAt ?? '';
+  for (let most = 200; ; most *= 2) {
+    const front = await read(most);
+    if ((front[most - 1]?.updatedAt ?? '') <= newest)
+      return [...new Map([...all, ...front].map((filed) => [filed.id, filed])).values()];
+  }
+}
+
+interface Column {
+  heading: string;
+  path: string;
+  place: number;
+  cells: Map<string, Cell>;
+}
+
+/** Forms ask "Name" more than once, so such a heading also gets its key, as `office case` shows it. */
+function headerOf(columns: Column[]): string[] {
+  const uses = new Map(Object.keys(ABOUT_CASE).map((heading) => [heading, 1]));
+  for (const { heading } of columns) uses.set(heading, (uses.get(heading) ?? 0) + 1);
+  return [
+    ...Object.keys(ABOUT_CASE),
+    ...columns.map(({ heading, path }) =>
+      uses.get(heading) === 1 ? heading : `${heading} [${path}]`,
+    ),
+  ];
+}
+
 /** A question that was reworded between versions gets a column for each wording. */
 function answerColumns(cases: ListedCase[], procedures: Map<string, Procedure>) {
-  const columns = new Map<string, { heading: string; place: number; cells: Map<string, Cell> }>();
+  const columns = new Map<string, Column>();
   for (const { id, answers, createdAt, procedureVersion } of cases) {
     const procedure = procedures.get(procedureVersion) as Procedure;
     const places = new Map(formParts(procedure).map(({ key }, place) => [key, place]));
@@ -38,7 +69,7 @@ function answerColumns(cases: ListedCase[], procedures: Map<string, Procedure>) 
         const heading = entry ? `${entry}: ${row.label}` : row.label;
         const key = JSON.stringify([row.path, heading]);
         const place = places.get(row.field.group ?? row.field.key) ?? 0;
-        const column = columns.get(key) ?? { heading, place, cells: new Map() };
+        const column = columns.get(key) ?? { heading, path: row.path, place, cells: new Map() };
         columns.set(key, column);
         column.cells.set(id, cellOf(row) ?? '');
       }
@@ -54,8 +85,7 @@ async function exportCases(
   const format = /\.(csv|xlsx)$/i.exec(options.to)?.[1]?.toLowerCase() as
     'csv' | 'xlsx' | undefined;
   if (!format) throw new OperatorError('End the name in --to with .csv or .xlsx');
-  const { status } = options;
-  const cases = await readList<ListedCase>(options, '/office/cases', { procedureId, status });
+  const cases = await readCases(options, { procedureId, status: options.status });
   if (cases.length === 0) throw new OperatorError(`The procedure ${procedureId} has no such cases`);
   cases.sort((a, b) => a.createdAt.localeCompare(b.createdAt) || a.number.localeCompare(b.number));
 
@@ -66,12 +96,13 @@ async function exportCases(
     procedures.set(procedureVersion, procedure);
   }
   const columns = answerColumns(cases, procedures);
-  const header = [...Object.keys(ABOUT_CASE), ...columns.map(({ heading }) => heading)];
   const rows = cases.map((filed) => [
     ...Object.values(ABOUT_CASE).map((cell) => cell(filed) ?? ''),
     ...columns.map(({ cells }) => cells.get(filed.id) ?? ''),
   ]);
-  await writeFile(options.to, await writeSheet([header, ...rows], format), { mode: 0o600 });
+  await writeFile(options.to, await writeSheet([headerOf(columns), ...rows], format), {
+    mode: 0o600,
+  });
   printRecord(
     options,
     { file: options.to, cases: cases.length },

@@ -1,7 +1,7 @@
 import type { OfficeConfirmation } from '@govproc/core/identity';
 import { connect } from '../client';
 import { printList, printRecord } from '../output';
-import { clockTime, count, readList, type NewCommand, type Options } from './shared';
+import { clockTime, count, once, readList, type NewCommand, type Options } from './shared';
 
 const METHODS = { desk: 'at the desk', oidc: 'by government sign-in' };
 const ENDINGS = {
@@ -54,22 +54,29 @@ async function listIdentities(options: Options & { nationalId?: string; limit: n
 }
 
 export function defineIdentities(command: NewCommand): void {
-  command('confirm-identity <code>', 'Confirm the person who shows this code and their document')
-    .requiredOption('--name <full name>', 'as on the document')
-    .requiredOption('--national-id <number>', 'as on the document')
-    .option('--clerk <name>', 'who saw the document')
-    .action((code: string, options: Options & Record<'name' | 'nationalId' | 'clerk', string>) => {
-      const { name: fullName, nationalId, clerk } = options;
-      return send(options, '/office/identities', { code, fullName, nationalId, clerk });
-    });
+  command('confirm-identity <code...>', 'Confirm the person who shows this code and their document')
+    .requiredOption('--name <full name>', 'as on the document', once)
+    .requiredOption('--national-id <number>', 'as on the document', once)
+    .option('--clerk <name>', 'who saw the document', once)
+    .action(
+      (halves: string[], options: Options & Record<'name' | 'nationalId' | 'clerk', string>) => {
+        const { name: fullName, nationalId, clerk } = options;
+        return send(options, '/office/identities', {
+          code: halves.join(''),
+          fullName,
+          nationalId,
+          clerk,
+        });
+      },
+    );
 
   command('identities', 'List confirmed identities, the latest first')
-    .option('--national-id <number>', 'only those with this ID number')
+    .option('--national-id <number>', 'only those with this ID number', once)
     .option('--limit <count>', 'how many at most', count, 50)
     .action(listIdentities);
 
   command('withdraw-identity <id>', 'Withdraw a confirmation')
-    .requiredOption('--reason <text>', 'the citizen reads it')
+    .requiredOption('--reason <text>', 'the citizen reads it', once)
     .action((id: string, options: Options & { reason: string }) =>
       send(options, `/office/identities/${encodeURIComponent(id)}/withdraw`, {
         reason: options.reason,

@@ -80,7 +80,7 @@ async function changeStatus(reference: string, to: string, options: StatusOption
 
 async function request(reference: string, options: RequestOptions) {
   const { note, doc, correct, sign } = options;
-  if (!note && !doc && !correct && !sign)
+  if (!note?.trim() && !doc && !correct && !sign)
     throw new OperatorError('Say what you need with --note, --doc, --correct or --sign');
   await move(options, await casePath(options, reference), {
     to: 'action_required',

@@ -21,7 +21,8 @@ export function once(value: string, earlier?: string): string {
   throw new InvalidArgumentError('Give this option only once.');
 }
 
-export function day(typed: string): string {
+export function day(typed: string, earlier?: string): string {
+  once(typed, earlier);
   const [year = 0, month = 0, date = 0] = /^\d{4}[-/.]\d\d?[-/.]\d\d?$/.test(typed.trim())
     ? typed.split(/[-/.]/).map(Number)
     : [];

@@ -38,7 +38,7 @@ export function weekdays(typed: string, earlier: number[] = []): number[] {
 /** Reads `2031-05-01,2031-12-24..2031-12-31`. */
 export function holidays(typed: string, earlier: [string, string][] = []): [string, string][] {
   const named = listIn(typed).map((range): [string, string] => {
-    const [first = '', last = first] = range.split('..').map(day);
+    const [first = '', last = first] = range.split('..').map((end) => day(end));
     if (last < first) throw new InvalidArgumentError(`${range.trim()} ends before it starts.`);
     return [first, last];
   });
