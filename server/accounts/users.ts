@@ -13,7 +13,10 @@ export function getUser(ctx: Context, id: string): Promise<UserRow> {
     .executeTakeFirstOrThrow(() => notFound('Account'));
 }
 
-/** The account as it is now, kept from other writers until the transaction ends. */
+/**
+ * The account as it is now, kept from other writers until the transaction ends. Lock or hold an
+ * account before any case, or two transactions could each wait for the other.
+ */
 export function lockUser(tx: Context, id: string): Promise<UserRow> {
   return tx.db
     .selectFrom('users')

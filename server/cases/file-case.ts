@@ -71,6 +71,7 @@ async function create(
 }
 
 async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, checked: CheckedFiling) {
+  if (citizen.caller.userId) await holdAccount(tx, citizen.caller.userId);
   const draft = await lockCase(tx, filing.id);
   if (draft.status !== 'draft') return replay(tx, citizen, filing, draft);
   const changes = { ...checked.content, ...(await stateOf(tx, citizen, filing)) };

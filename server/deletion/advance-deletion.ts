@@ -22,7 +22,10 @@ async function eraseAccount(tx: Context, userId: string, { agencies }: Deletion)
     .where('userId', '=', userId)
     .execute();
   const to = addressOf(user);
-  if (to) await queueMail(tx, { to, ...farewellMail(user.language, 'account', agencies) });
+  // An agency's own words may name the person, and an unconfirmed address may be a stranger's.
+  const answers =
+    user.emailStatus === 'confirmed' ? agencies : agencies.map((one) => ({ ...one, reason: null }));
+  if (to) await queueMail(tx, { to, ...farewellMail(user.language, 'account', answers) });
 }
 
 /**

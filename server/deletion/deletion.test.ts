@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { holdAccount, lockUser } from '../accounts';
+import { codeSentTo } from '../accounts/testing/codes';
 import { publishSlot } from '../appointments/testing/slots';
+import { lockCase } from '../cases';
 import { confirmAtDesk } from '../identity/testing/desk';
 import { DAY } from '../platform';
 import {
@@ -141,6 +145,9 @@ test('health data goes at once, and every other row and file with the last answe
 test('an agency may keep its cases if it says why, and the person can read that afterwards', async () => {
   const [town, tax] = [await server.agency(), await server.agency({ name: 'Tax Office' })];
   const citizen = await server.citizen(town);
+  await citizen.post('/users/me/email-confirmation', {
+    code: await codeSentTo(server, citizen.email),
+  });
   await citizen.fileCase();
   const { fileKey } = await at(tax, citizen).upload();
   const kept = await at(tax, citizen).fileCase({ attachments: [{ docKey: 'proof', fileKey }] });
@@ -182,6 +189,15 @@ test('an agency may keep its cases if it says why, and the person can read that 
   expect((await askIfGone()).body).toEqual({ accountErasedAt: expect.any(String) });
   expect((await tax.get('/office/slots')).items).toMatchObject([{ booked: 0 }]);
   expect(await tax.download(fileKey)).toEqual(SMALL_PDF);
+});
+
+test('an agency’s reason is not mailed to an address that may be a stranger’s', async () => {
+  const town = await server.agency();
+  const citizen = await server.citizen(town);
+  await citizen.fileCase();
+  await ask(citizen);
+  await answer(town, { outcome: 'kept', reason: 'Ms Núñez owes a fine.' });
+  expect((await server.sentMail(citizen.email)).at(-1).text).toMatch(/kept your data\.\s*$/);
 });
 
 test('the account goes when agencies answer at the same moment', async () => {
@@ -226,6 +242,44 @@ test('a submission or an upload in flight does not outlive the account', async (
   await ask(citizen);
   expect(await Promise.all(inFlight.map((finish) => finish()))).toEqual([401, 401]);
   expect(await stillStored([id, 'her-results', citizen.user.id])).toEqual([]);
+});
+
+/** Starts a request in the middle of a transaction, and gives it time to get as far as it can. */
+async function overlap(begin, request, end) {
+  let reply;
+  await server.ctx.transaction(async (tx) => {
+    await begin(tx);
+    reply = request();
+    await setTimeout(300);
+    await end(tx);
+  });
+  return reply;
+}
+
+test('the last answer waits for a draft that is being saved, and erases it too', async () => {
+  const town = await server.agency();
+  const citizen = await server.citizen(town);
+  await citizen.fileCase();
+  const { id } = await citizen.fileCase({ draft: true });
+  await ask(citizen);
+  const draft = { ...(await lockCase(server.ctx, id)), id: 'a late draft', number: 'late' };
+  const outcome = await overlap(
+    (tx) => holdAccount(tx, citizen.user.id),
+    () => answer(town),
+    (tx) => tx.db.insertInto('cases').values(draft).execute(),
+  );
+  expect([outcome, await stillStored([draft.id, citizen.user.id])]).toEqual(['200', []]);
+});
+
+test('submitting a draft does not deadlock with a change to its account', async () => {
+  const citizen = await server.citizen(await server.agency());
+  const { id } = await citizen.fileCase({ draft: true });
+  const filed = await overlap(
+    (tx) => lockUser(tx, citizen.user.id),
+    () => citizen.fileCase({ id }),
+    (tx) => lockCase(tx, id),
+  );
+  expect(filed.status).toBe('submitted');
 });
 
 test('a guest asks for one case, and reads the answer by its receipt or by e-mail', async () => {

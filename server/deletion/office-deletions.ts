@@ -6,7 +6,7 @@ import {
 } from '@govproc/core/deletion';
 import { languageOf } from '@govproc/core/language';
 import { z } from 'zod';
-import { getUser } from '../accounts';
+import { getUser, lockUser } from '../accounts';
 import type { AgencyRow } from '../agencies';
 import { applicantSchema, eraseCase, lockCase } from '../cases';
 import { queueMail } from '../mail';
@@ -77,6 +77,8 @@ export async function answerDeletion(
     if (request.outcome === outcome) return present(tx, request);
     if (request.answeredAt)
       throw new ApiError(409, 'already_answered', `The request is settled: ${request.outcome}`);
+    // Waits for whatever is adding to the account, so that none of it escapes the erasure.
+    if (userId) await lockUser(tx, userId);
 
     const answer = { outcome, reason: reason || null, answeredAt: timestamp(tx) };
     const answered = { ...request, ...answer };
