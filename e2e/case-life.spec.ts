@@ -147,12 +147,14 @@ test('requests follow one another: part of an answer, a replaced request, a corr
         required: true,
         when: { field: 'goods', is: 'Food' },
       },
+      { key: 'helper', label: 'Name', type: 'text', group: 'helpers' },
     ],
+    groups: [{ key: 'helpers', label: 'Helper' }],
   };
   const agency = await server.agency({ procedures: [stall] });
   const citizen = await server.citizen(agency);
   const { id, trackingCode } = await citizen.fileCase({
-    answers: { street: 'High St', goods: 'Flowers' },
+    answers: { street: 'High St', goods: 'Flowers', helpers: [{ helper: 'Bo' }, { helper: 'Cy' }] },
   });
   const requestedDocs = [
     { key: 'plan', label: 'Site plan' },
@@ -176,7 +178,10 @@ test('requests follow one another: part of an answer, a replaced request, a corr
 
   await button(page, 'Add to your answer').click();
   await field(page, 'Your answer').fill('The deed is on its way');
-  await agency.move(id, 'action_required', { note: 'You sell soup.', correctFields: ['goods'] });
+  await agency.move(id, 'action_required', {
+    note: 'You sell soup.',
+    correctFields: ['goods', 'helper'],
+  });
   await expect(text(page, /an answer to an earlier request/)).toBeVisible();
   await button(page, 'Dismiss notification').click();
   await checkScreen(page, 'respond-earlier');
@@ -187,10 +192,12 @@ test('requests follow one another: part of an answer, a replaced request, a corr
   await button(page, 'Send answer').click();
   await expectRefusal(field(page, 'Kitchen'), /required/);
   await field(page, 'Kitchen').fill('Mill Lane');
+  await field(page, 'Name').last().fill('Cyril');
   await checkScreen(page, 'respond-correction');
   await button(page, 'Send answer').click();
   for (const words of [
     'Goods: was “Flowers”, now “Food”',
+    'Helper 2, Name: was “Cy”, now “Cyril”',
     'Document: Deed',
     '$25',
     'Pay at the town hall.',
@@ -200,6 +207,6 @@ test('requests follow one another: part of an answer, a replaced request, a corr
 
   for (const to of ['in_review', 'rejected', 'closed']) await agency.move(id, to);
   await page.goto('/cases');
-  await expect(page.getByRole('button', { name: /Rejected, Closed, Street permit/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Rejected Closed Street permit/ })).toBeVisible();
   await checkScreen(page, 'cases-closed');
 });

@@ -180,6 +180,7 @@ test('a guest asks for their case’s deletion, and reads the answer on the same
   server,
 }) => {
   const agency = await server.agency({ procedures: [{ ...PERMIT, fields: [], requiredDocs: [] }] });
+  await page.clock.install();
   await openApp(page, { agency, path: '/file/permit' });
   await button(page, 'Submit').click();
   await expect(text(page, 'Case number')).toBeVisible();
@@ -194,6 +195,10 @@ test('a guest asks for their case’s deletion, and reads the answer on the same
   await expect(text(page, 'Waiting')).toBeVisible();
 
   await answer({ agency }, { outcome: 'erased' });
+  await page.clock.fastForward(10_000);
+  await expect(text(page, 'This case was not found')).toBeVisible();
+  await expect(text(page, /^Erased$/)).toBeVisible();
+  await checkScreen(page, 'case-erased');
   await page.goto('/profile');
   await expect(text(page, 'Erased')).toBeInViewport();
   await button(page, 'Remove this notice').click();

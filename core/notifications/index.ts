@@ -10,6 +10,7 @@ export const notificationSchema = z.object({
     'appointment_cancelled',
     'appointment_missed',
     'deletion_answered',
+    'identity_withdrawn',
     'document_revoked',
     'signer_answered',
     'signature_voided',

@@ -39,9 +39,10 @@ export async function caseDetail(ctx: Context, row: CaseRow): Promise<CaseDetail
 }
 
 export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase> {
+  const applicant = applicantOf(row);
   return {
     ...(await caseDetail(ctx, row)),
-    applicant: applicantOf(row),
-    identity: await applicantIdentity(ctx, row),
+    applicant,
+    identity: await applicantIdentity(ctx, row, applicant),
   };
 }

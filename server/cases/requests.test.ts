@@ -175,10 +175,26 @@ test('a clerk finds cases by procedure, applicant, overdue and answered, page by
   expect(await found('overdue=true')).toEqual([late.number, waiting.number]);
   expect(await found('answered=true')).toEqual([answered.number]);
   expect(await found('procedureId=stall')).toEqual([late.number]);
-  for (const applicant of ['NUNEZ ana', '123456', '12.345-6'])
+  for (const applicant of ['NUNEZ ana', 'Ana-Núñez', '123456', '12.345-6'])
     expect(await found(`applicant=${applicant}`)).toEqual([late.number, answered.number]);
-  expect(await found('applicant=%25')).toEqual([]);
+  for (const applicant of ['%25', '12345', '23456'])
+    expect(await found(`applicant=${applicant}`)).toEqual([]);
   expect((await office.get('/office/cases?applicant=bo')).items).toMatchObject([
     { turn: 'citizen', overdue: true, applicant: { fullName: 'Bo Li' } },
   ]);
+});
+
+test('a correction that is not signed yet can be taken back', async () => {
+  const desk = await server.agency({ procedures: [{ ...STALL, needsSignature: true }] });
+  const owner = await server.citizen(desk);
+  const { id } = await owner.fileCase({ ...FLOWERS, draft: true });
+  const { sha256 } = await owner.post(`/cases/${id}/signing`);
+  await owner.post(`/cases/${id}/sign`, { sha256, password: owner.password });
+  await owner.fileCase({ ...FLOWERS, id });
+  await desk.move(id, 'action_required', { correctFields: ['street'] });
+  const correct = (street) =>
+    owner.post(`/cases/${id}/responses`, { id: randomUUID(), answers: { street } });
+  await expect(correct('High St')).rejects.toThrow('422');
+  expect((await correct('Low St')).awaits).toBe('signature');
+  expect(await correct('High St')).toMatchObject({ awaits: null, answers: FLOWERS.answers });
 });

@@ -54,7 +54,9 @@ async function checkResponse(
     slots.some(({ key }) => key === file.docKey) ? file : { ...file, docKey: other.key },
   );
   const { attachments, problems } = await checkDocuments(tx, citizen, slots, sent);
-  if (!text && !corrected && sent.length === 0) problems.text ??= words.emptyResponse;
+  // Sending the filed answers again takes back a correction that is not signed yet.
+  const changesAnswers = corrected || (answers && request.correction);
+  if (!text && !changesAnswers && sent.length === 0) problems.text ??= words.emptyResponse;
   const [first] = Object.values(problems);
   if (first) throw invalid(first, problems);
   return { attachments, corrected };

@@ -9,19 +9,19 @@ import type { Holder } from './holder';
 export type Proof = ProvenPerson & Pick<Confirmation, 'method' | 'confirmedBy'>;
 type Ending = NonNullable<Confirmation['endedBy']>;
 
-/** Ends the confirmations in force that match, and tells each one's agency. */
+/** Ends the confirmations in force that match, tells each one's agency, and returns their holders. */
 export async function endConfirmations(
   tx: Context,
   which: Partial<Holder & { id: string }>,
   endedBy: Ending,
   endReason: string | null = null,
-): Promise<void> {
+): Promise<Holder[]> {
   const ended = await tx.db
     .updateTable('identities')
     .set({ endedAt: timestamp(tx), endedBy, endReason })
     .where(({ and }) => and(which))
     .where('endedAt', 'is', null)
-    .returning(['id', 'agencyId'])
+    .returning(['id', 'agencyId', 'userId'])
     .execute();
   for (const { id: identityId, agencyId } of ended) {
     await recordOfficeEvent(tx, {
@@ -30,6 +30,7 @@ export async function endConfirmations(
       data: { identityId, endedBy },
     });
   }
+  return ended;
 }
 
 /** The account may have changed hands or names, so a confirmation that was under way ends too. */

@@ -67,6 +67,22 @@ test('a procedure that needs it is filed only where the person is confirmed', as
   const withdrawn = { endedBy: 'withdrawal', endReason: 'The card was forged.' };
   expect(await standing(citizen)).toMatchObject(withdrawn);
   expect(await identityOn(filed)).toMatchObject(withdrawn);
+  await agency.post(`/office/identities/${id}/withdraw`, { reason: 'Sent twice.' });
+  expect((await citizen.get('/notifications')).items).toMatchObject([
+    { kind: 'identity_withdrawn', caseId: null, readAt: null },
+    { status: 'submitted' },
+  ]);
+});
+
+test('a case filed under one ID number does not show the confirmation of another', async () => {
+  const town = await server.agency();
+  const citizen = await server.citizen(town, { nationalId: '111' });
+  const borrowed = await citizen.fileCase();
+  const user = await citizen.patch('/users/me', { nationalId: '222' });
+  const own = await citizen.fileCase();
+  const { id } = await confirmAtDesk(town, { ...citizen, user });
+  expect((await town.get(`/office/cases/${borrowed.id}`)).identity).toBeNull();
+  expect((await town.get(`/office/cases/${own.id}`)).identity).toMatchObject({ id });
 });
 
 test('a new name or ID number ends it everywhere, with any code; other edits do not', async () => {

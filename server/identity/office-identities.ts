@@ -2,9 +2,17 @@ import { plainIdNumber } from '@govproc/core/accounts';
 import type { OfficeConfirmation } from '@govproc/core/identity';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
-import { notFound, pageOf, readCursor, type Context, type Tables } from '../platform';
+import { notFound, pageOf, readCursor, runHooks, type Context, type Tables } from '../platform';
 import { endConfirmations } from './confirm';
 import { confirmationsOf } from './find-confirmations';
+import type { Holder } from './holder';
+
+declare module '../platform/hooks' {
+  interface Hooks {
+    /** An agency withdrew its confirmation of an account. */
+    identityWithdrawn: Holder;
+  }
+}
 
 type Row = Selectable<Tables['identities']>;
 
@@ -53,17 +61,25 @@ export async function listConfirmations(ctx: Context, agencyId: string, search: 
 /** One that has already ended stays as it is. */
 export function withdrawConfirmation(ctx: Context, agencyId: string, id: string, reason: string) {
   return ctx.transaction(async (tx) => {
-    await endConfirmations(tx, { agencyId, id }, 'withdrawal', reason);
+    const [ended] = await endConfirmations(tx, { agencyId, id }, 'withdrawal', reason);
+    if (ended) await runHooks(tx, 'identityWithdrawn', { agencyId, userId: ended.userId });
     return getConfirmation(tx, agencyId, id);
   });
 }
 
-/** The applicant's latest confirmation, unless it had ended before the case was filed. */
+/**
+ * The account's latest confirmation of the ID number that a case was filed under, unless it had
+ * ended by then. One of another number says nothing about that case's applicant.
+ */
 export async function applicantIdentity(
   ctx: Context,
   { agencyId, userId, createdAt }: { agencyId: string; userId: string | null; createdAt: string },
+  applicant: { nationalId: string } | null,
 ): Promise<OfficeConfirmation | null> {
-  const row = userId && (await confirmationsOf(ctx, { agencyId, userId }).executeTakeFirst());
+  if (!userId || !applicant) return null;
+  const row = await confirmationsOf(ctx, { agencyId, userId })
+    .where('plainId', '=', plainIdNumber(applicant.nationalId))
+    .executeTakeFirst();
   if (!row || (row.endedAt && row.endedAt < createdAt)) return null;
   return presentToOffice(ctx, row);
 }

@@ -1,7 +1,7 @@
 import type { Domain } from '../platform';
 import { eraseCaseNotifications, eraseInbox } from './inbox';
 import { relayNudges } from './nudge';
-import { notifyOfMove } from './notify';
+import { notify, notifyOfMove } from './notify';
 import { routes } from './routes';
 import { seedInbox } from './seed-inbox';
 import { migrations } from './tables';
@@ -18,6 +18,7 @@ export const notifications: Domain = {
   hooks: {
     seedDemo: seedInbox,
     statusChanged: notifyOfMove,
+    identityWithdrawn: (tx, holder) => notify(tx, 'identity_withdrawn', holder),
     eraseCase: eraseCaseNotifications,
     erasePerson: eraseInbox,
   },

@@ -54,3 +54,7 @@ export function splitError(error: unknown, ...codes: string[]): [refusal: unknow
 export function isPassing(error: unknown): boolean {
   return error instanceof ApiError ? error.status >= 500 : hasCode(error, 'offline', 'unreachable');
 }
+
+/** For `catch`: null if the server has no such record. Any other failure stays one. */
+export const unlessUnknown = (error: unknown) =>
+  hasCode(error, 'not_found') ? null : Promise.reject(error);

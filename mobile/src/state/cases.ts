@@ -2,6 +2,7 @@ import type { Case, CaseDetail } from '@govproc/core/cases';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { Api, Page } from '@/services/api';
+import { AppError, unlessUnknown } from '@/services/errors';
 import { useApi } from './api';
 import { keepOffline } from './queries';
 
@@ -31,13 +32,16 @@ export function useCases({ enabled } = { enabled: true }) {
 /** An open screen asks again now and then, since a guest has no socket and not all is notified. */
 export const useLive = () => ({ subscribed: useIsFocused(), refetchInterval: 10_000 });
 
-/** One case, shared by the features that act on it. */
+const GONE = { data: undefined, error: new AppError('not_found') };
+
+/** One case, shared by the features that act on it. Once it is erased, the phone's copy goes too. */
 export function useCase(id: string) {
   const api = useApi(id);
-  return useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: [...casesKey(api), id],
-    queryFn: () => api.get<CaseDetail>(`/cases/${encodeURIComponent(id)}`),
+    queryFn: () => api.get<CaseDetail>(`/cases/${encodeURIComponent(id)}`).catch(unlessUnknown),
     persister: keepOffline(api),
     ...useLive(),
   });
+  return { isFetching, refetch, ...(data === null ? GONE : { data, error }) };
 }

@@ -45,7 +45,7 @@ test('the phone’s browser returns to the app, the desk confirms, and Back keep
 
   await press('Get a code for the desk');
   const code = (await screen.findByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)).props.children;
-  await agency.post('/office/identities', { ...citizen.user, code });
+  const { id } = await agency.post('/office/identities', { ...citizen.user, code });
   await press('Continue');
   await screen.findByText(PERMIT.name);
 
@@ -54,6 +54,12 @@ test('the phone’s browser returns to the app, the desk confirms, and Back keep
   await press('Back');
   await press('Switch back to it');
   await screen.findByText('Identity confirmed');
+
+  await agency.post(`/office/identities/${id}/withdraw`, { reason: 'The card was stolen.' });
+  await waitFor(() => expect(shownNotifications()).toHaveLength(1));
+  await act(async () => tapNotification());
+  await screen.findByText('Confirm your identity');
+  await screen.findByText(/The card was stolen/);
 });
 
 test('a phone follows a deletion asked for on another, from the first answer to the end', async () => {
@@ -80,6 +86,20 @@ test('a phone follows a deletion asked for on another, from the first answer to 
   await answer(tax, { outcome: 'erased' });
   await screen.findByText('Your account was deleted');
   await waitFor(async () => expect(await kept()).not.toContain(citizen.user.id));
+});
+
+test('a guest asks for their case’s deletion, and reads the answer in Profile', async () => {
+  const agency = await server.agency({ procedures: [{ ...PERMIT, fields: [], requiredDocs: [] }] });
+  await openApp({ agency, path: '/file/permit' });
+  await press('Submit');
+  await press('Open case');
+  await press('Ask to delete this case');
+  await press('Ask for deletion');
+  await screen.findByText('Waiting');
+  const [{ id }] = (await agency.get('/office/deletions')).items;
+  await agency.post(`/office/deletions/${id}/answer`, { outcome: 'kept', reason: 'On appeal.' });
+  await act(async () => router.dismissTo('/profile'));
+  await screen.findByText('On appeal.');
 });
 
 test('an address is corrected from Profile', async () => {

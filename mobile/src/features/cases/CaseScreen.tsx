@@ -4,12 +4,13 @@ import { translate } from '@govproc/core/catalog';
 import { useLocalSearchParams } from 'expo-router';
 import { AnswerList } from '@/components/forms';
 import { Screen } from '@/components/layout';
-import { Card, Fact, Text, useAnnouncement } from '@/components/ui';
+import { Card, EmptyState, Fact, Text, useAnnouncement } from '@/components/ui';
 import { CaseAppointment } from '@/features/appointments';
 import { ChatAction } from '@/features/chat';
 import { CaseDeletion } from '@/features/deletion';
 import { CaseSignatures, IssuedDocuments } from '@/features/signing';
 import { useFormat, useLanguage, useStatusText } from '@/i18n';
+import { hasCode } from '@/services/errors';
 import { useCase } from '@/state/cases';
 import { CancelCase } from './CancelCase';
 import { CaseBadges } from './CaseCard';
@@ -73,7 +74,16 @@ function Detail({ detail }: { detail: CaseDetail }) {
 
 export function CaseScreen() {
   const t = useText();
-  const query = useCase(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCase(id);
+  if (hasCode(query.error, 'not_found')) {
+    return (
+      <Screen title={t('case')}>
+        <EmptyState icon="search-off" title={t('gone')} message={t('goneHint')} />
+        <CaseDeletion caseId={id} gone />
+      </Screen>
+    );
+  }
   return (
     <Screen title={query.data ? undefined : t('case')} query={query}>
       {(detail) => <Detail detail={detail} />}

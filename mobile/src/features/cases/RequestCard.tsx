@@ -39,9 +39,7 @@ export function RequestCard({ caseId, form, request }: Props) {
       {awaited && !!dueOn && (
         <Fact icon="event" label={t('dueOn')} value={format.calendarDate(dueOn)} />
       )}
-      {awaited === 'signature' && replied && (
-        <Notice tone="warning" text={t(request.correction ? 'signCorrection' : 'stillToSign')} />
-      )}
+      {!!request.signFileKey && replied && <Notice tone="warning" text={t('stillToSign')} />}
       {!awaited && !!answeredAt && (
         <Notice tone="success" text={t('answered', { date: format.dateTime(answeredAt) })} />
       )}

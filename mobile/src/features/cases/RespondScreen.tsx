@@ -26,8 +26,9 @@ function ResponseForm({ detail, request }: { detail: CaseDetail; request: Agency
     useResponse(detail, request);
   const limit = LIMITS.messageChars;
   const tooLong = draft.text.length > limit;
-  const needs = lacks.length === 0 && isEmpty ? [t('emptyAnswer')] : lacks;
   const correcting = asking.parts.length > 0;
+  const needs =
+    lacks.length === 0 && isEmpty ? [t(correcting ? 'emptyCorrection' : 'emptyAnswer')] : lacks;
 
   if (earlier) {
     const files = draft.files.map(({ name }) => name);

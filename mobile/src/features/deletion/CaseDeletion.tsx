@@ -1,5 +1,4 @@
 import type { Deletion } from '@govproc/core/deletion';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button, Card, ConfirmSheet, ErrorNotice, Text } from '@/components/ui';
@@ -8,6 +7,7 @@ import type { Api } from '@/services/api';
 import { hasCode } from '@/services/errors';
 import { store, useStored, useStoredUnder } from '@/services/storage';
 import { apiFor, useApi } from '@/state/api';
+import { useLive } from '@/state/cases';
 import { GUEST, useServer } from '@/state/session';
 import { Answers } from './Answers';
 import { lookUp } from './receipts';
@@ -29,7 +29,7 @@ function RequestCard({ api, request }: { api: Api; request: CaseRequest }) {
   const { data, error, refetch } = useQuery({
     queryKey: [...requestsKey(api), receipt],
     queryFn: () => lookUp(api, receipt),
-    subscribed: useIsFocused(),
+    ...useLive(),
   });
   const settled =
     data?.agencies.every(({ answeredAt }) => answeredAt) || hasCode(error, 'not_found');
@@ -64,7 +64,7 @@ export function GuestDeletions() {
 }
 
 /** Lets a guest ask for one case to be erased. An account asks in Profile, for all of its data. */
-export function CaseDeletion({ caseId }: { caseId: string }) {
+export function CaseDeletion({ caseId, gone }: { caseId: string; gone?: boolean }) {
   const t = useText();
   const api = useApi(caseId);
   const key = [...requestsKey(api), caseId];
@@ -82,6 +82,7 @@ export function CaseDeletion({ caseId }: { caseId: string }) {
 
   if (api.scope[1] !== GUEST) return null;
   if (request) return <RequestCard api={api} request={request} />;
+  if (gone) return null;
   return (
     <>
       <Button

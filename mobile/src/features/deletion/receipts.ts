@@ -4,7 +4,7 @@ import { healthRecord } from '@/features/health';
 import { forgetNotifications } from '@/features/notifications';
 import type { Api } from '@/services/api';
 import { clearCache } from '@/services/cache';
-import { hasCode } from '@/services/errors';
+import { unlessUnknown } from '@/services/errors';
 import { clearStored, readStored, store, useStoredUnder } from '@/services/storage';
 import { apiFor } from '@/state/api';
 import { forgetAccount } from '@/state/local-data';
@@ -54,9 +54,6 @@ export async function followDeletion(account: Api, deletion: Deletion): Promise<
   await store(receiptKey(account), deletion.receipt);
   await dropHealthCopies(account);
 }
-
-const unlessUnknown = (error: unknown) =>
-  hasCode(error, 'not_found') ? undefined : Promise.reject(error);
 
 /** Finds out whether a server refused an account's token because the account is gone. */
 export async function checkIfDeleted(server: string, userId: string): Promise<void> {

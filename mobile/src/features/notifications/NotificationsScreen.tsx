@@ -21,6 +21,7 @@ const TONES: Record<Notification['kind'], Tone> = {
   appointment_cancelled: 'warning',
   appointment_missed: 'warning',
   deletion_answered: 'neutral',
+  identity_withdrawn: 'warning',
   document_revoked: 'danger',
   signer_answered: 'info',
   signature_voided: 'warning',

@@ -4,6 +4,7 @@ import { text } from './text';
 
 /** The screen that a notification is about. */
 export function pathOf({ kind, caseId }: Notification): string {
+  if (kind === 'identity_withdrawn') return '/identity';
   if (!caseId) return '/deletion';
   if (kind === 'signature_voided') return '/documents';
   if (kind === 'signer_answered') return `/case/${caseId}/sign`;
