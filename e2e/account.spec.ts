@@ -240,7 +240,7 @@ test('a mistyped address goes to its owner, and the earlier account is asked for
   await tab(page, 'My cases').click();
   await expect(text(page, filed.number)).toBeVisible();
   await tab(page, 'Catalog').click();
-  await button(page, 'Do it in Profile').click();
+  await button(page, /^Give another email/).click();
   await button(page, 'Give another address').click();
   await field(page, 'New email').fill('ana@example.org');
   await field(page, 'Password').fill(earlier.password);

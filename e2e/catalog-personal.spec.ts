@@ -90,12 +90,14 @@ test('entries that only inform, have dates, blank forms or marked-up text', asyn
       blankForms: [{ label: 'Form L-1', fileKey }],
     },
     { id: 'late', name: 'Last year’s grant', mode: 'online', closesOn: '2020-03-31' },
+    { ...PERMIT, signers: [{ key: 'owner', label: 'The owner' }] },
     { id: 'site', name: 'Pay a bill', mode: 'online', start: 'link', url: 'https://example.org' },
   ]);
   await openApp(page, { agency });
   await expect(rows(page)).toHaveText([
     /12 months.*Information only/,
     /Closed/,
+    /Street permit/,
     /On the agency’s site/,
   ]);
   await rows(page).first().click();
@@ -125,6 +127,9 @@ test('entries that only inform, have dates, blank forms or marked-up text', asyn
   await expect(button(page, /Start|Sign in/)).toBeHidden();
   await button(page, 'Back').click();
   await rows(page).nth(2).click();
+  await expect(text(page, 'Also signs: The owner')).toBeVisible();
+  await button(page, 'Back').click();
+  await rows(page).nth(3).click();
   await expect(page.getByRole('link', { name: 'Continue on the agency’s site' })).toBeVisible();
 });
 
@@ -136,16 +141,24 @@ test.describe('in Spanish', () => {
     server,
   }) => {
     await server.agency({ name: 'Motor Office', procedures: motor.procedures });
-    const procedures = [...city.procedures, PERMIT];
+    const procedures = [...city.procedures, { ...PERMIT, needsAppointment: true }];
     const agency = await server.agency({ procedures });
     const citizen = await server.citizen(agency);
-    for (const note of ['A photo, please', 'Your address?']) {
-      await agency.move((await citizen.fileCase()).id, 'action_required', { note });
-    }
+    const [asked, toSign] = [await citizen.fileCase(), await citizen.fileCase()];
+    await agency.move(asked.id, 'action_required', { note: 'A photo, please' });
+    await agency.move(toSign.id, 'action_required', {
+      signFileKey: (await agency.upload()).fileKey,
+    });
+    const startsAt = new Date(Date.now() + 3 * 86_400_000).toISOString();
+    const slot = { procedureId: PERMIT.id, startsAt, office: 'Town hall', capacity: 1 };
+    const { items } = await agency.post('/office/slots', { items: [slot] });
+    await citizen.post('/appointments', { caseId: asked.id, slotId: items[0].id });
     await openApp(page, { agency, citizen });
-    await expect(page.getByRole('region', { name: 'Pendiente' }).getByRole('button')).toHaveCount(
-      2,
-    );
+    await expect(page.getByRole('region', { name: 'Pendiente' }).getByRole('button')).toHaveText([
+      /Firme/,
+      /Responda/,
+      /Cita el .*Town hall/,
+    ]);
     await expect(rows(page).first()).toContainText('Permiso de estacionamiento');
 
     // The banner of the last notification does not come back.

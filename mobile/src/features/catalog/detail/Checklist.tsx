@@ -69,7 +69,7 @@ export function Checklist({ published, procedure }: Props) {
   const t = useDetailText();
   const common = useCommonText();
   const format = useFormat();
-  const ruleText = useRuleText(procedure, 'neededIf');
+  const ruleText = useRuleText(procedure);
   const storageKey = ticksKey(useApi(), procedure.id);
   const ticks = new Set(useStored<string[]>(storageKey));
   const entries = checklistEntries(published, procedure, t('alsoNeeded'));
@@ -88,7 +88,11 @@ export function Checklist({ published, procedure }: Props) {
       minFiles > 1 && t('files', { count: minFiles }),
       !shared && limitsOf(document),
     ];
-    const lines = [when && ruleText(when), plainText(hint), terms.filter(Boolean).join(' · ')];
+    const lines = [
+      when && ruleText(when, required ? 'neededIf' : 'onlyIf'),
+      plainText(hint),
+      terms.filter(Boolean).join(' · '),
+    ];
     return lines.filter(Boolean).join('\n');
   }
 

@@ -11,6 +11,9 @@ test.each([
   ['General requirements:', 'heading'],
   ['A. Si es persona individual:', 'case'],
   ['For businesses', 'case'],
+  ['PERSONA JURÍDICA', 'case'],
+  ['REQUISITOS GENERALES', 'heading'],
+  ['For minors: a letter', 'item'],
   ['For a copy of the deed:', 'case'],
   ['Requisitos para persona jurídica:', 'case'],
 ])('%j is a line of kind %s', (line, kind) => expect(entriesOf(line, 'x')[0].kind).toBe(kind));

@@ -23,6 +23,8 @@ const FOR_ALL =
   /^(?:(?:the |los |las )?(?:general|common|basic|required|all) )?(?:requirements?|documents?|documentation|requisitos?|documentos?|documentacion)(?: (?:generales|general|comunes|basicos|obligatorios|requeridos|required|needed))?:|^(?:for (?:all|every)|all applicants|everyone|in all cases|para tod[oa]s|en todos los casos|general(?:idades)?|not[ae]s?\b|important|parte |informacion |you (?:will )?need|bring|adjunt|present[ae])/;
 /** Other headings, such as "Technical part:", may as well divide the list of one case. */
 const ENDS_CASE = /\b(?:all|every\w*|common|general\w*|tod[oa]s|comunes)\b/;
+const NEEDS_NO_COLON =
+  /^(?:(?:for|para)(?: [^\s,:.]+){1,3}|personas? (?:individual|juridica|natural|fisica|moral)\w*|(?:general )?requirements|requisitos(?: \w+)?)$/;
 const FOR_SOME = /^(?:for|if|when|in case|para|si|en (?:el |los )?casos?|cuando|por|tratandose)\b/;
 const PAPER =
   /^(?:\S+ ){0,3}?(?:(?:photo|foto)?cop(?:y|ies|ias?)|certific\w+|forms?|formularios?|letters?|cartas?|proof|evidence|passports?|pasaportes?|id|dpi|dni|photo\w*|fotos?|fotografias?|plans?|planos?|deed|receipt|recibo|statement|affidavit|declaracion|constancias?|solicitud|memorial|actas?|manual|programa|contra(?:ct|to)|documento|report|informe|licen[cs]e|permit)\b/;
@@ -32,9 +34,8 @@ const ABOUT_PAPERS = /^(?:requi|documents|documentos)/;
 function kindOf(line: string, isLast: boolean): Entry['kind'] {
   const text = fold(plainText(line)).replace(MARKER, '');
   if (isLast) return 'item';
-  if (!text.endsWith(':'))
-    return /^(?:for|para) (?:[^\s,:.]+ ?){1,3}$/.test(text) ? 'case' : 'item';
-  if (FOR_ALL.test(text)) return 'heading';
+  if (!text.endsWith(':') && !NEEDS_NO_COLON.test(text)) return 'item';
+  if (FOR_ALL.test(text.replace(/:?$/, ':'))) return 'heading';
   return PAPER.test(text) && !FOR_SOME.test(text) && !ABOUT_PAPERS.test(text) ? 'item' : 'case';
 }
 

@@ -9,7 +9,6 @@ import { useUser } from '@/state/session';
 import { useLargeText } from '@/theme';
 import { isWhole } from '../catalog-copy';
 import { countActive, isFiledHere, type Filters } from '../filters';
-import { AddressStrip } from '../AddressStrip';
 import { GuestStrip } from '../GuestStrip';
 import { useOfflineText } from '../offline-text';
 import { useCatalog } from '../queries';
@@ -96,7 +95,6 @@ export function CatalogScreen() {
         </View>
       )}
       {controls && !large && <FilterRow {...controls} />}
-      {browsing && <AddressStrip />}
       {browsing && errands.length > 0 && <ErrandStrip errands={errands} />}
       {browsing && errands.length === 0 && !user && catalog?.items.some(needsAccount) && (
         <GuestStrip label={t('guestStrip')} reason={t('guestReason')} next="/catalog" />

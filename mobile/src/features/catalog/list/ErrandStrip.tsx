@@ -21,7 +21,7 @@ export function ErrandStrip({ errands }: { errands: Errand[] }) {
   const tiles = errands.slice(0, MOST_TILES).map(({ key, icon, tone, action, subject, href }) => (
     <Touchable
       key={key}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={several ? { maxWidth: width * TILE_SHARE } : undefined}
       className={`flex-row items-center gap-2.5 rounded-field py-2 pl-3 pr-1.5 ${SOFT_BACKGROUND[tone]}`}
     >

@@ -6,9 +6,11 @@ import type { IconName } from '@/components/ui';
 import { usableZone } from '@/features/appointments';
 import { useFormat } from '@/i18n';
 import type { Page } from '@/services/api';
+import { useStored } from '@/services/storage';
 import { useApi } from '@/state/api';
 import { casesKey, useCases } from '@/state/cases';
 import { useDrafts } from '@/state/drafts';
+import { newAddressKey } from '@/state/profile';
 import { keepOffline } from '@/state/queries';
 import { useUser } from '@/state/session';
 import type { Tone } from '@/theme';
@@ -47,6 +49,26 @@ function useNextVisit(enabled: boolean) {
   return data?.items.find(({ startsAt }) => startsAt > now);
 }
 
+/** After sign-up, and for as long as the account has no address of its own. */
+function useAddressErrand(): Errand[] {
+  const t = useText();
+  const user = useUser();
+  const isNew = useStored(newAddressKey(useApi()));
+  const lost = user?.emailStatus === 'lost';
+  if (!user || !(lost || (isNew && user.emailStatus === 'unconfirmed'))) return [];
+  const action = t(lost ? 'emailLost' : 'emailUnconfirmed');
+  return [
+    {
+      key: 'email',
+      icon: 'mark-email-unread',
+      tone: 'info',
+      action,
+      subject: user.email,
+      href: '/profile',
+    },
+  ];
+}
+
 /** The most pressing first. A guest's cases open only with their codes, so a guest has only drafts. */
 export function useErrands(catalog: CatalogCopy | undefined): Errand[] {
   const t = useText();
@@ -56,6 +78,7 @@ export function useErrands(catalog: CatalogCopy | undefined): Errand[] {
   const cases = useCases({ enabled: signedIn }).data ?? [];
   const visit = useNextVisit(signedIn);
   const drafts = useDrafts();
+  const address = useAddressErrand();
 
   function nameOf({ procedureId, procedureName }: { procedureId: string; procedureName: string }) {
     const procedure = findProcedure(catalog, procedureId);
@@ -94,5 +117,5 @@ export function useErrands(catalog: CatalogCopy | undefined): Errand[] {
     subject: nameOf(draft),
     href: wizardPath(draft.procedureId),
   }));
-  return [...turns, ...visits, ...unfinished];
+  return [...turns, ...visits, ...unfinished, ...address];
 }
