@@ -44,6 +44,9 @@ test.each([
   ['>', 60, '>60', 'within'],
   [null, 1.02, '1,005 - 1,030', 'unclear'],
   [null, 3, 'Negative', 'unclear'],
+  [null, 24, '30+', 'low'],
+  [null, 60, '60+ mL/min', 'within'],
+  [null, 3, '2+', 'unclear'],
 ])('%s %s against "%s" is %s', (comparator, value, refText, standing) => {
   expect(standingOf(printed({ comparator, value, refText }))).toBe(standing);
 });
@@ -68,6 +71,13 @@ test.each([
   ['1/40', 'Hasta 1/40', 'within'],
   ['<1:40', '<1:40', 'within'],
   ['Negative', '<1:80', 'within'],
+  ['1:4', '>1:10', 'unclear'],
+  ['1:80', 'Positive: >=1:80', 'unclear'],
+  ['Negativo', 'Mayor de 1/10', 'unclear'],
+  ['Abnormal', 'Normal', 'abnormal'],
+  ['Aumentado', 'Normal', 'abnormal'],
+  ['Yellow', 'Normal', 'unclear'],
+  ['Immune', 'Non-immune', 'unclear'],
   ['20-40', '0-5', 'abnormal'],
   ['0-2', '0-5', 'within'],
   ['None seen', '0-5', 'within'],

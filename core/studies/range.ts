@@ -42,6 +42,8 @@ const ONE_SIDED: [RegExp, end: 'low' | 'high', strict: boolean][] = [
   ],
   [before(`>|${MORE}${THAN}|above|over`), 'low', true],
   [after(`${MORE}|above|over`), 'low', false],
+  // "60+". With one digit it is a grade, as in "2+".
+  [form(`(?=\\d{2}|\\d[.,])${NUMBER} ?\\+${UNIT}`), 'low', false],
 ];
 
 /**

@@ -1,16 +1,31 @@
-import { isNumeric, type NumericPoint, OVERVIEW_POINTS, type Point } from './series';
+import { z } from 'zod';
+import {
+  isNumeric,
+  type NumericPoint,
+  OVERVIEW_POINTS,
+  type Point,
+  pointSchema,
+  type Series,
+} from './series';
 
-export interface Trend {
-  direction: 'up' | 'down';
+const endSchema = pointSchema.extend({ value: z.number() });
+const trendSchema = z.object({
+  direction: z.enum(['up', 'down']),
   /** False when a few results went the other way. */
-  everyTest: boolean;
-  first: NumericPoint;
-  last: NumericPoint;
-  count: number;
-}
+  everyTest: z.boolean(),
+  first: endSchema,
+  last: endSchema,
+  count: z.number(),
+});
+export type Trend = z.infer<typeof trendSchema>;
+
+export const seriesTrendSchema = trendSchema.extend({ key: z.string() });
+export type SeriesTrend = z.infer<typeof seriesTrendSchema>;
+
+/** The most results that a trend spans and a visit lists: twenty years of monthly ones. */
+export const HISTORY_POINTS = 240;
 
 const LEAST_RESULTS = 3;
-const MOST_RESULTS = 240;
 /** From this many results on, a move stands out from chance even if a few go the other way. */
 const LONG_RUN = 6;
 /** Kendall's tau: how far all pairs of results agree on the direction. */
@@ -58,7 +73,7 @@ export function trendOf(points: Point[]): Trend | null {
   const shorter = (count: number) =>
     count > OVERVIEW_POINTS ? Math.max(OVERVIEW_POINTS, Math.floor(count * 0.8)) : count - 1;
   for (
-    let count = Math.min(daily.length, MOST_RESULTS);
+    let count = Math.min(daily.length, HISTORY_POINTS);
     count >= LEAST_RESULTS;
     count = shorter(count)
   ) {
@@ -68,3 +83,9 @@ export function trendOf(points: Point[]): Trend | null {
   }
   return null;
 }
+
+export const trendsOf = (all: Pick<Series, 'key' | 'points'>[]): SeriesTrend[] =>
+  all.flatMap(({ key, points }) => {
+    const trend = trendOf(points);
+    return trend ? { key, ...trend } : [];
+  });

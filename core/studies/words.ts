@@ -13,6 +13,8 @@ const POSITIVE = word(`pos(?:itiv[eoa]s?)?|${FOUND}`);
 const NO_FINDING = word(
   'pend(?:ing|iente)|h(?:a?e)moli[sz](?:ed|ad[oa])|h(?:a?e)moly[sz]ed|cancel[a-z]*|insuf+icient[e]?|qns|tnp|n/a|na|not (?:applicable|done|performed|available|estab[a-z]*)|no (?:aplica[a-z]*|realizad[oa]|disponible)|see|ver|vease|en proceso|to follow',
 );
+const NOT_NORMAL =
+  /POSITIVE|\+|\b(?:ab?normal|not? normal|high|low|elevat|elevad|increas|decreas|aumentad|disminuid|alterad|alt\b|baj\b)/;
 const ALTERNATIVES = /[/,;:()-]| (?:or|o|to|a) /;
 const TITRE = /^\D*?1 ?[:/] ?(\d+)$/;
 const SPAN = /^(\d+) ?(?:-|a|to) ?(\d+)(?![\d.,:+])/;
@@ -22,6 +24,7 @@ function plain(text: string): string {
   return fold(text)
     .replace(/[‐-―−]/g, '-')
     .replace(/\s+/g, ' ')
+    .replace(/\bnon-/g, 'non ')
     .replace(NEGATIVE, 'NEGATIVE')
     .replace(POSITIVE, 'POSITIVE')
     .replace(/(?<=[a-z]{3})[aeo]?s?\b/g, '')
@@ -34,7 +37,8 @@ export const sameWords = (a: string, b: string) => plain(a) === plain(b);
 
 function titreAgrees(text: string, reference: string): boolean | null {
   const [dilution, limit] = [text, reference].map((titre) => Number(TITRE.exec(titre)?.[1]));
-  if (!limit) return null;
+  // "Positive: >=1:80" and ">1:10" say where a finding begins, and not whether it is wanted.
+  if (!limit || /[>≥]|POSITIVE|greater|abov|mayor|superior|significa/.test(reference)) return null;
   if (text.includes('NEGATIVE')) return true;
   if (!dilution) return null;
   if (text.includes('<')) return dilution <= limit || null;
@@ -56,7 +60,8 @@ function phraseAgrees(text: string, reference: string): boolean | null {
   // A reference that lists both explains the test, and does not say which one is expected.
   if (says('NEGATIVE') && says('POSITIVE')) return text === 'NEGATIVE' || null;
   if (text === reference || says(text.replace(/ ?\(.*\)$/, ''))) return true;
-  if (text === 'normal' || reference === 'normal') return text.includes('POSITIVE') ? false : null;
+  if (text === 'normal') return null;
+  if (reference === 'normal') return NOT_NORMAL.test(text) ? false : null;
   if (!/[a-z+]/i.test(reference)) return null;
   if (text.includes('NEGATIVE')) return says('NEGATIVE') || (says('POSITIVE') ? false : null);
   // "Pale yellow" is a shade of "Yellow", and may or may not be what the lab expects.

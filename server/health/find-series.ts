@@ -59,7 +59,7 @@ export async function resultsOfSeries(
 }
 
 /** The newest results of each of a person's series, and how many points each has in all. */
-export async function newestResults(ctx: Context, person: Person) {
+export async function newestResults(ctx: Context, person: Person, most: number) {
   await finishSorting(ctx, person.userId);
   const counts = await sorted(ctx, person)
     .select(({ fn }) => ['key', fn.sum<number>('pointCount').as('points')])
@@ -67,9 +67,9 @@ export async function newestResults(ctx: Context, person: Person) {
     .orderBy('key')
     .execute();
   const keysWhere = (isLong: boolean) =>
-    counts.filter(({ points }) => points > OVERVIEW_POINTS === isLong).map(({ key }) => key);
+    counts.filter(({ points }) => points > most === isLong).map(({ key }) => key);
 
-  const found = [await readKeys(ctx, person, keysWhere(true), { most: OVERVIEW_POINTS })];
+  const found = [await readKeys(ctx, person, keysWhere(true), { most })];
   for await (const keys of inBatches(keysWhere(false), KEYS_A_QUERY)) {
     const whole = sorted(ctx, person).select(COLUMNS).where('key', 'in', keys);
     found.push(await whole.orderBy('key').orderBy('date').orderBy('position').execute());

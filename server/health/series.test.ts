@@ -73,7 +73,7 @@ test('other specimens, units that do not convert, and words stay off a series', 
     { name: 'Lp(a)', value: 30, unit: 'mg/dL' },
     { name: 'Lp(a)', value: 75, unit: 'nmol/L' },
   );
-  expect((await valuesBySeries()).sort()).toEqual([[15], [3], [30], [60], [75], [90]]);
+  expect((await valuesBySeries()).sort()).toEqual([[null], [15], [3], [30], [60], [75], [90]]);
 });
 
 test('an unknown test keeps its printed name and still joins up over time', async () => {
@@ -222,6 +222,15 @@ test('results in words have a dated history, apart from the numbers', async () =
     series: [{ key: 'glucose' }],
     words: [history],
   });
+  expect(await series()).toMatchObject([{ key: 'glucose' }, history]);
+});
+
+test('a day’s result out of range leads a visit, though another study of that day came later', async () => {
+  await add('2025-01-15', glucose(180));
+  await add('2025-01-15', glucose(90));
+  const { text } = await scene.ana.post('/studies/summary', { keys: ['glucose'], pdf: false });
+  expect(text).toMatch(/180 mg\/dL, above/);
+  expect(text).not.toMatch(/Unchanged/);
 });
 
 test('one result moves out, though nothing but its number tells it apart, and goes with its study', async () => {

@@ -12,6 +12,7 @@ import {
   OVERVIEW_POINTS,
   type Series,
   type SeriesEdit,
+  trendsOf,
 } from '@govproc/core/studies';
 import { csvRows } from './export/csv';
 import { fhirEntries } from './export/fhir';
@@ -47,8 +48,10 @@ export const tasks = {
 
   listView(input: Results) {
     const all = series(input);
-    return compressed({ items: inNumbers(all), words: inWords(all) });
+    return compressed({ items: [...inNumbers(all), ...inWords(all)] });
   },
+
+  trendsView: (input: Results) => compressed({ items: trendsOf(series(input)) }),
 
   seriesView(input: Results & { key: string }) {
     const one = series(input).find(({ key }) => key === input.key);

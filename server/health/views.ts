@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+import { HISTORY_POINTS, OVERVIEW_POINTS } from '@govproc/core/studies';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
 import { type Context, notFound, perServer, takingTurns } from '../platform';
@@ -10,7 +11,7 @@ import { lockProfile, type Person, readChoices, readProfile } from './profile';
 import { RULES } from './rules';
 import { compute } from './workers';
 
-type ViewName = 'overview' | 'all' | `series ${string}`;
+type ViewName = 'overview' | 'all' | 'trends' | `series ${string}`;
 
 const turns = perServer(takingTurns);
 
@@ -20,6 +21,10 @@ async function render(ctx: Context, person: Person, name: ViewName, version: num
   const choices = await readChoices(ctx, person);
   if (name === 'all')
     return compute('listView', { choices, rows: await allStudyRows(ctx, person) });
+  if (name === 'trends') {
+    const { rows } = await newestResults(ctx, person, HISTORY_POINTS);
+    return compute('trendsView', { choices, rows });
+  }
   if (name !== 'overview') {
     const key = name.replace('series ', '');
     return compute('seriesView', { choices, key, rows: await resultsOfSeries(ctx, person, [key]) });
@@ -33,7 +38,7 @@ async function render(ctx: Context, person: Person, name: ViewName, version: num
     studyCount,
     notes,
     choices,
-    ...(await newestResults(ctx, person)),
+    ...(await newestResults(ctx, person, OVERVIEW_POINTS)),
   });
 }
 

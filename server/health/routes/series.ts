@@ -3,6 +3,7 @@ import {
   seriesEditSchema,
   seriesKeySchema,
   seriesSchema,
+  seriesTrendSchema,
   targetChoiceSchema,
   unitChoiceSchema,
 } from '@govproc/core/studies';
@@ -35,12 +36,25 @@ export function seriesRoutes(api: Api, ctx: Context) {
     {
       config,
       schema: {
-        summary: 'List a person’s series, whole; those of results in words are in `words`',
+        summary: 'List a person’s series, whole; those of results in words come last',
         querystring,
-        response: { 200: listOf(seriesSchema).extend({ words: z.array(seriesSchema) }) },
+        response: { 200: listOf(seriesSchema) },
       },
     },
     (request, reply) => sendView(ctx, reply, personIn(request), 'all'),
+  );
+
+  api.get(
+    '/studies/trends',
+    {
+      config,
+      schema: {
+        summary: 'List the series that have moved steadily up to their latest result',
+        querystring,
+        response: { 200: listOf(seriesTrendSchema) },
+      },
+    },
+    (request, reply) => sendView(ctx, reply, personIn(request), 'trends'),
   );
 
   api.get(

@@ -55,6 +55,15 @@ export const access: AccessTable = {
   'GET /studies/export': listing('/studies/export?format=csv'),
   'GET /studies/overview': listing(),
   'GET /studies/series': listing(),
+  'GET /studies/trends': withStudy(async ({ owner }) => {
+    for (const step of [1, 2])
+      await addStudy(owner, {
+        lab: LAB,
+        date: `2024-0${3 + step}-01`,
+        values: [glucose(100 + 30 * step)],
+      });
+    return { reveals: [LAB] };
+  }),
   'GET /studies/series/:key': withStudy(() => ({ path: '/studies/series/glucose' })),
   'PUT /studies/series/:key/unit': withStudy(() => ({
     path: '/studies/series/glucose/unit',

@@ -1,5 +1,5 @@
 import { layoutChart, notesNear } from '@govproc/core/charts';
-import { isNumeric, type Note, type Series } from '@govproc/core/studies';
+import { isNumeric, type Note, type Series, shownPoint } from '@govproc/core/studies';
 import {
   type Document,
   finishDocument,
@@ -49,19 +49,12 @@ export function drawVisit({ content, locale }: { content: VisitContent; locale: 
   writeSection(doc, sections.questions);
   if (tests.length > 1) {
     writeHeading(doc, t.latestResults);
-    const rows = tests.flatMap(({ series }) =>
-      series.points
-        .slice(-1)
-        .map((point) =>
-          resultRow(
-            say.name(series),
-            point,
-            unitOf(series, point.printed),
-            say,
-            say.shortDate(point.date),
-          ),
-        ),
-    );
+    const rows = tests.flatMap(({ series }) => {
+      const point = shownPoint(series);
+      if (!point) return [];
+      const unit = unitOf(series, point.printed);
+      return [resultRow(say.name(series), point, unit, say, say.shortDate(point.date))];
+    });
     drawTable(doc, [...say.t.columns, t.date], [126, 124, 70, 69, 62], rows);
   }
   const drawn = new Set(

@@ -1,11 +1,13 @@
 import type { Patient } from '@govproc/core/patients';
 import type { ReportSource } from '@govproc/core/reports';
 import {
+  HISTORY_POINTS,
   isOutOfRange,
   type Note,
   type Point,
   type Series,
   shown,
+  shownPoint,
   trendOf,
 } from '@govproc/core/studies';
 import { type Section, sourcesOn } from '../compose-report';
@@ -13,9 +15,6 @@ import { previousIn } from '../findings';
 import { noteOn } from '../notes';
 import type { Wording } from '../wording';
 import { VISIT_TEXT } from './text';
-
-/** Twenty years of monthly results. */
-export const MOST_POINTS = 240;
 
 interface Visit {
   patient: Omit<Patient, 'id'>;
@@ -40,7 +39,7 @@ function describe(
   say: Wording,
 ): string {
   const t = VISIT_TEXT[say.language];
-  const latest = points.at(-1);
+  const latest = shownPoint({ points });
   if (!latest) return '';
   const unit = inWords ? latest.printed.unit : series.unit;
   const trend = trendOf(points);
@@ -50,10 +49,15 @@ function describe(
     t.latest(say.date(latest.date), say.standing({ ...latest, unit })),
     trend
       ? say.trend(trend, unit)
-      : say.change({ ...latest, value, unit, previous: previousIn(points) }),
+      : say.change({
+          ...latest,
+          value,
+          unit,
+          previous: latest === points.at(-1) ? previousIn(points) : null,
+        }),
     outside > 0 && points.length > 1 && t.outside(outside, points.length),
     target && t.target(say.withUnit(say.words.span(target, target.converted), unit)),
-    (pointCount > points.length || points.length === MOST_POINTS) && t.newestOnly(points.length),
+    (pointCount > points.length || points.length === HISTORY_POINTS) && t.newestOnly(points.length),
   ]
     .filter(Boolean)
     .join(' ');

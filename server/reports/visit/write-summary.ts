@@ -1,4 +1,5 @@
 import type { visitRequestSchema, VisitSummary } from '@govproc/core/reports';
+import { HISTORY_POINTS } from '@govproc/core/studies';
 import type { z } from 'zod';
 import { discardFiles, eraseFiles } from '../../files';
 import { describePerson, findSeries, notesOf, personOf } from '../../health';
@@ -7,7 +8,7 @@ import { sectionsMarkdown } from '../compose-report';
 import { drawers, savePdf } from '../pdf/workers';
 import { wordingFor } from '../wording';
 import { checkQuoted, holdPdf } from '../writings';
-import { composeVisit, MOST_POINTS, spokenSections, type VisitContent } from './compose-visit';
+import { composeVisit, spokenSections, type VisitContent } from './compose-visit';
 import { VISIT_TEXT } from './text';
 
 type Wanted = z.output<typeof visitRequestSchema> & { locale: string };
@@ -19,7 +20,7 @@ async function gather(ctx: Context, userId: string, wanted: Wanted) {
   const person = personOf(userId, wanted.patientId);
   const keys = [...new Set(wanted.keys)];
   const { from, to } = wanted;
-  const found = await findSeries(ctx, person, keys, { from, to, most: MOST_POINTS });
+  const found = await findSeries(ctx, person, keys, { from, to, most: HISTORY_POINTS });
   const absent = keys.filter((key) => !found.some((one) => one.key === key));
   const untested = await findSeries(ctx, person, absent, { most: 1 });
   if (untested.length < absent.length) throw notFound('Series');

@@ -24,6 +24,7 @@ export {
   useFindDuplicates,
   useOverview,
   useStudy,
+  useTrends,
 } from './queries';
 export { SeriesChecklist } from './SeriesChecklist';
 export { useChartsPdf } from './share';

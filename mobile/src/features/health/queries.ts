@@ -1,12 +1,14 @@
 import type { StoredFile } from '@govproc/core/cases';
-import type {
-  Comparison,
-  Overview,
-  Series,
-  Study,
-  StudyCorrection,
-  StudyInput,
-  StudySummary,
+import {
+  type Comparison,
+  type Overview,
+  type Series,
+  type SeriesTrend,
+  type Study,
+  type StudyCorrection,
+  type StudyInput,
+  type StudySummary,
+  trendsOf,
 } from '@govproc/core/studies';
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
@@ -51,6 +53,17 @@ export function useSeries(key: string): Loadable<Series | null> {
   }
   const isCurrent = whole.data?.pointCount === newest.pointCount && whole.data.unit === newest.unit;
   return { ...whole, data: isCurrent || whole.isFetching ? whole.data : newest };
+}
+
+/**
+ * The tests that have moved steadily, undefined while they are first read. A slow drift shows only
+ * in more results than the overview holds, so the overview answers only when the server cannot.
+ */
+export function useTrends(all: Series[]): SeriesTrend[] | undefined {
+  const whole = useQuery(
+    kept<Page<SeriesTrend>>(useDirectoryApi(), '/studies/trends', usePatientId()),
+  );
+  return whole.data?.items ?? (whole.isFetching ? undefined : trendsOf(all));
 }
 
 const studyList = (api: Api, patientId: string | null) =>

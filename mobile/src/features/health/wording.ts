@@ -7,7 +7,7 @@ import {
   sameWords,
   type Series,
   shown,
-  trendOf,
+  type Trend,
   unitAfterNumber,
 } from '@govproc/core/studies';
 import { remembered } from '@govproc/core/remembered';
@@ -47,10 +47,8 @@ export function useWording() {
     target: (target: NonNullable<Series['target']>, unit: string) =>
       unitAfterNumber(words.span(target, target.converted), typeset(unit)),
 
-    trend(points: Point[]): string | null {
-      const trend = trendOf(points);
-      return trend && words.trend(trend, format.calendarDate);
-    },
+    trend: (trend: Trend | null | undefined) =>
+      trend ? words.trend(trend, format.calendarDate) : null,
 
     /** Worked out from the numbers as shown, so that the reader's own subtraction agrees. */
     change(earlier: Point | null | undefined, later: Point | null | undefined): string | null {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { speak, stop } from 'expo-speech';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { openApp, press, server } from '@/testing';
 import { addStudy, glucose } from '../../../../server/health/testing/studies';
@@ -40,13 +41,20 @@ test('the phone reads a long report to its end, and prints and shares the server
   expect(startOf(shareAsync.mock.calls[0][0])).toBe('%PDF-');
 });
 
-test('a visit proposes what is out of range, and is heard with the questions', async () => {
+test('a visit proposes what is out of range or drifts slowly, and is heard with the questions', async () => {
   const agency = await server.agency();
   const citizen = await server.citizen(agency);
   await addStudy(citizen, {
     values: [glucose(100, { refLow: null, refText: '<100', refHighStrict: true })],
   });
+  // The newest twelve are level, so the dashboard's copy shows no move.
+  const studies = Array.from({ length: 36 }, (_, index) => ({
+    date: `${1980 + index}-03-01`,
+    values: [{ name: 'eGFR', value: Math.max(92 - index, 69), unit: 'mL/min/1.73m2' }],
+  }));
+  await citizen.post('/imports', { id: randomUUID(), studies });
   await openApp({ agency, citizen, path: '/visit' });
+  await screen.findByText(/^69 .*Fell steadily .* from 92 to 69$/);
 
   fireEvent.changeText(await screen.findByLabelText('What do you want to ask?'), 'Should I fast?');
   speak.mockClear();

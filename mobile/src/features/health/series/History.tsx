@@ -1,4 +1,4 @@
-import { isNumeric, type NumericPoint, type Series } from '@govproc/core/studies';
+import { isNumeric, type NumericPoint, type Series, shownPoint } from '@govproc/core/studies';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, ErrorNotice, ListenButton, Notice, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ function Latest({ series: { points, unit } }: { series: Series }) {
   const t = useSeriesText();
   const say = useWording();
   const change = useLatestChange(points);
-  const latest = points.at(-1);
+  const latest = shownPoint({ points });
   if (!latest) return null;
   return (
     <View className="max-w-full grow gap-0.5">

@@ -1,4 +1,11 @@
-import { isNumeric, isOutOfRange, type Point, type Series } from '@govproc/core/studies';
+import {
+  isNumeric,
+  isOutOfRange,
+  type Point,
+  type Series,
+  shownPoint,
+  trendOf,
+} from '@govproc/core/studies';
 import { useText } from '../text';
 import { useWording, withUnit } from '../wording';
 import { useSeriesText } from './text';
@@ -7,7 +14,8 @@ export function useLatestChange(points: Point[]): string | null {
   const t = useText();
   const say = useWording();
   const previous = points.at(-2);
-  const change = say.change(previous, points.at(-1));
+  const latest = points.at(-1);
+  const change = latest === shownPoint({ points }) ? say.change(previous, latest) : null;
   if (previous?.text) return change && `${change} (${say.date(previous.date)})`;
   return previous && change ? t('since', { change, date: say.date(previous.date) }) : null;
 }
@@ -18,13 +26,13 @@ export function useSummary(name: string, { unit, target }: Series, points: Point
   const say = useWording();
   const change = useLatestChange(points);
   const [first] = points;
-  const latest = points.at(-1);
+  const latest = shownPoint({ points });
   if (!first || !latest) return [];
 
   const result = (point: Point) => withUnit(say.amount(point), unit);
   const byValue = points.filter(isNumeric).sort((a, b) => a.value - b.value);
   const [lowest = latest, highest = latest] = [byValue[0], byValue.at(-1)];
-  const trend = say.trend(points);
+  const trend = say.trend(trendOf(points));
   const outside = points.filter(({ flag }) => isOutOfRange(flag)).length;
   const facts = [say.standing(latest), say.range(latest), change].filter(Boolean);
   const paragraphs = [

@@ -3,8 +3,8 @@ import {
   isNumeric,
   isOutOfRangeNow,
   type Series,
+  type SeriesTrend,
   shownPoint,
-  trendOf,
 } from '@govproc/core/studies';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,10 +15,10 @@ import { useLargeText } from '@/theme';
 import { useVisitText } from './text';
 
 /** What is out of range, then what has moved steadily, then what is pinned. */
-export function proposedKeys(all: Series[]): string[] {
+export function proposedKeys(all: Series[], trends: SeriesTrend[]): string[] {
   const reasons = [
     isOutOfRangeNow,
-    ({ points }: Series) => trendOf(points),
+    ({ key }: Series) => trends.some((trend) => trend.key === key),
     ({ pinned }: Series) => pinned,
   ];
   const keys = reasons.flatMap((holds) => all.filter((one) => holds(one)).map(({ key }) => key));
@@ -27,12 +27,13 @@ export function proposedKeys(all: Series[]): string[] {
 
 interface Props {
   all: Series[];
+  trends: SeriesTrend[];
   proposed: string[];
   keys: string[];
   onChange: (keys: string[]) => void;
 }
 
-export function TestsCard({ all, proposed, keys, onChange }: Props) {
+export function TestsCard({ all, trends, proposed, keys, onChange }: Props) {
   const t = useVisitText();
   const say = useWording();
   const language = useLanguage();
@@ -47,7 +48,7 @@ export function TestsCard({ all, proposed, keys, onChange }: Props) {
     const facts = [
       latest && withUnit(say.amount(latest), series.unit),
       latest && isOutOfRangeNow(series) && say.standing(latest),
-      say.trend(series.points),
+      say.trend(trends.find(({ key }) => key === series.key)),
       series.pinned && t('pinned'),
     ];
     return facts.filter(Boolean).join(' · ');

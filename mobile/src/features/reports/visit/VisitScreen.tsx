@@ -15,6 +15,7 @@ import {
   useOverview,
   usePatientId,
   usePersonName,
+  useTrends,
   useVisitQuestions,
 } from '@/features/health';
 import { useFormat } from '@/i18n';
@@ -41,7 +42,8 @@ export function VisitScreen() {
   const report = useText();
   const overview = useOverview();
   const all = everySeries(overview.data);
-  const proposed = proposedKeys(all);
+  const trends = useTrends(all);
+  const proposed = trends ? proposedKeys(all, trends) : [];
   const [ticked, setTicked] = useState<string[]>();
   const keys = ticked?.filter((key) => all.some((one) => one.key === key)) ?? proposed;
   const [period, setPeriod] = useState<Period>('all');
@@ -72,7 +74,7 @@ export function VisitScreen() {
     <Screen
       title={t('title')}
       subtitle={[name, t('subtitle')].filter(Boolean).join(' · ')}
-      query={overview}
+      query={trends ? overview : { ...overview, data: undefined, isFetching: true }}
       footer={footer}
     >
       {all.length === 0 ? (
@@ -83,7 +85,13 @@ export function VisitScreen() {
         />
       ) : (
         <>
-          <TestsCard all={all} proposed={proposed} keys={keys} onChange={setTicked} />
+          <TestsCard
+            all={all}
+            trends={trends ?? []}
+            proposed={proposed}
+            keys={keys}
+            onChange={setTicked}
+          />
           <Card title={t('period')} icon="date-range">
             <PeriodChoice value={period} onChange={setPeriod} />
             <ErrorNotice error={preview.error} />
