@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { openApp, press, server } from '@/testing';
 import { addStudy, glucose } from '../../../../server/health/testing/studies';
 
@@ -40,3 +41,16 @@ test('the phone charts two units as one line, and steps through it without the p
   });
   expect(await screen.findAllByTestId('chart-point')).toHaveLength(3);
 });
+
+if (Platform.OS === 'android') {
+  test('the system’s Back button leaves an empty study for the ways to add one', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const agency = await server.agency();
+    await openApp({ agency, citizen: await server.citizen(agency), path: '/study/new' });
+    await press(/^Enter by hand/);
+    await screen.findByText('Save study');
+    const [, newestHandler] = listen.mock.lastCall;
+    act(() => expect(newestHandler()).toBe(true));
+    expect(await screen.findByText('Choose a PDF')).toBeOnTheScreen();
+  });
+}
