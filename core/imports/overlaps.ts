@@ -1,12 +1,14 @@
 import { convert, identify } from '../analytes';
 import { isSameResult, testKeyOf } from '../extraction';
-import type { StudyValue } from '../studies';
+import { flagOf, isOutOfRange, type StudyValue } from '../studies';
 
 interface Day {
   date: string;
   patientId?: string | null;
   values: StudyValue[];
 }
+
+const isFlagged = (value: StudyValue) => isOutOfRange(flagOf(value));
 
 const detailOf = ({ mark, category, refLow, refHigh, refText, unit }: StudyValue) =>
   4 * Number((mark ?? category) !== null) +
@@ -20,6 +22,7 @@ const areComparable = (a: StudyValue, b: StudyValue) =>
  * Compares each value with the same person's results for its day and test, `stored` or not.
  * A repeat says what another says; of several printings, the one that says most is not one.
  * A rival says something else: it may be a second sample, or a slip that has since been corrected.
+ * So does one out of range whose stored copy is not, since dropping it would lose the lab's flag.
  */
 export function overlapsIn(studies: Day[], stored: Day[] = []) {
   const each = (days: Day[]) =>
@@ -29,7 +32,7 @@ export function overlapsIn(studies: Day[], stored: Day[] = []) {
         value,
         key: `${study.patientId ?? ''} ${study.date} ${testKeyOf(value)}`,
         // A day's own report has more of its results than a later one quotes.
-        rank: detailOf(value) + study.values.length / 1000,
+        rank: 8 * Number(isFlagged(value)) + detailOf(value) + study.values.length / 1000,
       })),
     );
   type Result = ReturnType<typeof each>[number];
@@ -42,12 +45,15 @@ export function overlapsIn(studies: Day[], stored: Day[] = []) {
   for (const result of each(studies).sort((a, b) => b.rank - a.rank)) {
     const { key, study, value } = result;
     const others = seen.get(key) ?? [];
-    if (others.some((other) => isSameResult(other.value, value))) {
+    const copies = others.filter((other) => isSameResult(other.value, value));
+    if (copies.some((copy) => isFlagged(copy.value) || !isFlagged(value))) {
       repeats.add(value);
       continue;
     }
-    if (others.some((other) => other.study !== study && areComparable(other.value, value)))
-      rivals.add(value);
+    const differs = others.some(
+      (other) => other.study !== study && areComparable(other.value, value),
+    );
+    if (differs || copies.length > 0) rivals.add(value);
     note(result);
   }
   return { repeats, rivals };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { isSamePerson, NO_QUESTIONS, NOBODY } from '../extraction';
 import { studyValueInputSchema } from '../studies';
-import { inParts, newsIn, planImport } from '.';
+import { inParts, newsIn, overlapsIn, planImport } from '.';
 
 const value = (fields, questions = {}) => ({
   ...studyValueInputSchema.parse(fields),
@@ -93,6 +93,27 @@ test('two files that differ on a day’s result raise a question, and two sample
     [],
   ]);
   expect(newsIn(plan(sources, { values: { [question.key]: { isRemoved: true } } })).added).toBe(2);
+});
+
+test('a name that fits two people does not make them one', () => {
+  const report = ([name, birthDate = null]) =>
+    source(name, [{ date: '2024-01-05', patient: { name, birthDate }, values: [] }]);
+  const owners = (...names) => plan(names.map(report)).studies.map(({ patientId }) => patientId);
+  expect(owners(['A. Vega'], ['Alberto Vega'], ['Ana Vega'])).toEqual([null, undefined, null]);
+  const namesakes = [['Ana Vega'], ['Ana Vega', '1980-01-01'], ['Ana Vega', '1951-05-14']];
+  expect(owners(...namesakes)).toEqual([null, null, undefined]);
+});
+
+test('a result out of range is no repeat of a copy that hides it', () => {
+  const day = (fields) => ({
+    date: '2024-01-05',
+    values: [value({ name: 'HbA1c', value: 5.7, unit: '%', ...fields })],
+  });
+  const [lenient, strict] = [day({ refText: '4-6', mark: 'N' }), day({ refText: '<5.7' })];
+  const counts = ({ repeats, rivals }) => [repeats.size, rivals.size];
+  expect(counts(overlapsIn([strict], [lenient]))).toEqual([0, 1]);
+  expect(counts(overlapsIn([strict], [lenient, strict]))).toEqual([1, 0]);
+  expect([...overlapsIn([lenient, strict]).repeats]).toEqual(lenient.values);
 });
 
 test.each([

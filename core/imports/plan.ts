@@ -99,22 +99,31 @@ export function planImport(
   chosen: Chosen,
   today: string,
 ) {
-  const people: PersonQuestion[] = [];
+  // "A. Vega" fits both Ana and Alberto, so a name must fit all that a person has been called.
+  const namesOf = new Map<PersonQuestion, PrintedPatient[]>();
   const dates = new Map<string, DateQuestion>();
   const asked = new Map<PlannedValue, Omit<ValueQuestion, 'study' | 'count'>[]>();
 
+  const takenForChosen = () =>
+    [...namesOf.values()].filter((names) => names.includes(chosen)).flat();
+
   function personOf(printed: PrintedPatient) {
     const isNamed = ({ name, birthDate }: PrintedPatient) => (name ?? birthDate) !== null;
-    const known = people.find(
-      (person) =>
-        isNamed(person.printed) === isNamed(printed) && isSamePerson(person.printed, printed),
-    );
-    if (known) return known.patientId;
+    for (const [person, names] of namesOf) {
+      const fits = names.every((name) => isSamePerson(name, printed));
+      if (!fits || isNamed(person.printed) !== isNamed(printed)) continue;
+      if (!names.some((name) => name.name === printed.name && name.birthDate === printed.birthDate))
+        names.push(printed);
+      return person.patientId;
+    }
     const key = `${printed.name} ${printed.birthDate}`;
     const given = answers.people?.[key];
-    const patientId = given === undefined && isSamePerson(printed, chosen) ? chosen.id : given;
-    people.push({ key, printed, patientId });
-    return patientId;
+    const isChosen =
+      given === undefined &&
+      [chosen, ...takenForChosen()].every((name) => isSamePerson(printed, name));
+    const person = { key, printed, patientId: isChosen ? chosen.id : given };
+    namesOf.set(person, isChosen ? [printed, chosen] : [printed]);
+    return person.patientId;
   }
 
   function dateOf(source: Source, study: ExtractedStudy, place: string) {
@@ -169,7 +178,7 @@ export function planImport(
       };
     }),
   );
-  return { studies, people, dates: [...dates.values()], asked, answers };
+  return { studies, people: [...namesOf.keys()], dates: [...dates.values()], asked, answers };
 }
 
 export type ImportPlan = ReturnType<typeof planImport>;

@@ -69,7 +69,8 @@ export const [useText, text] = defineText(
     repeated_name: 'This test is here twice, with different results. Is this name right?',
     unsure_specimen: 'Was this measured in blood or in urine?',
     missing_unit: 'This result has no unit. Which is it?',
-    other_result: 'This day already has another result for this test. Is this a second one?',
+    other_result:
+      'This day already has this test, with another result or not marked out of range. Keep this one too?',
     keepBoth: 'Keep both',
     asBefore: '{{unit}}, as before',
     otherUnit: 'Another unit',
@@ -188,7 +189,8 @@ export const [useText, text] = defineText(
     repeated_name: 'Esta prueba aparece dos veces, con resultados distintos. ¿Está bien el nombre?',
     unsure_specimen: '¿Se midió en sangre o en orina?',
     missing_unit: 'Este resultado no tiene unidad. ¿Cuál es?',
-    other_result: 'Ese día ya tiene otro resultado de esta prueba. ¿Es este un segundo resultado?',
+    other_result:
+      'Ese día ya tiene esta prueba, con otro resultado o sin marcar fuera de rango. ¿Conservar también este?',
     keepBoth: 'Conservar ambos',
     asBefore: '{{unit}}, como antes',
     otherUnit: 'Otra unidad',
