@@ -1,6 +1,7 @@
 import { RULE_WORDS } from '@govproc/core/catalog';
 import { readDate, readNumber, type Bound, type FieldDef, type Rule } from '@govproc/core/forms';
 import { fold, LANGUAGES } from '@govproc/core/language';
+import { remembered } from '@govproc/core/remembered';
 import { quote } from '../files/problem';
 
 type Verb = Exclude<
@@ -10,13 +11,14 @@ type Verb = Exclude<
 export type Question = Pick<FieldDef, 'key' | 'label' | 'type' | 'options' | 'format'>;
 
 /** Case, accents, quotation marks and a question's own marks do not matter. */
-const loosely = (text: string) =>
+const loosely = remembered(10_000, (text: string) =>
   fold(text)
     .replace(/[“”«»"¿?:]/g, ' ')
     .replace(/’/g, "'")
     .replace(/[()]|,(?= )/g, ' $& ')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim(),
+);
 
 /** Other ways to say it than an export's, each a verb and whether it is denied. */
 const ALSO: [Verb, boolean, string][] = [
