@@ -3,7 +3,7 @@ import type { SignableDocument } from './open-signable';
 import { restateFields, rewriteDrawings } from './restate';
 import { lockTest } from './restrictions';
 import type { Revision } from './syntax/revision';
-import { dict, readText, textString, type Dict } from './syntax/values';
+import { dict, readText, textString, type Dict, type Value } from './syntax/values';
 
 export const lockOn = (names: Iterable<string>) =>
   dict({ Type: 'SigFieldLock', Action: 'Include', Fields: Array.from(new Set(names), textString) });
@@ -50,10 +50,18 @@ export function lockFields(
 }
 
 /** The signature has to repeat its field's lock. */
-export function lockReferences({ file }: SignableDocument, lock: Dict) {
+export function lockReferences({ file, fields }: SignableDocument, lock: Dict) {
   // pyHanko fails on a list of encrypted names, so there the field's own lock has to do.
   if (file.encryption && lock.has('Fields')) return undefined;
   const TransformParams = new Map(lock).set('Type', 'TransformParams').set('V', '1.2');
+  if (file.get(lock, 'Action') === 'Include') {
+    // To pyHanko a listed "Date" also locks "Date2", so such a name is left to the field's lock.
+    const locks = lockTest(file, lock);
+    const open = [...fields.map(({ name }) => name), 'Signature1'].filter((name) => !locks(name));
+    const isSafe = (listed: Value) =>
+      !open.some((name) => name.startsWith(readText(file.get(listed))));
+    TransformParams.set('Fields', file.array(lock, 'Fields').filter(isSafe));
+  }
   const Data = file.trailer.get('Root');
   return [dict({ Type: 'SigRef', TransformMethod: 'FieldMDP', TransformParams, Data })];
 }

@@ -29,7 +29,7 @@ const BOXES = [
   tick('Check Box2', 130, 560),
   box('f1_10[0]', 'Tx', '72 250 300 270'),
   box('f1_11[0]', 'Tx', '340 250 440 270'),
-  box('f1_12[0]', 'Tx', '72 70 200 86'),
+  box('f1_01[0]_office', 'Tx', '72 70 200 86'),
   tick('Check Box3', 300, 72),
 ];
 
@@ -63,4 +63,8 @@ export const PERMIT_FORM = makeForm(BOXES, {
   },
 });
 
-export const PERMIT_BOXES = { applicant: 'f1_10[0]', number: 'f1_12[0]', paid: 'Check Box3' };
+export const PERMIT_BOXES = {
+  applicant: 'f1_10[0]',
+  number: 'f1_01[0]_office',
+  paid: 'Check Box3',
+};
