@@ -274,6 +274,7 @@ test('work follows a guest who signs in anywhere, and neither Back nor going off
   await button(page, 'Sign in').click();
   await signIn(page, citizen);
   await tab(page, 'Catalog').click();
+  await button(page, 'Saved and recent').click();
   await expect(heading(page, 'Saved')).toBeVisible();
   await page.getByRole('button', { name: PERMIT.name }).last().click();
   await expect(page.getByRole('checkbox', { name: /Proof of address/ })).toBeChecked();
