@@ -44,7 +44,8 @@ test('the detail tells a guest, offline, what applies to them, and Start carries
   await button(page, 'See what applies').click();
   await expect(heading(page, 'You can apply')).toBeHidden();
   await answer(page, 'How soon', 'Next day').click();
-  await button(page, 'See what applies').click();
+  // Start takes its place, and must not get the second tap.
+  await button(page, 'See what applies').dblclick();
   await expect(page.getByRole('checkbox')).toHaveText([/Photo ID/, /kinship/, /Death cert/]);
   await expect(text(page, '1 of 3 ready')).toBeVisible();
   await checkScreen(page, 'check-result');

@@ -59,6 +59,10 @@ test('an application is read, signed, voided by an edit, submitted, corrected an
   await sign(page, citizen.password);
   const code = await page.getByTestId('verification-code').innerText();
   await button(page, 'Next').click();
+  // A new description is no part of what was signed.
+  await agency.publish([{ ...LICENCE, requiredDocs: [], description: 'Now with a description' }]);
+  await button(page, 'Submit').click();
+  await expect(text(page, 'has just changed this procedure')).toBeVisible();
   await button(page, 'Submit').click();
   await expect(text(page, 'Case number')).toBeVisible();
 

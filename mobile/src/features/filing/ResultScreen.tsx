@@ -2,7 +2,7 @@ import { inLanguage } from '@govproc/core/catalog';
 import { Redirect, router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Screen } from '@/components/layout';
+import { Screen, useJustShown } from '@/components/layout';
 import { Button, Card, ConfirmSheet, Fact, IconCircle, Notice, Text } from '@/components/ui';
 import { WhatNext } from '@/features/cases';
 import { useProcedure } from '@/features/catalog';
@@ -12,7 +12,6 @@ import { useAgency, useUser } from '@/state/session';
 import { forgetReceipt, useReceipt, type Receipt } from './receipt';
 import { useText } from './text';
 import { TrackingCode } from './TrackingCode';
-import { useJustShown } from './use-just-shown';
 
 function Result({ receipt }: { receipt: Receipt }) {
   const t = useText();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AnswerList } from '@/components/forms';
-import { useGradual } from '@/components/layout';
+import { useGradual, useJustShown } from '@/components/layout';
 import { goToSignIn, useHere } from '@/components/navigation';
 import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
 import { LocationFacts, WhatNext } from '@/features/cases';
@@ -17,7 +17,6 @@ import type { Step } from './steps';
 import { StepScreen } from './StepScreen';
 import { useText } from './text';
 import type { Filing } from './use-filing';
-import { useJustShown } from './use-just-shown';
 import { useNeeds } from './use-needs';
 
 const FIRST_STEPS = 4;

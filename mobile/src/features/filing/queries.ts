@@ -22,8 +22,8 @@ function useSend({ body, documents, update }: Filing) {
     api.post<Case>('/cases', { ...body, draft }).catch((error: unknown) => {
       if (hasCode(error, 'file_missing')) documents.uploadAgain();
       else if (hasCode(error, 'signature_required')) update(() => ({ signedContent: '' }));
-      // The procedure may have changed since the catalog was fetched.
-      else if (error instanceof ApiError) void queries.invalidateQueries();
+      // The procedure, or the person's name, may have changed since it was fetched.
+      if (error instanceof ApiError) void queries.invalidateQueries();
       throw error;
     });
 }

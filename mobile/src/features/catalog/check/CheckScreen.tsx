@@ -3,7 +3,7 @@ import type { Part } from '@govproc/core/forms';
 import { Redirect } from 'expo-router';
 import { Fragment } from 'react';
 import { Questions, useAsking } from '@/components/forms';
-import { Screen } from '@/components/layout';
+import { Screen, useJustShown } from '@/components/layout';
 import { useParams } from '@/components/navigation';
 import { Button, Card, Notice, Text } from '@/components/ui';
 import { useSession } from '@/state/session';
@@ -32,7 +32,12 @@ function bySection(parts: Part[]) {
   return sections;
 }
 
-function Asking({ procedure, check }: { procedure: Procedure; check: Check }) {
+interface Props {
+  procedure: Procedure;
+  check: Check;
+}
+
+function Asking({ procedure, check }: Props) {
   const t = useCheckText();
   const asking = useAsking(check.form);
   const shown = asking.parts.filter(({ key }) => check.form.shown.has(key));
@@ -69,18 +74,21 @@ function Asking({ procedure, check }: { procedure: Procedure; check: Check }) {
   );
 }
 
-function Checking({ published }: { published: Procedure }) {
+function Outcome({ published, procedure, check }: Props & { published: Procedure }) {
   const t = useCheckText();
-  const procedure = useTranslation()(published);
-  const check = useCheck(procedure);
+  const justShown = useJustShown();
   const { personal, form } = check;
-  if (!check.finished) return <Asking procedure={procedure} check={check} />;
   return (
     <Screen
       title={t('result')}
       subtitle={procedure.name}
       offlineText={null}
-      footer={personal && mayStart(published, form.today) && <StartButton procedure={published} />}
+      footer={
+        personal &&
+        mayStart(published, form.today) && (
+          <StartButton procedure={published} disabled={justShown} />
+        )
+      }
     >
       <Availability procedure={procedure} />
       <Verdict check={check} onChange={() => check.finish(false)} />
@@ -92,6 +100,16 @@ function Checking({ published }: { published: Procedure }) {
       {personal && <Checklist published={published} procedure={personal} />}
       {personal && !whyNotOpen(published, form.today) && <Needs procedure={personal} />}
     </Screen>
+  );
+}
+
+function Checking({ published }: { published: Procedure }) {
+  const procedure = useTranslation()(published);
+  const check = useCheck(procedure);
+  return check.finished ? (
+    <Outcome published={published} procedure={procedure} check={check} />
+  ) : (
+    <Asking procedure={procedure} check={check} />
   );
 }
 

@@ -17,7 +17,7 @@ export function mayStart(procedure: Procedure, today: string): boolean {
   return !why || (why === 'elsewhere' && procedure.start === 'link' && !!procedure.url);
 }
 
-export function StartButton({ procedure }: { procedure: Procedure }) {
+export function StartButton({ procedure, disabled }: { procedure: Procedure; disabled?: boolean }) {
   const t = useDetailText();
   const common = useCommonText();
   const api = useApi();
@@ -45,6 +45,7 @@ export function StartButton({ procedure }: { procedure: Procedure }) {
           role="link"
           icon="open-in-new"
           label={t('startOnSite')}
+          disabled={disabled}
           onPress={() => outside.open(url)}
         />
       </>
@@ -55,9 +56,12 @@ export function StartButton({ procedure }: { procedure: Procedure }) {
       <Button
         icon="lock"
         label={common('signInRequired')}
+        disabled={disabled}
         onPress={() => goToSignIn(procedurePath(id))}
       />
     );
   }
-  return <Button label={t(draft ? 'continueDraft' : 'start')} onPress={start} />;
+  return (
+    <Button label={t(draft ? 'continueDraft' : 'start')} disabled={disabled} onPress={start} />
+  );
 }
