@@ -7,6 +7,8 @@ import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { fileForm, startTestServer } from '../../testing';
+import { ADMIN_KEY } from '../../testing/actors';
+import { runCli } from '../../testing/cli';
 import { requireTool } from '../../testing/tools';
 import { makePdf } from '../pdf/testing/make-pdf';
 import { sign } from '../pdf/testing/sign';
@@ -141,6 +143,16 @@ test.skipIf(!requireTool('pyhanko'))(
     ]);
   },
 );
+
+test('the operator distrusts a key from the command line, and then sees its successor', async () => {
+  const govproc = (...words) =>
+    runCli(['agency', ...words, '--url', server.url, '--key', ADMIN_KEY, '--json']);
+  await govproc('distrust-signing-key', agency.id, '--from', '2026-03-01');
+  expect(JSON.parse((await govproc('signing-keys', agency.id)).stdout).items).toMatchObject([
+    { distrustedFrom: null },
+    { distrustedFrom: '2026-03-01T00:00:00.000Z' },
+  ]);
+});
 
 test('the operator’s authority signs while it is set, and is trusted afterwards', async () => {
   const [own, stranger] = await Promise.all(
