@@ -181,6 +181,14 @@ test('awkward results draw well and can each be tapped', async ({ page, server }
   }
 });
 
+/** Runs in the page. */
+async function namesOfCopies() {
+  const done = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await done(indexedDB.open('govproc-cache-v1'));
+  return done(database.transaction('copies').objectStore('copies').getAllKeys());
+}
+
 test.describe('with the app installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -227,6 +235,15 @@ test.describe('with the app installed', () => {
     await checkSheet(page, 'health-delete');
     await button(page, 'Delete').click();
     await expect(row(page, /\d values?/)).toHaveCount(3);
+    await expect(page.getByTestId('health-tile').first()).toContainText('3Studies');
+    // The deletion dropped every copy, and the dashboard's and the list's are stored again last.
+    await expect
+      .poll(() => page.evaluate(namesOfCopies))
+      .toEqual(
+        expect.arrayContaining(
+          [/overview/, /%2Fstudies(?!%2F)/].map((name) => expect.stringMatching(name)),
+        ),
+      );
 
     await untilInstalled(page);
     await context.setOffline(true);

@@ -1,15 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Study, studyCorrectionSchema } from '@govproc/core/studies';
+import type { Study, studyCorrectionSchema, StudyValue } from '@govproc/core/studies';
 import type { z } from 'zod';
 import { ApiError, type Context, runHooks, timestamp } from '../platform';
 import { checkDate } from './check-date';
 import { checkRoom } from './check-room';
 import { forgetMoves } from './erase-studies';
 import { fileKeysOf, ownStudy, ownStudyRow } from './find-studies';
-import { changeProfile, personOf } from './profile';
+import { changeProfile, personOf, readChoices, writeChoices } from './profile';
 import { sortResults } from './sort-results';
 import { resultsOf } from './stored-results';
 import { replaceStudyFiles } from './study-files';
+import type { StudyRow } from './tables';
 
 declare module '../platform/hooks' {
   interface Hooks {
@@ -18,7 +19,28 @@ declare module '../platform/hooks' {
   }
 }
 
+const resultOf = ({ value, text }: StudyValue) => value ?? text ?? '';
+
 const FACTS = ['patientId', 'date', 'lab', 'fileKeys'] as const;
+
+/** A move names its result by value, and a corrected result must not fall back into its old chart. */
+async function followMoves(tx: Context, row: StudyRow, values: StudyValue[]) {
+  const choices = await readChoices(tx, row);
+  const before = resultsOf(row).values;
+  const edits = choices.edits.map((edit) => {
+    if (edit.kind !== 'move' || edit.studyId !== row.id) return edit;
+    const resultsIn = (all: StudyValue[]) =>
+      all.filter(({ name }) => name === edit.name).map(resultOf);
+    const [was, now] = [resultsIn(before), resultsIn(values)];
+    if (now.includes(edit.result)) return edit;
+    const corrected =
+      was.length === now.length
+        ? now[was.indexOf(edit.result)]
+        : now.find((one) => !was.includes(one));
+    return { ...edit, result: corrected ?? edit.result };
+  });
+  if (!isDeepStrictEqual(edits, choices.edits)) await writeChoices(tx, row, { ...choices, edits });
+}
 
 export async function correctStudy(
   ctx: Context,
@@ -48,7 +70,7 @@ export async function correctStudy(
     if (facts.patientId !== row.patientId) {
       await runHooks(tx, 'studyMoved', id);
       await forgetMoves(tx, [row]);
-    }
+    } else await followMoves(tx, row, values);
     await tx.db.updateTable('studies').set(change).where('id', '=', id).execute();
     await checkRoom(tx, userId);
     await sortResults(tx, [{ ...row, ...change }]);

@@ -212,3 +212,17 @@ Ampliación
 Sodio            140          mmol/L`),
   ).toMatchObject([{ mark: null, refText: 'Normal' }, { doubts: ['unsure_specimen'] }]);
 });
+
+test.each([
+  ['Gasometría arterial', { specimen: 'blood', doubts: [] }],
+  ['Equilibrio ácido base', { doubts: ['unsure_specimen'] }],
+])('a pH under "%s" does not pass for that of the urine above it', (heading, expected) => {
+  const page = `
+Orina de 24 horas
+Calcio           320          mg/24h    100 - 300
+Sodio            140          mmol/24h  40 - 220
+
+${heading}
+pH               7.31                   7.35 - 7.45`;
+  expect(judged(page).at(-1)).toMatchObject({ name: 'pH', ...expected });
+});

@@ -53,7 +53,8 @@ export function settingAfter(line: ParsedLine, setting: Setting): Setting {
     const mayBeHeading = !isPart && tail.length === 0 && canNameTest(title) && !isKnown(title);
     return mayBeHeading ? { ...setting, mayHaveEnded: true } : setting;
   }
-  if (!canNameTest(title) && !words.SPECIMEN_ONLY.test(plain)) return setting;
+  const endsUrine = named === 'blood' && setting.specimen === 'urine' && tail.length === 0;
+  if (!canNameTest(title) && !words.SPECIMEN_ONLY.test(plain) && !endsUrine) return setting;
   const isTest = isKnown(title);
   const next = { ...setting, section: isTest ? setting.section : title, isInNotes: false };
   if (named) return { ...next, ...sampled(named), testHeading: isTest ? name : undefined };
@@ -86,6 +87,8 @@ export function specimenFor(
     identify({ ...test, specimen: null }),
     identify({ ...test, specimen }),
   ];
+  // The table has no blood pH, but blood gases print one.
+  if (inUrine?.key === 'urine_ph') return { specimen, isOpen: !!mayHaveEnded };
   if (inBlood?.specimen !== 'blood' || inBlood === inUrine) return { specimen, isOpen: false };
   const hasEnded =
     !inUrine &&

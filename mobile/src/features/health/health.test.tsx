@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { openApp, press, server } from '@/testing';
 import { addStudy, glucose } from '../../../../server/health/testing/studies';
@@ -31,7 +31,11 @@ test('the phone charts two units as one line, and steps through it without the p
   await press('Add a note');
   fireEvent.changeText(await screen.findByLabelText('What happened'), 'Started metformin');
   await press('Save note');
-  expect(await screen.findByRole('button', { name: /Started metformin/ })).toBeOnTheScreen();
+  await press(/Started metformin/);
+  // As after a lost reply, or a deletion on another phone.
+  await citizen.delete(`/studies/notes/${(await citizen.get('/studies/overview')).notes[0].id}`);
+  await press(/^Delete/);
+  await waitFor(() => expect(screen.queryAllByText(/Started metformin/).length).toBe(0));
 
   await press('See with other tests');
   fireEvent.press(await screen.findByRole('checkbox', { name: /Sodium/ }));

@@ -13,7 +13,7 @@ import {
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/components/layout';
 import type { Api, Page } from '@/services/api';
-import { hasCode } from '@/services/errors';
+import { hasCode, unlessUnknown } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
 import { pagedQuery } from '@/state/pages';
 import { queryClient } from '@/state/queries';
@@ -137,7 +137,7 @@ export function useFindDuplicates() {
 export function useDeleteStudy(id: string, onDeleted: () => void) {
   const api = useDirectoryApi();
   return useMutation({
-    mutationFn: () => api.delete(studyPath(id)),
+    mutationFn: () => api.delete(studyPath(id)).catch(unlessUnknown),
     onSuccess() {
       onDeleted();
       return refreshHealth(api);

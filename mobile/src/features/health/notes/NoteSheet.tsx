@@ -3,6 +3,7 @@ import type { Note } from '@govproc/core/studies';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Button, ErrorNotice, Sheet, TextField } from '@/components/ui';
+import { unlessUnknown } from '@/services/errors';
 import { useDayField } from '../day-field';
 import { today } from '../periods';
 import { useArrangement } from '../series/queries';
@@ -17,7 +18,7 @@ export function NoteSheet({ note, onClose }: { note?: Note; onClose: () => void 
   const saving = useArrangement((api, { query }, date: string) =>
     api.post('/studies/notes', { ...query, id, date, text }),
   );
-  const deletion = useArrangement((api) => api.delete(`/studies/notes/${id}`));
+  const deletion = useArrangement((api) => api.delete(`/studies/notes/${id}`).catch(unlessUnknown));
   const isBlank = text.trim() === '';
 
   function save() {

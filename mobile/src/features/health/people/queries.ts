@@ -1,7 +1,7 @@
 import type { Patient } from '@govproc/core/patients';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Api, Page } from '@/services/api';
-import { hasCode } from '@/services/errors';
+import { hasCode, unlessUnknown } from '@/services/errors';
 import { DIRECTORY } from '@/services/network';
 import { clearStored, store, useStored } from '@/services/storage';
 import { useDirectoryApi } from '@/state/api';
@@ -73,7 +73,7 @@ export function useSavePatient(isNew: boolean) {
 export function useDeletePatient() {
   const api = useDirectoryApi();
   return useMutation({
-    mutationFn: (id: string) => api.delete(`${PATIENTS}/${id}`),
+    mutationFn: (id: string) => api.delete(`${PATIENTS}/${id}`).catch(unlessUnknown),
     onSuccess(_, id) {
       choosePerson(api, null);
       void clearStored(questionsOf(api, id));

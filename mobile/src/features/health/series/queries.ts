@@ -2,6 +2,7 @@ import type { Series, SeriesEdit, TargetChoice } from '@govproc/core/studies';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { Api } from '@/services/api';
+import { unlessUnknown } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
 import { recheckHealth } from '../copies';
 import { usePatientId } from '../people/queries';
@@ -45,6 +46,6 @@ export const useEditSeries = (follow: boolean) =>
 
 export const useUndoEdit = (openKey: string) =>
   useArrangement(async (api, person, { id, kind, from }: Series['edits'][number]) => {
-    await api.delete(`/studies/series-edits/${id}`, person);
+    await api.delete(`/studies/series-edits/${id}`, person).catch(unlessUnknown);
     if (kind !== 'merge' && from !== openKey) router.setParams({ key: from });
   });

@@ -10,7 +10,7 @@ import {
 import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import { choosePerson, healthKey, refreshHealth } from '@/features/health';
 import type { Api, Page } from '@/services/api';
-import { hasCode } from '@/services/errors';
+import { unlessUnknown } from '@/services/errors';
 import { useDirectoryApi } from '@/state/api';
 import { queryClient } from '@/state/queries';
 import { isUnderWay } from '../queries';
@@ -129,19 +129,14 @@ export function useImport(id: string) {
   const api = useDirectoryApi();
   return useQuery({
     queryKey: healthKey(api, '/imports', id),
-    queryFn: () => api.get<Import>(`/imports/${encodeURIComponent(id)}`).catch(nullIfGone),
+    queryFn: () => api.get<Import>(`/imports/${encodeURIComponent(id)}`).catch(unlessUnknown),
   });
-}
-
-function nullIfGone(error: unknown): null {
-  if (hasCode(error, 'not_found')) return null;
-  throw error;
 }
 
 export function useUndoImport(id: string) {
   const api = useDirectoryApi();
   return useMutation({
-    mutationFn: () => api.delete(`/imports/${encodeURIComponent(id)}`).catch(nullIfGone),
+    mutationFn: () => api.delete(`/imports/${encodeURIComponent(id)}`).catch(unlessUnknown),
     onSuccess: () => refreshHealth(api),
   });
 }
