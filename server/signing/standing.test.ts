@@ -56,6 +56,21 @@ test('a later signature does not revive a revoked permit, and cannot itself be r
   expect((await byFile(await citizen.download(signature.fileKey))).standing).toBe('revoked');
 });
 
+test('a document that has ended, or would end sooner, is not issued or sent for signing again', async () => {
+  const permit = await issuePermit(agency, citizen, { resultValidUntil: '2098-12-31' });
+  const copy = await agency.upload(await citizen.download(permit.fileKey));
+  const { id } = await citizen.fileCase();
+  await agency.move(id, 'in_review');
+  const move = (to, more) => agency.outcome('POST', `/office/cases/${id}/status`, { to, ...more });
+  const issue = ({ fileKey }, more) => move('approved', { resultFileKeys: [fileKey], ...more });
+  expect(await issue(permit, { resultValidUntil: '2099-12-31' })).toBe('422 unsealable');
+
+  await revoke(permit);
+  expect([await issue(permit), await issue(copy)]).toEqual(['422 unsealable', '422 unsealable']);
+  expect(await move('action_required', { signFileKey: copy.fileKey })).toBe('422 unsignable');
+  expect(await issue(copy, { unsealed: true })).toBe('200');
+});
+
 test('a document and an earlier file are attached by key, by their holder alone', async () => {
   const [owner, stranger] = [await server.citizen(agency), await server.citizen(agency)];
   const proof = ({ fileKey }) => ({ attachments: [{ docKey: 'proof', fileKey }] });

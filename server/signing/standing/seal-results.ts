@@ -2,6 +2,7 @@ import type { StatusRequest } from '../../cases';
 import { getFile, type FileRow } from '../../files';
 import { ApiError, invalid, type Context } from '../../platform';
 import { signFile } from '../sign-file';
+import { whyEnded } from './why-ended';
 
 const isPdf = ({ mime }: FileRow) => mime === 'application/pdf';
 
@@ -15,14 +16,18 @@ const wishesIn = ({ change: { sealField, resultValues, resultValidUntil } }: Sta
 async function seal(ctx: Context, request: StatusRequest, file: FileRow): Promise<string> {
   const { row, change } = request;
   const wishes = wishesIn(request);
+  if (!isPdf(file)) return file.fileKey;
+  const ended = await whyEnded(ctx, file.fileKey, change.resultValidUntil);
   const hasOurSeal = file.signed === 1 && file.ownerId === null;
-  if (!isPdf(file) || (hasOurSeal && !wishes.any)) return file.fileKey;
+  if (hasOurSeal && !ended && !wishes.any) return file.fileKey;
 
-  const copy = await signFile(ctx, request, file.fileKey, {
-    signer: { kind: 'agency' },
-    signField: change.sealField,
-    values: change.resultValues,
-  });
+  const copy =
+    ended ??
+    (await signFile(ctx, request, file.fileKey, {
+      signer: { kind: 'agency' },
+      signField: change.sealField,
+      values: change.resultValues,
+    }));
   if (!copy.ok) {
     if (change.unsealed && !wishes.any) return file.fileKey;
     const advice = wishes.any ? '' : ' To issue it without a seal, set unsealed (--unsealed).';
