@@ -2,7 +2,7 @@ import { LIMITS } from '@govproc/core/limits';
 import { dropOfficeEvents } from '../feed';
 import { eraseFiles } from '../files';
 import { dropMail } from '../mail';
-import { DAY, runHooks, scrubSoon, timestamp, type Context } from '../platform';
+import { DAY, lockingRows, runHooks, scrubSoon, timestamp, type Context } from '../platform';
 import { caseHolder } from './attachments';
 import { lockCase } from './find-case';
 
@@ -25,6 +25,7 @@ export async function detachPerson(tx: Context, personId: string): Promise<void>
     .select('id')
     .where('personId', '=', personId)
     .where('status', '=', 'draft')
+    .$call(lockingRows(tx))
     .execute();
   for (const { id } of drafts) await eraseCase(tx, id);
   await tx.db.updateTable('cases').set({ userId: null }).where('personId', '=', personId).execute();

@@ -1,14 +1,16 @@
 import type { Procedure, ProcedureSigner } from '@govproc/core/catalog';
+import { holdAccount } from '../accounts';
 import type { AgencyRow } from '../agencies';
-import { lockCase, requestOf, type CaseRow } from '../cases';
+import { findCase, lockCase, requestOf, type CaseRow } from '../cases';
 import { procedureVersion } from '../catalog';
 import type { Hold } from '../files';
-import type { Context } from '../platform';
+import { ApiError, type Context } from '../platform';
 import { subjectOf, type Edition } from './application/edition';
 import { reviewEdition } from './application/void-application';
 import { listSignatures } from './find-signatures';
 import { privateHold } from './offer-store';
 import { signerBox } from './pdf/roles';
+import { invitationEnded } from './refusals';
 import { getInvitation, invitationHold, isUsable } from './signers/invitation-store';
 import type { SignatureRow } from './tables';
 
@@ -53,8 +55,19 @@ async function awaitedRequest(tx: Context, row: CaseRow): Promise<Awaited | unde
   };
 }
 
+/** A signature adds to the data of its signer and of the applicant, so neither may be erased meanwhile. */
+async function holdAccounts(tx: Context, { caseId, userId, invitationId }: Party) {
+  await holdAccount(tx, userId);
+  const applicantId = invitationId && (await findCase(tx, caseId))?.userId;
+  if (!applicantId) return;
+  await holdAccount(tx, applicantId).catch((error: unknown) => {
+    throw error instanceof ApiError ? invitationEnded() : error;
+  });
+}
+
 /** Locks the case, and voids what a change has outdated. */
 export async function findAwaited(tx: Context, party: Party): Promise<Awaited | undefined> {
+  await holdAccounts(tx, party);
   const row = await lockCase(tx, party.caseId);
   const reviewed = await reviewEdition(tx, party.agency, row);
   if (!reviewed) return party.invitationId ? undefined : awaitedRequest(tx, row);

@@ -1,8 +1,18 @@
+import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { erasePerson, lockUser } from '../accounts';
 import { startServer } from '../app';
-import { MINUTE } from '../platform';
+import { MINUTE, runHooks } from '../platform';
 import { startTestServer } from '../testing';
-import { consentTo, enrolPhone, newDeviceKey, offerOf, requestSignature } from './testing/scenes';
+import {
+  consentTo,
+  enrolPhone,
+  HOUSING,
+  inviteSpouse,
+  newDeviceKey,
+  offerOf,
+  requestSignature,
+} from './testing/scenes';
 
 let server, twin, agency;
 beforeAll(async () => {
@@ -200,4 +210,29 @@ describe('a device', () => {
     const signedIn = citizen.with({ authorization: `Bearer ${token}` });
     expect((await signedIn.get('/signing-devices')).items).toEqual([]);
   });
+});
+
+test('a signer waits for the applicant’s erasure, and does not deadlock with it', async ({
+  skip,
+}) => {
+  skip(!twin, 'SQLite runs one transaction at a time');
+  const at = await server.agency({ procedures: [HOUSING] });
+  const [ana, luis] = [await server.citizen(at), await server.citizen(at)];
+  const path = `/invitations/${(await inviteSpouse(ana)).code}`;
+  const { sha256 } = await luis.post(`${path}/signing`);
+  const waiting = async () =>
+    (await sql`select 1 from pg_locks where not granted`.execute(server.ctx.db)).rows.length;
+  const erase = (begun) =>
+    server.ctx.transaction(async (tx) => {
+      await lockUser(tx, ana.user.id);
+      begun();
+      await vi.waitUntil(waiting, { timeout: 20_000 });
+      await runHooks(tx, 'erasePrivateData', ana.user.id);
+      await erasePerson(tx, ana.user.id);
+    });
+  let erased;
+  midway(() => new Promise((begun) => (erased = erase(begun))));
+  const outcome = await luis.outcome('POST', `${path}/sign`, { sha256, password: luis.password });
+  await erased;
+  expect(outcome).toBe('409 invitation_ended');
 });
