@@ -1,5 +1,6 @@
 import { confirmAtDesk } from '../server/identity/testing/desk';
 import { publishHousingForm } from '../server/signing/testing/form-pdfs';
+import { HOUSING, inviteSpouse, signCase, signInvited } from '../server/signing/testing/scenes';
 import { fileForm } from '../server/testing';
 import { button, checkScreen, checkSheet, expect, field, openApp, test, text } from './support';
 import { showAs, sign } from './support/signing';
@@ -84,4 +85,37 @@ test('an agency’s own form is answered on a phone, and signed by two people', 
   });
   const { paragraphs } = await ana.get(`/files/${issued}/pages/1/text`);
   expect(paragraphs.join()).toMatch(/1 Elm Street.*Luis Ortega.*G-77/s);
+});
+
+test('an applicant is told who must still sign, and discarding a draft ends its invitation', async ({
+  page,
+  server,
+}) => {
+  const agency = await server.agency({ procedures: [HOUSING] });
+  const [ana, luis] = [await server.citizen(agency), await server.citizen(agency)];
+  const { id, code, submit } = await inviteSpouse(ana);
+  await signInvited(luis, code);
+  await submit();
+  await agency.move(id, 'action_required', { correctFields: ['address'] });
+  await ana.post(`/cases/${id}/responses`, { id: crypto.randomUUID(), answers: { address: '2' } });
+  await signCase(ana, id);
+  await openApp(page, { agency, citizen: ana, path: `/case/${id}` });
+  await expect(button(page, 'See who is missing')).toBeVisible();
+
+  await page.goto(`${server.url}/file/housing`);
+  await field(page, 'Address').fill('1 Elm Street');
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await button(page, 'Next').click();
+  await sign(page, ana.password);
+  await button(page, 'Invite').click();
+  await field(page, 'Their e-mail').fill(luis.email);
+  await button(page, 'Send by e-mail').click();
+  const invitation = await text(page, /^(\w{4}-){3}\w{4}$/).innerText();
+  await button(page, 'Close').click();
+  await button(page, 'Next').click();
+  await button(page, 'Discard draft').click();
+  await button(page, 'Discard').click();
+  await expect
+    .poll(() => luis.outcome('POST', `/invitations/${invitation}/signing`, {}))
+    .toBe('409 invitation_ended');
 });

@@ -4,6 +4,7 @@ import { freeSeatOf } from '../appointments';
 import { lockCase } from '../cases';
 import { queueMail } from '../mail';
 import { sha256, timestamp, type Context } from '../platform';
+import { casesSignedForOthers } from '../signing';
 import { filedCases, getDeletion } from './find-deletions';
 import { askAgency } from './requests';
 import { farewellMail } from './text';
@@ -29,13 +30,16 @@ async function eraseAccount(tx: Context, userId: string, { agencies }: Deletion)
 }
 
 /**
- * Asks every agency that has a case it has not answered for.
+ * Asks every agency that has a case, or a signature in another's case, that it has not answered for.
  * Erases the account when no answer is outstanding. Call it under `lockDeletion`.
  */
 export async function advanceDeletion(tx: Context, userId: string): Promise<Deletion> {
   const deletion = await getDeletion(tx, { userId });
   const { receipt, agencies } = deletion;
-  const cases = await filedCases(tx, { userId }).execute();
+  const cases = [
+    ...(await filedCases(tx, { userId }).execute()),
+    ...(await casesSignedForOthers(tx, userId)),
+  ];
   const unasked = cases.filter(
     (filed) =>
       !agencies.some(

@@ -12,15 +12,20 @@ import { applicantSchema, eraseCase, lockCase } from '../cases';
 import { queueMail } from '../mail';
 import { notify } from '../notifications';
 import { ApiError, pageOf, readCursor, timestamp, type Context } from '../platform';
+import { casesSignedForOthers, eraseSignerAt } from '../signing';
 import { advanceDeletion } from './advance-deletion';
 import { agencyDeletions, filedCases, noSuchRequest } from './find-deletions';
 import { lockDeletion } from './requests';
 import { farewellMail } from './text';
 
+const casesSchema = z.array(caseSchema.pick({ id: true, number: true, status: true }));
+
 /** A request as its agency sees it. It names the person and their cases only until it is answered. */
 export const officeDeletionSchema = agencyDeletionSchema.extend({
   applicant: applicantSchema.nullable(),
-  cases: z.array(caseSchema.pick({ id: true, number: true, status: true })),
+  cases: casesSchema,
+  /** Other people's cases that the person signed by invitation. */
+  signedCases: casesSchema,
 });
 export type OfficeDeletion = z.infer<typeof officeDeletionSchema>;
 
@@ -45,11 +50,14 @@ const getRequest = (ctx: Context, agencyId: string, id: string) =>
     .executeTakeFirstOrThrow(noSuchRequest);
 
 async function present(ctx: Context, request: Request): Promise<OfficeDeletion> {
-  if (request.answeredAt) return { ...request, applicant: null, cases: [] };
+  const { agencyId, userId, answeredAt } = request;
+  if (answeredAt) return { ...request, applicant: null, cases: [], signedCases: [] };
+  const signed = userId ? await casesSignedForOthers(ctx, userId) : [];
   return {
     ...request,
-    applicant: request.userId ? await getUser(ctx, request.userId) : null,
+    applicant: userId ? await getUser(ctx, userId) : null,
     cases: await casesIn(ctx, request),
+    signedCases: signed.filter((row) => row.agencyId === agencyId),
   };
 }
 
@@ -90,6 +98,7 @@ export async function answerDeletion(
         await queueMail(tx, { to, ...farewellMail(languageOf(agency.locale), 'case', [answered]) });
     }
     if (userId) {
+      if (outcome === 'erased') await eraseSignerAt(tx, agency.id, userId);
       await notify(tx, 'deletion_answered', { userId, agencyId: agency.id });
       await advanceDeletion(tx, userId);
     }

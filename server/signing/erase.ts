@@ -1,6 +1,5 @@
 import { findAgency } from '../agencies';
 import { lockCase } from '../cases';
-import { recordOfficeEvent } from '../feed';
 import { eraseFiles } from '../files';
 import type { Context } from '../platform';
 import { pendingEdition } from './application/edition';
@@ -20,7 +19,7 @@ export async function eraseSigningOfCase(tx: Context, caseId: string): Promise<v
 
 /**
  * Takes a person out of the applications that others invited them to. One that is not filed yet
- * is voided. A filed one is the agency's record, so the agency is told.
+ * is voided. A filed one is the agency's, which has by now answered their deletion request.
  */
 export async function eraseSigner(tx: Context, userId: string): Promise<void> {
   for (const { id, caseId, edition } of await invitationsOf(tx, userId)) {
@@ -35,7 +34,6 @@ export async function eraseSigner(tx: Context, userId: string): Promise<void> {
     await eraseFiles(tx, invitationHolder(id));
     if (removed?.state !== 'signed' || !agency) continue;
     if ((await pendingEdition(tx, agency, row))?.id === edition) await voidUnfiled(tx, agency, row);
-    else await recordOfficeEvent(tx, { agencyId: agency.id, type: 'case.signer_erased', caseId });
   }
   await tx.db
     .updateTable('signatures')

@@ -17,6 +17,8 @@ import { closeExpiredInvitations } from './signers/invitation-store';
 import { sealResults } from './standing/seal-results';
 import { migrations } from './tables';
 
+export { casesSignedForOthers, eraseSignerAt } from './signers/signed-for-others';
+
 const ROUTES = [
   signatureRoutes,
   invitationRoutes,

@@ -1,9 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { erasePerson } from '../accounts';
 import { eraseCase } from '../cases';
 import { confirmAtDesk } from '../identity/testing/desk';
 import { DAY } from '../platform';
-import { fileForm, startTestServer } from '../testing';
+import { fileForm, runCli, startTestServer } from '../testing';
 import {
   enrolPhone,
   HOUSING,
@@ -146,7 +145,10 @@ test('a correction counts once all have signed again, and replaces the first app
   const first = await signInvited(luis, code);
   await submit();
   const correct = async (address) => {
-    const { request } = await agency.move(id, 'action_required', { correctFields: ['address'] });
+    const { request } = await agency.move(id, 'action_required', {
+      correctFields: ['address'],
+      note: address,
+    });
     await ana.post(`/cases/${id}/responses`, {
       id: crypto.randomUUID(),
       requestId: request.id,
@@ -177,6 +179,8 @@ test('a correction counts once all have signed again, and replaces the first app
     'replaced',
     'current',
   ]);
+  const settings = { GOVPROC_URL: server.url, AGENCY_KEY: agency.key };
+  expect((await runCli(['office', 'case', id], settings)).stdout).toMatch(/pdf: replaced\n.*pdf\n/);
 });
 
 test('a correction keeps the applicant as filed, whoever the account now names', async () => {
@@ -221,19 +225,35 @@ test('where identity is needed, every signer is confirmed, and signs under that 
   expect(await submit()).toBe('200');
 });
 
+test('a draft that is given up ends its invitations, and a filed case cannot be', async () => {
+  const [draft, filed] = [await inviteSpouse(ana), await inviteSpouse(ana)];
+  const abandon = ({ id }) => ana.outcome('DELETE', `/cases/${id}/signatures`);
+  await open(luis, draft.code);
+  expect([await abandon(draft), await abandon(draft)]).toEqual(['204', '204']);
+  expect(await open(luis, draft.code)).toBe('409 invitation_ended');
+  expect(await luis.outcome('GET', `/files/${draft.record.fileKey}`)).toBe('404 not_found');
+
+  await signInvited(luis, filed.code);
+  await filed.submit();
+  expect(await abandon(filed)).toBe('409 nothing_to_sign');
+});
+
 test('deletion covers both the signer and the applicant', async () => {
   const spouse = await server.citizen(agency);
   const [filed, draft] = [await inviteSpouse(ana), await inviteSpouse(ana)];
   const kept = await signInvited(spouse, filed.code);
   await signInvited(spouse, draft.code);
   await filed.submit();
-  await erasePerson(server.ctx, spouse.user.id);
+  await spouse.post('/users/deletion', { password: spouse.password });
+  const [request] = (await agency.get('/office/deletions?outcome=pending')).items;
+  expect(request).toMatchObject({ cases: [], signedCases: [{ id: filed.id }] });
+  await agency.post(`/office/deletions/${request.id}/answer`, { outcome: 'erased' });
 
   expect(await draft.submit()).toBe('422 signature_required');
   expect((await verify(agency, kept)).valid).toBe(true);
-  const { items } = await agency.get('/office/events?limit=200');
-  expect(items.filter(({ type }) => type === 'case.signer_erased')).toMatchObject([
-    { caseId: filed.id },
+  expect((await agency.get(`/office/cases/${filed.id}/signatures`)).items).toMatchObject([
+    { signerName: ana.user.fullName, signerNationalId: ana.user.nationalId },
+    { signerLabel: 'Spouse', signerName: '', signerNationalId: '' },
   ]);
   for (const table of [
     'invitations',

@@ -49,7 +49,8 @@ async function listSignatures(reference: string, options: Options) {
   const path = `${await casePath(options, reference)}/signatures`;
   printList(options, await readList<SignatureRecord>(options, path), {
     SIGNED: ({ signedAt }) => clockTime(signedAt),
-    BY: ({ signerName }) => signerName,
+    AS: ({ signerLabel }) => signerLabel ?? 'Applicant',
+    BY: ({ signerName }) => signerName || '(erased)',
     WITH: ({ method }) => method,
     CODE: ({ verificationCode }) => verificationCode,
     FILE: ({ fileName }) => fileName,

@@ -4,6 +4,8 @@ import { connect } from '../client';
 import { printList, printRecord } from '../output';
 import { clockTime, once, readList, type NewCommand, type Options } from './shared';
 
+const numbersOf = (cases: OfficeDeletion['cases']) => cases.map(({ number }) => number).join(' ');
+
 async function listDeletions(options: Options & { outcome: string }) {
   const filter = { outcome: options.outcome };
   printList(options, await readList<OfficeDeletion>(options, '/office/deletions', filter), {
@@ -12,7 +14,8 @@ async function listDeletions(options: Options & { outcome: string }) {
     OUTCOME: ({ outcome }) => outcome,
     PERSON: ({ applicant, answeredAt }) =>
       applicant ? `${applicant.fullName} (${applicant.nationalId})` : answeredAt ? '' : 'A guest',
-    CASES: ({ cases }) => cases.map(({ number }) => number).join(' '),
+    CASES: ({ cases }) => numbersOf(cases),
+    'ALSO SIGNED': ({ signedCases }) => numbersOf(signedCases),
   });
 }
 

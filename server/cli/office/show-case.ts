@@ -90,7 +90,11 @@ export async function showCase(reference: string, options: Options) {
   printAnswers(detail);
   printSection(
     'Files',
-    attachments.map(({ role, label, name }) => [role, label, name]),
+    attachments.map(({ role, label, name, outcome }) => [
+      role,
+      label,
+      outcome ? `${name}: ${outcome}` : name,
+    ]),
   );
   printSection(
     'Timeline',

@@ -5,6 +5,7 @@ import { mailNews, notify } from '../../notifications';
 import { timestamp, type Context } from '../../platform';
 import { editionSignatures } from '../find-signatures';
 import { withdrawOffers } from '../offer-store';
+import { nothingToSign } from '../refusals';
 import { endInvitation, listInvitations } from '../signers/invitation-store';
 import { pendingEdition } from './edition';
 
@@ -69,6 +70,15 @@ export async function reviewEditionsOf(tx: Context, signerId: string): Promise<v
     const agency = await findAgency(tx, row.agencyId);
     if (agency) await reviewEdition(tx, agency, row);
   }
+}
+
+/** The applicant gives a draft up, so nobody should still be asked to sign it. */
+export function abandonDraft(ctx: Context, agency: AgencyRow, { id }: CaseRow): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    const row = await lockCase(tx, id);
+    if (row.status !== 'draft') throw nothingToSign();
+    await voidUnfiled(tx, agency, row);
+  });
 }
 
 /** An agency's move ends its request, and with it a correction that some have yet to sign. */

@@ -10,6 +10,7 @@ import { ACCOUNT, accountOf, callerOf } from '../../access';
 import { agencyOf, requestLanguage } from '../../agencies';
 import { agencyCase, ownCase } from '../../cases';
 import { idParams, listOf, noContent, type Api, type Context } from '../../platform';
+import { abandonDraft } from '../application/void-application';
 import type { Party } from '../awaited';
 import { filedSignatures, listSignatures } from '../find-signatures';
 import { offerDocument } from '../offers';
@@ -102,6 +103,27 @@ export function signatureRoutes(api: Api, ctx: Context): void {
       ),
     };
   });
+
+  api.delete(
+    '/cases/:id/signatures',
+    {
+      config: ACCOUNT,
+      schema: {
+        summary: 'Void the signatures on a draft, and end its invitations',
+        params: idParams,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const agency = agencyOf(request);
+      await abandonDraft(
+        ctx,
+        agency,
+        await ownCase(ctx, agency, accountOf(request), request.params.id),
+      );
+      return reply.code(204).send();
+    },
+  );
 
   api.get('/office/cases/:id/signatures', { schema: auditRecords }, async (request) => {
     const { id } = await agencyCase(ctx, agencyOf(request), request.params.id);

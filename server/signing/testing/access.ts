@@ -34,6 +34,9 @@ export const access: AccessTable = {
     return { path: `/cases/${id}/decline`, body: { requestId, reason: 'The fee is wrong' } };
   },
   'GET /cases/:id/signatures': ({ filed }) => ({ path: `/cases/${filed.id}/signatures` }),
+  'DELETE /cases/:id/signatures': async (scene) => ({
+    path: `/cases/${(await invitedBy(scene, scene.owner)).id}/signatures`,
+  }),
   'GET /office/cases/:id/signatures': ({ filed }) => ({
     path: `/office/cases/${filed.id}/signatures`,
   }),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { goBack } from '@/components/navigation';
 import { Button, ConfirmSheet } from '@/components/ui';
+import { useAbandon } from '@/features/signing';
 import { useApi } from '@/state/api';
 import { discardDraft, draftKey, type Draft } from '@/state/drafts';
 import { useText } from './text';
@@ -17,6 +18,15 @@ export function DiscardDraft({ draft, prominent, disabled, onDiscarded = goBack 
   const t = useText();
   const api = useApi();
   const [asking, setAsking] = useState(false);
+  const abandon = useAbandon(draft.caseId);
+  const effect = draft.awaitsOthers ? 'discardInvited' : 'discardWarning';
+
+  function discard() {
+    setAsking(false);
+    void discardDraft(draftKey(api, draft.procedureId));
+    onDiscarded();
+  }
+
   return (
     <>
       <Button
@@ -31,13 +41,13 @@ export function DiscardDraft({ draft, prominent, disabled, onDiscarded = goBack 
         icon="delete"
         tone="danger"
         title={t('discardDraft')}
-        message={t(draft.unanswered ? 'discardUnanswered' : 'discardWarning')}
+        message={t(draft.unanswered ? 'discardUnanswered' : effect)}
         confirmLabel={t('discard')}
-        onConfirm={() => {
-          setAsking(false);
-          void discardDraft(draftKey(api, draft.procedureId));
-          onDiscarded();
-        }}
+        onConfirm={() =>
+          draft.awaitsOthers ? abandon.mutate(undefined, { onSuccess: discard }) : discard()
+        }
+        busy={abandon.isPending}
+        error={abandon.error}
       />
     </>
   );

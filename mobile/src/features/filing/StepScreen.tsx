@@ -20,7 +20,12 @@ interface Props {
 
 function VoidSignature({ filing }: { filing: Filing }) {
   const t = useText();
-  return useNeeds(filing).signatureVoid && <Notice tone="warning" text={t('signatureVoid')} />;
+  const text = [t('signatureVoid'), filing.procedure.signers?.length && t('othersVoid')];
+  return (
+    useNeeds(filing).signatureVoid && (
+      <Notice tone="warning" text={text.filter(Boolean).join(' ')} />
+    )
+  );
 }
 
 /** What every step of the wizard has: progress, its title, Back and Next. */

@@ -29,6 +29,7 @@ export const [useText] = defineText(
     othersNeeded: 'Others must still sign the application.',
     signatureVoid:
       'The application changed after you signed it, so that signature no longer counts. Sign it again.',
+    othersVoid: 'Anyone else who signed must be invited again.',
     signLater: 'The application can be signed once it is complete.',
     reviewHint: 'Check everything. It goes only to {{agency}}.',
     nothingAttached: 'Nothing attached',
@@ -42,6 +43,8 @@ export const [useText] = defineText(
     discard: 'Discard',
     discardDraft: 'Discard draft',
     discardWarning: 'Your answers and files for this procedure will be deleted from this phone.',
+    discardInvited:
+      'Your answers and files will be deleted from this phone. The signatures so far will no longer count, and your invitations will stop working.',
     discardUnanswered:
       'This may already have reached the agency, and discarding it would not withdraw it. Submit it again to find out: it is never filed twice.',
     not_yet: 'Applications open on {{date}}',
@@ -104,6 +107,7 @@ export const [useText] = defineText(
     othersNeeded: 'Aún deben firmar la solicitud otras personas.',
     signatureVoid:
       'La solicitud cambió después de firmarla, así que esa firma ya no vale. Fírmela de nuevo.',
+    othersVoid: 'Si alguien más firmó, tendrá que invitarle otra vez.',
     signLater: 'Podrá firmar la solicitud cuando esté completa.',
     reviewHint: 'Compruebe todo. Llega solo a {{agency}}.',
     nothingAttached: 'Sin archivos',
@@ -117,6 +121,8 @@ export const [useText] = defineText(
     discard: 'Descartar',
     discardDraft: 'Descartar borrador',
     discardWarning: 'Se borrarán de este teléfono sus respuestas y archivos de este trámite.',
+    discardInvited:
+      'Se borrarán de este teléfono sus respuestas y archivos. Las firmas que ya hay dejarán de valer, y sus invitaciones dejarán de servir.',
     discardUnanswered:
       'Puede que ya haya llegado al organismo, y descartarlo no lo retira. Envíelo de nuevo para saberlo: nunca se presenta dos veces.',
     not_yet: 'El plazo abre el {{date}}',

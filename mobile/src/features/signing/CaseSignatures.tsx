@@ -21,7 +21,7 @@ function Signed({ own, others }: { own: SignatureRecord; others: SignatureRecord
             key={verificationCode}
             icon="group"
             label={t('alsoSigned', { label: signerLabel ?? '' })}
-            value={signerName}
+            value={signerName || t('erasedSigner')}
           />
         ))}
       </ReceiptFacts>
@@ -42,20 +42,29 @@ function SignedDocuments({ detail: { id, attachments } }: { detail: CaseDetail }
     });
 }
 
+function Awaited({ detail: { id, request }, name }: { detail: CaseDetail; name: string }) {
+  const t = useText();
+  const signed = useSignatures(id).data?.items.some(({ requestId }) => requestId === request?.id);
+  return (
+    <Card title={t(signed ? 'othersAwaited' : 'awaited')} icon={signed ? 'group' : 'draw'}>
+      <Text tone="muted">{name}</Text>
+      <Button
+        label={t(signed ? 'toSigners' : 'sign')}
+        onPress={() => router.push(`/case/${id}/sign`)}
+      />
+    </Card>
+  );
+}
+
 export function CaseSignatures({ detail }: { detail: CaseDetail }) {
   const t = useText();
-  const { id, request, attachments } = detail;
+  const { request, attachments } = detail;
   const awaited = request?.correction
     ? t('correctedAwaited')
     : attachments.find(({ fileKey }) => fileKey === request?.signFileKey)?.name;
   return (
     <>
-      {!!awaited && (
-        <Card title={t('awaited')} icon="draw">
-          <Text tone="muted">{awaited}</Text>
-          <Button label={t('sign')} onPress={() => router.push(`/case/${id}/sign`)} />
-        </Card>
-      )}
+      {!!awaited && <Awaited detail={detail} name={awaited} />}
       {attachments.some(({ role }) => role === 'signed') && <SignedDocuments detail={detail} />}
     </>
   );

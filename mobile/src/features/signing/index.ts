@@ -6,5 +6,6 @@ export { SignScreen } from './SignScreen';
 export { DocumentScreen } from './reader/DocumentScreen';
 export { VerifyScreen } from './verify/VerifyScreen';
 export { InvitationScreen } from './signers/InvitationScreen';
+export { useAbandon } from './signers/queries';
 export { DocumentsScreen } from './standing/DocumentsScreen';
 export { IssuedDocuments } from './standing/IssuedDocuments';

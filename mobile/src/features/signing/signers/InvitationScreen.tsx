@@ -29,6 +29,7 @@ function Invited({ desk }: { desk: Desk }) {
   const record = signing.data?.record ?? offer.data?.signature;
   const invitation = offer.data?.invitation;
   const toDocuments = { label: t('toDocuments'), onPress: () => router.replace('/documents') };
+  const toCatalog = { label: t('toCatalog'), onPress: () => router.replace('/catalog') };
 
   if (record) {
     return (
@@ -49,7 +50,7 @@ function Invited({ desk }: { desk: Desk }) {
           tone="warning"
           title={t('unusable')}
           message={hasCode(offer.error, 'not_found') ? t('unknown') : errorText(offer.error)}
-          action={{ label: t('toCatalog'), onPress: () => router.replace('/catalog') }}
+          action={hasCode(offer.error, 'already_signed') ? toDocuments : toCatalog}
         />
       </Screen>
     );
@@ -92,7 +93,7 @@ function Invitation({ code }: { code: string }) {
   );
 }
 
-/** Where someone signs another person's application.  */
+/** Where someone signs another person's application. */
 export function InvitationScreen() {
   const t = useText();
   const { code, agency } = useParams<{ code: string; agency: string }>();

@@ -6,6 +6,7 @@ import {
 } from '@govproc/core/signing';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Api } from '@/services/api';
+import { hasCode } from '@/services/errors';
 import { useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 
@@ -46,3 +47,14 @@ export const useWithdraw = (caseId: string) =>
   useSignersChange(caseId, (api, signer: string) =>
     api.delete(`/cases/${caseId}/invitations?signer=${encodeURIComponent(signer)}`),
   );
+
+/** Ends a draft's invitations. One that was filed or erased meanwhile has none left. */
+export function useAbandon(caseId: string) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () =>
+      api.delete(`/cases/${caseId}/signatures`).catch((error: unknown) => {
+        if (!hasCode(error, 'nothing_to_sign', 'not_found')) throw error;
+      }),
+  });
+}

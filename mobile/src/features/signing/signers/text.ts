@@ -37,7 +37,7 @@ export const [useText] = defineText(
     invitation: 'Invitation to sign',
     asks: '{{invitedBy}} asks you to sign this application as “{{label}}”.',
     staysWithAgency:
-      'Once the application is filed, your name, ID number and signature stay in the agency’s case, even if you delete your account.',
+      'Once the application is filed, it stays with the agency as you signed it, with your name. Deleting your account does not take your signature out of it.',
     needsAccount: 'Sign in to read and sign',
     needsAccountHint:
       'Someone asks for your signature. Use an account of your own, or create one in a minute.',
@@ -82,7 +82,7 @@ export const [useText] = defineText(
     invitation: 'Invitación a firmar',
     asks: '{{invitedBy}} le pide que firme esta solicitud como «{{label}}».',
     staysWithAgency:
-      'Una vez presentada la solicitud, su nombre, su número de identificación y su firma quedan en el caso del organismo, aunque usted elimine su cuenta.',
+      'Una vez presentada la solicitud, el organismo la conserva tal como usted la firmó, con su nombre. Eliminar su cuenta no quita su firma del documento.',
     needsAccount: 'Inicie sesión para leer y firmar',
     needsAccountHint: 'Alguien le pide su firma. Use su propia cuenta, o cree una en un minuto.',
     copyKept: 'Ya avisamos a quien le invitó. Su copia está en Mis documentos.',
