@@ -132,11 +132,16 @@ function linesUp(a: Finding, b: Finding): boolean {
 
 /** Keeps the rows that are results, and leaves out addresses, guidance tables and prose. */
 export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
+  const rangesByName = new Map<Token[] | undefined, LabelledRange[]>();
   const findings = rows.flatMap((row) =>
     resultsOfRow(row, calendar).flatMap((result) => {
       const [value] = result.value;
       if (!value || row.name.length === 0) return [];
-      const ranges = rangesFor(row, result);
+      const own = rangesFor(row, result);
+      // A range that stands over a test's history holds for each of its rows.
+      const isHistory = own.length === 0 && row.line.tokens[0]?.kind === 'date';
+      const ranges = isHistory ? (rangesByName.get(row.name[0]) ?? []) : own;
+      rangesByName.set(row.name[0], ranges);
       const unit = result.isNumber ? unitFor(row, result, ranges) : result.unit;
       const found = { row, result, value, ranges, unit, name: fullName(row.name), evidence: 0 };
       found.evidence = weigh(found);

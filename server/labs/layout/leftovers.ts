@@ -93,9 +93,14 @@ export function unreadRows(lines: ParsedLine[], rows: Row[], findings: Finding[]
     .filter(({ name, tail }) => !read.has(name) && tail.some(isCell))
     .map(({ name }) => nameOf(name))
     .filter(isMissing);
-  const nameless = rows.filter(
-    ({ name, isInNotes, results: [result] }) =>
-      name.length === 0 && !isInNotes && result && isMeasured(result),
-  );
+  const nameless = rows
+    .filter(({ tail }) => tail.every(({ kind }) => kind !== 'word'))
+    .filter(
+      ({ line, name, isInNotes, results: [result] }) =>
+        name.length === 0 &&
+        !isInNotes &&
+        result &&
+        (isMeasured(result) || (result.isNumber && line.tokens[0]?.kind === 'date')),
+    );
   return [...new Set([...named, ...nameless.map(({ tail }) => textOf(tail))])].slice(0, 50);
 }

@@ -2,7 +2,7 @@ import { fold } from '@govproc/core/language';
 import { best, median } from '../pages/word';
 import { canNameTest, isKnown, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import type { Row } from './rows';
+import { type Row, titlesResults } from './rows';
 import { GUIDANCE } from './vocabulary';
 import { completeNames, nameOn } from './wrapped-names';
 
@@ -32,13 +32,16 @@ function partingOf(upper: ParsedLine | undefined, between: ParsedLine[], lower: 
   return { at, isClear: gaps.some((gap) => gap <= 0.88 * widest) };
 }
 
+/** One test's history has a date in each row, and may go on over the page. */
+const isSameHistory = (earlier: Row, row: Row) =>
+  [earlier, row].every(({ line }) => line.tokens[0]?.kind === 'date') &&
+  earlier.columns === row.columns &&
+  !row.above.some(titlesResults);
+
 function borrowName(row: Row, previous: Row | undefined, named: ParsedLine | undefined) {
   const [under] = row.below;
   const [result, earlier] = [row.results[0], previous?.results[0]];
-  const isDated = ({ line }: Row) => line.tokens[0]?.kind === 'date';
   if (named) row.name = [nameOn(named)];
-  // One test's history, a date a row.
-  else if (previous && isDated(row) && isDated(previous)) row.name = previous.name;
   else if (under && under.y - row.line.y < row.line.size && canNameTest(nameOf(nameOn(under))))
     row.name = [nameOn(under)];
   else if (previous && result?.unit && earlier?.unit && result.unit.plain !== earlier.unit.plain) {
@@ -69,6 +72,9 @@ export function gatherNeighbours(rows: Row[]): void {
     const between = row.above;
     const previous = rows[index - 1]?.below === between ? rows[index - 1] : undefined;
     const named = row.name.length === 0 ? namingLine(row) : undefined;
+    const earlier = rows[index - 1];
+    if (row.name.length === 0 && !named && earlier && isSameHistory(earlier, row))
+      row.name = earlier.name;
     if (row.name.length === 0) borrowName(row, previous, named);
     const parting = partingOf(previous?.line, between, row.line);
     const at = named ? Math.min(parting.at, between.indexOf(named)) : parting.at;

@@ -64,6 +64,9 @@ function resultsOf(
 export const isGauge = ({ tokens }: ParsedLine) =>
   tokens.length === 2 && tokens.every(({ kind, after }) => kind === 'number' && after === 'cell');
 
+export const titlesResults = ({ tokens }: ParsedLine) =>
+  tokens.some(({ after, plain }) => after === 'cell' && /^(?:result|val[uo])/.test(plain));
+
 export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
   const rows: Row[] = [];
   let setting = NO_SETTING;
@@ -73,8 +76,10 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
   lines.forEach((line, index) => {
     if (index < resumeAt) return;
     const before = lines[index - 1];
-    if (before?.page !== line.page || before.y > line.y) loose = [];
     const header = headerAt(lines, index, calendar);
+    // The name over a table may have been left at the foot of the page before.
+    if (before?.page !== line.page || before.y > line.y)
+      loose = titlesResults(line) ? loose.slice(-2) : [];
     if (header) {
       const namesSection = !header.columns.some(({ role }) => role === 'name');
       const isUsed = rows.at(-1)?.columns === setting.columns;

@@ -1,5 +1,6 @@
 import { recogniseUnit } from '@govproc/core/analytes';
-import { type Line, type Span, spanOf } from './lines';
+import { numberOf } from '@govproc/core/forms';
+import { apart, type Line, type Span, spanOf } from './lines';
 import { DATE } from './printed-dates';
 import * as words from './vocabulary';
 
@@ -32,7 +33,7 @@ const SIGNED = `[-+]?${NUMBER}`;
 const END = String.raw`(?![\d]|[.,]\d)`;
 const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
 // A dash with a whole range after it is an empty cell or a minus sign.
-const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?!\t+-[\d.,])(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
+const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
 const LIMITS = [
   String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
   String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,
@@ -90,6 +91,16 @@ export const isNumeric = (token: Token) => token.kind === 'number' || isRange(to
 
 type Found = Pick<Token, 'kind' | 'to' | 'low' | 'high'>;
 
+/** Whether "149   -14" is a result and its change since the last visit, rather than a range. */
+function isChange(line: Line, at: number, { 0: text, groups }: RegExpExecArray): boolean {
+  const tab = text.search(/\t-[\d.,]/);
+  if (tab < 0) return false;
+  const gap = apart(spanOf(line, at, at + tab), spanOf(line, at + tab + 1, at + text.length));
+  return (
+    gap > 2 * line.size || numberOf(groups?.low ?? '', '.') >= numberOf(groups?.high ?? '', '.')
+  );
+}
+
 function numericAt(line: Line, at: number): Found | undefined {
   const { plain } = line;
   if (!matchAt(NEAR_DIGIT, plain, at)) return undefined;
@@ -98,6 +109,7 @@ function numericAt(line: Line, at: number): Found | undefined {
     if (!match) continue;
     const to = at + match[0].length;
     if (!match.groups) return { kind, to };
+    if (kind === 'range' && isChange(line, at, match)) continue;
     const age = matchAt(AGE, plain, to);
     if (age) return { ...match.groups, kind: 'age', to: to + age[0].length };
     // Digits that run on into letters are part of a name: 25-OH, 24h.

@@ -148,3 +148,14 @@ test('the reports of two people in one file stay apart', () => {
     ['Ana Vega', 2],
   ]);
 });
+
+test('one test’s history keeps its name and its range over the end of a page', () => {
+  const { studies } = readTyped(
+    'Ferritin\nReference range: 15 - 150',
+    'Date          Result     Flag\n14 Feb 2023   12 ng/mL   L\n20 May 2024   30 ng/mL',
+    '18 Aug 2025   48 ng/mL',
+  );
+  expect(studies.map(({ values: [{ name, refHigh }] }) => `${name} ${refHigh}`)).toEqual(
+    Array(3).fill('Ferritin 150'),
+  );
+});

@@ -34,7 +34,7 @@ const BREAKS = [
     end: '(?<=^|\t)(?:(?:valor(?:es)?|rangos?|intervalos?|limites)(?: de)?|de|reference|normal)',
     rest: /^(?:(?:de )?referencia|normales|ranges?|values?|intervals?)$/,
   },
-  { end: `(?<=^|\t)(?:${MONTH_PATTERN})`, rest: /^(?:19|20)\d\d\b/ },
+  { end: `(?<=^|\t)(?:${MONTH_PATTERN}|\\d\\d?,)`, rest: /^(?:\d\d?, )?(?:19|20)\d\d\b/ },
   { end: String.raw`(?<=^|\t)\d\d?`, rest: new RegExp(String.raw`^(?:${MONTH_PATTERN}) \d{4}`) },
   {
     end: '(?<=^|\t)(?:ambar|amarill[oa]|pale|dark|light|slightly|ligeramente)',
@@ -45,6 +45,7 @@ const BREAKS = [
     rest: /^\/\S+$/,
     isOneWord: true,
   },
+  { end: '(?<=^|\t)(?:last|ultimo)', rest: /^(?:result|val)[a-z]*$/ },
   { end: '(?<=^|\t)non?-', rest: AFTER_NOT, isOneWord: true },
   {
     end: String.raw`(?<=^|\t)(?:\d\d?[ -][a-z]{3,10}|[a-z]{3,10} \d\d?,)`,
