@@ -84,6 +84,7 @@ test.each([
   ['Few', '0-5', 'unclear'],
   ['Hemolyzed', '3.5-5.2', 'unclear'],
   ['Pending', 'Negative', 'unclear'],
+  ['NR', 'Non-reactive', 'unclear'],
   ['Positive', 'See note', 'unclear'],
   ['Positive', 'Negative: <5; Positive: >=10', 'unclear'],
   ['Positive', null, 'no_range'],

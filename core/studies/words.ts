@@ -11,7 +11,7 @@ const NEGATIVE = word(
 const POSITIVE = word(`pos(?:itiv[eoa]s?)?|${FOUND}`);
 /** Says why there is no result, or where to find the reference. */
 const NO_FINDING = word(
-  'pend(?:ing|iente)|h(?:a?e)moli[sz](?:ed|ad[oa])|h(?:a?e)moly[sz]ed|cancel[a-z]*|insuf+icient[e]?|qns|tnp|n/a|na|not (?:applicable|done|performed|available|estab[a-z]*)|no (?:aplica[a-z]*|realizad[oa]|disponible)|see|ver|vease|en proceso|to follow',
+  'pend(?:ing|iente)|h(?:a?e)moli[sz](?:ed|ad[oa])|h(?:a?e)moly[sz]ed|cancel[a-z]*|insuf+icient[e]?|qns|tnp|n/?[adr]|not (?:applicable|done|performed|available|estab[a-z]*)|no (?:aplica[a-z]*|realizad[oa]|disponible)|see|ver|vease|en proceso|to follow',
 );
 const NOT_NORMAL =
   /POSITIVE|\+|\b(?:ab?normal|not? normal|high|low|elevat|elevad|increas|decreas|aumentad|disminuid|alterad|alt\b|baj\b)/;

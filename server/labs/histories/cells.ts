@@ -17,6 +17,7 @@ export interface Cells {
   value: Cell;
   unit?: string;
   range?: string;
+  rangeUnit?: string;
   low?: Cell;
   high?: Cell;
   mark?: string;
@@ -97,7 +98,9 @@ function rangeText({ range, low = '', high = '' }: Cells): string {
 /** Ends that were stored as numbers, or the words of a reference that has no range. */
 function referenceOf(cells: Cells, text: string, ranges: Printed['ranges']): Partial<StudyValue> {
   const ends = [cells.low, cells.high].map((end) => (end === '' ? undefined : end));
-  if (text !== cells.range && ends.every((end) => typeof end !== 'string') && text) {
+  const areNumbers =
+    ends.some((end) => end !== undefined) && ends.every((end) => typeof end !== 'string');
+  if (text !== cells.range && areNumbers && text) {
     const [refLow = null, refHigh = null] = ends.map((end) =>
       end === undefined ? null : exactly(end).value,
     );
@@ -131,7 +134,9 @@ export function printedOf(cells: Cells): (Printed & { isOdd: boolean }) | undefi
   const ownUnit = tokens.find(({ kind }) => kind === 'unit');
   const range = rangeText(cells) || (titled.range ?? '');
   const ranges = rangesAmong(range ? tokensIn(range) : number ? others : [], false);
-  const unit = ownUnit ?? (cells.unit || titled.unit) ?? ranges.find((found) => found.unit)?.unit;
+  const rangeUnit = ranges.find((found) => found.unit)?.unit;
+  const usualUnit = cells.unit || titled.unit;
+  const unit = ownUnit ?? usualUnit ?? rangeUnit;
   const marks = others.filter(
     (token) => token.kind === 'mark' && (number || !words.includes(token)),
   );
@@ -147,6 +152,8 @@ export function printedOf(cells: Cells): (Printed & { isOdd: boolean }) | undefi
     number,
     line: ranges[0]?.range.line,
     ranges,
+    // A range with no unit is in its row's or column's, whatever one cell says.
+    rangeUnit: cells.rangeUnit ?? (rangeUnit ? textIn(rangeUnit) : range ? usualUnit : undefined),
     ...(verdict && { verdict: textIn(verdict) }),
     ...markOf(marks.length > 0 ? marks.map(textIn).join(' ') : cells.mark),
     known: {

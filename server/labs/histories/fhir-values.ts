@@ -102,6 +102,7 @@ export function cellsOf(measure: Measure, sample = ''): Cells {
   );
   const name = wordsOf(measure.code) ?? measure.code?.coding[0]?.code ?? '';
   const [range, result] = [rangeOf(measure), resultOf(measure)];
+  const [ends] = measure.referenceRange;
   // LOINC's names end with the specimen: "Glucose [Mass/volume] in Urine".
   const specimen =
     specimenOf(sample) ?? specimenOf(/ (?:in|of) (.*)/.exec(loinc?.display ?? name)?.[1] ?? '');
@@ -109,6 +110,7 @@ export function cellsOf(measure: Measure, sample = ''): Cells {
     name: name.trim(),
     ...range,
     ...result,
+    rangeUnit: (ends?.low ?? ends?.high)?.unit,
     specimen: specimen === 'blood' ? null : specimen,
     mark: markOf(measure.interpretation),
     known: { ...range.known, ...result.known, code: loinc?.code?.slice(0, 20) },

@@ -96,3 +96,30 @@ test.each([
 ])('JSON is refused as %s', async (code, text) => {
   await expect(read(text)).rejects.toMatchObject({ code });
 });
+
+test('a range follows its result’s unit, and a verdict on words raises no question', async () => {
+  const verdict = (text, valueString, code) => ({
+    code: { text },
+    valueString,
+    interpretation: [{ coding: [{ code }] }],
+  });
+  const lines = [
+    {
+      code: { text: 'Glucose' },
+      valueQuantity: { value: 6.5, unit: 'mmol/L' },
+      referenceRange: [{ high: { value: 99, unit: 'mg/dL' } }],
+    },
+    verdict('HBsAg', 'Reactive', 'POS'),
+    verdict('HCV Ab', 'Nonreactive', 'NR'),
+    verdict('Rubella IgG', 'Positive', 'POS'),
+  ].map((fields, id) =>
+    observation(`${id}`, { ...LAB, effectiveDateTime: '2024-03-01', ...fields }),
+  );
+  const { values } = await read(lines.map((line) => JSON.stringify(line)).join('\n'));
+  expect(values).toMatchObject([
+    { refHigh: expect.closeTo(5.5, 1), doubts: [] },
+    { mark: 'Positive', doubts: [] },
+    { mark: null, doubts: [] },
+    { mark: null, category: 'Positive', doubts: [] },
+  ]);
+});

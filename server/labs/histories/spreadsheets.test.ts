@@ -1,4 +1,5 @@
 import { LIMITS } from '@govproc/core/limits';
+import { standingOf, studyValueInputSchema } from '@govproc/core/studies';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { readReport } from '../read-report';
@@ -130,4 +131,19 @@ test.each([
   ],
 ])('a file is refused as %s', async (code, content) => {
   await expect(read(content)).rejects.toMatchObject({ code });
+});
+
+test('a range in a title is kept, and one in another unit is not taken for the result’s', async () => {
+  const titled = await read('Date,Glucose (mg/dL) [70-100]\n2023-02-14,101\n2024-02-14,5.0 mmol/L');
+  expect(resultsIn(titled)).toEqual([
+    '2023-02-14 Glucose = 101 mg/dL [70..100]',
+    expect.stringMatching(/^2024-02-14 Glucose = 5 mmol\/L \[3\.88\d\.\.5\.55\d?\]$/),
+  ]);
+  const { values } = await read(
+    'Test,Range,2023-05-01\nLDL,<100 mg/dL,4.9 mmol/L\nLp(a),<75 nmol/L,60 mg/dL',
+  );
+  expect(values.map((value) => standingOf(studyValueInputSchema.parse(value)))).toEqual([
+    'high',
+    'unclear',
+  ]);
 });

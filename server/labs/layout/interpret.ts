@@ -1,4 +1,4 @@
-import { identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
+import { convert, identify, questionValue, recogniseUnit } from '@govproc/core/analytes';
 import {
   type DoubtReason,
   doubtsAbout,
@@ -32,6 +32,8 @@ export interface Printed extends Test {
   /** The line of the result. A range on it is likelier to be its own than one under it. */
   line?: Line;
   ranges: LabelledRange[];
+  /** The unit of the ranges, where the file gives them one of their own. */
+  rangeUnit?: string;
   /** What needs no reading: words, and numbers that were stored as numbers. */
   known?: Partial<StudyValue>;
   mark: string | null;
@@ -131,6 +133,21 @@ function suitsOtherSpecimen(result: StudyValue): boolean {
   return ![null, identify(usual)].includes(identify(other)) && !questionValue(other);
 }
 
+/** A range in the unit of its result. One that does not convert keeps only its words. */
+function inOwnUnit(result: StudyValue, rangeUnit = ''): Partial<Reference> {
+  const { unit, refLow, refHigh, refText } = result;
+  const areKnown = [unit, rangeUnit].every((each) => recogniseUnit(each)?.label);
+  if (!areKnown || (refLow ?? refHigh) === null) return {};
+  const converted = (limit: number) => convert(identify(result), limit, rangeUnit, unit);
+  if (converted(1) === 1) return {};
+  if (converted(1) === null) {
+    const words = refText ?? (refHigh === null ? `>=${refLow}` : `${refLow ?? 0} - ${refHigh}`);
+    return { ...NO_REFERENCE, refText: `${words} (${rangeUnit})`.slice(0, 200) };
+  }
+  const end = (limit: number | null) => limit && Number(converted(limit)?.toPrecision(4));
+  return { refLow: end(refLow), refHigh: end(refHigh), refText: null };
+}
+
 /** The value that a printed result stands for, with the doubts that hold wherever it came from. */
 export function interpret(printed: Printed, habits: Habits) {
   const { name, unit, specimen, number: token, known, verdict } = printed;
@@ -157,7 +174,8 @@ export function interpret(printed: Printed, habits: Habits) {
     (each) => rangeOf(each, asDecimal),
     verdict,
   );
-  const value = { ...bare, ...reference, ...(!reference.category && known) };
+  const asPrinted = { ...bare, ...reference, ...(!reference.category && known) };
+  const value = { ...asPrinted, ...inOwnUnit(asPrinted, printed.rangeUnit) };
   if (isFound && !value.category) value.mark ??= verdict ?? null;
 
   const mark = isSettled ? undefined : ambiguousMark(number);

@@ -66,12 +66,15 @@ export function referenceOf(
     ({ range }) => flagOf({ ...value, ...rangeOf(range), mark: null }) === 'within',
   );
   const categorised = { ...inWords, category: verdict ?? ((own && wordsOf(own)) || null) };
-  const asCategory = categorised.category ? [{ ...categorised, label: categorised.category }] : [];
+  // A result in words is its own verdict, and leaves nothing to ask.
+  const label = value.value !== null && categorised.category;
+  const asCategory = label ? [{ ...categorised, label }] : [];
   const says = (words: RegExp) => fitting.some((tier) => words.test(labelOf(tier)));
 
   const isDetection = value.value !== null && (says(DETECTION) || verdict !== undefined);
   const isImmunity = says(IMMUNITY) || IMMUNITY.test(fold(verdict ?? ''));
-  if (isImmunity || (isDetection && isHarmless(value.name))) return { ...categorised, choices: [] };
+  if (isImmunity || ((isDetection || verdict) && isHarmless(value.name)))
+    return { ...categorised, choices: [] };
   if (!chosen && choices.length > 0) return { ...inWords, choices: choices.map(asChoice) };
   if (!chosen) {
     const gap =
