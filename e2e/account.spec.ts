@@ -48,7 +48,7 @@ test('check 1: the app takes the agency’s name and colour, and a switch hides 
   await checkScreen(page, 'sign-in');
   await signIn(page, citizen);
   await expect(agencyName(page, 'Riverside Council')).toHaveCSS('color', 'rgb(124, 45, 18)');
-  await expect(text(page, PERMIT.name)).toBeVisible();
+  await expect(page.getByTestId('procedure').filter({ hasText: PERMIT.name })).toBeVisible();
   await button(page, 'Dismiss notification').click();
   await tab(page, 'My cases').click();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([

@@ -1,10 +1,9 @@
-import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Choice } from '../ui/Choice';
-import SheetPanel from '../ui/SheetPanel';
+import { SheetPanel } from '../ui/SheetPanel';
 import { TextField } from '../ui/TextField';
 import { useRevealOnShrink } from './reveal';
 
