@@ -226,3 +226,31 @@ ${heading}
 pH               7.31                   7.35 - 7.45`;
   expect(judged(page).at(-1)).toMatchObject({ name: 'pH', ...expected });
 });
+
+test('a test that is only done on blood ends a urine section, and others after it are asked', () => {
+  const page = `
+Test                 Result    Units     Range
+URINALYSIS
+Calcium              12.1      mg/dL     2 - 17
+Cortisol             21.3      mcg/dL    4 - 22
+Rheumatoid factor    11        IU/mL     <14
+Leptin               3.2       ng/mL     0.3 - 13
+Creatinine           1.1       mg/dL`;
+  expect(judged(page)).toMatchObject([
+    { specimen: 'urine', doubts: [] },
+    { specimen: 'urine', doubts: ['unsure_specimen'] },
+    { specimen: null, doubts: [] },
+    { specimen: null, doubts: [] },
+    { specimen: null, doubts: ['unsure_specimen'] },
+  ]);
+});
+
+test('a test that the table lacks is asked about once a heading may have ended the urine', () => {
+  const page = `
+URINALYSIS
+Specific gravity     1.020               1.005 - 1.030
+
+SEND-OUT TESTS
+Leptin               3.2       ng/mL     0.3 - 13`;
+  expect(judged(page).at(-1)).toMatchObject({ name: 'Leptin', doubts: ['unsure_specimen'] });
+});

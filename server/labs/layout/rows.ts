@@ -5,9 +5,9 @@ import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { columnsFor, type Result, resultsIn } from './results';
-import { NO_SETTING, type Setting, settingAfter, settingUnder } from './setting';
+import { NO_SETTING, type Setting, settingAfter, settingFrom, settingUnder } from './setting';
 import { entriesUnder } from './table-entries';
-import { isRange, type Token } from './tokens';
+import { isRange, textOf, type Token } from './tokens';
 
 /** A line, or part of one, that has a result. */
 export interface Row extends Setting {
@@ -98,6 +98,8 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       if (results.length === 0) continue;
       const name = entry.name.length === 0 || isMethod(nameOf(entry.name)) ? [] : [entry.name];
       if (results.some(isMeasured)) setting = { ...setting, isInNotes: false };
+      const unit = results.find(({ isNumber }) => isNumber)?.unit;
+      if (unit) setting = settingFrom({ name: nameOf(entry.name), unit: textOf([unit]) }, setting);
       const above = loose;
       loose = [];
       rows.push({

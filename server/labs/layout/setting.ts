@@ -1,4 +1,4 @@
-import { identify, isKnownTest, specimenOf } from '@govproc/core/analytes';
+import { identify, specimenOf } from '@govproc/core/analytes';
 import type { Specimen, StudyValue } from '@govproc/core/studies';
 import type { Column } from './columns';
 import { canNameTest, isKnown, nameOf } from './names';
@@ -15,6 +15,8 @@ export interface Setting {
   testHeading?: Token[];
   /** A heading has passed that may or may not have ended the specimen's section. */
   mayHaveEnded?: boolean;
+  /** A test that is only done on blood has ended a urine section, with no heading to say so. */
+  followsUrine?: boolean;
   isInNotes: boolean;
 }
 
@@ -24,6 +26,7 @@ const sampled = (specimen: Specimen | null) => ({
   specimen,
   testHeading: undefined,
   mayHaveEnded: false,
+  followsUrine: false,
 });
 
 /** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
@@ -74,24 +77,49 @@ export function settingUnder(own: Column[], line: ParsedLine, setting: Setting, 
   };
 }
 
-const ONLY_IN_BLOOD = /^(?:glucose|lipids|thyroid|iron|vitamins|clotting|heart)$/;
-const BLOOD_CELLS = /^(?:blood_count|white_cells|immunity)$/;
+type Test = Pick<StudyValue, 'name' | 'unit'>;
+
+const ONLY_IN_BLOOD = /^(?:glucose|lipids|thyroid|iron|vitamins|clotting|heart|immunity)$/;
+const BLOOD_CELLS = /^(?:blood_count|white_cells)$/;
+const OFTEN_IN_URINE = /^(?:electrolytes|kidney|liver|blood_count|white_cells)$/;
+/** By the day, by the microscope's field, or by the gram of creatinine. */
+const URINE_UNIT = /24|\/ ?(?:d|day|d[ií]a|m?g|mmol|c)\b|creat|campo|cpo|[hl]pf/i;
+
+/** The panel of a test that the table has in blood and not in urine. */
+function bloodPanelOf(test: Test): string | undefined {
+  const inBlood = identify({ ...test, specimen: null });
+  const isOnly = inBlood?.specimen === 'blood' && !identify({ ...test, specimen: 'urine' });
+  return isOnly && !URINE_UNIT.test(test.unit) ? inBlood.panel : undefined;
+}
+
+/** The setting from a measured test on. Many reports go back to blood with no heading. */
+export function settingFrom(test: Test, setting: Setting): Setting {
+  if (setting.specimen !== 'urine' || !ONLY_IN_BLOOD.test(bloodPanelOf(test) ?? '')) return setting;
+  return { ...setting, ...sampled(null), followsUrine: true };
+}
 
 /** The specimen of a test under a heading, and whether the heading leaves it open. */
 export function specimenFor(
-  test: Pick<StudyValue, 'name' | 'unit'>,
-  { specimen, mayHaveEnded }: Pick<Setting, 'specimen' | 'mayHaveEnded'>,
+  test: Test,
+  {
+    specimen,
+    mayHaveEnded = false,
+    followsUrine,
+  }: Pick<Setting, 'specimen' | 'mayHaveEnded' | 'followsUrine'>,
 ): { specimen: Specimen | null; isOpen: boolean } {
-  if (specimen !== 'urine' || !isKnownTest(test.name)) return { specimen, isOpen: false };
+  if (specimen !== 'urine' && !followsUrine) return { specimen, isOpen: false };
   const [inBlood, inUrine] = [
     identify({ ...test, specimen: null }),
-    identify({ ...test, specimen }),
+    identify({ ...test, specimen: 'urine' }),
   ];
   // The table has no blood pH, but blood gases print one.
-  if (inUrine?.key === 'urine_ph') return { specimen, isOpen: !!mayHaveEnded };
-  if (inBlood?.specimen !== 'blood' || inBlood === inUrine) return { specimen, isOpen: false };
-  const hasEnded =
-    !inUrine &&
-    (ONLY_IN_BLOOD.test(inBlood.panel) || (mayHaveEnded && BLOOD_CELLS.test(inBlood.panel)));
-  return hasEnded ? { specimen: null, isOpen: false } : { specimen, isOpen: !!mayHaveEnded };
+  const isUrineOnly = !!inUrine && inBlood === inUrine && inUrine.key !== 'urine_ph';
+  if (followsUrine) return { specimen, isOpen: !!inUrine && !isUrineOnly };
+  if (isUrineOnly || URINE_UNIT.test(test.unit) || specimenOf(test.name) === 'urine')
+    return { specimen, isOpen: false };
+  const panel = bloodPanelOf(test);
+  if (!panel) return { specimen, isOpen: mayHaveEnded };
+  if (ONLY_IN_BLOOD.test(panel) || (mayHaveEnded && BLOOD_CELLS.test(panel)))
+    return { specimen: null, isOpen: false };
+  return { specimen, isOpen: mayHaveEnded || !OFTEN_IN_URINE.test(panel) };
 }
