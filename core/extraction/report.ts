@@ -70,7 +70,7 @@ export const extractedReportSchema = extractedStudySchema.extend({
   leftOut: z.record(z.enum(OMISSIONS), z.number()),
   /** Photos, scanned pages and tabs on which nothing could be read. */
   unreadPages: z.array(z.number()),
-  /** Tests whose row was found, but not their result. */
+  /** What looks like a result or a mark and was not read: a test with what is left, or a row. */
   unreadTests: z.array(z.string()),
 });
 export type ExtractedReport = z.infer<typeof extractedReportSchema>;

@@ -71,7 +71,7 @@ function print(file: string, report: ExtractedReport, json?: boolean) {
     leftOut[why] ? `${leftOut[why]} ${LEFT_OUT[why]}` : [],
   );
   if (omitted.length > 0) console.log(`Left out: ${omitted.join(', ')}`);
-  if (unreadTests.length > 0) console.log(plain(`No result read for: ${unreadTests.join(', ')}`));
+  if (unreadTests.length > 0) console.log(plain(`Not read: ${unreadTests.join(', ')}`));
 }
 
 /** One file that cannot be read does not stop the others. */

@@ -4,8 +4,7 @@ import type { Finding } from './evidence';
 import { apart, textIn, wordsIn } from './lines';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { isMeasured, type Row } from './rows';
-import { byCell, isNumeric, isRange, textOf, type Token } from './tokens';
+import { byCell, isRange, textOf, type Token } from './tokens';
 import { BLOOD_SECTION, METHOD, PART_OF_SECTION } from './vocabulary';
 import { nameOn } from './wrapped-names';
 
@@ -77,30 +76,4 @@ export function wholeUnit({ row, unit }: Finding): {
   if (recogniseUnit(joined)) return { text: joined, rest, isLeft: false };
   // The same unit again, or a note in brackets, takes nothing from it.
   return { text, rest, isLeft: !recogniseUnit(ending) && !isMethod(ending) };
-}
-
-/** Rows that look like results and gave none, by their name or else by their text. */
-export function unreadRows(lines: ParsedLine[], rows: Row[], findings: Finding[]): string[] {
-  const read = new Set(findings.flatMap(({ row }) => row.name));
-  const found = new Set(findings.map(({ name }) => identify({ name }) ?? name));
-  const isMissing = (name: string) => isKnown(name) && !found.has(identify({ name }) ?? name);
-  const inNotes = new Set(rows.filter(({ isInNotes }) => isInNotes).map(({ line }) => line));
-  const isCell = (token: Token) =>
-    token.after === 'cell' && (token.kind === 'unit' || isNumeric(token));
-  const named = lines
-    .filter((line) => !inNotes.has(line))
-    .flatMap(({ entries }) => entries)
-    .filter(({ name, tail }) => !read.has(name) && tail.some(isCell))
-    .map(({ name }) => nameOf(name))
-    .filter(isMissing);
-  const nameless = rows
-    .filter(({ tail }) => tail.every(({ kind }) => kind !== 'word'))
-    .filter(
-      ({ line, name, isInNotes, results: [result] }) =>
-        name.length === 0 &&
-        !isInNotes &&
-        result &&
-        (isMeasured(result) || (result.isNumber && line.tokens[0]?.kind === 'date')),
-    );
-  return [...new Set([...named, ...nameless.map(({ tail }) => textOf(tail))])].slice(0, 50);
 }

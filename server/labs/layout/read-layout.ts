@@ -7,7 +7,6 @@ import { datesDownIn } from './dates-down';
 import { CONVINCING, type Finding, findingsOf } from './evidence';
 import { numbersIn } from './interpret';
 import { labNameOf } from './lab-name';
-import { unreadRows } from './leftovers';
 import { linesOf } from './lines';
 import { isKnown } from './names';
 import { gatherNeighbours } from './neighbours';
@@ -16,6 +15,7 @@ import { patientOf } from './patient';
 import { patientsOn } from './patient-name';
 import { withoutRepeats } from './repeats';
 import { rowsOf } from './rows';
+import { unreadText } from './unread';
 import { type ReadValue, valueOf } from './values';
 import { datesOfFindings } from './visits';
 import { unwrapCells } from './wrapped-cells';
@@ -32,7 +32,8 @@ const showsReport = ({ name, unit, ranges, evidence, result, value }: Finding) =
 export function readLayout(pages: Word[][]): Contents<ReadValue> {
   const byPage = pages.map((words, index) => unwrapCells(linesOf(words, index + 1)).map(parse));
   const calendar = calendarOf(byPage.flat());
-  const datesDown = datesDownIn(byPage.flatMap(inReadingOrder), calendar);
+  const lines = byPage.flatMap(inReadingOrder);
+  const datesDown = datesDownIn(lines, calendar);
   const rows = rowsOf(datesDown.others, calendar);
   gatherNeighbours(rows);
   const found = findingsOf([...rows, ...datesDown.rows], calendar);
@@ -60,8 +61,8 @@ export function readLayout(pages: Word[][]): Contents<ReadValue> {
     }),
   );
 
-  const labOn = (lines = byPage.flat()) =>
-    labNameOf(lines, findings.find(({ row }) => row.line.page >= (lines[0]?.page ?? 0))?.row.line);
+  const labOn = (own = byPage.flat()) =>
+    labNameOf(own, findings.find(({ row }) => row.line.page >= (own[0]?.page ?? 0))?.row.line);
   const lab = labOn();
   return {
     studies: studies.map((study) => ({
@@ -72,6 +73,6 @@ export function readLayout(pages: Word[][]): Contents<ReadValue> {
     })),
     leftOut: { ...NOTHING_LEFT_OUT, undated: findings.length - dates.size },
     unreadPages: [],
-    unreadTests: unreadRows(datesDown.others, rows, findings),
+    unreadTests: unreadText(lines, rows, findings),
   };
 }

@@ -16,7 +16,8 @@ export const [useText, text] = defineText(
       'No values were found on page or tab {{pages}}. If it has any, add them by hand.',
     unreadPages_other:
       'No values were found on pages or tabs {{pages}}. If they have any, add them by hand.',
-    unreadTests: 'No result could be read for {{tests}}. Add what is missing by hand.',
+    unreadTests:
+      'Some results or marks were not read: {{tests}}. Check them against the report, and add what is missing by hand.',
     undated_one: '{{count}} result has no date, and is left out.',
     undated_other: '{{count}} results have no date, and are left out.',
     notLab_one: '{{count}} entry is no lab result, and is left out.',
@@ -137,7 +138,8 @@ export const [useText, text] = defineText(
       'No se hallaron valores en la página u hoja {{pages}}. Si los tiene, añádalos a mano.',
     unreadPages_other:
       'No se hallaron valores en las páginas u hojas {{pages}}. Si los tienen, añádalos a mano.',
-    unreadTests: 'No se pudo leer el resultado de {{tests}}. Añada a mano lo que falte.',
+    unreadTests:
+      'No se leyeron algunos resultados o marcas: {{tests}}. Compárelos con el informe y añada a mano lo que falte.',
     undated_one: '{{count}} resultado no tiene fecha y queda fuera.',
     undated_other: '{{count}} resultados no tienen fecha y quedan fuera.',
     notLab_one: '{{count}} dato no es de laboratorio y queda fuera.',
