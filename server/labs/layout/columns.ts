@@ -12,6 +12,7 @@ const TITLES = {
   low: `(?:v\\.? |valor |ref\\.? )?min(?:imo|imum)?|(?:limite |lim\\.? )?inferior|lim\\.? inf|(?:ref\\.? )?low(?:er)?(?: limit)?`,
   high: `(?:v\\.? |valor |ref\\.? )?max(?:imo|imum)?|(?:limite |lim\\.? )?superior|lim\\.? sup|(?:ref\\.? )?(?:high|upper)(?: limit)?`,
   result: `(?:in|out of|within|outside) range|(?:dentro|fuera)(?: del? (?:rango|limites?|referencia))?
+    (?:bajo|sobre) (?:\\(lr\\)|(?:el )?rango)
     (?:current|latest)(?: (?:result|value))?|(?:resultado |valor )?actual|observations?|findings?|relativ[eo]s?|absolut[eo]s?`,
   range: `${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?|(?:fe)?males?|(?:wo)?men|hombres|varones|mujeres`,
   value: `(?:patient )?${RESULT_LABEL}|valores`,

@@ -8,7 +8,7 @@ import { opensEarlier } from './results';
 import { byCell, isRange, type Token } from './tokens';
 import { DETECTION, IMMUNITY } from './vocabulary';
 
-const OUT_OF_RANGE = /^(?:out|fuera)/;
+const OUT_OF_RANGE = /^(?:out|fuera|bajo|sobre)/;
 
 /** Whether a word such as "High" names a tier or is part of a sentence, and so marks nothing. */
 function isMereWord(token: Token, cell: Token[], rangeCount: number): boolean {
@@ -37,7 +37,11 @@ function ownerOf(mark: Token, cell: Token[], { row }: Finding, values: Token[]):
   const under = values.filter((value) => column && columnOf(row.columns, value) === column);
   if (under.length > 0) return nearest(under);
   const flags = row.columns.filter(({ role }) => role === 'flag' || role === 'remark');
-  if (!column || !flags.includes(column)) return nearest(values);
+  // Between two values, a mark follows its own, unless it is a sign right before the next.
+  const isLeading =
+    mark.plain.length <= 2 && values.some((value) => apart(value, mark) < 2 * mark.line.size);
+  if (!column || !flags.includes(column))
+    return nearest(isLeading || before.length === 0 ? values : before);
   const current = row.results.filter(({ isEarlier }) => !isEarlier).map(({ value }) => value[0]);
   const isOfCurrent = flags.filter(({ role }) => role === column.role).length === 1;
   return nearest(isOfCurrent ? values.filter((value) => current.includes(value)) : before);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readTyped, typedWords, valuesIn } from '../testing/typed';
+import { readTyped, resultsIn, typedWords, valuesIn } from '../testing/typed';
 import { readLayout } from './read-layout';
 
 test('each broken cell of a row is made whole', () => {
@@ -110,5 +110,29 @@ Value                                 42
     expect.stringMatching(/^CRP = 3 /),
     'Chloride = 101 mmol/L [98..107]',
     'Lipase = 44 U/L [13..60]',
+  ]);
+});
+
+test.each([
+  ['27-mar-', '2025 06:48'],
+  ['27 de marzo', 'de 2025'],
+  ['27 de marzo de', '2025'],
+  ['27 de', 'marzo de 2025'],
+])('a date that wraps after its label is whole: %s / %s', (start, rest) => {
+  const page = `Fecha de toma: ${start}\n${rest}\n\n\nGlucosa     92    mg/dL    70 - 99`;
+  expect(readTyped(page).date).toBe('2025-03-27');
+});
+
+test('titles stacked on two lines, and a footnote number on its own, hide no result', () => {
+  const report = readTyped(`Fecha de toma: 2025-09-23
+
+Análisis       Resultado   Resultado      Rango         Unidad
+               actual      anterior       referencial
+Vitamina D,    27.4        31.2           30 - 100      ng/mL
+25-hidroxi                 (17/01/2025)
+01`);
+  expect(resultsIn(report)).toEqual([
+    '2025-01-17 Vitamina D, 25-hidroxi = 31.2 ng/mL [30..100]',
+    '2025-09-23 Vitamina D, 25-hidroxi = 27.4 ng/mL [30..100]',
   ]);
 });

@@ -19,7 +19,12 @@ const canLabel = ({ kind }: Token) => /word|mark|finding|age/.test(kind);
 /** Labels stand before their ranges ("Men: 13-17"), or else all after them ("<200 Desirable"). */
 export function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRange[] {
   const positions = tokens.flatMap((token, index) => (isRange(token) ? index : []));
-  const between = (from: number, to?: number) => tokens.slice(from, to).filter(canLabel);
+  // A mark that ends the result's own cell is no part of the first tier's name.
+  const [first, second] = tokens;
+  const isOwnMark =
+    isResultLine && first?.kind === 'mark' && first.after === 'space' && second?.after === 'cell';
+  const between = (from: number, to?: number) =>
+    tokens.slice(from, to).filter((token) => canLabel(token) && !(isOwnMark && token === first));
   const before = (nth: number) => {
     const at = positions[nth] ?? 0;
     const label = between((positions[nth - 1] ?? -1) + 1, at);

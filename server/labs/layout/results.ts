@@ -117,7 +117,10 @@ export function wordsOfResult(cell: Token[]): Token[] {
 function resultInWords(tail: Token[], columns: Column[]): Result[] {
   const cells = byCell(unlabelled(tail).filter(({ kind }) => kind !== 'result label'));
   const column = (cell: Token[]) => cell[0] && columnOf(columns, cell[0]);
-  const cell = columns.length > 0 ? cells.find((own) => column(own)?.role === 'result') : cells[0];
+  const open = columns.length > 0 ? cells.filter((own) => column(own)?.role === 'result') : cells;
+  // A mark may stand before its result, in a column with no title.
+  const isMarked = open[0]?.every(({ kind, plain }) => kind === 'mark' && plain.length <= 2);
+  const cell = open[isMarked && open[1] ? 1 : 0];
   const [first] = cell ?? [];
   if (!cell || !first) return [];
   // In a list, the reference follows in brackets: "Positive (negative)".

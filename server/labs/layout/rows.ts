@@ -56,6 +56,8 @@ function resultsOf(
     ({ value: [value], isInColumn }) =>
       isLabelled ||
       (value?.after !== 'space' &&
+        // The number of a footnote, wrapped from the name above.
+        !/^0\d$/.test(value?.plain ?? '') &&
         (value?.kind === 'number' || (isInColumn && value?.kind !== 'word'))),
   );
 }

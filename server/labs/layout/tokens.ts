@@ -129,7 +129,8 @@ function unitAt(
   const last = earlier.at(earlier.at(-1)?.kind === 'mark' ? -2 : -1);
   const followsNumber = last !== undefined && isNumeric(last);
   const isBracketed = /[([]/.test(line.plain.charAt(at - 1));
-  if (!followsNumber && after === 'space' && !isBracketed) return undefined;
+  const mayFollow = followsNumber || last?.kind === 'finding';
+  if (!mayFollow && after === 'space' && !isBracketed) return undefined;
   const to = unitEnd(line, at, followsNumber);
   if (to === undefined) return undefined;
   // 103/µL is a unit that lost its raised 3 only if a number came before it.

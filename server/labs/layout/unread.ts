@@ -19,9 +19,8 @@ const testOf = (name: string) => identify({ name }) ?? name;
 const isWarning = ({ kind, plain }: Token) =>
   kind === 'mark' && !/^[abn#]$/.test(plain) && meaningOfMark(plain) !== 'normal';
 
-/** Every token that a result took: as its name, value, unit, range or mark. */
-function tokensTaken(finding: Finding): Token[] {
-  const { row, result, ranges } = finding;
+/** The tokens that a result took as its name, value or range. */
+function tokensTaken({ row, result, ranges }: Finding): Token[] {
   const inRanges = ranges.flatMap(({ range, label }) => [
     ...label,
     // A range may have been joined from a minimum and a maximum.
@@ -29,7 +28,7 @@ function tokensTaken(finding: Finding): Token[] {
       ({ from }) => range.line === row.line && from >= range.from && from < range.to,
     ),
   ]);
-  return [...row.name.flat(), ...result.value, ...inRanges, ...marksOf(finding, []).tokens];
+  return [...row.name.flat(), ...result.value, ...inRanges];
 }
 
 /** The numbers and marks in cells that hold nothing but a result. */
@@ -66,7 +65,7 @@ interface Place {
 /** The parts of an entry that look like results, and the test that they would belong to. */
 function resultLike({ name: tokens, tail }: Entry, { line, row, own, above }: Place) {
   const name = nameOf(tokens);
-  const isDated = line.tokens[0]?.kind === 'date';
+  const isDated = line.tokens[0]?.kind === 'date' && !line.tokens[0].plain.includes(':');
   const isBare = line.tokens.every(({ kind }) => !/word|label/.test(kind)) && !isKnown(name);
   const hasMeasure = (isBare || name !== '') && !!row?.results.some(isMeasured);
   const isAboutResults = !!own || isKnown(name) || hasMeasure || (isBare && (isDated || !!above));
@@ -84,7 +83,9 @@ function resultLike({ name: tokens, tail }: Entry, { line, row, own, above }: Pl
  * layout: it takes away all that the results account for, and looks at what is left.
  */
 export function unreadText(lines: ParsedLine[], rows: Row[], findings: Finding[]): string[] {
-  const taken = new Set(findings.flatMap(tokensTaken));
+  const marks = new Map(findings.map((finding) => [finding, marksOf(finding, []).tokens]));
+  const taken = new Set([...findings.flatMap(tokensTaken), ...[...marks.values()].flat()]);
+  const marked = new Set([...marks].flatMap(([{ name }, own]) => (own[0] ? testOf(name) : [])));
   const found = new Set(findings.map(({ name }) => testOf(name)));
   const read = new Set(findings.map(({ value }) => value.plain));
   const rowOn = new Map(rows.map((row) => [row.line, row]));
@@ -113,8 +114,7 @@ export function unreadText(lines: ParsedLine[], rows: Row[], findings: Finding[]
         !own &&
         found.has(testOf(name)) &&
         left.every(({ kind, plain }) => kind === 'mark' || read.has(plain));
-      const isSameMark =
-        !own && left.every(isWarning) && !!above && marksOf(above, []).mark !== null;
+      const isSameMark = !own && left.every(isWarning) && marked.has(testOf(test ?? ''));
       if (left.length > 0 && !isRepeat && !isSameMark)
         report(test || textOf(line.tokens), test ? left : []);
       else if (isMissing && entry.tail.some(isCell)) report(name);

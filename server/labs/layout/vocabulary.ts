@@ -29,7 +29,7 @@ export const OR_LESS = anyOf('(?:or|and|&|o|y) (?:less|below|lower|under|menos|m
 export const RANGE_LABEL = anyOf(`
   (?:bio(?:logical)?\\.? )?(?:reference|ref\\.?|normal|expected|standard|lab) (?:ranges?|intervals?|values?|limits?)
   (?:val(?:or|ores|\\.)?|v\\.|rangos?|intervalos?|int\\.|limites?|cifras)(?: biologicos?)?(?: de)? (?:referenci(?:ales|al|a)|ref\\.?|normal(?:es|idad)?|esperados?)
-  reference|referencias?|ranges?|rangos?|intervalo?|limites|limits|ref\\.?|v\\.? [rn]\\.?
+  reference|referenci(?:ales|al|as?)|ranges?|rangos?|intervalo?|limites|limits|ref\\.?|v\\.? [rn]\\.?
 `);
 export const RESULT_LABEL = anyOf(`
   (?:your |test |observed |measured )?(?:results?|values?)|resultados?|valor(?: (?:hallado|obtenido|encontrado))?

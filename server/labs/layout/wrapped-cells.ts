@@ -8,18 +8,21 @@ const FIGURE = String.raw`(?<![a-z\d])\d+`;
 const OPEN_LIMIT = '[<>≤≥]=?|than|(?:up|equal) to|(?:menor|mayor|[fp]erior|igual) (?:a|de|que)';
 const TIER = [GOOD_TIER, BAD_TIER, MALE, FEMALE].map(({ source }) => source).join('|');
 
+/** A date opens its cell, or follows its label. */
+const DATE_START = '(?<=^|\t|: )';
+
 const AFTER_NOT =
   /^(?:appli|apli|detect|reactiv|i[mn]mun|seen|done|perform|realiz|avail|estab|observ|se |contiene|not[ae]|com+ent)/;
 
 /** How a cell ends where it was broken, how its rest begins, and whether they are one word. */
 const BREAKS = [
   {
-    end: String.raw`(?<=^|\t)(?:\d\d?[-/.]\d\d?|(?:\d\d?[-/.])?(?:${MONTH_PATTERN})\.?)[-/.]`,
+    end: String.raw`${DATE_START}(?:\d\d?[-/.]\d\d?|(?:\d\d?[-/.])?(?:${MONTH_PATTERN})\.?)[-/.]`,
     rest: /^(?:19|20)?\d\d\b/,
     isOneWord: true,
   },
   {
-    end: String.raw`(?<=^|\t)(?:19|20)\d\d-(?:\d\d-)?`,
+    end: String.raw`${DATE_START}(?:19|20)\d\d-(?:\d\d-)?`,
     rest: /^\d\d(?:-\d\d)?\b/,
     isOneWord: true,
   },
@@ -34,8 +37,11 @@ const BREAKS = [
     end: '(?<=^|\t)(?:(?:valor(?:es)?|rangos?|intervalos?|limites)(?: de)?|de|reference|normal)',
     rest: /^(?:(?:de )?referencia|normales|ranges?|values?|intervals?)$/,
   },
-  { end: `(?<=^|\t)(?:${MONTH_PATTERN}|\\d\\d?,)`, rest: /^(?:\d\d?, )?(?:19|20)\d\d\b/ },
-  { end: String.raw`(?<=^|\t)\d\d?`, rest: new RegExp(String.raw`^(?:${MONTH_PATTERN}) \d{4}`) },
+  { end: `${DATE_START}(?:${MONTH_PATTERN}|\\d\\d?,)`, rest: /^(?:\d\d?, )?(?:19|20)\d\d\b/ },
+  {
+    end: String.raw`${DATE_START}\d\d?(?: de)?`,
+    rest: new RegExp(String.raw`^(?:de )?(?:${MONTH_PATTERN}) (?:del? )?\d{4}`),
+  },
   {
     end: '(?<=^|\t)(?:ambar|amarill[oa]|pale|dark|light|slightly|ligeramente)',
     rest: /^(?:oscur|clar[oa]|paja|yellow|amber|cloudy|turbi)/,
@@ -48,8 +54,8 @@ const BREAKS = [
   { end: '(?<=^|\t)(?:last|ultimo)', rest: /^(?:result|val)[a-z]*$/ },
   { end: '(?<=^|\t)non?-', rest: AFTER_NOT, isOneWord: true },
   {
-    end: String.raw`(?<=^|\t)(?:\d\d?[ -][a-z]{3,10}|[a-z]{3,10} \d\d?,)`,
-    rest: /^(?:19|20)\d\d\b/,
+    end: String.raw`${DATE_START}(?:\d\d?(?:[ -]| de )[a-z]{3,10}(?: del?)?|[a-z]{3,10} \d\d?,)`,
+    rest: /^(?:del? )?(?:19|20)\d\d\b/,
   },
 ].map((kind) => ({ ...kind, ending: new RegExp(`(?:${kind.end})$`) }));
 const ANY_BREAK = new RegExp(`(?:${BREAKS.map(({ end }) => end).join('|')})(?=\t|$)`);
