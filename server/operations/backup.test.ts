@@ -81,7 +81,7 @@ test('a wrong secret, or a damaged, unfinished or newer backup, is refused and l
     await harm(join(scratch, 'harmed', file));
     await expect(restoreInto({}, 'harmed'), file).rejects.toThrow(message);
   }
-  expect((await restoreInto({})).rowCounts.cases).toBe(2);
+  expect((await restoreInto({})).rowCounts.cases).toBe(3);
 });
 
 test('a case that is erased during a backup is in it whole, or not at all', async () => {
