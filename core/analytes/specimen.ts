@@ -3,7 +3,7 @@ import type { Specimen } from '../studies';
 
 /** Matched against text without spaces, which OCR drops. */
 const HEADINGS: [Specimen, RegExp][] = [
-  ['urine', /urin[ae]|orina|uroanalisis|urianalisis|^ego$/],
+  ['urine', /urin[ae]|orina|uroanalisis|urianalisis|clinicalmicroscopy|^ego$/],
   ['saliva', /saliva/],
   ['stool', /stool|fa?ecal|fa?eces|heces|copro/],
   ['csf', /cerebrospinal|cefalorraquideo|^csf|lcr$/],

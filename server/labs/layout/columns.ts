@@ -112,11 +112,12 @@ function stack(titles: Column[]): Column[] {
   return columns.sort((a, b) => a.left - b.left);
 }
 
-/** Of columns headed by dates, the latest holds today's results. */
+/** Today's results are in the column with no date, or else in the one with the latest. */
 function markCurrent(columns: Column[], calendar: Calendar): Column[] {
   const dated = columns.filter(({ date }) => date);
-  if (columns.some(({ role, date }) => role === 'result' && !date)) return columns;
-  const latest = best(dated, ({ date }) => (date ? calendar.timeOf(date) : 0));
+  const latest = columns.some(({ role, date }) => role === 'result' && !date)
+    ? undefined
+    : best(dated, ({ date }) => (date ? calendar.timeOf(date) : 0));
   if (dated.length === 1 && latest?.date?.kind === 'other') return columns;
   for (const column of dated) column.role = column === latest ? 'result' : 'previous';
   return columns;

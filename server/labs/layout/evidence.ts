@@ -77,6 +77,7 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
   const isApart = Math.abs((row.name.at(-1)?.[0]?.line.y ?? 0) - row.line.y) > 1.5 * row.line.size;
   const hasRange = ranges.length > 0;
   const isTest = isKnown(name);
+  const isAcrossTable = row.columns.length > 0 && !row.line.text.includes('\t');
   const signs: [holds: boolean, weight: number][] = result.isNumber
     ? [
         [isTest || beginsAsKnown(name), isTest ? 2 : 1],
@@ -98,6 +99,8 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
           value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isTest),
           row.isInNotes ? -6 : -2,
         ],
+        // So are those in a note that runs across a table's columns.
+        [value.kind === 'limit' && !isTest && isAcrossTable, -3],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
         [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !beginsAsKnown(name), -3],
         [isApart && !isLabelled && !hasRange, -1.5],

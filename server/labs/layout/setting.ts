@@ -98,6 +98,14 @@ export function settingFrom(test: Test, setting: Setting): Setting {
   return { ...setting, ...sampled(null), followsUrine: true };
 }
 
+/** Whether a test of blood has the result of a urine strip, and no heading says which it is. */
+export function mayBeFromStrip(test: Test, reading: string, setting: Setting): boolean {
+  const isStated = setting.specimen === 'blood' ? !setting.mayHaveEnded : !!setting.specimen;
+  if (isStated || !words.STRIP_READING.test(reading)) return false;
+  const inUrine = identify({ ...test, specimen: 'urine' });
+  return !!inUrine && identify({ ...test, specimen: null })?.specimen === 'blood';
+}
+
 /** The specimen of a test under a heading, and whether the heading leaves it open. */
 export function specimenFor(
   test: Test,

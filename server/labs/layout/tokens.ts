@@ -67,7 +67,7 @@ const GLUED_MARK = /(?:hh?|ll?|high|low|a)(?![a-z\d-])/y;
 const UNIT_PIECES = /(?=10|\D)[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
 /** Units that the table of conversions has no use for, by name or by shape. */
 const OTHER_UNIT =
-  /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnpuµμ]?(?:g|mol|eq|[il]?u)(?:\/|[il1]?[dm]?l)?|score|(?:x ?)?e\d\d?\/l|\/ ?100 ?(?:wbcs?|leuc[a-z]*|cells)|(?!n\/a$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
+  /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnpuµμ]?(?:g|mol|eq|[il]?u)(?:\/|[il1]?[dm]?l)?|score|(?:x ?)?e\d\d?\/l|\/ ?100 ?(?:wbcs?|leuc[a-z]*|cells)|(?!(?:n\/a|ag\/a[bc]|a[bc]\/ag|ig[agm]\/ig[agm])$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
 
 function matchAt(pattern: RegExp, text: string, at: number) {
   pattern.lastIndex = at;

@@ -12,7 +12,7 @@ import { isKnown } from './names';
 import { type LabelledRange, referenceWords } from './ranges';
 import { withRangeOfEnds } from './results';
 import { isGauge } from './rows';
-import { specimenFor } from './setting';
+import { mayBeFromStrip, specimenFor } from './setting';
 import { isRange, textOf, type Token } from './tokens';
 
 /** A value, with the words on the page that it was read from. */
@@ -87,7 +87,7 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
       (result.hasRival || evidence < CONVINCING || (row.isInNotes && !range)) &&
       'unsure_layout',
     left.length > 0 && 'leftover_text',
-    isOpen && result.isNumber && 'unsure_specimen',
+    (result.isNumber ? isOpen : mayBeFromStrip(named, value.plain, row)) && 'unsure_specimen',
     gauge !== undefined && 'several_ranges',
   ];
   const isOnRow = ({ line }: Token) => Math.abs(line.y - value.line.y) < 8 * line.size;

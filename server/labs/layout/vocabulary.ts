@@ -56,6 +56,11 @@ export const RESULT_IN_WORDS = anyOf(`
   [1-4]\\+|\\+{1,4}
 `);
 
+/** What a urine strip shows. */
+export const STRIP_READING = new RegExp(
+  `^${anyOf('neg|pos|tra[cz]|indicios|vestigios|nil|absent|ausen|no contiene|[1-4]?\\+')}`,
+);
+
 export const AGE_UNIT = anyOf(
   'years?|yrs?|anos?|y(?![ ]*\\d)|months?|meses|mes|days?|dias?|weeks?|semanas?',
 );

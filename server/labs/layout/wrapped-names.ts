@@ -1,3 +1,4 @@
+import { identify } from '@govproc/core/analytes';
 import { fold } from '@govproc/core/language';
 import { wordsIn } from './lines';
 import { canNameTest, isKnown, isMethod, nameOf, tidyName } from './names';
@@ -35,7 +36,7 @@ export const fullName = (parts: Token[][]) =>
       .replace(/(?<=\S-) /, ''),
   );
 export const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
-const isBracketed = (part: Token[]) => /^\(.{1,16}\)$/.test(textOf(part));
+const isBracketed = (part: Token[]) => /^[([].{1,16}[)\]]$/.test(textOf(part));
 const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
 const valueLeft = ({ results }: Row) => results[0]?.value[0]?.left ?? 0;
 
@@ -66,6 +67,8 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
   const nextColumn = row.columns.find(({ role, left }) => role !== 'name' && left > end);
   const room = Math.min(valueLeft(row), nextColumn?.left ?? Infinity) - end - 2 * over.size;
   const hadToWrap = under.right - under.left > room;
+  const isSameTest = isKnown(joined) && identify({ name: joined }) === identify({ name: own });
+  if (hadToWrap && isSameTest && side === 'under' && !isKnown(other)) return true;
   return isSetClose && (hadToWrap || !isKnown(own) || isKnown(joined));
 }
 
