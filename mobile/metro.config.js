@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
-const withTwoWebScripts = require('./web-scripts');
+const withWebScripts = require('./web-scripts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,7 +13,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withNativeWind(withTwoWebScripts(config), {
+module.exports = withNativeWind(withWebScripts(config), {
   input: './src/theme/global.css',
   inlineRem: 16,
 });
