@@ -58,6 +58,12 @@ test('a large catalog keeps its place, refreshes by ETag, and works offline', as
   await far.click({ trial: true });
   const place = await far.boundingBox();
   await far.click();
+  await expect(heading(page, 'Constancia número 40')).toBeVisible();
+  // As after a tap in mid-scroll: the list's last scroll event comes while it is covered.
+  await rows.first().evaluate((row) => {
+    for (let box = row; box; box = box.parentElement) box.dispatchEvent(new Event('scroll'));
+  });
+  await page.waitForTimeout(500);
   await button(page, 'Atrás').click();
   await expect(rows.last()).toBeVisible();
   await far.click({ trial: true });
