@@ -34,7 +34,7 @@ export {
   type PictureType,
 } from './documents';
 export { expectedOn } from './expected-on';
-export { missingDocuments, otherDocuments, whatIsAwaited } from './request';
+export { missingDocuments, otherDocuments, responseSlots, whatIsAwaited } from './request';
 export {
   CASE_STATUSES,
   isOpen,

@@ -21,3 +21,19 @@ export function missingDocuments({ requestedDocs, sentDocs, answeredAt }: Agency
   if (answeredAt && !sentDocs) return [];
   return requestedDocs.filter(({ key, required }) => required && !sentDocs?.includes(key));
 }
+
+/** What an answer can bring: the documents asked for, those that a correction adds, and others. */
+export function responseSlots(
+  { requestedDocs }: AgencyRequest,
+  added: DocRequirement[],
+  onFile: { docKey: string }[],
+  other: DocRequirement,
+): DocRequirement[] {
+  const isMissing = (key: string) => !onFile.some(({ docKey }) => docKey === key);
+  return [
+    // Someone who lacks one document can still send the others, and say why.
+    ...requestedDocs.map((slot) => ({ ...slot, required: false })),
+    ...added.map((slot) => ({ ...slot, required: slot.required && isMissing(slot.key) })),
+    other,
+  ];
+}

@@ -1,4 +1,9 @@
-import { otherDocuments, type AgencyRequest, type caseResponseSchema } from '@govproc/core/cases';
+import {
+  otherDocuments,
+  responseSlots,
+  type AgencyRequest,
+  type caseResponseSchema,
+} from '@govproc/core/cases';
 import type { z } from 'zod';
 import { recordOfficeEvent } from '../feed';
 import { ApiError, invalid, sha256, type Context } from '../platform';
@@ -39,17 +44,9 @@ async function checkResponse(
 ) {
   const words = TEXT[citizen.language];
   const corrected = answers && (await checkCorrection(tx, citizen, row, request, answers));
-  const held = corrected ? (await listAttachments(tx, row.id)).map(({ docKey }) => docKey) : [];
+  const onFile = corrected ? await listAttachments(tx, row.id) : [];
   const other = otherDocuments(words.otherDocuments);
-  const slots = [
-    // Someone who lacks one document can still send the others, and say why.
-    ...request.requestedDocs.map((slot) => ({ ...slot, required: false })),
-    ...(corrected?.documents ?? []).map((slot) => ({
-      ...slot,
-      required: slot.required && !held.includes(slot.key),
-    })),
-    other,
-  ];
+  const slots = responseSlots(request, corrected?.documents ?? [], onFile, other);
   const sent = files.map((file) =>
     slots.some(({ key }) => key === file.docKey) ? file : { ...file, docKey: other.key },
   );

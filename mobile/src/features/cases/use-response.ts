@@ -3,6 +3,7 @@ import {
   documentsAdded,
   missingDocuments,
   otherDocuments,
+  responseSlots,
   type AgencyRequest,
   type CaseDetail,
   type CaseResponse,
@@ -90,16 +91,8 @@ export function useResponse(detail: CaseDetail, request: AgencyRequest) {
     }));
 
   const correction = useCorrection(detail, request, draft, update);
-  const held = detail.attachments.map(({ docKey }) => docKey);
   const other = otherDocuments(t('otherDocuments'));
-  const slots = [
-    ...request.requestedDocs.map((slot) => ({ ...slot, required: false })),
-    ...correction.documents.map((slot) => ({
-      ...slot,
-      required: slot.required && !held.includes(slot.key),
-    })),
-    other,
-  ];
+  const slots = responseSlots(request, correction.documents, detail.attachments, other);
   const documents = useDocuments(api, slots, draft, update);
   const { attachments } = documents;
   const respond = useCaseAction<CaseResponse>(detail.id, 'responses');
