@@ -91,6 +91,19 @@ test('a reading that a restart cuts short is picked up again', async () => {
   expect((await rowOf(id)).attempts).toBe(1);
 });
 
+test('a stop that comes while a reading is being claimed costs it no attempt', async () => {
+  const { id, ended } = await queue();
+  await ended();
+  const waiting = { status: 'queued', attempts: 0 };
+  await server.ctx.db.updateTable('extractions').set(waiting).where('id', '=', id).execute();
+  const stopper = new AbortController();
+  const run = readingJobs[0].run(server.ctx, stopper.signal);
+  stopper.abort();
+  await run;
+  expect(await ended()).toMatchObject({ status: 'done' });
+  expect((await rowOf(id)).attempts).toBe(1);
+});
+
 test('a dead process’s reading is taken over, but not for ever', async () => {
   const [first, fatal] = [await queue(), await queue()];
   await first.ended();

@@ -79,12 +79,14 @@ async function readClaimed(ctx: Context, row: ExtractionRow, stopping: AbortSign
   try {
     const interruption = once(stopping, 'abort', { signal: ended.signal });
     const report = await Promise.race([read(), interruption]);
-    if (stopping.aborted) await putBack(row.attempts - 1);
-    else await end({ status: 'done', report: JSON.stringify(report) });
+    stopping.throwIfAborted();
+    await end({ status: 'done', report: JSON.stringify(report) });
   } catch (err) {
+    // However a stop ends the reading, the file is not to blame.
+    if (stopping.aborted) return await putBack(row.attempts - 1);
     const isTooHeavy = /^worker_(timeout|memory)$/.test(errorCode(err) ?? '');
     const failure = isTooHeavy ? 'interrupted' : failureOf(err);
-    if (!failure && !stopping.aborted) ctx.log.error({ err }, 'reading a lab report failed');
+    if (!failure) ctx.log.error({ err }, 'reading a lab report failed');
     await (failure ? end({ status: 'failed', failure }) : putBack(row.attempts));
   } finally {
     clearInterval(renewal);
