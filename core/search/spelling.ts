@@ -1,3 +1,4 @@
+import SearchableMap from 'minisearch/SearchableMap';
 import type { Dictionary, Term } from './dictionary';
 import { hasDigit } from './tokens';
 
@@ -8,6 +9,7 @@ export interface Guess {
 }
 
 const MOST_COMPLETIONS = 24;
+const TWO_SLIPS_FROM = 9;
 const THREE_SLIPS_FROM = 10;
 const byUse = (a: Term, b: Term) => b.procedures.length - a.procedures.length;
 const guesses = (terms: Term[], trust: number) => terms.map((term) => ({ term, trust }));
@@ -77,6 +79,16 @@ export function isOneSlipApart(a: string, b: string): boolean {
   let at = 1;
   while (a[at] === b[at]) at++;
   return a.slice(a.length < b.length ? at : at + 1) === b.slice(b.length < a.length ? at : at + 1);
+}
+
+/** The same word but for one slip or swap after the first letter, or for two slips in a long one. */
+export function isMisspelling(typed: string, word: string): boolean {
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 2) return false;
+  const slips = word.length >= TWO_SLIPS_FROM ? 2 : 1;
+  return (
+    withNeighboursSwapped(typed).includes(word) ||
+    SearchableMap.from([[word, true]]).fuzzyGet(typed, slips).size > 0
+  );
 }
 
 /** A last resort: an abbreviation without vowels (`bldg`), or a long word with another ending. */

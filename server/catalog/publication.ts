@@ -7,6 +7,7 @@ import { explainIssue } from './explain-issue';
 import { parseJson } from './files/json-text';
 import { CatalogFileError, quote } from './files/problem';
 import { filesOf } from './procedure-files';
+import { unknownKeys } from './unknown-keys';
 
 function refuseRepeatedIds(items: { id: string }[], context: z.RefinementCtx) {
   const positions = new Map<string, number>();
@@ -76,6 +77,12 @@ export function withVersions(
 
 type Problems = [path: string, message: string][];
 
+const problemsIn = (data: unknown, issues: z.core.$ZodIssue[]): { problems: Problems } => ({
+  problems: issues
+    .slice(0, 100)
+    .map((issue) => [issue.path.join('.') || 'body', explainIssue(data, issue)]),
+});
+
 /** All the work on a request's body that needs no database, so that a worker can do it. */
 export function readPublication({
   agencyId,
@@ -83,16 +90,15 @@ export function readPublication({
 }: {
   agencyId: string;
   body: Uint8Array;
-}): VersionedPublication | { problems: Problems } {
+}): (VersionedPublication & { ignored: string[] }) | { problems: Problems } {
   try {
     const data = parseJson(new TextDecoder().decode(body));
     dropUnsetFields(publicationSchema, data);
     const result = publicationSchema.safeParse(data);
-    if (result.success) return withVersions(agencyId, result.data);
-    const issues = result.error.issues.slice(0, 100);
-    return {
-      problems: issues.map((issue) => [issue.path.join('.') || 'body', explainIssue(data, issue)]),
-    };
+    if (!result.success) return problemsIn(data, result.error.issues);
+    const { misspelt, ignored } = unknownKeys(data, Object.keys(publicationSchema.shape));
+    if (misspelt.length > 0) return problemsIn(data, misspelt);
+    return { ...withVersions(agencyId, result.data), ignored };
   } catch (error) {
     if (error instanceof CatalogFileError) return { problems: [['body', error.message]] };
     throw error;

@@ -106,6 +106,34 @@ test('a fault in a rule names its procedure and field', async () => {
   });
 });
 
+test.each([
+  [{ needsSignatur: true }, 'items.0.needsSignatur', 'needsSignature'],
+  [{ needs_identty: true }, 'items.0.needs_identty', 'needsIdentity'],
+  [{ requiresAppointment: true }, 'items.0.requiresAppointment', 'needsAppointment'],
+  [{ notice: [{ text: 'Closed' }] }, 'items.0.notice', 'notices'],
+  [{ fee: { ammount: 5 } }, 'items.0.fee.ammount', 'amount'],
+  [{ offices: [{ name: 'Hall', adress: '1 Main St' }] }, 'items.0.offices.0.adress', 'address'],
+])('%j is refused as a misspelling', async (slip, path, meant) => {
+  const { body } = await (
+    await server.agency()
+  ).send('PUT', '/office/procedures', {
+    items: [{ ...many(1)[0], ...slip }],
+  });
+  expect(body.error.fields[path]).toContain(`Did you mean "${meant}"?`);
+});
+
+test('a catalog can be sent back as it came, and a back-office’s own keys are named', async () => {
+  const agency = await server.agency();
+  const served = await agency.get('/office/procedures');
+  expect(await agency.put('/office/procedures', served)).toEqual({ count: 1 });
+  const items = [{ ...served.items[0], code: 'A-1', tags: ['x'], names: [], owner: null }];
+  expect(await agency.put('/office/procedures', { items })).toEqual({
+    count: 1,
+    ignored: ['code', 'tags', 'names'],
+  });
+  expect(await agency.get('/office/procedures')).toEqual(served);
+});
+
 test('a blank form is public while it is offered, and only the agency’s own file can be one', async () => {
   const [agency, other] = [await server.agency(), await server.agency()];
   const offer = (fileKey) => [{ ...PERMIT, blankForms: [{ label: 'Form A', fileKey }] }];

@@ -94,17 +94,14 @@ async function publish(ctx: Context, agencyId: string, publication: VersionedPub
 export const publishCatalog = (ctx: Context, agencyId: string, publication: Publication) =>
   publish(ctx, agencyId, withVersions(agencyId, publication));
 
-/** The same from a request's unchecked body. Returns how many procedures it published. */
-export async function publishBody(
-  ctx: Context,
-  agencyId: string,
-  body: Uint8Array,
-): Promise<number> {
+/** The same from a request's unchecked body. Says how many it published, and which keys it left out. */
+export async function publishBody(ctx: Context, agencyId: string, body: Uint8Array) {
   const publication =
     body.length < WORKER_FROM_BYTES
       ? readPublication({ agencyId, body })
       : await workers.run('read', { agencyId, body });
   if ('problems' in publication) throw invalidFields(publication.problems);
   await publish(ctx, agencyId, publication);
-  return publication.starts.length;
+  const { starts, ignored } = publication;
+  return { count: starts.length, ...(ignored.length > 0 && { ignored }) };
 }

@@ -70,12 +70,18 @@ export function routes(api: Api, ctx: Context): void {
         schema: {
           summary: 'Replace the catalog',
           body: publicationSchema,
-          response: { 200: z.object({ count: z.number() }) },
+          response: {
+            200: z.object({
+              count: z.number(),
+              ignored: z
+                .array(z.string())
+                .optional()
+                .describe('The unknown keys, which were not published'),
+            }),
+          },
         },
       },
-      async (request) => ({
-        count: await publishBody(ctx, agencyOf(request).id, request.body ?? Buffer.alloc(0)),
-      }),
+      (request) => publishBody(ctx, agencyOf(request).id, request.body ?? Buffer.alloc(0)),
     );
   });
 }

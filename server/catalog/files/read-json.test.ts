@@ -89,3 +89,11 @@ test.each([
   const file = await read(JSON.stringify([{ name: 'Permit', fee: { amount, currency: 'USD' } }]));
   expect(file.procedures[0].fee).toEqual(fee);
 });
+
+test('a misspelt demand stops the import, unless it is left out on purpose', async () => {
+  const items = [{ id: 'a', name: 'Permit', mode: 'online', needsSignatur: true }];
+  expect(errorsOf(await readJson(items))).toMatchObject([
+    { column: 'needsSignatur', message: expect.stringContaining('"needsSignature" misspelt') },
+  ]);
+  expect(errorsOf(await readJson(items, { columns: { needsSignature: '' } }))).toEqual([]);
+});

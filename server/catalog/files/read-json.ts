@@ -1,6 +1,7 @@
 import { procedureSchema, synonymsSchema } from '@govproc/core/catalog';
 import { dropUnsetFields } from '../../platform/http/nulls';
 import { hasMarkup, SHEET_LIMITS, TOO_MANY_COLUMNS, type Cell } from '../../platform/spreadsheets';
+import { SERVED } from '../unknown-keys';
 import { DECLARED } from './form-topics';
 import { mapHeaders, type HeaderOptions } from './headers';
 import { flatten, isRecord, parseJson } from './json-text';
@@ -9,8 +10,6 @@ import { PROPERTIES, type Property, type Table, type Values } from './table';
 
 /** Marks an export, which holds the whole catalog: what it leaves out is meant to be absent. */
 export const EXPORT_FORMAT = 'govproc-catalog-1';
-/** The server adds these to what it serves. */
-const SERVED = ['agencyId', 'version'];
 
 export interface JsonCatalog {
   table: Table;

@@ -6,6 +6,7 @@ import { unitIn } from '../cells/duration';
 import { priceUnitIn, thousandsMark } from '../cells/fee';
 import { defaultStart } from '../default-start';
 import { explainIssue } from '../explain-issue';
+import { keysMeant } from '../unknown-keys';
 import { COLUMN_NAMES, type ColumnName } from './column-names';
 import { DECLARED } from './form-topics';
 import { headerWords, mapHeaders, translatedColumns, type HeaderOptions } from './headers';
@@ -74,15 +75,24 @@ function checkHeaders(
     );
   }
   const read = [...mapping.values(), translated.map(({ at }) => at)].flat();
+  // A procedure must not go live without its signature for want of a letter.
+  const unread = COLUMN_NAMES.filter(
+    (column) =>
+      column.startsWith('needs') && !mapping.has(column) && !(column in (options.columns ?? {})),
+  );
   headers.forEach((header, at) => {
     if (read.includes(at) || rows.every(({ cells }) => isBlank(cells[at]))) return;
     const place = { sheet, row, column: header || `number ${at + 1}` };
     const twin = read.find((other) => headers[other] === header);
-    problems.push(
-      twin !== undefined && rows.some(({ cells }) => cells[at] !== cells[twin])
-        ? errorAt(place, 'Two columns that differ have this header. Rename one')
-        : warningAt(place, 'This column is not read. To use it, name it with --column'),
-    );
+    const [meant] = keysMeant(header, unread);
+    if (twin !== undefined && rows.some(({ cells }) => cells[at] !== cells[twin])) {
+      problems.push(errorAt(place, 'Two columns that differ have this header. Rename one'));
+    } else if (meant) {
+      const advice = `Correct it, or leave it unread with --column ${meant}=`;
+      problems.push(errorAt(place, `This looks like "${meant}" misspelt. ${advice}`));
+    } else {
+      problems.push(warningAt(place, 'This column is not read. To use it, name it with --column'));
+    }
   });
 }
 
