@@ -10,7 +10,7 @@ import {
 import { useColors } from '@/theme';
 import { COLUMN, Frame, useBottomRoom, type FrameProps } from './Frame';
 import { Pending, type Loadable } from './Pending';
-import { useRevealOnShrink } from './reveal';
+import { useKeepPlace } from './reveal';
 import { ScreenTop, type ScreenTopProps } from './ScreenTop';
 
 /** What both kinds of scrolling screen share: room at the end, and pull to refresh. */
@@ -23,7 +23,7 @@ function useScrolling(query: Loadable<unknown> | undefined, footer: ReactNode) {
   };
   return {
     keyboardShouldPersistTaps: 'handled' as const,
-    onLayout: useRevealOnShrink(),
+    onLayout: useKeepPlace(),
     contentContainerStyle: { paddingTop: 16, paddingBottom: useBottomRoom(!!footer) },
     // A keyboard can then scroll a page that has nothing else to focus.
     ...(Platform.OS === 'web' && { tabIndex: 0 as const }),

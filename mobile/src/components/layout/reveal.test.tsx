@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Choice } from '../ui/Choice';
 import { SheetPanel } from '../ui/SheetPanel';
 import { TextField } from '../ui/TextField';
-import { useRevealOnShrink } from './reveal';
+import { useKeepPlace } from './reveal';
 
 const box = (top, height) => () => ({ top, height, bottom: top + height });
 
@@ -33,7 +33,7 @@ test.each([
 
 test('a page scrolls to its field when the keyboard opens, and stays put when it closes', () => {
   const scrolledTo = focusField(600, 50);
-  const { result } = renderHook(useRevealOnShrink);
+  const { result } = renderHook(useKeepPlace);
   for (const height of [640, 300, 640]) result.current({ nativeEvent: { layout: { height } } });
   expect(scrolledTo()).toEqual([830]);
 });

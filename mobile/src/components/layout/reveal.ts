@@ -35,7 +35,7 @@ export function reveal(target: unknown): void {
 export const revealFocusedField = () => reveal(TextInput.State.currentlyFocusedInput());
 
 /** A scroll view's `onLayout`. When the keyboard shrinks one, iOS leaves its field out of sight. */
-export function useRevealOnShrink(): ViewProps['onLayout'] {
+export function useKeepPlace(): ViewProps['onLayout'] {
   const lastHeight = useRef(0);
   return ({ nativeEvent: { layout } }) => {
     if (layout.height < lastHeight.current) revealFocusedField();

@@ -12,7 +12,7 @@ export const focusControl = (control: View) => control.focus();
  * A covered screen has no size, so a late scroll event tells its list that it is at the top. The
  * browser restores the place without an event, which would leave the list blank.
  */
-export function useRevealOnShrink(): ViewProps['onLayout'] {
+export function useKeepPlace(): ViewProps['onLayout'] {
   const wasCovered = useRef(false);
   return ({ nativeEvent }) => {
     const { layout, target } = nativeEvent as typeof nativeEvent & { target: Element };

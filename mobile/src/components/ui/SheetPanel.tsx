@@ -9,7 +9,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { KeyboardRoom } from '../layout/keyboard';
-import { revealFocusedField, useRevealOnShrink } from '../layout/reveal';
+import { revealFocusedField, useKeepPlace } from '../layout/reveal';
 
 // The library's own ground and handle are announced as sliders, in English.
 function Ground({ style }: BottomSheetBackgroundProps) {
@@ -24,7 +24,7 @@ export function SheetPanel({ onClose, children }: { onClose: () => void; childre
   const insets = useSafeAreaInsets();
   const top = insets.top + 24;
   const position = useSharedValue(0);
-  const onLayout = useRevealOnShrink();
+  const onLayout = useKeepPlace();
   // The library undoes any scrolling until the keyboard has pushed the sheet all the way up.
   useAnimatedReaction(
     () => position.get() === top,
