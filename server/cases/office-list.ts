@@ -5,9 +5,9 @@ import { z } from 'zod';
 import type { AgencyRow } from '../agencies';
 import { procedureVersion } from '../catalog';
 import { pageOf, pageQuery, type Context } from '../platform';
-import { applicantOf, applicantSchema, searchPatterns } from './applicant';
+import { searchPatterns } from './applicant';
 import { casesWhere, positionOf } from './list-cases';
-import { presentCase } from './present-case';
+import { filingOf, filingSchema, presentCase } from './present-case';
 import type { CaseRow } from './tables';
 
 const SCANNED_AT_ONCE = 200;
@@ -22,7 +22,7 @@ export const officeListQuery = pageQuery.extend({
 });
 
 export const listedCaseSchema = caseSchema.extend({
-  applicant: applicantSchema.nullable(),
+  ...filingSchema.shape,
   procedureVersion: z.string(),
   /** Null once it is decided or cancelled. */
   turn: z.enum(['citizen', 'agency']).nullable(),
@@ -33,15 +33,16 @@ export const listedCaseSchema = caseSchema.extend({
 });
 export type ListedCase = z.infer<typeof listedCaseSchema>;
 
-async function listed(ctx: Context, { timeZone }: AgencyRow, row: CaseRow): Promise<ListedCase> {
+async function listed(ctx: Context, agency: AgencyRow, row: CaseRow): Promise<ListedCase> {
   const filed = presentCase(row);
   const procedure = await procedureVersion(ctx, row.procedureVersion);
-  const expected = expectedOn(procedure, dayIn(timeZone, new Date(row.createdAt)));
-  const today = dayIn(timeZone, ctx.now());
+  const filing = filingOf(agency, row);
+  const expected = expectedOn(procedure, filing.filedOn);
+  const today = dayIn(agency.timeZone, ctx.now());
   const open = isOpen(row.status);
   return {
     ...filed,
-    applicant: applicantOf(row),
+    ...filing,
     procedureVersion: row.procedureVersion,
     turn: filed.awaits ? 'citizen' : open ? 'agency' : null,
     expectedOn: expected,

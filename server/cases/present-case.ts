@@ -1,6 +1,8 @@
 import { caseDetailSchema, whatIsAwaited, type Case, type CaseDetail } from '@govproc/core/cases';
+import { dayIn } from '@govproc/core/forms';
 import { officeConfirmationSchema } from '@govproc/core/identity';
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { AgencyRow } from '../agencies';
 import { procedureVersion } from '../catalog';
 import { applicantIdentity } from '../identity';
 import type { Context } from '../platform';
@@ -9,9 +11,21 @@ import { listAttachments } from './attachments';
 import type { CaseRow } from './tables';
 import { listEvents, requestOf } from './timeline';
 
-/** A case as its agency sees it. A guest's has no applicant. */
-export const officeCaseSchema = caseDetailSchema.extend({
+/** What an agency sees of a case besides what its citizen does. */
+export const filingSchema = z.object({
+  /** A guest's case has none. */
   applicant: applicantSchema.nullable(),
+  /** The day in the agency's zone, from which the form's date rules count. */
+  filedOn: z.string(),
+});
+
+export const filingOf = ({ timeZone }: AgencyRow, row: CaseRow) => ({
+  applicant: applicantOf(row),
+  filedOn: dayIn(timeZone, new Date(row.createdAt)),
+});
+
+export const officeCaseSchema = caseDetailSchema.extend({
+  ...filingSchema.shape,
   identity: officeConfirmationSchema.nullable(),
 });
 export type OfficeCase = z.infer<typeof officeCaseSchema>;
@@ -38,11 +52,15 @@ export async function caseDetail(ctx: Context, row: CaseRow): Promise<CaseDetail
   return { ...presentCase(row), procedure, events, attachments, request: requestOf(row) };
 }
 
-export async function officeCase(ctx: Context, row: CaseRow): Promise<OfficeCase> {
-  const applicant = applicantOf(row);
+export async function officeCase(
+  ctx: Context,
+  agency: AgencyRow,
+  row: CaseRow,
+): Promise<OfficeCase> {
+  const filing = filingOf(agency, row);
   return {
     ...(await caseDetail(ctx, row)),
-    applicant,
-    identity: await applicantIdentity(ctx, row, applicant),
+    ...filing,
+    identity: await applicantIdentity(ctx, row, filing.applicant),
   };
 }

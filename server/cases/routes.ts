@@ -112,14 +112,20 @@ function officeRoutes(api: Api, ctx: Context) {
   api.get(
     '/office/cases/:id',
     { schema: { ...oneCase, summary: 'Get a case with its applicant' } },
-    async (request) => officeCase(ctx, await agencyCase(ctx, agencyOf(request), request.params.id)),
+    async (request) => {
+      const agency = agencyOf(request);
+      return officeCase(ctx, agency, await agencyCase(ctx, agency, request.params.id));
+    },
   );
 
   api.post(
     '/office/cases/:id/status',
     { schema: { ...oneCase, summary: 'Move a case', body: statusChangeSchema } },
-    async (request) =>
-      officeCase(ctx, await changeStatus(ctx, agencyOf(request), request.params.id, request.body)),
+    async (request) => {
+      const agency = agencyOf(request);
+      const moved = await changeStatus(ctx, agency, request.params.id, request.body);
+      return officeCase(ctx, agency, moved);
+    },
   );
 }
 

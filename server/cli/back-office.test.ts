@@ -237,6 +237,26 @@ test('a clerk reads, corrects and exports answers, which stay the citizen’s te
   expect(String(await exported('cases.csv'))).toContain(`"'=1+1\nsecond line",3.5`);
 });
 
+test('a date rule counts from the agency’s day, not from UTC’s', async () => {
+  const fields = [
+    { key: 'start', label: 'Start', type: 'date' },
+    { key: 'late', label: 'Why so late', type: 'text', when: { field: 'start', below: 'today' } },
+  ];
+  const agency = await server.agency({ procedures: [{ ...PERMIT, fields }] });
+  const office = commandsOf(officeCommands, agency.key);
+  const { id } = await (
+    await server.citizen(agency)
+  ).fileCase({ answers: { start: '2031-01-14' } });
+  const eveningInNewYork = { createdAt: '2031-01-15T02:00:00.000Z' };
+  await server.ctx.db.updateTable('cases').set(eveningInNewYork).where('id', '=', id).execute();
+
+  expect(await office('case', id, '--json')).toMatchObject({ filedOn: '2031-01-14' });
+  expect(await office('case', id)).not.toContain('Why so late');
+  const file = join(folder, 'evening.csv');
+  await office('export', 'permit', '--to', file);
+  expect(await readFile(file, 'utf8')).not.toContain('Why so late');
+});
+
 test('an export has a case that moves meanwhile, and no two columns alike', async () => {
   const fields = ['mine', 'theirs'].map((key) => ({ key, label: 'Name', type: 'text' }));
   const agency = await server.agency({ procedures: [{ ...PERMIT, fields }] });

@@ -1,5 +1,6 @@
 import type { User } from '@govproc/core/accounts';
 import type { Agency } from '@govproc/core/agencies';
+import { dayIn } from '@govproc/core/forms';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { DIRECTORY } from '@/services/network';
@@ -114,6 +115,10 @@ export function useAgency(): Agency {
   if (!agency) throw new Error('This screen needs an agency.');
   return agency;
 }
+
+/** The agency's day at an instant, or now. A form's date rules count from it. */
+export const useAgencyDay = (at?: string) =>
+  dayIn(useAgency().timeZone, at ? new Date(at) : undefined);
 
 export const useServer = () => useSession(({ agency }) => agency?.apiBase ?? DIRECTORY);
 

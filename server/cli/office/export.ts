@@ -59,10 +59,10 @@ function headerOf(columns: Column[]): string[] {
 /** A question that was reworded between versions gets a column for each wording. */
 function answerColumns(cases: ListedCase[], procedures: Map<string, Procedure>) {
   const columns = new Map<string, Column>();
-  for (const { id, answers, createdAt, procedureVersion } of cases) {
+  for (const { id, answers, filedOn, procedureVersion } of cases) {
     const procedure = procedures.get(procedureVersion) as Procedure;
     const places = new Map(formParts(procedure).map(({ key }, place) => [key, place]));
-    const reading = { locale: 'en', today: createdAt.slice(0, 10) };
+    const reading = { locale: 'en', today: filedOn };
     for (const { entry, rows } of listAnswers(procedure, answers, reading)) {
       for (const row of rows) {
         if (!row.field) continue;

@@ -23,7 +23,7 @@ export function turnOf({ status, awaits }: Case): string | undefined {
   return isOpen(status) ? 'agency' : undefined;
 }
 
-const readingOf = ({ createdAt }: Case) => ({ locale: 'en', today: createdAt.slice(0, 10) });
+const readingOf = ({ filedOn }: OfficeCase) => ({ locale: 'en', today: filedOn });
 
 /** Each line of the last cell gets a row, so that no line of a citizen's can pass for a label. */
 function printSection(title: string, rows: Row[]) {

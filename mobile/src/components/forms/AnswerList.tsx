@@ -1,7 +1,7 @@
-import { dayIn, listAnswers, type Answers, type Form } from '@govproc/core/forms';
+import { listAnswers, type Answers, type Form } from '@govproc/core/forms';
 import { Fragment } from 'react';
 import { useFormat } from '@/i18n';
-import { useAgency } from '@/state/session';
+import { useAgencyDay } from '@/state/session';
 import { useGradual } from '../layout';
 import { Fact, Text } from '../ui';
 import { useText } from './text';
@@ -21,7 +21,7 @@ interface Props {
 export function AnswerList({ form, answers, filedAt, oneSection }: Props) {
   const t = useText();
   const format = useFormat();
-  const today = dayIn(useAgency().timeZone, filedAt ? new Date(filedAt) : undefined);
+  const today = useAgencyDay(filedAt);
   const blocks = listAnswers(form, answers, { locale: format.locale, today });
   return useGradual(blocks, FIRST_BLOCKS).map(({ section, entry, rows }, index) => {
     const heading = entry ?? (oneSection ? undefined : section);

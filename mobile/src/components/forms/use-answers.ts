@@ -1,6 +1,5 @@
 import {
   checkTyped,
-  dayIn,
   entriesIn,
   formParts,
   pathsOf,
@@ -14,7 +13,7 @@ import { useCallback, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useLanguage } from '@/i18n';
-import { useAgency, useUser } from '@/state/session';
+import { useAgency, useAgencyDay, useUser } from '@/state/session';
 
 export type ChangeAnswers = (change: (current: TypedAnswers) => TypedAnswers) => void;
 export type FormAnswers = ReturnType<typeof useAnswers>;
@@ -29,7 +28,7 @@ export function useAnswers(form: Form, saved: TypedAnswers, save: ChangeAnswers,
   const language = useLanguage();
   // Whoever reads the app in Spanish writes numbers and dates the Spanish way, at any agency.
   const locale = language === 'es' ? 'es' : agency.locale;
-  const today = dayIn(agency.timeZone, filedAt ? new Date(filedAt) : undefined);
+  const today = useAgencyDay(filedAt);
   const typed = useMemo(() => withDefaults(form, saved, user), [form, saved, user]);
   const checked = useMemo(
     () => checkTyped(form, typed, { locale, language, today }),

@@ -12,6 +12,7 @@ import { CaseSignatures, IssuedDocuments } from '@/features/signing';
 import { useFormat, useLanguage, useStatusText } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useCase } from '@/state/cases';
+import { useAgencyDay } from '@/state/session';
 import { CancelCase } from './CancelCase';
 import { CaseBadges } from './CaseCard';
 import { CaseFiles } from './CaseFiles';
@@ -27,6 +28,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
   const language = useLanguage();
   const { id, status, procedure, attachments, location } = detail;
   const form = translate(procedure, language);
+  const filedOn = useAgencyDay(detail.createdAt);
   useAnnouncement(useStatusText()(status));
   return (
     <>
@@ -54,7 +56,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
       <CaseSignatures detail={detail} />
       <CaseAppointment detail={detail} />
       <ChatAction detail={detail} />
-      <Timeline events={detail.events} form={form} />
+      <Timeline events={detail.events} filed={{ form, day: filedOn }} />
       {(procedure.fields.length > 0 || location) && (
         <Card title={t('submittedData')} icon="list-alt">
           <AnswerList form={form} answers={detail.answers} filedAt={detail.createdAt} />

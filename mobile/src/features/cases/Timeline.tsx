@@ -8,6 +8,12 @@ import { useText } from './text';
 
 type Step = Pick<StatusEvent, 'to' | 'at'> & Partial<StatusEvent>;
 
+/** The form that a case answers and the day it was filed, by which corrections are listed. */
+interface Filed {
+  form: Form;
+  day: string;
+}
+
 function markOf({ kind = 'status', to }: Step, isLast: boolean): { name: IconName; tone: Tone } {
   if (kind === 'visit_cancelled') return { name: 'event-busy', tone: 'warning' };
   if (kind === 'declined' || to === 'cancelled') return { name: 'close', tone: 'neutral' };
@@ -19,11 +25,13 @@ function markOf({ kind = 'status', to }: Step, isLast: boolean): { name: IconNam
 }
 
 /** What a request asked for, and what a correction changed. */
-function Details({ step: { asked, correction, at }, form }: { step: Step; form?: Form }) {
+function Details({ step: { asked, correction }, filed }: { step: Step; filed?: Filed }) {
   const t = useText();
   const format = useFormat();
-  const reading = { locale: format.locale, today: at.slice(0, 10) };
-  const changes = form && correction ? listChanges(form, correction, reading) : [];
+  const changes =
+    filed && correction
+      ? listChanges(filed.form, correction, { locale: format.locale, today: filed.day })
+      : [];
   const lines = [
     ...(asked?.documents ?? []).map((label) => t('askedDocument', { label })),
     ...(asked?.corrections ?? []).map((label) => t('askedCorrection', { label })),
@@ -40,8 +48,8 @@ function Details({ step: { asked, correction, at }, form }: { step: Step; form?:
   ));
 }
 
-/** Oldest first. `form` is needed to show corrections. */
-export function Timeline({ events, form }: { events: Step[]; form?: Form }) {
+/** Oldest first. */
+export function Timeline({ events, filed }: { events: Step[]; filed?: Filed }) {
   const t = useText();
   const status = useStatusText();
   const format = useFormat();
@@ -67,7 +75,7 @@ export function Timeline({ events, form }: { events: Step[]; form?: Form }) {
                     {note}
                   </Text>
                 )}
-                <Details step={step} form={form} />
+                <Details step={step} filed={filed} />
               </View>
             </View>
           );

@@ -1,11 +1,10 @@
 import { expectedOn, type Case } from '@govproc/core/cases';
 import { inLanguage, type Fee, type Procedure } from '@govproc/core/catalog';
-import { dayIn } from '@govproc/core/forms';
 import type { ReactNode } from 'react';
 import { Card, Fact, Text } from '@/components/ui';
 import { FeeFact, Prose } from '@/features/catalog';
 import { defineText, useFormat, useLanguage } from '@/i18n';
-import { useAgency } from '@/state/session';
+import { useAgencyDay } from '@/state/session';
 
 const [useText] = defineText(
   'whatNext',
@@ -39,7 +38,7 @@ export function WhatNext({ procedure, fee, filed, children }: Props) {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
-  const filedOn = dayIn(useAgency().timeZone, filed && new Date(filed.createdAt));
+  const filedOn = useAgencyDay(filed?.createdAt);
   const expected = expectedOn(procedure, filedOn);
   const say = (text = '') => inLanguage(procedure, language, text);
   const nextSteps = say(procedure.nextSteps);
