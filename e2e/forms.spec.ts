@@ -39,7 +39,14 @@ const GRANT = {
         type: 'choice',
         options: ['Me', 'My family', 'A school'],
       },
-      { key: 'income', label: 'Income', type: 'number', format: 'money', when: family },
+      {
+        key: 'income',
+        label: 'Income',
+        type: 'number',
+        format: 'money',
+        when: family,
+        hint: 'Before **tax**. See [the guide](https://town.example/income).',
+      },
     ]),
     ...inSection('Your children', [
       { key: 'child', label: 'First name', type: 'text', group: 'children' },
@@ -107,6 +114,8 @@ test('a form asks what the answers call for, and files only that', async ({ page
 
   await option(page, 'My family').click();
   await expect(text(page, 'earners')).toBeVisible();
+  await expect(field(page, 'Income')).toHaveAccessibleDescription('Before tax. See the guide.');
+  await expect(page.getByRole('link', { name: 'the guide' })).toBeVisible();
   await field(page, 'Income').fill('$1,200.50');
   await next(page);
 

@@ -2,6 +2,7 @@ import { SUPPORTING_DOC_KEY } from '@govproc/core/catalog';
 import { dayIn, listAnswers } from '@govproc/core/forms';
 import { languageOf } from '@govproc/core/language';
 import { LIMITS } from '@govproc/core/limits';
+import { printedText } from '@govproc/core/markdown';
 import {
   createDocument,
   finishDocument,
@@ -118,7 +119,7 @@ export async function writePages(application: Application, boxLabels: string[], 
   writeAttachments(doc, text, application);
   if (procedure.declaration) {
     writeHeading(doc, text.declaration);
-    writeText(doc, procedure.declaration, BODY);
+    writeText(doc, printedText(procedure.declaration), BODY);
   }
 
   writeHeading(doc, text.signature, 160);

@@ -1,4 +1,5 @@
-import { listAnswers, type Answers, type Form } from '@govproc/core/forms';
+import { listAnswers, type Answers, type Form, type ListedAnswer } from '@govproc/core/forms';
+import { withoutMarks } from '@govproc/core/markdown';
 import { Fragment } from 'react';
 import { useFormat } from '@/i18n';
 import { useAgencyDay } from '@/state/session';
@@ -23,6 +24,11 @@ export function AnswerList({ form, answers, filedAt, oneSection }: Props) {
   const format = useFormat();
   const today = useAgencyDay(filedAt);
   const blocks = listAnswers(form, answers, { locale: format.locale, today });
+
+  function valueOf({ field, answer, text = t('notAnswered') }: ListedAnswer) {
+    if (field?.type === 'date' && answer) return format.calendarDate(String(answer));
+    return field?.type === 'choice' ? withoutMarks(text) : text;
+  }
   return useGradual(blocks, FIRST_BLOCKS).map(({ section, entry, rows }, index) => {
     const heading = entry ?? (oneSection ? undefined : section);
     return (
@@ -32,12 +38,8 @@ export function AnswerList({ form, answers, filedAt, oneSection }: Props) {
             {heading}
           </Text>
         )}
-        {rows.map(({ path, label, field, answer, text = t('notAnswered') }) => (
-          <Fact
-            key={path}
-            label={label}
-            value={field?.type === 'date' && answer ? format.calendarDate(String(answer)) : text}
-          />
+        {rows.map((row) => (
+          <Fact key={row.path} label={row.label} value={valueOf(row)} />
         ))}
       </Fragment>
     );

@@ -1,5 +1,6 @@
 import { isTickBox, optionLabel, optionsIn } from '@govproc/core/forms';
 import { fold } from '@govproc/core/language';
+import { linksIn, withoutMarks } from '@govproc/core/markdown';
 import { useState } from 'react';
 import { Choice, SearchBox, Text } from '../ui';
 import type { AnswerFieldProps } from './AnswerField';
@@ -16,7 +17,7 @@ export function ChoiceAnswer({ field, value, required, error, onChange, ref }: A
   const most = boxes ? BOXES_SHOWN : OPTIONS_SHOWN;
   const all = [...new Set(field.options)].map((option) => ({
     value: option,
-    label: optionLabel(field, option),
+    label: withoutMarks(optionLabel(field, option)),
   }));
   const chosen = optionsIn(value).filter((option) => field.options?.includes(option));
   const matches = all.filter(({ label }) => fold(label).includes(fold(search.trim())));
@@ -25,6 +26,8 @@ export function ChoiceAnswer({ field, value, required, error, onChange, ref }: A
     ...all.filter((option) => chosen.includes(option.value)),
   ]);
   const hidden = matches.filter((option) => !shown.has(option)).length;
+  // A tap on an option chooses it, so a link such as "the terms" stands above.
+  const links = [...shown].flatMap((option) => linksIn(optionLabel(field, option.value)));
   const canClear = !boxes && !required && chosen.length > 0;
 
   function toggle(option: string) {
@@ -37,7 +40,7 @@ export function ChoiceAnswer({ field, value, required, error, onChange, ref }: A
     <Choice
       ref={ref}
       label={field.label}
-      hint={field.hint}
+      hint={[field.hint, ...links].filter(Boolean).join('\n\n')}
       optional={!required}
       error={error}
       options={[...shown, ...(canClear ? [{ value: '', label: t('noChoice') }] : [])]}

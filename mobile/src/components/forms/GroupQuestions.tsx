@@ -1,7 +1,7 @@
 import { entriesIn, entryLabel, mostEntries, type GroupPart } from '@govproc/core/forms';
 import { useState } from 'react';
 import { useCommonText } from '@/i18n';
-import { Button, Card, ConfirmSheet, Notice, Text } from '../ui';
+import { Button, Card, ConfirmSheet, Hint, Notice, Text } from '../ui';
 import { Question } from './Question';
 import { useText } from './text';
 import type { Asking } from './use-answers';
@@ -26,7 +26,7 @@ export function GroupQuestions({ asking, part }: { asking: Asking; part: GroupPa
 
   return (
     <>
-      {!!group.hint && <Text>{group.hint}</Text>}
+      <Hint text={group.hint} />
       {entries.map((_, index) => {
         const name = entryLabel(group, index);
         return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCommonText } from '@/i18n';
+import { Hint } from './AgencyText';
 import { Text } from './Text';
 
 export interface FieldText {
@@ -32,11 +33,7 @@ export function FieldFrame({
           </Text>
         )}
       </View>
-      {!!hint && (
-        <Text id={error ? undefined : id} variant="small" tone="muted">
-          {hint}
-        </Text>
-      )}
+      <Hint id={error ? undefined : id} text={hint} />
       {children}
       {!!error && (
         <Text

@@ -1,3 +1,4 @@
+import { opensOutside } from '@govproc/core/markdown';
 import { remembered } from '@govproc/core/remembered';
 import { createContext, Fragment, use, type ReactNode } from 'react';
 import { Text as Span, View } from 'react-native';
@@ -7,7 +8,7 @@ import Renderer, {
   type RenderRules,
 } from 'react-native-markdown-display';
 import { Divider } from './Card';
-import { Text } from './Text';
+import { Text, type Props as TextProps } from './Text';
 
 // Only these marks are read. An image or HTML stays plain text, so nothing is ever fetched.
 const MARKS = ['heading', 'list', 'hr', 'emphasis', 'escape', 'newline', 'blockquote', 'table'];
@@ -21,10 +22,16 @@ const parserOf = remembered(2, parserFor, String);
 
 const OpenLink = createContext<((address: string) => void) | undefined>(undefined);
 
+const Quiet = createContext(false);
+
+function Words(props: TextProps) {
+  return use(Quiet) ? <Text variant="small" tone="muted" {...props} /> : <Text {...props} />;
+}
+
 /** A link to another page of the agency's own site has no address that we could open. */
 function Link({ address, children }: { address: string; children: ReactNode }) {
   const open = use(OpenLink);
-  if (!/^(?:https?:\/\/|mailto:|tel:)/i.test(address)) return children;
+  if (!opensOutside(address)) return children;
   return (
     <Span role="link" className="text-brand underline" onPress={() => open?.(address)}>
       {children}
@@ -62,9 +69,9 @@ const RULES: RenderRules = {
   ordered_list: box('gap-2', 'list'),
   list_item: ({ key, index }, children, [list]) => (
     <View key={key} role="listitem" className="flex-row gap-2">
-      <Text weight="bold" tone="brand" aria-hidden={list?.type !== 'ordered_list'}>
+      <Words weight="bold" tone="brand" aria-hidden={list?.type !== 'ordered_list'}>
         {list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + index}.` : '•'}
-      </Text>
+      </Words>
       <View className="flex-1 gap-1">{children}</View>
     </View>
   ),
@@ -81,13 +88,13 @@ const RULES: RenderRules = {
   ),
   textgroup: ({ key }, children, [parent]) =>
     parent?.type.startsWith('heading') ? (
-      <Text key={key} weight="bold" tone="brand" level={3}>
+      <Words key={key} weight="bold" tone="brand" level={3}>
         {children}
-      </Text>
+      </Words>
     ) : (
-      <Text key={key} selectable>
+      <Words key={key} selectable>
         {children}
-      </Text>
+      </Words>
     ),
   strong: span('font-bold'),
   // The app's typeface has no italic.
@@ -106,17 +113,22 @@ interface Props {
   text: string;
   /** Without it, links stay plain text. */
   onLink?: (address: string) => void;
+  /** Small and muted, as for a hint. */
+  quiet?: boolean;
   /** Replace the usual ways to draw each mark. */
   rules?: RenderRules;
 }
 
-export function Markdown({ text, onLink, rules }: Props) {
+export function Markdown({ text, onLink, quiet = false, rules }: Props) {
   const parser = parserOf(!!onLink);
   return (
     <OpenLink value={onLink}>
-      <Renderer markdownit={parser} rules={{ ...RULES, ...rules }}>
-        {text}
-      </Renderer>
+      <Quiet value={quiet}>
+        {' '}
+        <Renderer markdownit={parser} rules={{ ...RULES, ...rules }}>
+          {text}
+        </Renderer>
+      </Quiet>
     </OpenLink>
   );
 }

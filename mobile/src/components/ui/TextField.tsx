@@ -1,3 +1,4 @@
+import { withoutMarks } from '@govproc/core/markdown';
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useCommonText } from '@/i18n';
@@ -79,7 +80,7 @@ export function TextField({
       <Input
         aria-label={label}
         aria-describedby={error || hint ? id : undefined}
-        accessibilityHint={error ?? hint}
+        accessibilityHint={error ?? (hint && withoutMarks(hint))}
         invalid={!!error}
         secureTextEntry={secureTextEntry && !revealed}
         {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}

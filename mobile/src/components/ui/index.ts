@@ -1,3 +1,4 @@
+export { AgencyText, Hint } from './AgencyText';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card, CardFooter, Divider } from './Card';
@@ -18,3 +19,4 @@ export { Statement } from './Statement';
 export { Text, type TextTone } from './Text';
 export { SearchBox, TextField, type TextFieldProps } from './TextField';
 export { Touchable } from './Touchable';
+export { useOutside } from './use-outside';

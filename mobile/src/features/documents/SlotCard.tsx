@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Card, Text } from '@/components/ui';
+import { Badge, Button, Card, Hint, Text } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { formatNames } from '@/services/file-types';
 import { FileStrip } from './FileStrip';
@@ -28,7 +28,7 @@ export function SlotCard({ slot }: { slot: Slot }) {
         <Text variant="heading" level={2}>
           {label}
         </Text>
-        {!!rules.hint && <Text variant="small">{rules.hint}</Text>}
+        <Hint text={rules.hint} />
         <Text variant="small" tone="muted">
           {t('rules', { formats: formatNames(rules.mimeTypes), limit: rules.maxMB })}
         </Text>

@@ -2,9 +2,8 @@ import { View } from 'react-native';
 import { AnswerList } from '@/components/forms';
 import { useGradual, useJustShown } from '@/components/layout';
 import { goToSignIn, useHere } from '@/components/navigation';
-import { Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
+import { AgencyText, Badge, Button, Card, ErrorNotice, Fact, Text } from '@/components/ui';
 import { LocationFacts, WhatNext } from '@/features/cases';
-import { Prose } from '@/features/catalog';
 import { StillNeeded } from '@/features/documents';
 import { IdentityNeeded, useLacksIdentity } from '@/features/identity';
 import { useCommonText } from '@/i18n';
@@ -116,7 +115,7 @@ export function ReviewStep({ filing }: { filing: Filing }) {
       {/* With a signature, it stands above Sign. */}
       {!!procedure.declaration && !procedure.needsSignature && (
         <Card title={t('declaration')} icon="gavel">
-          <Prose text={procedure.declaration} />
+          <AgencyText text={procedure.declaration} />
           <Text variant="small" tone="muted">
             {t('declares')}
           </Text>

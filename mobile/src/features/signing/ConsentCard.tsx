@@ -1,7 +1,7 @@
 import { CONSENT, type SigningOffer } from '@govproc/core/signing';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Checkbox, ErrorNotice, Notice, Text } from '@/components/ui';
+import { AgencyText, Button, Card, Checkbox, ErrorNotice, Notice, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { hasCode } from '@/services/errors';
 import { useOnline } from '@/services/network';
@@ -61,7 +61,7 @@ export function ConsentCard({ offer, busy, error, onConfirm }: Props) {
           <Text variant="small" weight="bold" tone="brand">
             {t('declaration')}
           </Text>
-          <Text selectable>{offer.declaration}</Text>
+          <AgencyText text={offer.declaration} />
         </View>
       )}
       <Text>{CONSENT[language]}</Text>

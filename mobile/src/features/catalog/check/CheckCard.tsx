@@ -1,4 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
+import { printedText } from '@govproc/core/markdown';
 import { View } from 'react-native';
 import { Button, Card, Icon, IconCircle, Text, Touchable } from '@/components/ui';
 import { useCommonText, useFormat } from '@/i18n';
@@ -9,7 +10,6 @@ import { checklistEntries } from '../detail/checklist-entries';
 import { useDetailText } from '../detail/text';
 import { useShare } from '../detail/use-share';
 import { openCheck, sharedLink } from '../links';
-import { plainText } from '../markdown';
 import { useText } from '../text';
 import { useCheckText } from './text';
 import type { Check } from './use-check';
@@ -44,12 +44,12 @@ function ShareList({ personal }: { personal: Procedure }) {
 
   function message() {
     const lines = checklistEntries(personal, personal, detail('alsoNeeded')).map(
-      ({ kind, label, document }) =>
+      ({ kind, label, written = label, document }) =>
         kind === 'item'
-          ? `☐ ${label}${document?.required === false ? ` (${common('optional')})` : ''}`
+          ? `☐ ${printedText(written)}${document?.required === false ? ` (${common('optional')})` : ''}`
           : label,
     );
-    const words = plainText(personal.fee?.text ?? '');
+    const words = printedText(personal.fee?.text ?? '');
     const fee =
       brief && `${detail('yourFee')}: ${brief}${words && words !== brief ? `\n${words}` : ''}`;
     const list = lines.join('\n') || t('noDocuments');

@@ -1,6 +1,7 @@
 import type { DocRequirement, Procedure } from '@govproc/core/catalog';
+import { linksIn, withoutMarks } from '@govproc/core/markdown';
 import { View } from 'react-native';
-import { Card, Checkbox, Icon, ProgressBar, Text, Touchable } from '@/components/ui';
+import { Card, Checkbox, Hint, Icon, ProgressBar, Text, Touchable } from '@/components/ui';
 import { useCommonText, useFormat } from '@/i18n';
 import type { Api } from '@/services/api';
 import { formatNames } from '@/services/file-types';
@@ -9,7 +10,6 @@ import { readStored, store, useStored } from '@/services/storage';
 import type { StorageKey } from '@/services/storage-key';
 import { useApi } from '@/state/api';
 import { openProcedure } from '../links';
-import { plainText } from '../markdown';
 import { useTranslatedProcedure } from '../queries';
 import { ShowMore } from '../ShowMore';
 import { checklistEntries, progressOf, type Entry } from './checklist-entries';
@@ -90,13 +90,13 @@ export function Checklist({ published, procedure }: Props) {
     ];
     const lines = [
       when && ruleText(when, required ? 'neededIf' : 'onlyIf'),
-      plainText(hint),
+      withoutMarks(hint),
       terms.filter(Boolean).join(' · '),
     ];
     return lines.filter(Boolean).join('\n');
   }
 
-  function draw({ key, label, kind, under, document }: Entry) {
+  function draw({ key, label, written = '', kind, under, document }: Entry) {
     if (kind === 'heading') {
       return (
         <Text
@@ -124,6 +124,7 @@ export function Checklist({ published, procedure }: Props) {
         </View>
       );
     }
+    const links = [...new Set(linksIn(`${written}\n${document?.hint ?? ''}`))];
     return (
       <View key={key} className={under ? 'ml-3' : ''}>
         <Checkbox
@@ -133,6 +134,12 @@ export function Checklist({ published, procedure }: Props) {
           checked={ticks.has(key)}
           onChange={(checked) => setTicks(storageKey, [key], checked)}
         />
+        {/* A tap on the line ticks it, so its links stand below. */}
+        {links.map((link) => (
+          <View key={link} className="-mt-1 mb-2 ml-9">
+            <Hint text={link} />
+          </View>
+        ))}
         {!!document?.issuedBy && <Issuer id={document.issuedBy} />}
       </View>
     );

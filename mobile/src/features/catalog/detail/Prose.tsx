@@ -1,10 +1,9 @@
+import { plainText, withoutMedia } from '@govproc/core/markdown';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Markdown } from '@/components/ui';
+import { AgencyText, Button } from '@/components/ui';
 import { shorten } from '../describe';
-import { plainText, withoutMedia } from '../markdown';
 import { useText } from '../text';
-import { useOutside } from './OutsideLink';
 import { useDetailText } from './text';
 
 const OPENING_LENGTH = 420;
@@ -17,23 +16,17 @@ function openingOf(text: string): string {
   return lines.replace(/(?:\n+(?:#.*|.*:))*\s*$/, '');
 }
 
-/** Agencies that type plain text end a paragraph with one line break, and type their bullets. */
-const asMarkdown = (text: string) =>
-  text.replace(/^ *• */gm, '- ').replace(/(?<=[.!?:]) *\n(?=[\p{Lu}¿¡])/gu, '\n\n');
-
-/** An agency's text, with its headings, lists, emphasis and links. A long one starts folded. */
+/** An agency's text. A long one starts folded. */
 export function Prose({ text: published }: { text: string }) {
   const t = useDetailText();
   const catalogText = useText();
-  const { open, notice } = useOutside();
   const [unfolded, setUnfolded] = useState(false);
   const text = withoutMedia(published);
   const isLong = text.length > FOLDED_FROM;
 
   return (
     <View className="gap-2.5">
-      <Markdown text={asMarkdown(isLong && !unfolded ? openingOf(text) : text)} onLink={open} />
-      {notice}
+      <AgencyText text={isLong && !unfolded ? openingOf(text) : text} />
       {isLong && (
         <Button
           small

@@ -1,6 +1,6 @@
 import { guestMayFile, whyNotOpen, type Procedure } from '@govproc/core/catalog';
 import { goToSignIn } from '@/components/navigation';
-import { Button } from '@/components/ui';
+import { Button, useOutside } from '@/components/ui';
 import { useCommonText } from '@/i18n';
 import { useApi } from '@/state/api';
 import { carryAnswers, useDraft } from '@/state/drafts';
@@ -8,7 +8,6 @@ import { useAgency, useUser, visitTo } from '@/state/session';
 import { useSavedCheck } from '../check/saved-checks';
 import { openWizard, procedurePath, wizardPath } from '../links';
 import { useToday } from '../today';
-import { useOutside } from './OutsideLink';
 import { useDetailText } from './text';
 
 /** Whether there is anything for `StartButton` to offer. */

@@ -1,11 +1,13 @@
 import type { DocRequirement, Procedure } from '@govproc/core/catalog';
 import { fold } from '@govproc/core/language';
-import { plainText } from '../markdown';
+import { plainText, withoutMarks } from '@govproc/core/markdown';
 
 export interface Entry {
   /** Survives a new publication and a change of language, so that a tick stays on its own line. */
   key: string;
   label: string;
+  /** The label as the agency wrote it, with any links. */
+  written?: string;
   /** A `case` heads lines that only some people need, such as "For businesses:". */
   kind: 'item' | 'heading' | 'case';
   /** The key of the case that this line stands under. */
@@ -43,7 +45,8 @@ function kindOf(line: string, isLast: boolean): Entry['kind'] {
 export function checklistEntries(published: Listed, shown: Listed, othersHeading: string): Entry[] {
   const documents = shown.requiredDocs.map((document): Entry => ({
     key: `document:${document.key}`,
-    label: document.label,
+    label: withoutMarks(document.label),
+    written: document.label,
     kind: 'item',
     document,
   }));
@@ -59,8 +62,14 @@ export function checklistEntries(published: Listed, shown: Listed, othersHeading
     const kind = kindOf(line, at === requirements.length - 1);
     if (kind === 'case') under = key;
     if (kind === 'heading' && ENDS_CASE.test(fold(line).replace(MARKER, ''))) under = undefined;
-    const label = plainText(shown.requirements[at] ?? line);
-    return { key, label, kind, under: kind === 'item' ? under : undefined };
+    const written = shown.requirements[at] ?? line;
+    return {
+      key,
+      label: plainText(written),
+      written,
+      kind,
+      under: kind === 'item' ? under : undefined,
+    };
   });
 
   const needsDivider = documents.length > 0 && lines[0]?.kind === 'item';

@@ -39,7 +39,6 @@ export const [useDetailText] = defineText(
     related: 'Related procedures',
     officialPage: 'Open the official page',
     updated: 'Last updated {{date}}',
-    linkFailed: 'Nothing on this phone can open {{address}}',
 
     documents: 'Required documents',
     alsoNeeded: 'Other requirements',
@@ -126,7 +125,6 @@ export const [useDetailText] = defineText(
     related: 'Trámites relacionados',
     officialPage: 'Abrir la página oficial',
     updated: 'Actualizado el {{date}}',
-    linkFailed: 'Nada en este teléfono puede abrir {{address}}',
 
     documents: 'Documentos necesarios',
     alsoNeeded: 'Otros requisitos',

@@ -1,7 +1,7 @@
 import type { Procedure } from '@govproc/core/catalog';
+import { plainText } from '@govproc/core/markdown';
 import type { Segment } from '@govproc/core/search';
 import { ownDescription, shorten } from '../describe';
-import { plainText } from '../markdown';
 
 export type Highlight = (text: string) => Segment[];
 
