@@ -21,7 +21,7 @@ test('the detail tells a guest, offline, what applies to them, and Start carries
   await rows(page).filter({ hasText: BIRTH }).click();
   await expect(text(page, '$18 to $30')).toBeVisible();
   await expect(checkbox(page, 'Death certificate')).toContainText(
-    'Needed if “Has the person died?” is “Yes”',
+    'Needed if you answer “Yes” to “Has the person died?”',
   );
   await checkbox(page, 'Photo ID').click();
   await expect(text(page, '1 of 1 ready · More may apply')).toBeVisible();

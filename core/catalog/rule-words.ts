@@ -46,14 +46,23 @@ export const RULE_WORDS = {
   },
 } as const;
 
+/** Nobody says that “Has the person died?” is “Yes”. */
+const REPLIES = {
+  en: ['you answer # to', 'you do not answer # to'],
+  es: ['responde # a', 'no responde # a'],
+} as const;
+
 interface Wording {
   language: Language;
   /** By default, dates stay `YYYY-MM-DD`. */
   showDate?: (day: string) => string;
+  /** Speaks to the applicant, in words that a spreadsheet's rules do not use. */
+  toApplicant?: boolean;
 }
 
 /** A rule as a clause that follows "if": `“Zone” is “North” and “Age” is above 17`. */
-export function ruleInWords(rule: Rule, fields: FieldDef[], { language, showDate }: Wording) {
+export function ruleInWords(rule: Rule, fields: FieldDef[], wording: Wording) {
+  const { language, showDate, toApplicant } = wording;
   const words = RULE_WORDS[language];
   const quote = (text: string) => (language === 'es' ? `«${text}»` : `“${text}”`);
   const fieldFor = (key: string) => fields.find((field) => field.key === key);
@@ -74,15 +83,19 @@ export function ruleInWords(rule: Rule, fields: FieldDef[], { language, showDate
     return `${nameOf(field)} ${String(plus).startsWith('-') ? '−' : '+'} ${amount}`;
   }
 
+  const options = (wanted: string | string[], field: FieldDef | undefined, denied: boolean) =>
+    [wanted]
+      .flat()
+      .map((it) => quote(field ? optionLabel(field, it) : it))
+      .join(` ${denied ? words.nor : words.or} `);
+
   function predicate(test: FieldTest, denied: boolean): string {
     const field = fieldFor(test.field);
     const side = denied ? 1 : 0;
     if ('answered' in test) return words.answered[test.answered === denied ? 1 : 0];
     if ('is' in test) {
       if (field && isTickBox(field)) return words.ticked[side];
-      const options = [test.is].flat().map((it) => quote(field ? optionLabel(field, it) : it));
-      const verb = words[field?.multiple ? 'includes' : 'is'][side];
-      return `${verb} ${options.join(` ${denied ? words.nor : words.or} `)}`;
+      return `${words[field?.multiple ? 'includes' : 'is'][side]} ${options(test.is, field, denied)}`;
     }
     const [above, bound] = 'above' in test ? [true, test.above] : [false, test.below];
     const [, sign, span] = /^today([-+])(.+)/.exec(String(bound)) ?? [];
@@ -96,14 +109,23 @@ export function ruleInWords(rule: Rule, fields: FieldDef[], { language, showDate
     return `${(above ? more : less)[side]} ${limit(bound)}`;
   }
 
+  function clause(test: FieldTest, denied: boolean): string {
+    const field = fieldFor(test.field);
+    if (toApplicant && 'is' in test && field?.label.endsWith('?') && !isTickBox(field)) {
+      const reply = REPLIES[language][denied ? 1 : 0];
+      return `${reply.replace('#', () => options(test.is, field, denied))} ${nameOf(field.key)}`;
+    }
+    return `${nameOf(test.field)} ${predicate(test, denied)}`;
+  }
+
   function say(part: Rule, denied: boolean, nested: boolean): string {
     if ('not' in part) return say(part.not, !denied, nested);
-    if ('field' in part) return `${nameOf(part.field)} ${predicate(part, denied)}`;
+    if ('field' in part) return clause(part, denied);
     const inner = 'all' in part ? part.all : part.any;
     if (inner.length === 1) return say(inner[0]!, denied, nested);
     const joint = 'all' in part !== denied ? words.and : words.or;
-    const clause = inner.map((it) => say(it, denied, true)).join(` ${joint} `);
-    return nested ? `(${clause})` : clause;
+    const joined = inner.map((it) => say(it, denied, true)).join(` ${joint} `);
+    return nested ? `(${joined})` : joined;
   }
   return say(rule, false, false);
 }

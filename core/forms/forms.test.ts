@@ -278,6 +278,19 @@ describe('a form', () => {
     expect(formPages({ fields }).map(({ parts }) => parts.length)).toEqual([7]);
   });
 
+  test('an option that was withdrawn leaves the draft’s answer', () => {
+    const fields = [
+      field('choice', { key: 'one', options: ['A', 'B'], required: false }),
+      field('choice', { key: 'many', options: ['A', 'B'], multiple: true }),
+    ];
+    const typed = { one: 'C', many: ['C', 'B'] };
+    const { answers, problems } = checkTyped({ fields }, typed, {
+      locale: 'en',
+      today: '2027-01-01',
+    });
+    expect([answers, problems.size]).toEqual([{ many: ['B'] }, 0]);
+  });
+
   test('pages follow sections and split long ones evenly', () => {
     const many = (count, section) =>
       Array.from({ length: count }, (_, at) => field('text', { key: `${section}${at}`, section }));

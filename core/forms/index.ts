@@ -50,7 +50,7 @@ export {
   checkTyped,
   dependsOnLocale,
   entriesIn,
-  optionsIn,
+  chosenOptions,
   pinLocale,
   textFor,
   withDefaults,

@@ -32,7 +32,10 @@ export function formPages(form: Form): FormPage[] {
   let open: FormPage | undefined;
   for (const part of formParts(form)) {
     if ('group' in part) {
-      sections.push({ title: part.fields[0]?.section || part.group.label, parts: [part] });
+      // A group in the middle of a section must not repeat its title.
+      const section = part.fields[0]?.section;
+      const title = section && section !== open?.title ? section : part.group.label;
+      sections.push({ title, parts: [part] });
       open = undefined;
     } else if (open && open.title === part.field.section) {
       open.parts.push(part);

@@ -3,6 +3,7 @@ import { checkForm, type Checking } from './check-form';
 import { localeMark } from './decimal-marks';
 import type { Answer, FieldDef, Form, PREFILLS } from './field';
 import { formParts, own } from './parts';
+import { positionsIn } from './positions';
 import { readDate } from './typed-date';
 import { readNumber } from './typed-number';
 
@@ -30,9 +31,12 @@ export function entriesIn(typed: TypedAnswers, key: string): TypedEntry[] {
   return Array.isArray(entries) ? entries.filter((entry) => typeof entry === 'object') : [];
 }
 
-/** The options that are chosen, also after the agency changed how many a choice takes. */
-export const optionsIn = (typed: unknown): string[] =>
+const optionsIn = (typed: unknown): string[] =>
   [typed].flat().filter((option): option is string => typeof option === 'string' && option !== '');
+
+/** The options that are chosen and still offered, also after a change in how many are taken. */
+export const chosenOptions = ({ options = [] }: FieldDef, typed: unknown) =>
+  optionsIn(typed).filter((option) => positionsIn(options).has(option));
 
 /** Adds what a form starts with: each group's fewest entries, and the person's own details. */
 export function withDefaults(
@@ -76,7 +80,7 @@ export function pinLocale({ fields }: Form, typed: TypedAnswers, locale: string)
 
 function checkTypedAnswer(field: FieldDef, typed: unknown, reading: Reading): Checked | undefined {
   const { text, locale } = isWritten(typed) ? typed : { text: typed, locale: reading.locale };
-  const chosen = field.type === 'choice' && optionsIn(text);
+  const chosen = field.type === 'choice' && chosenOptions(field, text);
   const given = chosen ? (field.multiple || chosen.length > 1 ? chosen : chosen[0]) : text;
   return checkAnswer(field, given, { locale, today: reading.today });
 }

@@ -1,8 +1,9 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
+import mix from 'colord/plugins/mix';
 import palette from './palette.json';
 
-extend([a11y]);
+extend([a11y, mix]);
 
 export type Scheme = keyof typeof palette;
 export type Colors = typeof palette.light;
@@ -32,8 +33,9 @@ export function colorsFor(scheme: Scheme, agencyColor?: string): Colors {
   const base = palette[scheme];
   let brand = colord(agencyColor ?? base.brand);
   const { h, s } = brand.toHsl();
-  const tint = scheme === 'light' ? { s: Math.min(s, 70), l: 93 } : { s: Math.min(s, 50), l: 28 };
-  let ground = colord({ h, ...tint });
+  const tint = colord({ h, s: Math.min(s, 70), l: scheme === 'light' ? 93 : 45 });
+  // In the dark it takes on the card's navy, beside which a plain dark teal looks muddy.
+  let ground = scheme === 'light' ? tint : colord(base.card).mix(tint, 0.3);
   // At one lightness, a green or a yellow is far brighter than a purple.
   while (scheme === 'dark' && ground.contrast(base.muted) < MIN_CONTRAST + 0.5)
     ground = ground.darken(0.01);

@@ -69,6 +69,7 @@ function checkWhole(entries: Entry[], problems: Problem[]) {
     const links = {
       relatedIds: procedure.relatedIds ?? [],
       requiredDocs: procedure.requiredDocs.flatMap(({ issuedBy }) => issuedBy ?? []),
+      notices: procedure.notices?.flatMap(({ useInstead }) => useInstead ?? []) ?? [],
     };
     for (const [column, targets] of Object.entries(links)) {
       const lost = targets.find((id) => !ids.has(id));

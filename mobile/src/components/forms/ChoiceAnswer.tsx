@@ -1,28 +1,31 @@
-import { isTickBox, optionLabel, optionsIn } from '@govproc/core/forms';
+import { chosenOptions, isTickBox, optionLabel } from '@govproc/core/forms';
 import { fold } from '@govproc/core/language';
 import { linksIn, withoutMarks } from '@govproc/core/markdown';
 import { useState } from 'react';
-import { Choice, SearchBox, Text } from '../ui';
+import { View } from 'react-native';
+import { Button, Choice, SearchBox, Text } from '../ui';
 import type { AnswerFieldProps } from './AnswerField';
 import { useText } from './text';
 
-const OPTIONS_SHOWN = 10;
-/** Several are ticked by going down the list, so more of it shows. */
-const BOXES_SHOWN = 30;
+/** A longer list gets a search box, and starts with only its first few. */
+const SHORT_LIST = { options: 16, boxes: 30 };
+const FIRST_OPTIONS = 8;
+const MORE_AT_ONCE = 60;
 
 export function ChoiceAnswer({ field, value, required, error, onChange, ref }: AnswerFieldProps) {
   const t = useText();
   const [search, setSearch] = useState('');
+  const [more, setMore] = useState(0);
   const boxes = !!field.multiple || isTickBox(field);
-  const most = boxes ? BOXES_SHOWN : OPTIONS_SHOWN;
   const all = [...new Set(field.options)].map((option) => ({
     value: option,
     label: withoutMarks(optionLabel(field, option)),
   }));
-  const chosen = optionsIn(value).filter((option) => field.options?.includes(option));
+  const isLong = all.length > SHORT_LIST[boxes ? 'boxes' : 'options'];
+  const chosen = chosenOptions(field, value);
   const matches = all.filter(({ label }) => fold(label).includes(fold(search.trim())));
   const shown = new Set([
-    ...matches.slice(0, most),
+    ...(isLong ? matches.slice(0, FIRST_OPTIONS + more) : all),
     ...all.filter((option) => chosen.includes(option.value)),
   ]);
   const hidden = matches.filter((option) => !shown.has(option)).length;
@@ -37,29 +40,41 @@ export function ChoiceAnswer({ field, value, required, error, onChange, ref }: A
   }
 
   return (
-    <Choice
-      ref={ref}
-      label={field.label}
-      hint={[field.hint, ...links].filter(Boolean).join('\n\n')}
-      optional={!required}
-      error={error}
-      options={[...shown, ...(canClear ? [{ value: '', label: t('noChoice') }] : [])]}
-      value={boxes ? chosen : chosen[0]}
-      onChange={boxes ? toggle : onChange}
-    >
-      {all.length > most && (
-        <SearchBox
-          label={t('searchOptions', { label: field.label })}
-          placeholder={t('search')}
-          value={search}
-          onChangeText={setSearch}
+    <View className="gap-2">
+      {' '}
+      <Choice
+        ref={ref}
+        label={field.label}
+        hint={[field.hint, ...links].filter(Boolean).join('\n\n')}
+        optional={!required}
+        error={error}
+        options={[...shown, ...(canClear ? [{ value: '', label: t('noChoice') }] : [])]}
+        value={boxes ? chosen : chosen[0]}
+        onChange={boxes ? toggle : onChange}
+      >
+        {isLong && (
+          <SearchBox
+            label={t('searchOptions', { label: field.label })}
+            placeholder={t('search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+        {matches.length === 0 && (
+          <Text variant="small" tone="muted" aria-live="polite">
+            {t('noOptions')}
+          </Text>
+        )}
+      </Choice>
+      {hidden > 0 && (
+        <Button
+          small
+          variant="soft"
+          icon="expand-more"
+          label={t('moreOptions', { count: hidden })}
+          onPress={() => setMore(more + MORE_AT_ONCE)}
         />
       )}
-      {(hidden > 0 || matches.length === 0) && (
-        <Text variant="small" tone="muted" aria-live="polite">
-          {hidden > 0 ? t('moreOptions', { count: hidden }) : t('noOptions')}
-        </Text>
-      )}
-    </Choice>
+    </View>
   );
 }

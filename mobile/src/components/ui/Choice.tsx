@@ -70,7 +70,7 @@ export function Choice<Value extends string>({
               role={kind.role}
               aria-checked={checked}
               onPress={() => onChange(option.value)}
-              className={`flex-row items-center gap-3 rounded-field border px-3 py-2.5 ${look}`}
+              className={`flex-row gap-3 rounded-field border px-3 py-2.5 ${look}`}
             >
               <Icon name={checked ? kind.on : kind.off} color={checked ? 'brand' : 'outline'} />
               <Text className="flex-1">{option.label}</Text>
@@ -90,9 +90,11 @@ interface CheckboxProps {
   disabled?: boolean;
   /** Regular weight, for a label that is a whole sentence. */
   plain?: boolean;
+  /** Shown under the hint. */
+  children?: ReactNode;
 }
 
-export function Checkbox({ label, hint, checked, onChange, disabled, plain }: CheckboxProps) {
+export function Checkbox({ checked, onChange, disabled, ...text }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
@@ -106,7 +108,7 @@ export function Checkbox({ label, hint, checked, onChange, disabled, plain }: Ch
         size={24}
         color={checked ? 'brand' : 'outline'}
       />
-      <Labelled label={label} hint={hint} plain={plain} />
+      <Labelled {...text} />
     </Touchable>
   );
 }
@@ -129,7 +131,7 @@ export function Toggle({ label, hint, checked, onChange, disabled }: CheckboxPro
   );
 }
 
-function Labelled({ label, hint, plain }: Pick<CheckboxProps, 'label' | 'hint' | 'plain'>) {
+function Labelled({ label, hint, plain, children }: Omit<CheckboxProps, 'checked' | 'onChange'>) {
   return (
     <View className="flex-1">
       <Text weight={plain ? 'regular' : 'semibold'}>{label}</Text>
@@ -138,6 +140,7 @@ function Labelled({ label, hint, plain }: Pick<CheckboxProps, 'label' | 'hint' |
           {hint}
         </Text>
       )}
+      {children}
     </View>
   );
 }

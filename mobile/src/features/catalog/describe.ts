@@ -38,6 +38,14 @@ export function briefDuration(timing: Timing, t: CatalogText): string | undefine
   return least === 0 ? t('upTo', { days }) : t('range', { from: Math.round(least / length), days });
 }
 
+/** The agency's words on the duration, unless they are only "8 months" again. */
+export function durationNotes(timing: Timing, t: CatalogText): string | undefined {
+  const { durationText = '', durationDays } = timing;
+  const isBare = !!durationDays && unitOf(timing).days > 1 && /^\d+ \p{L}+\.?$/u.test(durationText);
+  const repeats = durationText.toLowerCase() === briefDuration(timing, t)?.toLowerCase();
+  return isBare || repeats ? undefined : durationText;
+}
+
 // Making an Intl formatter is slow, and every row has a fee.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 

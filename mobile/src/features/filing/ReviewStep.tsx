@@ -9,6 +9,7 @@ import { IdentityNeeded, useLacksIdentity } from '@/features/identity';
 import { useCommonText } from '@/i18n';
 import { useOnline } from '@/services/network';
 import { useAgency, useUser } from '@/state/session';
+import { useLargeText } from '@/theme';
 import { DiscardDraft } from './DiscardDraft';
 import { FiledEarlier } from './FiledEarlier';
 import { useSubmit } from './queries';
@@ -22,6 +23,7 @@ const FIRST_STEPS = 4;
 
 function Summary({ filing, step, signed }: { filing: Filing; step: Step; signed: boolean }) {
   const t = useText();
+  const large = useLargeText();
   const { answers, location } = filing.body;
   const name = step.title ?? t(step.kind);
   const fields = step.parts.flatMap((part) => ('field' in part ? part.field : part.fields));
@@ -41,8 +43,8 @@ function Summary({ filing, step, signed }: { filing: Filing; step: Step; signed:
   if (!content) return null;
   return (
     <Card>
-      <View className="-my-2 flex-row flex-wrap items-center justify-between">
-        <Text variant="heading" level={2}>
+      <View className={large ? 'items-start' : '-my-2 -mr-3 flex-row items-center'}>
+        <Text variant="heading" level={2} className={large ? '' : 'flex-1 py-2'}>
           {name}
         </Text>
         <Button

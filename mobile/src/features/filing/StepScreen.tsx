@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout';
 import { goBack } from '@/components/navigation';
 import { Button, Notice, ProgressBar, Text } from '@/components/ui';
 import { useHasUnsaved } from '@/services/storage';
+import { useLargeText } from '@/theme';
 import { StepNotices } from './StepNotices';
 import { useText } from './text';
 import type { Filing } from './use-filing';
@@ -31,6 +32,7 @@ function VoidSignature({ filing }: { filing: Filing }) {
 /** What every step of the wizard has: progress, its title, Back and Next. */
 export function StepScreen({ filing, beforeNext = (next) => next, footer, children }: Props) {
   const t = useText();
+  const large = useLargeText();
   const unsaved = useHasUnsaved();
   const { steps, step, goTo, news, draft } = filing;
   const index = steps.indexOf(step);
@@ -71,9 +73,12 @@ export function StepScreen({ filing, beforeNext = (next) => next, footer, childr
         <Text variant="title" level={1}>
           {title}
         </Text>
-        <Text variant="small" tone="muted">
-          {filing.procedure.name}
-        </Text>
+        {/* Enlarged, a long name would push every step's first question off the screen. */}
+        {(!large || index === 0 || step.kind === 'review') && (
+          <Text variant="small" tone="muted">
+            {filing.procedure.name}
+          </Text>
+        )}
       </View>
       {news.length > 0 && (
         <Notice text={[t('changed'), ...news].join('\n• ')}>

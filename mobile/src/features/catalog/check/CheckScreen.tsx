@@ -57,7 +57,7 @@ function Asking({ procedure, check }: Props) {
       <Notice icon="lock" text={t('privacy')} />
       {bySection(asked).map(({ title, parts }) => (
         <Fragment key={parts[0]?.key}>
-          {!!title && (
+          {!!title && !parts.some((part) => 'field' in part && part.field.label === title) && (
             <Text variant="section" level={2} className="pt-1">
               {title}
             </Text>

@@ -82,18 +82,13 @@ export function Checklist({ published, procedure }: Props) {
   const shared = others.length > 0 && others.every((limits) => limits === first) && first;
 
   function hintOf(document: DocRequirement): string {
-    const { when, hint = '', required, minFiles = 1 } = document;
+    const { hint = '', required, minFiles = 1 } = document;
     const terms = [
       !required && common('optional'),
       minFiles > 1 && t('files', { count: minFiles }),
       !shared && limitsOf(document),
     ];
-    const lines = [
-      when && ruleText(when, required ? 'neededIf' : 'onlyIf'),
-      withoutMarks(hint),
-      terms.filter(Boolean).join(' · '),
-    ];
-    return lines.filter(Boolean).join('\n');
+    return [withoutMarks(hint), terms.filter(Boolean).join(' · ')].filter(Boolean).join('\n');
   }
 
   function draw({ key, label, written = '', kind, under, document }: Entry) {
@@ -133,7 +128,15 @@ export function Checklist({ published, procedure }: Props) {
           hint={document && hintOf(document)}
           checked={ticks.has(key)}
           onChange={(checked) => setTicks(storageKey, [key], checked)}
-        />
+        >
+          {document?.when && (
+            <View className="mt-1.5 self-start rounded-lg bg-brand-soft px-2 py-1">
+              <Text variant="caption" weight="semibold" tone="brand">
+                {ruleText(document.when, document.required ? 'neededIf' : 'onlyIf')}
+              </Text>
+            </View>
+          )}
+        </Checkbox>
         {/* A tap on the line ticks it, so its links stand below. */}
         {links.map((link) => (
           <View key={link} className="-mt-1 mb-2 ml-9">

@@ -7,7 +7,7 @@ import { useUser } from '@/state/session';
 import { useRecordView } from '../bookmarks';
 import { CheckInvitation, Verdict } from '../check/CheckCard';
 import { useCheck } from '../check/use-check';
-import { briefDuration, ownDescription } from '../describe';
+import { briefDuration, durationNotes, ownDescription } from '../describe';
 import { isFiledHere } from '../filters';
 import { GuestStrip } from '../GuestStrip';
 import { openCheck, openProcedure, procedurePath } from '../links';
@@ -82,16 +82,17 @@ function Particulars({ procedure, catalog }: Props) {
   const catalogText = useText();
   const format = useFormat();
   useRecordView(procedure);
-  const { durationText, updatedOn, url } = procedure;
+  const { updatedOn, url } = procedure;
   const filedHere = isFiledHere(procedure);
-  const briefly = briefDuration(procedure, catalogText)?.toLowerCase();
   return (
     <>
       <BlankForms procedure={procedure} />
       <Fees procedure={procedure} />
-      {durationText?.toLowerCase() !== briefly && (
-        <ProseCard title={t('durationNotes')} icon="schedule" text={durationText} />
-      )}
+      <ProseCard
+        title={t('durationNotes')}
+        icon="schedule"
+        text={durationNotes(procedure, catalogText)}
+      />
       {filedHere && <Needs procedure={procedure} />}
       {filedHere && <WhereDone procedure={procedure} />}
       <Steps steps={procedure.steps} />

@@ -9,23 +9,26 @@ import { useText } from '../text';
 import { useDetailText } from './text';
 
 // At title size, a longer name would fill the first screen by itself.
-const LONG_NAME = 90;
+const LONG_NAME = { usual: 90, enlarged: 40 };
 
 interface TileProps {
   icon: IconName;
   tone: Tone;
   label: string;
   value?: string;
+  /** With no other tile beside it, it needs only one line. */
+  alone?: boolean;
 }
 
-function Tile({ icon, tone, label, value }: TileProps) {
+function Tile({ icon, tone, label, value, alone }: TileProps) {
   const t = useDetailText();
   const large = useLargeText();
   const look = value ? tone : 'neutral';
+  const layout = alone ? 'flex-1 flex-row flex-wrap items-center justify-between' : 'flex-1';
   return (
     <View
       accessible
-      className={`gap-1 rounded-field p-3 ${large ? '' : 'flex-1'} ${SOFT_BACKGROUND[look]}`}
+      className={`gap-1 rounded-field p-3 ${large ? '' : layout} ${SOFT_BACKGROUND[look]}`}
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={18} color={look} />
@@ -52,7 +55,11 @@ export function Summary({ procedure, personal }: { procedure: Procedure; persona
         <Badges procedure={procedure} />
       </View>
       <View className="gap-1">
-        <Text variant={name.length > LONG_NAME ? 'section' : 'title'} level={1} selectable>
+        <Text
+          variant={name.length > LONG_NAME[large ? 'enlarged' : 'usual'] ? 'section' : 'title'}
+          level={1}
+          selectable
+        >
           {name}
         </Text>
         {!!source && (
@@ -62,7 +69,7 @@ export function Summary({ procedure, personal }: { procedure: Procedure; persona
         )}
       </View>
       <View className={large ? 'gap-2' : 'flex-row gap-2'}>
-        <Tile icon="schedule" tone="info" label={t('duration')} value={duration} />
+        <Tile icon="schedule" tone="info" label={t('duration')} value={duration} alone={!fee} />
         {!!fee && (
           <Tile
             icon="payments"

@@ -9,5 +9,5 @@ export function useRuleText({ fields }: Procedure) {
   const language = useLanguage();
   const showDate = useFormat().calendarDate;
   return (rule: Rule, opening: 'onlyIf' | 'neededIf' = 'onlyIf') =>
-    t(opening, { rule: ruleInWords(rule, fields, { language, showDate }) });
+    t(opening, { rule: ruleInWords(rule, fields, { language, showDate, toApplicant: true }) });
 }

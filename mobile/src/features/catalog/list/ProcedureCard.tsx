@@ -1,5 +1,5 @@
 import type { Procedure } from '@govproc/core/catalog';
-import { Text as Span, useWindowDimensions, View } from 'react-native';
+import { Text as Span, View } from 'react-native';
 import { Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useLargeText } from '@/theme';
@@ -9,9 +9,11 @@ import { openProcedure } from '../links';
 import { useText } from '../text';
 import { topicOf } from '../topics';
 import { useTranslation } from '../translation';
-import { excerptOf, type Highlight } from './excerpt';
+import { excerptOf, teaserOf, type Highlight } from './excerpt';
+import { useRoomy } from './use-roomy';
 
-const ROOMY_WIDTH = 360;
+const STATED = { variant: 'small', weight: 'semibold' } as const;
+const UNSTATED = { variant: 'caption', tone: 'muted' } as const;
 
 function Marked({ text, highlight }: { text: string; highlight?: Highlight }) {
   if (!highlight) return text;
@@ -37,13 +39,14 @@ export function ProcedureCard({ procedure: published, highlight, onPress }: Prop
   const t = useText();
   const { locale } = useFormat();
   const large = useLargeText();
-  const { width } = useWindowDimensions();
   // On a narrow phone the name needs the icon's room.
-  const roomy = !large && width >= ROOMY_WIDTH;
+  const roomy = useRoomy();
   const procedure = useTranslation()(published);
   const { icon, tone } = topicOf(published);
-  const excerpt = highlight && excerptOf(procedure, highlight);
-  const facts = [briefDuration(procedure, t) ?? t('noDuration'), feeSpan(procedure, t, locale)];
+  const excerpt = highlight ? excerptOf(procedure, highlight) : roomy ? teaserOf(procedure) : null;
+  const duration = briefDuration(procedure, t);
+  const fee = feeSpan(procedure, t, locale);
+  const facts = [duration ?? t('noDuration'), fee];
 
   return (
     <Card
@@ -67,9 +70,7 @@ export function ProcedureCard({ procedure: published, highlight, onPress }: Prop
             <Marked text={excerpt.text} highlight={highlight} />
           </Text>
         )}
-        <Text variant="small" weight="semibold">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <Text {...(duration || fee ? STATED : UNSTATED)}>{facts.filter(Boolean).join(' · ')}</Text>
         <View className="flex-row flex-wrap gap-1.5 pt-1">
           <Badges procedure={procedure} />
         </View>

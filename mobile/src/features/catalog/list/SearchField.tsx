@@ -1,8 +1,8 @@
 import { startTransition, useImperativeHandle, useState, type Ref } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { SearchBox } from '@/components/ui';
-import { useLargeText } from '@/theme';
 import { useText } from '../text';
+import { useRoomy } from './use-roomy';
 
 const TYPING_PAUSE_MS = 120;
 
@@ -18,7 +18,7 @@ interface Props {
 /** Holds the typed text itself, so that a key redraws only this box, and never waits for results. */
 export function SearchField({ onQuery, ref }: Props) {
   const t = useText();
-  const large = useLargeText();
+  const roomy = useRoomy();
   const [typed, setTyped] = useState('');
   const report = useDebouncedCallback(
     (text: string) => startTransition(() => onQuery(text.trim())),
@@ -34,7 +34,7 @@ export function SearchField({ onQuery, ref }: Props) {
   return (
     <SearchBox
       label={t('searchLabel')}
-      placeholder={t(large ? 'search' : 'searchPrompt')}
+      placeholder={t(roomy ? 'searchPrompt' : 'search')}
       value={typed}
       onChangeText={change}
     />

@@ -12,6 +12,9 @@ export interface Excerpt {
 }
 
 const LENGTH = 96;
+/** A teaser stands only under a name of one line, so that three rows fit the first screen. */
+const ONE_LINE = 30;
+const TEASER_LENGTH = 60;
 const BEFORE_MATCH = 30;
 // Rows are drawn while someone types, so only this much of a text is looked through.
 const SEARCHED_LENGTH = 1500;
@@ -25,6 +28,12 @@ function aroundMatch(whole: string, highlight: Highlight): string | undefined {
   const at = first?.matched ? 0 : (first?.text.length ?? 0);
   const start = at < LENGTH - BEFORE_MATCH ? 0 : text.lastIndexOf(' ', at - BEFORE_MATCH) + 1;
   return (start > 0 ? '…' : '') + shorten(text.slice(start), LENGTH);
+}
+
+/** The start of the description, where a row has no department and its name leaves room. */
+export function teaserOf(procedure: Procedure): Excerpt {
+  const fits = !procedure.department && procedure.name.length <= ONE_LINE;
+  return { text: fits ? shorten(oneLine(ownDescription(procedure)), TEASER_LENGTH) : '' };
 }
 
 /** The line under a result's name. Where the name does not show why the row matched, this does. */
