@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { access, constants, mkdir, readFile } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { access, constants, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Bus } from './bus';
 import type { Config } from './config';
@@ -9,14 +9,14 @@ import { errorCode, OperatorError } from './errors';
 import { openLog } from './log';
 import { randomToken } from './secrets';
 import { openStore } from './store';
-import { writeDurably } from './store/folder';
+import { makeFolder, writeDurably } from './store/folder';
 
 export const keysSecretFile = ({ DATA_DIR }: Config) => join(DATA_DIR, 'keys-secret');
 
 async function prepareDataFolder({ DATA_DIR, DATABASE_URL, S3_BUCKET, memory }: Config) {
   if (memory || (DATABASE_URL && S3_BUCKET)) return;
   try {
-    await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+    await makeFolder(DATA_DIR);
     await access(DATA_DIR, constants.W_OK);
   } catch (error) {
     throw new OperatorError(`DATA_DIR: Cannot write to ${DATA_DIR} (${errorCode(error)})`);
@@ -27,7 +27,9 @@ async function loadKeysSecret(config: Config) {
   if (config.KEYS_SECRET) return config.KEYS_SECRET;
   if (config.memory) return randomToken();
   const file = keysSecretFile(config);
-  if (!existsSync(file)) await writeDurably(file, `${randomToken()}\n`);
+  // A crash during the first start may have left it empty.
+  if (!statSync(file, { throwIfNoEntry: false })?.size)
+    await writeDurably(file, `${randomToken()}\n`);
   return (await readFile(file, 'utf8')).trim();
 }
 
