@@ -1,13 +1,13 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { hashPassword } from '../accounts';
-import { readFileBytes } from '../files';
-import { ApiError, OperatorError, timestamp, type Context } from '../platform';
+import { OperatorError, timestamp, type Context } from '../platform';
 import { version } from '../platform/package-root';
-import { writeDurably } from '../platform/store/folder';
-import { backupAt, type Manifest, type Progress } from './layout';
+import { makeFolder, writeDurably } from '../platform/store/folder';
+import { openVault } from '../vault';
+import { backupAt, readWhole, type Manifest, type Progress } from './layout';
 import { listTables, readRows } from './tables';
 
 const MOST_PASSES = 10;
@@ -24,7 +24,6 @@ function copyTables({ db, dialect }: Context, folder: string, progress: Progress
       : db.transaction();
   return snapshot.execute(async (db) => {
     const tables = await listTables({ db, dialect });
-    if (!tables.includes('schema_versions')) throw new OperatorError('The database is empty');
     const applied = await db.selectFrom('schema_versions').selectAll().execute();
     const rowCounts: Manifest['rowCounts'] = {};
     let done = 0;
@@ -60,19 +59,20 @@ async function copyFiles(
   const backup = backupAt(folder);
   const unlisted = new Set(copied);
   const missing = { absentFiles: [] as string[], lostFiles: [] as string[], wasErased: false };
-  await backup.forEachFile(total, progress, async ({ fileKey, looseSince }) => {
+  await backup.forEachFile(total, progress, async (file) => {
+    const { fileKey, looseSince } = file;
     if (unlisted.delete(fileKey)) return;
-    try {
-      await backup.files.put(fileKey, await readFileBytes(ctx, fileKey));
+    const bytes = await readWhole(ctx.store, file);
+    if (bytes) {
+      await backup.files.put(fileKey, bytes);
       copied.add(fileKey);
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      missing.absentFiles.push(fileKey);
-      if (looseSince) return;
-      const now = ctx.db.selectFrom('files').select('fileKey').where('fileKey', '=', fileKey);
-      if (await now.executeTakeFirst()) missing.lostFiles.push(fileKey);
-      else missing.wasErased = true;
+      return;
     }
+    missing.absentFiles.push(fileKey);
+    if (looseSince) return;
+    const now = ctx.db.selectFrom('files').select('fileKey').where('fileKey', '=', fileKey);
+    if (await now.executeTakeFirst()) missing.lostFiles.push(fileKey);
+    else missing.wasErased = true;
   });
   for (const fileKey of unlisted) {
     await backup.files.delete(fileKey);
@@ -104,9 +104,13 @@ async function copyAll(ctx: Context, folder: string, progress: Progress) {
   );
 }
 
-/** Copies records, files and signing keys. `lostFiles` are held by a record but not in the store. */
+/** Copies records, files and signing keys. `lostFiles` are held by a record but not whole in the store. */
 export async function backUp(ctx: Context, folder: string, progress: Progress) {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!(await listTables(ctx)).includes('schema_versions'))
+    throw new OperatorError('The database is empty');
+  // A backup made under another secret than the server's could never be opened.
+  await openVault(ctx);
+  await makeFolder(folder);
   if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty`);
   const { lostFiles, ...contents } = await copyAll(ctx, folder, progress);
   const keysSecretHash = await hashPassword(ctx.keysSecret);

@@ -5,6 +5,8 @@ import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
 import type { FileRow } from '../files';
+import { ApiError, sha256 } from '../platform';
+import type { FileStore } from '../platform/store';
 import { folderStore } from '../platform/store/folder';
 import type { Row } from './tables';
 
@@ -20,12 +22,20 @@ export const manifestSchema = z.object({
   rowCounts: z.record(z.string(), z.number()),
   /** Tells the right `KEYS_SECRET` from a wrong one. */
   keysSecretHash: z.string(),
-  /** Files that had a row but no bytes: lost, or attached to nothing and arriving or being removed. */
+  /** Files that had a row but not all their bytes: lost, or attached to nothing and arriving or being removed. */
   absentFiles: z.array(z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
 const FILES_AT_ONCE = 4;
+
+/** Undefined if the bytes are missing or not the file's, as while it arrives or if a crash cut that. */
+export async function readWhole(store: FileStore, file: FileRow): Promise<Buffer | undefined> {
+  const bytes = await store.read(file.fileKey).catch((error: unknown) => {
+    if (!(error instanceof ApiError)) throw error;
+  });
+  return bytes && sha256(bytes) === file.sha256 ? bytes : undefined;
+}
 
 /** The parts of a backup folder. Each line of a table's file is a JSON array of rows. */
 export function backupAt(folder: string) {

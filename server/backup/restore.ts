@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { matchesPassword } from '../accounts';
 import { discardFiles } from '../files';
-import { ApiError, OperatorError, sha256, type Context } from '../platform';
+import { OperatorError, type Context } from '../platform';
 import { checkVersions, migrate } from '../platform/db/migrate';
 import { errorCode } from '../platform/errors';
 import { keysSecretFile } from '../platform/open';
 import { writeDurably } from '../platform/store/folder';
-import { backupAt, manifestSchema, type Manifest, type Progress } from './layout';
+import { backupAt, manifestSchema, readWhole, type Manifest, type Progress } from './layout';
 import { advanceSerialKeys, listTables, writeRows } from './tables';
 
 type Backup = ReturnType<typeof backupAt>;
@@ -72,10 +72,8 @@ export async function restore(ctx: Context, folder: string, progress: Progress):
   const absent = new Set(manifest.absentFiles);
   await backup.forEachFile(manifest.rowCounts.files, progress, async (file) => {
     if (absent.has(file.fileKey)) return;
-    const bytes = await backup.files.read(file.fileKey).catch((error: unknown) => {
-      if (!(error instanceof ApiError)) throw error;
-    });
-    if (!bytes || sha256(bytes) !== file.sha256) throw damaged(`the file ${file.fileKey}`);
+    const bytes = await readWhole(backup.files, file);
+    if (!bytes) throw damaged(`the file ${file.fileKey}`);
     await ctx.store.put(file.fileKey, bytes);
   });
 

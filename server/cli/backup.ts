@@ -18,7 +18,7 @@ async function run(folder: string, options: OutputOptions) {
   printBackup(options, folder, manifest);
   if (lostFiles.length > 0) {
     throw new OperatorError(
-      `The backup lacks ${lostFiles.length} of the files, which are not in the file store; its manifest.json lists them. Are DATA_DIR and the S3 settings the server’s?`,
+      `The backup lacks ${lostFiles.length} of the files, which are missing or damaged in the file store; its manifest.json lists them. Are DATA_DIR and the S3 settings the server’s?`,
     );
   }
 }

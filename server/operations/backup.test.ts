@@ -8,7 +8,7 @@ import { restore } from '../backup/restore';
 import { eraseCase } from '../cases';
 import { withInstallation } from '../cli/installation';
 import { readConfig } from '../platform/config';
-import { PATIENTLY, runCli, startTestServer, type TestServer } from '../testing';
+import { PATIENTLY, runCli, SMALL_PDF, startTestServer, type TestServer } from '../testing';
 import { expectHistory } from './testing/expect-history';
 import { makeHistory, type History } from './testing/history';
 
@@ -103,6 +103,19 @@ test('a case that is erased during a backup is in it whole, or not at all', asyn
   expect(manifest.absentFiles).toEqual([]);
   expect((await readdir(folder, { recursive: true })).join()).not.toContain(keys[0]);
   expect(String(gunzipSync(await readFile(join(folder, 'cases.jsonl.gz'))))).not.toContain(id);
+});
+
+test('an upload that is half written, or that a crash cut, does not spoil a backup', async () => {
+  const { fileKey } = await (await server.guest(await server.agency())).upload();
+  await server.ctx.store.put(fileKey, SMALL_PDF.subarray(0, 20));
+  const { lostFiles } = await backUp(server.ctx, join(scratch, 'halfway'), () => {});
+  const { absentFiles } = await restoreInto({ DATA_DIR: join(scratch, 'whole') }, 'halfway');
+  expect([lostFiles, absentFiles]).toEqual([[], [fileKey]]);
+});
+
+test('a backup is refused under a secret that is not the server’s', async () => {
+  const mistaken = { ...server.ctx, keysSecret: 'another secret' };
+  await expect(backUp(mistaken, join(scratch, 'locked'), () => {})).rejects.toThrow(/^KEYS_SECRET/);
 });
 
 test('a backup says so when the store has lost a file', async () => {

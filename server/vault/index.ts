@@ -1,6 +1,6 @@
 import type { Domain } from '../platform';
 import { openVault } from './vault';
 
-export { decrypt, encrypt } from './vault';
+export { decrypt, encrypt, openVault } from './vault';
 
 export const vault: Domain = { name: 'vault', start: openVault };
