@@ -4,7 +4,10 @@ import { endSessionsOf } from './sessions';
 
 declare module '../platform/hooks' {
   interface Hooks {
-    /** Deletes what is the person's alone, so that no agency has a say in it. Given their id. */
+    /**
+     * Deletes what is the person's alone, so that no agency has a say in it. Given their id. It is
+     * also run outside a transaction.
+     */
     erasePrivateData: string;
     /** Deletes the rest that the domain holds of a person, outside their cases. Given their id. */
     erasePerson: string;

@@ -10,7 +10,9 @@ import { findDeletion } from './find-deletions';
 import { lockDeletion, openDeletion } from './requests';
 
 /** Asking again adds no second request, and erases any health data that was added since. */
-export function requestDeletion(ctx: Context, { userId }: Account): Promise<Deletion> {
+export async function requestDeletion(ctx: Context, { userId }: Account): Promise<Deletion> {
+  // Most of it goes first, or a long history would keep the transaction open for as long.
+  await runHooks(ctx, 'erasePrivateData', userId);
   return ctx.transaction(async (tx) => {
     await lockDeletion(tx, userId);
     if (!(await lockUser(tx, userId)).deletionRequestedAt) {

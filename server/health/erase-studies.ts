@@ -1,3 +1,5 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
+import { holdAccount } from '../accounts';
 import { type Context, runHooks } from '../platform';
 import { fewAtATime, fileKeysOf, ownStudyRow, studiesOf, wholeRows } from './find-studies';
 import { changeProfile, lockProfile, readChoices, writeChoices } from './profile';
@@ -10,6 +12,8 @@ declare module '../platform/hooks' {
     eraseStudy: string;
   }
 }
+
+const STUDIES_A_STEP = 10;
 
 /** A move out of a chart names its result, which must not outlive the study's place there. */
 export async function forgetMoves(tx: Context, rows: StudyRow[]): Promise<void> {
@@ -55,9 +59,31 @@ export function deleteStudies(ctx: Context, userId: string, ids: string[]): Prom
   );
 }
 
-export async function eraseHealthData(tx: Context, userId: string): Promise<void> {
-  await lockProfile(tx, userId);
-  await eraseStudies(tx, await everyStudy(tx, userId));
-  for (const table of ['health_notes', 'patients', 'health_views', 'health_profiles'] as const)
-    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+/**
+ * Erases a long history in short transactions, since on SQLite every request waits for each. What is
+ * added meanwhile may stay, so follow it with `eraseStudies`.
+ */
+export async function eraseInSteps(
+  ctx: Context,
+  userId: string,
+  studies: (on: Context) => ReturnType<typeof studiesOf>,
+): Promise<void> {
+  const next = (on: Context) => studies(on).select(['id', 'resultCount']).limit(STUDIES_A_STEP);
+  while ((await next(ctx).execute()).length === STUDIES_A_STEP) {
+    await ctx.transaction(async (held) => {
+      await holdAccount(held, userId);
+      await changeProfile(held, userId, async (tx) => eraseStudies(tx, await next(tx).execute()));
+    });
+    await otherRequests();
+  }
+}
+
+export async function eraseHealthData(ctx: Context, userId: string): Promise<void> {
+  await eraseInSteps(ctx, userId, (on) => studiesOf(on, userId));
+  await ctx.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    await eraseStudies(tx, await everyStudy(tx, userId));
+    for (const table of ['health_notes', 'patients', 'health_views', 'health_profiles'] as const)
+      await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+  });
 }

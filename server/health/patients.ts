@@ -2,7 +2,7 @@ import { LIMITS } from '@govproc/core/limits';
 import type { Patient } from '@govproc/core/patients';
 import { ApiError, type Context, notFound, timestamp } from '../platform';
 import { checkDate } from './check-date';
-import { eraseStudies } from './erase-studies';
+import { eraseInSteps, eraseStudies } from './erase-studies';
 import { studiesAbout } from './find-studies';
 import { changeProfile, HOLDER, patientRow, type Person } from './profile';
 
@@ -68,8 +68,10 @@ export function changePatient(
   });
 }
 
-export function deletePatient(ctx: Context, person: Person): Promise<void> {
-  return changeProfile(ctx, person.userId, async (tx) => {
+export async function deletePatient(ctx: Context, person: Person): Promise<void> {
+  await patientRow(ctx, person);
+  await eraseInSteps(ctx, person.userId, (on) => studiesAbout(on, person));
+  await changeProfile(ctx, person.userId, async (tx) => {
     const { id, userId } = await patientRow(tx, person);
     await eraseStudies(tx, await studiesAbout(tx, person).select(['id', 'resultCount']).execute());
     await tx.db

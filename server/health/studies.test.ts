@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { erasePerson } from '../accounts';
 import { ADMIN_KEY, SMALL_PDF, startTestServer } from '../testing';
 import { MOST_RESULTS } from './check-room';
+import { deletePatient } from './patients';
 import { withAccounts } from './testing/account';
 import { addStudy, glucose, newStudy } from './testing/studies';
 
@@ -180,6 +181,24 @@ test('deleting a study takes its points and its files', async () => {
   expect(await ana.get('/studies/series')).toEqual({ items: [] });
   for (const path of [`/studies/${id}`, `/files/${fileKey}`, '/studies/series/glucose'])
     expect(await ana.outcome('GET', path)).toBe('404 not_found');
+});
+
+test('a long history is erased in several transactions, and only that person’s', async () => {
+  const { ana, server } = scene;
+  const { id: patientId } = await ana.post('/patients', { id: randomUUID(), name: 'Rosa' });
+  for (let at = 0; at < 21; at++) await addStudy(ana, { patientId });
+  const own = await addStudy(ana);
+  const studies = server.ctx.db
+    .selectFrom('studies')
+    .select('id')
+    .where('userId', '=', ana.user.id);
+  const left = [];
+  async function transaction(work) {
+    await server.ctx.transaction(work);
+    left.push((await studies.execute()).length);
+  }
+  await deletePatient({ ...server.ctx, transaction }, { userId: ana.user.id, patientId });
+  expect([left, await studies.execute()]).toEqual([[12, 2, 1], [{ id: own.id }]]);
 });
 
 test('erasing a person leaves none of their health data', async () => {
