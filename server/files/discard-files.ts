@@ -12,9 +12,19 @@ async function removeBytes(ctx: Context, files: Keyed[]) {
 }
 
 /**
- * Erases those of the files that nothing holds. The bytes go after the commit; if the store is
- * down or the process dies first, the trash remembers them for the sweep.
+ * Removes the bytes of files that have no row, after the commit. If the store is down or the process
+ * dies first, the trash remembers them for the sweep.
  */
+export async function trashBytes(tx: Context, files: Keyed[]): Promise<void> {
+  await tx.db
+    .insertInto('file_trash')
+    .values(files)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  tx.afterCommit((committed) => removeBytes(committed, files));
+}
+
+/** Erases those of the files that nothing holds. */
 export async function discardFiles(ctx: Context, files: Keyed[]): Promise<void> {
   for (let start = 0; start < files.length; start += AT_ONCE) {
     const fileKeys = files.slice(start, start + AT_ONCE).map(({ fileKey }) => fileKey);
@@ -25,9 +35,7 @@ export async function discardFiles(ctx: Context, files: Keyed[]): Promise<void> 
         .where('looseSince', 'is not', null)
         .returning('fileKey')
         .execute();
-      if (gone.length === 0) return;
-      await tx.db.insertInto('file_trash').values(gone).execute();
-      tx.afterCommit((committed) => removeBytes(committed, gone));
+      if (gone.length > 0) await trashBytes(tx, gone);
     });
   }
 }

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile, readlink } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import { MB } from '@govproc/core/limits';
 import { parse } from 'content-disposition';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { eraseFiles, holdFiles } from '.';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { discardFiles, eraseFiles, getFile, holdFiles } from '.';
+import { erasePerson } from '../accounts';
+import { writeRows } from '../backup/tables';
 import { DAY, HOUR, MINUTE } from '../platform';
 import {
   fileForm,
@@ -16,6 +19,8 @@ import {
   type TestServer,
 } from '../testing';
 import { openUpload } from '../testing/raw-upload';
+import { MOST_UNSENT_FILES } from './allowance';
+import { findFlaw } from './find-flaw';
 
 let server: TestServer;
 let agency: TestAgency;
@@ -191,6 +196,78 @@ test('a file may be 50 MB, and a person’s unsubmitted files 200 MB', async () 
   expect(await counts.execute()).toEqual(before);
   await hoarder.fileCase({ id, attachments });
   expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
+});
+
+test('a person may have 10,000 unsubmitted files, however small', async () => {
+  const hoarder = await server.guest(agency);
+  const { ctx } = server;
+  const model = await getFile(ctx, (await hoarder.upload()).fileKey);
+  const copies = Array.from({ length: MOST_UNSENT_FILES - 2 }, () => ({
+    ...model,
+    fileKey: randomUUID(),
+  }));
+  await writeRows(ctx, 'files', copies);
+  onTestFinished(async () => {
+    await ctx.db.deleteFrom('files').where('ownerId', '=', model.ownerId).execute();
+  });
+  expect(await tryUpload(SMALL_PDF, hoarder)).toBe('200');
+  expect(await tryUpload(SMALL_PDF, hoarder)).toBe('413 too_large');
+});
+
+test('a caller may have 100 large uploads in hand, counting those that still arrive', async () => {
+  const citizen = await server.citizen(agency);
+  const uploads = Array.from({ length: 101 }, () => openUpload(server.url, citizen.headers));
+  expect((await Promise.race(uploads.map(({ reply }) => reply))).status).toBe(429);
+  expect(await tryUpload(SMALL_PDF, citizen)).toBe('200');
+  expect((await openUpload(server.url, guest.headers).finish()).status).toBe(200);
+  for (const upload of uploads) upload.cut();
+  const another = async () => (await openUpload(server.url, citizen.headers).finish()).status;
+  await expect.poll(another, PATIENTLY).toBe(200);
+});
+
+test('bytes that reach the store after their owner’s erasure do not stay there', async () => {
+  const citizen = await server.citizen(agency);
+  const { store } = server.ctx;
+  const { put } = store;
+  const putting = vi.spyOn(store, 'put').mockImplementationOnce(async (key, bytes) => {
+    await erasePerson(server.ctx, citizen.user.id);
+    await put(key, bytes);
+  });
+  onTestFinished(() => putting.mockRestore());
+  expect(await tryUpload(SMALL_PDF, citizen)).toBe('422 file_missing');
+  await expect(store.read(putting.mock.calls[0][0])).rejects.toThrow('not found');
+});
+
+test('a record that would hold a file just erased is refused as one that names no file', async () => {
+  const { fileKey } = await guest.upload();
+  await discardFiles(server.ctx, [{ fileKey }]);
+  const hold = { holder: 'late', personId: 'someone', agencyId: null, shared: false };
+  await expect(holdFiles(server.ctx, hold, [fileKey])).rejects.toMatchObject({
+    code: 'file_missing',
+  });
+});
+
+test('a PDF’s end is found behind any padding, also across two megabytes', async () => {
+  for (const before of [MB - 3, MB - 5, MB]) {
+    const start = Buffer.concat([Buffer.from('%PDF-1.4')], before);
+    const padded = (end: string) => Buffer.concat([start, Buffer.from(end)], 3 * MB);
+    expect(await findFlaw('application/pdf', padded('%%EOF'))).toBe(null);
+    expect(await findFlaw('application/pdf', padded('%%EOF 7 0 obj'))).toBe('cut_short');
+  }
+});
+
+test('a JPEG over a megabyte loses its place and keeps its pixels', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+  const photo = await sharp({
+    create: { width: 900, height: 900, channels: 3, background: 'white', noise },
+  })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  expect(photo.length).toBeGreaterThan(MB);
+  const stored = await guest.download((await guest.upload(photo)).fileKey);
+  expect((await sharp(stored).metadata()).exif).toBeUndefined();
+  expect(stored.subarray(-MB).equals(photo.subarray(-MB))).toBe(true);
 });
 
 test('the guests at one address share 2 GB of uploads an hour, which an account does not', async () => {

@@ -2,6 +2,7 @@ import { longestSide } from '@govproc/core/cases';
 import { LIMITS } from '@govproc/core/limits';
 import sharp from 'sharp';
 import { defineTasks } from '../platform/workers';
+import { stripJpeg } from './strip-jpeg';
 
 export type PhotoFormat = 'jpeg' | 'png' | 'webp' | 'tiff';
 
@@ -27,12 +28,14 @@ async function decodeHeic(buffer: Uint8Array) {
 export default defineTasks({
   /** Returns null for a picture that is sound and needs no change. */
   async clean({ bytes, format }: { bytes: Uint8Array; format: PhotoFormat }) {
+    const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
     const facts = await inspect(bytes);
+    const stripped = facts.format === 'jpeg' && format === 'jpeg' && stripJpeg(buffer);
+    if (stripped) return stripped === buffer ? null : stripped;
     const image =
       facts.compression === 'hevc'
         ? await decodeHeic(bytes)
         : sharp(bytes, { failOn: 'error', pages: format === 'tiff' ? -1 : 1 }).autoOrient();
-    const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
     const described =
       format === 'tiff' ||
       (facts.exif ?? facts.xmp ?? facts.iptc) !== undefined ||

@@ -1,5 +1,6 @@
 import { lockingRows, timestamp, type Context } from '../platform';
 import { discardFiles } from './discard-files';
+import { fileMissing } from './find-files';
 
 /** A record's claim on files: it keeps them from the sweep and says who may read them. */
 export interface Hold {
@@ -15,11 +16,13 @@ export interface Hold {
 /** Check first that the files are the caller's to use, with `ownFiles` or `agencyFiles`. */
 export async function holdFiles(tx: Context, hold: Hold, fileKeys: string[]): Promise<void> {
   if (fileKeys.length === 0) return;
-  await tx.db
+  const { numUpdatedRows } = await tx.db
     .updateTable('files')
     .set({ looseSince: null })
     .where('fileKey', 'in', fileKeys)
-    .execute();
+    .executeTakeFirst();
+  // One was erased, or expired, since it was checked.
+  if (numUpdatedRows < new Set(fileKeys).size) throw fileMissing();
   await tx.db
     .insertInto('file_holds')
     .values(fileKeys.map((fileKey) => ({ ...hold, fileKey, shared: Number(hold.shared) })))

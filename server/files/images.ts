@@ -1,8 +1,6 @@
 import type { PictureType } from '@govproc/core/cases';
-import { LIMITS } from '@govproc/core/limits';
-import { ApiError } from '../platform';
-import { errorCode } from '../platform/errors';
-import { WorkerError } from '../platform/workers';
+import { LIMITS, MB } from '@govproc/core/limits';
+import { ApiError, errorCode, WorkerError } from '../platform';
 import type { PhotoFormat } from './files.worker';
 import { stripJpeg } from './strip-jpeg';
 import { workers } from './workers';
@@ -19,6 +17,9 @@ const STORED_AS: Record<string, PhotoFormat> = {
   'image/avif': 'jpeg',
 };
 
+/** Searching a larger JPEG on the main thread could keep other requests waiting. */
+const QUICK_BYTES = MB;
+
 function refuse(error: unknown): never {
   if (error instanceof WorkerError) throw error;
   throw errorCode(error) === 'too_many_pixels'
@@ -34,7 +35,8 @@ function refuse(error: unknown): never {
 export async function cleanPhoto(mime: string, bytes: Buffer, as?: PictureType) {
   if (!STORED_AS[mime]) return { mime, bytes };
   const format = STORED_AS[as ?? mime] as PhotoFormat;
-  const stripped = mime === 'image/jpeg' && format === 'jpeg' ? stripJpeg(bytes) : undefined;
+  const isQuick = mime === 'image/jpeg' && format === 'jpeg' && bytes.length <= QUICK_BYTES;
+  const stripped = isQuick ? stripJpeg(bytes) : undefined;
   const cleaned = stripped ?? (await workers.run('clean', { bytes, format }).catch(refuse));
   return { mime: `image/${format}`, bytes: cleaned ?? bytes };
 }

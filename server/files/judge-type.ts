@@ -1,3 +1,4 @@
+import { fileTypeFromBuffer } from 'file-type';
 import { ApiError } from '../platform';
 import type { Upload } from './receive-upload';
 
@@ -15,7 +16,6 @@ export async function judgeType({ name, bytes }: Upload): Promise<string> {
   const text = /\.csv$/i.test(name) ? 'text/csv' : 'text/plain';
   // Excel saves "Unicode text" as UTF-16, whose first bytes also begin an MPEG frame.
   if (bytes[0] === 0xff && bytes[1] === 0xfe) return text;
-  const { fileTypeFromBuffer } = await import('file-type');
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (type && !PROGRAM.test(type.ext)) return type.mime;
   const head = bytes.subarray(0, HEAD_BYTES);

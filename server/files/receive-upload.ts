@@ -24,8 +24,9 @@ const PERCENT_ENCODED = /^([\w.!~*'()-]|%[0-9A-F]{2})+$/;
 // Apart, so that large uploads never keep small ones waiting.
 const SMALL_BYTES = 2 * MB;
 const small = fairShare(16);
-// Those that wait take room on the disk.
-const large = fairShare(3, 100);
+const large = fairShare(3);
+// These take room on the disk from their first byte, however slowly the rest arrives.
+const largeInHand = fairShare(Infinity, 100);
 
 const MOST_IN_MEMORY = 32;
 let waitingInMemory = 0;
@@ -92,19 +93,23 @@ export async function withUpload<Result>(
     }
   }
 
-  const path = join(tmpdir(), `govproc-${randomUUID()}`);
-  const spool = await open(path, 'wx+', 0o600);
-  try {
-    // Without a name, the file goes with its handle, even in a crash.
-    await unlink(path);
-    const { name } = await receive(request, maxMB, (file) => writeFile(spool, file));
-    const { size } = await spool.stat();
-    return await useInTurn(
-      name,
-      size,
-      async () => (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer,
-    );
-  } finally {
-    await spool.close();
+  async function useFromDisk() {
+    const path = join(tmpdir(), `govproc-${randomUUID()}`);
+    const spool = await open(path, 'wx+', 0o600);
+    try {
+      // Without a name, the file goes with its handle, even in a crash.
+      await unlink(path);
+      const { name } = await receive(request, maxMB, (file) => writeFile(spool, file));
+      const { size } = await spool.stat();
+      return await useInTurn(
+        name,
+        size,
+        async () => (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer,
+      );
+    } finally {
+      await spool.close();
+    }
   }
+  // One that does not declare its size may be large.
+  return declared <= SMALL_BYTES ? useFromDisk() : largeInHand(useFromDisk);
 }

@@ -26,7 +26,7 @@ export function routes(api: Api, ctx: Context): void {
   api.post('/files', { schema: { ...upload, querystring } }, (request) => {
     const { personId, userId } = callerOf(request);
     const owner = { ownerId: personId, agencyId: agencyIdOf(request) };
-    const sender = { userId, address: request.ip };
+    const sender = { personId, userId, address: request.ip };
     return withUpload(request, async (file) =>
       present(await saveUpload(ctx, owner, { ...file, ...request.query }, sender)),
     );

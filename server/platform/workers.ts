@@ -2,8 +2,6 @@ import { availableParallelism } from 'node:os';
 import { currentRequester, fairShare } from './scheduler';
 import { WorkerProcess, type Call } from './worker-process';
 
-export { WorkerError } from './scheduler';
-
 type Tasks = Record<string, (input: never) => unknown>;
 
 export interface PoolOptions {

@@ -2,8 +2,16 @@ import { MB } from '@govproc/core/limits';
 import type { DocumentOutline, PageText } from '@govproc/core/signing';
 import { LRUCache } from 'lru-cache';
 import { downloadName, type FileRow } from '../../files';
-import { ApiError, fillFrom, MINUTE, notFound, SECOND, type Context } from '../../platform';
-import { createWorkerPool, WorkerError } from '../../platform/workers';
+import {
+  ApiError,
+  fillFrom,
+  MINUTE,
+  notFound,
+  SECOND,
+  WorkerError,
+  type Context,
+} from '../../platform';
+import { createWorkerPool } from '../../platform/workers';
 import type tasks from './pages.worker';
 
 const workers = createWorkerPool<typeof tasks>({
