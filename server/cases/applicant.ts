@@ -1,7 +1,7 @@
 import { userSchema } from '@govproc/core/accounts';
 import { fold } from '@govproc/core/language';
 import type { z } from 'zod';
-import { addressOf } from '../accounts';
+import { addressOf, type UserRow } from '../accounts';
 import type { Db } from '../platform/db';
 
 export const applicantSchema = userSchema.pick({
@@ -38,10 +38,8 @@ const columnsFor = (applicant: Applicant) => ({
   ),
 });
 
-/** The columns that say who files a case, from their account as it is now. */
-export async function applicantColumns(db: Db, userId: string | null) {
-  const users = db.selectFrom('users').selectAll();
-  const user = userId && (await users.where('id', '=', userId).executeTakeFirst());
+/** The columns that say who files a case, from their account. A guest has none. */
+export function applicantColumns(user?: UserRow) {
   if (!user) return { applicant: null, applicantTerms: null };
   return columnsFor(applicantSchema.parse({ ...user, email: addressOf(user) ?? '' }));
 }
@@ -56,9 +54,10 @@ export async function recordApplicants(db: Db): Promise<void> {
     .execute();
   for (const filer of filers) {
     const erased = applicantOf(filer);
+    const user = db.selectFrom('users').selectAll().where('id', '=', filer.userId);
     await db
       .updateTable('cases')
-      .set(erased ? columnsFor(erased) : await applicantColumns(db, filer.userId))
+      .set(erased ? columnsFor(erased) : applicantColumns(await user.executeTakeFirst()))
       .where('personId', '=', filer.personId)
       .where('status', '!=', 'draft')
       .execute();

@@ -1,10 +1,10 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { LIMITS } from '@govproc/core/limits';
 import { dropOfficeEvents } from '../feed';
 import { eraseFiles } from '../files';
 import { dropMail } from '../mail';
 import { DAY, lockingRows, runHooks, scrubSoon, timestamp, type Context } from '../platform';
 import { caseHolder } from './attachments';
-import { lockCase } from './find-case';
 
 /** Erases a case's rows and files in every domain. */
 export function eraseCase(ctx: Context, caseId: string): Promise<void> {
@@ -34,19 +34,21 @@ export async function detachPerson(tx: Context, personId: string): Promise<void>
 /** A draft is kept no longer than a loose upload. The phone has its own copy to send again. */
 export async function sweepDrafts(ctx: Context, stopping: AbortSignal): Promise<void> {
   const cutoff = timestamp(ctx, -LIMITS.looseUploadDays * DAY);
-  const abandoned = await ctx.db
-    .selectFrom('cases')
-    .select('id')
-    // Naming every agency lets the query use the index of the back-office's lists.
-    .where('agencyId', 'in', ctx.db.selectFrom('agencies').select('id'))
-    .where('status', '=', 'draft')
-    .where('updatedAt', '<', cutoff)
-    .limit(1000)
-    .execute();
-  for (const { id } of abandoned) {
+  const abandoned = (on: Context) =>
+    on.db
+      .selectFrom('cases')
+      .select('id')
+      // Naming every agency lets the query use the index of the back-office's lists.
+      .where('agencyId', 'in', on.db.selectFrom('agencies').select('id'))
+      .where('status', '=', 'draft')
+      .where('updatedAt', '<', cutoff);
+  for (const { id } of await abandoned(ctx).execute()) {
     if (stopping.aborted) return;
     await ctx.transaction(async (tx) => {
-      if ((await lockCase(tx, id)).updatedAt < cutoff) await eraseCase(tx, id);
+      // It may have been saved again since, or erased by another process.
+      const still = abandoned(tx).where('id', '=', id).$call(lockingRows(tx));
+      if (await still.executeTakeFirst()) await eraseCase(tx, id);
     });
+    await otherRequests();
   }
 }

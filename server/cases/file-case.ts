@@ -24,13 +24,17 @@ import { recordMove } from './timeline';
 
 const filings = perServer(takingTurns);
 
-/** A case dates from its submission, not from its first draft. */
-async function stateOf(ctx: Context, { caller }: Omit<Citizen, 'language'>, { draft }: Filing) {
-  const now = timestamp(ctx);
+/**
+ * Call it first in the transaction, since it holds the citizen's account. A case dates from its
+ * submission, not from its first draft.
+ */
+async function stateOf(tx: Context, { caller }: Citizen, { draft }: Filing) {
+  const user = caller.userId ? await holdAccount(tx, caller.userId) : undefined;
+  const now = timestamp(tx);
   return {
     status: draft ? 'draft' : 'submitted',
     trackingCode: draft ? null : randomCode(TRACKING_CODE_LENGTH),
-    ...(await applicantColumns(ctx.db, draft ? null : caller.userId)),
+    ...applicantColumns(draft ? undefined : user),
     createdAt: now,
     updatedAt: now,
   } as const;
@@ -42,39 +46,36 @@ async function submit(tx: Context, filing: CaseFiling) {
   await recordMove(tx, 'draft', { agency, row, by: 'citizen', change: { to: 'submitted' } });
 }
 
-async function create(
-  ctx: Context,
-  { agency, caller }: Citizen,
-  filing: Filing,
-  checked: CheckedFiling,
-) {
-  const row: CaseRow = {
-    id: filing.id,
-    // Drawn before the transaction, or an agency's submissions would queue for its counter.
-    number: filing.draft ? draftNumber(filing.id) : await nextCaseNumber(ctx, agency),
-    agencyId: agency.id,
-    personId: caller.personId,
-    userId: caller.userId,
-    guestEmail: null,
-    request: null,
-    outcome: null,
-    ...checked.content,
-    ...(await stateOf(ctx, { agency, caller }, filing)),
-  };
-  await ctx.transaction(async (tx) => {
-    if (row.userId) await holdAccount(tx, row.userId);
+async function create(ctx: Context, citizen: Citizen, filing: Filing, checked: CheckedFiling) {
+  const { agency, caller } = citizen;
+  const draw = (on: Context) =>
+    filing.draft ? draftNumber(filing.id) : nextCaseNumber(on, agency);
+  // Drawn inside, an agency's submissions would queue for its counter. On SQLite they queue anyway.
+  const drawn = ctx.dialect === 'postgres' ? await draw(ctx) : undefined;
+  return ctx.transaction(async (tx) => {
+    const row: CaseRow = {
+      ...(await stateOf(tx, citizen, filing)),
+      id: filing.id,
+      number: drawn ?? (await draw(tx)),
+      agencyId: agency.id,
+      personId: caller.personId,
+      userId: caller.userId,
+      guestEmail: null,
+      request: null,
+      outcome: null,
+      ...checked.content,
+    };
     await tx.db.insertInto('cases').values(row).execute();
     await attachFiles(tx, row, 'filed', checked.attachments);
     if (!filing.draft) await submit(tx, { agency, row, procedure: checked.procedure });
+    return row;
   });
-  return row;
 }
 
 async function replaceDraft(tx: Context, citizen: Citizen, filing: Filing, checked: CheckedFiling) {
-  if (citizen.caller.userId) await holdAccount(tx, citizen.caller.userId);
+  const changes = { ...checked.content, ...(await stateOf(tx, citizen, filing)) };
   const draft = await lockCase(tx, filing.id);
   if (draft.status !== 'draft') return replay(tx, citizen, filing, draft);
-  const changes = { ...checked.content, ...(await stateOf(tx, citizen, filing)) };
   const row = {
     ...(filing.draft ? draft : await numberCase(tx, citizen.agency, draft)),
     ...changes,

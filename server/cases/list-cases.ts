@@ -1,7 +1,7 @@
 import type { CaseStatus } from '@govproc/core/cases';
 import { z } from 'zod';
 import { pageOf, readCursor, type Context, type pageQuery } from '../platform';
-import { presentCase } from './present-case';
+import { presentCase, SHOWN } from './present-case';
 import type { CaseRow } from './tables';
 
 interface Filter {
@@ -19,7 +19,6 @@ export const positionOf = ({ updatedAt, id }: Pick<CaseRow, 'updatedAt' | 'id'>)
 export function casesWhere(ctx: Context, filter: Filter, cursor?: string) {
   const query = ctx.db
     .selectFrom('cases')
-    .selectAll()
     .where(({ and }) => and(filter))
     .where('status', '!=', 'draft')
     .orderBy('updatedAt', 'desc')
@@ -35,6 +34,7 @@ export async function listCases(
   { cursor, limit }: z.output<typeof pageQuery>,
 ) {
   const rows = await casesWhere(ctx, filter, cursor)
+    .select(SHOWN)
     .limit(limit + 1)
     .execute();
   return pageOf(rows.map(presentCase), limit, positionOf);

@@ -68,7 +68,7 @@ export async function listOfficeCases(
     for (const pattern of patterns) query = query.where('applicantTerms', 'like', pattern);
     if (answered) query = query.where('status', '=', 'action_required');
     if (overdue) query = query.where('status', 'in', CASE_STATUSES.filter(isOpen));
-    const rows = await query.execute();
+    const rows = await query.selectAll().execute();
     const scanned = pageOf(rows, size, positionOf);
     for (const row of scanned.items) {
       const item = await listed(ctx, agency, row);

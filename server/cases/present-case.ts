@@ -1,4 +1,10 @@
-import { caseDetailSchema, whatIsAwaited, type Case, type CaseDetail } from '@govproc/core/cases';
+import {
+  caseDetailSchema,
+  caseSchema,
+  whatIsAwaited,
+  type Case,
+  type CaseDetail,
+} from '@govproc/core/cases';
 import { dayIn } from '@govproc/core/forms';
 import { officeConfirmationSchema } from '@govproc/core/identity';
 import { z } from 'zod';
@@ -30,16 +36,34 @@ export const officeCaseSchema = caseDetailSchema.extend({
 });
 export type OfficeCase = z.infer<typeof officeCaseSchema>;
 
-export function presentCase(row: CaseRow): Case {
+/** The columns that a case is shown from. */
+export const SHOWN = [
+  ...caseSchema.omit({ awaits: true, dueOn: true }).keyof().options,
+  'request' as const,
+];
+
+export function presentCase(row: Pick<CaseRow, (typeof SHOWN)[number]>): Case {
   const request = requestOf(row);
   const awaits = whatIsAwaited(request);
+  // Spelt out, since spreading a database row is slow, and a list has many.
   return {
-    ...row,
+    id: row.id,
+    number: row.number,
+    agencyId: row.agencyId,
+    procedureId: row.procedureId,
+    procedureName: row.procedureName,
+    userId: row.userId,
+    trackingCode: row.trackingCode,
+    guestEmail: row.guestEmail,
+    status: row.status,
+    outcome: row.outcome,
     awaits,
     dueOn: (awaits && request?.dueOn) ?? null,
     answers: JSON.parse(row.answers) as Case['answers'],
-    fee: JSON.parse(row.fee ?? 'null') as Case['fee'],
-    location: JSON.parse(row.location ?? 'null') as Case['location'],
+    fee: row.fee ? (JSON.parse(row.fee) as Case['fee']) : null,
+    location: row.location ? (JSON.parse(row.location) as Case['location']) : null,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   };
 }
 

@@ -21,5 +21,8 @@ export async function runHooks<Name extends keyof Hooks>(
   subject: Hooks[Name],
 ): Promise<void> {
   const domains = name.startsWith('erase') ? ctx.domains.toReversed() : ctx.domains;
-  for (const { hooks } of domains) await hooks?.[name]?.(ctx, subject);
+  for (const { hooks } of domains) {
+    const handler = hooks?.[name];
+    if (handler) await handler(ctx, subject);
+  }
 }
