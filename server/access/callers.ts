@@ -58,11 +58,14 @@ function checkAdminKey({ config: { ADMIN_KEY } }: Context, token?: string) {
   if (!token || sha256(token) !== sha256(ADMIN_KEY)) throw unauthorized();
 }
 
+const tokenOf = ({ headers }: FastifyRequest) =>
+  headers.authorization?.match(/^Bearer +(.+)$/i)?.[1];
+
 /** Settles who is calling, and whether they may, before any of the body is read. */
 export async function admit(ctx: Context, request: FastifyRequest): Promise<void> {
   const { url = '', config } = request.routeOptions;
   const access = accessOf(url, config);
-  const token = request.headers.authorization?.match(/^Bearer +(.+)$/i)?.[1];
+  const token = tokenOf(request);
   if (access === 'admin') return checkAdminKey(ctx, token);
   await runHooks(ctx, 'identify', { request, access, token });
   if (access === 'citizen') callerOf(request);
@@ -70,10 +73,10 @@ export async function admit(ctx: Context, request: FastifyRequest): Promise<void
 }
 
 /** An account or a key has turns of its own. Everyone else at one address shares theirs. */
-function turnOf({ caller, headers, ip, routeOptions }: FastifyRequest): string {
-  const access = accessOf(routeOptions.url ?? '');
-  if (access === 'office' || access === 'admin') return sha256(headers.authorization ?? '');
-  return caller?.userId ?? networkOf(ip);
+function turnOf(request: FastifyRequest): string {
+  const access = accessOf(request.routeOptions.url ?? '');
+  if (access === 'office' || access === 'admin') return sha256(tokenOf(request) ?? '');
+  return request.caller?.userId ?? networkOf(request.ip);
 }
 
 /** Whose heavy work an admitted request is, and when they have hung up on it. */

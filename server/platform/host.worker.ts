@@ -3,6 +3,12 @@ import type { Call, Outcome } from './worker-process';
 
 type Tasks = Record<string, (input: unknown) => unknown>;
 
+process.on('disconnect', () => process.exit());
+// Node would print the error's message, which may quote a citizen's data.
+process.on('uncaughtException', () => process.exit(1));
+// These reach the whole process group, while the server still finishes its requests.
+process.on('SIGINT', () => {}).on('SIGTERM', () => {});
+
 const { default: tasks } = (await import(process.argv[2] ?? '')) as { default: Tasks };
 
 async function perform({ name, input }: Call): Promise<Outcome> {
@@ -17,8 +23,3 @@ async function perform({ name, input }: Call): Promise<Outcome> {
 }
 
 process.on('message', async (call: Call) => process.send?.(await perform(call)));
-process.on('disconnect', () => process.exit());
-// Node would print the error's message, which may quote a citizen's data.
-process.on('uncaughtException', () => process.exit(1));
-// These reach the whole process group, while the server still finishes its requests.
-process.on('SIGINT', () => {}).on('SIGTERM', () => {});

@@ -1,4 +1,4 @@
-// In a checkout workers are TypeScript, and `--import tsx` reaches only a main thread.
+// In a checkout workers are TypeScript. `--import tsx` would look for it from the working folder.
 import { register } from 'tsx/esm/api';
 
 register();
