@@ -190,6 +190,25 @@ describe('a template written by hand', () => {
     expect(words).not.toContain('Hijo 1');
   });
 
+  it('lists on the added page an answer that lost its box, or a part of its date', async () => {
+    const fields = ['first', 'second', 'born'].map((key) => ({
+      key,
+      label: `Question ${key}`,
+      type: key === 'born' ? 'date' : 'text',
+    }));
+    const fills = [
+      { into: 'field0', answer: 'first' },
+      { into: 'field0', answer: 'second' },
+      { into: 'field1', answer: 'born', dateFormat: 'MM/YY' },
+    ];
+    const given = { first: 'Luis', second: 'Rosa', born: '1925-03-14' };
+    const words = await textOf(
+      (await apply({ name: 'x', fields, template: { fills } }, pdf, given)).pdf,
+    );
+    expect(words).toMatch(/Question first\nLuis\nQuestion born\n.*1925-03-14/);
+    expect(words).not.toContain('Question second');
+  });
+
   it('is refused for a box that is missing, named twice or on a signed form', async () => {
     const check = (changes, form = pdf) =>
       checkTemplate({

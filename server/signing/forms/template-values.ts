@@ -18,6 +18,7 @@ import type { Facts } from './signer-fills';
 
 /** In points: a box this narrow with no stated length holds one letter. */
 const ONE_LETTER = 20;
+const DATE_TOKENS = ['DD', 'MM', 'YYYY'];
 
 export const cellsOf = ({ maxLength, widgets }: FormBox) =>
   maxLength ?? (widthOf(widgets[0].box) < ONE_LETTER ? 1 : undefined);
@@ -102,6 +103,27 @@ function textsFor(
   );
 }
 
+interface Written extends Omit<Source, 'field'> {
+  path: string;
+  fill: Fill;
+  texts: FieldValues[string][];
+}
+
+/** A box can lose an answer to a later fill, and a date format can leave a part out. */
+function shownInFull(written: Written[], values: Map<string, FieldValues[string]>): Set<string> {
+  const missing = new Map<string, Set<unknown>>();
+  for (const { path, fill, answer, isDate, texts } of written) {
+    const left = missing.get(path) ?? new Set<unknown>(isDate ? DATE_TOKENS : [answer].flat());
+    missing.set(path, left);
+    const names = [fill.into].flat();
+    if (texts.some((text, at) => values.get(names[at] ?? '') !== text)) continue;
+    if (fill.option) left.delete(fill.option);
+    else if (!isDate || !fill.dateFormat) left.clear();
+    else for (const token of DATE_TOKENS) if (fill.dateFormat.includes(token)) left.delete(token);
+  }
+  return new Set([...missing].flatMap(([path, left]) => (left.size === 0 ? path : [])));
+}
+
 /**
  * What goes into each box that `fills` name, blank ones included, and the paths of the answers
  * that the form then shows in full.
@@ -119,7 +141,7 @@ export function templateValues(
   const boxes = new Map(allBoxes.map((box) => [box.name, box]));
   const fields = new Map(form.fields.map((field) => [field.key, field]));
   const values = new Map<string, FieldValues[string]>();
-  const unticked = new Map<string, Set<unknown>>();
+  const written: Written[] = [];
   for (const fill of fills) {
     const { answer: key, value, entry = 1 } = fill;
     const field = key ? fields.get(key) : undefined;
@@ -137,14 +159,9 @@ export function templateValues(
     );
     // Several options share a radio field, and those not chosen must not clear it.
     names.forEach((name, at) => values.set(name, texts[at] ?? values.get(name) ?? ''));
-    if (!field) continue;
+    if (!field || answer === undefined) continue;
     const path = field.group ? entryPath(field.group, entry - 1, field.key) : field.key;
-    const left =
-      unticked.get(path) ?? new Set<unknown>(answer === undefined ? [] : [answer].flat());
-    if (fill.option) left.delete(fill.option);
-    else left.clear();
-    unticked.set(path, left);
+    written.push({ path, fill, answer, isDate, texts });
   }
-  const shown = new Set([...unticked].flatMap(([path, left]) => (left.size === 0 ? path : [])));
-  return { values: Object.fromEntries(values), shown };
+  return { values: Object.fromEntries(values), shown: shownInFull(written, values) };
 }

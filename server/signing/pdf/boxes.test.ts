@@ -5,7 +5,7 @@ import { fillPdf } from '../forms/fill-pdf';
 import { lastSignature } from '../pki/testing/workbench';
 import { fitText } from './fill/fit-text';
 import { signPdf } from './sign-pdf';
-import { Ref } from './syntax/values';
+import { openPdf } from './syntax/open-pdf';
 import { difference, picture } from './testing/look';
 import { makeForm, makePdf, replaced, stream, text } from './testing/make-pdf';
 import {
@@ -134,6 +134,14 @@ describe('filling', () => {
     fc.assert(property, { seed: 3, numRuns: 60 });
   });
 
+  it('takes a box too low to be read for one that is too small', () => {
+    const frame = { width: 200, size: 0, align: 0, isMultiline: false };
+    expect([7, 4].map((height) => fitText('Cobán', { ...frame, height })?.length)).toEqual([
+      1,
+      undefined,
+    ]);
+  });
+
   it('draws the values that a file left to the reader before it is signed', async () => {
     const { pdf } = await sign(
       makeForm([`${TOWN} /V (Coban)`, APPLICANT], { form: '/NeedAppearances true' }),
@@ -142,6 +150,19 @@ describe('filling', () => {
     expect(town.widgets[0].dict.has('AP')).toBe(true);
     expect(inkIn(await picture(pdf, 1, 1224), town)).toBeGreaterThan(50);
     expect(pdf.lastIndexOf('NeedAppearances')).toBe(pdf.indexOf('NeedAppearances'));
+  });
+
+  it('draws an answer that the form came with, and leaves no script that could change it', async () => {
+    const script = '<</S /JavaScript /JS (this.resetForm\\(\\))>>';
+    const form = makeForm([`${TOWN} /V (Coban) /AP <</N 20 0 R>>`], {
+      catalog: `/OpenAction ${script} /Names <</JavaScript <</Names [(a) ${script}]>>>>`,
+      objects: { 20: stream('', '/Subtype /Form /BBox [0 0 1 1]') },
+    });
+    const { pdf } = await sign(form, { values: { field0: 'Coban' } });
+    expect(inkIn(await picture(pdf, 1, 1224), (await boxesOf(pdf))[0])).toBeGreaterThan(50);
+    const file = await openPdf(pdf);
+    expect([...file.catalog.keys()].join()).not.toMatch(/OpenAction|Names/);
+    expect(file.get(file.catalog, 'AcroForm', 'SigFlags')).toBe(3);
   });
 
   it('names an unknown field and an option that is not offered', async () => {
@@ -191,8 +212,9 @@ describe('a later fill', async () => {
   });
 
   it('cannot move its box over the text', async () => {
+    const [, { ref }] = await boxesOf(filled);
     const moved = await appended(filled, (revision) =>
-      revision.edit(new Ref(11)).set('Rect', [72, 690, 200, 716]),
+      revision.edit(ref).set('Rect', [72, 690, 200, 716]),
     );
     expect(await attempt(moved, SEAL)).toMatchObject({ cause: 'would_not_verify' });
   });

@@ -1,5 +1,5 @@
 import type { PdfFile } from './syntax/pdf-file';
-import { MalformedPdf, readText, Ref, Stream, type Dict, type Value } from './syntax/values';
+import { MalformedPdf, readText, Stream, type Dict, type Value } from './syntax/values';
 
 /** A dictionary, and the reference or value by which its parent lists it. */
 interface Listed {
@@ -18,7 +18,7 @@ export interface Field extends Listed {
   widgets: Listed[];
 }
 
-const MAX_DEPTH = 50;
+export const MAX_DEPTH = 50;
 
 /** An entry of a widget, or else of its nearest ancestor that has one. */
 export function inherited(file: PdfFile, widget: Dict, key: string): Value {
@@ -44,8 +44,8 @@ export function readFields(
       return { entry, dict };
     });
 
-  const visit = (node: Listed, path: string[], inheritedType: Value) => {
-    const names = [...path, readText(file.get(node.dict, 'T'))];
+  const visit = (node: Listed, path: Value[], inheritedType: Value) => {
+    const names = [...path, file.get(node.dict, 'T')];
     const type = file.get(node.dict, 'FT') ?? inheritedType;
     const kids = names.length < MAX_DEPTH ? listed(file.array(node.dict, 'Kids')) : [];
     if (kids.some(({ dict }) => dict.has('T'))) {
@@ -55,7 +55,7 @@ export function readFields(
     const value = type === 'Sig' ? file.dict(node.dict, 'V') : undefined;
     fields.push({
       ...node,
-      name: names.filter(Boolean).join('.'),
+      name: names.filter(Boolean).map(readText).join('.'),
       type,
       isSignature: type === 'Sig',
       signature: value?.has('Contents') ? value : undefined,
@@ -64,25 +64,6 @@ export function readFields(
   };
   for (const node of listed(roots)) visit(node, [], null);
   return fields;
-}
-
-/** The fields of widgets that are on a page but not in the form, as Apple's Preview leaves them. */
-export function findStrays(file: PdfFile, annotations: Value[], fields: Field[]): Ref[] {
-  const known = new Set(fields.flatMap(({ widgets }) => widgets.map(({ dict }) => dict)));
-  const roots = new Set(
-    file.array(file.catalog, 'AcroForm', 'Fields').map((root) => file.dict(root)),
-  );
-  return annotations.flatMap((annotation) => {
-    const widget = file.dict(annotation);
-    if (!widget || known.has(widget) || file.get(widget, 'Subtype') !== 'Widget') return [];
-    let root = annotation;
-    for (let depth = 0; depth < MAX_DEPTH && file.dict(root, 'Parent'); depth++)
-      root = file.dict(root)?.get('Parent') ?? null;
-    const isNew =
-      !roots.has(file.dict(root)) && file.get(root, 'T') && !file.get(root, 'V', 'Contents');
-    roots.add(file.dict(root));
-    return isNew && root instanceof Ref ? root : [];
-  });
 }
 
 /** What a field holds: its text, its chosen options or its button's state. None if it is blank. */

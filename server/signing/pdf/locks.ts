@@ -42,6 +42,7 @@ export function lockFields(
   if (signatures === 0)
     restateFields(
       revision,
+      document,
       fields.filter((field) => !field.isSignature || field !== over?.field),
       locks,
     );

@@ -1,6 +1,7 @@
 import { LIMITS } from '@govproc/core/limits';
 import { readBoxes, type FormBox } from './boxes';
-import { findStrays, readFields, type Field } from './fields';
+import { withRegularFields } from './field-tree';
+import { readFields, type Field } from './fields';
 import { readPages, type Page } from './pages';
 import { refusal, refusalFor } from './refusals';
 import { readRestrictions, type Restrictions } from './restrictions';
@@ -14,8 +15,6 @@ export interface SignableDocument {
   pages: Page[];
   lastPage: Page;
   fields: Field[];
-  /** Those of `fields` that the form does not list yet. */
-  strays: Ref[];
   boxes: FormBox[];
   signatures: number;
   restrictions: Restrictions;
@@ -30,7 +29,10 @@ function lacksContent(file: PdfFile, { dict }: Page): boolean {
   });
 }
 
-async function openSignable(pdf: Uint8Array): Promise<SignableDocument | Refusal> {
+async function openSignable(
+  pdf: Uint8Array,
+  isMended = false,
+): Promise<SignableDocument | Refusal> {
   const file = await openPdf(pdf);
   const pages = readPages(file, LIMITS.signedPdfPages);
   const lastPage = pages.at(-1);
@@ -49,13 +51,12 @@ async function openSignable(pdf: Uint8Array): Promise<SignableDocument | Refusal
     return refusal('dynamic_form');
   }
   const signatures = fields.filter((field) => field.signature).length;
-  const annotations = pages.flatMap(({ dict }) => file.array(dict, 'Annots'));
-  const strays = signatures === 0 ? findStrays(file, annotations, fields) : [];
-  fields.push(...readFields(file, strays));
+  const mended = signatures === 0 && !isMended && withRegularFields(file, pages, fields);
+  if (mended) return openSignable(mended, true);
   const boxes = readBoxes(file, pages, fields);
   // The verifier has to read all this again, and what signing adds.
   if (file.budget.isHalfSpent) return refusal('too_complex');
-  return { file, pages, lastPage, fields, strays, boxes, signatures, restrictions };
+  return { file, pages, lastPage, fields, boxes, signatures, restrictions };
 }
 
 /** Runs `work` on a PDF that can take a signature, or says why it cannot. */

@@ -1,20 +1,9 @@
-import { STATE_KEY } from './boxes';
+import { STATE_KEY, type FormBox } from './boxes';
+import { takeFieldEntries } from './field-tree';
 import type { Field } from './fields';
-import type { PdfFile } from './syntax/pdf-file';
+import type { SignableDocument } from './open-signable';
 import type { Revision } from './syntax/revision';
-import { dict, Ref, Stream, type Dict, type Value } from './syntax/values';
-
-/** By `StructParent`, the tags of a tagged PDF. */
-function readTags(file: PdfFile): Map<Value, Value> {
-  const tags = new Map<Value, Value>();
-  const nodes = new Set([file.dict(file.catalog, 'StructTreeRoot', 'ParentTree')]);
-  for (const node of nodes) {
-    for (const kid of file.array(node, 'Kids')) nodes.add(file.dict(kid));
-    const pairs = file.array(node, 'Nums');
-    for (let at = 0; at < pairs.length; at += 2) tags.set(pairs[at] ?? null, pairs[at + 1] ?? null);
-  }
-  return tags;
-}
+import { dict, Ref, Stream, unlessMalformed, type Dict, type Value } from './syntax/values';
 
 /** A locked field counts as changed unless its drawing was written with the signature. */
 export function rewriteDrawings(revision: Revision, field: Ref) {
@@ -27,63 +16,63 @@ export function rewriteDrawings(revision: Revision, field: Ref) {
   }
 }
 
-const FIELD_KEYS = ['Parent', 'FT', 'T', 'TU', 'TM', 'Ff', 'V', 'DV', 'Opt'];
+/** Puts objects in the place of others in the lists that hold them, going over each list once. */
+class Substitutes {
+  private readonly lists = new Map<Dict, { key: string; by: Map<number, Ref> }>();
 
-function relist(revision: Revision, parent: Value | undefined, from: Ref, to: Ref) {
-  const [owner, key] = parent
-    ? [revision.edit(parent), 'Kids']
-    : [revision.editCatalogEntry('AcroForm'), 'Fields'];
-  const siblings = revision.file.array(revision.current(owner.get(key)));
-  owner.set(
-    key,
-    siblings.map((entry) => (entry instanceof Ref && entry.number === from.number ? to : entry)),
-  );
-}
+  constructor(private readonly revision: Revision) {}
 
-/** A field can be filled or signed later only if it is one object with its widget. */
-function joinWidget(revision: Revision, ref: Ref, widgetRef: Ref) {
-  const field = revision.file.dict(revision.current(ref)) ?? dict();
-  const widget = revision.edit(widgetRef);
-  widget.delete('Parent');
-  for (const [key, value] of field) if (key !== 'Kids' && !widget.has(key)) widget.set(key, value);
-  relist(revision, field.get('Parent'), ref, widgetRef);
+  inList(owner: Dict, key: string, from: Ref, to: Ref) {
+    const list = this.lists.get(owner) ?? { key, by: new Map() };
+    this.lists.set(owner, list);
+    list.by.set(from.number, to);
+  }
+
+  inForm(parent: Value | undefined, from: Ref, to: Ref) {
+    const { revision } = this;
+    if (parent) this.inList(revision.edit(parent), 'Kids', from, to);
+    else this.inList(revision.editCatalogEntry('AcroForm'), 'Fields', from, to);
+  }
+
+  apply() {
+    const { revision } = this;
+    for (const [owner, { key, by }] of this.lists) {
+      const entries = revision.file.array(revision.current(owner.get(key)));
+      owner.set(
+        key,
+        entries.map((entry) => (entry instanceof Ref && by.get(entry.number)) || entry),
+      );
+    }
+  }
 }
 
 /** Poppler needs a tick box's drawings listed in place, which pyHanko reads only on a separate widget. */
-function separateWidget(revision: Revision, ref: Ref) {
+function separateWidget(revision: Revision, substitutes: Substitutes, ref: Ref) {
   const widget = revision.edit(ref);
-  const parent = widget.get('Parent');
-  const field = dict({ Kids: [ref] });
-  for (const key of FIELD_KEYS.filter((name) => widget.has(name))) {
-    field.set(key, widget.get(key) ?? null);
-    widget.delete(key);
-  }
+  const field = takeFieldEntries(widget).set('Kids', [ref]);
   const added = revision.add(field);
   widget.set('Parent', added);
-  relist(revision, parent, ref, added);
+  substitutes.inForm(field.get('Parent'), ref, added);
 }
 
 /**
- * But a separate widget cannot be ticked later. So an open box gives up its drawings instead, if
- * readers would draw it the same without them.
+ * A field can be filled or signed later only if it is one object with its widget, which nothing
+ * but the form and its page refers to. So it becomes a new object, and leaves its tags behind.
  */
-function restateButton(revision: Revision, ref: Ref, states: Dict, isLocked: boolean) {
+function renewField(revision: Revision, substitutes: Substitutes, box: FormBox): Dict {
   const { file } = revision;
-  const on = [...states.keys()].find((state) => state !== 'Off');
-  const needsDrawing = states.has('Off') && file.array(ref, 'MK', 'BC').length === 0;
-  if (isLocked || needsDrawing || !on) return separateWidget(revision, ref);
-  revision.edit(ref).set(STATE_KEY, on).delete('AP');
-}
-
-/** Its tag must hold nothing else, and be in a list also when it is an only child. */
-function restateTag(revision: Revision, tag: Value | undefined) {
-  const { file } = revision;
-  const [only, ...others] = file.array(tag, 'K');
-  if (tag instanceof Ref && only && others.length === 0) revision.edit(tag).set('K', only);
-  const parent = file.dict(tag)?.get('P');
-  const child = file.dict(parent)?.get('K');
-  if (parent instanceof Ref && child instanceof Ref && file.dict(child))
-    revision.edit(parent).set('K', [child]);
+  const [{ ref, page }] = box.widgets;
+  const [field = dict(), widget = dict()] = [box.ref, ref].map((part) =>
+    file.dict(revision.current(part)),
+  );
+  const renewed = new Map([...field, ...[...widget].filter(([key]) => key !== 'Parent')]);
+  for (const key of ['Kids', 'StructParent']) renewed.delete(key);
+  const drawings = file.dict(renewed, 'AP');
+  if (drawings) renewed.set('AP', drawings);
+  const added = revision.add(renewed);
+  substitutes.inForm(field.get('Parent'), box.ref, added);
+  substitutes.inList(revision.edit(page.ref), 'Annots', ref, added);
+  return renewed;
 }
 
 /**
@@ -92,24 +81,45 @@ function restateTag(revision: Revision, tag: Value | undefined) {
  */
 export function restateFields(
   revision: Revision,
+  { file, boxes }: SignableDocument,
   fields: Field[],
   locks: (name: string) => boolean,
 ) {
-  const { file } = revision;
-  let tags: Map<Value, Value> | undefined;
-  for (const { name, entry: listed, type, widgets, isSignature } of fields) {
-    const entry = widgets[0]?.entry;
-    const isLocked = locks(name);
-    if (!(listed instanceof Ref) || !(entry instanceof Ref) || widgets.length > 1) continue;
-    if (entry !== listed && (isLocked || type === 'Btn')) continue;
-    if (entry !== listed) joinWidget(revision, listed, entry);
-    const field = file.dict(revision.current(entry));
-    const drawings = file.dict(field, 'AP');
-    const states = file.dict(revision.current(drawings?.get('N')));
-    if (states && !isSignature) restateButton(revision, entry, states, isLocked);
-    else if (drawings && field?.get('AP') instanceof Ref) revision.edit(entry).set('AP', drawings);
-    if (isLocked && !states) rewriteDrawings(revision, entry);
-    if (!isLocked && field?.has('StructParent'))
-      restateTag(revision, (tags ??= readTags(file)).get(file.get(field, 'StructParent')));
+  const substitutes = new Substitutes(revision);
+  const open = new Map(boxes.flatMap((box) => (locks(box.name) ? [] : [[box.field, box]])));
+  for (const field of fields) {
+    const { entry, widgets, isSignature } = field;
+    if (!(entry instanceof Ref) || widgets.length > 1) continue;
+    const widget = file.dict(revision.current(widgets[0]?.entry));
+    const drawings = file.dict(widget, 'AP');
+    const states = isSignature ? undefined : file.dict(revision.current(drawings?.get('N')));
+    const on = [...(states?.keys() ?? [])].find((state) => state !== 'Off');
+    // An open tick box gives up its drawings, if readers would draw it the same without them.
+    const isPlain = on && (!states?.has('Off') || file.array(widget, 'MK', 'BC').length > 0);
+    const box = open.get(field);
+    if (box && !states) renewField(revision, substitutes, box);
+    else if (box && isPlain) renewField(revision, substitutes, box).set(STATE_KEY, on).delete('AP');
+    else if (widgets[0]?.entry !== entry) continue;
+    else if (states) separateWidget(revision, substitutes, entry);
+    else if (drawings) {
+      if (widget?.get('AP') instanceof Ref) revision.edit(entry).set('AP', drawings);
+      rewriteDrawings(revision, entry);
+    }
   }
+  substitutes.apply();
+}
+
+/** pyHanko rejects every later signature unless the file's metadata is XMP of today's form. */
+export function restateMetadata(revision: Revision) {
+  const { file } = revision;
+  if (!file.catalog.has('Metadata')) return;
+  const stored = file.get(file.catalog, 'Metadata');
+  const data = stored instanceof Stream ? unlessMalformed(() => file.decode(stored)) : undefined;
+  if (data?.includes(':xmpmeta') && !data.includes(0)) return;
+  const root = revision.edit(file.trailer.get('Root'));
+  const [from = -1, to = -1] = [data?.indexOf('<rdf:RDF'), data?.lastIndexOf('</rdf:RDF>')];
+  if (from < 0 || to < from) return void root.delete('Metadata');
+  const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">${data?.toString('utf8', from, to)}</rdf:RDF></x:xmpmeta>`;
+  const entries = dict({ Type: 'Metadata', Subtype: 'XML' });
+  root.set('Metadata', revision.add(new Stream(entries, Buffer.from(xmp))));
 }

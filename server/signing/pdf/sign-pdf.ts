@@ -16,6 +16,7 @@ import { drawMark } from './mark/draw-mark';
 import { markText } from './mark/mark-text';
 import { placeInBlankSpace } from './mark/place-mark';
 import { withSignable, type SignableDocument } from './open-signable';
+import { restateMetadata } from './restate';
 import { NO_BOX, SEAL_BOX } from './roles';
 import { fillSignatureField } from './signature-field';
 import { Revision } from './syntax/revision';
@@ -100,7 +101,10 @@ export function signPdf(request: SignRequest): Promise<Signed | Refusal> {
       Certs: certificates,
       CRLs: [issueRevocationList(issuer, now), ...revocationLists],
     });
-    if (isFirstSignature) declarePades(revision);
+    if (isFirstSignature) {
+      declarePades(revision);
+      restateMetadata(revision);
+    }
 
     const signed = await embedSignature(revision, signature, async (sha256) => {
       const parts = signDigest(signer, OID.data, sha256);

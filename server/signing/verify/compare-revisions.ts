@@ -144,6 +144,8 @@ export class RevisionComparison {
         // Objects are numbered in the order in which they are added.
         const isNewer = (numberOf(field.entry) ?? 0) > (numberOf(field.dict.get('V')) ?? Infinity);
         this.noteWidgets(field, signature, isNewer ? 'own' : 'added');
+      } else if (before.name !== field.name) {
+        return false;
       } else if (signature) {
         this.noteWidgets(field, signature, 'prepared');
         const parts = [field, ...field.widgets];

@@ -1,6 +1,7 @@
+import { inherited } from '../pdf/fields';
 import { grow, heightOf, intersect, isEmpty, widthOf, type Box } from '../pdf/geometry';
 import { pageInk } from '../pdf/mark/page-ink';
-import { annotationBox, markScale, viewBox, type Page } from '../pdf/pages';
+import { annotationBox, isHidden, markScale, viewBox, type Page } from '../pdf/pages';
 import type { PdfFile } from '../pdf/syntax/pdf-file';
 import { Stream, type Dict } from '../pdf/syntax/values';
 import type { CheckedSignature } from './check-signature';
@@ -23,6 +24,8 @@ const LARGEST_COORDINATE = 32_767;
 const SHORTEST_RULE = 48;
 const MAX_RULE_ROWS = 8;
 const MAX_CAPTION_SHARE = 0.05;
+/** In points: how far a mark may reach into a box. */
+const GRAZE = 2;
 const NO_ZOOM_OR_ROTATE = 8 | 16;
 
 function drawsNothing(file: PdfFile, widget: Dict): boolean {
@@ -48,6 +51,17 @@ function coversContent({ origin }: LaterMark, box: Box, ink: Box[], scale: numbe
   return lettering.reduce((sum, run) => sum + areaOf(run), 0) > areaOf(box) * MAX_CAPTION_SHARE;
 }
 
+/** A mark over one of the form's boxes reads as its answer, also where that was left blank. */
+function coversBox(signed: PdfFile, { page }: LaterMark, box: Box): boolean {
+  return signed.array(page.dict, 'Annots').some((entry) => {
+    const other = signed.dict(entry);
+    if (!other || !['Tx', 'Ch', 'Btn'].includes(String(inherited(signed, other, 'FT'))))
+      return false;
+    const inside = grow(annotationBox(signed, page, other), -GRAZE);
+    return !isHidden(signed, other) && !isEmpty(intersect(inside, box));
+  });
+}
+
 /**
  * Anyone can append a signature, and its mark can show anything. So a later mark is accepted only
  * if it is of a mark's size and lies where the signed page was blank.
@@ -67,6 +81,7 @@ export async function areOnlyMarks(signed: PdfFile, final: PdfFile, marks: Later
     if (!signature || (final.number(widget, 'F') ?? 0) & NO_ZOOM_OR_ROTATE) return false;
     const box = intersect(declared, viewBox(page));
     if (isEmpty(box)) continue;
+    if (origin !== 'prepared' && coversBox(signed, mark, box)) return false;
 
     const scale = markScale(signed, page);
     const used = areas.get(page) ?? new Map<CheckedSignature, number>();

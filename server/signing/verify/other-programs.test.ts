@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { runCli } from '../../testing/cli';
 import { requireTool } from '../../testing/tools';
 import { AWKWARD_PDFS } from '../pdf/testing/awkward-pdfs';
-import { makeEncrypted, makePdf, replaced } from '../pdf/testing/make-pdf';
+import { makeEncrypted, makeForm, makePdf, replaced, stream } from '../pdf/testing/make-pdf';
 import { authority, certified, impostor, sign, verify } from '../pdf/testing/sign';
+import { valuesIn } from '../pdf/testing/values';
 import { lastSignature, workbench } from '../pki/testing/workbench';
 
 const { folder, run, read, write } = workbench();
@@ -93,6 +94,26 @@ describe.skipIf(!requireTool('pyhanko') || !requireTool('openssl'))('pyHanko', (
       expect(validate(pdf, '--ltv-profile pades --force-revinfo ')).toEqual(BOTH_VALID);
     },
   );
+
+  it('validates a later fill of a form with dotted and repeated names, tags and old metadata', async () => {
+    const box = (name, top) => `/T (${name}) /FT /Tx /Rect [72 ${top} 200 ${top + 16}]`;
+    const form = makeForm(
+      [box('a.town', 600), box('a.town', 570), box('a', 540), `${box('No.', 510)} /StructParent 0`],
+      {
+        catalog: '/Metadata 20 0 R /StructTreeRoot <</K [21 0 R 22 0 R]>>',
+        objects: {
+          20: stream('<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"></rdf:RDF>'),
+          21: '<</S /Form /K <</Type /OBJR /Obj 13 0 R>>>>',
+          22: '<</S /Form /K [<</Type /OBJR /Obj 13 0 R>>]>>',
+        },
+      },
+    );
+    const first = await sign(form, { values: { 'a.town': 'Cobán', a_3: 'x' } });
+    const { pdf } = await sign(first.pdf, { signer: { kind: 'agency' }, values: { 'No.': '7' } });
+    expect(await valuesIn(pdf)).toEqual({ 'a.town': 'Cobán', a_3: 'x', 'No.': '7' });
+    expect((await verify(pdf)).verdict).toBe('intact');
+    expect(validate(pdf, '--no-revocation-check ')).toEqual(BOTH_VALID);
+  });
 
   it('finds a certification still in force after our signature', async () => {
     expect(validate((await sign(await certified(makePdf(), 2))).pdf)).toEqual(BOTH_VALID);

@@ -26,7 +26,7 @@ async function outcome(pdf: Uint8Array) {
 
 const addValidationData = (revision: Revision, item = revision.add(streamOf('0\0'))) =>
   revision.append(revision.editCatalogEntry('DSS'), 'OCSPs', [item]);
-const ourField = (revision: Revision) => revision.edit(readFields(revision.file)[1]?.entry);
+const secondField = (revision: Revision) => revision.edit(readFields(revision.file)[1]?.entry);
 const countersigned = (pdf: Uint8Array, entries: string, drawing?: string) =>
   signedByStranger(pdf, (revision, V) => addField(revision, entries, drawing).set('V', V));
 
@@ -39,12 +39,19 @@ const EDITS: Record<string, (revision: Revision) => unknown> = {
   'a comment': (r) =>
     r.append(r.edit(PAGE), 'Annots', [parsed(`<</Subtype /FreeText ${IN_BLANK}>>`)]),
   'another answer': (r) => r.edit(FIELD).set('V', Buffer.from('Eve')),
+  'a field under another name': (r) =>
+    r.editCatalogEntry('AcroForm').set('Fields', [
+      r.add(parsed('<</T (spouse) /Kids [10 0 R]>>')),
+      ...readFields(r.file)
+        .slice(1)
+        .map(({ entry }) => entry),
+    ]),
   'a new text field': (r) => addField(r, `/T (Note) /FT /Tx ${IN_BLANK}`),
   'a script': (r) => r.edit(CATALOG).set('OpenAction', parsed('<</S /JavaScript /JS (1)>>')),
   'an XFA form': (r) => r.editCatalogEntry('AcroForm').set('XFA', r.add(streamOf('<xdp/>'))),
   'an object that was missing': (r) => r.replace(new Ref(30), parsed('<</D <</BaseState /OFF>>>>')),
-  'the mark moved': (r) => ourField(r).set('Rect', [72, 680, 300, 740]),
-  'the signature dropped': (r) => ourField(r).delete('V'),
+  'the mark moved': (r) => secondField(r).set('Rect', [72, 680, 300, 740]),
+  'the signature dropped': (r) => secondField(r).delete('V'),
   'a mark with no signature': (r) => addField(r, '/T (Empty) /Rect [200 696 220 714]', WHITE_OUT),
   'content listed as validation data': (r) => {
     r.replace(CONTENT, streamOf(FORGED));
@@ -90,6 +97,7 @@ describe('what may follow a signature', () => {
 
   it.each([
     ['hides a number', OVER_TEXT],
+    ['writes in the empty part of a box', '/Rect [200 602 290 618]'],
     ['fills the empty half of the page', '/Rect [0 120 612 560]'],
     ['hides the earlier mark', '/Rect [400 30 580 90]'],
     ['grows when the page is zoomed out', `${IN_BLANK} /F 12`],
@@ -112,8 +120,7 @@ describe('what may follow a signature', () => {
     });
     const pdf = await signedByStranger(first.pdf, (revision, signature) => {
       const drawing = revision.add(streamOf(WHITE_OUT, '/Subtype /Form /BBox [0 0 1 1]'));
-      revision
-        .edit(new Ref(11))
+      secondField(revision)
         .set('V', signature)
         .set('AP', new Map([['N', drawing]]));
     });
@@ -125,7 +132,7 @@ describe('what may follow a signature', () => {
       signField: 'field0',
     });
     const signedAt = (place: number[]) =>
-      signedByStranger(first.pdf, (r, V) => r.edit(new Ref(11)).set('V', V).set('Rect', place));
+      signedByStranger(first.pdf, (r, V) => secondField(r).set('V', V).set('Rect', place));
     expect((await verify(await signedAt([0, 0, 0, 0]))).valid).toBe(true);
     expect((await verify(await signedAt([105, 696, 140, 714]))).valid).toBe(false);
   });
@@ -138,7 +145,7 @@ describe('what may follow a signature', () => {
   it('finds a second mark that borrows an earlier signature', async () => {
     const pdf = await appended(signed, (revision) => {
       addValidationData(revision);
-      addField(revision, IN_BLANK, WHITE_OUT).set('V', ourField(revision).get('V')!);
+      addField(revision, IN_BLANK, WHITE_OUT).set('V', secondField(revision).get('V')!);
     });
     expect(await outcome(pdf)).toBe('changed: changed');
   });

@@ -57,7 +57,8 @@ export function boxValues(document: SignableDocument, values: FieldValues): BoxV
     if (given === undefined || box.kind === 'signature') continue;
     unused.delete(box.name);
     const next = valuesFor(box, given);
-    if (next.join('\n') === box.values.join('\n')) continue;
+    // A value that the form came with is drawn again, since its own drawing may show anything.
+    if (next.join('\n') === box.values.join('\n') && (signatures > 0 || !next[0])) continue;
     if (signatures > 0 && (box.values.length > 0 || restrictions.locks(box.name))) {
       const message = `The field "${box.name}" is locked by a signature, which filling it would void.`;
       throw new Refused('locked_field', message);

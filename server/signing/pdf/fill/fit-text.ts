@@ -16,6 +16,8 @@ export interface Frame {
 
 /** In points: the small print of the forms themselves. */
 export const READABLE_SIZE = 6;
+/** In a box too low for that size, the share of it that can still be read. */
+const LOW_BOX = 0.75;
 export const USUAL_SIZE = 10;
 export const PADDING = 2;
 /** Noto Sans, in ems. */
@@ -88,7 +90,7 @@ const capacity = (frame: Frame, size: number) =>
 export function fitText(text: string, frame: Frame, smallest = READABLE_SIZE) {
   const largest = largestSize(frame);
   const floor = Math.min(smallest, largest);
-  if (text.length > capacity(frame, floor)) return undefined;
+  if (floor < smallest * LOW_BOX || text.length > capacity(frame, floor)) return undefined;
   const dealt = inCells(text, frame);
   if (dealt) return dealt;
   if (!frame.isMultiline) {

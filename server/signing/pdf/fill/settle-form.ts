@@ -1,15 +1,27 @@
 import { FLAG, type FormBox } from '../boxes';
 import type { SignableDocument } from '../open-signable';
 import type { Revision } from '../syntax/revision';
-import { readText, type Value } from '../syntax/values';
 
-const OTHER_COPIES = { AcroForm: ['NeedAppearances', 'XFA', 'CO'], Perms: ['UR', 'UR3'] };
+const OTHER_COPIES = {
+  AcroForm: ['NeedAppearances', 'XFA', 'CO'],
+  Names: ['JavaScript'],
+  Perms: ['UR', 'UR3'],
+};
+
+/** A script that runs when the file or a page opens can put other values in its fields. */
+function dropOpeningScripts(revision: Revision, { file, pages }: SignableDocument) {
+  const root = file.trailer.get('Root');
+  if (file.get(root, 'OpenAction', 'JS')) revision.edit(root).delete('OpenAction');
+  for (const ref of [root, ...pages.map((page) => page.ref)])
+    if (file.get(ref, 'AA')) revision.edit(ref).delete('AA');
+}
 
 /**
- * Removes what would let a reader show other values than the drawn ones: the request to draw them
- * again, the XFA copy, and calculations. Usage rights break with any change, so they go too.
+ * Removes from a form that nobody has signed yet what would let a reader show other values than
+ * the drawn ones: the request to draw them again, the XFA copy, calculations and scripts. Usage
+ * rights break with any change, so they go too.
  */
-function dropOtherCopies(revision: Revision) {
+export function settleForm(revision: Revision, document: SignableDocument) {
   const { file } = revision;
   for (const [owner, keys] of Object.entries(OTHER_COPIES)) {
     if (!keys.some((key) => file.dict(file.catalog, owner)?.has(key))) continue;
@@ -17,26 +29,7 @@ function dropOtherCopies(revision: Revision) {
     for (const key of keys) entries.delete(key);
     if (entries.size === 0) revision.edit(file.trailer.get('Root')).delete(owner);
   }
-}
-
-/** Lists the fields that only a page had, in place of namesakes that no page shows. */
-function adoptStrays(revision: Revision, { file, strays, boxes }: SignableDocument) {
-  if (strays.length === 0) return;
-  const nameOf = (entry: Value) => readText(file.get(entry, 'T'));
-  const names = new Set(strays.map(nameOf));
-  const shown = new Set(boxes.map(({ field }) => field.dict));
-  const isTwin = (entry: Value) =>
-    names.has(nameOf(entry)) &&
-    !file.get(entry, 'Kids') &&
-    !shown.has(file.dict(entry) ?? new Map());
-  const form = revision.editCatalogEntry('AcroForm');
-  form.set('Fields', [...file.array(form, 'Fields').filter((entry) => !isTwin(entry)), ...strays]);
-}
-
-/** Makes a form that nobody has signed yet the same to every reader. */
-export function settleForm(revision: Revision, document: SignableDocument) {
-  dropOtherCopies(revision);
-  adoptStrays(revision, document);
+  if (document.boxes.length > 0) dropOpeningScripts(revision, document);
 }
 
 /** The boxes that the file leaves to each reader to draw. */

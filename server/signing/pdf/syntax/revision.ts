@@ -58,6 +58,7 @@ export class Revision {
     const root = this.file.trailer.get('Root');
     const entry = this.file.dict(this.current(root))?.get(key);
     if (entry instanceof Ref && isDict(this.current(entry))) return this.edit(entry);
+    if (isDict(entry) && entry !== this.file.catalog.get(key)) return entry;
     const copy: Dict = new Map(isDict(entry) ? entry : []);
     this.edit(root).set(key, isDict(entry) ? copy : this.add(copy));
     return copy;
