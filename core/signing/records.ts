@@ -18,6 +18,8 @@ export const signatureRecordSchema = z.object({
   /** Name and ID number as they were then: only declared, unless `confirmedBy` is set. */
   signerName: z.string(),
   signerNationalId: z.string(),
+  /** In a case's list: its applicant as filed, where they signed under another name or number. */
+  filedAs: z.object({ fullName: z.string(), nationalId: z.string() }).optional(),
   /** How and when the agency confirmed the signer's identity. */
   confirmedBy: confirmationSchema.shape.method.nullable(),
   confirmedAt: z.string().nullable(),

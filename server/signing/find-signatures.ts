@@ -1,4 +1,7 @@
+import { applicantOf, type CaseRow } from '../cases';
 import type { Context } from '../platform';
+import { isSamePerson } from './signer-identity';
+import type { SignatureRow } from './tables';
 
 const ofCase = (ctx: Context, caseId: string) =>
   ctx.db.selectFrom('signatures').selectAll().where('caseId', '=', caseId).orderBy('seq');
@@ -20,3 +23,10 @@ export const filedSignatures = (ctx: Context, caseId: string) =>
 /** The signatures on one version of the application, the applicant's first. */
 export const editionSignatures = (ctx: Context, caseId: string, edition: string) =>
   ofCase(ctx, caseId).where('edition', '=', edition).execute();
+
+/** A case keeps its applicant as filed, so a signature of theirs under another name says so. */
+export function withFiledName(row: CaseRow, record: SignatureRow) {
+  const filedAs = row.status === 'draft' || record.signerLabel ? null : applicantOf(row);
+  const signer = { fullName: record.signerName, nationalId: record.signerNationalId };
+  return filedAs && !isSamePerson(filedAs, signer) ? { ...record, filedAs } : record;
+}

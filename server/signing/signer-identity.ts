@@ -16,3 +16,8 @@ export async function identityAt(ctx: Context, agencyId: string, userId: string)
   };
 }
 export type Identity = Awaited<ReturnType<typeof identityAt>>;
+
+type Named = Pick<Identity, 'fullName' | 'nationalId'>;
+
+export const isSamePerson = (a: Named, b: Named) =>
+  a.fullName === b.fullName && a.nationalId === b.nationalId;

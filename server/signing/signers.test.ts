@@ -4,6 +4,7 @@ import { confirmAtDesk } from '../identity/testing/desk';
 import { DAY } from '../platform';
 import { fileForm, runCli, startTestServer } from '../testing';
 import {
+  consentTo,
   enrolPhone,
   HOUSING,
   inviteSpouse,
@@ -183,7 +184,7 @@ test('a correction counts once all have signed again, and replaces the first app
   expect((await runCli(['office', 'case', id], settings)).stdout).toMatch(/pdf: replaced\n.*pdf\n/);
 });
 
-test('a correction keeps the applicant as filed, whoever the account now names', async () => {
+test('a correction keeps the applicant as filed, and says under which name it is signed', async () => {
   const owner = await server.citizen(agency);
   const single = { ...answers, married: 'No' };
   const { id, submit } = await signedDraft(owner, { procedureId: 'housing', answers: single });
@@ -194,10 +195,25 @@ test('a correction keeps the applicant as filed, whoever the account now names',
     id: crypto.randomUUID(),
     answers: { address: '2 Oak Street' },
   });
-  const { fileKey, signerName } = await signCase(owner, id);
+  const stale = await consentTo(owner, id);
+  await owner.patch('/users/me', { fullName: 'Ana Soto' });
+  expect(await owner.outcome('POST', `/cases/${id}/sign`, stale)).toBe('409 document_changed');
+
+  const { fileKey } = await signCase(owner, id);
   const { paragraphs } = await owner.get(`/files/${fileKey}/pages/1/text`);
-  expect(paragraphs).toEqual(expect.arrayContaining(['Ana María Núñez', '2 Oak Street']));
-  expect(signerName).toBe('Ana Ruiz');
+  expect(paragraphs.join('\n')).toMatch(
+    /as filed\n.*\nAna María Núñez\n[^]*correction as\n.*\nAna Soto/,
+  );
+  const { items } = await agency.get(`/office/cases/${id}/signatures`);
+  expect(items.map(({ signerName, filedAs }) => [signerName, filedAs?.fullName])).toEqual([
+    ['Ana María Núñez', undefined],
+    ['Ana Soto', 'Ana María Núñez'],
+  ]);
+  expect((await owner.get(`/cases/${id}/signatures`)).items).toEqual(items);
+  const settings = { GOVPROC_URL: server.url, AGENCY_KEY: agency.key };
+  expect((await runCli(['office', 'case', id], settings)).stdout).toMatch(
+    /Applicant\W+Ana María Núñez\n.*\nSigned as\W+Ana Soto/,
+  );
 });
 
 test('where identity is needed, every signer is confirmed, and signs under that name', async () => {

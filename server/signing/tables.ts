@@ -15,7 +15,7 @@ export interface OfferRow {
   form: string;
 }
 
-export interface SignatureRow extends SignatureRecord {
+export interface SignatureRow extends Omit<SignatureRecord, 'filedAs'> {
   /** What was signed and in what capacity. A case has one signature for each. */
   subject: string;
   /** The version of the application that it belongs to; null for a requested PDF. */

@@ -6,6 +6,7 @@ import {
   type StatusEvent,
 } from '@govproc/core/cases';
 import { listAnswers } from '@govproc/core/forms';
+import type { SignatureRecord } from '@govproc/core/signing';
 import type { OfficeCase } from '../../cases';
 import { connect } from '../client';
 import { plain, printRecord, printRows } from '../output';
@@ -64,8 +65,18 @@ function detailsOf(detail: OfficeCase, { note, asked, correction }: StatusEvent)
     .join('\n');
 }
 
+/** The names and ID numbers that the applicant has signed under, other than those filed. */
+async function otherNames(options: Options, path: string): Promise<string> {
+  const { items } = await connect(options).get<{ items: SignatureRecord[] }>(`${path}/signatures`);
+  const names = items.flatMap(({ filedAs, signerName, signerNationalId }) =>
+    filedAs ? `${signerName} (ID number ${signerNationalId})` : [],
+  );
+  return [...new Set(names)].join('; ');
+}
+
 export async function showCase(reference: string, options: Options) {
-  const detail = await connect(options).get<OfficeCase>(await casePath(options, reference));
+  const path = await casePath(options, reference);
+  const detail = await connect(options).get<OfficeCase>(path);
   const { applicant, location, fee, attachments, events, request } = detail;
   printRecord(options, detail, {
     Number: detail.number,
@@ -75,6 +86,7 @@ export async function showCase(reference: string, options: Options) {
     Turn: turnOf(detail),
     Applicant: applicant?.fullName ?? 'A guest',
     'ID number': applicant?.nationalId,
+    'Signed as': await otherNames(options, path),
     ...(detail.identity && confirmationLines(detail.identity)),
     'E-mail': applicant?.email ?? detail.guestEmail,
     Phone: applicant?.phone,

@@ -10,7 +10,7 @@ import type { AgencyRow } from '../../agencies';
 import { applicantOf, listAttachments, presentCase, requestOf, type CaseRow } from '../../cases';
 import { procedureVersion } from '../../catalog';
 import { sha256, type Context } from '../../platform';
-import { identityAt, type Identity } from '../signer-identity';
+import { identityAt, isSamePerson, type Identity } from '../signer-identity';
 
 export const FIRST_EDITION = 'application';
 
@@ -23,6 +23,8 @@ export interface Edition {
   basis: string;
   procedure: Procedure;
   applicant: Identity;
+  /** Who the account names now, if that is no longer the applicant as filed. */
+  signsAs?: Identity;
   answers: Answers;
   attachments: Awaited<ReturnType<typeof listAttachments>>;
   /** Who must sign after the applicant. */
@@ -30,12 +32,16 @@ export interface Edition {
 }
 
 /** A correction names the applicant as filed, also if the account has another name by now. */
-async function applicantIn(ctx: Context, row: CaseRow, userId: string): Promise<Identity> {
+async function applicantIn(
+  ctx: Context,
+  row: CaseRow,
+  userId: string,
+): Promise<Pick<Edition, 'applicant' | 'signsAs'>> {
   const filed = row.status === 'draft' ? null : applicantOf(row);
-  const { fullName, nationalId } = await getUser(ctx, userId);
-  return filed && (filed.fullName !== fullName || filed.nationalId !== nationalId)
-    ? { ...filed, confirmedBy: null, confirmedAt: null }
-    : identityAt(ctx, row.agencyId, userId);
+  const now = await identityAt(ctx, row.agencyId, userId);
+  return filed && !isSamePerson(filed, await getUser(ctx, userId))
+    ? { applicant: { ...filed, confirmedBy: null, confirmedAt: null }, signsAs: now }
+    : { applicant: now };
 }
 
 /** Call it with the case locked, so that answers and files belong together. */
@@ -49,7 +55,7 @@ export async function pendingEdition(
   if (!row.userId || (row.status !== 'draft' && !correction)) return undefined;
 
   const procedure = await procedureVersion(ctx, row.procedureVersion);
-  const applicant = await applicantIn(ctx, row, row.userId);
+  const { applicant, signsAs } = await applicantIn(ctx, row, row.userId);
   const { answers } = correction ?? presentCase(row);
   const { signers } = whatApplies(procedure, answers, dayIn(agency.timeZone, ctx.now()));
   // A corrected answer may call for another of the procedure's documents.
@@ -65,6 +71,7 @@ export async function pendingEdition(
     [signedWording(procedure), procedure.needsIdentity],
     // Only an agency's own form prints how to reach the applicant.
     [fullName, nationalId, procedure.template && [email, phone]],
+    ...(signsAs ? [[signsAs.fullName, signsAs.nationalId]] : []),
   ];
   return {
     id: request ? `correction:${request.id}` : FIRST_EDITION,
@@ -72,6 +79,7 @@ export async function pendingEdition(
     basis: sha256(JSON.stringify(covered)),
     procedure,
     applicant,
+    signsAs,
     answers,
     attachments,
     signers,

@@ -15,7 +15,7 @@ export async function saveApplication(
   ctx: Context,
   agency: AgencyRow,
   row: CaseRow,
-  { procedure, applicant, answers, attachments, signers }: Edition,
+  { procedure, applicant, signsAs, answers, attachments, signers }: Edition,
 ) {
   const { number } = await numberCase(ctx, agency, row);
   const { pdf, boxes } = unlessRefused(
@@ -25,6 +25,7 @@ export async function saveApplication(
       templatePdf: procedure.template && (await readFileBytes(ctx, procedure.template.fileKey)),
       number,
       applicant,
+      signsAs,
       signers,
       answers,
       location: presentCase(row).location,

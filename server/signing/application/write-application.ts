@@ -21,19 +21,21 @@ import type { Confirmation } from '../pki/types';
 import { TEXT } from './text';
 import { writePages } from './write-pages';
 
+export interface Person {
+  fullName: string;
+  nationalId: string;
+  confirmedBy?: Confirmation | null;
+}
+
 export interface Application {
   agency: { name: string; primaryColor: string; locale: string; timeZone: string };
   procedure: Pick<ProcedureContent, 'name' | 'fields' | 'groups' | 'declaration' | 'template'>;
   /** The file of `procedure.template`. */
   templatePdf?: Uint8Array;
   number: string;
-  applicant: {
-    fullName: string;
-    nationalId: string;
-    email?: string | null;
-    phone?: string | null;
-    confirmedBy?: Confirmation | null;
-  };
+  applicant: Person & { email?: string | null; phone?: string | null };
+  /** The applicant's name and ID number by now, where a correction keeps those that were filed. */
+  signsAs?: Person;
   /** The others who must sign. */
   signers?: ProcedureSigner[];
   answers: Answers;

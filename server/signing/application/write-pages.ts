@@ -24,7 +24,7 @@ import {
   writeSignatureBox,
 } from './stationery';
 import { TEXT, type Text } from './text';
-import type { Application } from './write-application';
+import type { Application, Person } from './write-application';
 
 /** What the agency's own form, which comes first, has taken. */
 export interface OnForm {
@@ -32,6 +32,12 @@ export interface OnForm {
   /** The paths of the answers that it shows. */
   shown: Set<string>;
   overflows: Overflow[];
+}
+
+function writePerson(doc: Document, text: Text, heading: string, person: Person) {
+  writeHeading(doc, heading);
+  writeFact(doc, person.confirmedBy ? text.confirmedName : text.name, person.fullName);
+  writeFact(doc, person.confirmedBy ? text.confirmedId : text.nationalId, person.nationalId);
 }
 
 function writeAnswers(
@@ -83,7 +89,7 @@ function writeAttachments(doc: Document, text: Text, { attachments }: Applicatio
 
 /** Our own pages: the whole application, or what follows the agency's form. */
 export async function writePages(application: Application, boxLabels: string[], onForm?: OnForm) {
-  const { agency, procedure, applicant, date } = application;
+  const { agency, procedure, applicant, signsAs, date } = application;
   const text = TEXT[languageOf(agency.locale)];
   const reference = `${text.application} ${application.number}`;
   const doc = createDocument({
@@ -105,10 +111,11 @@ export async function writePages(application: Application, boxLabels: string[], 
   writeFact(doc, text.procedure, procedure.name);
   writeText(doc, text.notIssued, NOTE);
 
-  writeHeading(doc, text.applicant);
-  const isConfirmed = Boolean(applicant.confirmedBy);
-  writeFact(doc, isConfirmed ? text.confirmedName : text.name, applicant.fullName);
-  writeFact(doc, isConfirmed ? text.confirmedId : text.nationalId, applicant.nationalId);
+  writePerson(doc, text, signsAs ? text.applicantAsFiled : text.applicant, applicant);
+  if (signsAs) {
+    writePerson(doc, text, text.signsAs, signsAs);
+    writeText(doc, text.renamed, NOTE);
+  }
 
   writeContinuations(doc, text, onForm?.overflows ?? [], (name) => {
     const fill = procedure.template?.fills.find(({ into }) => [into].flat().includes(name));

@@ -12,7 +12,7 @@ import { agencyCase, ownCase } from '../../cases';
 import { idParams, listOf, noContent, type Api, type Context } from '../../platform';
 import { abandonDraft } from '../application/void-application';
 import type { Party } from '../awaited';
-import { filedSignatures, listSignatures } from '../find-signatures';
+import { filedSignatures, listSignatures, withFiledName } from '../find-signatures';
 import { offerDocument } from '../offers';
 import { declineRequest } from '../requests/settle-request';
 import { signDocument } from '../sign-document';
@@ -94,12 +94,14 @@ export function signatureRoutes(api: Api, ctx: Context): void {
   );
 
   api.get('/cases/:id/signatures', { schema: auditRecords }, async (request) => {
-    const { id } = await ownCase(ctx, agencyOf(request), callerOf(request), request.params.id);
-    const items = await listSignatures(ctx, id);
+    const row = await ownCase(ctx, agencyOf(request), callerOf(request), request.params.id);
+    const items = await listSignatures(ctx, row.id);
     // Another signer's ID number and device are for the agency, not for the applicant.
     return {
       items: items.map((item) =>
-        item.signerLabel ? { ...item, signerNationalId: '', deviceName: null } : item,
+        item.signerLabel
+          ? { ...item, signerNationalId: '', deviceName: null }
+          : withFiledName(row, item),
       ),
     };
   });
@@ -126,7 +128,7 @@ export function signatureRoutes(api: Api, ctx: Context): void {
   );
 
   api.get('/office/cases/:id/signatures', { schema: auditRecords }, async (request) => {
-    const { id } = await agencyCase(ctx, agencyOf(request), request.params.id);
-    return { items: await filedSignatures(ctx, id) };
+    const row = await agencyCase(ctx, agencyOf(request), request.params.id);
+    return { items: (await filedSignatures(ctx, row.id)).map((item) => withFiledName(row, item)) };
   });
 }

@@ -28,6 +28,13 @@ export function ReceiptFacts({
         label={t(record.confirmedBy ? 'confirmedSigner' : 'signer')}
         value={record.signerName}
       />
+      {record.filedAs && (
+        <Fact
+          icon="history"
+          label={t('filedAs')}
+          value={`${record.filedAs.fullName} · ${record.filedAs.nationalId}`}
+        />
+      )}
       {!!record.signerLabel && (
         <Fact icon="badge" label={t('capacity')} value={record.signerLabel} />
       )}
