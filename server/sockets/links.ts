@@ -1,4 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
+import { MB } from '@govproc/core/limits';
 import { REFUSED } from '@govproc/core/sockets';
 import { perServer, timestamp, type Context } from '../platform';
 
@@ -14,6 +15,7 @@ export const EVERYONE = 'everyone';
 export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
 
 const SERVICE_RESTART = 1012;
+const MOST_UNREAD_BYTES = 8 * MB;
 
 const rooms = perServer(() => new Map<string, Set<Link>>());
 const linksIn = (ctx: Context, room: string) => rooms(ctx).get(room) ?? [];
@@ -38,7 +40,9 @@ export function enter(ctx: Context, room: string, link: Link): void {
 }
 
 export function send(ctx: Context, link: Link, frame: object): void {
-  if (isLive(ctx, link)) link.socket.send(JSON.stringify(frame));
+  // What a client does not read waits in memory. Reconnecting fetches what it missed.
+  if (link.socket.bufferedAmount > MOST_UNREAD_BYTES) link.socket.terminate();
+  else if (isLive(ctx, link)) link.socket.send(JSON.stringify(frame));
 }
 
 /** Reaches this process's sockets only, so call it from a listener on the bus. */

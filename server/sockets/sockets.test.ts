@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { MB } from '@govproc/core/limits';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { broadcast } from '.';
 import { startServer } from '../app';
 import { DAY, MINUTE } from '../platform';
 import { startTestServer, type TestAgency, type TestServer } from '../testing';
@@ -36,6 +38,15 @@ test('a token counts in the first frame or a header, and never in the address', 
   expect(await (await openSocket(server.url, '/push', await server.guest(agency))).closed).toBe(
     '4403 account_required',
   );
+});
+
+test('a client that stops reading is dropped before it fills the memory', async () => {
+  const { citizen, push } = await connected();
+  push.socket.pause();
+  const frame = { type: 'changed', filler: ' '.repeat(MB) };
+  for (let sent = 0; sent < 50; sent++) broadcast(server.ctx, `account:${citizen.user.id}`, frame);
+  push.socket.resume();
+  expect(await push.closed).toBe('1006');
 });
 
 test('a frame that is not understood, or is too large, closes the socket', async () => {
