@@ -9,6 +9,7 @@ import {
   type TestGuest,
   type TestServer,
 } from '../testing';
+import { sweepDrafts } from './erase-cases';
 
 const FORM = {
   ...PERMIT,
@@ -238,7 +239,9 @@ test('a draft left for 30 days is erased with its files, and a case is not', asy
   const draft = await guest.fileCase({ draft: true, attachments: [{ docKey: 'proof', fileKey }] });
   const filed = await guest.fileCase();
   server.clock.advance(31 * DAY);
-  await server.runJobs();
+  // As two processes would.
+  const stopping = new AbortController().signal;
+  await Promise.all([sweepDrafts(server.ctx, stopping), sweepDrafts(server.ctx, stopping)]);
   const paths = [`/cases/${draft.id}`, `/files/${fileKey}`, `/cases/${filed.id}`];
   expect(await Promise.all(paths.map((path) => guest.outcome('GET', path)))).toEqual([
     '404 not_found',

@@ -1,10 +1,12 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { brotliCompressSync } from 'node:zlib';
 import { MB } from '@govproc/core/limits';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { publish, timestamp, DAY, type Context } from '.';
+import { requesterOf } from '../access/callers';
 import { startTestServer, type TestServer } from '../testing';
 import { manyTriangles } from '../testing/heavy-files';
 import { isDuplicate, loggable } from './errors';
@@ -133,6 +135,25 @@ test('a guest’s slow pages keep no account waiting, and end when the guest han
   await Promise.allSettled(asked);
   // Guests at one address share a turn, so this one would wait for minutes behind the others.
   expect(await readAPage(await server.guest(agency))).toBe('200');
+});
+
+test('a key has one turn, however its header is written', () => {
+  const turnOf = (authorization: string) =>
+    requesterOf(
+      { headers: { authorization }, routeOptions: { url: '/api/office/files' } },
+      { raw: new PassThrough() },
+    ).id;
+  expect(turnOf('bearer   key')).toBe(turnOf('Bearer key'));
+  expect(turnOf('Bearer other')).not.toBe(turnOf('Bearer key'));
+});
+
+test('a secret left empty by a crash at the first start is made anew', async () => {
+  const DATA_DIR = join(folder, 'cut');
+  await mkdir(DATA_DIR);
+  await writeFile(join(DATA_DIR, 'keys-secret'), '');
+  const started = await startTestServer({ env: { DATA_DIR, DATABASE_URL: '', KEYS_SECRET: '' } });
+  await started.stop();
+  expect(started.ctx.keysSecret).toHaveLength(43);
 });
 
 test('a logged error keeps its code and place, and loses what it quoted', () => {
