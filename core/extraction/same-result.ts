@@ -1,6 +1,6 @@
-import { convert, identify } from '../analytes';
+import { convertMeasure, identify, type Measure, measureOf } from '../analytes';
 import { fold } from '../language';
-import { sameWords, type StudyValue } from '../studies';
+import { decimalsOf, sameWords, type StudyValue } from '../studies';
 
 /** Equal for results of one test, however each spells it. */
 export function testKeyOf(value: StudyValue): string {
@@ -8,23 +8,30 @@ export function testKeyOf(value: StudyValue): string {
   return identify(value)?.key ?? `${value.specimen ?? 'blood'} ${letters}`;
 }
 
-const halfOfLastDigit = ({ value, digits }: StudyValue) =>
-  0.5 / 10 ** ((digits ?? String(value)).split('.')[1]?.length ?? 0);
+/** Labs round their conversion factors, as well as both results. */
+const FACTOR_TOLERANCE = 0.03;
 
-/** Labs convert with factors of two or three figures, such as 18 for glucose. */
-const FACTOR_ERROR = 0.005;
+/** The least and the most that a printed number may stand for, in another unit. */
+function spreadOf({ value, digits }: StudyValue, from: Measure, to: Measure) {
+  const number = value ?? 0;
+  // Without its digits "5.0" is 5, so a whole number may be more exact than it looks.
+  const rounding = Math.min(10 ** -decimalsOf(digits ?? String(value)) / 2, Math.abs(number) / 10);
+  const slack = rounding + (Math.abs(number) * FACTOR_TOLERANCE) / 2;
+  return {
+    low: convertMeasure(number - slack, from, to),
+    high: convertMeasure(number + slack, from, to),
+  };
+}
 
 /** Whether two results of one test are one measurement, perhaps printed in two units. */
-export function isSameResult(a: StudyValue, b: StudyValue): boolean {
+export function isSameResult(a: StudyValue, b: StudyValue, measures?: [Measure, Measure]): boolean {
   if (a.value === null || b.value === null)
     return a.value === b.value && sameWords(a.text ?? '', b.text ?? '');
   if (a.comparator !== b.comparator) return false;
-  if (!a.unit || !b.unit) return a.value === b.value;
-  const [least, converted, most] = [-1, 0, 1].map((side) =>
-    convert(identify(a), (b.value ?? 0) + side * halfOfLastDigit(b), b.unit, a.unit),
-  );
-  if (least == null || most == null) return false;
-  if (converted === b.value) return a.value === b.value;
-  const slack = halfOfLastDigit(a) + FACTOR_ERROR * Math.abs(a.value);
-  return a.value >= least - slack && a.value <= most + slack;
+  if (!measures && (!a.unit || !b.unit)) return a.value === b.value;
+  const [ofA, ofB] = measures ?? [measureOf(identify(a), a.unit), measureOf(identify(a), b.unit)];
+  if (ofA.family !== ofB.family) return false;
+  if (ofA.factor === ofB.factor) return a.value === b.value;
+  const [first, second] = [spreadOf(a, ofA, ofA), spreadOf(b, ofB, ofA)];
+  return first.low <= second.high && second.low <= first.high;
 }

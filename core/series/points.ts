@@ -1,6 +1,6 @@
 import { convertMeasure, type Measure } from '../analytes';
+import { isSameResult } from '../extraction';
 import {
-  decimalsOf,
   flagFor,
   flagOf,
   isOutOfRange,
@@ -19,38 +19,7 @@ export interface Result {
   measure: Measure;
 }
 
-/** Labs round their conversion factors, as well as both results. */
-const FACTOR_TOLERANCE = 0.03;
 const CONVERTED_DIGITS = 6;
-
-interface Spread {
-  result: Result;
-  low: number;
-  high: number;
-}
-
-/** The numbers that round to a printed one, in another unit. */
-function spreadOf(result: Result, to: Measure): Spread {
-  const { printed, measure } = result;
-  const value = printed.value ?? 0;
-  // Without its digits "5.0" is 5, so a whole number may be more exact than it looks.
-  const decimals = decimalsOf(printed.digits ?? String(value));
-  const rounding = Math.min(10 ** -decimals / 2, Math.abs(value) / 10);
-  const slack = rounding + (Math.abs(value) * FACTOR_TOLERANCE) / 2;
-  return {
-    result,
-    low: convertMeasure(value - slack, measure, to),
-    high: convertMeasure(value + slack, measure, to),
-  };
-}
-
-function isSameResult(a: Spread, b: Spread): boolean {
-  const [first, second] = [a.result.printed, b.result.printed];
-  if (first.value === null || second.value === null) return first.text === second.text;
-  if (first.comparator !== second.comparator) return false;
-  if (a.result.measure.factor === b.result.measure.factor) return first.value === second.value;
-  return a.low <= b.high && b.low <= a.high;
-}
 
 /**
  * Of a result printed twice, keeps the copy that is out of range, then one that can be judged,
@@ -62,19 +31,20 @@ export function withoutRepeats(results: Result[], target: Measure): Result[] {
     const judged = isOutOfRange(flag) ? 4 : flag === 'within' ? 2 : 0;
     return judged + Number(measure.factor === target.factor);
   }
-  const studies: Spread[][] = [];
+  const studies: Result[][] = [];
   for (const result of results) {
-    const spread = spreadOf(result, target);
     const kept = studies.at(-1);
-    if (kept?.[0]?.result.study !== result.study) {
-      studies.push([spread]);
+    if (kept?.[0]?.study !== result.study) {
+      studies.push([result]);
       continue;
     }
-    const twin = kept.find((other) => isSameResult(other, spread));
-    if (!twin) kept.push(spread);
-    else if (worth(result) > worth(twin.result)) Object.assign(twin, spread);
+    const twin = kept.find(({ printed, measure }) =>
+      isSameResult(printed, result.printed, [measure, result.measure]),
+    );
+    if (!twin) kept.push(result);
+    else if (worth(result) > worth(twin)) kept[kept.indexOf(twin)] = result;
   }
-  return studies.flat().map(({ result }) => result);
+  return studies.flat();
 }
 
 export function inUnit(number: number | null, from: Measure, to: Measure): number | null {
