@@ -1,7 +1,7 @@
 import type { ImportAnswers, PlannedValue, Source } from '@govproc/core/imports';
 import { LIMITS } from '@govproc/core/limits';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import { type FlatList, View } from 'react-native';
 import { ListScreen } from '@/components/layout';
 import { Button, Card, ErrorNotice, Text } from '@/components/ui';
 import { AppError, hasCode } from '@/services/errors';
@@ -88,6 +88,19 @@ export function ImportReview({
       </Text>
     ),
   ];
+  type Person = (typeof people)[number];
+  const wasAsked = ({ key }: Person) => answers.people?.[key] !== undefined;
+  const isAsked = (person: Person) => person.patientId === undefined || wasAsked(person);
+  const whose = (person: Person) => (
+    <Whose
+      key={person.key}
+      printed={person.printed}
+      patientId={person.patientId}
+      wasAsked={wasAsked(person)}
+      isMissed={hasTried}
+      onChange={(chosen) => answer('people', person.key, chosen)}
+    />
+  );
   const doubts = news.questions.map((question): Item => {
     const { key, value, count } = question;
     const shared = count > 1 && value.doubts[0] !== 'ambiguous_number' ? key : undefined;
@@ -146,27 +159,24 @@ export function ImportReview({
         list={{ ref: list }}
         top={
           <>
-            <Card aria-live="polite" className="gap-1">
-              <Text variant="heading">
-                {found ? found.size : t(mustAnswer ? 'answerFirst' : 'nothingNew')}
-              </Text>
-              {!!found && <Text variant="small">{found.span}</Text>}
-              {news.alreadyThere > 0 && (
-                <Text variant="small" tone="muted">
-                  {t('alreadyThere', { count: news.alreadyThere })}
+            <View aria-live="polite">
+              {mustAnswer ? (
+                <Text variant="section" level={2}>
+                  {t('answerFirst')}
                 </Text>
+              ) : (
+                <Card className="gap-1">
+                  <Text variant="heading">{found ? found.size : t('nothingNew')}</Text>
+                  {!!found && <Text variant="small">{found.span}</Text>}
+                  {news.alreadyThere > 0 && (
+                    <Text variant="small" tone="muted">
+                      {t('alreadyThere', { count: news.alreadyThere })}
+                    </Text>
+                  )}
+                </Card>
               )}
-            </Card>
-            {people.map(({ key, printed, patientId }) => (
-              <Whose
-                key={key}
-                printed={printed}
-                patientId={patientId}
-                wasAsked={answers.people?.[key] !== undefined}
-                isMissed={hasTried}
-                onChange={(chosen) => answer('people', key, chosen)}
-              />
-            ))}
+            </View>
+            {people.filter(isAsked).map(whose)}
             {dates.map((question) => (
               <DateCard
                 key={question.key}
@@ -176,6 +186,7 @@ export function ImportReview({
                 onAnswer={(given) => answer('dates', question.key, given)}
               />
             ))}
+            {people.filter((person) => !isAsked(person)).map(whose)}
             {top}
             <LeftOut reports={sources} />
           </>
