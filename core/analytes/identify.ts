@@ -27,6 +27,7 @@ interface Pattern {
 const NAMED_SPECIMENS: Specimen[] = ['urine', 'saliva', 'stool'];
 /** Overrides a heading. "Blood" does not: urine has its own red blood cells. */
 const SAYS_SERUM = /serum|seric|suero|plasma/;
+const SPECIMEN_CODE = /^(?:(u|uri)|f?[spb]|sr|srm|pla|san)[\s.‐-―-]+|(?:, ?| ?\()(ua?)\)?$/i;
 const wordsOf = (text = '') => text.split(' ').filter(Boolean);
 const hasAll = (words: string[], wanted: string[]) => wanted.every((word) => words.includes(word));
 
@@ -112,18 +113,18 @@ function findTests(name: string, heading: Specimen): Analyte[] {
   return [...new Set(found)].map(({ analyte }) => analyte);
 }
 
-/** Many labs put the specimen first, as a code: "S-Glucose", "Sr. Creatinine", "U-Albumin". */
-function findPrefixedTests(name: string, heading: Specimen): Analyte[] {
+/** Many labs give the specimen as a code: "S-Glucose", "U-Albumin", "Creatinine (U)", "Glucose, UA". */
+function findCodedTests(name: string, heading: Specimen): Analyte[] {
   const found = findTests(name, heading);
-  const [prefix, urine] = /^(?:(u|uri)|f?[spb]|sr|srm|pla|san)[\s.‐-―-]+/i.exec(name) ?? [];
-  if (found.length > 0 || !prefix) return found;
-  return findTests(name.slice(prefix.length), urine ? 'urine' : 'blood');
+  const [code, before, after] = SPECIMEN_CODE.exec(name) ?? [];
+  if (found.length > 0 || !code) return found;
+  return findTests(name.replace(SPECIMEN_CODE, ''), (before ?? after) ? 'urine' : 'blood');
 }
 
 const foundBySpecimen = remembered(5000, (): Partial<Record<Specimen, Analyte[]>> => ({}));
 
 export function testsNamed(name: string, specimen: Specimen): Analyte[] {
-  return (foundBySpecimen(name)[specimen] ??= findPrefixedTests(name, specimen));
+  return (foundBySpecimen(name)[specimen] ??= findCodedTests(name, specimen));
 }
 
 /** Whether a piece of text is the name of a test in the table, in blood or in urine. */

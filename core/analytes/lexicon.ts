@@ -9,7 +9,7 @@ const LONGEST_FORM = 30;
 const MOST_READINGS = 48;
 /** How a test was ordered or run, where the slash makes no ratio: "w/reflex to FT4", "LC/MS". */
 const ORDERING_NOTE =
-  /(w\/|with) ?(reflex|rfx).*|lc[/-]ms([/-]ms)?|(?<=serum|plasma) or (plasma|blood)/;
+  /(w\/|with) ?(reflex|rfx).*|lc[/-]ms([/-]ms)?|(?<=serum|plasma)( or |\/)(serum|plasma|blood)|; ?(c\.? ?(sust|masa|cat|num)|fr\. ?\w+)\.?$|(using|per 1\.73) .*/;
 const SIGNS: Record<string, string> = {
   '%': 'percent',
   '#': 'absolute',

@@ -3,7 +3,10 @@ import type { Specimen } from '../studies';
 
 /** Matched against text without spaces, which OCR drops. */
 const HEADINGS: [Specimen, RegExp][] = [
-  ['urine', /urin[ae]|orina|uroanalisis|urianalisis|clinicalmicroscopy|^ego$/],
+  [
+    'urine',
+    /urin[ae]|orina|uroanalisis|urianalisis|clinicalmicroscopy|^ego$|^ua(?:w|$)|dipstick|tirareactiva|microalb|(?:albumin|protein)(?:as?|to)?creat/,
+  ],
   ['saliva', /saliva/],
   ['stool', /stool|fa?ecal|fa?eces|heces|copro/],
   ['csf', /cerebrospinal|cefalorraquideo|^csf|lcr$/],

@@ -16,7 +16,7 @@ export const SYNONYMS = `
   sensitivity sensitive sensibilidad sensible; ultrasensitive ultrasensible us
   fasting ayunas ayuno; random azar aleatoria casual; postprandial posprandial pp postmeal
   hour hora hr hrs h hs; minute min mins; morning am matutino matinal manana; evening pm vespertino tarde
-  antibody antibodies anticuerpo ab ac acs anti; antigen ag; acid ac; hormone; vitamin vit
+  antibody antibodies anticuerpo ab ac acs anti; antigen ag; acid ac; hormone horm; vitamin vit
   glucose glucemia glicemia glycemia glycaemia sugar azucar glu gluc
   glycated glycosylated glicada glucosilada glicosilada glucada; load carga sobrecarga postcarga poscarga
   hemoglobin hb hgb; erythrocyte hematies eritrocitario; leukocyte leucocyte leucocitario
@@ -31,7 +31,7 @@ export const SYNONYMS = `
   phosphokinase fosfoquinasa fosfokinasa; transferase transpeptidase; gamma gama
   oxaloacetic oxalacetic; rbc rbcs; wbc wbcs; inorganic inorg; creatinuria creatininuria
   after tras despues; meal comida comer desayuno; african africn afr; american amer am
-  creatinine creat crea creatininemia; urea ureico uremia azoemia; estimated estimado est
+  creatinine creat crea creatininemia; urea ureico uremia azoemia; estimated estimado estim est
   filtration filtrado filt; clearance depuracion aclaramiento; sodium natremia; potassium kalemia kaliemia potasemia
   chloride cloro cloruro cloremia; calcium calcemia; magnesium magnesemia; ionized ionised ionizado ionic
   phosphorus phosphorous fosforo phosphate fosfatemia fosforemia; corrected corregido adjusted
@@ -55,13 +55,13 @@ export const CONNECTORS = new Set(
 /** Words that never turn one test into another: filler, and the method of measuring. */
 export const NEUTRAL_WORDS = new Set(
   list(`
-  total count level nivel value valor result resultado test prueba examen determination dosaje assay
+  total count level lvl nivel value valor result resultado test prueba examen determination dosaje assay
   quantitative cuantitativo quant cuantificacion fasting basal whole entera venous edta fluoride
   calculated calculado calculo calc measured medido automated automatizado auto method
   enzymatic colorimetric colorimetry kinetic photometry spectrophotometry espectrofotometria
   turbidimetry immunoturbidimetry nephelometry immunoassay chemiluminescence quimioluminiscencia
   electrical impedance impedancia hexokinase uricase urease biuret jaffe diazo
-  derived derivado sample muestra modified arsenazo ferrozine molybdate selective electrode gldh
+  standardised standardized history historial derived derivado sample muestra modified arsenazo ferrozine molybdate selective electrode gldh
   hplc clia eclia cmia elisa eia ria ise ifcc idms lcms lcmsms godpod godpap chodpap bcg uv
 `),
 );

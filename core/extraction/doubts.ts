@@ -9,6 +9,7 @@ export const DOUBTS = [
   'far_from_range',
   'hard_to_read',
   'mark_disagrees',
+  'stands_out',
   'unsure_layout',
   'leftover_text',
   'repeated_name',

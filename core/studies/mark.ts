@@ -19,6 +19,8 @@ export function meaningOfMark(mark: string | null | undefined): MarkMeaning | nu
     .trim();
   if (plain === '') return null;
   if (NORMAL.test(plain)) return 'normal';
+  // "H/L" is out of range, either way.
+  if (/^h ?\/ ?l$/.test(plain)) return 'abnormal';
   if (HIGH.test(plain)) return 'high';
   return LOW.test(plain) ? 'low' : 'abnormal';
 }

@@ -55,6 +55,33 @@ test('a strip shows its own row and no other', OCR, async () => {
   expect((await read(framed)).values).toMatchObject([SLIP.values[1]]);
 });
 
+test.each([
+  ['bold', (isMarked) => ({ font: isMarked ? 'Helvetica-Bold' : 'Helvetica' }), ['Ferritin']],
+  ['red', (isMarked) => ({ colour: isMarked ? 'red' : 'black' }), ['Ferritin']],
+  ['bold, as all are,', () => ({ font: 'Helvetica-Bold' }), []],
+])('a result in %s is asked about only if it stands out', async (_, styleOf, asked) => {
+  const rows = [
+    ['Glucose', '92', 'mg/dL', '70 - 99'],
+    ['Sodium', '141', 'mmol/L', '135 - 145'],
+    ['Calcium', '9.1', 'mg/dL', '8.5 - 10.2'],
+    ['Potassium', '5.9', 'mmol/L', '3.5 - 5.1'],
+    ['Ferritin', '611', 'ng/mL'],
+  ];
+  const pdf = await pdfOf(({ write, down, document }) =>
+    rows.forEach((cells, row) => {
+      cells.forEach((text, column) => {
+        const { colour = 'black', ...style } = column === 1 ? styleOf(row > 2) : {};
+        document.fillColor(colour);
+        write(text, 40 + 110 * column, style);
+      });
+      down(16);
+    }),
+  );
+  const { values } = await read(pdf, { withStrips: true });
+  const doubted = values.filter(({ doubts }) => doubts.includes('stands_out'));
+  expect(doubted.map(({ name }) => name)).toEqual(asked);
+});
+
 test('watermarks, doubled bold type and raised exponents do not disturb a row', async () => {
   const pdf = await pdfOf(({ write, document }) => {
     for (const x of [40, 40.3]) write('Platelets', x);

@@ -5,6 +5,7 @@ import type { ReadValue } from './layout/values';
 import { isGarbled } from './pages/garbled';
 import type { PageSource } from './pages/open-picture';
 import type { Word } from './pages/word';
+import { standingOut } from './standing-out';
 import type { Steps } from './steps';
 import { type Contents, reportOf } from './studies';
 import { unreadable } from './unreadable';
@@ -66,16 +67,21 @@ async function pagesOf(load: Load, steps: Steps, password?: string): Promise<Pag
 }
 
 async function stripsOf(pages: Page[], values: ReadValue[], steps: Steps) {
-  const strips = new Map<ReadValue, Strip | undefined>();
+  const strips = new Map<ReadValue, Strip>();
+  const inks = new Map<ReadValue, number>();
   for (const [index, page] of pages.entries()) {
     const own = values.filter((value) => value.page === index + 1);
     if (own.length === 0) continue;
     const rows = own.map(({ source }) => source);
     // pdf.js reads some damaged files that PDFium cannot draw. Their values are still worth having.
     const drawn = await steps.drawStrips({ source: await page.source(), rows }).catch(() => []);
-    own.forEach((value, at) => strips.set(value, drawn[at]));
+    own.forEach((value, at) => {
+      if (!drawn[at]) return;
+      strips.set(value, drawn[at].strip);
+      inks.set(value, drawn[at].ink);
+    });
   }
-  return strips;
+  return { strips, inks };
 }
 
 const valuesOf = <Value>({ studies }: Contents<Value>) => studies.flatMap(({ values }) => values);
@@ -115,12 +121,16 @@ async function readPages(files: Load[], steps: Steps, options: Options): Promise
   const shown = values.filter(
     ({ doubts }) => values.length <= LIMITS.studyValues || doubts.length > 0,
   );
-  const strips = withStrips
-    ? await stripsOf(pages, shown.slice(0, LIMITS.studyValues), steps)
-    : undefined;
+  const { strips, inks } = await stripsOf(
+    pages,
+    withStrips ? shown.slice(0, LIMITS.studyValues) : [],
+    steps,
+  );
+  for (const study of contents.studies)
+    for (const { doubts } of standingOut(study.values, inks)) doubts.push('stands_out');
   const withStrip = (value: ReadValue) => {
     const { source, ...rest } = value;
-    return Object.assign(rest, { strip: strips?.get(value) ?? null });
+    return Object.assign(rest, { strip: strips.get(value) ?? null });
   };
   return {
     ...contents,

@@ -27,11 +27,17 @@ export const steps = {
   },
 
   async drawStrips({ source, rows }: { source: PageSource; rows: Word[][] }) {
-    const { drawStrip } = await import('./pages/strips');
+    const { drawStrip, inkOf } = await import('./pages/strips');
     const picture = await (await pictures()).openPicture(source);
     const isInPoints = source.pdf && !rows[0]?.[0]?.confidence;
     const scale = isInPoints && source.pdf ? picture.width / source.pdf.width : 1;
-    return Promise.all(rows.map((words) => drawStrip(picture, words, scale)));
+    return Promise.all(
+      rows.map(async (words) => ({
+        strip: await drawStrip(picture, words, scale),
+        // The light on a photo is too uneven to tell inks by.
+        ink: isInPoints && words[0] ? inkOf(picture, words[0], scale) : 0,
+      })),
+    );
   },
 };
 

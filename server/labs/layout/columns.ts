@@ -1,6 +1,6 @@
 import { best } from '../pages/word';
 import type { Calendar, PrintedDate } from './collection-date';
-import { apart, matchesOf, type Span, spanOf } from './lines';
+import { apart, matchesOf, middle, type Span, spanOf } from './lines';
 import type { ParsedLine } from './panels';
 import { isNumeric, type Token } from './tokens';
 import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
@@ -13,8 +13,8 @@ const TITLES = {
   high: `(?:v\\.? |valor |ref\\.? )?max(?:imo|imum)?|(?:limite |lim\\.? )?superior|lim\\.? sup|(?:ref\\.? )?(?:high|upper)(?: limit)?`,
   result: `(?:in|out of|within|outside) range|(?:dentro|fuera)(?: del? (?:rango|limites?|referencia))?
     (?:bajo|sobre) (?:\\(lr\\)|(?:el )?rango)
-    (?:current|latest)(?: (?:result|value))?|(?:resultado |valor )?actual|observations?|findings?|relativ[eo]s?|absolut[eo]s?`,
-  range: `${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?|(?:fe)?males?|(?:wo)?men|hombres|varones|mujeres`,
+    (?:current|latest(?! ref))(?: (?:result|value))?|(?:resultado |valor )?actual|observations?|findings?|relativ[eo]s?|absolut[eo]s?`,
+  range: `(?:latest )?ref rng|${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?|(?:fe)?males?|(?:wo)?men|hombres|varones|mujeres`,
   value: `(?:patient )?${RESULT_LABEL}|valores`,
   name: `(?:test|analyte|component|investigation|parameter|(?:bio)?marker|examination|assay)s?(?: (?:name|description))?|description|name
     (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)`,
@@ -64,7 +64,10 @@ function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
     dates.length === 0
   )
     return [];
-  if (arePaperwork(dates) || (dates.length > 1 && dates[0]?.kind === 'issued')) return [];
+  const [first, second] = dates;
+  const listsIssued =
+    second && first?.kind === 'issued' && !/\t[^\t].*\t/.test(line.plain.slice(0, first.from));
+  if (arePaperwork(dates) || listsIssued) return [];
   const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
   const undated = [...dates, ...units, ...counts].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
@@ -83,10 +86,16 @@ function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
     .reduce((sum, { from, to }) => sum + letters(undated.slice(from, to)), 0);
   if (explained < 0.55 * letters(undated.slice(start))) return [];
   const heads = units.filter(({ after }) => after === 'cell');
-  const byUnit =
-    heads.length === 2 && heads[0]?.plain !== heads[1]?.plain
-      ? heads.map((unit): Column => ({ ...unit, role: 'result', unit }))
-      : [];
+  // A share and a count may each have a column.
+  const headsResults =
+    heads.length === 2
+      ? heads[0]?.plain !== heads[1]?.plain
+      : heads.length === 1 && undated.includes('absolut');
+  const byUnit = (headsResults ? heads : []).map((unit): Column => ({
+    ...unit,
+    role: 'result',
+    unit,
+  }));
   return [...titles, ...byUnit, ...dates.map(columnOfDate)];
 }
 
@@ -108,6 +117,10 @@ function stack(titles: Column[]): Column[] {
     if (title.date && over?.date && over.line !== title.line) continue;
     if (!over || (title.date && over.date) || (title.unit && over.unit)) columns.push({ ...title });
     else [over.date, over.unit] = [over.date ?? title.date, over.unit ?? title.unit];
+    // "Earlier results" may span several dates, each with a column of its own.
+    const dates = over ? titles.filter((each) => each.date && belongTogether(over, each)) : [];
+    if (over && title.date && dates.length > 1 && over.line !== title.line)
+      [over.left, over.right] = [title.left, title.right];
   }
   return columns.sort((a, b) => a.left - b.left);
 }
@@ -165,8 +178,6 @@ export function headerAt(lines: ParsedLine[], index: number, calendar: Calendar)
   const isSpread = roles.size >= 3 || titles.some(({ line }) => line.text.includes('\t'));
   return isHeader && isSpread ? { columns, length } : undefined;
 }
-
-const middle = ({ left, right }: Span) => (left + right) / 2;
 
 export function columnOf(columns: Column[], span: Span): Column | undefined {
   return best(

@@ -1,3 +1,4 @@
+import { fold } from '@govproc/core/language';
 import { best } from '../pages/word';
 import type { Calendar } from './collection-date';
 import { type Column, columnOf } from './columns';
@@ -7,6 +8,7 @@ import type { ParsedLine } from './panels';
 import { canBeValue, wordsOfResult } from './results';
 import type { Row } from './rows';
 import { NO_SETTING, type Setting, settingAfter } from './setting';
+import { clearBlanks } from './table-entries';
 import { byCell, isRange, type Token } from './tokens';
 import { fullName } from './wrapped-names';
 
@@ -18,6 +20,10 @@ interface Head extends Column {
 }
 
 const MOST_HEADER_LINES = 8;
+/** "Patient: Ann Lee" is over the table, however near. */
+const PAPERWORK_FIELD = /[a-z] ?:\s*\w|^(?:patient|paciente)/;
+/** Titles of a table that has a test in each row. */
+const OF_ROWS = /^(?:result|val[uo]|test|prueba|examen|anal|compon|unit|unidad|ref|rang|flag)/;
 
 const isDetail = (token: Token) => token.kind === 'unit' || isRange(token);
 const isValue = (token: Token) => canBeValue(token) || token.kind === 'finding';
@@ -25,7 +31,7 @@ const isValue = (token: Token) => canBeValue(token) || token.kind === 'finding';
 /** A line of units or of ranges, over or under the results. */
 function givesDetails({ tokens }: ParsedLine): boolean {
   const [, ...cells] = byCell(tokens);
-  return cells.length > 0 && cells.every((cell) => cell.some(isDetail));
+  return cells.length > 0 && cells.every((cell) => cell.some(isDetail) && cell[0]?.kind !== 'word');
 }
 
 /** The cells that stand over each other in a header, and the details in the lines that follow. */
@@ -51,6 +57,22 @@ function headsOf(header: ParsedLine[], footer: ParsedLine[], datesEnd: number): 
   return heads;
 }
 
+/** Whether heads name tests, given the first row under them. */
+function areTests(heads: Head[], row: Token[]): boolean {
+  const names = heads.map(({ name }) => fullName(name));
+  const known = names.filter(isKnown).length;
+  if (known >= 2 || names.some((name) => OF_ROWS.test(fold(name)))) return known >= 2;
+  const isMeasured = ({ name, details }: Head) => canNameTest(fullName(name)) && details.length > 0;
+  const findings = row.filter(({ kind }) => kind === 'finding').length;
+  return known > 0 || heads.some(isMeasured) || (findings > 1 && findings === heads.length);
+}
+
+/** The date that a row begins with, or that follows the number of its visit. */
+function openingDate({ tokens: [first, second] }: ParsedLine): Token | undefined {
+  const opening = /^\d\d?$/.test(first?.plain ?? '') ? second : first;
+  return opening?.kind === 'date' ? opening : undefined;
+}
+
 function headerAbove(lines: ParsedLine[], start: number): ParsedLine[] {
   const header: ParsedLine[] = [];
   for (let at = start - 1; header.length < MOST_HEADER_LINES; at--) {
@@ -61,7 +83,8 @@ function headerAbove(lines: ParsedLine[], start: number): ParsedLine[] {
     const isTitle =
       !line.text.includes('\t') &&
       (line.tokens[0]?.left ?? 0) < (lines[start]?.tokens[0]?.right ?? 0);
-    if (gap > (hasNames ? 1.6 : 4) || (isTitle && hasNames)) break;
+    if (gap > (hasNames ? 1.6 : 4) || (hasNames && (isTitle || PAPERWORK_FIELD.test(line.plain))))
+      break;
     header.unshift(line);
   }
   return header;
@@ -75,13 +98,17 @@ function rowsOn(
   setting: Setting,
 ): Row[] {
   const [date] = calendar.datesOn(line);
-  const cells = byCell(tokens).filter(([first]) => first?.kind !== 'date');
+  const cells = byCell(tokens).filter(
+    ([first]) => first?.kind !== 'date' && (first?.left ?? 0) > (date?.left ?? 0),
+  );
   return heads.flatMap((head) => {
-    // A mark in a cell of its own follows its result, and may stand nearer to the next column.
-    const own = cells.filter((cell) => {
+    // A mark follows its result, however far, unless it stands right before the next.
+    const own = cells.filter((cell, index) => {
       if (cell[0]?.kind === 'unit') return columnOf(heads, cell[0]) === head;
+      const next = cells[index + 1]?.[0];
+      const leads = next && cell[0] && isValue(next) && apart(cell[0], next) < 0.8 * line.size;
       const value =
-        cell.find(isValue) ??
+        (leads ? next : cell.find(isValue)) ??
         best(
           cells.flat().filter((token) => isValue(token) && token.left < (cell[0]?.right ?? 0)),
           ({ left }) => left,
@@ -134,7 +161,7 @@ function restsOfRows(lines: ParsedLine[], isDated: (line: ParsedLine) => boolean
 /** Reads the tables with a test in each column and a date in each row, and gives the other lines. */
 export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
   const isDated = (line?: ParsedLine) =>
-    line?.tokens[0]?.kind === 'date' && calendar.datesOn(line).length > 0;
+    !!line && !!openingDate(line) && calendar.datesOn(line).length > 0;
   const rests = restsOfRows(all, isDated);
   const isRest = new Set([...rests.values()].flat());
   const lines = all.filter((line) => line.words.length > 0 && !isRest.has(line));
@@ -156,13 +183,13 @@ export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
     while (isDated(lines[end])) end += 1;
     const header = headerAbove(lines, start).filter((above) => !used.has(above));
     const footer = lines.slice(end, end + 2).filter(givesDetails);
-    const own = headsOf(header, footer, line.tokens[0]?.right ?? 0);
-    const tests = own.filter(({ name }) => isKnown(fullName(name)));
-    const isHeaded = tests.length >= Math.min(2, own.length) && tests.length > 0;
+    const own = headsOf(header, footer, openingDate(line)?.right ?? 0);
+    const isHeaded = areTests(own, tokensOf(line));
     const goesOn = line.page === (rows.at(-1)?.line.page ?? -1) + 1 && own.length < 3;
     heads = isHeaded ? own : goesOn ? heads : [];
     if (heads.length > 0) {
       const dated = lines.slice(start, end);
+      for (const each of dated) clearBlanks(each, heads);
       const table = { ...setting, columns: [], isInNotes: false };
       rows.push(...dated.flatMap((each) => rowsOn(each, tokensOf(each), heads, calendar, table)));
       for (const each of [...(isHeaded ? header : []), ...dated.flatMap(linesOf), ...footer])

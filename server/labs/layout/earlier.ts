@@ -66,18 +66,24 @@ export const goesOnListing = (above: Token[], tokens: Token[]) =>
       (at === 0 || token.after !== 'cell') && (isValue(token) || /date|unit|mark/.test(token.kind)),
   );
 
+/** Whether a line is only a date and a result, which under a test is one of its earlier ones. */
+export function isDatedResult(tokens: Token[]): boolean {
+  const rest = tokens.filter(({ kind }) => !/date|unit|mark/.test(kind));
+  return tokens[0]?.kind === 'date' && rest.length === 1 && rest.every(isValue);
+}
+
 /** The results after "Previous:", beside a row's own or on a line under it. */
 function earlierInWords(row: Row, calendar: Calendar): Result[] {
   const [current] = row.results;
   if (!current || current.isEarlier) return [];
-  const lists = [row.tail];
+  const lists = [row.tail.some(opensEarlier) ? row.tail : []];
   for (const line of ownLinesBelow(row)) {
     const above = lists.at(-1) ?? [];
     if (goesOnListing(above, line.tokens)) lists.splice(-1, 1, [...above, ...line.tokens]);
     else lists.push(line.tokens);
   }
   return lists.flatMap((tokens) => {
-    const start = tokens.findIndex(opensEarlier);
+    const start = isDatedResult(tokens) ? 0 : tokens.findIndex(opensEarlier);
     const end = tokens.findIndex(({ kind }, at) => at > start && kind === 'range label');
     const listed = start < 0 ? [] : tokens.slice(start, end < 0 ? undefined : end);
     const dates = datesAmong(listed, calendar);

@@ -1,5 +1,5 @@
 import { canNameTest, isKnown, nameAmong, nameOf } from './names';
-import { isNumeric, type Token } from './tokens';
+import { isNumeric, isRange, type Token } from './tokens';
 
 /** A name and what is printed after it. A line holds one, or several side by side. */
 export interface Entry {
@@ -9,6 +9,7 @@ export interface Entry {
 
 /** In "Glucose 120 min" or "75 g", the number tells how the test was done. */
 const OF_PROCEDURE = /^(?:min(?:utes|utos|s)?|gr?)$/;
+const IN_MARGIN = /^(?:hh?|ll?|hi|lo|[!↑↓▲▼]+)$/;
 const LONGEST_NAME = 24;
 
 const isSetOff = ({ after }: Token) => after === 'cell' || after === 'colon';
@@ -48,10 +49,16 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   }
   if (index === start) {
     // A line of its own may hold a name, or the end of one: "25 OH vitamin D", "24 horas".
-    if (runsOn(next) && /^\d\d?$/.test(token.plain) && !rest.some(isNumeric)) return false;
+    const isTime =
+      next?.after === 'space' && /^(?:h|hrs?|min)$/.test(next.plain) && !rest.some(isSetOff);
+    if ((runsOn(next) || isTime) && /^\d\d?$/.test(token.plain) && !rest.some(isNumeric))
+      return false;
     return !(hasOwnResult && (next?.kind === 'word' || OF_PROCEDURE.test(next?.plain ?? '')));
   }
-  if (isSetOff(token)) return !(runsOn(next) && hasOwnResult);
+  // "Ferritin (30-165) ug/L", but not "PTH (1-84)".
+  const isBracketed = token.kind !== 'number' && token.line.plain[token.from - 1] === '(';
+  if (isBracketed && next?.kind === 'unit' && !rest.some(isRange)) return true;
+  if (isSetOff(token)) return !(runsOn(next) && /[a-z]{2}/.test(next?.plain ?? '') && hasOwnResult);
   const following = rest.find(({ kind }) => kind !== 'mark');
   if (following?.kind === 'unit' && following.after === 'space') {
     const isInName =
@@ -80,6 +87,11 @@ function beginsEntry(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (token?.kind !== 'word' || token.after === 'colon') return false;
   if (token.after === 'space' && tokens[index - 1]?.kind === 'word') return false;
+  // A field of a list, whatever its result is: "Reaction: acid".
+  const colon = tokens.findIndex(({ after }, at) => at > index && after !== 'space');
+  const isField = token.after === 'cell' && tokens[colon]?.after === 'colon';
+  if (isField && /word|finding/.test(tokens[colon]?.kind ?? ''))
+    return canNameTest(nameOf(tokens.slice(index, colon)));
   const start = tailStart(tokens, index);
   const [value, ...others] = tokens
     .slice(start, start + 5)
@@ -99,10 +111,15 @@ export function entriesOf(tokens: Token[]): Entry[] {
     let end = Math.min(tokens.length, middle + 1);
     while (end < tokens.length && !beginsEntry(tokens, end)) end += 1;
     const head = tokens.slice(start, middle);
-    const name = nameAmong(head);
+    // A sign that stands as near to the value as to the name marks the value.
+    const isSign = /^[*↑↓▲▼]+$/.test(head.at(-1)?.plain ?? '') && tokens[middle]?.after === 'space';
+    const name = nameAmong(isSign ? head.slice(0, -1) : head);
     // Cells after the name hold marks, ranges or results in words. A number there is a method's.
     const nameEnd = name.at(-1)?.from ?? -1;
     const kept = head.filter(({ from, kind }) => from > nameEnd && kind !== 'number');
+    // A mark may stand in the margin, where a star more often points to a footnote.
+    if (head[1] && head[1] === name[0] && IN_MARGIN.test(head[0]?.plain ?? ''))
+      kept.unshift(...head.slice(0, 1));
     entries.push({ name, tail: [...kept, ...tokens.slice(middle, end)] });
     start = end;
   }

@@ -3,11 +3,11 @@ import type { Calendar } from './collection-date';
 import { resultsOfRow } from './earlier';
 import { apart } from './lines';
 import { beginsAsKnown, isKnown } from './names';
-import { type LabelledRange, ownLinesBelow, rangesFor } from './ranges';
+import { type LabelledRange, ownLinesBelow, rangesFor, referenceWords } from './ranges';
 import type { Result } from './results';
 import type { Row } from './rows';
-import { isNumeric, isRange, type Token } from './tokens';
-import { fullName } from './wrapped-names';
+import { byCell, isNumeric, isRange, type Token } from './tokens';
+import { nameInGroup } from './wrapped-names';
 
 /** A result with all that was found for it, and how much of that says it is a lab value. */
 export interface Finding {
@@ -43,6 +43,8 @@ function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | und
   // "A/G" after a value repeats the ratio's name, and is no unit.
   const isEcho = result.unit && row.name.flat().some(({ plain }) => plain === result.unit?.plain);
   if (isEcho && !recogniseUnit(result.unit?.plain ?? '')) return undefined;
+  // "Ratio" may be the wrapped end of the name.
+  const isOwn = (token: Token) => isUnit(token) && !row.name.flat().includes(token);
   return (
     result.unit ??
     ranges.find(({ unit }) => unit)?.unit ??
@@ -50,8 +52,8 @@ function unitFor(row: Row, result: Result, ranges: LabelledRange[]): Token | und
       .flat()
       .slice(1)
       .findLast((token) => isUnit(token) && recogniseUnit(token.plain)?.label) ??
-    [...row.above, ...row.below].flatMap(({ tokens }) => tokens.filter(isUnit)).find(isClose) ??
-    wrapped.find(isUnit)
+    [...row.above, ...row.below].flatMap(({ tokens }) => tokens.filter(isOwn)).find(isClose) ??
+    wrapped.find(isOwn)
   );
 }
 
@@ -63,13 +65,20 @@ function wordsAfter({ beside }: Result, value: Token): number {
 }
 
 /** A row of nothing but numbers or ranges, more than its table has columns for, is a scale. */
-function isScale({ value, beside, unit }: Result, { columns }: Row): boolean {
+function isScale({ value, beside, unit }: Result, row: Row): boolean {
+  const { columns } = row;
   if (columns.some(({ date }) => date)) return false;
   const cells = [...value, ...beside].filter((token) => isNumeric(token) && token.after === 'cell');
-  return (
-    !unit && (cells.every(isRange) ? cells.length > 2 : cells.length > Math.max(3, columns.length))
-  );
+  return cells.every(isRange)
+    ? cells.length > 2 && !(unit && value.every((token) => fitsHeader(row, token)))
+    : !unit && cells.length > Math.max(3, columns.length);
 }
+
+/** Whether a row has the shape of its page's table. Justified prose falls into cells too. */
+const fitsHeader = ({ columns, line, isInNotes }: Row, value: Token) =>
+  !isInNotes &&
+  byCell(line.tokens).length <= columns.length &&
+  columns.some((title) => title.line.page === line.page && apart(title, value) < 0);
 
 function weigh({ row, result, name, value, unit, ranges }: Finding): number {
   const isSetOff = value.after === 'cell' || value.after === 'colon';
@@ -77,7 +86,9 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
   const isApart = Math.abs((row.name.at(-1)?.[0]?.line.y ?? 0) - row.line.y) > 1.5 * row.line.size;
   const hasRange = ranges.length > 0;
   const isTest = isKnown(name);
-  const isAcrossTable = row.columns.length > 0 && !row.line.text.includes('\t');
+  const isAcrossTable =
+    row.columns.some(({ line }) => line.text.includes('\t')) && !row.line.text.includes('\t');
+  const leadIn = row.tail[row.tail.indexOf(value) - 1];
   const signs: [holds: boolean, weight: number][] = result.isNumber
     ? [
         [isTest || beginsAsKnown(name), isTest ? 2 : 1],
@@ -99,19 +110,21 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
           value.kind === 'limit' && !unit && ((row.isInNotes && hasRange) || !isTest),
           row.isInNotes ? -6 : -2,
         ],
-        // So are those in a note that runs across a table's columns.
-        [value.kind === 'limit' && !isTest && isAcrossTable, -3],
+        // A note runs across a table's columns, or leads up to its number in words.
+        [isAcrossTable && (!isSetOff || (value.kind === 'limit' && !isTest)), -3],
+        [!isSetOff && leadIn?.kind === 'word' && !hasRange, -2],
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
         [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !beginsAsKnown(name), -3],
         [isApart && !isLabelled && !hasRange, -1.5],
         [isScale(result, row), -8],
-        [!unit && /^\d{7}|^0\d{2}/.test(value.plain), -3],
+        [unit?.kind !== 'unit' && /^\d{7}|^0\d{2}/.test(value.plain), -3],
       ]
     : [
         [value.kind !== 'word', 2],
         [isTest, 0.5],
         [isSetOff, 0.5],
         [result.isInColumn, 0.5],
+        [fitsHeader(row, value) && referenceWords(row, result).length > 0, 1.5],
         [row.isInNotes, -1.5],
       ];
   return signs.reduce((sum, [holds, weight]) => (holds ? sum + weight : sum), 0);
@@ -133,6 +146,14 @@ function linesUp(a: Finding, b: Finding): boolean {
   );
 }
 
+/** Any words may be a result, but only among others on their page. */
+const vouches = (other: Finding, { value, row }: Finding) =>
+  value.kind === 'word'
+    ? other.evidence > ENOUGH &&
+      other.value.kind !== 'word' &&
+      other.row.line.page === row.line.page
+    : other.evidence >= STRONG;
+
 /** Keeps the rows that are results, and leaves out addresses, guidance tables and prose. */
 export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
   const rangesByName = new Map<Token[] | undefined, LabelledRange[]>();
@@ -146,7 +167,7 @@ export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
       const ranges = isHistory ? (rangesByName.get(row.name[0]) ?? []) : own;
       rangesByName.set(row.name[0], ranges);
       const unit = result.isNumber ? unitFor(row, result, ranges) : result.unit;
-      const found = { row, result, value, ranges, unit, name: fullName(row.name), evidence: 0 };
+      const found = { row, result, value, ranges, unit, name: nameInGroup(row), evidence: 0 };
       found.evidence = weigh(found);
       return found;
     }),
@@ -155,7 +176,7 @@ export function findingsOf(rows: Row[], calendar: Calendar): Finding[] {
     .map((finding, index) => {
       const isInTable = findings
         .slice(Math.max(0, index - 20), index + 20)
-        .some((other) => other !== finding && other.evidence >= STRONG && linesUp(finding, other));
+        .some((other) => other !== finding && vouches(other, finding) && linesUp(finding, other));
       return isInTable ? { ...finding, evidence: finding.evidence + 1.5 } : finding;
     })
     .filter(({ evidence }) => evidence >= ENOUGH);

@@ -49,7 +49,8 @@ export interface Habits {
 
 export type Interpreted = Omit<ExtractedValue, 'section' | 'page' | 'strip'>;
 
-const INCLUSIVE = /[=≤≥&]|igual|equal|up ?to|hasta|max|min|at ?least|desde|\d ?(?:or|and|o|y)/;
+const INCLUSIVE =
+  /^no|[=≤≥&]|adelante|igual|equal|up ?to|hasta|max|min|at ?least|desde|\d ?(?:or|and|o|y)/;
 
 export const numbersIn = (token?: Token) =>
   [token?.low, token?.high].filter((number) => number !== undefined);
@@ -127,6 +128,10 @@ function markDisagrees(result: StudyValue): boolean {
 /** Whether a range suits the same test in the other of blood and urine, and not in this one. */
 function suitsOtherSpecimen(result: StudyValue): boolean {
   if (result.refHigh === null) return false;
+  // The body holds the blood steady, and lets the urine vary.
+  const isNarrow = (result.refLow ?? 0) > 0.6 * result.refHigh;
+  const inBlood = identify({ ...result, specimen: null })?.specimen === 'blood';
+  if (result.specimen === 'urine' && isNarrow && inBlood) return true;
   const usual = { ...result, ...NO_REFERENCE, value: ((result.refLow ?? 0) + result.refHigh) / 2 };
   if (!questionValue(usual)) return false;
   const other = { ...usual, specimen: result.specimen === 'urine' ? null : ('urine' as const) };

@@ -16,9 +16,10 @@ const GENERIC = new RegExp(
 const NOT_THE_LAB =
   /report|result|informe|technician|pathologist|director|(?<![a-z])(?:no|tests?|notes?|comments?|information|history)(?![a-z])|@|www|\.com/;
 const LABEL = new RegExp(
-  `^.*?${anyOf('laborator(?:y|io)|lab(?: name)?|(?:performed|processed|tested) (?:at|by)|realizados? (?:por|en)')} ?: ?(?=\\S)`,
+  `^.*?${anyOf('laborator(?:y|io)|lab(?: name)?|(?:performed|processed|tested) (?:at|by)|realizados? (?:por|en)')} ?:-? ?(?=\\S)`,
 );
-const ORDERED_BY = /^(?:ordering|ordered by|referring|referred by|client|procedencia|solicitante)/;
+const ORDERED_BY =
+  /^(?:ordering|ordered by|referring|referred by|client|collected at|procedencia|solicitante)/;
 const TOP_LINES = 6;
 
 /** The lab's name: the most prominent words that sound like an institution, or the letterhead. */
@@ -42,12 +43,14 @@ export function labNameOf(lines: Line[], firstResult?: Line): string | null {
       const isName =
         /[a-z]{3}/.test(plain.replace(GENERIC, '')) &&
         name.length <= 70 &&
+        (isTop || label !== '' || !/ \p{Ll}{6}/u.test(name)) &&
+        !/^\p{Ll}+[ ,]|:$/u.test(name) &&
         cell.to - cell.from <= 110 &&
         !/\d{3}/.test(plain) &&
         !NOT_THE_LAB.test(plain) &&
         !SENTENCE.test(plain) &&
         (isNamed ||
-          (index < 2 && prominence > 1.25 && parts.length === 1 && !PAPERWORK.test(plain)));
+          (index < 2 && prominence > 1.25 && parts.length === 1 && !PAPERWORK.test(line.plain)));
       const score = prominence + (isNamed ? 2 : 0) + (isTop ? 1.5 : 0) + (label ? 1.5 : 0);
       return isName ? { name, score } : [];
     });
@@ -56,5 +59,10 @@ export function labNameOf(lines: Line[], firstResult?: Line): string | null {
   const domains = lines.flatMap(({ plain }) => /(?:www\.|@)([a-z]{5,})\./.exec(plain)?.[1] ?? []);
   const isInAddress = (name: string) =>
     domains.some((domain) => fold(name).replaceAll(' ', '').includes(domain));
-  return best(candidates, ({ name, score }) => score + (isInAddress(name) ? 2 : 0))?.name ?? null;
+  // A letterhead comes again on each page, and a name in a note does not.
+  const times = new Map<string, number>();
+  for (const { name } of candidates) times.set(name, (times.get(name) ?? 0) + 1);
+  const weight = ({ name, score }: (typeof candidates)[number]) =>
+    score + (isInAddress(name) ? 2 : 0) + Math.min(0.5, 0.1 * (times.get(name) ?? 0));
+  return best(candidates, weight)?.name ?? null;
 }

@@ -2,7 +2,7 @@ import { identify, recogniseUnit, specimenOf } from '@govproc/core/analytes';
 import { fold } from '@govproc/core/language';
 import type { Finding } from './evidence';
 import { apart, textIn, wordsIn } from './lines';
-import { canNameTest, isKnown, isMethod, nameOf } from './names';
+import { canNameTest, isKnown, isMethod, isTitle, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { byCell, isRange, textOf, type Token } from './tokens';
 import { BLOOD_SECTION, METHOD, PART_OF_SECTION } from './vocabulary';
@@ -24,19 +24,23 @@ function looksAlike(one: Token, other: Token): boolean {
 
 function isHeading(text: string, name: string): boolean {
   const plain = fold(text);
-  const standsOut = !/\p{Ll}/u.test(text) && text.length > 4 && /\p{Ll}/u.test(name);
   return (
-    standsOut || !!specimenOf(text) || BLOOD_SECTION.test(plain) || PART_OF_SECTION.test(plain)
+    isTitle(text, name) ||
+    !!specimenOf(text) ||
+    BLOOD_SECTION.test(plain) ||
+    PART_OF_SECTION.test(plain)
   );
 }
 
 /** Words over or under a row's name that may be a part of it, and were not taken as one. */
 export function leftOfName({ row, name }: Finding, names: Set<Token[]>): Token[] {
-  const test = identify({ name });
-  const isAnother = (joined: string) => isKnown(joined) && identify({ name: joined }) !== test;
-  const beside = (line: ParsedLine | undefined, own?: Token) => {
+  const own = [identify({ name }), identify({ name, specimen: row.specimen })];
+  const isAnother = (joined: string) =>
+    isKnown(joined) && !own.includes(identify({ name: joined }));
+  const beside = (line: ParsedLine | undefined, start?: Token) => {
     const [part, first] = [nameOn(line), nameOn(line)[0]];
-    return own && first && !names.has(part) && looksAlike(own, first) ? part : [];
+    const isDated = line?.tokens.some(({ kind }) => kind === 'date');
+    return start && first && !isDated && !names.has(part) && looksAlike(start, first) ? part : [];
   };
   const over = beside(row.before, row.name[0]?.[0]);
   const under = beside(

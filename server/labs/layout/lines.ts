@@ -17,16 +17,20 @@ export interface Line {
 }
 
 // Distances are in type sizes.
-const SAME_LINE = 0.5;
+export const SAME_LINE = 0.5;
 const NO_GAP = 0.12;
-const CELL_GAP = 0.8;
+export const CELL_GAP = 0.8;
 /** OCR knows less exactly where a word ends. */
 const OCR_CELL_GAP = 1.15;
 /** More characters than fit across any page. */
 const LONGEST_LINE = 600;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** Dotted leaders and the rules of a table drawn in characters. */
-const RULES = /(?:[._·] ?){2,}[._·]|\.\.|…+\.*|[-=]{3,}|[|¦─-╿]/g;
+const RULES = /(?:[._·] ?){2,}[._·]|\.\.|…+\.*|[-=]{3,}|[|¦─-╿]/;
+/** A test's code beside its name, which would pass for a range. */
+const CODE = /[([](?:(?:LOINC|CPT|CUPS)[:# ]+[\d-]+|\d{3,6}-\d)[)\]]:?/;
+const FILLER = new RegExp(`${RULES.source}|${CODE.source}`, 'g');
+const FOOTNOTE = /^([\d,]{1,5}|[a-z*†‡®](,\d*)?)$/i;
 
 export function linesOf(words: Word[], page: number): Line[] {
   const usual = median(words.map(({ size }) => size));
@@ -51,13 +55,16 @@ function groupByHeight(words: Word[]): Word[][] {
 }
 
 /** Mends words that a PDF draws in pieces or twice (for bold), and drops footnote marks. */
-function joinFragments(group: Word[]): Word[] {
+export function joinFragments(group: Word[]): Word[] {
   const words: Word[] = [];
   let drawn: Word | undefined;
   for (const word of group.sort((a, b) => a.left - b.left)) {
     if (word.text === drawn?.text && word.left - drawn.left < NO_GAP * word.size) continue;
     drawn = word;
     const last = words.at(-1);
+    // A footnote mark may have wrapped from the name above.
+    const isSmall = word.size < 0.75 * (group.at(-1)?.size ?? 0) && !word.confidence;
+    if (!last && isSmall && FOOTNOTE.test(word.text)) continue;
     if (!last || word.confidence) {
       words.push(word);
       continue;
@@ -65,19 +72,23 @@ function joinFragments(group: Word[]): Word[] {
     const gap = (word.left - last.right) / last.size;
     const isRaised = word.size < 0.85 * last.size && last.y - word.y > 0.08 * last.size && gap < 1;
     const isExponent = isRaised && /^\d+$/.test(word.text) && /(10|[\d/cm]m|^m)$/.test(last.text);
-    if (isRaised && !isExponent && /^([\d,]{1,5}|[a-z*†‡®](,\d*)?)$/i.test(word.text)) continue;
+    if (isRaised && !isExponent && FOOTNOTE.test(word.text)) continue;
     if (isExponent || (gap < NO_GAP && gap > -0.5)) {
       const text = last.text + (isExponent ? superscript(word.text) : word.text);
       words[words.length - 1] = {
         ...last,
         text,
         right: word.right,
-        seenAt: [last.seenAt[0], word.seenAt[1]],
+        // The rest of a word that was broken over two lines is not seen beside it.
+        seenAt: isSeenBeside(last, word) ? [last.seenAt[0], word.seenAt[1]] : last.seenAt,
       };
     } else words.push(word);
   }
   return words;
 }
+
+const isSeenBeside = ({ seenAt: [, end], size }: Word, { seenAt: [start] }: Word) =>
+  Math.hypot(start.x - end.x, start.y - end.y) < size;
 
 const superscript = (digits: string) => [...digits].map((digit) => SUPERSCRIPTS[+digit]).join('');
 
@@ -92,7 +103,7 @@ export function lineOf(words: Word[], page: number): Line {
     starts.push(joined.length);
     joined += word.confidence ? mendWord(word.text) : word.text;
   });
-  const text = joined.replace(/[‐-―−]/g, '-').replace(RULES, (rule) => '\t'.repeat(rule.length));
+  const text = joined.replace(/[‐-―−]/g, '-').replace(FILLER, ({ length }) => '\t'.repeat(length));
   return {
     page,
     y: median(words.map(({ y }) => y)),
@@ -168,7 +179,9 @@ export const spansMatching = (line: Line, pattern: RegExp) =>
 
 export const cellsOf = (line: Line) => spansMatching(line, /\S+(?: \S+)*/g);
 
-type Extent = Pick<Span, 'left' | 'right'>;
+export type Extent = Pick<Span, 'left' | 'right'>;
+
+export const middle = ({ left, right }: Extent) => (left + right) / 2;
 
 /** The white space between two things across the page; negative where they overlap. */
 export const apart = (a: Extent, b: Extent) =>

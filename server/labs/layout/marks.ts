@@ -79,6 +79,11 @@ export function marksOf(finding: Finding, reference: Token[]) {
       .flat(),
   );
 
+  // An earlier result in a list is followed by its own.
+  const { tokens: listing } = row.below.find((line) => line === value.line) ?? { tokens: row.tail };
+  const after = listing.slice(listing.indexOf(value) + 1).find(({ kind }) => kind !== 'unit');
+  if (result.isEarlier && !values.includes(value) && after?.kind === 'mark') own.push(after);
+
   const isVerdict = ({ plain }: Token) => DETECTION.test(plain) || IMMUNITY.test(plain);
   const marks = own.filter((token) =>
     roleOf(token) === 'flag' ? !isVerdict(token) : token.kind === 'mark',
@@ -88,7 +93,11 @@ export function marksOf(finding: Finding, reference: Token[]) {
   const verdict = result.isNumber ? own.find(isVerdict) : undefined;
   return {
     tokens: own,
-    mark: marks.map(textIn).join(' ') || byPlace,
+    mark:
+      marks
+        .map(textIn)
+        .join(' ')
+        .replace(/ (?=\*)/, '') || byPlace,
     verdict: verdict && textIn(verdict),
   };
 }

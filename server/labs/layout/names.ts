@@ -32,7 +32,7 @@ export const isKnown = (name: string) =>
 export function tidyName(printed: string): string {
   if (/^[a-z][^^*#]*[a-z)]$/i.test(printed)) return printed;
   const name = printed
-    .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\(\*+\))+/u, '')
+    .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\d{4,} |\(\*+\))+/u, '')
     .replace(/(?:[\s:;,=*@†‡_-]|\([*#]*\)|\s\.)+$/, '');
   const flat = name.replaceAll('^', '');
   const unmarked = name.replace(/ ?\^[\w, ^]{1,5}$| 0\d$|[⁰¹²³]+$/, '').replaceAll('^', '');
@@ -63,6 +63,10 @@ export function isMethod(name: string): boolean {
     (opensWithMethod && !/^calcul\S+ \S/.test(plain) && !isKnown(name))
   );
 }
+
+/** Whether text is in capitals, as a heading is, beside a name that is not. */
+export const isTitle = (text: string, name: string) =>
+  /^[^\p{Ll}]{5,}$/u.test(text) && /\p{Ll}/u.test(name);
 
 /** Whether a name opens with that of a known test, as in "eGFR using creatinine". */
 export const beginsAsKnown = (name: string) =>

@@ -2,6 +2,7 @@ import { isSamePerson, type PrintedPatient, NOBODY } from '@govproc/core/extract
 import { fold } from '@govproc/core/language';
 import type { Calendar } from './collection-date';
 import { apart, cellsOf, type Line, plainIn, type Span, textIn } from './lines';
+import { isKnown } from './names';
 import { anyOf, PAPERWORK, SENTENCE } from './vocabulary';
 
 const WHOLE = anyOf(`
@@ -38,7 +39,10 @@ function nameIn(text: string): string | undefined {
     .replace(/[\s,]+$/, '');
   const isName = /^\p{L}[\p{L} .,'’^-]{2,80}$/u.test(name) && !SENTENCE.test(fold(name));
   const isLabel = PAPERWORK.exec(fold(name))?.index === 0;
-  return isName && !isLabel && !NOT_A_PERSON.test(fold(name).replace(/ test$/, ''))
+  return isName &&
+    !isLabel &&
+    !isKnown(name) &&
+    !NOT_A_PERSON.test(fold(name).replace(/ test$/, ''))
     ? name
     : undefined;
 }
@@ -90,7 +94,14 @@ function nameOn(lines: Line[]): string | undefined {
       );
     }),
   );
-  return [...underLabel, ...overDetails].map((cell) => nameIn(textIn(cell))).find(Boolean);
+  const beforeDetails = top.flatMap((line) => {
+    const [first, next] = cellsOf(line);
+    const isListed = first && /^\p{Lu}[\p{L} '’-]+, ?\p{Lu}[\p{L} .-]+$/u.test(textIn(first));
+    return isListed && next && ABOUT_PATIENT.test(plainIn(next)) ? first : [];
+  });
+  return [...underLabel, ...beforeDetails, ...overDetails]
+    .map((cell) => nameIn(textIn(cell)))
+    .find(Boolean);
 }
 
 /** Whose results each page holds. A file may join the reports of several people. */

@@ -6,11 +6,12 @@ const DAY = String.raw`\d{1,2}(?:st|nd|rd|th|º)?`;
 // OCR may join the time to the year.
 const YEAR = String.raw`(?:(?:19|20)\d\d(?!:\d)(?=\d\d?:|\d{4}|\D|$)|\d\d(?:(?=\d\d:\d)|(?![\d:a-z]|[.,]\d)))`;
 
+// In "Visit 1 - March 14, 2025", the 1 is no day and the 14 no year.
 export const DATE = [
   String.raw`(?:19|20)\d\d(?:-\d\d?-|/\d\d?/|\.\d\d?\.)\d\d?`,
   String.raw`(?:19|20)\d\d[-/]${MONTH}[-/]\d\d?`,
   String.raw`\d\d?(?: ?/ ?\d\d? ?/ ?|-\d\d?-|\.\d\d?\.)${YEAR}`,
-  `${DAY}(?:[-/. ]| ?(?:de|of|-) ?)?${MONTH}(?:[-/ ]| ?(?:,|del?|-) ?)?${YEAR}`,
+  `${DAY}(?:[-/. ]| ?(?:de|of|-) ?)?${MONTH}(?! \\d\\d?,? (?:19|20)\\d\\d)(?:[-/ ]| ?(?:,|del?|-) ?)?${YEAR}`,
   `${MONTH}[-/ ]?${DAY}(?:[,.] ?|[-/ ])${YEAR}`,
 ].join('|');
 

@@ -29,6 +29,10 @@ export function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRan
     const at = positions[nth] ?? 0;
     const label = between((positions[nth - 1] ?? -1) + 1, at);
     // On the result's own line, a bare "High" marks the result and is no tier.
+    const word = tokens[at - 1];
+    const opensCell = word?.after === 'cell' && word.plain.length > 2;
+    if (nth === 0 && opensCell && word.kind === 'mark' && tokens[at]?.after === 'space')
+      return [word];
     const isMark = isResultLine && nth === 0 && !/:\s*$/.test(textBefore(tokens[at]));
     return isMark && label.every(({ kind }) => kind === 'mark') ? [] : label;
   };
@@ -41,7 +45,11 @@ export function rangesAmong(tokens: Token[], isResultLine: boolean): LabelledRan
   return positions.flatMap((at, nth) => {
     const [range, next] = [tokens[at], tokens[at + 1]];
     const unit = next?.kind === 'unit' ? next : undefined;
-    return range ? { range, unit, label: labelsLead ? before(nth) : after(nth) } : [];
+    if (!range) return [];
+    // "None or 1-2" begins at none.
+    if (tokens[at - 2]?.kind === 'finding' && /^or?$/.test(tokens[at - 1]?.plain ?? ''))
+      return { range: { ...range, low: range.low && '0' }, unit, label: [] };
+    return { range, unit, label: labelsLead ? before(nth) : after(nth) };
   });
 }
 
@@ -100,7 +108,9 @@ export function referenceWords(row: Row, { value: [value], beside }: Result): To
     ? (cells.find(inColumn) ?? labelled[0])
     : (labelled[0] ?? cells.find((own) => own.some(isReference)));
   // Beside a number, other words are a note on its unit or its method.
-  const isExpected = value.kind !== 'number' || cell?.some(isReference);
+  const isExpected =
+    value.kind !== 'number' ||
+    cell?.some((token) => token.kind === 'finding' || (inColumn(cell) && isReference(token)));
   return (isExpected && cell?.filter(({ kind }) => kind !== 'unit')) || [];
 }
 

@@ -7,6 +7,7 @@ import { datesDownIn } from './dates-down';
 import { CONVINCING, type Finding, findingsOf } from './evidence';
 import { numbersIn } from './interpret';
 import { labNameOf } from './lab-name';
+import { levelRows } from './level-rows';
 import { linesOf } from './lines';
 import { isKnown } from './names';
 import { gatherNeighbours } from './neighbours';
@@ -30,7 +31,9 @@ const showsReport = ({ name, unit, ranges, evidence, result, value }: Finding) =
 
 /** Reads a report from the words on its pages, whether they came from a PDF or from OCR. */
 export function readLayout(pages: Word[][]): Contents<ReadValue> {
-  const byPage = pages.map((words, index) => unwrapCells(linesOf(words, index + 1)).map(parse));
+  const byPage = pages.map((words, index) =>
+    unwrapCells(linesOf(levelRows(words), index + 1)).map(parse),
+  );
   const calendar = calendarOf(byPage.flat());
   const lines = byPage.flatMap(inReadingOrder);
   const datesDown = datesDownIn(lines, calendar);

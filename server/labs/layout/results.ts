@@ -1,6 +1,6 @@
 import type { PrintedDate } from './collection-date';
 import { type Column, columnOf, isAside, type Role } from './columns';
-import { apart } from './lines';
+import { apart, plainIn } from './lines';
 import { byCell, isNumeric, isRange, type Token } from './tokens';
 import { EARLIER_RESULT } from './vocabulary';
 
@@ -111,7 +111,7 @@ export function withRangeOfEnds(beside: Token[], low?: Token, high?: Token): Tok
 export function wordsOfResult(cell: Token[]): Token[] {
   const words = cell.filter(({ kind }) => kind !== 'unit');
   const end = words.findLastIndex(({ kind }) => kind !== 'mark');
-  return end >= 0 && words[0]?.kind !== 'word' ? words.slice(0, end + 1) : words;
+  return words[0]?.kind === 'word' ? words : words.slice(0, Math.max(0, end) + 1);
 }
 
 function resultInWords(tail: Token[], columns: Column[]): Result[] {
@@ -125,7 +125,8 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   if (!cell || !first) return [];
   // In a list, the reference follows in brackets: "Positive (negative)".
   const bracket = cell.findIndex(
-    ({ line, from }) => from > first.from && line.text[from - 1] === '(',
+    ({ line, from, plain }) =>
+      from > first.from && line.text[from - 1] === '(' && !plain.endsWith('+'),
   );
   const isListed = columns.length === 0 && first.kind === 'finding' && bracket > 0;
   const own = isListed ? cell.slice(0, bracket) : cell;
@@ -134,13 +135,13 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   const hasReference =
     columns.length > 0 &&
     tail.some((token) => token !== first && (isRange(token) || token.kind === 'finding'));
-  const isCount = first.kind === 'range' && (hasReference || PER_FIELD.test(unit?.plain ?? ''));
+  const isPerField = first.kind === 'range' && (hasReference || PER_FIELD.test(unit?.plain ?? ''));
   // "Increased" is the result itself where "Normal" is its reference.
   const isGrade =
     first.kind === 'mark' &&
     tail.some(({ plain, from }) => plain === 'normal' && from > first.from);
   const isFinding =
-    isGrade || first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isCount;
+    isGrade || first.kind === 'finding' || /^a?b?normal$/.test(first.plain) || isPerField;
   const isFreeText =
     columns.length > 0 &&
     // A page's heading may fall in the table's columns: "Status: final".
@@ -148,7 +149,9 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
     !cell.some(({ kind }) => kind === 'result label') &&
     /word|mark/.test(first.kind) &&
     !/^\s?:/.test(first.line.plain.slice(cell.at(-1)?.to));
-  if (!isFinding && !(isFreeText && cell.some(({ kind }) => kind !== 'mark'))) return [];
+  // A and B are blood groups too.
+  const isWorded = cell.some(({ kind, plain }) => kind !== 'mark' || /^[ab]$/.test(plain));
+  if (!isFinding && !(isFreeText && isWorded)) return [];
   const value = wordsOfResult(own);
   const beside = tail.filter(
     (token) => !value.includes(token) && columnOf(columns, token)?.role !== 'previous',
@@ -157,6 +160,14 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   return [
     { value, isNumber: false, unit, beside, date, isInColumn: columns.length > 0, hasRival: false },
   ];
+}
+
+/** A unit that we do not know is still the unit, if it stands alone under "Units". */
+function unknownUnit(tokens: Token[], places: Places): Token | undefined {
+  const isUnder = (token: Token) => token.kind === 'word' && places.get(token)?.role === 'unit';
+  const cell = byCell(tokens).find((own) => own.length <= 3 && own.every(isUnder));
+  const [first, last] = [cell?.[0], cell?.at(-1)];
+  return first && last && { ...first, to: last.to, right: last.right };
 }
 
 /** A number with what `own`, the tokens around it, say of it. */
@@ -186,10 +197,7 @@ export function numberResult(
       unitAfter(own, value) ??
       column?.unit ??
       own.find(({ kind }, at) => kind === 'unit' && !own.slice(0, at).some(isCondition)) ??
-      // A unit that we do not know is still the unit, if it stands alone under "Units".
-      byCell(own).find(
-        ([token, next]) => token?.kind === 'word' && !next && roleOf(token) === 'unit',
-      )?.[0],
+      unknownUnit(own, places),
     beside: withRangeOfEnds(beside, low, high),
     date: places.get(value)?.date,
     isInColumn:
@@ -214,6 +222,8 @@ export function columnsFor(tail: Token[], columns: Column[]): Column[] {
   return isTabular && columns.some(({ role }) => role === 'result') ? columns : [];
 }
 
+const isCount = (column?: Column) => !!column && plainIn(column).startsWith('absolut');
+
 /** The current results in what follows a name. A row may give two: a share and a count. */
 export function resultsIn(tail: Token[], columns: Column[]): Result[] {
   const open = unlabelled(tail);
@@ -233,7 +243,12 @@ export function resultsIn(tail: Token[], columns: Column[]): Result[] {
       candidates.filter((token) => !isElsewhere(token)),
       tail,
     );
-  const inWords = first?.kind === 'number' ? [] : resultInWords(tail, columns);
+  // In "Reactive 4 dilutions", with no range for it, the number only grades the word.
+  const isGrade =
+    first?.after === 'space' &&
+    tail[tail.indexOf(first) - 1]?.kind === 'finding' &&
+    !tail.some(isRange);
+  const inWords = first?.kind === 'number' && !isGrade ? [] : resultInWords(tail, columns);
   const finding = inWords[0]?.value[0];
   if (!first || (finding && finding.kind !== 'word' && finding.from < first.from)) return inWords;
 
@@ -243,6 +258,8 @@ export function resultsIn(tail: Token[], columns: Column[]): Result[] {
     const unit = token.from > first.from && token.kind === 'number' && unitOf(token);
     const isCurrent = !/previous|change|low|high/.test(roleOf(token) ?? '');
     const isAlone = tail[tail.indexOf(token) - 1]?.kind !== 'word' || token.after === 'cell';
+    if (firstUnit?.plain === '%' && token.from > first.from && isCount(places.get(token)))
+      return true;
     return (
       unit &&
       firstUnit &&
@@ -257,8 +274,10 @@ export function resultsIn(tail: Token[], columns: Column[]): Result[] {
   const split = tail.indexOf(second);
   const [early, late] = [tail.slice(0, split), tail.slice(split)];
   // Both results may come first, and then both ranges. One in brackets has none of its own.
-  const isBracketed = second.line.plain[second.from - 1] === '(';
-  if (!early.some(isRange) && late.filter(isRange).length >= (isBracketed ? 1 : 2))
-    early.push(...late.splice(late.findIndex(isRange), 1));
+  const [range, other] = late.filter(isRange);
+  const isAfterthought = /[([=] ?$/.test(second.line.plain.slice(second.from - 2, second.from));
+  const isInFirstUnit = range && unitAfter(late, range)?.plain === firstUnit?.plain;
+  if (!early.some(isRange) && range && (other || isAfterthought || isInFirstUnit))
+    early.push(...late.splice(late.indexOf(range), 1));
   return [numberResult(first, early, places, columns), numberResult(second, late, places, columns)];
 }

@@ -1,12 +1,20 @@
 import type { Calendar } from './collection-date';
 import { columnOf, headerAt } from './columns';
-import { earlierInColumns, goesOnListing } from './earlier';
+import { earlierInColumns, goesOnListing, isDatedResult } from './earlier';
 import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { columnsFor, type Result, resultsIn } from './results';
-import { NO_SETTING, type Setting, settingAfter, settingFrom, settingUnder } from './setting';
-import { entriesUnder } from './table-entries';
+import { columnsFor, opensEarlier, type Result, resultsIn } from './results';
+import {
+  NO_SETTING,
+  type Setting,
+  settingAfter,
+  settingFrom,
+  settingUnder,
+  specimenBeside,
+  specimenUnder,
+} from './setting';
+import { clearBlanks, entriesUnder } from './table-entries';
 import { isRange, textOf, type Token } from './tokens';
 
 /** A line, or part of one, that has a result. */
@@ -81,7 +89,7 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
     const header = headerAt(lines, index, calendar);
     // The name over a table may have been left at the foot of the page before.
     if (before?.page !== line.page || before.y > line.y)
-      loose = titlesResults(line) ? loose.slice(-2) : [];
+      loose = titlesResults(line) || line.tokens[0]?.kind === 'range label' ? loose.slice(-2) : [];
     if (header) {
       const namesSection = !header.columns.some(({ role }) => role === 'name');
       const isUsed = rows.at(-1)?.columns === setting.columns;
@@ -92,9 +100,16 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       return;
     }
     const count = rows.length;
+    clearBlanks(line, setting.columns);
     line.entries = entriesUnder(setting.columns, line);
     const isScale = isGauge(line) && rows.at(-1)?.line === before && setting.columns.length === 0;
-    const isListed = goesOnListing(loose.at(-1)?.tokens ?? [], line.tokens);
+    const isUnderTest =
+      rows.at(-1)?.below === loose && rows.at(-1)?.line.tokens[0]?.kind === 'word';
+    const isListed =
+      goesOnListing(loose.at(-1)?.tokens ?? [], line.tokens) ||
+      (isUnderTest &&
+        isDatedResult(line.tokens) &&
+        loose.every(({ tokens }) => isDatedResult(tokens) || tokens.some(opensEarlier)));
     for (const entry of isScale || isListed ? [] : line.entries) {
       const results = resultsOf(entry, setting, calendar, before);
       if (results.length === 0) continue;
@@ -106,6 +121,8 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       loose = [];
       rows.push({
         ...setting,
+        ...(line.entries.length === 1 &&
+          specimenBeside(line.tokens, [...entry.name, ...results.flatMap(({ value }) => value)])),
         line,
         name,
         tail: entry.tail,
@@ -116,8 +133,11 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       });
     }
     if (rows.length > count) return;
+    const last = loose.every(({ text }) => isMethod(text)) ? rows.at(-1) : undefined;
+    const own = last?.below === loose && specimenUnder(last.line, line);
     loose.push(line);
-    setting = settingAfter(line, setting);
+    if (last && own) Object.assign(last, own);
+    else setting = settingAfter(line, setting);
   });
   return rows;
 }

@@ -1,9 +1,10 @@
 import { identify, specimenOf } from '@govproc/core/analytes';
+import { fold } from '@govproc/core/language';
 import type { Specimen, StudyValue } from '@govproc/core/studies';
 import type { Column } from './columns';
 import { canNameTest, isKnown, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { isNumeric, type Token } from './tokens';
+import { byCell, isNumeric, textOf, type Token } from './tokens';
 import * as words from './vocabulary';
 
 /** What the lines above a row say about it. */
@@ -17,6 +18,8 @@ export interface Setting {
   mayHaveEnded?: boolean;
   /** A test that is only done on blood has ended a urine section, with no heading to say so. */
   followsUrine?: boolean;
+  /** The last heading, which may be a test with several results: "Bilirubin". */
+  group?: Token[];
   isInNotes: boolean;
 }
 
@@ -29,8 +32,34 @@ const sampled = (specimen: Specimen | null) => ({
   followsUrine: false,
 });
 
+const STATED = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/;
+
+/** The specimen that a row gives for itself, in a cell beside its name and result. */
+export function specimenBeside(tokens: Token[], taken: Token[]): Partial<Setting> {
+  const [specimen] = byCell(tokens)
+    .filter((cell) => cell.every((token) => !taken.includes(token)))
+    .filter((cell) => words.SPECIMEN_CELL.test(fold(textOf(cell))))
+    .map((cell) => specimenOf(textOf(cell)));
+  return specimen ? sampled(specimen) : {};
+}
+
+/** The specimen in a note under a row, which is set in or smaller, unlike a heading. */
+export function specimenUnder(row: ParsedLine, note: ParsedLine): Partial<Setting> | undefined {
+  const specimen = specimenOf(STATED.exec(note.plain)?.[1] ?? '');
+  const indent = (note.tokens[0]?.left ?? 0) - (row.tokens[0]?.left ?? 0);
+  const isAside = note.size < 0.9 * row.size || (indent > 0.4 * row.size && indent < 4 * row.size);
+  const isNear = note.page === row.page && note.y - row.y < 3 * row.size;
+  return specimen && isAside && isNear ? sampled(specimen) : undefined;
+}
+
 /** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
 export function settingAfter(line: ParsedLine, setting: Setting): Setting {
+  const { name = [] } = line.entries[0] ?? {};
+  const isGroup = !/[\t:]/.test(line.text) && line.tokens.length <= 9 && canNameTest(nameOf(name));
+  return sectionAfter(line, isGroup ? { ...setting, group: name } : setting);
+}
+
+function sectionAfter(line: ParsedLine, setting: Setting): Setting {
   const { plain, tokens, entries } = line;
   // A remark in a table's own columns ends with its line.
   if (words.NOTES.test(plain))
@@ -40,7 +69,7 @@ export function settingAfter(line: ParsedLine, setting: Setting): Setting {
     };
   const hasCells = tokens.findLastIndex(({ after }) => after === 'cell') > 0;
   if (hasCells && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
-  const stated = /(?:sample|specimen|muestra|material)(?: ?type)?\s*:\s*([^\t:]+)/.exec(plain)?.[1];
+  const stated = STATED.exec(plain)?.[1];
   if (stated) return specimenOf(stated) ? { ...setting, ...sampled(specimenOf(stated)) } : setting;
 
   const { name = [], tail = [] } = entries[0] ?? {};
@@ -79,7 +108,9 @@ export function settingUnder(own: Column[], line: ParsedLine, setting: Setting, 
 
 type Test = Pick<StudyValue, 'name' | 'unit'>;
 
-const ONLY_IN_BLOOD = /^(?:glucose|lipids|thyroid|iron|vitamins|clotting|heart|immunity)$/;
+/** Tests of blood in panels that also have tests of urine. */
+const NEVER_IN_URINE = /^(?:alt|ast|ggt|alkaline_phosphatase|egfr|platelets|hematocrit|mc[vh]c?)$/;
+const ONLY_IN_BLOOD = /^(?:serum|glucose|lipids|thyroid|iron|vitamins|clotting|heart|immunity)$/;
 const BLOOD_CELLS = /^(?:blood_count|white_cells)$/;
 const OFTEN_IN_URINE = /^(?:electrolytes|kidney|liver|blood_count|white_cells)$/;
 /** By the day, by the microscope's field, or by the gram of creatinine. */
@@ -89,7 +120,8 @@ const URINE_UNIT = /24|\/ ?(?:d|day|d[ií]a|m?g|mmol|c)\b|creat|campo|cpo|[hl]pf
 function bloodPanelOf(test: Test): string | undefined {
   const inBlood = identify({ ...test, specimen: null });
   const isOnly = inBlood?.specimen === 'blood' && !identify({ ...test, specimen: 'urine' });
-  return isOnly && !URINE_UNIT.test(test.unit) ? inBlood.panel : undefined;
+  if (!isOnly || URINE_UNIT.test(test.unit)) return undefined;
+  return NEVER_IN_URINE.test(inBlood.key) ? 'serum' : inBlood.panel;
 }
 
 /** The setting from a measured test on. Many reports go back to blood with no heading. */
@@ -102,8 +134,11 @@ export function settingFrom(test: Test, setting: Setting): Setting {
 export function mayBeFromStrip(test: Test, reading: string, setting: Setting): boolean {
   const isStated = setting.specimen === 'blood' ? !setting.mayHaveEnded : !!setting.specimen;
   if (isStated || !words.STRIP_READING.test(reading)) return false;
-  const inUrine = identify({ ...test, specimen: 'urine' });
-  return !!inUrine && identify({ ...test, specimen: null })?.specimen === 'blood';
+  const inBlood = identify({ ...test, specimen: null });
+  if (inBlood?.specimen !== 'blood') return false;
+  return (
+    /^(?:bilirubin|hemoglobin)$/.test(inBlood.key) || !!identify({ ...test, specimen: 'urine' })
+  );
 }
 
 /** The specimen of a test under a heading, and whether the heading leaves it open. */

@@ -1,12 +1,29 @@
 import { type Column, columnOf } from './columns';
 import { entriesOf, type Entry } from './entries';
-import type { ParsedLine } from './panels';
+import { apart, plainIn, spansMatching } from './lines';
+import { parse, type ParsedLine } from './panels';
 import { byCell, type Token } from './tokens';
 
 /** A whole number in a cell before the column of names counts the rows, or is the test's code. */
 function opensWithItemNumber([first, next]: Token[], names: Column): boolean {
   if (!first || next?.after !== 'cell' || next.kind === 'unit') return false;
   return first.right < names.left && /^\d+$/.test(first.plain);
+}
+
+/** Under a column of results, a dash stands for a missing one, as "n/a" does under a date. */
+export function clearBlanks(line: ParsedLine, columns: Column[]): void {
+  const dashes = spansMatching(line, /(?<=\t)(?:--?|n\/[ad])(?=\t|$)/g).filter((dash) => {
+    const column = columnOf(columns, dash);
+    const isBlank = plainIn(dash).startsWith('-') || !!column?.date;
+    return (
+      isBlank &&
+      /result|previous/.test(column?.role ?? '') &&
+      apart(column ?? dash, dash) < 2 * line.size
+    );
+  });
+  for (const { from, to } of dashes)
+    line.plain = line.plain.slice(0, from) + '\t'.repeat(to - from) + line.plain.slice(to);
+  if (dashes.length > 0) parse(line);
 }
 
 /** A line's entries, in the light of a header that puts something before the names. */

@@ -47,7 +47,10 @@ const rule = (kind: TokenKind, pattern: string): Rule => [kind, new RegExp(patte
 const NUMERIC_RULES = [
   rule('date', `(?:${DATE})`),
   rule('finding', String.raw`[<>]? ?1 ?[:/] ?\d{1,4}(?![\d:/]| ?[ap]m)`),
-  rule('date', String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b\.?)?`),
+  rule(
+    'date',
+    String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b\.?)?(?: (?:[ecmp][ds]?t|utc|gmt)\b)?`,
+  ),
   rule('range', RANGE),
   ...LIMITS.map((limit) => rule('limit', limit)),
   rule('number', String.raw`(?<low>${SIGNED})${END}(?!\+)`),
@@ -64,10 +67,14 @@ const SEPARATOR = /(?:[\s:;()[\]{}•·■-◿✀-➿](?<![▲▼])|=(?![<>])|[-
 const AGE = new RegExp(` ?${words.AGE_UNIT}(?![a-z])`, 'y');
 const NEAR_DIGIT = /[^\d\t]{0,26}\t?\d/y;
 const GLUED_MARK = /(?:hh?|ll?|high|low|a)(?![a-z\d-])/y;
-const UNIT_PIECES = /(?=10|\D)[^\s;:()[\]]+(?: [^\s;:()[\]<>]+){0,4}/y;
+/** A unit may end the cell of a name, where "P/C" or "A/G" is still a part of the name. */
+const ENDS_CELL = /(?:x ?)?(?:[^\s/]*(?:[a-zµμ\d³⁶⁹U]|UI))?\/\S+(?: m[2²])?(?=\t|$)/y;
+/** Anywhere but right after a result, CL is chloride. */
+const CRITICAL = /(?<=\d )C[HL](?=[\t*]|$)/y;
+const UNIT_PIECES = /(?=10|\D)(?:(?<=10)\(\d\d?\)|[^\s;:()[\]])+(?: [^\s;:()[\]<>]+){0,4}/y;
 /** Units that the table of conversions has no use for, by name or by shape. */
 const OTHER_UNIT =
-  /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnpuµμ]?(?:g|mol|eq|[il]?u)(?:\/|[il1]?[dm]?l)?|score|(?:x ?)?e\d\d?\/l|\/ ?100 ?(?:wbcs?|leuc[a-z]*|cells)|(?!(?:n\/a|ag\/a[bc]|a[bc]\/ag|ig[agm]\/ig[agm])$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
+  /^(?:[gma]pl|[aer]u|ua|coi|ai|[ui]{1,2}|units?|unidades|[mnpuµμ]?(?:g|mol|eq|[il]?u)(?:\/|[il1]?[dm]?l)?|score|x ?10[\^e]?\d+ [a-z]+\/[dm]?l|(?:x ?)?e\d\d?\/l|\/ ?100 ?(?:wbcs?|leuc[a-z]*|cells)|(?!(?:n\/a|h\/l|ag\/a[bc]|a[bc]\/ag|ig[agm]\/ig[agm])$)[a-zµμ%x*^\d.]{0,8}[a-z%\d³⁶⁹](?:\/[\d.,]*[a-zµμ][a-zµμ\d.,^²³]{0,8}){1,2})$/;
 
 function matchAt(pattern: RegExp, text: string, at: number) {
   pattern.lastIndex = at;
@@ -130,7 +137,8 @@ function unitAt(
   const followsNumber = last !== undefined && isNumeric(last);
   const isBracketed = /[([]/.test(line.plain.charAt(at - 1));
   const mayFollow = followsNumber || last?.kind === 'finding';
-  if (!mayFollow && after === 'space' && !isBracketed) return undefined;
+  const isInText = !mayFollow && after === 'space' && !isBracketed;
+  if (isInText && !matchAt(ENDS_CELL, line.text, at)) return undefined;
   const to = unitEnd(line, at, followsNumber);
   if (to === undefined) return undefined;
   // 103/µL is a unit that lost its raised 3 only if a number came before it.
@@ -140,7 +148,8 @@ function unitAt(
   return standsAlone || (followsNumber && !startsName) ? { kind: 'unit', to } : undefined;
 }
 
-function wordAt({ plain }: Line, at: number): Found {
+function wordAt({ plain, text }: Line, at: number): Found {
+  if (matchAt(CRITICAL, text, at)) return { kind: 'mark', to: at + 2 };
   for (const [kind, pattern] of WORD_RULES) {
     const match = matchAt(pattern, plain, at);
     if (match) return { kind, to: at + match[0].length };

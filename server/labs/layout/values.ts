@@ -15,7 +15,7 @@ import { isGauge } from './rows';
 import { mayBeFromStrip, specimenFor } from './setting';
 import { isRange, textOf, type Token } from './tokens';
 
-/** A value, with the words on the page that it was read from. */
+/** A value, with the words on the page that it was read from. The result's own come first. */
 export type ReadValue = Omit<ExtractedValue, 'strip'> & { source: Word[] };
 
 const SURE = 0.9;
@@ -87,15 +87,17 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
       (result.hasRival || evidence < CONVINCING || (row.isInNotes && !range)) &&
       'unsure_layout',
     left.length > 0 && 'leftover_text',
-    (result.isNumber ? isOpen : mayBeFromStrip(named, value.plain, row)) && 'unsure_specimen',
+    ((result.isNumber && isOpen) ||
+      mayBeFromStrip(named, result.isNumber ? fold(refText) : value.plain, row)) &&
+      'unsure_specimen',
     gauge !== undefined && 'several_ranges',
   ];
   const isOnRow = ({ line }: Token) => Math.abs(line.y - value.line.y) < 8 * line.size;
   const shown = [
+    ...result.value,
     ...[...row.name.flat(), ...result.beside, ...unit.rest, finding.unit, range].filter(
       (token) => token !== undefined && isOnRow(token),
     ),
-    ...result.value,
     ...marks,
     ...left,
   ];

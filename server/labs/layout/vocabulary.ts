@@ -14,15 +14,17 @@ const opening = (phrases: string) => new RegExp(`^[^a-z]*${anyOf(phrases)}(?![a-
 const within = (phrases: string) => new RegExp(`(?<![a-z])${anyOf(phrases)}(?![a-z])`);
 
 export const BELOW = anyOf(`
+  not? (?:more than|greater than|above|over|exceeding|(?:mayor|superior|mas) (?:a|de|que))
   < (?:or|o|/)? =|= <|<|≤|(?:less|lower) than(?: or equal to)?|up to|below|under|hasta|max(?:imo|imum)?\\.?:?
   (?:menor|menos|inferior)(?:es)?(?: o igual)?(?: (?:al|a|de|que))?|inf\\.?(?: a)?
 `);
 export const ABOVE = anyOf(`
+  not? (?:less than|lower than|below|under|(?:menor|inferior|menos) (?:a|de|que))
   > (?:or|o|/)? =|= >|>|≥|(?:greater|more|higher) than(?: or equal to)?|above|over|at least|desde
   (?:mayor|superior)(?:es)?(?: o igual)?(?: (?:al|a|de|que))?|mas de|sup\\.?(?: a)?|min(?:imo|imum):?
 `);
 export const OR_MORE = anyOf(
-  '(?:or|and|&|o|y) (?:more|above|greater|higher|over|mas|mayor|superior)',
+  '(?:or|and|&|o|y) (?:more|above|greater|higher|over|mas|mayor|superior)|en adelante',
 );
 export const OR_LESS = anyOf('(?:or|and|&|o|y) (?:less|below|lower|under|menos|menor|inferior)');
 
@@ -36,19 +38,21 @@ export const RESULT_LABEL = anyOf(`
 `);
 
 const HIGH_MARK = anyOf(
-  'hh?|hi|high|alt[oa]|(?:elev|aument)ad[oa]|elevated|above (?:high )?(?:normal|range|reference(?: limit| range)?)|[↑▲⬆]+',
+  'hh?|hi|high|alt[oa]|(?:elev|aument)ad[oa]|elevated|increased(?! risk)|above (?:high )?(?:normal|optimal|range|reference(?: limit| range)?)|por encima(?: del? rango)?|[↑▲⬆]+',
 );
 const LOW_MARK = anyOf(
-  'll?|lo|low|baj[oa]|disminuid[oa]|below (?:low )?(?:normal|range|reference(?: limit| range)?)|[↓▼⬇]+',
+  'll?|lo|low|baj[oa]|disminuid[oa]|decreased(?! risk)|below (?:low )?(?:normal|optimal|range|reference(?: limit| range)?)|por debajo(?: del? rango)?|[↓▼⬇]+',
 );
 export const MARK = anyOf(`
-  (?:very |muy )?(?:${HIGH_MARK}|${LOW_MARK})|[*!#]+|a?b?normal|alterad[oa]|patologic[oa]|critical|critico|panic|alert
-  borderline|optimal|(?:in|out of|outside) range|fuera del? rango|[abn]
+  h/l|(?:(?:very|slightly|mildly|critical(?:ly)?|muy|ligeramente|levemente) )?(?:${HIGH_MARK}|${LOW_MARK})
+  [*!#]+|a?b?normal|alterad[oa]|patologic[oa]|critical|critico|panic|alert
+  borderline|optimal|(?:in|out of|outside) range|(?:en|(?:fuera|dentro) del?) rango|(?:de|insuf?)ficiente?|[abn]
 `);
 
 export const RESULT_IN_WORDS = anyOf(`
-  (?:no[nt]?[ -]?)?(?:negativ[eoa]s?|positiv[eoa]s?|reactiv[eoa]|detect(?:ed|ad[oa]|able)|present(?:es?)?)
+  (?:no[nt]?[ -]?|(?:weak(?:ly)?|strongly|debil(?:mente)?) )?(?:negativ[eoa]s?|positiv[eoa]s?|reactiv[eoa]|detect(?:ed|ad[oa]|able)|present(?:es?)?)
   not\\s*applicable|no\\s*aplica(?:ble)?|(?:no[nt]?[ -]?)?i[mn]mune|equivocal|indetermina(?:te|d[oa])|dudos[oa]
+  inconclusive|no concluyente|no growth|sin (?:desarrollo|crecimiento)
   neg|pos|absent|ausentes?|ausencia|nil|none(?: (?:seen|detected))?|not seen|traces?|trazas?|indicios|vestigios
   no (?:contiene|se observan?|se detectan?|hay)|contiene|escas[oa]s?|abundantes?|moderad[oa]s?|regular(?:es)?
   few|rare|many|moderate|occasional|clear|cloudy|hazy|turbid|(?:pale |dark |light )?yellow|straw|amber
@@ -73,8 +77,8 @@ export const GOOD_TIER = within(`
   negativ[eo]|non?[ -]?(?:reactiv[eo]|smokers?|fumador(?:es)?)|adult[oa]?s?|acc?eptable|(?:[ga]|stage |estadio )1(?!\\d)
 `);
 export const BAD_TIER = within(`
-  (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?:very )?high(?: risk)?|low(?! risk)
-  limite(?: alto)?|limitrofe|(?:muy |riesgo )?alto|(?<!riesgo )bajo(?! riesgo)|elevad[oa]|elevated|moderad[oa]|moderate
+  (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?<!normal (?:or|o) )(?:(?:very )?high(?: risk)?|(?:muy |riesgo )?alto)|low(?! risk)
+  limite(?: alto)?|limitrofe|decreased?|disminu(?:id[oa]|cion)|failure|fall[oa]|(?<!riesgo )bajo(?! riesgo)|elevad[oa]|elevated|moderad[oa]|moderate
   (?:de|insuf?)ficien(?:t|te|cy|cia)|deficit|toxic(?:ity|idad|o)?|(?<!non?[ -]?)(?:pre[ -]?)?diabet(?:es|ic[oa]?s?)
   impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
   child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
@@ -93,12 +97,13 @@ export const PHASE = within(`
 `);
 /** Words that only join the words of a tier's label. */
 export const TIER_FILLER = within(
-  'risk|riesgo|levels?|nivel(?:es)?|status|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd|er|do|no|years?|yrs|anos',
+  'risk|riesgo|kidney|renal|levels?|nivel(?:es)?|status|valor(?:es)?|phase|fase|range|de|del|en|of|for|to|and|or|y|o|a|m|st|nd|rd|er|do|no|years?|yrs|anos',
 );
 
 export const PREVIOUS = anyOf(`
   (?:resultados? |valor(?:es)? |res\\.? )?(?:anterior(?:es)?|previos?|historicos?)|ultimo (?:resultado|valor)
   (?:previous|prior|prev\\.?|past|historical)(?: (?:results?|values?))?|last (?:result|value)
+  previously|(?:ant\\.?|ultimo|last)(?=:)|was(?=\\s[<>]?\\d\\S*(?:\\s\\S+)?\\son\\s)
 `);
 export const EARLIER_RESULT = within(PREVIOUS);
 
@@ -114,6 +119,10 @@ export const METHOD = within(`
 `);
 const SPECIMEN = 'serum|suero|plasma|(?:edta )?whole blood|sangre total';
 export const SPECIMEN_ONLY = whole(SPECIMEN);
+export const SPECIMEN_CELL = whole(`
+  ${SPECIMEN}|blood|sangre|(?:random |spot |24 h(?:ou)?r? )?urine(?:,? random)?|orina(?: (?:aislada|(?:de )?24 h(?:oras)?))?
+  csf|lcr|stool|fa?eces|heces|saliva
+`);
 /** As in "Serum, by ELISA". */
 export const SPECIMEN_FIRST = new RegExp(`^${anyOf(SPECIMEN)}[^a-z]+(?:by |por )?`);
 
@@ -131,16 +140,22 @@ export const GUIDANCE = within(`
 
 /** What a report states about the patient, the lab or the paperwork. */
 export const PAPERWORK = within(`
-  age|edad|sexo?|gender|genero|dob|birth|nacimiento|nac|name|nombre|patient|paciente|dra?|doctora?|physician|medico
+  age|edad|sexo?(?! horm)|gender|genero|dob|birth|nacimiento|nac|name|nombre|patient|paciente|dra?|doctora?|physician|medico
   date|fecha|pag(?:e|ina)?|hoja|tel(?:efono|ephone|f)?|tfno|phone|mobile|fax|pbx|e-?mail|address|direccion|domicilio
   street|road|suite|calle|avenida|avda|carrera|sector|zip|[pu]?h?id|mrn|npi|nhs|nhc|d\\.?n\\.?i|nit|rut|curp|cedula|folio
-  account|accession|order|orden|peticion|protocolo|solicitud|invoice|factura|expediente|historia|cama|bed|room|barcode
-  collected|received|reported|printed|registered|impreso|impresion|recepcion|version|iso|licen[cs]e|matricula|lab no
+  account|accession|requisition|order|orden|peticion|protocolo|solicitud|invoice|factura|expediente|historia|cama|bed|room|barcode
+  collected|received|reported|printed|registered|impreso|impresion|recepcion|version|iso|licen[cs]e|matricula|lab n(?:o|umber)
   weight|peso|height|talla|estatura|bmi|imc|pulse|waist|price|precio|amount|importe|subtotal|tax|vat|iva|discount|descuento
 `);
 export const NOT_A_NAME = whole(
-  'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no|risk|riesgo',
+  'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no|risk|riesgo|(?:dose|dosis)(?: \\(mg)?',
 );
+
+/** What sets one result of a test apart from its others. */
+export const PART_OF_TEST = whole(`
+  total(?:es)?|(?:in)?direct[oa]?|free|libre|absolut[eoa]s?|index|indice|ratio|tit(?:er|re|ulo)|ig[agm]
+  fasting|(?:en )?ayunas|basal|baseline|(?:a l[ao]s |at |after )?[\\d.,/]+ (?:h(?:ou)?rs?|h|horas?|min(?:utes|utos|s)?)
+`);
 
 /** Words of sentences, which the name of a test does not have. */
 export const SENTENCE = within(`

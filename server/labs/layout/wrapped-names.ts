@@ -1,11 +1,11 @@
 import { identify } from '@govproc/core/analytes';
 import { fold } from '@govproc/core/language';
 import { wordsIn } from './lines';
-import { canNameTest, isKnown, isMethod, nameOf, tidyName } from './names';
+import { canNameTest, isKnown, isMethod, isTitle, nameOf, tidyName } from './names';
 import type { ParsedLine } from './panels';
 import type { Row } from './rows';
 import { textOf, type Token } from './tokens';
-import { METHOD, UNFINISHED } from './vocabulary';
+import { METHOD, PART_OF_TEST, UNFINISHED } from './vocabulary';
 
 /** How the rows of a report are spaced. */
 interface Spacing {
@@ -35,6 +35,17 @@ export const fullName = (parts: Token[][]) =>
       .join(' ')
       .replace(/(?<=\S-) /, ''),
   );
+
+/** A row's name, after the test that heads it if it only says which part: "Total", "2 hours". */
+export function nameInGroup({ name, group }: Row): string {
+  const own = fullName(name);
+  if (!group || name.includes(group) || isKnown(own)) return own;
+  const heading = nameOf(group);
+  const joined = fold(heading).includes(fold(own)) ? heading : `${heading} ${own}`;
+  const isPart = PART_OF_TEST.test(fold(own)) || (isKnown(joined) && isKnown(heading));
+  return isPart ? joined : own;
+}
+
 export const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
 const isBracketed = (part: Token[]) => /^[([].{1,16}[)\]]$/.test(textOf(part));
 const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
@@ -57,12 +68,13 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
 
   const tolerance = over.confidence ? 0.25 : 0.04;
   const isAlike = over.font === under.font && Math.abs(under.size / over.size - 1) < tolerance;
-  const isTitle = /^[^\p{Ll}]{5,}$/u.test(other) && /\p{Ll}{3}/u.test(own) && !isMethod(other);
-  if (!isAlike || isTitle || METHOD.test(fold(other))) return false;
+  if (!isAlike || (isTitle(other, own) && !isMethod(other)) || METHOD.test(fold(other)))
+    return false;
   if (isKnown(joined) && !isKnown(own)) return true;
   if (isMethod(other) || drop >= LEADING) return false;
   const isAroundResult = top.line.y < row.line.y && row.line.y < bottom.line.y;
-  if (isAroundResult || (/^\p{Ll}{2}/u.test(textOf(lower)) && !isKnown(own))) return true;
+  if (isAroundResult || (/^\p{Ll}{2}/u.test(textOf(lower)) && (!isKnown(own) || isKnown(joined))))
+    return true;
   const end = upper.at(-1)?.right ?? 0;
   const nextColumn = row.columns.find(({ role, left }) => role !== 'name' && left > end);
   const room = Math.min(valueLeft(row), nextColumn?.left ?? Infinity) - end - 2 * over.size;

@@ -10,6 +10,19 @@ const TOP_MARGIN = 0.85;
 const TYPE_PIXELS = 26;
 const WIDEST = 1400;
 
+/** The darkest grey of a word on a level page. Coloured type is lighter than black. */
+export function inkOf({ data, width }: Picture, { seenAt, size }: Word, scale: number): number {
+  const [left = 0, right = 0] = seenAt.map(({ x }) => Math.round(scale * x));
+  const top = Math.round(scale * (seenAt[0].y - size / 4));
+  const rows = Array.from(
+    { length: Math.ceil((scale * size) / 2) },
+    (_, row) => (top + row) * width,
+  );
+  return Math.min(
+    ...rows.map((start) => Math.min(255, ...data.subarray(start + left, start + right))),
+  );
+}
+
 /**
  * The band of the page that holds some words, laid level. The blank paper between its cells is
  * left out, since a whole row would be too small to read on a phone. `scale` is pixels per unit.

@@ -57,6 +57,11 @@ export function Question({ entry, history, onAnswer, onEdit }: Props) {
           [t('noUnit'), {}],
         ];
       }
+      case 'stands_out':
+        return [
+          [t('isMarked'), { changes: { mark: '*' } }],
+          [t('isNotMarked'), {}],
+        ];
       case 'unsure_layout':
         return [asRead, [t('leaveOut'), { isRemoved: true }]];
       case 'other_result':
@@ -89,7 +94,7 @@ export function Question({ entry, history, onAnswer, onEdit }: Props) {
             onPress={() => onAnswer(answer)}
           />
         ))}
-        {!/ambiguous_number|several_ranges|unsure_specimen|other_result/.test(doubt) && (
+        {!/ambiguous_number|several_ranges|unsure_specimen|stands_out|other_result/.test(doubt) && (
           <Button
             small
             variant="outlined"

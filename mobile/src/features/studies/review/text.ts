@@ -62,6 +62,10 @@ export const [useText, text] = defineText(
     hard_to_read: 'This line was hard to read. Does it match the page?',
     mark_disagrees:
       'The report marks this as high or low, but the numbers do not. Does it match the page?',
+    stands_out:
+      'This is printed in bold or in colour, which is how some labs mark a result. Did this lab mark it?',
+    isMarked: 'Marked by the lab',
+    isNotMarked: 'Not marked',
     unsure_layout: 'This may not be a lab result. Is it?',
     several_ranges: 'The report gives several ranges. Which is yours?',
     letter_in_number:
@@ -184,6 +188,10 @@ export const [useText, text] = defineText(
     hard_to_read: 'Costó leer esta línea. ¿Coincide con la página?',
     mark_disagrees:
       'El informe lo marca como alto o bajo, pero los números no. ¿Coincide con la página?',
+    stands_out:
+      'Está impreso en negrita o en color, como algunos laboratorios señalan un resultado. ¿Lo señaló este laboratorio?',
+    isMarked: 'Señalado por el laboratorio',
+    isNotMarked: 'No está señalado',
     unsure_layout: 'Puede que no sea un resultado de laboratorio. ¿Lo es?',
     several_ranges: 'El informe da varios rangos. ¿Cuál es el suyo?',
     letter_in_number: 'Este número tenía una letra, que tomamos por una cifra. ¿Está bien?',
