@@ -6,6 +6,8 @@ export interface Character {
   /** Left, bottom, right and top of its line of type, in the page's own coordinates. */
   box: [number, number, number, number];
   isBold: boolean;
+  /** In radians. */
+  angle: number;
 }
 
 const RECT_BYTES = 16;
@@ -30,6 +32,7 @@ export function readCharacters(document: PDFiumDocument, index: number): Charact
         text: code > 0x10ffff ? '\ufffd' : String.fromCodePoint(code),
         box: [side(0), side(3), side(2), side(1)],
         isBold: native._FPDFText_GetFontWeight(text, at) >= BOLD,
+        angle: native._FPDFText_GetCharAngle(text, at),
       };
     });
   } finally {

@@ -11,6 +11,7 @@ export type Native = Record<
   | '_FPDFText_GetUnicode'
   | '_FPDFText_GetLooseCharBox'
   | '_FPDFText_GetFontWeight'
+  | '_FPDFText_GetCharAngle'
   | '_FORM_OnAfterLoadPage'
   | '_FORM_OnBeforeClosePage'
   | '_FPDFPage_Flatten'

@@ -9,7 +9,9 @@ import type { Refusal } from '../pdf/types';
 import { chooseBox, signatureBlanks } from './choose-box';
 import { askFor, isBeside, type Asked } from './questions/ask';
 import { calmed, ownName, shortened } from './reading/describe';
+import type { Caption } from './reading/print';
 import { readBlanks, type Blank } from './reading/read-blanks';
+import { HEADING, KIND_OF_FORM, REMARK } from './reading/words';
 import { labelOfBox, seemsAnothers } from './signature-boxes';
 
 export interface DraftRequest {
@@ -49,13 +51,19 @@ function titleOf({ file }: SignableDocument, blanks: Blank[]): string | undefine
     .trim();
   const isWords = (text: string) =>
     (text.match(/\p{L}{3,}/gu)?.length ?? 0) >= 3 && !/\.\w{3,4}$/.test(text);
+  // The government's own name is often larger than the form's.
+  const weightOf = ({ text, lastLine }: Caption) =>
+    heightOf(lastLine) * (KIND_OF_FORM.test(text) && text.length < 90 ? 1.25 : 1);
   const { captions = [], page } = blanks[0]?.sheet ?? {};
   const [largest] = captions
     .filter(
       ({ text, box }) =>
-        isWords(text) && /^\p{Lu}.{0,120}[^.]$/u.test(text) && box[1] > (page?.height ?? 0) * 0.7,
+        isWords(text) &&
+        ![HEADING, REMARK].some((words) => words.test(text)) &&
+        /^\p{Lu}[^?:]{0,160}[^.:?]$/u.test(text) &&
+        box[1] > (page?.height ?? 0) * 0.7,
     )
-    .sort((a, b) => heightOf(b.lastLine) - heightOf(a.lastLine));
+    .sort((a, b) => weightOf(b) - weightOf(a));
   const title = isWords(stated) ? stated : largest?.text;
   return title && shortened(calmed(title), 200);
 }

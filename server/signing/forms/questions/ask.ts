@@ -23,6 +23,8 @@ const WORDS = {
   en: {
     yes: 'Yes',
     page: 'Page',
+    row: 'row',
+    line: 'line',
     box: 'Box without a label',
     parts: 'Type it without spaces or dashes. Characters:',
     another: 'This part seems to be for someone else.',
@@ -30,11 +32,15 @@ const WORDS = {
   es: {
     yes: 'Sí',
     page: 'Página',
+    row: 'fila',
+    line: 'línea',
     box: 'Casilla sin título',
     parts: 'Escríbalo sin espacios ni guiones. Caracteres:',
     another: 'Esta parte parece ser para otra persona.',
   },
 };
+/** In points: further down a page, the same number is another item's. */
+const MAX_ITEM_GAP = 80;
 const PLAIN_KEY = /^[a-z][a-z\d_-]{0,59}$/i;
 
 function keyFor({ blanks }: Question, label: string): string {
@@ -59,14 +65,16 @@ function arrange(questions: Question[], blanks: Blank[]): Question[] {
   const placeOf = (question: Question) => places.get(question.blanks[0]) ?? 0;
   const items = new Map<unknown, Question[]>();
   for (const question of questions.toSorted((a, b) => placeOf(a) - placeOf(b))) {
-    const [{ page, section }] = question.blanks;
+    const [{ page, box, section }] = question.blanks;
     const { item, sentences } = question.wording;
     const numbered = `${page.index} ${section} ${item}`;
     // The rows of a table repeat one wording, and are answered row by row.
     const isRow = items
       .get(numbered)
       ?.some(({ wording }) => wording.sentences.join() === sentences.join());
-    const key = item && !isRow ? numbered : question;
+    const last = items.get(numbered)?.at(-1)?.blanks[0];
+    const isFar = last && last.box[1] - box[3] > MAX_ITEM_GAP;
+    const key = item && !isRow && !isFar ? numbered : question;
     items.set(key, [...(items.get(key) ?? []), question]);
   }
   const runs: Question[][] = [];
@@ -84,25 +92,33 @@ function arrange(questions: Question[], blanks: Blank[]): Question[] {
   );
 }
 
-/** Where a label repeats down a table, the head of each row tells them apart. */
+/** Where a label repeats down a table or over several lines, its row tells the boxes apart. */
 function withRows<Named extends { first: Blank; label: string; section: string }>(
   named: Named[],
+  words: Record<'row' | 'line', string>,
 ): Named[] {
-  const rowOf = ({ first }: Named) =>
-    readWording(first.sheet.rowOf(first.box)?.text ?? '').sentences[0];
+  const twins = new Map<string, Named[]>();
+  const keyOf = ({ section, label }: Named) => `${section}\n${label}`;
+  for (const one of named) twins.set(keyOf(one), [...(twins.get(keyOf(one)) ?? []), one]);
+  const settingOf = ({ first }: Named) => first.sheet.settingOf(first.box);
+  const rowOf = (one: Named) => {
+    const { own } = settingOf(one);
+    return own?.side === 'left' && readWording(own.caption.text).sentences[0];
+  };
   return named.map((one) => {
-    const twins = named.filter(
-      ({ label, section }) => label === one.label && section === one.section,
-    );
-    const row =
-      twins.length > 1 && twins.length < 50 && one.first.field.kind === 'text' && rowOf(one);
-    if (
-      !row ||
-      row.startsWith(one.label.slice(0, 12)) ||
-      twins.some((twin) => twin !== one && rowOf(twin) === row)
-    )
+    const alike = twins.get(keyOf(one)) ?? [];
+    const { depth, isInTable } = settingOf(one);
+    if (alike.length < 2 || one.first.field.kind === 'button') return one;
+    const row = alike.length < 50 && rowOf(one);
+    const isOwn = row && !alike.some((twin) => twin !== one && rowOf(twin) === row);
+    if (isOwn && !one.label.includes(row.slice(0, 12)))
+      return { ...one, label: `${shortened(one.label, 42)}: ${shortened(row, 36)}` };
+    if (depth === 1 || alike.some((twin) => twin !== one && settingOf(twin).depth === depth))
       return one;
-    return { ...one, label: `${shortened(one.label, 42)}: ${shortened(row, 36)}` };
+    return {
+      ...one,
+      label: `${one.label} (${words[isInTable ? 'row' : 'line']} ${depth})`,
+    };
   });
 }
 
@@ -111,7 +127,6 @@ function doubtOf({ doubt, wording, blanks: [{ source, caption, field }] }: Quest
   if (source === 'nothing' && wording.sentences.length === 0) return 'Nothing says what it asks.';
   if (source === 'name' && field.kind !== 'button')
     return 'Its label is made from the name of its box.';
-  if (source === 'column') return 'Its label is the nearest text over its box.';
   const printed = readWording(caption?.text ?? '').item;
   const disagrees =
     field.kind === 'text' &&
@@ -160,9 +175,11 @@ export function askFor(
     const { label, hint } =
       question.wording.sentences.length > 0 ? labelOf(question.wording) : { label: words.box };
     const section = first.section ?? `${words.page} ${first.page.index + 1}`;
-    return { question, first, label, hint, section };
+    return { question, first, label: label.replace(`${section}: `, ''), hint, section };
   });
-  const labels = distinct(withRows(named).map(({ section, label }) => `${section}\n${label}`));
+  const labels = distinct(
+    withRows(named, words).map(({ section, label }) => `${section}\n${label}`),
+  );
   const keys = distinct(named.map(({ question, label }) => keyFor(question, label)));
   return named.map(({ question, first, label, hint, section }, at) => {
     const key = (keys[at] ?? '').replace(/ \((\d+)\)$/, '--$1');

@@ -12,7 +12,7 @@ import {
 import { inReadingOrder } from '../reading/order';
 import { onOneRow } from '../reading/print';
 import type { Blank } from '../reading/read-blanks';
-import { NO, ONLY_ONE, SEXES, YES } from '../reading/words';
+import { NO, ONLY_ONE, PROMPT, REMARK, SEXES, YES } from '../reading/words';
 import { distinct, type Question } from './question';
 
 /** A tick box that is a field of its own. */
@@ -24,6 +24,7 @@ interface Tick {
 }
 
 const MAX_OPTION = 200;
+const MAX_DETAIL = 50;
 /** In points: options further apart than this are not one list. */
 const MAX_DROP = 60;
 
@@ -40,7 +41,7 @@ export function listQuestion(blank: Blank): Question {
   const { field, wording } = blank;
   const labels = field.options
     .map(({ label }) => label)
-    .filter((label) => /[\p{L}\d]/u.test(label));
+    .filter((label, at) => /[\p{L}\d]/u.test(label) && !(at === 0 && PROMPT.test(label)));
   const options = [...new Set(labels)];
   const isUsable =
     options.length > 0 && options.length <= 1000 && options.every(({ length }) => length <= 2000);
@@ -79,7 +80,7 @@ export function radioQuestion(blank: Blank): Question {
   const isSure = isPrinted || names.every(({ isWord }) => isWord);
   return {
     blanks: [blank],
-    wording,
+    wording: blank.source === 'nothing' ? { sentences: [options.join(' / ')] } : wording,
     input: { type: 'choice', options },
     fills: buttons.map(({ state }, at) => ({ into: field.name, option: options[at], state })),
     doubt: isSure ? undefined : 'Not every option has words beside it.',
@@ -99,8 +100,11 @@ function tickOf(blank: Blank): Tick {
   const isAllOption =
     sentences.length === 1 || (printed && start(printed.sentences[0]) === start(sentences[0]));
   if (isAllOption) return { blank, option: wording };
-  const option = last.length > 60 && printed ? printed : { sentences: [last] };
-  return { blank, option, asked: { item: wording.item, sentences: sentences.slice(0, -1) } };
+  const isWordy = last.length > 60 || /check (this|the) box/i.test(field.description.slice(-100));
+  const option = isWordy && printed ? printed : { sentences: [last] };
+  const asked = sentences.slice(0, -1);
+  const detail = asked.slice(1).findLast((one) => one.length <= MAX_DETAIL && !REMARK.test(one));
+  return { blank, option, asked: { item: wording.item, sentences: asked, detail } };
 }
 
 const stemOf = ({ blank }: Tick) => blank.field.name.replace(/\[\d+\]$/, '');
@@ -145,9 +149,12 @@ function listOfTicks([first, ...others]: [Tick, ...Tick[]], yes: string): Questi
       /[?:]$/.test(blank.caption?.text ?? '') &&
       blank.source === 'print';
     const lead = first.asked ?? (isBare ? blank.wording : undefined);
-    const wording = lead
-      ? { item: lead.item, sentences: [...lead.sentences, ...first.option.sentences] }
-      : first.option;
+    const said = first.option.sentences;
+    const wording = !lead
+      ? first.option
+      : optionText(first.option).length > MAX_DETAIL
+        ? { item: lead.item, sentences: [...said, ...lead.sentences] }
+        : { item: lead.item, sentences: [...lead.sentences, ...said], detail: said[0] };
     return {
       blanks: [blank],
       wording,
@@ -160,11 +167,13 @@ function listOfTicks([first, ...others]: [Tick, ...Tick[]], yes: string): Questi
   // Descriptions that share no opening hold no question: each is all its box's option.
   const openings = ticks.map(({ asked }) => asked?.sentences[0]);
   const areOwn = openings.every(Boolean) && new Set(openings).size === ticks.length;
-  const wording =
-    (areOwn ? undefined : first.asked) ?? (printed.sentences.length > 0 ? printed : blank.wording);
   const options = distinct(
     ticks.map(({ asked, option }) => optionText((areOwn && asked) || option) || '?'),
   );
+  const [wording = { sentences: [options.join(' / ')] }] = [
+    areOwn ? undefined : first.asked,
+    printed,
+  ].filter((found) => found?.sentences.length);
   const excludes =
     areSiblings(ticks) ||
     ticks.every((tick) => matches(YES, tick) || matches(NO, tick)) ||

@@ -66,15 +66,22 @@ function dateWording([first, , last = first]: Question['blanks']): Wording {
   };
 }
 
+/** Whether the last two digits stand apart from a long row of cells, or after boxes of three. */
+function endsInCents(blanks: Blank[]): boolean {
+  const gaps = blanks.slice(1).map(({ box }, at) => box[0] - (blanks[at]?.box[2] ?? 0));
+  const lengths = blanks.map(({ field }) => cellsOf(field)).join('');
+  const [before = 0, point = 0, after = 0] = gaps.slice(-3);
+  return /^1{7,}$/.test(lengths) ? point > Math.max(before, after) + 1 : /^[1-3]3+2$/.test(lengths);
+}
+
 function splitQuestion(blanks: Question['blanks']): Question {
   const [{ wording }] = blanks;
   const into = namesOf(blanks);
   const digits = blanks.reduce((sum, { field }) => sum + (cellsOf(field) ?? 0), 0);
   const { field: last } = blanks.at(-1) ?? blanks[0];
-  const decimals =
-    cellsOf(last) === 2 && CENTS.test(`${last.description} ${last.name.replace(/_/g, ' ')}`)
-      ? 2
-      : 0;
+  const saysCents =
+    cellsOf(last) === 2 && CENTS.test(`${last.description} ${last.name.replace(/_/g, ' ')}`);
+  const decimals = saysCents || endsInCents(blanks) ? 2 : 0;
   if (digits > 15 || (!decimals && !AMOUNT.test(wording.sentences[0] ?? ''))) {
     const format = isEmail(wording) ? 'email' : undefined;
     return { blanks, wording, input: { type: 'text', max: digits, format }, fills: [{ into }] };

@@ -21,11 +21,15 @@ function byRows<Item extends Placed>(items: Item[]): Item[] {
   return rows.flatMap((row) => row.sort((a, b) => a.box[0] - b.box[0]));
 }
 
-/** A page is set in two columns if hardly a box crosses its middle and the form takes one side first. */
-export function hasColumns(page: Page, inFormOrder: Placed[]): boolean {
+/** A page is set in two columns if hardly anything crosses its middle and the form takes one side first. */
+export function hasColumns(page: Page, inFormOrder: Placed[], print: { box: Box }[]): boolean {
   const middle = page.width / 2;
-  const across = inFormOrder.filter(({ box }) => box[0] < middle - 8 && box[2] > middle + 8);
-  if (across.length > inFormOrder.length / 10) return false;
+  const isParted = (items: { box: Box }[]) =>
+    items.filter(({ box }) => box[0] < middle - 8 && box[2] > middle + 8).length <=
+    items.length / 10;
+  const hasOwnWords =
+    print.filter(({ box }) => box[0] > middle - 8 && box[2] - box[0] > 40).length >= 4;
+  if (!isParted(inFormOrder) || !isParted(print) || !hasOwnWords) return false;
   const sides = inFormOrder.map(({ box }) => box[2] > middle + 8);
   const crossings = sides.filter((side, at) => at > 0 && side !== sides[at - 1]).length;
   const onRight = sides.filter(Boolean).length;

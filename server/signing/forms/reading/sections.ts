@@ -1,7 +1,7 @@
-import { heightOf, type Box } from '../../pdf/geometry';
+import type { Box } from '../../pdf/geometry';
 import type { Page } from '../../pdf/pages';
 import { calmed, shortened } from './describe';
-import { onOneRow, type Caption } from './print';
+import { onOneRow, standsOut, type Caption } from './print';
 import type { Sheet } from './sheet';
 import { HEADING, OFFICE_USE } from './words';
 
@@ -16,12 +16,17 @@ const MAX_TITLE = 70;
 /** In points: how far under "For office use" its boxes are taken to reach. */
 const OFFICE_DEPTH = 120;
 
-function headingOf({ page, captions }: Sheet, { text, box }: Caption): Heading {
-  // "Part II" often stands in a black square, apart from its title.
+function headingOf({ page, captions }: Sheet, { text, box, isBold }: Caption): Heading {
+  // "Part II" often stands in a black square, apart from its title, which is beside or under it.
+  const isBeside = (other: Box) =>
+    onOneRow(other, box) && other[0] > box[2] && other[0] < box[2] + 60;
+  const isUnder = (other: Box) =>
+    Math.abs(other[0] - box[0]) < 2 && other[3] < box[1] + 2 && other[3] > box[1] - 8;
   const rest =
     text.replace(HEADING, '').length < 3 &&
     captions.find(
-      (other) => onOneRow(other.box, box) && other.box[0] > box[2] && other.box[0] < box[2] + 60,
+      (other) =>
+        other.isBold === isBold && (isBeside(other.firstLine) || (isBold && isUnder(other.box))),
     );
   const whole = rest ? `${text} ${rest.text}` : text;
   const title = calmed(whole.replace(/\s*\((continued|continuaci[oó]n)\).*|[.:]$/i, ''));
@@ -32,15 +37,10 @@ function headingOf({ page, captions }: Sheet, { text, box }: Caption): Heading {
   };
 }
 
-function standsOut(sheet: Sheet): Caption[] {
-  const sizes = sheet.captions.map(({ lastLine }) => heightOf(lastLine)).sort((a, b) => a - b);
-  const usual = sizes[sizes.length >> 1] ?? 0;
-  const isMostlyBold = sheet.captions.filter(({ isBold }) => isBold).length > sizes.length / 2;
+function likelyHeadings(sheet: Sheet): Caption[] {
   return sheet.captions.filter(
     (caption) =>
-      (heightOf(caption.lastLine) > usual * 1.15 ||
-        NUMBERED_CAPITALS.test(caption.text) ||
-        (caption.isBold && !isMostlyBold)) &&
+      (standsOut(caption, sheet.print) || NUMBERED_CAPITALS.test(caption.text)) &&
       /^[\p{Lu}\d].{3,60}[^.?,]$/u.test(caption.text) &&
       /\p{L}{4}/u.test(caption.text) &&
       !/^(instruc|not[ei]|privacy|important|aviso|nota)/i.test(caption.text) &&
@@ -63,7 +63,7 @@ export function findHeadings(sheets: Sheet[], labels: Set<Caption | undefined>):
   const parts = numbered.filter((heading) => wordOf(heading) === wordOf(numbered[0]));
   if (parts.length > 1) return parts;
   return sheets.flatMap((sheet) =>
-    standsOut(sheet)
+    likelyHeadings(sheet)
       .filter((caption) => !labels.has(caption))
       .map((caption) => headingOf(sheet, caption)),
   );
