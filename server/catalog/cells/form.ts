@@ -33,9 +33,11 @@ const BY_NAME = new Map<string, Kind>([
   ['tick box', { type: 'choice', options: ['Yes'] }],
   ['checkbox', { type: 'choice', options: ['Yes'] }],
   ['multiple choice', { type: 'choice', multiple: true }],
+  ['telephone', { type: 'text', format: 'phone' }],
   ['casilla', { type: 'choice', options: ['Sí'] }],
 ]);
-const REPEATS = /^(?:repeats|se repite)(?: (?:de )?(\d+) (?:to|a) (\d+))?$/;
+const REPEATS =
+  /^(?:repeats|se repite)(?: (?:(?:de )?(\d+) ?(?:to|a|[-–]) ?|up to |hasta )(\d+))?$/;
 const WORDS = {
   en: { section: 'section', end: 'end', repeats: 'repeats', to: 'to' },
   es: { section: 'sección', end: 'fin', repeats: 'se repite de', to: 'a' },
@@ -44,15 +46,19 @@ const WORDS = {
 function kindOf(line: NotedLine): Kind {
   const [note, extra] = line.notes;
   if (!note) return { type: 'text' };
-  const kind = BY_NAME.get(note.name.replace('e-mail', 'email'));
+  const kind = BY_NAME.get(note.name.replace('e-mail', 'email').replace(/ ?\/ ?/, '/'));
   if (!kind || extra) {
     const known = [...KINDS.map(([name]) => name), 'yes/no', 'tick box'].join(', ');
     throw new Error(
       `${quote((kind ? extra! : note).typed.trim())} is not understood. A field has one kind: ${known}`,
     );
   }
-  const options = note.value?.split(note.value.includes(';') ? ';' : ',').map((it) => it.trim());
-  return options ? { ...kind, options } : kind;
+  if (note.value === undefined) return kind;
+  // A tick box has one option, whatever marks are in it.
+  const separator =
+    kind.options?.length !== 1 && [';', ',', '/'].find((mark) => note.value?.includes(mark));
+  const options = separator ? note.value.split(separator) : [note.value];
+  return { ...kind, options: options.map((it) => it.trim()) };
 }
 
 function limitOf(line: NotedLine, name: 'min' | 'max', locale: string) {
@@ -87,8 +93,9 @@ export function readForm(text: string, locale: string): Form {
     const repeats = REPEATS.exec(takeNote(line, REPEATS)?.name ?? '');
     const isSection = takeNote(line, /^(?:section|seccion)$/);
     if (repeats || isSection || takeNote(line, /^(?:end|fin)$/)) {
-      group = undefined;
       if (isSection) section = { label, when };
+      else if (!repeats && !group) section = {};
+      group = undefined;
       if (!repeats) return;
       const [, min = line.optional ? 0 : 1, max = 20] = repeats;
       group = keyFor(label);

@@ -4,7 +4,7 @@ import { fold, type Language } from '@govproc/core/language';
 import { plainWords } from '../../platform/spreadsheets';
 import { quote } from '../files/problem';
 import { readList } from './list';
-import { opensTest, readRule, type Question } from './rule';
+import { isRule, opensTest, readRule, type Question } from './rule';
 
 /** What the words of a cell are read and written with. */
 export interface Wording {
@@ -22,11 +22,13 @@ export interface NotedLine {
 }
 
 const OPTIONAL = / ?[([](?:optional|opcional)[)\]]/i;
+const REQUIRED = / ?\[(?:required|obligatori[oa])\]/i;
 /** A few words may lead a condition, as in "only if" or "stops when". */
 const CONDITION =
   /^((?:\p{L}+,? ){0,3}?)(?:(unless|salvo si|excepto si)|if|when|si|cuando)[ :]+(.+)$/iu;
 const IDLE_WORDS =
   /\b(?:only|show[ns]?|ask(?:ed)?|needed|required|solo|mostrar|se pide|(?:requerid|obligatori)[oa])\b|,/g;
+const STRAY_CONDITION = /(?<!\p{L})(?:iff?|when|unless|si|cuando)[ :]+([^\]]+?)[.)\]]*$/iu;
 export const STOPS = /^(?:stops?|impide)$/;
 
 /** The condition in a pair of brackets, if they hold one, and the words that lead it. */
@@ -45,6 +47,14 @@ function conditionIn(text: string, isSquare: boolean, { questions, locale }: Wor
   return { lead, rule: unless ? { not: rule } : rule };
 }
 
+/** A rule that is left in a line's words would be shown to everybody, and apply to nobody. */
+function refuseStrayRule(words: string, { questions, locale }: Wording) {
+  const clause = STRAY_CONDITION.exec(words)?.[1];
+  if (clause && isRule(clause, questions, locale)) {
+    throw new Error(`Write its condition in square brackets, as [if ${clause}]`);
+  }
+}
+
 function readLine(line: string, wording: Wording): NotedLine {
   const rules: Rule[] = [];
   const notes: NotedLine['notes'] = [];
@@ -55,6 +65,7 @@ function readLine(line: string, wording: Wording): NotedLine {
   }
   const label = line
     .replace(OPTIONAL, '')
+    .replace(REQUIRED, '')
     .replace(/ ?\[([^[\]]+)\](?!\()/g, (typed, note: string) => {
       const [name = '', value] = note.split(/:(.*)/s);
       if (!takeCondition(note, true)) {
@@ -65,6 +76,12 @@ function readLine(line: string, wording: Wording): NotedLine {
     .replace(/ ?\(([^()]+)\)$/, (typed, remark: string) =>
       takeCondition(remark, false) ? '' : typed,
     );
+  if (/\[[^\]]*$/.test(label)) throw new Error('A square bracket is not closed');
+  if (!label.trim() && rules.length > 0 && notes.length === 0) {
+    throw new Error('A condition goes on the same line as what it is for');
+  }
+  for (const words of [label.trim(), ...notes.flatMap(({ typed, value }) => (value ? [] : typed))])
+    refuseStrayRule(words, wording);
   return { label: label.trim(), optional: OPTIONAL.test(line), when: allOf(rules), notes };
 }
 

@@ -45,6 +45,10 @@ const VERBS = [
 
 const AT_LEAST = /^(?:>=|≥|is at least|es al menos|es como minimo) /;
 const AT_MOST = /^(?:<=|≤|is at most|es como maximo) /;
+const BETWEEN = /^(?:is between|esta entre) /;
+const IS_NUMBER = /^(?:is|es|=) (?=\p{Sc}?-?\d)/u;
+const OR_MORE = /^(?:or (?:more|over|older|above)|o mas) /;
+const OR_LESS = /^(?:or (?:less|fewer|under|younger|below)|o menos) /;
 const AND = /^(?:and|y|e) /;
 const OR = /^(?:, )?(?:or|o|u|ni) |^, /;
 const MAX_DEPTH = 8;
@@ -113,14 +117,8 @@ class RuleReader {
     }
     if (!question) return this.fail('the label of an earlier form field');
     const field = question.key;
-    for (const [pattern, opposite] of [
-      [AT_LEAST, 'below'],
-      [AT_MOST, 'above'],
-    ] as const) {
-      if (!this.take(pattern)) continue;
-      const beyond = { field, [opposite]: this.bound(question) } as Rule;
-      return { all: [{ field, answered: true }, { not: beyond }] };
-    }
+    const range = this.range(question);
+    if (range) return range;
     // An option such as "Not sure" begins like the verb "is not".
     const before = this.rest;
     if (this.take(/^(?:is|es) /) && this.option(question)) {
@@ -134,6 +132,29 @@ class RuleReader {
     if (said.verb === 'answered') return { field, answered: !said.denied };
     const rule = this.predicate(question, said.verb, `${count}${unit.replace('a', 'y')}`);
     return said.denied ? { not: rule } : rule;
+  }
+
+  /** The tests that take in their limit: "is at least 5", "is 18 or more", "is between 5 and 17". */
+  private range(question: Question): Rule | undefined {
+    const field = question.key;
+    const within = (least?: Bound, most?: Bound): Rule => ({
+      all: [
+        { field, answered: true },
+        ...(least === undefined ? [] : [{ not: { field, below: least } }]),
+        ...(most === undefined ? [] : [{ not: { field, above: most } }]),
+      ],
+    });
+    if (question.options) return undefined;
+    if (this.take(AT_LEAST)) return within(this.bound(question));
+    if (this.take(AT_MOST)) return within(undefined, this.bound(question));
+    if (this.take(BETWEEN)) {
+      const least = this.bound(question);
+      return this.take(AND) ? within(least, this.bound(question)) : this.fail('"and"');
+    }
+    if (question.type !== 'number' || !this.take(IS_NUMBER)) return undefined;
+    const limit = this.bound(question);
+    if (this.take(OR_MORE)) return within(limit);
+    return within(this.take(OR_LESS) ? undefined : limit, limit);
   }
 
   private predicate(question: Question, verb: Verb, period: string): Rule {
@@ -153,7 +174,7 @@ class RuleReader {
     const before = this.rest;
     const opens =
       this.question() &&
-      [...VERBS.map(({ pattern }) => pattern), AT_LEAST, AT_MOST].some((verb) =>
+      [...VERBS.map(({ pattern }) => pattern), AT_LEAST, AT_MOST, BETWEEN].some((verb) =>
         verb.test(this.rest),
       );
     this.rest = before;
@@ -182,7 +203,7 @@ class RuleReader {
     if (this.take(/^(?:this year|este ano) /)) return 'thisYear';
     const other = this.question();
     if (other) return { field: other.key };
-    const typed = /^\S+/.exec(this.rest)?.[0] ?? '';
+    const typed = /^\p{Sc}?(\S+)/u.exec(this.rest)?.[1] ?? '';
     const [only, ...others] = (type === 'date' ? readDate : readNumber)(typed, this.locale);
     if (only === undefined || others.length > 0) {
       return this.fail(type === 'date' ? 'a date as YYYY-MM-DD' : 'one clear number');
@@ -195,6 +216,14 @@ class RuleReader {
 /** A rule from words such as `Zone is North or South and Age is above 17`. Throws the cause. */
 export const readRule = (text: string, questions: Question[], locale: string): Rule =>
   new RuleReader(text, questions, locale).whole();
+
+export function isRule(text: string, questions: Question[], locale: string): boolean {
+  try {
+    return !!readRule(text, questions, locale);
+  } catch {
+    return false;
+  }
+}
 
 /** Whether words begin like a rule: with a field's label and a verb. */
 export const opensTest = (text: string, questions: Question[]) =>

@@ -20,6 +20,7 @@ import {
 import { slug } from '../cells/slug';
 import { readTranslations, writeTranslations } from '../cells/translations';
 import { LOCAL_FILE, localPath } from '../procedure-files';
+import { quote } from './problem';
 import { priceHabits, type RowReader } from './row-reader';
 import type { Property } from './table';
 import { single, type Topic } from './topic';
@@ -55,7 +56,12 @@ function ruled<Name extends Ruled>(
       // Fields given as JSON are not checked yet.
       const questions = fieldDefSchema.array().safeParse(fields).data ?? [];
       const wording = { questions, locale: row.layout.locale };
-      const items = readLines(text, wording, (line) => ({ ...read(line, row), when: line.when }));
+      const items = readLines(text, wording, (line) => {
+        const item = { ...read(line, row), when: line.when };
+        for (const { typed } of line.notes)
+          row.warn(name, `${quote(typed.trim())} is not understood, so it stays in the text`);
+        return item;
+      });
       return items.length > 0 ? items : undefined;
     },
     (items, language, { fields }) =>

@@ -75,7 +75,7 @@ test('a condition or a limit is read however it is led or written', async () => 
       'Deed [show only if Who is A firm]\nID (needed if Who is Me)\nPlan [call if unsure]',
     Notices: 'Firms apply elsewhere. [stop if Who is A firm]',
   });
-  expect(file.problems).toEqual([]);
+  expect(errorsOf(file)).toEqual([]);
   expect(file.procedures[0]).toMatchObject({
     fields: [{}, { min: 0.5, max: 1200 }],
     requiredDocs: [
@@ -102,12 +102,32 @@ test.each([
     '[{"key":"a","label":"A","type":"text","showIf":1}]',
     /Field "a": Unknown key "showIf"/,
   ],
+  ['Form fields', 'Own [yes/no]\nDied [if Own is No', /bracket is not closed/],
+  ['Form fields', 'Own [yes/no]\nDied - if Own is No', /as \[if Own is No\]/],
   ['Conditional fees', '$5', /Say when this fee applies/],
   ['Closing date', '03/04/2027', /not one clear date/],
 ])('a fault in %s names its row and cause: %j', async (column, cell, message) => {
   expect(errorsOf(await sheet({ [column]: cell }))).toEqual([
     { severity: 'error', row: 2, column, message: expect.stringMatching(message) },
   ]);
+});
+
+test('a form is read as people type it', async () => {
+  const { procedures, problems } = await sheet({
+    'Form fields': `Age [number] [required]\nSex [choice: Male/Female]
+      School [section] [if Age is between 5 and 17]\nGrade\n[end]
+      Tell us if age is a worry [Yes / No]`,
+    'Files to upload': 'Pension card [if Age is 65 or more] [original]',
+  });
+  const [{ fields, requiredDocs }] = procedures;
+  const applies = ({ when }) => [4, 5, 17, 65].filter((age) => holds(when, () => age, ''));
+  expect(fields[1].options).toEqual(['Male', 'Female']);
+  expect([...fields.slice(2), ...requiredDocs].map(applies)).toEqual([
+    [5, 17],
+    [4, 5, 17, 65],
+    [65],
+  ]);
+  expect(problems.at(-1).message).toContain('"[original]" is not understood');
 });
 
 test('any rule, put in words and read back, holds for the same answers', () => {

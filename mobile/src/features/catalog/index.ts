@@ -6,3 +6,4 @@ export { Withdrawn } from './detail/Withdrawn';
 export { CatalogScreen } from './list/CatalogScreen';
 export { readFirstRows, useProcedure } from './queries';
 export { CheckScreen } from './check/CheckScreen';
+export { forgetCheck } from './check/saved-checks';

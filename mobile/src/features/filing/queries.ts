@@ -2,6 +2,7 @@ import type { Case } from '@govproc/core/cases';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { forgetCheck } from '@/features/catalog';
 import { currentLanguage } from '@/i18n';
 import type { Api } from '@/services/api';
 import { ApiError, AppError, hasCode, isPassing } from '@/services/errors';
@@ -9,7 +10,7 @@ import { feelSuccess } from '@/services/haptics';
 import { apiFor, useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { discardDraft, draftKey, type Draft } from '@/state/drafts';
-import { GUEST, tokenOf } from '@/state/session';
+import { GUEST, tokenOf, useUser } from '@/state/session';
 import { keepReceipt } from './receipt';
 import { submitKey, type Filing } from './use-filing';
 import type { Needs } from './use-needs';
@@ -69,6 +70,7 @@ export function useFiledEarlier({ caseId, unanswered = false }: Draft) {
 
 /** Swaps a procedure's draft for the result screen. */
 export function useShowResult() {
+  const user = useUser();
   const api = useApi();
   const queries = useQueryClient();
   return async (filed: Case, filedEarlier: boolean) => {
@@ -76,6 +78,8 @@ export function useShowResult() {
     feelSuccess();
     router.replace('/filed');
     void queries.invalidateQueries({ queryKey: casesKey(api) });
+    // The next guest on this phone would start with these answers.
+    if (!user) forgetCheck(api, filed.procedureId);
     await discardDraft(draftKey(api, filed.procedureId));
   };
 }

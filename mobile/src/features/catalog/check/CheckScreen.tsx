@@ -5,14 +5,15 @@ import { Fragment } from 'react';
 import { Questions, useAsking } from '@/components/forms';
 import { Screen, useJustShown } from '@/components/layout';
 import { useParams } from '@/components/navigation';
-import { Button, Card, Notice, Text } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 import { useSession } from '@/state/session';
 import { AgencyNotice } from '../detail/AgencyNotice';
 import { Availability } from '../detail/Availability';
 import { Checklist } from '../detail/Checklist';
-import { FeeFact } from '../detail/FeeFact';
+import { Fees } from '../detail/Fees';
 import { Needs } from '../detail/Needs';
 import { mayStart, StartButton } from '../detail/StartButton';
+import { Tiles } from '../detail/Summary';
 import { procedurePath } from '../links';
 import { useProcedure } from '../queries';
 import { useTranslation } from '../translation';
@@ -92,11 +93,8 @@ function Outcome({ published, procedure, check }: Props & { published: Procedure
     >
       <Availability procedure={procedure} />
       <Verdict check={check} onChange={() => check.finish(false)} />
-      {personal?.fee && (
-        <Card>
-          <FeeFact fee={personal.fee} />
-        </Card>
-      )}
+      {personal?.fee && <Tiles procedure={personal} personal />}
+      {personal && <Fees procedure={personal} />}
       {personal && <Checklist published={published} procedure={personal} />}
       {personal && !whyNotOpen(published, form.today) && <Needs procedure={personal} />}
     </Screen>

@@ -34,6 +34,8 @@ function change(api: Api, id: string, changed?: (answers: TypedAnswers) => Parti
   void store(keyOf(api), own ? [own, ...others].slice(0, MOST_KEPT) : others);
 }
 
+export const forgetCheck = (api: Api, id: string) => change(api, id);
+
 export function useSavedCheck(id: string) {
   const api = useApi();
   const save: ChangeAnswers = useCallback(
@@ -44,6 +46,6 @@ export function useSavedCheck(id: string) {
     check: useStored<SavedCheck[]>(keyOf(api))?.find((check) => check.id === id),
     save,
     finish: (finished: boolean) => change(api, id, () => ({ finished })),
-    forget: () => change(api, id),
+    forget: () => forgetCheck(api, id),
   };
 }

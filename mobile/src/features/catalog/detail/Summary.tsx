@@ -41,12 +41,30 @@ function Tile({ icon, tone, label, value, alone }: TileProps) {
   );
 }
 
-export function Summary({ procedure, personal }: { procedure: Procedure; personal: boolean }) {
+interface Props {
+  procedure: Procedure;
+  /** The fee is the one that their answers call for. */
+  personal: boolean;
+}
+
+export function Tiles({ procedure, personal }: Props) {
   const t = useDetailText();
   const large = useLargeText();
   const catalogText = useText();
   const duration = briefDuration(procedure, catalogText);
   const fee = feeSpan(procedure, catalogText, useFormat().locale);
+  return (
+    <View className={large ? 'gap-2' : 'flex-row gap-2'}>
+      <Tile icon="schedule" tone="info" label={t('duration')} value={duration} alone={!fee} />
+      {!!fee && (
+        <Tile icon="payments" tone="success" label={t(personal ? 'yourFee' : 'fee')} value={fee} />
+      )}
+    </View>
+  );
+}
+
+export function Summary({ procedure, personal }: Props) {
+  const large = useLargeText();
   const { name, category, department } = procedure;
   const source = [...new Set([categoryLabel(category), department])].filter(Boolean).join(' · ');
   return (
@@ -68,17 +86,7 @@ export function Summary({ procedure, personal }: { procedure: Procedure; persona
           </Text>
         )}
       </View>
-      <View className={large ? 'gap-2' : 'flex-row gap-2'}>
-        <Tile icon="schedule" tone="info" label={t('duration')} value={duration} alone={!fee} />
-        {!!fee && (
-          <Tile
-            icon="payments"
-            tone="success"
-            label={t(personal ? 'yourFee' : 'fee')}
-            value={fee}
-          />
-        )}
-      </View>
+      <Tiles procedure={procedure} personal={personal} />
     </Card>
   );
 }
