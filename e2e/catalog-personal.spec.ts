@@ -64,6 +64,22 @@ test('the detail tells a guest, offline, what applies to them, and Start carries
   await expect(answer(page, 'Has the person died?', 'Yes')).toBeChecked();
 });
 
+test('the next guest does not start with the answers of one who has filed', async ({
+  page,
+  server,
+}) => {
+  const fields = [{ key: 'ill', label: 'Are you ill?', type: 'choice', options: ['Yes', 'No'] }];
+  const fees = [{ when: { field: 'ill', is: 'Yes' }, fee: { amount: 0 } }];
+  const aid = { id: 'aid', name: 'Aid', mode: 'online', guestAllowed: true, fields, fees };
+  const agency = await server.agency({ procedures: [aid] });
+  await openApp(page, { agency, path: '/procedure/check/aid' });
+  await answer(page, 'Are you ill?', 'Yes').click();
+  for (const name of ['See what applies', 'Start', 'Next', 'Submit', 'Done'])
+    await button(page, name).click();
+  await page.goto('/procedure/aid');
+  await expect(button(page, /^Check what applies to me/)).toBeVisible();
+});
+
 test('entries that only inform, have dates, blank forms or marked-up text', async ({
   page,
   server,

@@ -1,6 +1,8 @@
 import type { CatalogIndex } from './catalog-index';
 import type { Family } from './dictionary';
+import { SURE } from './guess-word';
 import { mentionOf, type Match } from './match';
+import { IMPORTANCE } from './read-query';
 
 /** Results scoring under this share of the best one are noise. */
 const NOISE = 0.22;
@@ -63,15 +65,24 @@ function askedFamilies(matches: Match[]): Map<Family, Asked> {
   return asked;
 }
 
-/** From 0 to 1: how much of a title was asked for, and whether in the same order. */
-function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked>, pairs: number) {
+/**
+ * From 0 to 1: how much of a title was asked for, and whether in the same order. A `doubt` above 1
+ * gives less credit for words that were only guessed.
+ */
+function likeness(
+  index: CatalogIndex,
+  title: Family[],
+  asked: Map<Family, Asked>,
+  pairs: number,
+  doubt = 1,
+) {
   let [whole, covered, inOrder] = [0, 0, 0];
   let previous: Asked | undefined;
   for (const family of title) {
     const weight = index.weightOf(family);
     const here = asked.get(family);
     whole += weight;
-    covered += weight * (here?.trust ?? 0);
+    covered += weight * (here?.trust ?? 0) ** doubt;
     if (here && previous && here.order === previous.order + 1) inOrder++;
     previous = here;
   }
@@ -82,20 +93,24 @@ function likeness(index: CatalogIndex, title: Family[], asked: Map<Family, Asked
  * Whether a procedure answers the query or only touches it. It must speak of nearly all that was
  * asked; the more of its name the query spells out, the less of the rest it needs.
  */
-function answers(matches: Match[], position: number, titleLikeness: number): boolean {
-  let [total, mentioned, weakestSubject] = [0, 0, 1];
+function answers(matches: Match[], position: number, likenesses: number[]): boolean {
+  let [total, mentioned, weakestSubject, weakestAction] = [0, 0, 1, 1];
   for (const { concept, weight } of matches) {
     const mention = mentionOf(concept, position);
     total += weight * concept.importance;
     mentioned += weight * concept.importance * mention;
-    if (concept.importance === 1) weakestSubject = Math.min(weakestSubject, mention);
+    if (concept.importance === IMPORTANCE.subject)
+      weakestSubject = Math.min(weakestSubject, mention);
+    if (concept.importance === IMPORTANCE.action) weakestAction = Math.min(weakestAction, mention);
   }
-  return mentioned / total + 0.15 * weakestSubject + 0.9 * titleLikeness >= 1.04;
+  // A keyword such as "student" is easily spelt out, and does not make up for a missing "loan".
+  const spelt = weakestSubject >= SURE ? Math.max(...likenesses) : likenesses[0]!;
+  return mentioned / total + 0.15 * (weakestSubject + weakestAction) + 0.9 * spelt >= 1.19;
 }
 
 /** Beside a real answer to "parking permit", other permits are noise. */
 function onTheSubject(matches: Match[], positions: number[]): number[] {
-  const subjects = matches.filter(({ concept }) => concept.importance === 1);
+  const subjects = matches.filter(({ concept }) => concept.importance === IMPORTANCE.subject);
   const kept = positions.filter((position) => subjects.some(({ fits }) => fits[position]! > 0));
   return kept.length > 0 ? kept : positions;
 }
@@ -105,18 +120,21 @@ export function rank(index: CatalogIndex, matches: Match[]) {
   const scores = scoreAll(index, matches);
   const positions = bestFirst(scores);
   const asked = askedFamilies(matches);
+  const pairs = matches.length - 1;
   const finalists = positions
     .slice(0, FINALISTS)
     .map((position) => {
       let alike = 0;
       for (const title of index.titles[position]!)
-        alike = Math.max(alike, likeness(index, title, asked, matches.length - 1));
-      return { position, alike, score: (scores[position]! *= 1 + 0.8 * alike) };
+        alike = Math.max(alike, likeness(index, title, asked, pairs));
+      return { position, score: (scores[position]! *= 1 + 0.8 * alike) };
     })
     .sort((a, b) => b.score - a.score);
   finalists.forEach(({ position }, at) => (positions[at] = position));
-  const partial = !finalists
+  // Among several words, it is easy for a guess at one of them to meet some title.
+  const spelt = (title: Family[]) => likeness(index, title, asked, pairs, pairs > 0 ? 2 : 1);
+  const partial = !positions
     .slice(0, 3)
-    .some(({ position, alike }) => answers(matches, position, alike));
+    .some((position) => answers(matches, position, index.titles[position]!.map(spelt)));
   return { positions: partial ? positions : onTheSubject(matches, positions), scores, partial };
 }

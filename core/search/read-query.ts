@@ -21,7 +21,7 @@ export interface Concept {
   readings: Reading[];
 }
 
-const IMPORTANCE = { subject: 1, action: 0.7, light: 0.25, unfinished: 0.15, implied: 0.3 };
+export const IMPORTANCE = { subject: 1, action: 0.7, light: 0.25, unfinished: 0.15, implied: 0.3 };
 
 /** How surely the concept stands for this term, or 0. */
 function trustIn(concept: Concept | undefined, wanted: Term): number {

@@ -154,6 +154,16 @@ test('something on a related subject is not an answer', () => {
   expect(inEnglish([{ name: 'Road repair' }])('pothole').partial).toBe(false);
 });
 
+test('a keyword does not make up for a subject that is missing', () => {
+  const search = inEnglish([{ name: 'Proof of enrolment', keywords: ['student', 'school'] }]);
+  expect([search('student').partial, search('student loan').partial]).toEqual([false, true]);
+});
+
+test('a will is found, though the word is mostly a verb', () => {
+  const search = inEnglish([{ name: 'Find a grant' }, { name: 'Deposit a will' }]);
+  expect(search('a will for my father').procedures[0].name).toBe('Deposit a will');
+});
+
 test('a question prefers the procedure that looks something up', () => {
   const search = inEnglish([{ name: 'Water bill' }, { name: 'Check a water bill' }]);
   expect(names(search('water bill'))[0]).toBe('Water bill');

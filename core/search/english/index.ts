@@ -42,7 +42,7 @@ export const english: Grammar = {
     havent having he her here hers him his how i if im in into is isnt it its ive just me might
     mine must my myself of on onto or our ours please she should so some somebody someone something
     than that the their them then there these they this those to too until us very was wasnt we
-    were what whats when where whether which while who whom whose why will with wont would you
+    were what whats when where whether which while who whom whose why with wont would you
     your youre yours yourself hi hello thanks want wanted wants wanna need needed like trying
     looking wondering really already still`),
   lightWords: wordSet(`
@@ -53,7 +53,7 @@ export const english: Grammar = {
     obtain off official old one online other out over own paper papers paperwork per person place
     procedure process processing put ready recently request requesting requirements secure see send
     service services set since someones soon start submit take tell thing things time today try two
-    under up urgent use used using via way week without year years yesterday yet`),
+    under up urgent use used using via way week will without year years yesterday yet`),
   actionWords: wordSet(`
     approval authorisation authorization book calculate calculator cancel card certificate certification change check
     claim clearance contact cost expired expiring fee file filing letter licence license login logon lost manage notice open order pay
