@@ -15,6 +15,8 @@ const letters = (key: string) => key.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 
 /** Which of the `known` keys an unknown one may stand for. */
 export function keysMeant(key: string, known: string[]): string[] {
+  const same = known.filter((it) => letters(it) === letters(key));
+  if (same.length > 0) return same;
   const column = columnNamed(key);
   return known.filter(
     (it) => isMisspelling(letters(key), letters(it)) || (it === column && GUARD.test(it)),

@@ -21,6 +21,9 @@ interface ChoiceProps<Value extends string> extends FieldText {
   children?: ReactNode;
 }
 
+/** Beside a paragraph, the box stands at its first line. */
+const LONG_OPTION = 80;
+
 const ONE = {
   group: 'radiogroup',
   role: 'radio',
@@ -63,6 +66,7 @@ export function Choice<Value extends string>({
         {options.map((option, index) => {
           const checked = [value].flat().some((chosen) => chosen === option.value);
           const look = checked ? 'border-brand bg-brand-soft' : 'border-line bg-card';
+          const align = option.label.length > LONG_OPTION ? '' : 'items-center';
           return (
             <Touchable
               key={option.value}
@@ -70,7 +74,7 @@ export function Choice<Value extends string>({
               role={kind.role}
               aria-checked={checked}
               onPress={() => onChange(option.value)}
-              className={`flex-row gap-3 rounded-field border px-3 py-2.5 ${look}`}
+              className={`flex-row gap-3 rounded-field border px-3 py-2.5 ${align} ${look}`}
             >
               <Icon name={checked ? kind.on : kind.off} color={checked ? 'brand' : 'outline'} />
               <Text className="flex-1">{option.label}</Text>
