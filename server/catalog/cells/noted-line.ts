@@ -29,6 +29,7 @@ const CONDITION =
 const IDLE_WORDS =
   /\b(?:only|show[ns]?|ask(?:ed)?|needed|required|solo|mostrar|se pide|(?:requerid|obligatori)[oa])\b|,/g;
 const STRAY_CONDITION = /(?<!\p{L})(?:iff?|when|unless|si|cuando)[ :]+([^\]]+?)[.)\]]*$/iu;
+const LONGEST_STRAY = 300;
 export const STOPS = /^(?:stops?|impide)$/;
 
 /** The condition in a pair of brackets, if they hold one, and the words that lead it. */
@@ -49,7 +50,7 @@ function conditionIn(text: string, isSquare: boolean, { questions, locale }: Wor
 
 /** A rule that is left in a line's words would be shown to everybody, and apply to nobody. */
 function refuseStrayRule(words: string, { questions, locale }: Wording) {
-  const clause = STRAY_CONDITION.exec(words)?.[1];
+  const clause = STRAY_CONDITION.exec(words.slice(-LONGEST_STRAY))?.[1];
   if (clause && isRule(clause, questions, locale)) {
     throw new Error(`Write its condition in square brackets, as [if ${clause}]`);
   }
@@ -76,7 +77,8 @@ function readLine(line: string, wording: Wording): NotedLine {
     .replace(/ ?\(([^()]+)\)$/, (typed, remark: string) =>
       takeCondition(remark, false) ? '' : typed,
     );
-  if (/\[[^\]]*$/.test(label)) throw new Error('A square bracket is not closed');
+  if (label.lastIndexOf('[') > label.lastIndexOf(']'))
+    throw new Error('A square bracket is not closed');
   if (!label.trim() && rules.length > 0 && notes.length === 0) {
     throw new Error('A condition goes on the same line as what it is for');
   }
