@@ -8,6 +8,8 @@ export interface Character {
   isBold: boolean;
   /** In radians. */
   angle: number;
+  /** The file names no character for the glyph, so `text` is only the glyph's number. */
+  isUnnamed: boolean;
 }
 
 const RECT_BYTES = 16;
@@ -33,6 +35,7 @@ export function readCharacters(document: PDFiumDocument, index: number): Charact
         box: [side(0), side(3), side(2), side(1)],
         isBold: native._FPDFText_GetFontWeight(text, at) >= BOLD,
         angle: native._FPDFText_GetCharAngle(text, at),
+        isUnnamed: native._FPDFText_HasUnicodeMapError(text, at) === 1,
       };
     });
   } finally {

@@ -12,6 +12,7 @@ export type Native = Record<
   | '_FPDFText_GetLooseCharBox'
   | '_FPDFText_GetFontWeight'
   | '_FPDFText_GetCharAngle'
+  | '_FPDFText_HasUnicodeMapError'
   | '_FORM_OnAfterLoadPage'
   | '_FORM_OnBeforeClosePage'
   | '_FPDFPage_Flatten'

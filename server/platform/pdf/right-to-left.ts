@@ -17,13 +17,17 @@ export const RIGHT_TO_LEFT = /(?=\p{L})[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 function readClusters(line: Character[]): Cluster[] {
   const clusters: Cluster[] = [];
   let space = '';
-  for (const { text, box } of line) {
+  // Some programs put a whole word on one of its glyphs, and nothing on the others.
+  for (const { text, box } of line.filter(({ isUnnamed }) => !isUnnamed)) {
     const [left, , right] = box;
     const previous = clusters.at(-1);
     if (text === ' ') {
       space = text;
       continue;
     }
+    // PDFium forgets that a glyph had no name once it has turned a word round it.
+    const isInWord = previous && left > previous.left && right < previous.right;
+    if (isInWord && /\p{Sk}|\p{Lm}/u.test(text) && !RIGHT_TO_LEFT.test(text)) continue;
     // PDFium turns such text round letter by letter, also inside a cluster, where it was in order.
     if (previous?.left !== left)
       clusters.push({ text, left, right, previous, followsSpace: Boolean(space) });
@@ -37,12 +41,14 @@ function readClusters(line: Character[]): Cluster[] {
 /** The spaces that PDFium infers have no place of their own, so they are found again. */
 function isSpaced(left: Cluster, right: Cluster): boolean {
   if (right.previous === left) return Boolean(right.followsSpace);
-  return left.previous === right ? Boolean(left.followsSpace) : right.left - left.right > 1;
+  return left.previous === right
+    ? Boolean(left.followsSpace)
+    : right.left - left.right > 1 || right.left === left.left;
 }
 
 const fromLeftToRight = (line: Character[]) =>
   readClusters(line)
-    .sort((a, b) => a.left - b.left)
+    .sort((a, b) => a.left - b.left || b.text.length - a.text.length)
     .flatMap((cluster, at, all) => {
       const before = all[at - 1];
       return before && isSpaced(before, cluster) ? [{ ...cluster, text: ' ' }, cluster] : cluster;

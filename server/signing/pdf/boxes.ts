@@ -81,7 +81,7 @@ export function readBoxes(file: PdfFile, pages: Page[], fields: Field[]): FormBo
     ),
   );
 
-  function widgetsOf({ widgets, isSignature }: Field): Widget[] {
+  function widgetsOf({ widgets, type, isSignature }: Field): Widget[] {
     const [width, height] = SMALLEST[isSignature ? 'signature' : 'other'];
     return widgets.flatMap(({ entry: ref, dict }, index) => {
       const page = pageOf.get(dict);
@@ -89,7 +89,8 @@ export function readBoxes(file: PdfFile, pages: Page[], fields: Field[]): FormBo
       const box = annotationBox(file, page, dict);
       const shown = intersect(box, viewBox(page));
       if (widthOf(shown) < width || heightOf(shown) < height) return [];
-      const state = stateOf(file, dict) ?? (widgets.length > 1 ? String(index) : 'Yes');
+      const drawn = type === 'Btn' ? stateOf(file, dict) : undefined;
+      const state = drawn ?? (widgets.length > 1 ? String(index) : 'Yes');
       return { ref, dict, page, box, state };
     });
   }

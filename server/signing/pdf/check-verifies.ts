@@ -3,23 +3,28 @@ import { verifyPdf } from '../verify/verify-pdf';
 import type { SignableDocument } from './open-signable';
 import { Refused } from './refusals';
 
+/** A signature that the form no longer lists takes an earlier revision, so only then are the bytes searched. */
+const hasSignatures = ({ file, signatures }: SignableDocument) =>
+  signatures > 0 ||
+  ((file.repaired || file.sections.length > 1) && findSignatures(file).length > 0);
+
 /** Only the signatures that a file came with can keep a new one from verifying. */
 export async function checkVerifies(
-  { file }: SignableDocument,
+  document: SignableDocument,
   signed: Uint8Array,
   roots: string[],
 ) {
-  if (findSignatures(file).length === 0) return;
+  if (!hasSignatures(document)) return;
   const { valid, signatures } = await verifyPdf({ pdf: signed, roots });
   if (!valid)
     throw wouldNotVerify(signatures.findLast(({ status }) => status === 'changed')?.problem);
 }
 
 /** The same, as far as it can be told before signing. */
-export async function checkWouldVerify({ file }: SignableDocument, roots: string[]) {
-  if (findSignatures(file).length === 0) return;
+export async function checkWouldVerify(document: SignableDocument, roots: string[]) {
+  if (!hasSignatures(document)) return;
   const { verdict, signatures } = await verifyPdf({
-    pdf: file.bytes,
+    pdf: document.file.bytes,
     roots,
     trustsNextSignature: true,
   });

@@ -44,25 +44,26 @@ export function readFields(
       return { entry, dict };
     });
 
-  const visit = (node: Listed, path: Value[], inheritedType: Value) => {
-    const names = [...path, file.get(node.dict, 'T')];
+  const visit = (node: Listed, path: string[], inheritedType: Value, depth: number) => {
+    const own = file.get(node.dict, 'T');
+    const names = own === null ? path : [...path, readText(own)];
     const type = file.get(node.dict, 'FT') ?? inheritedType;
-    const kids = names.length < MAX_DEPTH ? listed(file.array(node.dict, 'Kids')) : [];
+    const kids = depth < MAX_DEPTH ? listed(file.array(node.dict, 'Kids')) : [];
     if (kids.some(({ dict }) => dict.has('T'))) {
-      for (const kid of kids) visit(kid, names, type);
+      for (const kid of kids) visit(kid, names, type, depth + 1);
       return;
     }
     const value = type === 'Sig' ? file.dict(node.dict, 'V') : undefined;
     fields.push({
       ...node,
-      name: names.filter(Boolean).map(readText).join('.'),
+      name: names.join('.'),
       type,
       isSignature: type === 'Sig',
       signature: value?.has('Contents') ? value : undefined,
       widgets: kids.length > 0 ? kids : [node],
     });
   };
-  for (const node of listed(roots)) visit(node, [], null);
+  for (const node of listed(roots)) visit(node, [], null, 1);
   return fields;
 }
 

@@ -1,7 +1,9 @@
 import { LongNumber, MalformedPdf, Ref, Stream, type Value } from './values';
 
+const NEEDS_CODE = /[^!-~]|[#%()/<>[\]{}]/;
+const code = (byte: string) => `#${Buffer.from(byte, 'latin1').toString('hex')}`;
 const name = (text: string) =>
-  `/${text.replace(/[^!-~]|[#%()/<>[\]{}]/g, (byte) => `#${Buffer.from(byte, 'latin1').toString('hex')}`)}`;
+  `/${NEEDS_CODE.test(text) ? text.replace(new RegExp(NEEDS_CODE, 'g'), code) : text}`;
 
 /** PDF has no exponents. */
 function number(value: number): string {
@@ -24,5 +26,7 @@ export function serialize(value: Value): string {
   if (Buffer.isBuffer(value)) return string(value);
   if (Array.isArray(value)) return `[${value.map(serialize).join(' ')}]`;
   if (value instanceof Stream) throw new MalformedPdf('A stream inside another object');
-  return `<<${Array.from(value, ([key, item]) => `${name(key)} ${serialize(item)}`).join(' ')}>>`;
+  let entries = '';
+  for (const [key, item] of value) entries += ` ${name(key)} ${serialize(item)}`;
+  return `<<${entries.slice(1)}>>`;
 }

@@ -53,11 +53,12 @@ export const textString = (text: string) =>
 /** PDFDocEncoding from 0x80 to 0xa0, where it differs from Latin-1. */
 const DOC_ENCODING = '•†‡…—–ƒ⁄‹›−‰„“”‘’‚™ﬁﬂŁŒŠŸŽıłœšž\ufffd€';
 
+const UTF_16 = new TextDecoder('utf-16be');
+
 export function readText(value: Value): string {
   if (!Buffer.isBuffer(value)) return '';
-  const mark = value.toString('hex', 0, 3);
-  if (mark.startsWith('feff')) return new TextDecoder('utf-16be').decode(value);
-  if (mark === 'efbbbf') return value.toString('utf8', 3);
+  if (value[0] === 0xfe && value[1] === 0xff) return UTF_16.decode(value);
+  if (value[0] === 0xef && value[1] === 0xbb && value[2] === 0xbf) return value.toString('utf8', 3);
   return value
     .toString('latin1')
     .replace(/[\x80-\xa0]/g, (byte) => DOC_ENCODING.charAt(byte.charCodeAt(0) - 0x80));
