@@ -12,7 +12,7 @@ import { procedureVersion } from '../../catalog';
 import { sha256, type Context } from '../../platform';
 import { identityAt, isSamePerson, type Identity } from '../signer-identity';
 
-export const FIRST_EDITION = 'application';
+const FIRST_EDITION = 'application';
 
 /** A version of a case's application that is not filed yet: the draft, or a correction. */
 export interface Edition {

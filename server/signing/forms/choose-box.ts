@@ -31,7 +31,7 @@ const isSignedOver = ({ boxes }: SignableDocument, { widgets: [{ page, box }] }:
       other.box.every((side, at) => Math.abs(side - (box[at] ?? 0)) < 1),
   );
 
-export function isFree(document: SignableDocument, box: FormBox): boolean {
+function isFree(document: SignableDocument, box: FormBox): boolean {
   if (box.kind === 'signature')
     return !box.field.signature && !document.restrictions.locks(box.name);
   return (

@@ -93,3 +93,14 @@ it('takes cells whose last two stand apart for an amount, and a prompt for no op
     { options: ['Tactic'] },
   ]);
 });
+
+it('makes one date of the blanks in “a __ de __ de 20__”', async () => {
+  const print = [
+    ['En Cobán, a', 72, 700],
+    ['de', 160, 700],
+    ['de 20', 260, 700],
+  ];
+  expect(
+    await questionsOf([box(125, 698, 30), box(175, 698, 80), box(287, 698, 30)], print),
+  ).toMatchObject([{ label: 'Fecha', type: 'date' }]);
+});

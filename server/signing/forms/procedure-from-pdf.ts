@@ -60,11 +60,11 @@ function titleOf({ file }: SignableDocument, blanks: Blank[]): string | undefine
       ({ text, box }) =>
         isWords(text) &&
         ![HEADING, REMARK].some((words) => words.test(text)) &&
-        /^\p{Lu}[^?:]{0,160}[^.:?]$/u.test(text) &&
+        /^[\p{Lu}\d][^?:]{0,160}[^.:?]$/u.test(text) &&
         box[1] > (page?.height ?? 0) * 0.7,
     )
     .sort((a, b) => weightOf(b) - weightOf(a));
-  const title = isWords(stated) ? stated : largest?.text;
+  const title = isWords(stated) || /^(\d+ )?form \S+$/i.test(stated) ? stated : largest?.text;
   return title && shortened(calmed(title), 200);
 }
 

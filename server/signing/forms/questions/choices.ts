@@ -94,7 +94,10 @@ function tickOf(blank: Blank): Tick {
     const name = wordsOfName(ownName(field.name));
     return { blank, option: printed ?? (saysSomething(name) ? readWording(name) : wording) };
   }
-  const sentences = wording.sentences.flatMap((text) => text.split(/(?<=[?)]):? (?=\p{Lu})/u));
+  const said = wording.sentences.flatMap((text) => text.split(/(?<=[?)]):? (?=\p{Lu})/u));
+  // What follows a Yes or a No says where to go next.
+  const answer = said.findLastIndex((text) => /^(yes|s[ií]|no)($|[/,(]| \()/i.test(text));
+  const sentences = answer > 0 ? said.slice(0, answer + 1) : said;
   const last = sentences.at(-1)?.replace(/^(select|check) (?=yes|no)/i, '') ?? '';
   const start = (text = '') => text.toLowerCase().replace(/\P{L}/gu, '').slice(0, 8);
   const isAllOption =
@@ -107,7 +110,8 @@ function tickOf(blank: Blank): Tick {
   return { blank, option, asked: { item: wording.item, sentences: asked, detail } };
 }
 
-const stemOf = ({ blank }: Tick) => blank.field.name.replace(/\[\d+\]$/, '');
+const stemOf = ({ blank }: Tick) => ownName(blank.field.name).replace(/\[\d+\]$/, '');
+const parentOf = ({ blank }: Tick) => blank.field.name.replace(/[^.]*$/, '');
 const stateOf = ({ blank }: Tick) => blank.field.widgets[0].state;
 const itemOf = ({ blank }: Tick) =>
   blank.source === 'description' ? blank.wording.item : undefined;
@@ -121,8 +125,8 @@ function belongsTo(list: Tick[], tick: Tick): boolean {
   const [first = tick, last = first] = [list[0], list.at(-1)];
   const { page, box, caption } = tick.blank;
   if (page !== last.blank.page) return false;
-  if (areSiblings([...list, tick])) return true;
   const isNear = last.blank.box[1] - box[3] < MAX_DROP;
+  if (areSiblings([...list, tick]) && (isNear || parentOf(tick) === parentOf(last))) return true;
   const repeats = list.some(({ option }) => optionText(option) === optionText(tick.option));
   if (!isNear || repeats || (list.length > 1 && areSiblings(list))) return false;
   if (matches(YES, first) || matches(NO, first)) {
@@ -143,11 +147,9 @@ function belongsTo(list: Tick[], tick: Tick): boolean {
 function listOfTicks([first, ...others]: [Tick, ...Tick[]], yes: string): Question {
   const { blank } = first;
   if (others.length === 0) {
-    const isBare =
-      !first.asked &&
-      optionText(first.option).length < 12 &&
-      /[?:]$/.test(blank.caption?.text ?? '') &&
-      blank.source === 'print';
+    const isNumber = !/\p{L}/u.test(optionText(first.option));
+    const isShort = optionText(first.option).length < 12 && /[?:]$/.test(blank.caption?.text ?? '');
+    const isBare = blank.source === 'print' && (isNumber || isShort);
     const lead = first.asked ?? (isBare ? blank.wording : undefined);
     const said = first.option.sentences;
     const wording = !lead

@@ -37,10 +37,20 @@ function partOf({ field, caption }: Blank): string | undefined {
   return part === 'YYYY' && field.maxLength === 2 ? 'YY' : part;
 }
 
+/** The format of a date in a sentence: "a __ de __ de 20__", or "this __ day of __, 20__". */
+export function spelledOutFormat([day, month, year]: Blank[]): string | undefined {
+  if (!day || !month || !year) return undefined;
+  const between = `${day.sheet.textBetween(day.box, month.box)}|${day.sheet.textBetween(month.box, year.box)}`;
+  const found = /^(?:de\|del?|day of\|)\W*(20)?$/i.exec(between);
+  return found ? `DD/MM/${found[1] ? 'YY' : 'YYYY'}` : undefined;
+}
+
 /** The format of three boxes in a row, if they are one date. */
 export function splitDateFormat(row: Blank[], locale: string): string | undefined {
   const [first] = row;
   if (!first || row.length !== 3) return undefined;
+  const spelledOut = spelledOutFormat(row);
+  if (spelledOut) return spelledOut;
   const parts = row.map(partOf);
   if (parts.every(Boolean) && new Set(parts.map((part) => part?.[0])).size === 3)
     return parts.join('/');

@@ -1,12 +1,13 @@
+import { languageOf } from '@govproc/core/language';
 import { hasFlag } from '../../pdf/boxes';
 import { heightOf, widthOf } from '../../pdf/geometry';
 import type { PdfFile } from '../../pdf/syntax/pdf-file';
 import { labelOf, ownName, readWording, withoutAsides, type Wording } from '../reading/describe';
-import { onOneRow } from '../reading/print';
+import { centreOf, onOneRow } from '../reading/print';
 import type { Blank } from '../reading/read-blanks';
-import { AMOUNT, CENTS, DATE_PARTS, EMAIL } from '../reading/words';
+import { AMOUNT, CENTS, DATE_PARTS, EMAIL, IDENTIFIER } from '../reading/words';
 import { cellsOf } from '../template-values';
-import { dateFormatOf, splitDateFormat } from './dates';
+import { dateFormatOf, spelledOutFormat, splitDateFormat } from './dates';
 import { namesOf, type Question } from './question';
 
 /** In points: the room for a dash or a slash between the parts of a number. */
@@ -21,7 +22,8 @@ const saysTheSame = (a: Blank, b: Blank) =>
 
 function continuesNumber(a: Blank, b: Blank): boolean {
   const isShort = [a, b].every(({ field }) => (cellsOf(field) ?? Infinity) <= LONGEST_PART);
-  if (!isShort || !isNextTo(a, b, GAP) || a.sheet.hasWordsBetween(a.box, b.box)) return false;
+  if (!isShort || !isNextTo(a, b, GAP) || /\p{L}{2}/u.test(a.sheet.textBetween(a.box, b.box)))
+    return false;
   if (saysTheSame(a, b)) return true;
   if (b.source === 'description') {
     const countsDigits = [a, b].every(({ field }) =>
@@ -50,6 +52,12 @@ function chainFrom(first: Blank, nearby: Blank[], continues: (a: Blank, b: Blank
   return chain;
 }
 
+/** A date in a sentence may have no words before it but "on" or "a". */
+function inWords([{ wording }]: Question['blanks'], locale: string): Wording {
+  const isBare = wording.sentences.join().length < 12;
+  return isBare ? { sentences: [languageOf(locale) === 'es' ? 'Fecha' : 'Date'] } : wording;
+}
+
 /** The wording of a date's first box, less the name of its part. */
 function dateWording([first, , last = first]: Question['blanks']): Wording {
   const isPart = (text: string) =>
@@ -68,10 +76,11 @@ function dateWording([first, , last = first]: Question['blanks']): Wording {
 
 /** Whether the last two digits stand apart from a long row of cells, or after boxes of three. */
 function endsInCents(blanks: Blank[]): boolean {
-  const gaps = blanks.slice(1).map(({ box }, at) => box[0] - (blanks[at]?.box[2] ?? 0));
+  const centres = blanks.map(({ box }) => centreOf(box));
+  const gaps = centres.slice(1).map((centre, at) => centre - (centres[at] ?? 0));
   const lengths = blanks.map(({ field }) => cellsOf(field)).join('');
   const [before = 0, point = 0, after = 0] = gaps.slice(-3);
-  return /^1{7,}$/.test(lengths) ? point > Math.max(before, after) + 1 : /^[1-3]3+2$/.test(lengths);
+  return /^1{7,}$/.test(lengths) ? point > (before + after) / 2 + 1 : /^[1-3]3+2$/.test(lengths);
 }
 
 function splitQuestion(blanks: Question['blanks']): Question {
@@ -81,14 +90,19 @@ function splitQuestion(blanks: Question['blanks']): Question {
   const { field: last } = blanks.at(-1) ?? blanks[0];
   const saysCents =
     cellsOf(last) === 2 && CENTS.test(`${last.description} ${last.name.replace(/_/g, ' ')}`);
-  const decimals = saysCents || endsInCents(blanks) ? 2 : 0;
+  const subject = withoutAsides(wording.sentences[0] ?? '');
+  const mayBeAmount = (wording.item || AMOUNT.test(subject)) && !IDENTIFIER.test(subject);
+  const decimals = saysCents || (mayBeAmount && endsInCents(blanks)) ? 2 : 0;
   if (digits > 15 || (!decimals && !AMOUNT.test(wording.sentences[0] ?? ''))) {
     const format = isEmail(wording) ? 'email' : undefined;
     return { blanks, wording, input: { type: 'text', max: digits, format }, fills: [{ into }] };
   }
   const max = (10 ** digits - 1) / 10 ** decimals;
   const input = { type: 'number', format: decimals ? 'money' : 'integer', min: 0, max } as const;
-  return { blanks, wording, input, fills: [{ into, decimals }] };
+  const doubt = saysCents
+    ? undefined
+    : `Its boxes seem to hold an amount ${decimals ? 'with' : 'without'} cents.`;
+  return { blanks, wording, input, fills: [{ into, decimals }], doubt };
 }
 
 function isEmail({ sentences }: Wording) {
@@ -136,7 +150,7 @@ export function writtenQuestions(file: PdfFile, blanks: Blank[], locale: string)
     const question: Question = dateFormat
       ? {
           blanks: three,
-          wording: dateWording(three),
+          wording: spelledOutFormat(three) ? inWords(three, locale) : dateWording(three),
           input: { type: 'date' },
           fills: [{ into: namesOf(three), dateFormat }],
         }

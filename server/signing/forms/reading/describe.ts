@@ -31,8 +31,7 @@ export const ownName = (name: string) =>
 export const saysSomething = (text: string) =>
   /\p{L}/u.test(wordsOfName(text).replace(MACHINE_WORDS, '')) || /\p{Lo}/u.test(text);
 
-export const capitalized = (text: string) =>
-  text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+const capitalized = (text: string) => text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 
 /** Capitals shout on a screen. One word of them among others, or one with no vowel, is initials. */
 export function calmed(text: string): string {
@@ -72,6 +71,7 @@ const trimmed = (sentence: string) =>
   sentence
     .replace(/\s+/g, ' ')
     .replace(/^[\s*•,.;{-]+|^\(?[a-z]\) |(?: check ?box| ?\[\d+\]| Row ?\d+)?[\s.:*,$€]*$/gi, '')
+    .replace(/^[a-z] (?=\p{Lu}\p{Ll})/u, '')
     .replace(/^\(([^()]*)\)(?=:|$)/, '$1')
     .replace(/(?<=\p{L}) ?\(\d{1,2}\)/gu, '')
     .replace(/^enter (?:first|last) \w+ digits of /i, '');

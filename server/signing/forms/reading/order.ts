@@ -33,7 +33,13 @@ export function hasColumns(page: Page, inFormOrder: Placed[], print: { box: Box 
   const sides = inFormOrder.map(({ box }) => box[2] > middle + 8);
   const crossings = sides.filter((side, at) => at > 0 && side !== sides[at - 1]).length;
   const onRight = sides.filter(Boolean).length;
-  return Math.min(onRight, sides.length - onRight) >= 4 && crossings <= sides.length / 5;
+  // Columns that run on by themselves rarely have their boxes on the same rows.
+  const left = inFormOrder.filter((_, at) => !sides[at]);
+  const paired = inFormOrder.filter(
+    ({ box }, at) => sides[at] && left.some((other) => Math.abs(other.box[1] - box[1]) < 2),
+  );
+  const isByColumn = crossings <= sides.length / 5 || paired.length < onRight / 4;
+  return Math.min(onRight, left.length) >= 4 && isByColumn;
 }
 
 export function inReadingOrder<Item extends Placed>(items: Item[], columned: Set<Page>): Item[] {

@@ -33,8 +33,9 @@ export interface Places {
   others: Box[];
 }
 
-const OPENS_ITEM = /^\(?(\d{1,2}\.?[A-Za-z]?\d?|[A-Za-z])[.)](\s|$)|^\d{1,2}[a-z]?\s\p{Lu}\p{Ll}/u;
-const ITEM_ALONE = /^\(?(\d{1,2}\.?[A-Za-z]?\d?[.)]?|[A-Za-z][.)])$/;
+const OPENS_ITEM =
+  /^\(?(\d{1,2}\.?[A-Za-z]?\d?|[A-Za-z])[.)](\s|$)|^(\d{1,2}[a-z]?|[a-z])(\s\p{Lu}\p{L}|$)/u;
+const ITEM_ALONE = /^\(?(\d{1,2}\.?[A-Za-z]?\d?[.)]?|[A-Za-z][.)]|[a-z])$/;
 /** Tick boxes, arrows and bullets that are typed as characters. */
 const ORNAMENT = /[\p{Co}\p{Cc}\u2500-\u27bf\ufffd\ufffe[\]]/u;
 /** In radians: italics may lean this much. A watermark or a note in the margin is turned further. */
@@ -85,8 +86,8 @@ function phrasesOf(characters: Character[], page: Page, { ticks, others }: Place
     // The captions of a row of boxes may all but touch.
     const startsOver = (place: Box) =>
       Math.abs(place[0] - box[0]) < 3 && Math.abs(place[3] - box[1]) < 6;
-    const isNextCaption =
-      gap > heightOf(box) / 3 && /\p{Lu}/u.test(text) && others.some(startsOver);
+    const isApart = gap > heightOf(box) / 3 || last?.text.endsWith(':');
+    const isNextCaption = isApart && /\p{Lu}/u.test(text) && others.some(startsOver);
     if (carriesOn && !isNextCaption && (gap < 4 || !places.some(isParted))) {
       last.text += space + text;
       last.firstLine = last.lastLine = last.box = unite(last.box, box);
@@ -110,8 +111,9 @@ function carriesOn(above: Caption, next: Caption, { ticks, others }: Places, rul
   const opensNext = (tick: Box) =>
     onOneRow(tick, next.box) && Math.abs(next.box[0] - tick[2]) < 12 && tick[3] < lastLine[1] + 3;
   if (OPENS_ITEM.test(next.text) || text.endsWith(':') || ticks.some(opensNext)) return false;
+  const hasEnded = widthOf(lastLine) < 0.6 * Math.min(widthOf(above.box), widthOf(next.box));
   const isCapital = /^\p{Lu}/u.test(next.text);
-  if (/^(yes|no|s[ií])$/i.test(text) || (HEADING.test(text) && isCapital)) return false;
+  if (hasEnded || /^(yes|no|s[ií])$/i.test(text) || (HEADING.test(text) && isCapital)) return false;
   // A line that leads to a box of its own is complete.
   const endsRow = (line: Box, other: Box, reach: number) =>
     others.some((box) => follows(line, reach)(box) && !onOneRow(box, other));

@@ -41,7 +41,7 @@ function likelyHeadings(sheet: Sheet): Caption[] {
   return sheet.captions.filter(
     (caption) =>
       (standsOut(caption, sheet.print) || NUMBERED_CAPITALS.test(caption.text)) &&
-      /^[\p{Lu}\d].{3,60}[^.?,]$/u.test(caption.text) &&
+      /^(\p{Lu}.{3,60}|\d{1,2}\b.{3,120})[^.?,]$/u.test(caption.text) &&
       /\p{L}{4}/u.test(caption.text) &&
       !/^(instruc|not[ei]|privacy|important|aviso|nota)/i.test(caption.text) &&
       caption.box[0] < sheet.page.width * 0.55 &&

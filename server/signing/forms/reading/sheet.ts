@@ -108,9 +108,12 @@ export class Sheet {
     return (isNearer ? left : above)?.caption;
   }
 
-  /** Whether words are printed between two boxes of a row. */
-  hasWordsBetween = (a: Box, b: Box) =>
-    this.free.some(({ box }) => onOneRow(box, a) && box[0] > a[2] - 2 && box[2] < b[0] + 2);
+  /** What is printed between two boxes of a row. */
+  textBetween = (a: Box, b: Box) =>
+    this.captions
+      .filter(({ box }) => onOneRow(box, a) && box[0] > a[2] - 4 && box[2] < b[0] + 4)
+      .map(({ text }) => text)
+      .join(' ');
 
   hasBoxBeside = (box: Box) => this.places.some((place) => onOneRow(place, box));
 

@@ -18,7 +18,7 @@ export const OFFICE_USE = anyOf(
 );
 /** The headings of the part that a court or an agency writes in answer. */
 export const RULING =
-  /^(order|decree|findings( of fact)?|certification by (the )?clerk|resoluci[oó]n|diligencia)$/i;
+  /^(order|decree|findings( of fact)?|\w+ by (the )?(clerk|judge)|resoluci[oó]n|diligencia)$/i;
 /** People who fill in a part of somebody else's form. */
 export const THIRD_PARTY = anyOf(
   'witness(?:es)?|notary|presiding judge|preparer|interpreter|alternat\\w+ signer|testigos?|notari[oa]|int[ée]rprete',
@@ -41,6 +41,9 @@ export const DATE_PARTS = {
   YYYY: anyOf('year|yyyy|yy|aaaa|a[ñn]o|ann[ée]e|jahr'),
 };
 export const AMOUNT = anyOf('amount|income|value|how much|cost|rate|cents|importe|monto|centavos');
+export const IDENTIFIER = anyOf(
+  'number|no|ssn|code|id|account|(?:tele)?phone|zip|date|n[uú]mero|c[oó]digo|cuenta|tel[eé]fono|fecha|ni[ef]|dni',
+);
 export const CENTS = anyOf('cents|centavos|c[ée]ntimos');
 export const EMAIL = anyOf('e-? ?mail|correo electr[oó]nico|courriel');
 
@@ -81,7 +84,7 @@ export const STAGE_DIRECTION = new RegExp(
     '(?:read|see) .*(?:above|below)$',
     'see instructions',
     '(?:page|p[aá]gina|line|row|l[ií]nea):? (?:\\d+|one|two|three|four|five|six)(?: (?:of|de) \\d+)?$',
-    '(?:\\d+|one) (?:characters?|digits?)(?: max\\w*)?$',
+    '(?:enter )?(?:\\d+|one) (?:characters?|digits?)(?: max\\w*)?$',
     '(?:enter |the )*(?:first |last |middle |second |next )*(?:\\d+|one|two|three|four|five|six|nine|ten)[- ](?:digit|number)',
     '(?:enter )?digits only',
     'enter (?:the )?(?:date )?(?:as|in the format) ',
@@ -93,4 +96,4 @@ export const STAGE_DIRECTION = new RegExp(
 
 /** The names that form editors give by themselves. */
 export const MACHINE_WORDS =
-  /\b(?:undefined|untitled|text|texto|txt|field|campo|champ|de|check|box|checkbox|chk|cb|casilla|verificaci[oó]n|radio|button|btn|list|group|grupo|dropdown|combo|choice|fill|toggle|form|subform|page|row|cell|table|numeric|on|off|\p{L}{1,2}|\d+)\b/giu;
+  /\b(?:undefined|untitled|text|texto|txt|field|campo|champ|de|check|box|checkbox|chk|cb|casilla|verificaci[oó]n|radio|button|btn|list|group|grupo|opci[oó]n|opciones|options?|dropdown|combo|choice|fill|toggle|form|subform|page|row|cell|table|numeric|on|off|\p{L}{1,2}|\d+)\b/giu;

@@ -43,7 +43,7 @@ export function subsetWith(font: Font, glyphs: Glyph[]): FontSubset {
 }
 
 /** Some glyphs of one font, to be embedded as PDF/A asks. */
-export class FontSubset {
+class FontSubset {
   /** By glyph, the PDF string that shows it. */
   readonly codes = new Map<number, string>();
   private readonly advances: number[];
