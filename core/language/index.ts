@@ -8,6 +8,7 @@ export function languageOf(locale: string | null | undefined): Language {
 
 /** Lower case without accents, for comparing text the way people type it. */
 export function fold(text: string): string {
+  if (!/[^\t -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

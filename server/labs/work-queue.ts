@@ -86,7 +86,9 @@ async function readClaimed(ctx: Context, row: ExtractionRow, stopping: AbortSign
     if (stopping.aborted) return await putBack(row.attempts - 1);
     const isTooHeavy = /^worker_(timeout|memory)$/.test(errorCode(err) ?? '');
     const failure = isTooHeavy ? 'interrupted' : failureOf(err);
-    if (!failure) ctx.log.error({ err }, 'reading a lab report failed');
+    // Its owner may delete a report while it is being read.
+    if (!failure && errorCode(err) !== 'not_found')
+      ctx.log.error({ err }, 'reading a lab report failed');
     await (failure ? end({ status: 'failed', failure }) : putBack(row.attempts));
   } finally {
     clearInterval(renewal);

@@ -37,12 +37,12 @@ export function columnsOf(titles: Row, rows: Row[], among: number[]): Columns {
   const sample = rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE) === 0);
   const cellsIn = (index: number) =>
     sample.flatMap((row) => (row[index] === '' ? [] : (row[index] ?? [])));
-  // "Name" may be the patient's, and "Lab" the test's.
+  // "Name" may be the patient's, and "Lab" or "Measurement" the test's.
   const name = best(among, (index) => {
     const [role, cells] = [roleOf(titles[index]), cellsIn(index)];
     const words = cells.filter((cell) => !isFigure(cell) && !isDate(cell)).length;
     const tests = cells.filter(isTest).length;
-    if (role && !/name|lab|section|code/.test(role)) return -Infinity;
+    if (role && !/name|lab|section|code|value/.test(role)) return -Infinity;
     if (role !== 'name' && tests === 0) return role || words === 0 || titles[index] ? -Infinity : 0;
     return role === 'name' ? 1.5 * tests + 1 : tests - (role ? 0.3 * words : 0);
   });

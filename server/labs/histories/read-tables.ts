@@ -64,6 +64,9 @@ const readList: Reader = (table, sheet, history) => {
   // A tab or a title may name the one test of a table.
   const title = [...table.above.flat().reverse(), sheet.section ?? ''].map(String).find(isTest);
   if (!columns.name && !title) return;
+  // With no header, only a test or a unit tells results from a list of medicines.
+  const hasTests = table.rows.some((row) => row.some(isTest));
+  if (table.header.length === 0 && !title && !hasTests && !columns.unit) return;
   const [previousDate, previous] = [true, false].map((wanted) =>
     columns.previous?.filter(
       (index) =>
@@ -84,7 +87,9 @@ const readList: Reader = (table, sheet, history) => {
     else if (heading) section = heading;
     const date = dates[index] || (isMerged ? dateAbove : '');
     dateAbove = dates[index] || dateAbove;
-    const name = textIn(row, columns.name) || (dates[index] ? nameAbove : '');
+    const kind = textIn(row, columns.section);
+    const unnamed = NOT_LAB.test(fold(kind)) ? kind : dates[index] ? nameAbove : '';
+    const name = textIn(row, columns.name) || unnamed;
     nameAbove = name;
     if (heading || !name) return;
     const details = detailsIn(row, columns);

@@ -147,3 +147,19 @@ test('a range in a title is kept, and one in another unit is not taken for the r
     'unclear',
   ]);
 });
+
+test('tests may stand under "Measurement", among vital signs and beside a tab of medicines', async () => {
+  const cells = (rows) => rows.map((row) => row.split('|').map((value) => ({ value })));
+  const report = await read(
+    await workbook({
+      Diary: cells([
+        'Date|Type|Measurement|Result|Unit',
+        '2025-03-14|Blood test|LDH|185|U/L',
+        '2025-03-21|Vitals||71.8 kg, 69 bpm|',
+      ]),
+      Medicines: cells(['Brand|Strength|Refills', 'Lipitor|40 mg|3', 'Glucophage|850 mg|2']),
+    }),
+  );
+  expect(resultsIn(report)).toEqual(['2025-03-14 LDH = 185 U/L']);
+  expect(report.leftOut.notLab).toBe(1);
+});

@@ -48,6 +48,7 @@ const roleOfText = remembered(5000, (title: string): Role | null => {
   const isTitleWord = (word: string) =>
     FILLER.test(word) || PATTERNS.some(({ pattern }) => pattern.test(word));
   if (!words.every(isTitleWord)) return null;
+  if (/^(?:type|tipo)$/.test(words.join(' '))) return 'section';
   if (/^labs?(?: name)?$/.test(words.join(' '))) return 'lab';
   if (words.includes('laboratorio') && words.length > 2) return 'name';
   return PATTERNS.find(({ pattern }) => words.some((word) => pattern.test(word)))?.role ?? null;

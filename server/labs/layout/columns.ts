@@ -17,7 +17,7 @@ const TITLES = {
   range: `(?:latest )?ref rng|${RANGE_LABEL}|normal(?:es)?|optimal(?: range)?|(?:fe)?males?|(?:wo)?men|hombres|varones|mujeres`,
   value: `(?:patient )?${RESULT_LABEL}|valores`,
   name: `(?:test|analyte|component|investigation|parameter|(?:bio)?marker|examination|assay)s?(?: (?:name|description))?|description|name
-    (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)`,
+    (?:nombre del? (?:la )?)?(?:pruebas?|examen(?:es)?|determinacion(?:es)?|analisis|analitos?|parametros?|estudios?|descripcion|magnitud)(?: (?:solicitad|realizad)[oa]s?)?`,
   unit: `units?|unidad(?:es)?(?: de medida)?|unid|uds?|uom|u\\.m`,
   flag: 'flags?|alertas?|indicador|marca',
   remark: 'status|estado|comments?|notes?|interpreta[tc]ion|observaciones',

@@ -186,6 +186,13 @@ export function datesDownIn(all: ParsedLine[], calendar: Calendar) {
     const own = headsOf(header, footer, openingDate(line)?.right ?? 0);
     const isHeaded = areTests(own, tokensOf(line));
     const goesOn = line.page === (rows.at(-1)?.line.page ?? -1) + 1 && own.length < 3;
+    // A header that is repeated overleaf may leave out the row of ranges.
+    const isRepeat = own.every(
+      ({ name }, at) => fullName(name) === fullName(heads[at]?.name ?? []),
+    );
+    const hasRanges = own.some(({ details }) => details.some(isRange));
+    const isSame = isRepeat && !hasRanges && line.page > (rows.at(-1)?.line.page ?? Infinity);
+    if (isHeaded && isSame) own.forEach((head, at) => (head.details = heads[at]?.details ?? []));
     heads = isHeaded ? own : goesOn ? heads : [];
     if (heads.length > 0) {
       const dated = lines.slice(start, end);

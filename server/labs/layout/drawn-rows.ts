@@ -19,6 +19,14 @@ export interface Cell extends Extent {
 /** Lines of one cell lie at most this many type sizes apart. */
 const LEADING = 1.75;
 
+/** In type sizes: things that lie closer than this are level, or line up. */
+export const SLACK = 0.2;
+
+export const textOf = ({ words }: Stroke) => words.map(({ text }) => text).join(' ');
+export const slackOf = ({ strokes }: Cell) => SLACK * (strokes.at(-1)?.size ?? 0);
+export const topOf = (cells: Cell[] = []) => Math.min(...cells.map(({ top }) => top));
+export const bottomOf = (cells: Cell[] = []) => Math.max(...cells.map(({ bottom }) => bottom));
+
 function strokesOf(words: Word[]): Stroke[] {
   const strokes: Stroke[] = [];
   for (const word of words) {

@@ -2,6 +2,7 @@ import { best } from '../pages/word';
 import type { Calendar } from './collection-date';
 import { type Column, columnOf } from './columns';
 import { apart } from './lines';
+import type { ParsedLine } from './panels';
 import { ownLinesBelow } from './ranges';
 import {
   canBeValue,
@@ -59,7 +60,7 @@ export function earlierInColumns(tail: Token[], columns: Column[], calendar: Cal
 }
 
 /** Whether a line is the wrapped end of a list of earlier results. */
-export const goesOnListing = (above: Token[], tokens: Token[]) =>
+const goesOnListing = (above: Token[], tokens: Token[]) =>
   above.some(opensEarlier) &&
   tokens.every(
     (token, at) =>
@@ -67,9 +68,19 @@ export const goesOnListing = (above: Token[], tokens: Token[]) =>
   );
 
 /** Whether a line is only a date and a result, which under a test is one of its earlier ones. */
-export function isDatedResult(tokens: Token[]): boolean {
+function isDatedResult(tokens: Token[]): boolean {
   const rest = tokens.filter(({ kind }) => !/date|unit|mark/.test(kind));
   return tokens[0]?.kind === 'date' && rest.length === 1 && rest.every(isValue);
+}
+
+/** Whether a line lists earlier results, given the lines between it and the row over it. */
+export function listsEarlier({ tokens }: ParsedLine, between: ParsedLine[], row?: Row): boolean {
+  if (goesOnListing(between.at(-1)?.tokens ?? [], tokens)) return true;
+  return (
+    row?.line.tokens[0]?.kind === 'word' &&
+    isDatedResult(tokens) &&
+    between.every((line) => isDatedResult(line.tokens) || line.tokens.some(opensEarlier))
+  );
 }
 
 /** The results after "Previous:", beside a row's own or on a line under it. */

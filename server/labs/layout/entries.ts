@@ -63,7 +63,8 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   if (following?.kind === 'unit' && following.after === 'space') {
     const isInName =
       OF_PROCEDURE.test(following.plain) && rest.some(({ kind }) => kind === 'number');
-    return !isInName && !(rest[1]?.kind === 'number' && isSetOff(rest[1]));
+    const isOfName = token.line.plain[following.from - 1] === '(' && hasOwnResult;
+    return !isInName && !isOfName && !(rest[1]?.kind === 'number' && isSetOff(rest[1]));
   }
   if (hasOwnResult || following?.kind === 'number') return false;
   if (next?.kind === 'limit' && next.after === 'colon') return false;

@@ -39,7 +39,14 @@ export function tidyName(printed: string): string {
   return unmarked !== flat && isKnown(flat) && !isKnown(unmarked) ? flat : unmarked;
 }
 
-export const nameOf = (tokens: Token[]) => tidyName(textOf(tokens));
+const tidied = new WeakMap<Token[], string>();
+
+/** Many rules ask for the name on one line. */
+export function nameOf(tokens: Token[]): string {
+  const name = tidied.get(tokens) ?? tidyName(textOf(tokens));
+  tidied.set(tokens, name);
+  return name;
+}
 
 /** "Women", "Borderline high", "Reference range": labels of a range, not tests. */
 export function isRangeLabel(name: string): boolean {

@@ -3,6 +3,7 @@ import { best, median } from '../pages/word';
 import { canNameTest, isKnown, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { type Row, titlesResults } from './rows';
+import { isRange } from './tokens';
 import { GUIDANCE } from './vocabulary';
 import { completeNames, nameOn } from './wrapped-names';
 
@@ -76,6 +77,11 @@ export function gatherNeighbours(rows: Row[]): void {
     if (row.name.length === 0 && !named && earlier && isSameHistory(earlier, row))
       row.name = earlier.name;
     if (row.name.length === 0) borrowName(row, previous, named);
+    // The range of a row that the end of its page cut in two is no range of the next.
+    const [rest] = between;
+    const isCut = earlier && earlier.line.page < row.line.page && earlier.columns.length > 0;
+    if (isCut && !named && rest?.tokens[0] && isRange(rest.tokens[0]))
+      earlier.below = between.splice(0, 1);
     const parting = partingOf(previous?.line, between, row.line);
     const at = named ? Math.min(parting.at, between.indexOf(named)) : parting.at;
     linesBefore.set(row, named ? between.slice(0, between.indexOf(named)) : between);

@@ -1,10 +1,10 @@
 import type { Calendar } from './collection-date';
 import { columnOf, headerAt } from './columns';
-import { earlierInColumns, goesOnListing, isDatedResult } from './earlier';
+import { earlierInColumns, listsEarlier } from './earlier';
 import type { Entry } from './entries';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { columnsFor, opensEarlier, type Result, resultsIn } from './results';
+import { columnsFor, type Result, resultsIn } from './results';
 import {
   NO_SETTING,
   type Setting,
@@ -14,7 +14,7 @@ import {
   specimenBeside,
   specimenUnder,
 } from './setting';
-import { clearBlanks, entriesUnder } from './table-entries';
+import { entriesUnder } from './table-entries';
 import { isRange, textOf, type Token } from './tokens';
 
 /** A line, or part of one, that has a result. */
@@ -100,16 +100,10 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       return;
     }
     const count = rows.length;
-    clearBlanks(line, setting.columns);
     line.entries = entriesUnder(setting.columns, line);
     const isScale = isGauge(line) && rows.at(-1)?.line === before && setting.columns.length === 0;
-    const isUnderTest =
-      rows.at(-1)?.below === loose && rows.at(-1)?.line.tokens[0]?.kind === 'word';
-    const isListed =
-      goesOnListing(loose.at(-1)?.tokens ?? [], line.tokens) ||
-      (isUnderTest &&
-        isDatedResult(line.tokens) &&
-        loose.every(({ tokens }) => isDatedResult(tokens) || tokens.some(opensEarlier)));
+    const previous = rows.at(-1);
+    const isListed = listsEarlier(line, loose, previous?.below === loose ? previous : undefined);
     for (const entry of isScale || isListed ? [] : line.entries) {
       const results = resultsOf(entry, setting, calendar, before);
       if (results.length === 0) continue;
@@ -133,7 +127,7 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       });
     }
     if (rows.length > count) return;
-    const last = loose.every(({ text }) => isMethod(text)) ? rows.at(-1) : undefined;
+    const last = loose.every(({ text }) => isMethod(text)) ? previous : undefined;
     const own = last?.below === loose && specimenUnder(last.line, line);
     loose.push(line);
     if (last && own) Object.assign(last, own);

@@ -55,7 +55,8 @@ export function specimenUnder(row: ParsedLine, note: ParsedLine): Partial<Settin
 /** Follows headings such as "Urinalysis", "Specimen: serum" and "Notes". */
 export function settingAfter(line: ParsedLine, setting: Setting): Setting {
   const { name = [] } = line.entries[0] ?? {};
-  const isGroup = !/[\t:]/.test(line.text) && line.tokens.length <= 9 && canNameTest(nameOf(name));
+  const isGroup =
+    !/[\t:]/.test(line.text) && line.tokens.length <= 9 && !!name[0] && canNameTest(nameOf(name));
   return sectionAfter(line, isGroup ? { ...setting, group: name } : setting);
 }
 

@@ -2,7 +2,7 @@ import { type Column, columnOf } from './columns';
 import { entriesOf, type Entry } from './entries';
 import { apart, plainIn, spansMatching } from './lines';
 import { parse, type ParsedLine } from './panels';
-import { byCell, type Token } from './tokens';
+import { byCell, isNumeric, type Token } from './tokens';
 
 /** A whole number in a cell before the column of names counts the rows, or is the test's code. */
 function opensWithItemNumber([first, next]: Token[], names: Column): boolean {
@@ -26,8 +26,30 @@ export function clearBlanks(line: ParsedLine, columns: Column[]): void {
   if (dashes.length > 0) parse(line);
 }
 
+/** Where cells touch, a result or range that stands under the next title opens a cell of its own. */
+function partCells(line: ParsedLine, columns: Column[]): void {
+  // A note is set in, and may end in a number anywhere.
+  const [first] = columns;
+  if (first?.line.page !== line.page || (line.tokens[0]?.left ?? 0) > first.left + 2 * line.size)
+    return;
+  const lastWord = line.tokens.findLastIndex(({ kind }) => kind === 'word');
+  const openings = line.tokens.filter((token, at) => {
+    const before = line.tokens[at - 1];
+    if (!before || at <= lastWord || token.after !== 'space') return false;
+    if (line.plain[token.from - 1] === '(') return false;
+    const column = (isNumeric(token) || token.kind === 'finding') && columnOf(columns, token);
+    const isOwn = column && column.role !== 'name' && apart(column, token) < 0;
+    return isOwn && before.kind !== 'mark' && columnOf(columns, before) !== column;
+  });
+  for (const token of openings) token.after = 'cell';
+  if (openings.length > 0) line.entries = entriesOf(line.tokens);
+}
+
 /** A line's entries, in the light of a header that puts something before the names. */
-export function entriesUnder(columns: Column[], { tokens, entries }: ParsedLine): Entry[] {
+export function entriesUnder(columns: Column[], line: ParsedLine): Entry[] {
+  clearBlanks(line, columns);
+  partCells(line, columns);
+  const { tokens, entries } = line;
   const names = columns.find(({ role }) => role === 'name');
   if (!names || entries[0]?.name.length) return entries;
   if (!columns.some(({ role, left }) => role === 'result' && left < names.left))

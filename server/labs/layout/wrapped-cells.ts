@@ -96,6 +96,7 @@ export function unwrapCells(broken: Line[]): Line[] {
     cell.left < margin + 4 * cell.line.size && !/\d/.test(plainIn(cell));
   // From the bottom, so that a rest is whole before it moves.
   for (const [index, line] of [...broken.entries()].reverse()) {
+    if (!line.plain.includes('\t') && line.words.length > 10) continue;
     if (!ANY_BREAK.test(line.plain)) continue;
     for (const nth of cellsOf(line).keys()) {
       const cell = cellsOf(lines[index] ?? line)[nth];

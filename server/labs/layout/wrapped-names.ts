@@ -93,7 +93,7 @@ export function completeNames(rows: Row[], { pitch, clearBelow, linesBefore }: S
     bracketed.length > 0.3 * rows.length ||
     bracketed.some((part) => METHOD.test(fold(textOf(part))));
 
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const [own] = row.name;
     if (!own?.[0]) continue;
     let { y } = own[0].line;
@@ -103,6 +103,23 @@ export function completeNames(rows: Row[], { pitch, clearBelow, linesBefore }: S
       if (taken.has(upper) || !continues(row, upper, 'over', isSetClose)) break;
       row.name = [upper, ...row.name];
       y = line.y;
+    }
+
+    // A row may be cut in two by the end of its page.
+    const next = rows[index + 1];
+    const overleaf =
+      next && next.line.page > row.line.page ? nameOn(linesBefore.get(next)?.[0]) : [];
+    const joined = fullName([...row.name, overleaf]);
+    const isInColumn = Math.abs((overleaf[0]?.left ?? Infinity) - own[0].left) < 2 * row.line.size;
+    if (
+      isInColumn &&
+      row.below.length === 0 &&
+      !taken.has(overleaf) &&
+      (isKnown(joined) || /^(?:\(|\p{Ll}{3})/u.test(textOf(overleaf)))
+    ) {
+      taken.add(overleaf);
+      row.name = [...row.name, overleaf];
+      continue;
     }
 
     // What wraps from a line without cells is its end, not its name.
