@@ -18,7 +18,13 @@ function standingOutAmong(values: ReadValue[], inks: Map<ReadValue, number>): Re
   const isMark =
     unflagged.filter(isPlain).length > MOST * unflagged.length &&
     !values.some((value) => isPlain(value) && !unflagged.includes(value));
-  return isMark ? unflagged.filter((value) => !isPlain(value) && value.mark === null) : [];
+  // Word embeds one typeface twice, so a row that is all in other type needs a flagged one like it.
+  const isSetApart = (value: ReadValue) =>
+    value.source[0]?.font === usual.source[0]?.font ||
+    value.source.slice(1, 2).some(({ font }) => font !== value.source[0]?.font) ||
+    values.some((other) => looksLike(value)(other) && !unflagged.includes(other));
+  const odd = unflagged.filter((value) => !isPlain(value) && value.mark === null);
+  return isMark ? odd.filter(isSetApart) : [];
 }
 
 /**

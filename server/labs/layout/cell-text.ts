@@ -4,12 +4,14 @@ import type { Word } from '../pages/word';
 import { type Cell, cellOf, type Stroke, textOf } from './drawn-rows';
 import { type Extent, joinFragments, lineOf } from './lines';
 import { canNameTest, isKnown, isMethod } from './names';
+import { DATE } from './printed-dates';
 import { isNumeric, isRange, tokensOf } from './tokens';
 import { EARLIER_RESULT, UNFINISHED } from './vocabulary';
 
 /** In type sizes: enough to keep two words apart. */
 const SPACE = 0.15;
 
+const IS_DATE = new RegExp(`^\\(?(?:${DATE})\\)?$`);
 const OPENS_DATE = new RegExp(`^\\(?(?:${MONTH_PATTERN})(?![a-z])`);
 
 export const widthOf = ({ left, right }: Extent) => right - left;
@@ -71,8 +73,10 @@ export function wraps(strokes: Stroke[], at: number, room: () => number): boolea
   const [upper, lower] = [strokes[at - 1], strokes[at]];
   const [end, opening] = [upper?.words.at(-1), lower?.words[0]];
   if (!upper || !lower || !end || !opening) return false;
-  if (Math.abs(lower.size / upper.size - 1) > 0.04) return false;
   const plain = fold(textOf(lower));
+  // Smaller type is a note, unless it is the date of the result over it.
+  const isDateOf = /^[<>\d]/.test(textOf(upper)) && IS_DATE.test(plain);
+  if (Math.abs(lower.size / upper.size - 1) > 0.04 && !isDateOf) return false;
   if (/[a-z)] ?:/.test(plain) || EARLIER_RESULT.exec(plain)?.index === 0) return false;
   if (!mayBeName(strokes.slice(0, at))) return true;
   const isAlike = upper.font === lower.font || end.font === opening.font;

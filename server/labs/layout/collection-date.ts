@@ -26,7 +26,7 @@ const SAYS_BIRTH = new RegExp(BIRTH);
 const LABELS = {
   other: `${BIRTH}|${PREVIOUS}|lmp|fum|menses|period|next|proxim|expir|venc|vigen`,
   collected: `coll?ect|coll(?![a-z])|drawn?|taken|sampl(?:ed|ing)|(?:sample|specimen) date|date of (?:sample|specimen)|obtained
-    toma|extrac|recolec|recogida|obtencion|muestreo|(?:fecha|f\\.) (?:de )?(?:la )?muestra`,
+    (?<!sin)toma|extrac|recolec|recogida|obtencion|muestreo|(?:fecha|f\\.) (?:de )?(?:la )?muestra`,
   issued: `report|print|impres|emisi|emitid|informe|issued|releas|generat|generad|valida|approv|authori[sz]|autoriz|creat
     entrega|(?!${RESULTS_OF})result|verif|sign|firma|final|complet|salida|edicion|updat|revis`,
   received: `receiv|receipt|recep|recib|regist|ingreso|admisi|atencion|entrada|service|visit|accession`,

@@ -1,6 +1,6 @@
 import { best } from '../pages/word';
 import type { Calendar, PrintedDate } from './collection-date';
-import { apart, matchesOf, middle, type Span, spanOf } from './lines';
+import { apart, cellsOf, matchesOf, middle, type Span, spanOf } from './lines';
 import type { ParsedLine } from './panels';
 import { isNumeric, type Token } from './tokens';
 import { anyOf, PREVIOUS, RANGE_LABEL, RESULT_LABEL } from './vocabulary';
@@ -21,8 +21,8 @@ const TITLES = {
   unit: `units?|unidad(?:es)?(?: de medida)?|unid|uds?|uom|u\\.m`,
   flag: 'flags?|alertas?|indicador|marca',
   remark: 'status|estado|comments?|notes?|interpreta[tc]ion|observaciones',
-  other:
-    'met(?:hod|odo)(?:logy|logia)?|technology|tecnica|lab|site|loinc|code|codigo|date|fecha|specimen|muestra',
+  other: `met(?:hod|odo)(?:logy|logia)?|technology|tecnica|lab|site|loinc|code|codigo|date|fecha|specimen|muestra
+    group|grupo|section|seccion|category|categoria`,
 };
 export type Role = Exclude<keyof typeof TITLES, 'value'>;
 
@@ -42,6 +42,8 @@ const TITLE = new RegExp(
     .join('|')})(?![a-z])`,
   'g',
 );
+/** A time of day, a sample's number and the digit of a unit are no titles, nor results. */
+const NO_TITLE = /\d\d?:\d\d( ?[ap]m)?|(?:n[º°o]\.? ?|#)?[a-z]{0,2}\d{5,}[\w-]*|\/mm3/g;
 const letters = (text: string) => text.replace(/[^a-z]/g, '').length;
 
 /** The day of sampling beside that of printing or of birth: fields of a form, not several visits. */
@@ -50,7 +52,14 @@ function arePaperwork(dates: PrintedDate[]): boolean {
   return has(/collected|received|ordered/) && has(/issued|other/);
 }
 
-const columnOfDate = (date: PrintedDate): Column => ({ ...date, role: 'previous', date });
+/** A date's column is as wide as its cell, which may go on with a time or a sample's number. */
+function columnOfDate(date: PrintedDate, nth: number, all: PrintedDate[]): Column {
+  const cell = cellsOf(date.line).find(({ to }) => to >= date.to);
+  const isAlone = cell && (all[nth + 1]?.from ?? Infinity) > cell.to;
+  const isNumbered =
+    isAlone && /^\W*(?:n\W{0,3})?\w*\d/.test(date.line.plain.slice(date.to, cell.to));
+  return { ...date, right: isNumbered ? cell.right : date.right, role: 'previous', date };
+}
 
 /** The titles on a line that holds little else. Its first cell may name the section instead. */
 function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
@@ -71,7 +80,7 @@ function titlesOn(line: ParsedLine, dates: PrintedDate[]): Column[] {
   const units = line.tokens.filter(({ kind, plain }) => kind === 'unit' && /[/%]/.test(plain));
   const undated = [...dates, ...units, ...counts].reduce(
     (text, { from, to }) => text.slice(0, from) + ' '.repeat(to - from) + text.slice(to),
-    line.plain.replace(/\d\d?:\d\d( ?[ap]m)?|\/mm3/g, (aside) => ' '.repeat(aside.length)),
+    line.plain.replace(NO_TITLE, (aside) => ' '.repeat(aside.length)),
   );
   const start = undated.indexOf('\t') + 1;
   if (/\d/.test(undated.slice(start)) || /: *\S/.test(undated)) return [];

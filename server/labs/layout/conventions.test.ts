@@ -169,6 +169,13 @@ Ferritin       22       ng/mL    30-400
     ['2024-01-17 41', '2024-09-20 5.1', '2025-03-14 2', '2025-03-14 22'],
   ],
   [
+    'each has the number of its sample beside it',
+    `
+Test        14/07/2025 Nº 7712044   17/06/2024 Nº 6620118   22/05/2023 Nº 5510932
+Glucose                       112                      99`,
+    ['2024-06-17 99', '2025-07-14 112'],
+  ],
+  [
     'visits are numbered',
     `
 Visit 1 - January 15, 2025
@@ -198,4 +205,42 @@ Glucose          92     mg/dL    70-99
 Sodium           140    mmol/L   135-145
 clotting disorders and other medical conditions`),
   ).toMatchObject({ patient: { name: 'ROE, JANE' }, lab: null });
+});
+
+test('a column of groups names no test, and gives the specimen', () => {
+  expect(
+    chartsIn(`
+Group              Test          Result    Unit
+Chemistry          Sodium        140       mmol/L
+Midstream urine    Creatinine    95        mg/dL
+                   Sodium        80        mmol/L`),
+  ).toEqual(['sodium', 'urine_creatinine', 'urine_sodium']);
+});
+
+test('a limit under a result is its range, and a star that opens a note is no mark', () => {
+  expect(
+    flagsIn(`
+Test             Result      Unit      Range
+Triglycerides    180         mg/dL
+                 < 150 mg/dL (ATP III)
+Mentzer index    20.6                  *See note
+Average glucose  97          mg/dL
+                 90 - 120 mg/dL : Good control
+                 151 - 180 mg/dL : Unsatisfactory control`),
+  ).toEqual(['null high', 'null unknown', 'null within']);
+});
+
+test('a row that the end of a page cuts in two keeps its name and its range', () => {
+  const header = 'Test                        Result    Unit';
+  expect(
+    valuesIn(
+      `${header}\nProstate specific antigen   0.7       ng/mL`,
+      `${header}\nfree\nFerritin                    61        ng/mL`,
+      `${header}\n30 - 400\nVitamin B12                 450       pg/mL`,
+    ),
+  ).toEqual([
+    'Prostate specific antigen free = 0.7 ng/mL',
+    'Ferritin = 61 ng/mL [30..400]',
+    'Vitamin B12 = 450 pg/mL',
+  ]);
 });

@@ -6,6 +6,7 @@ import { apart, middle, SAME_LINE } from './lines';
 
 const ROWS_AROUND = 12;
 const MOST_LINES = 12;
+const MOST_CELLS = 40;
 
 const strokesOf = (cells: (Cell | undefined)[]) => cells.flatMap((cell) => cell?.strokes ?? []);
 const wordsOf = (strokes: Stroke[]) => strokes.flatMap(({ words }) => words);
@@ -38,6 +39,7 @@ function isTableRow(cells: Cell[]): boolean {
   return (
     tallest.strokes.length > 1 &&
     tallest.strokes.length <= MOST_LINES &&
+    cells.length <= MOST_CELLS &&
     (goesBackUp || areLevel('top') || areLevel('bottom')) &&
     cells.every(
       ({ top, bottom }) => top > tallest.top - slack && bottom < tallest.bottom + slack,
@@ -94,10 +96,11 @@ function levelRow(rows: Cell[][], index: number) {
     ({ y, size }) => y > topOf(cells) - SAME_LINE * size && y < bottomOf(cells) + SAME_LINE * size,
   );
   const isEntered = (cell: Cell) => intruders.some((stroke) => apart(cell, stroke) < 0);
+  const mayRise = !cells.some(isEntered);
   const level = cells.flatMap((cell) =>
     isEntered(cell)
       ? wordsOf(cell.strokes)
-      : levelled(cell, room(cell), cells.some(isEntered) ? cell.top : topOf(cells)),
+      : levelled(cell, room(cell), mayRise ? topOf(cells) : cell.top),
   );
   return {
     words: [...wordsOf(stack.strokes.slice(0, -own.length)), ...level],

@@ -24,6 +24,8 @@ function isMereWord(token: Token, cell: Token[], rangeCount: number): boolean {
     (rangeCount > 1 ||
       (meaningOfMark(token.plain) === 'normal' && cell.slice(at + 1, at + 2).some(isRange)));
   const hasColon = /^ ?:/.test(token.line.plain.slice(token.to));
+  // "*See note" points to a footnote.
+  if (/^\*+[a-z]{2}/.test(token.line.plain.slice(token.from))) return true;
   return isWord && (isInPhrase || namesTier || hasColon || /^[abn]$/.test(textIn(token)));
 }
 

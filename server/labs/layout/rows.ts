@@ -2,8 +2,9 @@ import type { Calendar } from './collection-date';
 import { columnOf, headerAt } from './columns';
 import { earlierInColumns, listsEarlier } from './earlier';
 import type { Entry } from './entries';
+import { lineOf, wordsIn } from './lines';
 import { canNameTest, isKnown, isMethod, nameOf } from './names';
-import type { ParsedLine } from './panels';
+import { parse, type ParsedLine } from './panels';
 import { columnsFor, type Result, resultsIn } from './results';
 import {
   NO_SETTING,
@@ -14,7 +15,7 @@ import {
   specimenBeside,
   specimenUnder,
 } from './setting';
-import { entriesUnder } from './table-entries';
+import { entriesUnder, groupCell } from './table-entries';
 import { isRange, textOf, type Token } from './tokens';
 
 /** A line, or part of one, that has a result. */
@@ -66,6 +67,8 @@ function resultsOf(
       (value?.after !== 'space' &&
         // The number of a footnote, wrapped from the name above.
         !/^0\d$/.test(value?.plain ?? '') &&
+        // A limit with words after it is the range of the row above.
+        !(value?.kind === 'limit' && tail.some(({ kind }) => kind === 'word') && !name[0]) &&
         (value?.kind === 'number' || (isInColumn && value?.kind !== 'word'))),
   );
 }
@@ -100,6 +103,12 @@ export function rowsOf(lines: ParsedLine[], calendar: Calendar): Row[] {
       return;
     }
     const count = rows.length;
+    const group = groupCell(setting.columns, line);
+    if (group)
+      setting = settingAfter(
+        parse(lineOf([...new Set(group.flatMap(wordsIn))], line.page)),
+        setting,
+      );
     line.entries = entriesUnder(setting.columns, line);
     const isScale = isGauge(line) && rows.at(-1)?.line === before && setting.columns.length === 0;
     const previous = rows.at(-1);

@@ -69,7 +69,8 @@ function sectionAfter(line: ParsedLine, setting: Setting): Setting {
       isInNotes: !/^(?:interp|comment|coment|remark|observ)[a-z]*\t[^:]/.test(plain),
     };
   const hasCells = tokens.findLastIndex(({ after }) => after === 'cell') > 0;
-  if (hasCells && words.GUIDANCE.test(plain)) return { ...setting, isInNotes: true };
+  if (hasCells && (words.GUIDANCE.test(plain) || words.PEAKS.test(plain)))
+    return { ...setting, isInNotes: true };
   const stated = STATED.exec(plain)?.[1];
   if (stated) return specimenOf(stated) ? { ...setting, ...sampled(specimenOf(stated)) } : setting;
 
@@ -103,7 +104,7 @@ export function settingUnder(own: Column[], line: ParsedLine, setting: Setting, 
   return {
     ...(has('name') ? setting : settingAfter(line, setting)),
     columns: [...own, ...visits].sort((a, b) => a.left - b.left),
-    isInNotes: words.NOTES.test(line.plain),
+    isInNotes: words.NOTES.test(line.plain) || words.PEAKS.test(line.plain),
   };
 }
 

@@ -1,6 +1,7 @@
 import { type Column, columnOf } from './columns';
 import { entriesOf, type Entry } from './entries';
 import { apart, plainIn, spansMatching } from './lines';
+import { isKnown, nameOf } from './names';
 import { parse, type ParsedLine } from './panels';
 import { byCell, isNumeric, type Token } from './tokens';
 
@@ -38,11 +39,26 @@ function partCells(line: ParsedLine, columns: Column[]): void {
     if (!before || at <= lastWord || token.after !== 'space') return false;
     if (line.plain[token.from - 1] === '(') return false;
     const column = (isNumeric(token) || token.kind === 'finding') && columnOf(columns, token);
-    const isOwn = column && column.role !== 'name' && apart(column, token) < 0;
-    return isOwn && before.kind !== 'mark' && columnOf(columns, before) !== column;
+    const roles = before.kind === 'word' ? /result|previous/ : /result|previous|range/;
+    const isOwn = column && roles.test(column.role) && apart(column, token) < 0;
+    return isOwn && before.kind !== 'mark' && apart(column, before) >= 0;
   });
+  const [opening] = openings;
+  if (!opening) return;
+  const name = line.tokens.slice(0, line.tokens.indexOf(opening));
+  if (!line.text.includes('\t') && !isKnown(nameOf(name))) return;
   for (const token of openings) token.after = 'cell';
-  if (openings.length > 0) line.entries = entriesOf(line.tokens);
+  line.entries = entriesOf(line.tokens);
+}
+
+/** The heading of a group of tests, where it has a column of its own before their names. */
+export function groupCell(columns: Column[], { tokens }: ParsedLine): Token[] | undefined {
+  const [group = [], name = []] = byCell(tokens);
+  const [heading, test] = [group[0], name[0]];
+  if (heading?.kind !== 'word' || test?.kind !== 'word') return undefined;
+  const [first, second] = columns;
+  const isPlaced = columnOf(columns, heading) === first && columnOf(columns, test) === second;
+  return isPlaced && first?.role === 'other' && second?.role === 'name' ? group : undefined;
 }
 
 /** A line's entries, in the light of a header that puts something before the names. */
@@ -50,6 +66,8 @@ export function entriesUnder(columns: Column[], line: ParsedLine): Entry[] {
   clearBlanks(line, columns);
   partCells(line, columns);
   const { tokens, entries } = line;
+  const group = groupCell(columns, line);
+  if (group) return entriesOf(tokens.slice(group.length));
   const names = columns.find(({ role }) => role === 'name');
   if (!names || entries[0]?.name.length) return entries;
   if (!columns.some(({ role, left }) => role === 'result' && left < names.left))

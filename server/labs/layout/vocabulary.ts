@@ -82,7 +82,7 @@ export const BAD_TIER = within(`
   (?:de|insuf?)ficien(?:t|te|cy|cia)|deficit|toxic(?:ity|idad|o)?|(?<!non?[ -]?)(?:pre[ -]?)?diabet(?:es|ic[oa]?s?)
   impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
   child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
-  pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:good|fair|poor|buen|mal) control|smokers?|fumador(?:es)?
+  pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:fair|poor|mal) control|unsatisfactory|smokers?|fumador(?:es)?
   (?:[ga]|stage |estadio )[2-5][ab]?(?!\\d)
 `);
 /** Tiers that say what someone is, with no better or worse. */
@@ -138,12 +138,16 @@ export const GUIDANCE = within(`
   recomendacion(?:es)?|metas?|objetivos?|clasificacion|interpretacion|estadios?
 `);
 
+/** Heads an analyser's own print-out, whose peaks are not the lab's results. */
+export const PEAKS = within('peak name|retention|rt \\(sec');
+
 /** What a report states about the patient, the lab or the paperwork. */
 export const PAPERWORK = within(`
   age|edad|sexo?(?! horm)|gender|genero|dob|birth|nacimiento|nac|name|nombre|patient|paciente|dra?|doctora?|physician|medico
   date|fecha|pag(?:e|ina)?|hoja|tel(?:efono|ephone|f)?|tfno|phone|mobile|fax|pbx|e-?mail|address|direccion|domicilio
   street|road|suite|calle|avenida|avda|carrera|sector|zip|[pu]?h?id|mrn|npi|nhs|nhc|d\\.?n\\.?i|nit|rut|curp|cedula|folio
   account|accession|requisition|order|orden|peticion|protocolo|solicitud|invoice|factura|expediente|historia|cama|bed|room|barcode
+  technician|supervisor|pathologist|responsable|signature|firma
   collected|received|reported|printed|registered|impreso|impresion|recepcion|version|iso|licen[cs]e|matricula|lab n(?:o|umber)
   weight|peso|height|talla|estatura|bmi|imc|pulse|waist|price|precio|amount|importe|subtotal|tax|vat|iva|discount|descuento
 `);
