@@ -104,3 +104,12 @@ it('makes one date of the blanks in “a __ de __ de 20__”', async () => {
     await questionsOf([box(125, 698, 30), box(175, 698, 80), box(287, 698, 30)], print),
   ).toMatchObject([{ label: 'Fecha', type: 'date' }]);
 });
+
+it('tells a signature box from the other boxes of its block', async () => {
+  const described = [
+    'Sign Here. Keep a copy for your records. Phone number.',
+    '7. Your signature. The name of the applicant cannot be typed here.',
+  ].map((words, at) => box(72, 700 - 40 * at, 200, `/TU (${words})`));
+  const { signatureFields } = await procedureFromPdf({ pdf: makeForm(described), id: 'form' });
+  expect(signatureFields).toMatchObject([{ name: 'field1' }]);
+});

@@ -5,6 +5,7 @@ import { annotationBox, type Page } from '../pdf/pages';
 import { readWording } from './reading/describe';
 import { onOneRow, readPrint, type Caption } from './reading/print';
 import { asksForSignature } from './reading/read-blanks';
+import { SIGN_HERE } from './reading/words';
 import { namesAnother, signatureLabel } from './signature-boxes';
 
 /** A signature line comes at the end, but instructions may follow it. */
@@ -53,6 +54,7 @@ function roomAt({ box, lastLine }: Caption, lines: Box[], taken: Box[]): Box | u
 /** The room over the printed signature line, if there is exactly one that is not someone else's. */
 export async function findPrintedLine({ file, pages }: SignableDocument) {
   const found: { page: Page; box: Box; label: string }[] = [];
+  const toldToSign = new Set<Page>();
   for (const [page, { captions, rules }] of await readPrint(file, pages.slice(-PAGES_READ))) {
     const own = captions.filter(
       ({ text }) =>
@@ -61,6 +63,7 @@ export async function findPrintedLine({ file, pages }: SignableDocument) {
         !namesAnother(text),
     );
     if (own.length === 0) continue;
+    if (own.some(({ text }) => SIGN_HERE.test(text))) toldToSign.add(page);
     const ink = await pageInk(file, page);
     // Typed dots make no unbroken run of ink. They sit on the lowest quarter of their line of type.
     const typed = rules.map((rule): Box => [
@@ -79,5 +82,7 @@ export async function findPrintedLine({ file, pages }: SignableDocument) {
       if (box) found.push({ page, box, label: signatureLabel(readWording(caption.text)) });
     }
   }
-  return found.length === 1 ? found[0] : undefined;
+  // Another page that says "Sign here" has a place of its own, although no line was found there.
+  const isClear = found.length === 1 && [...toldToSign].every((page) => page === found[0]?.page);
+  return isClear ? found[0] : undefined;
 }

@@ -64,7 +64,7 @@ function titleOf({ file }: SignableDocument, blanks: Blank[]): string | undefine
         box[1] > (page?.height ?? 0) * 0.7,
     )
     .sort((a, b) => weightOf(b) - weightOf(a));
-  const title = isWords(stated) || /^(\d+ )?form \S+$/i.test(stated) ? stated : largest?.text;
+  const title = isWords(stated) ? stated : largest?.text;
   return title && shortened(calmed(title), 200);
 }
 

@@ -100,6 +100,9 @@ describe('which box the mark takes', () => {
 
   it('is blank space when two lines could be the signer’s', async () => {
     expect((await inspect(lined('Signature', 'Signature'))).box.signField).toBe('none');
+    const pages = [text('Sign here'), `72 300 200 0.6 re f ${text('Signature', 72, 288, 9)}`];
+    const pdf = makePdf({ pages: pages.map((content) => ({ content })) });
+    expect((await inspect(pdf)).box.signField).toBe('none');
   });
 });
 

@@ -14,7 +14,15 @@ import { hasColumns, inReadingOrder, type Placed } from './order';
 import { readPrint, type Caption } from './print';
 import { findHeadings, isUnderOfficeNote } from './sections';
 import { Sheet, type Setting } from './sheet';
-import { BESIDE_SIGNATURE, OFFICE_USE, RULING, SIGNATURE } from './words';
+import {
+  BESIDE_SIGNATURE,
+  OFFICE_USE,
+  PARTICULARS,
+  REMARK,
+  RULING,
+  SIGN_HERE,
+  SIGNATURE,
+} from './words';
 import { readXfaDescriptions, xfaPath } from './xfa';
 
 /** A box with what the form says about it. */
@@ -30,9 +38,18 @@ export interface Blank extends Placed {
   section?: string;
 }
 
-export function asksForSignature({ sentences }: Wording): boolean {
-  const subject = withoutAsides(sentences.findLast((sentence) => SIGNATURE.test(sentence)) ?? '');
-  const isFollowed = BESIDE_SIGNATURE.test(withoutAsides(sentences.at(-1) ?? ''));
+export function asksForSignature(wording: Wording): boolean {
+  const sentences = wording.sentences
+    .filter((sentence, at) => at === 0 || !REMARK.test(sentence))
+    .map(withoutAsides);
+  const subject = sentences.findLast((sentence) => SIGNATURE.test(sentence)) ?? '';
+  const last = sentences.at(-1) ?? '';
+  // "Sign here" may head a whole block, whose boxes then say what they are.
+  const isFollowed =
+    last !== subject &&
+    (BESIDE_SIGNATURE.test(last) ||
+      (last.length < 40 && PARTICULARS.test(last)) ||
+      SIGN_HERE.test(subject));
   return (
     SIGNATURE.test(subject) &&
     subject.length < 100 &&

@@ -16,7 +16,11 @@ const MAX_TITLE = 70;
 /** In points: how far under "For office use" its boxes are taken to reach. */
 const OFFICE_DEPTH = 120;
 
-function headingOf({ page, captions }: Sheet, { text, box, isBold }: Caption): Heading {
+function headingOf(
+  { page, captions }: Sheet,
+  { text, box, isBold }: Caption,
+  labels: Set<Caption | undefined>,
+): Heading {
   // "Part II" often stands in a black square, apart from its title, which is beside or under it.
   const isBeside = (other: Box) =>
     onOneRow(other, box) && other[0] > box[2] && other[0] < box[2] + 60;
@@ -24,9 +28,11 @@ function headingOf({ page, captions }: Sheet, { text, box, isBold }: Caption): H
     Math.abs(other[0] - box[0]) < 2 && other[3] < box[1] + 2 && other[3] > box[1] - 8;
   const rest =
     text.replace(HEADING, '').length < 3 &&
-    captions.find(
-      (other) =>
-        other.isBold === isBold && (isBeside(other.firstLine) || (isBold && isUnder(other.box))),
+    captions.find((other) =>
+      isBeside(other.firstLine)
+        ? other.isBold ||
+          (other.box === other.firstLine && !labels.has(other) && !other.text.endsWith(':'))
+        : isBold && other.isBold && isUnder(other.box),
     );
   const whole = rest ? `${text} ${rest.text}` : text;
   const title = calmed(whole.replace(/\s*\((continued|continuaci[oó]n)\).*|[.:]$/i, ''));
@@ -57,7 +63,7 @@ export function findHeadings(sheets: Sheet[], labels: Set<Caption | undefined>):
         ({ text, box }) =>
           HEADING.test(text) && !/^\S+ \S+,? \p{Ll}/u.test(text) && !sheet.hasBoxBeside(box),
       )
-      .map((caption) => headingOf(sheet, caption)),
+      .map((caption) => headingOf(sheet, caption, labels)),
   );
   const wordOf = (heading?: Heading) => heading?.title.split(' ')[0]?.toLowerCase();
   const parts = numbered.filter((heading) => wordOf(heading) === wordOf(numbered[0]));
@@ -65,7 +71,7 @@ export function findHeadings(sheets: Sheet[], labels: Set<Caption | undefined>):
   return sheets.flatMap((sheet) =>
     likelyHeadings(sheet)
       .filter((caption) => !labels.has(caption))
-      .map((caption) => headingOf(sheet, caption)),
+      .map((caption) => headingOf(sheet, caption, labels)),
   );
 }
 

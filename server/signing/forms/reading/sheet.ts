@@ -143,8 +143,12 @@ export class Sheet {
         row.reduce((sum, found) => sum + (found?.[side]?.distance ?? 2 * REACH.option), 0);
       const found = cost(1) + 4 * row.length < cost(0) ? left : right;
       const over = aboveOf(tick.box, captions, 14, this.places);
-      const caption = (found ?? (over && widthOf(over.caption.box) < 80 ? over : undefined))
-        ?.caption;
+      const isOwn = over && widthOf(over.caption.box) < 80;
+      const isShared = ticks.some(
+        ({ box }) =>
+          box !== tick.box && onOneRow(box, tick.box) && over && overlap(box, over.caption.box) > 0,
+      );
+      const caption = (found ?? (isOwn && !isShared ? over : undefined))?.caption;
       // The tick boxes of a table have only the head of their column.
       const isUnder = ({ box }: Widget) => overlap(box, tick.box) > 4 && box[1] - tick.box[3] < 20;
       const [, column] = (!caption && [...heads].findLast(([other]) => isUnder(other))) || [];

@@ -5,6 +5,7 @@ const anyOf = (words: string) => new RegExp(`(?<!\\p{L})(?:${words})(?!\\p{L})`,
 export const SIGNATURE = anyOf(
   'signature|sign here|signed(?= ?:|$)|firma|firmado(?= ?:|$)|firme aqu[ií]|assinatura|unterschrift',
 );
+export const SIGN_HERE = /^(sign here|firme aqu[ií])\W*x?$/i;
 /** With one of these, a label that mentions a signature asks for something else. */
 export const BESIDE_SIGNATURE = anyOf(
   'dated?|day|month|year|time|place|title|pin|reason|relationship|(?:printed|print|type) (?:\\w+ )?name|name of|' +
