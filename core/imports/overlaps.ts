@@ -1,6 +1,6 @@
 import { convert, identify } from '../analytes';
 import { isSameResult, testKeyOf } from '../extraction';
-import { flagOf, isOutOfRange, type StudyValue } from '../studies';
+import { flagOf, isBare, isOutOfRange, type StudyValue } from '../studies';
 
 interface Day {
   date: string;
@@ -23,6 +23,7 @@ const areComparable = (a: StudyValue, b: StudyValue) =>
  * A repeat says what another says; of several printings, the one that says most is not one.
  * A rival says something else: it may be a second sample, or a slip that has since been corrected.
  * So does one out of range whose stored copy is not, since dropping it would lose the lab's flag.
+ * One that gives a bare copy its range is neither: it is added, and charts show it in its place.
  */
 export function overlapsIn(studies: Day[], stored: Day[] = []) {
   const each = (days: Day[]) =>
@@ -44,7 +45,9 @@ export function overlapsIn(studies: Day[], stored: Day[] = []) {
   const [repeats, rivals] = [new Set<StudyValue>(), new Set<StudyValue>()];
   for (const result of each(studies).sort((a, b) => b.rank - a.rank)) {
     const { key, study, value } = result;
-    const others = seen.get(key) ?? [];
+    const completes = (other: Result) =>
+      isBare(other.value) && !isBare(value) && isSameResult(other.value, value);
+    const others = (seen.get(key) ?? []).filter((other) => !completes(other));
     const copies = others.filter((other) => isSameResult(other.value, value));
     if (copies.some((copy) => isFlagged(copy.value) || !isFlagged(value))) {
       repeats.add(value);

@@ -10,7 +10,7 @@ import { PANELS, type Series, SPECIMEN_NAMES, type StudyValue, type Target } fro
 import { type Choices, isSplitOff, NO_CHOICES, targetOf, WORDS } from './choices';
 import { type Group, groupResults } from './group';
 import { createPlacer } from './place';
-import { inUnit, pointOf, type StudyResults, withoutRepeats } from './points';
+import { inUnit, pointOf, type StudyResults, withoutBareCopies, withoutRepeats } from './points';
 
 const TABLE_ORDER = new Map<string | null, number>(ANALYTES.map(({ key }, index) => [key, index]));
 
@@ -47,7 +47,7 @@ function seriesOf(group: Group, choices: Choices, mostPoints = Infinity): Series
     chosen !== undefined && measureOf(analyte, chosen).family === family ? chosen : newestUnit;
   const inWords = family === WORDS;
   const measure = inWords ? group.newest.measure : measureOf(analyte, unit);
-  const results = withoutRepeats(group.results, measure);
+  const results = withoutBareCopies(withoutRepeats(group.results, measure));
   // Splitting results off says that they are not the test we took them for.
   const test = isSplitOff(key) ? null : analyte;
   const target = choices.targets[key];

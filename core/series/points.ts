@@ -3,6 +3,7 @@ import { isSameResult } from '../extraction';
 import {
   flagFor,
   flagOf,
+  isBare,
   isOutOfRange,
   type Point,
   standingOf,
@@ -45,6 +46,24 @@ export function withoutRepeats(results: Result[], target: Measure): Result[] {
     else if (worth(result) > worth(twin)) kept[kept.indexOf(twin)] = result;
   }
   return studies.flat();
+}
+
+/** Leaves out a bare result that a later study of its day repeats with a range or a mark. */
+export function withoutBareCopies(results: Result[]): Result[] {
+  const fuller = new Map<string, Result[]>();
+  const kept: Result[] = [];
+  for (const result of [...results].reverse()) {
+    const { study, printed, measure } = result;
+    const later = fuller.get(study.date) ?? [];
+    const isCopy = (other: Result) =>
+      isSameResult(other.printed, printed, [other.measure, measure]);
+    if (!isBare(printed)) {
+      later.push(result);
+      fuller.set(study.date, later);
+    } else if (later.some(isCopy)) continue;
+    kept.push(result);
+  }
+  return kept.reverse();
 }
 
 export function inUnit(number: number | null, from: Measure, to: Measure): number | null {

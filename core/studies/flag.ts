@@ -64,6 +64,9 @@ export function standingOf(result: Result): Standing {
   return mark === 'normal' ? 'within' : 'abnormal';
 }
 
+/** A result that came with no range and no mark. */
+export const isBare = (result: Result) => standingOf(result) === 'no_range';
+
 export function flagFor(standing: Standing): Flag {
   return JUDGED.find((flag) => flag === standing) ?? 'unknown';
 }

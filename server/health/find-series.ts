@@ -58,23 +58,35 @@ export async function resultsOfSeries(
   return readKeys(ctx, person, [...new Set(keys)], span);
 }
 
-/** The newest results of each of a person's series, and how many points each has in all. */
+/**
+ * The newest results of each of a person's series, and how many points the long ones have in all.
+ * A series with two studies on one day is read whole, since one may repeat the other.
+ */
 export async function newestResults(ctx: Context, person: Person, most: number) {
   await finishSorting(ctx, person.userId);
   const counts = await sorted(ctx, person)
-    .select(({ fn }) => ['key', fn.sum<number>('pointCount').as('points')])
+    .select(({ fn }) => [
+      'key',
+      fn.sum<number>('pointCount').as('points'),
+      fn.countAll<number>().as('studies'),
+      fn.count<number>('date').distinct().as('days'),
+    ])
     .groupBy('key')
     .orderBy('key')
     .execute();
-  const keysWhere = (isLong: boolean) =>
-    counts.filter(({ points }) => points > most === isLong).map(({ key }) => key);
+  const long = new Map(
+    counts
+      .filter(({ points, studies, days }) => points > most && studies === days)
+      .map(({ key, points }) => [key, points]),
+  );
+  const others = counts.map(({ key }) => key).filter((key) => !long.has(key));
 
-  const found = [await readKeys(ctx, person, keysWhere(true), { most })];
-  for await (const keys of inBatches(keysWhere(false), KEYS_A_QUERY)) {
+  const found = [await readKeys(ctx, person, [...long.keys()], { most })];
+  for await (const keys of inBatches(others, KEYS_A_QUERY)) {
     const whole = sorted(ctx, person).select(COLUMNS).where('key', 'in', keys);
     found.push(await whole.orderBy('key').orderBy('date').orderBy('position').execute());
   }
-  return { rows: found.flat(), counts: new Map(counts.map(({ key, points }) => [key, points])) };
+  return { rows: found.flat(), counts: long };
 }
 
 /** Those of the named series that have results in the span, with its `most` newest points. */

@@ -40,6 +40,30 @@ test('nothing is added twice: not in other units, nor by a retry or a double tap
   expect(await studiesOf(citizen, `?patientId=${patientId}`)).toHaveLength(1);
 });
 
+test('a report gives a bare number its range, as one point, until the import is undone', async () => {
+  const citizen = await server.citizen(agency);
+  const years = Array.from({ length: 14 }, (_, at) => `${2010 + at}-01-05`);
+  const bare = years.map((date) => ({ date, values: [glucose(90)] }));
+  await citizen.post('/imports', { id: randomUUID(), studies: bare });
+  const id = randomUUID();
+  const studies = [
+    { date: years[0], values: [glucose(90, { refText: '70-99' })] },
+    { date: years[13], values: [glucose(5, { unit: 'mmol/L', refText: '3.5-4.9' })] },
+  ];
+  const chart = async () => {
+    const [{ pointCount }] = (await citizen.get('/studies/overview')).series;
+    const { points } = await citizen.get('/studies/series/glucose');
+    return [pointCount, points.length, points[0].flag, points.at(-1).flag];
+  };
+  expect((await citizen.post('/imports/preview', { studies })).rivals).toEqual([[], []]);
+  expect(await citizen.post('/imports', { id, studies })).toMatchObject({ added: 2 });
+  expect(await chart()).toEqual([14, 14, 'within', 'high']);
+  const again = { id, studies: [...studies, ...bare] };
+  expect(await citizen.post('/imports', again)).toMatchObject({ added: 0 });
+  await citizen.delete(`/imports/${id}`);
+  expect(await chart()).toEqual([14, 14, 'unknown', 'unknown']);
+});
+
 test('an import sent in parts is undone as a whole, with its file and nothing else', async () => {
   const citizen = await server.citizen(agency);
   const { fileKey } = await citizen.upload();
