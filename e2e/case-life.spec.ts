@@ -194,6 +194,9 @@ test('requests follow one another: part of an answer, a replaced request, a corr
   await field(page, 'Kitchen').fill('Mill Lane');
   await field(page, 'Name').last().fill('Cyril');
   await checkScreen(page, 'respond-correction');
+  await page.route('**/responses', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await button(page, 'Send answer').click();
   for (const words of [
     'Goods: was “Flowers”, now “Food”',
@@ -204,6 +207,10 @@ test('requests follow one another: part of an answer, a replaced request, a corr
   ])
     await expect(text(page, words)).toBeVisible();
   await checkScreen(page, 'case-corrected');
+
+  await agency.move(id, 'action_required', { note: 'Which soup?' });
+  await button(page, 'Respond to request').click();
+  await expect(field(page, 'Your answer')).toHaveValue('');
 
   for (const to of ['in_review', 'rejected', 'closed']) await agency.move(id, to);
   await page.goto('/cases');

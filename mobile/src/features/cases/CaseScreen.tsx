@@ -29,6 +29,8 @@ function Detail({ detail }: { detail: CaseDetail }) {
   const { id, status, procedure, attachments, location } = detail;
   const form = translate(procedure, language);
   const filedOn = useAgencyDay(detail.createdAt);
+  const isToSign = detail.awaits === 'signature';
+  const signatures = <CaseSignatures detail={detail} />;
   useAnnouncement(useStatusText()(status));
   return (
     <>
@@ -45,6 +47,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
         )}
       </Card>
       {detail.request && <RequestCard caseId={id} form={form} request={detail.request} />}
+      {isToSign && signatures}
       <IssuedDocuments detail={detail} />
       {mayBook(status) && (
         <WhatNext
@@ -53,7 +56,7 @@ function Detail({ detail }: { detail: CaseDetail }) {
           filed={detail}
         />
       )}
-      <CaseSignatures detail={detail} />
+      {!isToSign && signatures}
       <CaseAppointment detail={detail} />
       <ChatAction detail={detail} />
       <Timeline events={detail.events} filed={{ form, day: filedOn }} />

@@ -12,7 +12,7 @@ import { translate } from '@govproc/core/catalog';
 import { formParts, type TypedAnswers } from '@govproc/core/forms';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useAnswers, useAsking } from '@/components/forms';
 import { useDocuments } from '@/features/documents';
 import { useLanguage } from '@/i18n';
@@ -97,6 +97,18 @@ export function useResponse(detail: CaseDetail, request: AgencyRequest) {
   const { attachments } = documents;
   const respond = useCaseAction<CaseResponse>(detail.id, 'responses');
 
+  // The timeline tells that an answer has arrived, also when the reply to it was lost.
+  const hasArrived = detail.events.some(({ id }) => id === draft.id);
+  const finish = useEffectEvent(() => {
+    void discardDraft(key);
+    if (respond.isIdle) return;
+    if (request.correction) router.replace(`/case/${detail.id}/sign`);
+    else router.dismissTo(`/case/${detail.id}`);
+  });
+  useEffect(() => {
+    if (hasArrived) finish();
+  }, [hasArrived]);
+
   const send = () =>
     respond.mutate(
       {
@@ -107,11 +119,6 @@ export function useResponse(detail: CaseDetail, request: AgencyRequest) {
         attachments,
       },
       {
-        onSuccess(answered) {
-          if (answered.request?.correction) router.replace(`/case/${detail.id}/sign`);
-          else router.dismissTo(`/case/${detail.id}`);
-          void discardDraft(key);
-        },
         onError: (error) => hasCode(error, 'file_missing') && documents.uploadAgain(),
       },
     );
