@@ -11,10 +11,17 @@ import {
 
 export const labelOfPart = (part: Part) => ('group' in part ? part.group : part.field).label;
 
-/** The part that holds an answer. A field of a repeating group is corrected with its group. */
+/**
+ * The part that holds an answer, by its key or a path such as `cars.1.plate`. A field of a repeating
+ * group is corrected with its group.
+ */
 export function partWith(form: Form, key: string): Part | undefined {
   const group = form.fields.find((field) => field.key === key)?.group;
-  return formParts(form).find((part) => part.key === (group ?? key));
+  const parts = formParts(form);
+  return (
+    parts.find((part) => part.key === (group ?? key)) ??
+    parts.find((part) => 'group' in part && key.startsWith(`${part.key}.`))
+  );
 }
 
 /** The keys of the answers that a correction opens: the named ones, and all that depend on them. */

@@ -210,14 +210,14 @@ test('a clerk reads, corrects and exports answers, which stay the citizen’s te
   await expect(office('request', number, '--sign', pdf, '--sign', pdf)).rejects.toThrow(
     'only once',
   );
-  await office('request', number, '--correct', 'size');
+  await office('request', number, '--correct', 'size', '--correct', 'helpers.0.name');
   expect(await office('cases', '--applicant', 'nunez')).toMatch(
     /citizen \(response\).*Ana María Núñez/,
   );
   await citizen.post(`/cases/${id}/responses`, { id: randomUUID(), answers: { size: 3.5 } });
   expect(await office('cases', '--answered')).toContain('agency (answered)');
   expect(await office('case', number)).toMatch(
-    /\nReasons\n.*Why +=1\+1\n +second line\n\nStall\n.*Stall: Helper 1\n.*To correct: Size.*Size: 2.5 → 3.5/s,
+    /\nReasons\n.*Why +=1\+1\n +second line\n\nStall\n.*Stall: Helper 1\n.*To correct: Size.*To correct: Helper.*Size: 2.5 → 3.5/s,
   );
 
   await agency.publish([
