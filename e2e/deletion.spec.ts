@@ -203,4 +203,7 @@ test('a guest asks for their case’s deletion, and reads the answer on the same
   await expect(text(page, 'Erased')).toBeInViewport();
   await button(page, 'Remove this notice').click();
   await expect(text(page, 'Erased')).toBeHidden();
+  await page.goto('/track');
+  await expect(field(page, 'Tracking code')).toBeVisible();
+  await expect(button(page, 'Show the code')).toBeHidden();
 });

@@ -8,6 +8,7 @@ import { hasCode } from '@/services/errors';
 import { store, useStored, useStoredUnder } from '@/services/storage';
 import { apiFor, useApi } from '@/state/api';
 import { useLive } from '@/state/cases';
+import { forgetReceipt } from '@/state/receipts';
 import { GUEST, useServer } from '@/state/session';
 import { Answers } from './Answers';
 import { lookUp } from './receipts';
@@ -22,13 +23,22 @@ interface CaseRequest {
 
 const requestsKey = ({ server }: Api) => [server, GUEST, '', 'case-deletions'];
 
+/** Reads the agency's answer. The phone then stops offering an erased case's code. */
+async function followRequest(api: Api, { caseId, receipt }: CaseRequest) {
+  const deletion = await lookUp(api, receipt);
+  for (const { agencyId } of deletion.agencies.filter(({ outcome }) => outcome === 'erased')) {
+    forgetReceipt(apiFor(api.server, GUEST, agencyId), caseId);
+  }
+  return deletion;
+}
+
 function RequestCard({ api, request }: { api: Api; request: CaseRequest }) {
   const t = useText();
   const format = useFormat();
   const { caseId, receipt, requestedAt } = request;
   const { data, error, refetch } = useQuery({
     queryKey: [...requestsKey(api), receipt],
-    queryFn: () => lookUp(api, receipt),
+    queryFn: () => followRequest(api, request),
     ...useLive(),
   });
   const settled =

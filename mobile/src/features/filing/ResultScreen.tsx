@@ -9,7 +9,7 @@ import { useProcedure } from '@/features/catalog';
 import { useCommonText, useLanguage } from '@/i18n';
 import { guestCaseIds, useApi } from '@/state/api';
 import { useAgency, useUser } from '@/state/session';
-import { forgetReceipt, useReceipt, type Receipt } from './receipt';
+import { forgetReceipt, useReceipt, type Receipt } from '@/state/receipts';
 import { useText } from './text';
 import { TrackingCode } from './TrackingCode';
 

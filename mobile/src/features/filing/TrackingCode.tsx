@@ -12,7 +12,7 @@ import { shareText } from '@/services/sharing';
 import { useAgency } from '@/state/session';
 import { useLargeText } from '@/theme';
 import { useEmailCode } from './queries';
-import type { Receipt } from './receipt';
+import type { Receipt } from '@/state/receipts';
 import { useText } from './text';
 
 /** A guest's code, with three ways to keep it. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Button, Notice } from '@/components/ui';
-import { useReceipt } from './receipt';
+import { useReceipt } from '@/state/receipts';
 import { useText } from './text';
 
 /** The way back to a code whose screen was left by a gesture, a link or the browser's Back. */

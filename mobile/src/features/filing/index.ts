@@ -1,4 +1,3 @@
-export { useReceipt } from './receipt';
 export { FilingScreen } from './FilingScreen';
 export { ResultScreen } from './ResultScreen';
 export { WaitingCode } from './WaitingCode';

@@ -11,7 +11,7 @@ import { apiFor, useApi } from '@/state/api';
 import { casesKey } from '@/state/cases';
 import { discardDraft, draftKey, type Draft } from '@/state/drafts';
 import { GUEST, tokenOf, useUser } from '@/state/session';
-import { keepReceipt } from './receipt';
+import { keepReceipt } from '@/state/receipts';
 import { submitKey, type Filing } from './use-filing';
 import type { Needs } from './use-needs';
 

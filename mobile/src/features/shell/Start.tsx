@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useReceipt } from '@/features/filing';
+import { useReceipt } from '@/state/receipts';
 
 export function Start() {
   return <Redirect href={useReceipt() ? '/filed' : '/catalog'} />;

@@ -7,7 +7,7 @@ import {
   storedKeysUnder,
   useStoredUnder,
 } from '@/services/storage';
-import { useApi } from '@/state/api';
+import { useApi } from './api';
 
 export interface Receipt
   extends
