@@ -168,6 +168,9 @@ test('a password is reset by code and changed; details, theme and language are k
   await button(page, 'Reset password').click();
   await expectRefusal(field(page, 'National ID'), /never confirmed/);
   await checkScreen(page, 'reset-password');
+  await field(page, 'National ID').fill('999');
+  await button(page, 'Reset password').click();
+  await expectRefusal(field(page, 'National ID'), /not the one in this account/);
   await field(page, 'National ID').fill(user.nationalId);
   await button(page, 'Reset password').click();
 

@@ -28,7 +28,7 @@ export function saveNote(
     await readChoices(tx, person);
     const others = (await notesOf(tx, person)).filter(({ id }) => id !== note.id);
     if (others.length >= LIMITS.healthNotes)
-      throw new ApiError(413, 'too_large', `A person has ${LIMITS.healthNotes} notes at most`);
+      throw new ApiError(413, 'no_room', `A person has ${LIMITS.healthNotes} notes at most`);
     const row = { ...note, ...person };
     await tx.db
       .insertInto('health_notes')

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@govproc/core/limits';
 import { expect, test } from 'vitest';
 import { withAccounts } from './testing/account';
 import { addStudy, glucose, newStudy } from './testing/studies';
@@ -72,6 +73,12 @@ test('a person is added once, and no other account can name them', async () => {
     ]),
   ])
     expect(await neighbour.outcome(...request), request[1]).toBe('404 not_found');
+});
+
+test('an account keeps only so many people, and says that it is full', async () => {
+  const add = () => scene.ana.outcome('POST', '/patients', { id: randomUUID(), name: 'Rosa' });
+  for (let count = 0; count < LIMITS.patients; count++) await add();
+  expect(await add()).toBe('413 no_room');
 });
 
 test('a study moves with its results, and leaves no report that quotes it behind', async () => {

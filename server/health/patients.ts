@@ -42,7 +42,7 @@ export function addPatient(ctx: Context, userId: string, patient: Patient): Prom
     if (patients.length >= LIMITS.patients)
       throw new ApiError(
         413,
-        'too_large',
+        'no_room',
         `An account keeps ${LIMITS.patients} other people at most`,
       );
     await tx.db

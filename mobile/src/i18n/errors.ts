@@ -3,7 +3,10 @@ import { ApiError, AppError } from '@/services/errors';
 import { defineText } from './define-text';
 import { i18n, useLanguage } from './language';
 
-/** Adds sentences for a feature's own error codes, which `ErrorNotice` then shows. */
+/**
+ * Adds sentences for a feature's own error codes, which `ErrorNotice` then shows. They load with the
+ * feature, so a code that another feature can meet belongs in this file.
+ */
 export function defineErrorText<Code extends string>(
   en: Record<Code, string>,
   es: Record<NoInfer<Code>, string>,
@@ -30,6 +33,11 @@ defineErrorText(
     rate_limited_other: 'Too many attempts. Try again in {{count}} seconds.',
     rate_limited_long: 'Too many attempts. Try again in {{minutes}} minutes.',
     status_conflict: 'The case has moved on, so this is no longer possible.',
+    identity_required: 'The agency must confirm your identity first.',
+    id_mismatch: 'That ID number is not the one in this account.',
+    study_changed: 'Not saved: the study has changed. Save again to keep your version.',
+    refused: 'Something that you entered was not accepted. Check it and try again.',
+    no_room: 'There is no room for more of these. First delete one that you no longer need.',
     too_large: 'This is too large to send.',
     file_too_large: '{{name}} is too large. The size limit is {{limit}} MB.',
     file_wrong_type: '{{name}} is not a type of file accepted here. Use {{formats}}.',
@@ -68,6 +76,11 @@ defineErrorText(
     rate_limited_other: 'Demasiados intentos. Vuelva a intentarlo en {{count}} segundos.',
     rate_limited_long: 'Demasiados intentos. Vuelva a intentarlo en {{minutes}} minutos.',
     status_conflict: 'El caso avanzó y esto ya no es posible.',
+    identity_required: 'El organismo debe confirmar antes su identidad.',
+    id_mismatch: 'Ese número de documento no es el de esta cuenta.',
+    study_changed: 'No se guardó: el estudio cambió. Guarde de nuevo para conservar su versión.',
+    refused: 'No se aceptó algo de lo que escribió. Revíselo e inténtelo de nuevo.',
+    no_room: 'No caben más. Elimine antes algo que ya no necesite.',
     too_large: 'Es demasiado grande para enviarlo.',
     file_too_large: '{{name}} es demasiado grande. El límite de tamaño es {{limit}} MB.',
     file_wrong_type: '{{name}} no es un tipo de archivo admitido aquí. Use {{formats}}.',
@@ -105,7 +118,12 @@ export function errorText(error: unknown, lng: Language): string {
     return i18n.t(key, { ...options, count, minutes: Math.ceil(count / 60) });
   }
   if (i18n.exists(error.code, options)) return i18n.t(error.code, options);
-  return error.status < 500 ? error.message : unknown;
+  if (error.status >= 500) return unknown;
+  // Such a message is written for programs: in English, with each problem's path before it.
+  const [path] = Object.keys(error.fields);
+  if (!path || !error.message.startsWith(`${path}: `)) return error.message;
+  const problems = [...new Set(Object.values(error.fields))];
+  return lng === 'en' ? problems.slice(0, 3).join('\n') : i18n.t('refused', options);
 }
 
 export function useErrorText(): (error: unknown) => string {

@@ -107,8 +107,12 @@ export const [useText] = defineText(
 );
 
 defineErrorText(
-  { id_number_required: 'This email was never confirmed, so enter the account’s ID number too.' },
+  {
+    id_number_required: 'This email was never confirmed, so enter the account’s ID number too.',
+    nothing_to_confirm: 'This email needs no code any more.',
+  },
   {
     id_number_required: 'Este correo nunca se confirmó: escriba también el documento de la cuenta.',
+    nothing_to_confirm: 'Este correo ya no necesita un código.',
   },
 );

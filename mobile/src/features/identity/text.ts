@@ -64,14 +64,10 @@ export const [useText] = defineText(
 
 defineErrorText(
   {
-    identity_required: 'The agency must confirm your identity first.',
-    id_mismatch: 'That ID number is not the one in this account.',
     sign_in_expired: 'That sign-in has expired, or was begun by another account. Begin again.',
     sign_in_unavailable: 'The government sign-in is not answering. Try later, or use the desk.',
   },
   {
-    identity_required: 'El organismo debe confirmar antes su identidad.',
-    id_mismatch: 'Ese número de documento no es el de esta cuenta.',
     sign_in_expired: 'Ese acceso venció o lo inició otra cuenta. Empiece de nuevo.',
     sign_in_unavailable:
       'El acceso del gobierno no responde. Pruebe más tarde o use la ventanilla.',

@@ -260,12 +260,10 @@ defineErrorText(
     study_empty: 'Add at least one value.',
     study_unowned: 'Say whose report this is first.',
     study_ambiguous: 'A number can be read in two ways. Choose one first.',
-    study_changed: 'Not saved: the study has changed. Save again to keep your version.',
   },
   {
     study_empty: 'Añada al menos un valor.',
     study_unowned: 'Indique primero de quién es este informe.',
     study_ambiguous: 'Un número puede leerse de dos formas. Elija una primero.',
-    study_changed: 'No se guardó: el estudio cambió. Guarde de nuevo para conservar su versión.',
   },
 );
