@@ -92,6 +92,15 @@ test('a mother’s results get their own charts, a target and a note, and go to 
   await button(page, 'Add a note').click();
   await field(page, 'What happened').fill('Started metformin');
   await field(page, 'When').fill('2023-04-15');
+  // As from a phone whose clock runs ahead.
+  await page.route(
+    '**/studies/notes',
+    (route) =>
+      route.fallback({ postData: { ...route.request().postDataJSON(), date: '2999-01-01' } }),
+    { times: 1 },
+  );
+  await button(page, 'Save note').click();
+  await expect(text(page, /^The date is in the future/)).toBeVisible();
   await checkSheet(page, 'health-note');
   await button(page, 'Save note').click();
   await expect(page.getByTestId('chart-note')).toHaveText('1');
@@ -148,4 +157,5 @@ test('a mother’s results get their own charts, a target and a note, and go to 
   await button(page, 'Delete this person').click();
   await button(page, 'Delete for good').click();
   await expect(heading(page, 'See how your results change')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

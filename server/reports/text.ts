@@ -22,8 +22,7 @@ const en = {
   up: (from: string, date: string, to: string) => `Up from ${from} on ${date} to ${to}.`,
   down: (from: string, date: string, to: string) => `Down from ${from} on ${date} to ${to}.`,
   same: (from: string, date: string) => `Unchanged from ${from} on ${date}.`,
-  earlier: (from: string, date: string, to: string) =>
-    `It was ${from} on ${date}, and is ${to} in this study.`,
+  earlier: (from: string, date: string, to: string) => `It was ${from} on ${date}, and then ${to}.`,
 
   title: 'Educational report',
   fileName: 'report',
@@ -77,7 +76,7 @@ const es: typeof en = {
   up: (from, date, to) => `Subió de ${from} (${date}) a ${to}.`,
   down: (from, date, to) => `Bajó de ${from} (${date}) a ${to}.`,
   same: (from, date) => `Sin cambios desde el ${date}: ${from}.`,
-  earlier: (from, date, to) => `Era ${from} el ${date}, y es ${to} en este estudio.`,
+  earlier: (from, date, to) => `Era ${from} el ${date}, y después ${to}.`,
 
   title: 'Informe educativo',
   fileName: 'informe',

@@ -19,7 +19,7 @@ interface Props {
 
 function Deletion({ id, name, onDone }: { id: string; name: string; onDone: () => void }) {
   const t = usePeopleText();
-  const deletion = useDeletePatient();
+  const deletion = useDeletePatient(onDone);
   const [asking, setAsking] = useState(false);
   if (!asking)
     return <Button variant="danger" label={t('delete')} onPress={() => setAsking(true)} />;
@@ -31,7 +31,7 @@ function Deletion({ id, name, onDone }: { id: string; name: string; onDone: () =
         variant="danger"
         label={t('deleteConfirm')}
         busy={deletion.isPending}
-        onPress={() => deletion.mutate(id, { onSuccess: onDone })}
+        onPress={() => deletion.mutate(id)}
       />
     </>
   );

@@ -55,7 +55,7 @@ export function PersonSwitch() {
             onPress={() => setChanging(true)}
           />
         )}
-        {changing && <PersonForm person={patient} onClose={close} />}
+        {patient && changing && <PersonForm person={patient} onClose={close} />}
       </Sheet>
     </>
   );

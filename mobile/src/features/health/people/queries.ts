@@ -70,11 +70,12 @@ export function useSavePatient(isNew: boolean) {
   });
 }
 
-export function useDeletePatient() {
+export function useDeletePatient(onDeleted: () => void) {
   const api = useDirectoryApi();
   return useMutation({
     mutationFn: (id: string) => api.delete(`${PATIENTS}/${id}`).catch(unlessUnknown),
     onSuccess(_, id) {
+      onDeleted();
       choosePerson(api, null);
       void clearStored(questionsOf(api, id));
       return refreshHealth(api);
