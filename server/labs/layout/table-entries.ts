@@ -37,7 +37,9 @@ function partCells(line: ParsedLine, columns: Column[]): void {
   const openings = line.tokens.filter((token, at) => {
     const before = line.tokens[at - 1];
     if (!before || at <= lastWord || token.after !== 'space') return false;
-    if (line.plain[token.from - 1] === '(') return false;
+    const isInSentence =
+      token.kind === 'limit' && before.kind === 'word' && /^[a-z]/.test(token.plain);
+    if (isInSentence || line.plain[token.from - 1] === '(') return false;
     const column = (isNumeric(token) || token.kind === 'finding') && columnOf(columns, token);
     const roles = before.kind === 'word' ? /result|previous/ : /result|previous|range/;
     const isOwn = column && roles.test(column.role) && apart(column, token) < 0;
