@@ -253,7 +253,9 @@ test('a date rule counts from the agency’s day, not from UTC’s', async () =>
   expect(await office('case', id, '--json')).toMatchObject({ filedOn: '2031-01-14' });
   expect(await office('case', id)).not.toContain('Why so late');
   const file = join(folder, 'evening.csv');
-  await office('export', 'permit', '--to', file);
+  await writeFile(file, 'Why so late');
+  await expect(office('export', 'permit', '--to', file)).rejects.toThrow('add --overwrite');
+  await office('export', 'permit', '--to', file, '--overwrite');
   expect(await readFile(file, 'utf8')).not.toContain('Why so late');
 });
 

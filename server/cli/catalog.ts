@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { Catalog } from '@govproc/core/catalog';
 import { languageOf } from '@govproc/core/language';
@@ -13,7 +12,7 @@ import {
   type CatalogStatus,
   type Format,
 } from '../catalog/cli';
-import { errorCode, OperatorError } from '../platform/errors';
+import { OperatorError } from '../platform/errors';
 import { saveFiles } from './catalog-attachments';
 import {
   localeOption,
@@ -27,6 +26,7 @@ import { importCatalog } from './catalog-import';
 import { connect, withServerOptions, type ServerOptions } from './client';
 import { defineFromPdf } from './from-pdf';
 import { plain, printJson, printRows, type OutputOptions } from './output';
+import { saveFile } from './save-file';
 
 const BEST_RESULTS = 10;
 
@@ -81,11 +81,7 @@ function formatFor(path: string | undefined, options: SaveOptions): Format {
 async function save(catalog: CatalogContent, path: string | undefined, options: SaveOptions) {
   const bytes = await writeCatalog(catalog, formatFor(path, options), languageOf(options.locale));
   if (!path) return void process.stdout.write(bytes);
-  await writeFile(path, bytes, { flag: options.overwrite ? 'w' : 'wx' }).catch((error) => {
-    throw errorCode(error) === 'EEXIST'
-      ? new OperatorError(`${path} exists. To replace it, add --overwrite`)
-      : error;
-  });
+  await saveFile(path, bytes, { overwrite: options.overwrite });
   if (options.json) printJson({ file: path, count: catalog.items.length });
   else console.log(`Wrote ${path}. Procedures: ${catalog.items.length}.`);
 }

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import type { Procedure } from '@govproc/core/catalog';
 import { formParts, listAnswers, type ListedAnswer } from '@govproc/core/forms';
 import type { ListedCase, OfficeCase } from '../../cases';
@@ -6,6 +5,7 @@ import { OperatorError } from '../../platform/errors';
 import { writeSheet, type Cell } from '../../platform/spreadsheets';
 import { connect } from '../client';
 import { printRecord } from '../output';
+import { saveFile } from '../save-file';
 import { clockTime, once, readList, type NewCommand, type Options } from './shared';
 
 const ABOUT_CASE: Record<string, (filed: ListedCase) => Cell | null | undefined> = {
@@ -80,7 +80,7 @@ function answerColumns(cases: ListedCase[], procedures: Map<string, Procedure>) 
 
 async function exportCases(
   procedureId: string,
-  options: Options & { to: string; status?: string },
+  options: Options & { to: string; status?: string; overwrite?: boolean },
 ) {
   const format = /\.(csv|xlsx)$/i.exec(options.to)?.[1]?.toLowerCase() as
     'csv' | 'xlsx' | undefined;
@@ -100,7 +100,8 @@ async function exportCases(
     ...Object.values(ABOUT_CASE).map((cell) => cell(filed) ?? ''),
     ...columns.map(({ cells }) => cells.get(filed.id) ?? ''),
   ]);
-  await writeFile(options.to, await writeSheet([headerOf(columns), ...rows], format), {
+  await saveFile(options.to, await writeSheet([headerOf(columns), ...rows], format), {
+    overwrite: options.overwrite,
     mode: 0o600,
   });
   printRecord(
@@ -114,5 +115,6 @@ export function defineExport(command: NewCommand): void {
   command('export <procedure-id>', 'Write a procedure’s cases and answers to a spreadsheet')
     .requiredOption('--to <file>', 'a name that ends in .csv or .xlsx', once)
     .option('--status <status>', 'only those with this status', once)
+    .option('--overwrite', 'replace the file if it exists')
     .action(exportCases);
 }
