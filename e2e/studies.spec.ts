@@ -1,3 +1,4 @@
+import { addStudy } from '../server/health/testing/studies';
 import { photograph } from '../server/labs/testing/paper';
 import { slip } from '../server/labs/testing/slips';
 import { SMALL_PDF } from '../server/testing';
@@ -39,6 +40,9 @@ test('a PDF in mg/dL and a photo in mmol/L become one glucose chart with 2 point
 }) => {
   test.slow();
   const citizen = await openAddStudy(page, server);
+  // The PDF's copy of this number has a range, so it is no duplicate and takes its place.
+  const values = [{ name: 'Glucose', value: 92, unit: 'mg/dL' }];
+  await addStudy(citizen, { date: '2024-03-14', values });
   await checkScreen(page, 'study-source');
   await pickFiles(button(page, /^Choose a PDF/), pdf('march.pdf', await slip()));
   await expect(card(page, 'Glucose, fasting')).toContainText('92 mg/dL', READING);

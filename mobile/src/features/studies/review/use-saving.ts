@@ -58,7 +58,8 @@ export function useSaving(
   async function send(without?: number[]) {
     const { study, repeats = [] } = (!without && (await findCopies?.(content))) || {};
     const newCount = values.length - repeats.length;
-    if (study || repeats.length > 0)
+    // Like a study of its own day but with no repeat, it gives that study's numbers their ranges.
+    if (repeats.length > 0 || (study && study.date !== content.date))
       setQuestion({ kind: 'duplicate', date: study?.date ?? content.date, repeats, newCount });
     else await save({ ...content, values: values.filter((_, at) => !without?.includes(at)) });
   }
