@@ -95,8 +95,10 @@ test('a mother’s results get their own charts, a target and a note, and go to 
   // As from a phone whose clock runs ahead.
   await page.route(
     '**/studies/notes',
-    (route) =>
-      route.fallback({ postData: { ...route.request().postDataJSON(), date: '2999-01-01' } }),
+    async (route) => {
+      const postData = { ...route.request().postDataJSON(), date: '2999-01-01' };
+      await route.fulfill({ response: await route.fetch({ postData }) });
+    },
     { times: 1 },
   );
   await button(page, 'Save note').click();
