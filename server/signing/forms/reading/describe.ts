@@ -118,7 +118,7 @@ export function readWording(raw: string): Wording {
         sentence
           .replace(/^section \w+: /i, '')
           .replace(DIRECTIVE, '')
-          .replace(/ here$/, ''),
+          .replace(/(?<!sign) here$/i, ''),
       ),
     );
   const isDetail = (sentence: string, at: number) =>
