@@ -87,6 +87,7 @@ export const seriesSchema = z.object({
       name: z.string(),
     }),
   ),
+  /** How many points it has in all. In the overview, bare copies that give way may count too. */
   pointCount: z.number(),
   /** Oldest first. */
   points: z.array(pointSchema),

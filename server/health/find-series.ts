@@ -58,26 +58,16 @@ export async function resultsOfSeries(
   return readKeys(ctx, person, [...new Set(keys)], span);
 }
 
-/**
- * The newest results of each of a person's series, and how many points the long ones have in all.
- * A series with two studies on one day is read whole, since one may repeat the other.
- */
+/** The newest results of each of a person's series, and how many each of the longer ones has. */
 export async function newestResults(ctx: Context, person: Person, most: number) {
   await finishSorting(ctx, person.userId);
   const counts = await sorted(ctx, person)
-    .select(({ fn }) => [
-      'key',
-      fn.sum<number>('pointCount').as('points'),
-      fn.countAll<number>().as('studies'),
-      fn.count<number>('date').distinct().as('days'),
-    ])
+    .select(({ fn }) => ['key', fn.sum<number>('pointCount').as('points')])
     .groupBy('key')
     .orderBy('key')
     .execute();
   const long = new Map(
-    counts
-      .filter(({ points, studies, days }) => points > most && studies === days)
-      .map(({ key, points }) => [key, points]),
+    counts.filter(({ points }) => points > most).map(({ key, points }) => [key, points]),
   );
   const others = counts.map(({ key }) => key).filter((key) => !long.has(key));
 

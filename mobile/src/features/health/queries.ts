@@ -51,7 +51,10 @@ export function useSeries(key: string): Loadable<Series | null> {
     const isMissing = overview.data !== undefined && !overview.isFetching;
     return { ...overview, data: newest ?? (isMissing ? null : undefined) };
   }
-  const isCurrent = whole.data?.pointCount === newest.pointCount && whole.data.unit === newest.unit;
+  const isCurrent =
+    whole.data?.unit === newest.unit &&
+    whole.data.pointCount <= newest.pointCount &&
+    whole.data.points.at(-1)?.studyId === newest.points.at(-1)?.studyId;
   return { ...whole, data: isCurrent || whole.isFetching ? whole.data : newest };
 }
 
