@@ -5,7 +5,7 @@ import type { Specimen } from '../studies';
 const HEADINGS: [Specimen, RegExp][] = [
   [
     'urine',
-    /urin[ae]|orina|uroanalisis|urianalisis|clinicalmicroscopy|^ego$|^ua(?:w|$)|dipstick|tirareactiva|microalb|(?:albumin|protein)(?:as?|to)?creat/,
+    /urin[ae]|orina|uroanalisis|urianalisis|clinicalmicroscopy|^ego$|(?:random|spot|hr|hour)ur$|^ua(?:w|$)|dipstick|tirareactiva|microalb|(?:albumin|protein)(?:as?|to)?creat/,
   ],
   ['saliva', /saliva/],
   ['stool', /stool|fa?ecal|fa?eces|heces|copro/],

@@ -21,6 +21,8 @@ import { anyOf, PREVIOUS } from './vocabulary';
 
 const BIRTH = anyOf('birth|(?<![a-z])d\\.?[o0]\\.?b|born|naci|(?<![a-z])nac(?![a-z])|f\\. n\\.');
 const RESULTS_OF = 'results? (?:from|of|for)|resultados? del(?![a-z])';
+/** Patient portals head a panel with its state and, in brackets, the time of its sample. */
+const PANEL_STATE = /- (?:final|edited|preliminary) result ?\($/;
 const SAYS_BIRTH = new RegExp(BIRTH);
 /** The first pattern that fits a date's label says what the date is. */
 const LABELS = {
@@ -54,7 +56,7 @@ export interface PrintedDate extends Span {
 }
 
 export const kindOf = (label: string): Kind | undefined =>
-  PATTERNS.find(({ pattern }) => pattern.test(label))?.kind;
+  PANEL_STATE.test(label) ? 'plain' : PATTERNS.find(({ pattern }) => pattern.test(label))?.kind;
 
 function findDates(lines: Line[]): PrintedDate[] {
   return lines.flatMap((line, index) =>

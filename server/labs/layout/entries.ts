@@ -50,9 +50,13 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
   if (index === start) {
     // A line of its own may hold a name, or the end of one: "25 OH vitamin D", "24 horas".
     const isTime =
-      next?.after === 'space' && /^(?:h|hrs?|min)$/.test(next.plain) && !rest.some(isSetOff);
-    if ((runsOn(next) || isTime) && /^\d\d?$/.test(token.plain) && !rest.some(isNumeric))
-      return false;
+      next?.after === 'space' &&
+      /^(?:h|hrs?|min(?:utes|utos|s)?)$/.test(next.plain) &&
+      !rest.some(isSetOff);
+    const opensName = isTime
+      ? /^\d\d?$|^[1-3]\d0$/.test(token.plain)
+      : runsOn(next) && /^\d\d?$/.test(token.plain);
+    if (opensName && !rest.some(isNumeric)) return false;
     return !(hasOwnResult && (next?.kind === 'word' || OF_PROCEDURE.test(next?.plain ?? '')));
   }
   // "Ferritin (30-165) ug/L", but not "PTH (1-84)".

@@ -4,7 +4,7 @@ import { columnOf } from './columns';
 import type { Finding } from './evidence';
 import { apart, plainIn, textIn } from './lines';
 import { ownLinesBelow } from './ranges';
-import { opensEarlier } from './results';
+import { isAfterthought, opensEarlier } from './results';
 import { byCell, isRange, type Token } from './tokens';
 import { DETECTION, IMMUNITY } from './vocabulary';
 
@@ -30,7 +30,12 @@ function isMereWord(token: Token, cell: Token[], rangeCount: number): boolean {
 }
 
 /** Of the values on a row, the one that a mark is about. */
-function ownerOf(mark: Token, cell: Token[], { row }: Finding, values: Token[]): Token | undefined {
+function ownerOf(mark: Token, cell: Token[], { row }: Finding, all: Token[]): Token | undefined {
+  const restating = row.results
+    .slice(1)
+    .flatMap(({ isEarlier, value }) => (isEarlier ? [] : value.filter(isAfterthought)));
+  // A mark in a cell of its own is about the result, not its copy in brackets.
+  const values = all.filter((value) => cell.includes(value) || !restating.includes(value));
   const nearest = (among: Token[]) => best(among, (value) => -apart(value, mark));
   const before = values.filter(({ from }) => from < mark.from);
   const joined = values.filter((value) => cell.includes(value));

@@ -12,7 +12,7 @@ const WHOLE = anyOf(`
 const PART = anyOf('(?:first|last|given|family|sur|fore) names?|apellidos?');
 export const NAME_LABEL = new RegExp(`^(?:${WHOLE}|${PART})$`);
 const LABELLED = new RegExp(
-  String.raw`(?:^|\t|[·,;] )(?<label>${WHOLE}|${PART})\s*(?::\s*|\t)`,
+  String.raw`(?:^|\t|[·,;] |(?<!\b(?:del?|al|of|the)) (?=pa[ct]iente?:))(?<label>${WHOLE}|${PART})\s*(?::\s*|\t)`,
   'g',
 );
 const ABOUT_PATIENT =
@@ -20,9 +20,11 @@ const ABOUT_PATIENT =
 const NOT_A_PERSON =
   /lab|hospital|clinic|report|informe|result|detail|informa|datos|test$|unit|range|servic|patholog/;
 
+const NAME_END = /\t|[(·|;]| - | \S*\d|, (?:born|nacid[oa]|aged?|edad|d\.?o\.?b)\b/i;
+
 /** The name that some text opens with, up to the next field. */
 function nameIn(text: string): string | undefined {
-  const [field = ''] = text.replace(/^(\p{L}{1,4}\.)\t/u, '$1 ').split(/\t|[(·|;]| - | \S*\d/);
+  const [field = ''] = text.replace(/^(\p{L}{1,4}\.)\t/u, '$1 ').split(NAME_END);
   const next = field
     .split(' ')
     .findIndex(
@@ -86,7 +88,9 @@ function nameOn(lines: Line[]): string | undefined {
   const overDetails = top.flatMap((line, index) =>
     cellsOf(line).filter((cell) => {
       const under = top.slice(index + 1, index + 3).flatMap((next) => cellUnder(cell, next) ?? []);
-      const isCapitalised = /^(?:\p{Lu}[\p{L}.,'’-]* ){1,5}\p{Lu}\p{L}+$/u.test(textIn(cell));
+      const isCapitalised = /^(?:\p{Lu}[\p{L}.,'’-]* ){1,5}\p{Lu}\p{L}+(?: \p{Lu}\.?)?$/u.test(
+        textIn(cell),
+      );
       return (
         isCapitalised &&
         cell.line.size <= 1.6 * (under[0]?.line.size ?? 0) &&

@@ -222,6 +222,10 @@ export function columnsFor(tail: Token[], columns: Column[]): Column[] {
   return isTabular && columns.some(({ role }) => role === 'result') ? columns : [];
 }
 
+/** Whether a number only restates the one before it: "112 mg/dL (6.2 mmol/L)". */
+export const isAfterthought = ({ line, from }: Token) =>
+  /[([=] ?$/.test(line.plain.slice(from - 2, from));
+
 const isCount = (column?: Column) => !!column && plainIn(column).startsWith('absolut');
 
 /** The current results in what follows a name. A row may give two: a share and a count. */
@@ -275,9 +279,8 @@ export function resultsIn(tail: Token[], columns: Column[]): Result[] {
   const [early, late] = [tail.slice(0, split), tail.slice(split)];
   // Both results may come first, and then both ranges. One in brackets has none of its own.
   const [range, other] = late.filter(isRange);
-  const isAfterthought = /[([=] ?$/.test(second.line.plain.slice(second.from - 2, second.from));
   const isInFirstUnit = range && unitAfter(late, range)?.plain === firstUnit?.plain;
-  if (!early.some(isRange) && range && (other || isAfterthought || isInFirstUnit))
+  if (!early.some(isRange) && range && (other || isAfterthought(second) || isInFirstUnit))
     early.push(...late.splice(late.indexOf(range), 1));
   return [numberResult(first, early, places, columns), numberResult(second, late, places, columns)];
 }

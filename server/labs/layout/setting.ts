@@ -132,6 +132,10 @@ export function settingFrom(test: Test, setting: Setting): Setting {
   return { ...setting, ...sampled(null), followsUrine: true };
 }
 
+/** Whether a result in words is one of a urine's examination, whatever heads its part of it. */
+export const isUsualInUrine = ({ name }: Test) =>
+  isKnown(name) || words.OF_URINALYSIS.test(fold(name));
+
 /** Whether a test of blood has the result of a urine strip, and no heading says which it is. */
 export function mayBeFromStrip(test: Test, reading: string, setting: Setting): boolean {
   const isStated = setting.specimen === 'blood' ? !setting.mayHaveEnded : !!setting.specimen;

@@ -50,3 +50,31 @@ Page    1    of    2`);
   expect(values).toHaveLength(3);
   expect(unreadTests).toEqual([]);
 });
+
+test.each([
+  ['Blood smear      Red cells are small and pale, with some pencil forms.', 'Blood smear'],
+  ['Hair analysis    Nothing was found in the amounts that were sought', 'Hair analysis'],
+  ['Urocultivo: se aísla Escherichia coli, más de 100.000 UFC/mL', 'Urocultivo'],
+  ['COPROCULTIVO\nMuestra: heces\nGermen aislado: Shigella sonnei', 'COPROCULTIVO'],
+  ['THROAT CULTURE\nUsual flora of the mouth, after two days of growth.', 'THROAT CULTURE'],
+  [
+    'Frotis de sangre periférica\nSe observan hematíes pequeños y pálidos.',
+    'Frotis de sangre periférica',
+  ],
+])('a result that is a sentence is named as not read: %s', (lines, name) => {
+  const { values, unreadTests } = readTyped(`${HEAD}
+Test             Result and flag of today                                  Units    Range
+Hemoglobin       10.2                                                      g/dL     12 - 16
+Platelets        250                                                       K/uL     150 - 400
+
+${lines}`);
+  expect(values.map((value) => value.name)).toEqual(['Hemoglobin', 'Platelets']);
+  expect(unreadTests).toEqual([name]);
+});
+
+test('a count that names what grew is asked about', () => {
+  const { values } = readTyped(`${HEAD}
+Test             Result                               Range
+Urine culture    50000 CFU/mL Proteus mirabilis       < 10000`);
+  expect(values).toMatchObject([{ value: 50000, doubts: ['leftover_text'] }]);
+});

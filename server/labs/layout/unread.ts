@@ -1,6 +1,7 @@
 import { identify } from '@govproc/core/analytes';
 import { meaningOfMark } from '@govproc/core/studies';
 import { type Column, columnOf } from './columns';
+import { describedTest } from './descriptions';
 import type { Entry } from './entries';
 import type { Finding } from './evidence';
 import { apart, textIn } from './lines';
@@ -92,15 +93,22 @@ export function unreadText(lines: ParsedLine[], rows: Row[], findings: Finding[]
   const findingOn = new Map(findings.map((finding) => [finding.value.line, finding]));
   const isCell = (token: Token) =>
     token.after === 'cell' && (token.kind === 'unit' || isNumeric(token));
+  const headers = new Set(rows.flatMap(({ columns }) => columns.map(({ line }) => line)));
+  const isFree = (line: ParsedLine) =>
+    !headers.has(line) && !line.tokens.some((token) => taken.has(token));
   const unread = new Map<string, Set<string>>();
   const report = (name: string, left: Token[] = []) =>
     unread.set(name, new Set([...(unread.get(name) ?? []), ...left.map(textIn)]));
   let last: Finding | undefined;
 
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     const [row, own] = [rowOn.get(line), findingOn.get(line)];
     last = own ?? last;
     if (row?.isInNotes && !own) continue;
+    const following = lines.slice(index + 1, index + 4);
+    const under = following.filter((_, at) => following.slice(0, at + 1).every(isFree));
+    const described = isFree(line) && describedTest(line, under, last ?? findings[0]);
+    if (described && !found.has(testOf(described))) report(described);
     const drop = last?.row.line.page === line.page ? line.y - last.row.line.y : Infinity;
     const above = drop < NEAR * line.size && !isGauge(line) ? last : undefined;
     for (const entry of line.entries) {

@@ -2,6 +2,7 @@ import { identify, recogniseUnit } from '@govproc/core/analytes';
 import type { DoubtReason, ExtractedValue } from '@govproc/core/extraction';
 import { fold } from '@govproc/core/language';
 import type { Word } from '../pages/word';
+import { wordsAfterCount } from './descriptions';
 import { CONVINCING, type Finding } from './evidence';
 import { type Habits, interpret, type Test } from './interpret';
 import { leftOfName, wholeUnit } from './leftovers';
@@ -12,7 +13,7 @@ import { isKnown } from './names';
 import { type LabelledRange, referenceWords } from './ranges';
 import { withRangeOfEnds } from './results';
 import { isGauge } from './rows';
-import { mayBeFromStrip, specimenFor } from './setting';
+import { isUsualInUrine, mayBeFromStrip, specimenFor } from './setting';
 import { isRange, textOf, type Token } from './tokens';
 
 /** A value, with the words on the page that it was read from. The result's own come first. */
@@ -79,7 +80,11 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
 
   const { refLow, refHigh, refLowStrict, refHighStrict, refText: words, category } = interpreted;
   const reference = { refLow, refHigh, refLowStrict, refHighStrict, refText: words, category };
-  const left = [...leftOfName(finding, names), ...(unit.isLeft ? unit.rest : [])];
+  const left = [
+    ...leftOfName(finding, names),
+    ...wordsAfterCount(finding),
+    ...(unit.isLeft ? unit.rest : []),
+  ];
   const doubts: (DoubtReason | false)[] = [
     ...interpreted.doubts,
     isHardToRead(finding, test, range) && 'hard_to_read',
@@ -87,7 +92,7 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
       (result.hasRival || evidence < CONVINCING || (row.isInNotes && !range)) &&
       'unsure_layout',
     left.length > 0 && 'leftover_text',
-    ((result.isNumber && isOpen) ||
+    ((isOpen && (result.isNumber || !isUsualInUrine(named))) ||
       mayBeFromStrip(named, result.isNumber ? fold(refText) : value.plain, row)) &&
       'unsure_specimen',
     gauge !== undefined && 'several_ranges',

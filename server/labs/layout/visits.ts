@@ -20,12 +20,21 @@ const order = (a: Line, b: Line) => a.page - b.page || a.y - b.y;
 const standsAlone = ({ line }: PrintedDate) =>
   line.plain.replace(/[^a-z]/g, '').length <= 20 && !line.text.includes('\t');
 
+function repeatsTests(findings: Finding[]): boolean {
+  const names = findings.filter(({ result }) => !result.isEarlier).map(({ name }) => name);
+  return new Set(names).size < 0.75 * names.length;
+}
+
 /** The dates that may tell where one visit's results end and another's begin. */
 function headingDates(dates: PrintedDate[], findings: Finding[], calendar: Calendar) {
   const stated = sampleDates(dates);
   const bare = dates.filter((date) => date.kind === 'bare' && standsAlone(date));
   const isBare = (stated[0]?.kind ?? 'bare') === 'bare';
-  if (isBare) return new Set(bare.map(calendar.timeOf)).size > 1 ? bare : stated;
+  if (isBare && new Set(bare.map(calendar.timeOf)).size > 1) return bare;
+  // The day of a report is not that of its samples, but it does part joined reports.
+  if (stated.length === 0 && repeatsTests(findings))
+    return dates.filter(({ kind }) => kind === 'issued');
+  if (isBare) return stated;
 
   // Reports that were joined into one file may each label their date in another way.
   const pages = new Set(stated.map(({ line }) => line.page));
@@ -120,9 +129,17 @@ export function datesOfFindings(findings: Finding[], calendar: Calendar): Map<Fi
       ? blocks.find((block) => isBefore(line, block))
       : (blocks.findLast((block) => order(block.line, line) <= 0) ?? blocks[0]);
 
-  const isHistory = new Set(current.map(({ name }) => name)).size < 0.75 * current.length;
+  const isHistory = repeatsTests(findings);
   const dayOf = (dates: PrintedDate[]) => collectionDate(dates, calendar);
-  const days = new Map(blocks.map((block) => [block, dayOf(block.dates)]));
+  const dayOfBlock = ({ dates }: Block): StudyDate =>
+    dates.every(({ kind }) => kind === 'issued')
+      ? {
+          date: null,
+          dateChoices: [...new Set(dates.flatMap(calendar.possibleDays))].slice(0, 4),
+          dateDoubt: null,
+        }
+      : dayOf(dates);
+  const days = new Map(blocks.map((block) => [block, dayOfBlock(block)]));
   const undated = dayOf([]);
 
   function dateOf(finding: Finding): StudyDate | undefined {

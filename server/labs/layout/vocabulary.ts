@@ -65,6 +65,9 @@ export const STRIP_READING = new RegExp(
   `^${anyOf('neg|pos|tra[cz]|indicios|vestigios|nil|absent|ausen|no contiene|[1-4]?\\+')}`,
 );
 
+export const OF_URINALYSIS =
+  /colou?r|olor|aspect|appear|clarity|turbi|nitrit|esteras|blood|sangre|prote|bili|[ck]eton|cel+(?:ul|s)|epit|bacter|germen|cr[iy]stal|casts?\b|cilindr|m[ou]c|yeast|levadur|amor[fp]|piocit|pus|urat|oxalat|(?:ph|f)os(?:ph|f)at|sediment/;
+
 export const AGE_UNIT = anyOf(
   'years?|yrs?|anos?|y(?![ ]*\\d)|months?|meses|mes|days?|dias?|weeks?|semanas?',
 );
@@ -80,7 +83,7 @@ export const BAD_TIER = within(`
   (?:near|above|sub|casi|cercano al?|sobre el)[ -]?optim(?:al|o)|borderline(?: high)?|(?<!normal (?:or|o) )(?:(?:very )?high(?: risk)?|(?:muy |riesgo )?alto)|low(?! risk)
   limite(?: alto)?|limitrofe|decreased?|disminu(?:id[oa]|cion)|failure|fall[oa]|(?<!riesgo )bajo(?! riesgo)|elevad[oa]|elevated|moderad[oa]|moderate
   (?:de|insuf?)ficien(?:t|te|cy|cia)|deficit|toxic(?:ity|idad|o)?|(?<!non?[ -]?)(?:pre[ -]?)?diabet(?:es|ic[oa]?s?)
-  impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|equivocal|dudoso|indeterminad[oa]
+  impaired|alterada|intermedi(?:ate|o)|(?:increased|average|avg\\.?|at) risk|undesirable|positiv[eo]|(?<!no[nt]?[ -]?)reactiv[eo]|equivocal|dudoso|indeterminad[oa]
   child(?:ren)?|nin[oa]s|infants?|newborns?|recien nacidos?|neonat[eo]s?|lactantes|pa?ediatric[oa]?s?|critical
   pregnan(?:t|cy)|embaraz(?:o|adas?)|gestantes?|trimest(?:er|re)|(?:fair|poor|mal) control|unsatisfactory|smokers?|fumador(?:es)?
   (?:[ga]|stage |estadio )[2-5][ab]?(?!\\d)
@@ -155,10 +158,20 @@ export const NOT_A_NAME = whole(
   'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no|risk|riesgo|(?:dose|dosis)(?: \\(mg)?',
 );
 
+const TIME = '(?:a l[ao]s |at |after )?[\\d.,/]+ (?:h(?:ou)?rs?|h|horas?|min(?:utes|utos|s)?)';
+/** Opens with the time at which one of a test's samples was taken. */
+export const TIMED = opening(TIME);
+
+/** Tests whose result is a description. */
+export const DESCRIBED = within(`
+  smear|(?:blood|peripheral) film|frotis|extendido|extension de sangre|lamina periferica|mor(?:ph|f)olog(?:y|ia)
+  cultures?|[a-z]*cultivos?|gram|c[iy]tolog(?:y|ia)|biops(?:y|ia)|papanicolaou|parasites|[a-z]*parasito[a-z]*
+`);
+
 /** What sets one result of a test apart from its others. */
 export const PART_OF_TEST = whole(`
   total(?:es)?|(?:in)?direct[oa]?|free|libre|absolut[eoa]s?|index|indice|ratio|tit(?:er|re|ulo)|ig[agm]
-  fasting|(?:en )?ayunas|basal|baseline|(?:a l[ao]s |at |after )?[\\d.,/]+ (?:h(?:ou)?rs?|h|horas?|min(?:utes|utos|s)?)
+  fasting|(?:en )?ayunas|basal|baseline|${TIME}
 `);
 
 /** Words of sentences, which the name of a test does not have. */
@@ -171,6 +184,6 @@ export const UNFINISHED = /(?:[,/&(-]|(?<![a-z])(?:de|del|la|en|por|con|of|for|b
 
 /** Headings that end a urine or stool section without naming a specimen of their own. */
 export const BLOOD_SECTION =
-  /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|kidney|rinon|cardi|marcadores|markers|perfil|profile|panel|function|funcion|otras|otros|other/;
+  /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|kidney|rinon|cardi|marcadores|markers|perfil|profile|panel|function|funcion|febril|infec[ct]|antibod|anticuerp|otras|otros|other/;
 export const PART_OF_SECTION =
   /exam|sediment|microsc|macrosc|fisico|physical|chemical|tira|dipstick/;

@@ -25,3 +25,17 @@ HEMOGLOBIN`).map((word) => ({ ...word, y: word.y / 2 }));
     { name: 'HBA1C, GLYCATED HEMOGLOBIN' },
   ]);
 });
+
+test.each([
+  ['INSULINA', '120 MIN POST CARGA'],
+  ['CHOLESTEROL', 'LDL CALCULATED'],
+])('%s is narrowed by %s under it', (first, second) => {
+  const { values } = readTyped(`
+${first.padEnd(32)}92     mg/dL   0 - 100
+${second}
+
+LIPASE                          44     U/L     13 - 60
+
+AMYLASE                         50     U/L     28 - 100`);
+  expect(values.map(({ name }) => name)).toEqual([`${first} ${second}`, 'LIPASE', 'AMYLASE']);
+});

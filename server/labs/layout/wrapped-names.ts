@@ -5,7 +5,7 @@ import { canNameTest, isKnown, isMethod, isTitle, nameOf, tidyName } from './nam
 import type { ParsedLine } from './panels';
 import type { Row } from './rows';
 import { textOf, type Token } from './tokens';
-import { METHOD, PART_OF_TEST, UNFINISHED } from './vocabulary';
+import { METHOD, PART_OF_TEST, TIMED, UNFINISHED } from './vocabulary';
 
 /** How the rows of a report are spaced. */
 interface Spacing {
@@ -68,8 +68,12 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
 
   const tolerance = over.confidence ? 0.25 : 0.04;
   const isAlike = over.font === under.font && Math.abs(under.size / over.size - 1) < tolerance;
-  if (!isAlike || (isTitle(other, own) && !isMethod(other)) || METHOD.test(fold(other)))
-    return false;
+  if (!isAlike || (isTitle(other, own) && !isMethod(other))) return false;
+  const isSameTest = isKnown(joined) && identify({ name: joined }) === identify({ name: own });
+  // "VLDL, calculated" has a method's word, and "120 min" no test's, yet each says which test it is.
+  const narrows = (isKnown(joined) && !isSameTest && !isMethod(other)) || TIMED.test(fold(other));
+  if (narrows && side === 'under' && isSetClose && drop < LEADING) return true;
+  if (METHOD.test(fold(other))) return false;
   if (isKnown(joined) && !isKnown(own)) return true;
   if (isMethod(other) || drop >= LEADING) return false;
   const isAroundResult = top.line.y < row.line.y && row.line.y < bottom.line.y;
@@ -79,7 +83,6 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
   const nextColumn = row.columns.find(({ role, left }) => role !== 'name' && left > end);
   const room = Math.min(valueLeft(row), nextColumn?.left ?? Infinity) - end - 2 * over.size;
   const hadToWrap = under.right - under.left > room;
-  const isSameTest = isKnown(joined) && identify({ name: joined }) === identify({ name: own });
   if (hadToWrap && isSameTest && side === 'under' && !isKnown(other)) return true;
   return isSetClose && (hadToWrap || !isKnown(own) || isKnown(joined));
 }
