@@ -44,10 +44,14 @@ function headsOf(header: ParsedLine[], footer: ParsedLine[], datesEnd: number): 
       const span = { ...first, right: cell.at(-1)?.right ?? first.right };
       let head = heads.find((over) => over.line !== line && apart(over, span) < 0);
       if (!head) heads.push((head = { ...span, role: 'result', name: [], details: [] }));
+      const isNamed = head.name.length > 0;
       // "Mg" and "CA 19-9" hold what would elsewhere be a unit and a range.
-      const isName = head.name.length === 0 && isKnown(fullName([cell]));
+      const isName = !isNamed && isKnown(fullName([cell]));
       const endsInUnit = cell.length > 1 && cell.at(-1)?.kind === 'unit';
-      const split = isName && !endsInUnit ? -1 : cell.findIndex(isDetail);
+      // "Normal range" ends a test's name, but alone it is the title of a column.
+      const endsName = (token: Token) =>
+        isDetail(token) || (token.kind === 'range label' && (token !== first || isNamed));
+      const split = isName && !endsInUnit ? -1 : cell.findIndex(endsName);
       const name = split < 0 ? cell : cell.slice(0, split);
       if (name.length > 0 && header.includes(line) && head.details.length === 0)
         head.name.push(name);

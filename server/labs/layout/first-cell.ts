@@ -23,11 +23,14 @@ function centredStart(stack: Cell, others: Cell[], level: number): number | unde
   });
   const first = strokes[start];
   if (!first) return undefined;
-  if (start >= level || own.size !== last.size || first.size !== own.size) return start;
+  const isMethod = own.size < Math.min(first.size, others[0]?.strokes[0]?.size ?? 0);
+  if (start >= level || isMethod) return start;
   // A heading, or the end of the row before, may happen to stand at that height.
+  if (first.size !== own.size || first.font !== own.font) return undefined;
+  if (own.size !== last.size) return start;
   const leading = (last.y - first.y) / (strokes.length - 1 - start);
   const isEven = Math.abs(own.y - first.y - (level - start) * leading) < 0.05 * own.size;
-  return isEven && first.font === own.font ? start : undefined;
+  return isEven ? start : undefined;
 }
 
 /** Where cells sit on the row's floor, whether a line is more of the one over it, and no heading. */

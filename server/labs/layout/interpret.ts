@@ -50,7 +50,7 @@ export interface Habits {
 export type Interpreted = Omit<ExtractedValue, 'section' | 'page' | 'strip'>;
 
 const INCLUSIVE =
-  /^no|[=≤≥&]|adelante|igual|equal|up ?to|hasta|max|min|at ?least|desde|\d ?(?:or|and|o|y)/;
+  /^no|[=≤≥&]|adelante|igual|equal|up ?to|hasta|max|min|at ?least|desde|\d ?(?:\S+ )?(?:or|and|o|y)/;
 
 export const numbersIn = (token?: Token) =>
   [token?.low, token?.high].filter((number) => number !== undefined);

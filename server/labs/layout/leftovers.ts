@@ -5,7 +5,7 @@ import { apart, textIn, wordsIn } from './lines';
 import { canNameTest, isKnown, isMethod, isTitle, nameOf } from './names';
 import type { ParsedLine } from './panels';
 import { byCell, isRange, textOf, type Token } from './tokens';
-import { BLOOD_SECTION, METHOD, PART_OF_SECTION } from './vocabulary';
+import { BLOOD_SECTION, LEGEND, METHOD, PART_OF_SECTION } from './vocabulary';
 import { nameOn } from './wrapped-names';
 
 /** Further than this many type sizes from a row, a line is not a part of it. */
@@ -39,8 +39,9 @@ export function leftOfName({ row, name }: Finding, names: Set<Token[]>): Token[]
     isKnown(joined) && !own.includes(identify({ name: joined }));
   const beside = (line: ParsedLine | undefined, start?: Token) => {
     const [part, first] = [nameOn(line), nameOn(line)[0]];
-    const isDated = line?.tokens.some(({ kind }) => kind === 'date');
-    return start && first && !isDated && !names.has(part) && looksAlike(start, first) ? part : [];
+    const isNote =
+      line?.tokens.some(({ kind }) => kind === 'date') || LEGEND.test(line?.plain ?? '');
+    return start && first && !isNote && !names.has(part) && looksAlike(start, first) ? part : [];
   };
   const over = beside(row.before, row.name[0]?.[0]);
   const under = beside(

@@ -69,3 +69,29 @@ Jun~26,~2024|70 H|41`;
     ]);
   });
 });
+
+test.each([
+  [8, 'Alkaline', 'phosphatase', 9.5],
+  [12, 'Alkaline', 'phosphatase', 9.5],
+  [9.5, 'Alkaline phosphatase', 'Kinetic', 7.5],
+])(
+  'a heading of size %d takes no result from the cell under it',
+  async (size, upper, lower, small) => {
+    const sheet = newSheet();
+    const row = (...cells) => cells.forEach((text, at) => sheet.write(text, 40 + 130 * at));
+    row('Collected: 2025-03-14');
+    sheet.down(30);
+    row('Sodium', '140', 'mmol/L', '135 - 145');
+    sheet.down(24);
+    sheet.write('Bone health', 40, { size, font: 'Helvetica-Bold' });
+    sheet.down(13);
+    sheet.write(upper, 40);
+    sheet.write(lower, 40, { size: small }, 13);
+    row('', '88', 'U/L', '40 - 129');
+    const pdf = await sheet.finish();
+    expect(resultsIn(await readReport([async () => pdf], steps))).toEqual([
+      '2025-03-14 Sodium = 140 mmol/L [135..145]',
+      '2025-03-14 Alkaline phosphatase = 88 U/L [40..129]',
+    ]);
+  },
+);

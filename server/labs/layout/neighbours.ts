@@ -48,8 +48,8 @@ function borrowName(row: Row, previous: Row | undefined, named: ParsedLine | und
   else if (previous && result?.unit && earlier?.unit && result.unit.plain !== earlier.unit.plain) {
     // The same result again, in other units.
     const isNext = Math.abs(row.line.y - previous.line.y) < 2.2 * row.line.size;
-    if (isNext && row.above.length === 0 && row.line.tokens[0] === result.value[0])
-      row.name = previous.name;
+    const opening = row.line.tokens.find(({ kind }) => kind !== 'mark');
+    if (isNext && row.above.length === 0 && opening === result.value[0]) row.name = previous.name;
   }
 }
 

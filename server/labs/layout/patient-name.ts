@@ -17,6 +17,7 @@ const LABELLED = new RegExp(
 );
 const ABOUT_PATIENT =
   /^(?:age|edad|sexo?|gender|d\.?o\.?b|nhc|mrn|date of birth|f(?:echa|\.) (?:de )?nac)/;
+const COURTESY = /^(?:Mrs?|Ms|Miss|Sra?|Srta|Don|Doña|Dña)\.? \p{Lu}\S* \p{Lu}/u;
 const NOT_A_PERSON =
   /lab|hospital|clinic|report|informe|result|detail|informa|datos|test$|unit|range|servic|patholog/;
 
@@ -103,7 +104,10 @@ function nameOn(lines: Line[]): string | undefined {
     const isListed = first && /^\p{Lu}[\p{L} '’-]+, ?\p{Lu}[\p{L} .-]+$/u.test(textIn(first));
     return isListed && next && ABOUT_PATIENT.test(plainIn(next)) ? first : [];
   });
-  return [...underLabel, ...beforeDetails, ...overDetails]
+  const addressed = top.flatMap((line) =>
+    COURTESY.test(line.text) ? (cellsOf(line)[0] ?? []) : [],
+  );
+  return [...underLabel, ...beforeDetails, ...overDetails, ...addressed]
     .map((cell) => nameIn(textIn(cell)))
     .find(Boolean);
 }

@@ -82,6 +82,7 @@ export function ownLinesBelow({ line, below }: Row): ParsedLine[] {
   return below.slice(0, end < 0 ? 12 : end);
 }
 
+const SEX_OF_PATIENT = /(?:sexo?|gender|genero) ?:/;
 const namesSex = ({ plain }: Pick<Token, 'plain'>) =>
   words.MALE.test(plain) || words.FEMALE.test(plain);
 
@@ -122,7 +123,8 @@ export function rangesFor(row: Row, result: Result): LabelledRange[] {
   let heading: Token[] = [];
   const around = (lines: ParsedLine[]) =>
     lines.flatMap((line) => {
-      if (!line.tokens.some(isRange) && !namesSex(line)) return [];
+      const headsRanges = namesSex(line) && !SEX_OF_PATIENT.test(line.plain);
+      if (!line.tokens.some(isRange) && !headsRanges) return [];
       const tokens = rangePart(line, row, row.results[0]?.value[0] ?? value);
       // "Women:" may head several lines of ranges by age.
       const sex = tokens.filter(namesSex);

@@ -107,9 +107,14 @@ export function withRangeOfEnds(beside: Token[], low?: Token, high?: Token): Tok
   return [{ ...first, to, kind: 'range', plain: '', low: low?.low, high: high?.low }, ...beside];
 }
 
+const isAmountInBrackets = (token: Token) => isNumeric(token) && isAfterthought(token);
+
 /** A result in words without its unit, or the mark that follows it in its cell. */
 export function wordsOfResult(cell: Token[]): Token[] {
-  const words = cell.filter(({ kind }) => kind !== 'unit');
+  // In "1+ (30 mg/dL)", the unit is one of the words.
+  const words = cell.filter(
+    ({ kind }, at) => kind !== 'unit' || cell.slice(at - 1, at).some(isAmountInBrackets),
+  );
   const end = words.findLastIndex(({ kind }) => kind !== 'mark');
   return words[0]?.kind === 'word' ? words : words.slice(0, Math.max(0, end) + 1);
 }
@@ -131,7 +136,8 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   const isListed = columns.length === 0 && first.kind === 'finding' && bracket > 0;
   const own = isListed ? cell.slice(0, bracket) : cell;
   if (own.length > 5) return [];
-  const unit = tail.find(({ kind }) => kind === 'unit');
+  const value = wordsOfResult(own);
+  const unit = tail.find((token) => token.kind === 'unit' && !value.includes(token));
   const hasReference =
     columns.length > 0 &&
     tail.some((token) => token !== first && (isRange(token) || token.kind === 'finding'));
@@ -152,7 +158,6 @@ function resultInWords(tail: Token[], columns: Column[]): Result[] {
   // A and B are blood groups too.
   const isWorded = cell.some(({ kind, plain }) => kind !== 'mark' || /^[ab]$/.test(plain));
   if (!isFinding && !(isFreeText && isWorded)) return [];
-  const value = wordsOfResult(own);
   const beside = tail.filter(
     (token) => !value.includes(token) && columnOf(columns, token)?.role !== 'previous',
   );

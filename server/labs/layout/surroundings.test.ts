@@ -72,3 +72,55 @@ test.each([
 ])('%j names %s', (head, name) => {
   expect(readTyped(`${head}\n\n${GLUCOSE}`).patient.name).toBe(name);
 });
+
+test('the label of a range under a test at the top of a column is no part of its name', () => {
+  const report = readTyped(`
+Date           Ferritin              Calcium
+               Normal Range:         Ref. range 8.5 - 10.2 mg/dL
+               15 - 150 ng/mL
+2025-03-14     9 L                   9.1`);
+  expect(resultsIn(report)).toEqual([
+    '2025-03-14 Ferritin = 9 ng/mL [15..150] L',
+    '2025-03-14 Calcium = 9.1 mg/dL [8.5..10.2]',
+  ]);
+});
+
+test('"10 IU/mL or greater" is a tier that includes its end, and no result', () => {
+  const { values } = readTyped(`
+                        Sex: Female
+Measles IgG      10 IU/mL
+                        INTERPRETIVE DATA:
+                        Less than 10 IU/mL ..... Not immune
+                        10 IU/mL or greater .... Immune
+${GLUCOSE}`);
+  expect(values).toMatchObject([{ category: 'Immune', doubts: [] }, { name: 'Glucose' }]);
+});
+
+test('a result in words keeps its amount in brackets, and a unit ends before its mark', () => {
+  const { values } = readTyped(`
+URINALYSIS
+Test          Result                     Reference
+Glucose       Present 2+ (250 mg/dL)     Negative
+Red cells     6-8 per hpf *              0-2`);
+  expect(values).toMatchObject([
+    { text: 'Present 2+ (250 mg/dL)', unit: '' },
+    { text: '6-8', unit: 'per hpf', mark: '*' },
+  ]);
+});
+
+test('a marked result that is repeated in another unit is read once, with nothing left', () => {
+  const { values, unreadTests } = readTyped(`
+Prueba          Resultado    Unidades    Referencia
+Calcio          * 11,2       mg/dL       8,5 - 10,2
+                * 2,80       mmol/L      2,12 - 2,55`);
+  expect(values).toMatchObject([{ value: 11.2, mark: '*' }]);
+  expect(unreadTests).toEqual([]);
+});
+
+test.each(['H=Above the limit', '(*) Resultado confirmado'])('"%s" raises no doubt', (legend) => {
+  expect(readTyped(`${GLUCOSE}\n${legend}`).values).toMatchObject([{ doubts: [] }]);
+});
+
+test.each(['Mrs Edith Crane', 'Sr. PABLO RUIZ SANZ'])('"%s" needs no label', (name) => {
+  expect(readTyped(`North Lab\n${name}       Ref 4471\n\n${GLUCOSE}`).patient.name).toBe(name);
+});

@@ -34,11 +34,13 @@ const END = String.raw`(?![\d]|[.,]\d)`;
 const WORD_END = String.raw`(?![a-z\d]|[-/][a-z])`;
 // A dash with a whole range after it is an empty cell or a minus sign.
 const RANGE = String.raw`(?:(?:desde|de|entre|from|between) ?|(?:>=?|≥) ?(?=[\d.,]+ ?(?:-|to|a|y|and) ?[<≤]))?(?<low>${SIGNED})(?: ?%)?(?:\s*(?:--?|~|to|(?<=de ?[\d.,]+\s*)hasta)\s*| ?(?:al?|y|and) ?|\s+a\s+(?=\S+(?:\s+\D\S*)?$))(?:(?<!\t)(?:<=?|≤) ?)?(?<high>${SIGNED})${END}(?! ?- ?\+?\d+(?![\d/]))`;
+/** As in "10 IU/mL or greater". */
+const INNER_UNIT = ' ?(?:(?:%|percent|[a-zµμ]+/[a-z]+) )?';
 const LIMITS = [
   String.raw`${words.BELOW}\s*(?<high>${SIGNED})${END}`,
   String.raw`${words.ABOVE}\s*(?<low>${SIGNED})${END}`,
-  `(?<low>${NUMBER}) ?${words.OR_MORE}`,
-  `(?<high>${NUMBER}) ?${words.OR_LESS}`,
+  `(?<low>${NUMBER})${INNER_UNIT}${words.OR_MORE}`,
+  `(?<high>${NUMBER})${INNER_UNIT}${words.OR_LESS}`,
 ];
 
 type Rule = [TokenKind, RegExp];
@@ -85,7 +87,7 @@ function matchAt(pattern: RegExp, text: string, at: number) {
 function unitEnd({ plain, text }: Line, at: number, anyShape: boolean): number | undefined {
   const pieces = matchAt(UNIT_PIECES, plain, at)?.[0] ?? '';
   for (let length = pieces.length; length > 0; length = pieces.lastIndexOf(' ', length - 1)) {
-    const candidate = pieces.slice(0, length).replace(/[,.*]+$/, '');
+    const candidate = pieces.slice(0, length).replace(/[,.* ]+$/, '');
     if (candidate.length > 28 || /^[\d.,]*$|^1000?(?: |$)/.test(candidate)) continue;
     const end = at + candidate.length;
     if (recogniseUnit(text.slice(at, end)) || (anyShape && OTHER_UNIT.test(candidate))) return end;

@@ -135,9 +135,12 @@ export const NOTES = opening(`
   symptoms?|sintomas|questionnaire|cuestionario|therapies|medications?|medicacion|please note
 `);
 
+/** Opens a line that explains the lab's marks: "H = high", "(*) Out of range". */
+export const LEGEND = /^(?:[([]\*+[)\]]|[([]?(?:\*+|[hlab])[)\]]? ?[=:])/;
+
 /** Titles of a table that explains results. */
 export const GUIDANCE = within(`
-  recommendations?|guidelines?|goals?|classification|interpretation|stages?|risk (?:category|group|level)
+  recommendations?|guidelines?|goals?|classification|interpret(?:ation|ive)|stages?|risk (?:category|group|level)
   recomendacion(?:es)?|metas?|objetivos?|clasificacion|interpretacion|estadios?
 `);
 
