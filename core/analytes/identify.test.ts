@@ -60,7 +60,8 @@ test.each([
   ['iron', 'mcg/dl', ['lron', 'Sideremia', 'Fe sérico']],
   ['sodium', 'mEq/L', ['Na+', 'Natremia', 'S. Sodium', 'Sodium, serum/plasma']],
   ['egfr', 'ml/min/1,73 m2', ['eGFR (CKD-EPI 2021)', 'Tasa de filtración glomerular', 'TFGe']],
-  ['bilirubin_indirect', 'mg/dL', ['Bilirrubinaindirecta', 'Bilirrubina no conjugada']],
+  ['bilirubin', 'µmol/L', ['Bili.Total', 'Total Bili']],
+  ['bilirubin_indirect', 'mg/dL', ['Bili I', 'Bilirrubinaindirecta', 'Bilirrubina no conjugada']],
   [
     'cholesterol_hdl_ratio',
     '',

@@ -51,10 +51,12 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
   const words = printedWords(name);
   const text = words.join('');
   const loneLetterEnds = new Set<number>();
+  const abbreviationEnds = new Set<number>();
   let position = 0;
   for (const word of words) {
     position += word.length;
     if (/^[a-z]$/.test(word)) loneLetterEnds.add(position);
+    if (/^[a-z]{4}$/.test(word) && lexicon.has(word)) abbreviationEnds.add(position);
   }
 
   const from: string[][][] = [];
@@ -67,7 +69,9 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
       const tails = from[end] ?? [];
       // "Protein S" and "Hemoglobin A" are not a plural and a Spanish word.
       const swallowsLetter = end - start > SHORTEST_FULL_WORD && loneLetterEnds.has(end);
-      if (tails.length === 0 || swallowsLetter) continue;
+      // Nor is "Bili" "Bil I".
+      const shedsLetter = end - start === 1 && abbreviationEnds.has(end);
+      if (tails.length === 0 || swallowsLetter || shedsLetter) continue;
       for (const meaning of lexicon.get(text.slice(start, end)) ?? []) {
         if (!CONNECTORS.has(meaning)) {
           // "IGF-II" is not IGF-I with its letter said twice.
