@@ -146,3 +146,7 @@ test('suggests tests from the start of their words, and by abbreviation', () => 
   expect(suggestTests('tgp', 'es')[0].key).toBe('alt');
   expect(suggestTests(' ', 'en')).toEqual([]);
 });
+
+test('a joining word does not run into the word after it', () => {
+  expect(identify({ name: 'Hormona estimulante del tiroides' })?.key).toBe('tsh');
+});

@@ -52,9 +52,13 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
   const text = words.join('');
   const loneLetterEnds = new Set<number>();
   const abbreviationEnds = new Set<number>();
+  const wordEnds = new Set<number>();
+  const connectorStarts = new Set<number>();
   let position = 0;
   for (const word of words) {
+    if (CONNECTORS.has(word)) connectorStarts.add(position);
     position += word.length;
+    wordEnds.add(position);
     if (/^[a-z]$/.test(word)) loneLetterEnds.add(position);
     if (/^[a-z]{4}$/.test(word) && lexicon.has(word)) abbreviationEnds.add(position);
   }
@@ -77,7 +81,8 @@ export function readingsOf(name: string, lexicon: Lexicon): string[][] {
           // "IGF-II" is not IGF-I with its letter said twice.
           const fitting = tails.filter(([next]) => meaning.length > 1 || next !== meaning);
           readings.push(...fitting.map((tail) => [meaning, ...tail]));
-          longerWordFits = true;
+          // But "del tiroides" does not begin with a word that ends inside the next.
+          longerWordFits ||= !connectorStarts.has(start) || wordEnds.has(end);
         } else if (start > 0 && end < text.length && !longerWordFits) readings.push(...tails);
       }
     }
