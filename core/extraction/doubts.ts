@@ -12,6 +12,7 @@ export const DOUBTS = [
   'stands_out',
   'unsure_layout',
   'leftover_text',
+  'unsure_name',
   'repeated_name',
   'unsure_specimen',
   'missing_unit',

@@ -77,6 +77,7 @@ const ONCE_A_TEST: DoubtReason[] = [
   'missing_unit',
   'unsure_layout',
   'leftover_text',
+  'unsure_name',
   'unsure_specimen',
   'several_ranges',
 ];

@@ -13,8 +13,9 @@ export const urine = {
   urine_specific_gravity: {
     names: ['Urine specific gravity', 'Densidad urinaria'],
     loinc: '2965-2',
+    loincSi: '2965-2',
     spellings: 'specific gravity | density',
-    units: { '': 1 },
+    units: { '': 1, 'g/L': 1000, 'g/mL': 1 },
     plausible: [1, 1.06],
     specimen: 'urine',
   },

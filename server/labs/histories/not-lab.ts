@@ -1,18 +1,8 @@
 import { identify, isKnownTest, recogniseUnit } from '@govproc/core/analytes';
 import { fold } from '@govproc/core/language';
 import type { Printed } from '../layout/interpret';
-import { anyOf } from '../layout/vocabulary';
+import { OF_THE_BODY } from '../layout/vocabulary';
 
-const OF_THE_BODY = new RegExp(
-  `(?<![a-z])${anyOf(`
-    weight|peso|height|talla|estatura|altura|bmi|imc|body (?:mass|fat|surface|temp[a-z]*)|masa (?:corporal|muscular)|grasa corporal
-    waist|cintura|hips?|cadera|circumference|perimetro|blood pressure|[sd]?bp|(?:tension|presion)(?: arterial)?|ta[sd]?
-    s[iy]stolic[ao]?|diastolic[ao]?|sys|dia|pulse|pulso|heart rate|r?hrv?|frecuencia|respirat(?:ory|ion)|temp(?:erature|eratura)?
-    spo2|oximetry|oxygen saturation|vo2(?: max)?|sleep|slept|sueno|steps|pasos|exercise|ejercicio|calories|calorias|mood|animo|pain|dolor
-    cycle day|dia del ciclo|age|edad|doses?|dosis|dosage|medications?|medicacion|supplements?|cost|price|precio|costo?
-    smok(?:ing|er)|tobacco|tabaco|survey|questionnaire|cuestionario|phq|gad 7|symptoms?|sintomas?|fasting hours|horas de ayuno
-  `)}(?![a-z])`,
-);
 const OF_THE_VISIT =
   /^(?:fasting|fasted|ayunas?|ayuno|id|no|n|row|index|unnamed.*|sexo?|gender|year|month|week|visit.*|.* id)$/;
 const BODY_UNIT =

@@ -3,7 +3,7 @@ import { columnOf } from './columns';
 import type { Finding } from './evidence';
 import { canNameTest, nameOf } from './names';
 import type { ParsedLine } from './panels';
-import { byCell, textOf, type Token } from './tokens';
+import { byCell, isNumeric, textOf, type Token } from './tokens';
 import { DESCRIBED, PAPERWORK } from './vocabulary';
 
 const FEWEST_WORDS = 4;
@@ -36,7 +36,17 @@ export function describedTest(line: ParsedLine, under: ParsedLine[], near?: Find
   const hasSentence = beside
     ? isProse(beside)
     : under.some((next) => OUTCOME.test(next.plain) || isProse(byCell(next.tokens).at(-1)));
-  return (isInRow || isDescribed) && hasSentence && canNameTest(name) ? name : undefined;
+  const runsIntoResult =
+    !beside && tokens.at(-1)?.kind === 'finding' && tokens.at(-2)?.plain !== 'gram';
+  const hasResult = hasSentence || runsIntoResult;
+  return (isInRow || isDescribed) && hasResult && canNameTest(name) ? name : undefined;
+}
+
+/** The rows under a described test that each describe a part of it: "Platelets", "Parasites". */
+export function describedParts(under: ParsedLine[]): Token[] {
+  const rows = under.map(({ tokens }) => byCell(tokens));
+  const end = rows.findIndex((cells) => cells.length !== 2 || cells.flat().some(isNumeric));
+  return rows.slice(0, end < 0 ? undefined : end).flatMap(([name = []]) => name);
 }
 
 /** The words after a culture's count, which say what grew and are no part of the number. */

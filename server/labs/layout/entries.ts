@@ -1,5 +1,6 @@
-import { canNameTest, isKnown, nameAmong, nameOf } from './names';
-import { isNumeric, isRange, type Token } from './tokens';
+import { canNameTest, isKnown, isTitle, nameAmong, nameOf } from './names';
+import { isNumeric, isRange, textOf, type Token } from './tokens';
+import { DESCRIBED } from './vocabulary';
 
 /** A name and what is printed after it. A line holds one, or several side by side. */
 export interface Entry {
@@ -14,6 +15,12 @@ const LONGEST_NAME = 24;
 
 const isSetOff = ({ after }: Token) => after === 'cell' || after === 'colon';
 const runsOn = (next?: Token) => next?.after === 'space' && next.kind === 'word';
+
+/** A culture's long name may run into its result, which capitals then set apart. */
+const endsDescribed = (name: Token[], result: Token) =>
+  isTitle(textOf([result]), textOf(name)) &&
+  name.at(-1)?.plain !== 'gram' &&
+  name.some(({ plain }) => DESCRIBED.test(plain));
 
 /** Whether a token is the first that follows a name. Names hold numbers too: CA 19-9, CD 4. */
 function beginsTail(tokens: Token[], index: number, start: number): boolean {
@@ -39,6 +46,7 @@ function beginsTail(tokens: Token[], index: number, start: number): boolean {
         (index > start || (/\/|^%$/.test(token.plain) && next?.after === 'cell'))
       );
     case 'finding':
+      if (!next && endsDescribed(tokens.slice(start, index), token)) return true;
       return isSetOff(token) && !(index === start && (runsOn(next) || rest.some(isNumeric)));
     case 'number':
     case 'limit':

@@ -1,4 +1,5 @@
 import { recogniseUnit } from '@govproc/core/analytes';
+import { fold } from '@govproc/core/language';
 import type { Calendar } from './collection-date';
 import { resultsOfRow } from './earlier';
 import { apart } from './lines';
@@ -7,6 +8,7 @@ import { type LabelledRange, ownLinesBelow, rangesFor, referenceWords } from './
 import type { Result } from './results';
 import type { Row } from './rows';
 import { byCell, isNumeric, isRange, type Token } from './tokens';
+import { CITATION, DESCRIBED, QUOTIENT } from './vocabulary';
 import { nameInGroup } from './wrapped-names';
 
 /** A result with all that was found for it, and how much of that says it is a lab value. */
@@ -96,6 +98,7 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
           unit !== undefined,
           unit?.kind === 'unit' && /[/%]|^(f|p|se|cu|mm.)/.test(unit.plain) ? 2 : 1,
         ],
+        [!unit && !isTest && value.kind === 'number' && QUOTIENT.test(fold(name)), 1],
         [hasRange, 2],
         // Under the name of its test, a number needs nothing else.
         [result.isInColumn, result.date && row.columns.length === 0 ? 3 : 1.5],
@@ -116,12 +119,12 @@ function weigh({ row, result, name, value, unit, ranges }: Finding): number {
         [wordsAfter(result, value) > (unit ? 2 : 0), hasRange && isSetOff ? -1 : -2.5],
         [!(isSetOff && hasRange) && /^\p{Ll}{2}/u.test(name) && !beginsAsKnown(name), -3],
         [isApart && !isLabelled && !hasRange, -1.5],
-        [isScale(result, row), -8],
+        [isScale(result, row) || (!unit && CITATION.test(row.line.plain)), -8],
         [unit?.kind !== 'unit' && /^\d{7}|^0\d{2}/.test(value.plain), -3],
       ]
     : [
         [value.kind !== 'word', 2],
-        [isTest, 0.5],
+        [isTest || (!isSetOff && DESCRIBED.test(fold(name))), 0.5],
         [isSetOff, 0.5],
         [result.isInColumn, 0.5],
         [fitsHeader(row, value) && referenceWords(row, result).length > 0, 1.5],

@@ -153,6 +153,14 @@ function inOwnUnit(result: StudyValue, rangeUnit = ''): Partial<Reference> {
   return { refLow: end(refLow), refHigh: end(refHigh), refText: null };
 }
 
+/** Many labs print a urine's density of 1.025 as 1025, which is grams a litre, with no unit. */
+function impliedUnit(result: StudyValue): string {
+  const { value, refLow, refHigh } = result;
+  if (result.unit || identify(result)?.key !== 'urine_specific_gravity') return result.unit;
+  const areInGrams = [value ?? 0, refLow, refHigh].every((own) => own === null || own >= 1000);
+  return areInGrams && !questionValue({ ...result, unit: 'g/L' }) ? 'g/L' : '';
+}
+
 /** The value that a printed result stands for, with the doubts that hold wherever it came from. */
 export function interpret(printed: Printed, habits: Habits) {
   const { name, unit, specimen, number: token, known, verdict } = printed;
@@ -180,7 +188,11 @@ export function interpret(printed: Printed, habits: Habits) {
     verdict,
   );
   const asPrinted = { ...bare, ...reference, ...(!reference.category && known) };
-  const value = { ...asPrinted, ...inOwnUnit(asPrinted, printed.rangeUnit) };
+  const value = {
+    ...asPrinted,
+    ...inOwnUnit(asPrinted, printed.rangeUnit),
+    unit: impliedUnit(asPrinted),
+  };
   if (isFound && !value.category) value.mark ??= verdict ?? null;
 
   const mark = isSettled ? undefined : ambiguousMark(number);

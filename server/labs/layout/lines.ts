@@ -87,7 +87,7 @@ export function joinFragments(group: Word[]): Word[] {
   return words;
 }
 
-const isSeenBeside = ({ seenAt: [, end], size }: Word, { seenAt: [start] }: Word) =>
+export const isSeenBeside = ({ seenAt: [, end], size }: Word, { seenAt: [start] }: Word) =>
   Math.hypot(start.x - end.x, start.y - end.y) < size;
 
 const superscript = (digits: string) => [...digits].map((digit) => SUPERSCRIPTS[+digit]).join('');

@@ -30,10 +30,10 @@ export const isKnown = (name: string) =>
 
 /** A name without bullets, numbering, footnote marks or the colon after it. */
 export function tidyName(printed: string): string {
-  if (/^[a-z][^^*#]*[a-z)]$/i.test(printed)) return printed;
+  if (/^[a-z][^^*#]*[a-z]$/i.test(printed)) return printed;
   const name = printed
     .replace(/^(?:[^\p{L}\d%#([]+|\d{1,2}[.)] |\d{4,} |\(\*+\))+/u, '')
-    .replace(/(?:[\s:;,=*@†‡_-]|\([*#]*\)|\s\.)+$/, '');
+    .replace(/(?:[\s:;,=*@†‡_-]|\((?:[*#]*|(?:see |ver )?not[ae])\)|\s\.)+$/i, '');
   const flat = name.replaceAll('^', '');
   const unmarked = name.replace(/ ?\^[\w, ^]{1,5}$| 0\d$|[⁰¹²³]+$/, '').replaceAll('^', '');
   return unmarked !== flat && isKnown(flat) && !isKnown(unmarked) ? flat : unmarked;

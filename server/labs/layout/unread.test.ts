@@ -1,3 +1,4 @@
+import { convert, identify } from '@govproc/core/analytes';
 import { expect, test } from 'vitest';
 import { readTyped } from '../testing/typed';
 
@@ -77,4 +78,64 @@ test('a count that names what grew is asked about', () => {
 Test             Result                               Range
 Urine culture    50000 CFU/mL Proteus mirabilis       < 10000`);
   expect(values).toMatchObject([{ value: 50000, doubts: ['leftover_text'] }]);
+});
+
+const TABLE = `${HEAD}
+Test                        Result      Units    Range
+Hemoglobin                  10.2        g/dL     12 - 16
+Platelets                   250         K/uL     150 - 400
+`;
+
+test('the parts of a smear are named with it', () => {
+  const { unreadTests } = readTyped(
+    TABLE,
+    `Blood film
+Erythrocytes     Mostly round and evenly filled
+Platelets        Some large forms`,
+  );
+  expect(unreadTests).toEqual(['Blood film (Erythrocytes Platelets)']);
+});
+
+test('a culture whose name runs into its result is read, or else named', () => {
+  const { values, unreadTests } = readTyped(`${TABLE}
+Culture for yeasts and moulds POSITIVE
+
+Culture for group B streptococci Negative`);
+  expect(values[2]).toMatchObject({ name: 'Culture for yeasts and moulds', text: 'POSITIVE' });
+  expect(unreadTests).toEqual(['Culture for group B streptococci Negative']);
+});
+
+test.each(['Diastolic pressure          76          mmHg', 'Spare tube                  Stored'])(
+  'what may be no lab result is asked about: %s',
+  (row) => {
+    expect(readTyped(TABLE + row).values[2].doubts).toEqual(['unsure_layout']);
+  },
+);
+
+test('an index with no unit or range is kept in a list, with a question', () => {
+  const { values } = readTyped(`${HEAD}
+Glucosa 90 mg/dL 70 - 100
+Índice aterogénico plasmático 2.4
+Urea 31 mg/dL`);
+  expect(values[1]).toMatchObject({ value: 2.4, doubts: ['unsure_layout'] });
+});
+
+test('the year and pages of an article are no result and range', () => {
+  const { values } = readTyped(`${TABLE}Annals of Marrow            2009;41(2):118-126`);
+  expect(values).toHaveLength(2);
+});
+
+test.each([
+  ['1025', '1005 - 1030', { value: 1025, unit: 'g/L', refHigh: 1030, doubts: [] }],
+  ['1025', '', { value: 1025, unit: 'g/L', doubts: [] }],
+  ['1025', '1.005 - 1.030', { unit: '', doubts: ['implausible'] }],
+  ['1250', '', { unit: '', doubts: ['implausible'] }],
+])('a urine density of %s beside "%s"', (printed, range, expected) => {
+  const { values } = readTyped(`${HEAD}
+URINALYSIS
+Test          Result     Range
+Density       ${printed}       ${range}
+pH            6.0        5.0 - 8.0`);
+  expect(values[0]).toMatchObject(expected);
+  expect(convert(identify(values[0]), 1025, 'g/L', '')).toBe(1.025);
 });

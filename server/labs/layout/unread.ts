@@ -1,7 +1,7 @@
 import { identify } from '@govproc/core/analytes';
 import { meaningOfMark } from '@govproc/core/studies';
 import { type Column, columnOf } from './columns';
-import { describedTest } from './descriptions';
+import { describedParts, describedTest } from './descriptions';
 import type { Entry } from './entries';
 import type { Finding } from './evidence';
 import { apart, textIn } from './lines';
@@ -13,6 +13,7 @@ import { isGauge, isMeasured, type Row } from './rows';
 import { byCell, isNumeric, textOf, type Token } from './tokens';
 
 const MOST_NAMED = 50;
+const MOST_PARTS = 8;
 /** Within this many type sizes under a row, a line may be its rest, or the next row. */
 const NEAR = 2.6;
 
@@ -105,10 +106,12 @@ export function unreadText(lines: ParsedLine[], rows: Row[], findings: Finding[]
     const [row, own] = [rowOn.get(line), findingOn.get(line)];
     last = own ?? last;
     if (row?.isInNotes && !own) continue;
-    const following = lines.slice(index + 1, index + 4);
-    const under = following.filter((_, at) => following.slice(0, at + 1).every(isFree));
-    const described = isFree(line) && describedTest(line, under, last ?? findings[0]);
-    if (described && !found.has(testOf(described))) report(described);
+    const following = lines.slice(index + 1, index + 1 + MOST_PARTS);
+    const end = following.findIndex((next) => !isFree(next));
+    const under = following.slice(0, end < 0 ? undefined : end);
+    const described = isFree(line) && describedTest(line, under.slice(0, 3), last ?? findings[0]);
+    if (described && !found.has(testOf(described)))
+      report(described, line.text.includes('\t') ? [] : describedParts(under));
     const drop = last?.row.line.page === line.page ? line.y - last.row.line.y : Infinity;
     const above = drop < NEAR * line.size && !isGauge(line) ? last : undefined;
     for (const entry of line.entries) {

@@ -5,6 +5,7 @@ import type { Word } from '../pages/word';
 import { wordsAfterCount } from './descriptions';
 import { CONVINCING, type Finding } from './evidence';
 import { type Habits, interpret, type Test } from './interpret';
+import { mayBeJoined } from './joined-names';
 import { leftOfName, wholeUnit } from './leftovers';
 import { confidenceIn, wordsIn } from './lines';
 import { marksOf } from './marks';
@@ -15,6 +16,7 @@ import { withRangeOfEnds } from './results';
 import { isGauge } from './rows';
 import { isUsualInUrine, mayBeFromStrip, specimenFor } from './setting';
 import { isRange, textOf, type Token } from './tokens';
+import { HANDLING, OF_THE_BODY } from './vocabulary';
 
 /** A value, with the words on the page that it was read from. The result's own come first. */
 export type ReadValue = Omit<ExtractedValue, 'strip'> & { source: Word[] };
@@ -36,6 +38,12 @@ function isHardToRead({ row, name, value, unit }: Finding, test: Test, range?: T
   );
 }
 
+function mayBeNoResult({ row, result, name, unit, evidence }: Finding, range?: Token): boolean {
+  if (!result.isNumber) return HANDLING.test(fold(textOf(result.value)));
+  const isOfBody = OF_THE_BODY.test(fold(name)) && !isKnown(name) && !unit?.plain.includes('/');
+  return result.hasRival || evidence < CONVINCING || (!range && (row.isInNotes || isOfBody));
+}
+
 /** The numbers under a gauge. They are its range, unless they are the ends of its scale. */
 function gaugeOf({ row, ranges }: Finding): LabelledRange | undefined {
   const [low, high] = row.below[0] && isGauge(row.below[0]) ? row.below[0].tokens : [];
@@ -45,7 +53,7 @@ function gaugeOf({ row, ranges }: Finding): LabelledRange | undefined {
 
 /** `names` holds every run of words that was taken for the name of a test. */
 export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): ReadValue {
-  const { row, result, value, evidence } = finding;
+  const { row, result, value } = finding;
   const unit = wholeUnit(finding);
   const named = isFromOcr(value)
     ? { name: restoreAccents(mendName(finding.name)), unit: mendUnit(unit.text.slice(0, 40)) }
@@ -88,10 +96,9 @@ export function valueOf(finding: Finding, habits: Habits, names: Set<Token[]>): 
   const doubts: (DoubtReason | false)[] = [
     ...interpreted.doubts,
     isHardToRead(finding, test, range) && 'hard_to_read',
-    result.isNumber &&
-      (result.hasRival || evidence < CONVINCING || (row.isInNotes && !range)) &&
-      'unsure_layout',
+    mayBeNoResult(finding, range) && 'unsure_layout',
     left.length > 0 && 'leftover_text',
+    mayBeJoined(finding, named.name) && 'unsure_name',
     ((isOpen && (result.isNumber || !isUsualInUrine(named))) ||
       mayBeFromStrip(named, result.isNumber ? fold(refText) : value.plain, row)) &&
       'unsure_specimen',

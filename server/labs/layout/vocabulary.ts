@@ -117,7 +117,7 @@ export const METHOD_LABEL = opening(`
 `);
 export const METHOD = within(`
   [a-z]*(?:metr(?:y|ia|ic[oa]?)|lumini?scen(?:ce|cia|t|te)|assay|ensayo|graphy|grafia|scop(?:y|ic|ia))
-  calcula(?:ted|do|tion)|calculo|derived|en[zs][yi]matic[oa]?|[ck]inetic[oa]?|imped[ae]n(?:ce|cia)|hexo(?:k|qu)inas[ae]
+  calcula(?:ted|do|tion)|calculo|derived|biochemical|en[zs][yi]matic[oa]?|[ck]inetic[oa]?|imped[ae]n(?:ce|cia)|hexo(?:k|qu)inas[ae]
   jaffe|biuret|ur(?:e|ic)as[ae]|westergren|e?clia|cmia|elisa|hplc|ifcc|ise|[cg]h?[op][do][ -]?p[oa][dp]
 `);
 const SPECIMEN = 'serum|suero|plasma|(?:edta )?whole blood|sangre total';
@@ -157,6 +157,21 @@ export const PAPERWORK = within(`
   collected|received|reported|printed|registered|impreso|impresion|recepcion|version|iso|licen[cs]e|matricula|lab n(?:o|umber)
   weight|peso|height|talla|estatura|bmi|imc|pulse|waist|price|precio|amount|importe|subtotal|tax|vat|iva|discount|descuento
 `);
+/** What is measured of a person, and not in a sample. */
+export const OF_THE_BODY = within(`
+  weight|peso|height|talla|estatura|altura|bmi|imc|body (?:mass|fat|surface|temp[a-z]*)|masa (?:corporal|muscular)|grasa corporal
+  waist|cintura|hips?|cadera|circumference|perimetro|blood pressure|[sd]?bp|(?:tension|presion)(?: arterial)?|ta[sd]?
+  s[iy]stolic[ao]?|diastolic[ao]?|sys|dia|pulse|pulso|heart rate|r?hrv?|frecuencia|respirat(?:ory|ion)|temp(?:erature|eratura)?
+  spo2|oximetry|oxygen saturation|vo2(?: max)?|sleep|slept|sueno|steps|pasos|exercise|ejercicio|calories|calorias|mood|animo|pain|dolor
+  cycle day|dia del ciclo|age|edad|doses?|dosis|dosage|medications?|medicacion|supplements?|cost|price|precio|costo?
+  smok(?:ing|er)|tobacco|tabaco|survey|questionnaire|cuestionario|phq|gad 7|symptoms?|sintomas?|fasting hours|horas de ayuno
+`);
+/** What became of a sample, printed where a result would be. */
+export const HANDLING = whole('received|sent|stored|(?:recibid|remitid|enviad|extraid)[oa]');
+/** Tests that have no unit. */
+export const QUOTIENT = within('ratio|index|indice|cociente|relacion');
+/** A journal's year, volume and pages. */
+export const CITATION = /(?:19|20)\d\d(?: [a-z]{3})?[;.,] ?\d+ ?(?:\(\d+\):?|[:;]) ?\d+ ?- ?\d/;
 export const NOT_A_NAME = whole(
   'total|fasting|ayuno|time|hora|status|estado|units?|unidad(?:es)?|flag|no|risk|riesgo|(?:dose|dosis)(?: \\(mg)?',
 );
@@ -188,5 +203,10 @@ export const UNFINISHED = /(?:[,/&(-]|(?<![a-z])(?:de|del|la|en|por|con|of|for|b
 /** Headings that end a urine or stool section without naming a specimen of their own. */
 export const BLOOD_SECTION =
   /chemistry|quimica|endocrin|hormon|i[mn]munolog|metaboli|electrol|vitamin|hepatogram|ionogram|hematim|kidney|rinon|cardi|marcadores|markers|perfil|profile|panel|function|funcion|febril|infec[ct]|antibod|anticuerp|otras|otros|other/;
+/** Words of headings, which the name of a test does not have. */
+export const HEADING = within(`
+  [a-z]*(?:chemistry|quimica|olog(?:y|ia)|grama?)|panel|profile|perfil|function|funcion|markers|marcadores|studies|estudios?
+  hormon[ea]s|vitamina?s|electrol[iy]t[eo]s|lipido?s|metabolismo?|exam(?:en|ination)|ur(?:in|o)anal[iy]sis|urinalysis
+`);
 export const PART_OF_SECTION =
   /exam|sediment|microsc|macrosc|fisico|physical|chemical|tira|dipstick/;

@@ -20,6 +20,8 @@ interface Spacing {
 /** Lines of one table cell lie at most this many type sizes apart. */
 const LEADING = 1.45;
 const MOST_EXTRA_LINES = 3;
+/** The last line of a note: several words in small letters, and a full stop. */
+export const SENTENCE_END = /(?:^| )(?:\p{Ll}+ ){2}\p{Ll}{4,}\.\)?$/u;
 
 /** The text of one line of a name, with the comma or dash that it breaks off at. */
 function partText(part: Token[]): string {
@@ -48,7 +50,7 @@ export function nameInGroup({ name, group }: Row): string {
 
 export const nameOn = (line?: ParsedLine) => line?.entries[0]?.name ?? [];
 const isBracketed = (part: Token[]) => /^[([].{1,16}[)\]]$/.test(textOf(part));
-const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
+export const isUnfinished = (text: string) => /\([^)]*$/.test(text) || UNFINISHED.test(fold(text));
 const valueLeft = ({ results }: Row) => results[0]?.value[0]?.left ?? 0;
 
 /** Whether `part`, on the line over or under a row's name, is more of that name. */
@@ -64,6 +66,7 @@ function continues(row: Row, part: Token[], side: 'over' | 'under', isSetClose: 
   const [own, other, joined] = [fullName(row.name), nameOf(part), fullName(parts)];
   // A word such as "sex" that did not rule out the row does not rule out the rest of its name.
   if (!canNameTest(joined, !canNameTest(own))) return false;
+  if (side === 'over' && SENTENCE_END.test(part[0]?.line.text ?? '')) return false;
   if (isUnfinished(partText(upper))) return true;
 
   const tolerance = over.confidence ? 0.25 : 0.04;

@@ -71,6 +71,8 @@ export const [useText, text] = defineText(
     letter_in_number:
       'This number was written with a letter, which we took for a digit. Is it right?',
     leftover_text: 'There are more words beside this row. Are the name and the unit whole?',
+    unsure_name:
+      'Other words may have joined this name, and would give it a chart of its own. Is it right?',
     repeated_name: 'This test is here twice, with different results. Is this name right?',
     unsure_specimen: 'Was this measured in blood or in urine?',
     missing_unit: 'This result has no unit. Which is it?',
@@ -196,6 +198,8 @@ export const [useText, text] = defineText(
     several_ranges: 'El informe da varios rangos. ¿Cuál es el suyo?',
     letter_in_number: 'Este número tenía una letra, que tomamos por una cifra. ¿Está bien?',
     leftover_text: 'Hay más palabras junto a esta fila. ¿Están completos el nombre y la unidad?',
+    unsure_name:
+      'Puede que este nombre lleve palabras de más, y tendría su propia gráfica. ¿Está bien?',
     repeated_name: 'Esta prueba aparece dos veces, con resultados distintos. ¿Está bien el nombre?',
     unsure_specimen: '¿Se midió en sangre o en orina?',
     missing_unit: 'Este resultado no tiene unidad. ¿Cuál es?',
