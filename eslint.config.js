@@ -84,6 +84,11 @@ export default defineConfig([
         'error',
         { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Use a theme colour.' },
         { selector: 'JSXText[value=/[a-z]{2}/i]', message: 'Translate this text.' },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone refuses text outside <Text>, even a space.',
+        },
       ],
     },
   },

@@ -41,7 +41,6 @@ export function ChoiceAnswer({ field, value, required, error, onChange, ref }: A
 
   return (
     <View className="gap-2">
-      {' '}
       <Choice
         ref={ref}
         label={field.label}

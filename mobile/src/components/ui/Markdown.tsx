@@ -124,7 +124,6 @@ export function Markdown({ text, onLink, quiet = false, rules }: Props) {
   return (
     <OpenLink value={onLink}>
       <Quiet value={quiet}>
-        {' '}
         <Renderer markdownit={parser} rules={{ ...RULES, ...rules }}>
           {text}
         </Renderer>
